@@ -1,0 +1,37 @@
+import type { Sport } from '@homestand/domain/sports/sport';
+import type { ApiClient } from '../backend/ApiClient.ts';
+import type { Backend } from '../backend/startBackend.ts';
+import { TEST_LOGINS } from '../testLogins.ts';
+import { createDemoLeague, type DemoLeague } from './createDemoLeague.ts';
+import { LEAGUE_DEFINITIONS } from './leagueDefinitions.ts';
+import { createRandom } from './random.ts';
+import { addProfiles } from './steps/profiles.ts';
+
+export interface Demo {
+  backend: Backend;
+  staff: ApiClient;
+  fan: ApiClient;
+  leagues: DemoLeague[];
+  getLeague: (sport: Sport) => DemoLeague;
+}
+
+/** One step per feature, run in order after the leagues and their schedules exist. */
+const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [addProfiles];
+
+/** Fills an empty database through the public API, with dates relative to today. */
+export async function loadDemoData(backend: Backend): Promise<Demo> {
+  const [staff, fan] = await Promise.all([backend.signIn(TEST_LOGINS.staff), backend.signIn(TEST_LOGINS.fan)]);
+  const leagues = await Promise.all(
+    LEAGUE_DEFINITIONS.map((definition, index) => createDemoLeague(staff, definition, createRandom(index + 1))),
+  );
+
+  function getLeague(sport: Sport): DemoLeague {
+    const demoLeague = leagues.find(({ league }) => league.sport === sport);
+    if (!demoLeague) throw new Error(`No demo league has sport "${sport}"`);
+    return demoLeague;
+  }
+
+  const demo = { backend, staff, fan, leagues, getLeague };
+  for (const runStep of DEMO_STEPS) await runStep(demo);
+  return demo;
+}

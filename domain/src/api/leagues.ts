@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { LIMITS } from '../common/limits.ts';
+import { createTextSchema, idSchema, nameSchema, noteSchema } from '../common/schemas.ts';
+import { divisionSchema, leagueDetailSchema, leagueSummarySchema, venueSchema } from '../leagues/league.ts';
+import { gameSettingsSchema } from '../sports/gameSettings.ts';
+import { sportSchema } from '../sports/sport.ts';
+import { standingsRulesSchema } from '../standings/standingsRules.ts';
+import { defineEndpoint } from './endpoint.ts';
+
+export const LEAGUE_SEARCH_LIMIT = 100;
+
+export const leaguesApi = {
+  searchLeagues: defineEndpoint({
+    method: 'GET',
+    path: '/leagues',
+    summary: `Find up to ${LEAGUE_SEARCH_LIMIT} leagues by sport and by words of the name, ignoring case and accents.`,
+    query: z.object({ sport: sportSchema.optional(), query: createTextSchema(LIMITS.nameLength).optional() }),
+    response: z.object({ leagues: z.array(leagueSummarySchema.extend({ teamCount: z.number() })) }),
+  }),
+  createLeague: defineEndpoint({
+    method: 'POST',
+    path: '/leagues',
+    summary: 'Create a league with its first season. The caller becomes its staff.',
+    body: z.object({
+      name: nameSchema,
+      sport: sportSchema,
+      timeZone: createTextSchema(64).describe('IANA name, such as Europe/Madrid'),
+      settings: gameSettingsSchema.partial().optional(),
+      standingsRules: standingsRulesSchema.partial().optional(),
+    }),
+    response: leagueDetailSchema,
+    status: 201,
+  }),
+  getLeague: defineEndpoint({
+    method: 'GET',
+    path: '/leagues/:leagueId',
+    summary: 'Get a league with its teams, its venues and the divisions of one season (default: the current one).',
+    query: z.object({ seasonId: idSchema.optional() }),
+    response: leagueDetailSchema,
+  }),
+  createDivision: defineEndpoint({
+    method: 'POST',
+    path: '/leagues/:leagueId/divisions',
+    summary: 'Add a division to the current season.',
+    body: z.object({ name: nameSchema, category: createTextSchema(LIMITS.nameLength).default('') }),
+    response: divisionSchema,
+    status: 201,
+  }),
+  createVenue: defineEndpoint({
+    method: 'POST',
+    path: '/leagues/:leagueId/venues',
+    summary: 'Add a venue.',
+    body: z.object({ name: nameSchema, note: noteSchema.default('') }),
+    response: venueSchema,
+    status: 201,
+  }),
+};

@@ -1,0 +1,16 @@
+const MEGABYTE = 1024 * 1024;
+
+/** Input limits. The server enforces them and docs/architecture.md lists them. */
+export const LIMITS = {
+  jsonBodyBytes: MEGABYTE,
+  imageBytes: 20 * MEGABYTE,
+  imagePixels: 110_000_000,
+  eventsPerRequest: 500,
+  socketMessageBytes: 16 * 1024,
+  nameLength: 80,
+  noteLength: 300,
+} as const;
+
+export function formatMegabytes(byteCount: number): string {
+  return `${byteCount / MEGABYTE} MB`;
+}

@@ -1,0 +1,26 @@
+// Letters that Unicode decomposition leaves unchanged.
+const LETTER_EQUIVALENTS: Record<string, string> = {
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  æ: 'ae',
+  œ: 'oe',
+  ı: 'i',
+  '’': "'",
+};
+
+/** Folds case, accents and repeated spaces, for searching and for matching names. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßøłđæœı’]/g, (letter) => LETTER_EQUIVALENTS[letter] ?? letter)
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import type { Side } from '../common/sides.ts';
+import { liveStatusSchema } from '../events/liveStatus.ts';
+import { venueSchema } from '../leagues/league.ts';
+import { gameResultSchema, outcomeSchema } from '../results/gameResult.ts';
+import { sportSchema } from '../sports/sport.ts';
+import { teamSummarySchema } from '../teams/team.ts';
+
+export const gameStatusSchema = z.enum(['scheduled', 'live', 'final', 'postponed', 'cancelled']);
+export type GameStatus = z.infer<typeof gameStatusSchema>;
+
+/** Self-contained, so a card can be drawn from a socket message or without its league. */
+export const gameSchema = z
+  .object({
+    id: z.string(),
+    leagueId: z.string(),
+    seasonId: z.string(),
+    sport: sportSchema,
+    divisionId: z.string().nullable().describe("The home team's division"),
+    awayDivisionId: z.string().nullable(),
+    homeTeamId: z.string(),
+    awayTeamId: z.string(),
+    homeTeam: teamSummarySchema,
+    awayTeam: teamSummarySchema,
+    venueId: z.string().nullable(),
+    venue: venueSchema.nullable(),
+    startAt: z.string().nullable().describe('Null while the game has no date'),
+    utcOffsetMinutes: z.number().describe("The league's UTC offset at startAt"),
+    matchday: z.number().nullable(),
+    status: gameStatusSchema,
+    ...gameResultSchema.shape,
+    outcome: outcomeSchema.nullable().describe('Null until the game is final'),
+    liveStatus: liveStatusSchema.nullable(),
+    isKnockout: z.boolean(),
+    roundName: z.string().nullable(),
+    bracketSlot: z.number().nullable(),
+    videoIds: z.array(z.string()),
+    sheetStatus: z.enum(['none', 'uploading', 'reading', 'scoring', 'applying', 'done', 'failed']),
+    updatedAt: z.string(),
+  })
+  .meta({ id: 'Game' });
+export type Game = z.infer<typeof gameSchema>;
+
+export function hasScore(game: Pick<Game, 'status'>): boolean {
+  return game.status === 'live' || game.status === 'final';
+}
+
+/** Returns null when teamId is not one of the game's teams. */
+export function getTeamSide(game: Pick<Game, 'homeTeamId' | 'awayTeamId'>, teamId: string): Side | null {
+  if (teamId === game.homeTeamId) return 'home';
+  return teamId === game.awayTeamId ? 'away' : null;
+}

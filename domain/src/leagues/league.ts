@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { gameSettingsSchema } from '../sports/gameSettings.ts';
+import { sportSchema } from '../sports/sport.ts';
+import { standingsRulesSchema } from '../standings/standingsRules.ts';
+import { teamSchema } from '../teams/team.ts';
+
+export const seasonSchema = z.object({ id: z.string(), name: z.string() }).meta({ id: 'Season' });
+export type Season = z.infer<typeof seasonSchema>;
+
+export const divisionSchema = z
+  .object({ id: z.string(), leagueId: z.string(), seasonId: z.string(), name: z.string(), category: z.string() })
+  .meta({ id: 'Division' });
+export type Division = z.infer<typeof divisionSchema>;
+
+export const venueSchema = z.object({ id: z.string(), name: z.string(), note: z.string() }).meta({ id: 'Venue' });
+export type Venue = z.infer<typeof venueSchema>;
+
+export const leagueSummarySchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    sport: sportSchema,
+    logoUrl: z.string().nullable(),
+    isFlash: z.boolean(),
+  })
+  .meta({ id: 'LeagueSummary' });
+export type LeagueSummary = z.infer<typeof leagueSummarySchema>;
+
+export const leagueSchema = leagueSummarySchema.extend({
+  timeZone: z.string(),
+  currentSeasonId: z.string(),
+  settings: gameSettingsSchema,
+  standingsRules: standingsRulesSchema,
+});
+export type League = z.infer<typeof leagueSchema>;
+
+export const leagueDetailSchema = leagueSchema
+  .extend({
+    seasons: z.array(seasonSchema),
+    divisions: z.array(divisionSchema),
+    teams: z.array(teamSchema),
+    venues: z.array(venueSchema),
+  })
+  .meta({ id: 'League' });
+export type LeagueDetail = z.infer<typeof leagueDetailSchema>;

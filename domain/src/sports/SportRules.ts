@@ -1,0 +1,26 @@
+import type { Side } from '../common/sides.ts';
+import type { StandingsRules } from '../standings/standingsRules.ts';
+import type { GameSettings } from './gameSettings.ts';
+
+/** A sport's words as users see them, in lower case. */
+export interface SportTerms {
+  game: string;
+  games: string;
+  score: string;
+  scores: string;
+  period: string;
+  periods: string;
+  player: string;
+  matchday: string;
+}
+
+/** Everything that differs between sports. Code outside sports/ reads this and never branches on the sport. */
+export interface SportRules {
+  name: string;
+  terms: SportTerms;
+  /** Display order of the two sides. */
+  sideOrder: readonly [Side, Side];
+  defaultSettings: GameSettings;
+  editableSettings: readonly (keyof GameSettings)[];
+  defaultStandingsRules: StandingsRules;
+}

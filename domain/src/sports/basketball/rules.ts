@@ -1,0 +1,31 @@
+import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
+import type { SportRules } from '../SportRules.ts';
+
+export const basketballRules: SportRules = {
+  name: 'Basketball',
+  terms: {
+    game: 'game',
+    games: 'games',
+    score: 'point',
+    scores: 'points',
+    period: 'quarter',
+    periods: 'quarters',
+    player: 'player',
+    matchday: 'matchday',
+  },
+  sideOrder: ['home', 'away'],
+  defaultSettings: {
+    ...BASE_GAME_SETTINGS,
+    periodCount: 4,
+    periodMinutes: 10,
+    extraPeriodMinutes: 5,
+    forfeitScore: 20,
+  },
+  editableSettings: ['periodCount', 'periodMinutes', 'extraPeriodMinutes', 'forfeitScore', 'qualifyingPercent'],
+  defaultStandingsRules: {
+    pointsForWin: 3,
+    pointsForDraw: 1,
+    pointsForLoss: 0,
+    tiebreakers: ['headToHeadPoints', 'scoreDifference'],
+  },
+};

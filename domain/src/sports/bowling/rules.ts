@@ -1,0 +1,27 @@
+import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
+import type { SportRules } from '../SportRules.ts';
+
+export const bowlingRules: SportRules = {
+  name: 'Bowling',
+  terms: {
+    game: 'match',
+    games: 'matches',
+    score: 'point',
+    scores: 'points',
+    period: 'game',
+    periods: 'games',
+    player: 'bowler',
+    matchday: 'night',
+  },
+  sideOrder: ['home', 'away'],
+  defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3 },
+  editableSettings: [
+    'periodCount',
+    'pointsPerGame',
+    'pointsForTotalPins',
+    'handicapPercent',
+    'handicapBase',
+    'qualifyingPercent',
+  ],
+  defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: [] },
+};

@@ -1,0 +1,38 @@
+import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
+import type { SportRules } from '../SportRules.ts';
+
+export const mmaRules: SportRules = {
+  name: 'MMA',
+  terms: {
+    game: 'bout',
+    games: 'bouts',
+    score: 'point',
+    scores: 'points',
+    period: 'round',
+    periods: 'rounds',
+    player: 'fighter',
+    matchday: 'event',
+  },
+  sideOrder: ['home', 'away'],
+  defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3, periodMinutes: 3 },
+  editableSettings: ['periodCount', 'periodMinutes'],
+  defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: [] },
+};
+
+export const jiujitsuRules: SportRules = {
+  name: 'Jiu-Jitsu',
+  terms: {
+    game: 'match',
+    games: 'matches',
+    score: 'point',
+    scores: 'points',
+    period: 'round',
+    periods: 'rounds',
+    player: 'competitor',
+    matchday: 'event',
+  },
+  sideOrder: ['home', 'away'],
+  defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 1, periodMinutes: 5 },
+  editableSettings: ['periodMinutes'],
+  defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: [] },
+};

@@ -1,0 +1,25 @@
+import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
+import type { SportRules } from '../SportRules.ts';
+
+export const footballRules: SportRules = {
+  name: 'Football',
+  terms: {
+    game: 'game',
+    games: 'games',
+    score: 'goal',
+    scores: 'goals',
+    period: 'half',
+    periods: 'halves',
+    player: 'player',
+    matchday: 'matchday',
+  },
+  sideOrder: ['home', 'away'],
+  defaultSettings: { ...BASE_GAME_SETTINGS, forfeitScore: 3 },
+  editableSettings: ['periodCount', 'periodMinutes', 'extraPeriodMinutes', 'forfeitScore', 'qualifyingPercent'],
+  defaultStandingsRules: {
+    pointsForWin: 3,
+    pointsForDraw: 1,
+    pointsForLoss: 0,
+    tiebreakers: ['scoreDifference', 'scoreFor'],
+  },
+};

@@ -1,0 +1,26 @@
+import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
+import type { SportRules } from '../SportRules.ts';
+
+export const baseballRules: SportRules = {
+  name: 'Baseball',
+  terms: {
+    game: 'game',
+    games: 'games',
+    score: 'run',
+    scores: 'runs',
+    period: 'inning',
+    periods: 'innings',
+    player: 'player',
+    matchday: 'matchday',
+  },
+  sideOrder: ['away', 'home'],
+  defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 9, forfeitScore: 9 },
+  editableSettings: ['periodCount', 'forfeitScore', 'qualifyingPercent'],
+  defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: ['scoreAgainst'] },
+};
+
+export const softballRules: SportRules = {
+  ...baseballRules,
+  name: 'Softball',
+  defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 7, forfeitScore: 7 },
+};

@@ -1,0 +1,38 @@
+import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
+import type { SportRules } from '../SportRules.ts';
+
+export const volleyballRules: SportRules = {
+  name: 'Volleyball',
+  terms: {
+    game: 'match',
+    games: 'matches',
+    score: 'set',
+    scores: 'sets',
+    period: 'set',
+    periods: 'sets',
+    player: 'player',
+    matchday: 'matchday',
+  },
+  sideOrder: ['home', 'away'],
+  defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 5 },
+  editableSettings: ['periodCount', 'qualifyingPercent'],
+  defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: ['scoreDifference'] },
+};
+
+export const padelRules: SportRules = {
+  name: 'Padel',
+  terms: {
+    game: 'match',
+    games: 'matches',
+    score: 'set',
+    scores: 'sets',
+    period: 'set',
+    periods: 'sets',
+    player: 'player',
+    matchday: 'matchday',
+  },
+  sideOrder: ['home', 'away'],
+  defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3 },
+  editableSettings: ['hasSuperTiebreak', 'qualifyingPercent'],
+  defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: ['scoreDifference'] },
+};

@@ -1,0 +1,29 @@
+-- Up Migration
+CREATE TABLE users (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  email text NOT NULL UNIQUE,
+  display_name text NOT NULL DEFAULT '',
+  theme text NOT NULL DEFAULT 'system' CHECK (theme IN ('light', 'dark', 'system')),
+  created_at timestamptz NOT NULL
+);
+
+CREATE TABLE sessions (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON sessions (user_id);
+
+CREATE TABLE sign_in_codes (
+  email text PRIMARY KEY,
+  code_hash bytea NOT NULL,
+  attempt_count integer NOT NULL DEFAULT 0,
+  expires_at timestamptz NOT NULL
+);
+
+-- The layout that rate-limiter-flexible expects.
+CREATE UNLOGGED TABLE rate_limits (
+  key text PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);

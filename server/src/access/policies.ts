@@ -1,0 +1,71 @@
+import { authenticateToken, type Session } from '../auth/tokens.ts';
+import type { ServerContext } from '../context.ts';
+import { createForbiddenError, createUnauthenticatedError } from '../http/errors.ts';
+import { getLeagueScope, listRoles, type LeagueRole, type LeagueScope } from './queries.ts';
+
+export interface AccessRequest {
+  token: string | null;
+  params: Record<string, string>;
+}
+
+/** Decides who may call a route. The grant that it returns is passed to the handler. */
+export interface Policy<Grant> {
+  /** Read by the API reference and by the test that calls every route as every role. */
+  audience: readonly ('anyone' | 'viewer' | 'signedIn' | 'operator' | LeagueRole)[];
+  authorize(request: AccessRequest, context: ServerContext): Promise<Grant>;
+}
+
+export interface LeagueGrant {
+  session: Session;
+  scope: LeagueScope;
+  roles: LeagueRole[];
+}
+
+const ROLE_LABELS: Record<LeagueRole, string> = {
+  staff: 'league staff',
+  leagueMember: 'members',
+  captain: "the team's captain",
+  teamMember: "the team's members",
+};
+
+async function requireSession({ token }: AccessRequest, context: ServerContext): Promise<Session> {
+  const session = token === null ? null : await authenticateToken(context, token);
+  if (!session) throw createUnauthenticatedError();
+  return session;
+}
+
+export const allowAnyone: Policy<object> = { audience: ['anyone'], authorize: () => Promise.resolve({}) };
+
+/** Anyone for a public league, and only its members for a private one. */
+export const allowViewers: Policy<{ scope: LeagueScope }> = {
+  audience: ['viewer'],
+  async authorize(request, context) {
+    const scope = await getLeagueScope(context.database, request.params);
+    if (scope.isPrivate) {
+      const { userId } = await requireSession(request, context);
+      const roles = await listRoles(context.database, userId, scope);
+      if (roles.length === 0) throw createForbiddenError('Only members can see this.');
+    }
+    return { scope };
+  },
+};
+
+export const allowSignedIn: Policy<{ session: Session }> = {
+  audience: ['signedIn'],
+  authorize: async (request, context) => ({ session: await requireSession(request, context) }),
+};
+
+export function allowRoles(...allowedRoles: LeagueRole[]): Policy<LeagueGrant> {
+  return {
+    audience: allowedRoles,
+    async authorize(request, context) {
+      const session = await requireSession(request, context);
+      const scope = await getLeagueScope(context.database, request.params);
+      const roles = await listRoles(context.database, session.userId, scope);
+      if (!roles.some((role) => allowedRoles.includes(role))) {
+        throw createForbiddenError(`Only ${allowedRoles.map((role) => ROLE_LABELS[role]).join(' or ')} can do this.`);
+      }
+      return { session, scope, roles };
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Database } from './database/database.ts';
+import type { RateLimiter } from './http/rateLimiter.ts';
+import type { Mailer } from './mail/mailer.ts';
+import type { Settings } from './settings.ts';
+
+export interface Clock {
+  now(): Date;
+}
+
+/** What an entry point hands to createServer. */
+export interface ServerDependencies {
+  settings: Settings;
+  pool: Pool;
+  mailer: Mailer;
+  clock: Clock;
+  logger: Logger;
+}
+
+/** What routes, services and jobs receive. */
+export interface ServerContext extends Omit<ServerDependencies, 'pool'> {
+  database: Database;
+  rateLimiter: RateLimiter;
+}

@@ -1,0 +1,56 @@
+import type { Pool, PoolClient, QueryResult, QueryResultRow } from 'pg';
+import type { Sql } from 'sql-template-tag';
+
+/** Runs SQL on the pool or inside one transaction. */
+export interface Database {
+  queryRows<Row extends QueryResultRow>(statement: Sql): Promise<Row[]>;
+  queryOptionalRow<Row extends QueryResultRow>(statement: Sql): Promise<Row | undefined>;
+  /** Throws RowNotFoundError, which routes answer with 404, when there is no row. */
+  queryRow<Row extends QueryResultRow>(statement: Sql): Promise<Row>;
+  /** Returns the number of affected rows. */
+  execute(statement: Sql): Promise<number>;
+  /** Joins the current transaction when there is one. */
+  runTransaction<Result>(callback: (transaction: Database) => Promise<Result>): Promise<Result>;
+}
+
+export class RowNotFoundError extends Error {}
+
+// Statements are prepared once per connection. Pass a list as one array or jsonb value, so the set of texts stays small.
+const statementNames = new Map<string, string>();
+
+function wrapClient(client: Pool | PoolClient, runTransaction: Database['runTransaction']): Database {
+  function runQuery<Row extends QueryResultRow>({ text, values }: Sql): Promise<QueryResult<Row>> {
+    if (!statementNames.has(text)) statementNames.set(text, `statement_${statementNames.size}`);
+    return client.query<Row>({ name: statementNames.get(text), text, values });
+  }
+  return {
+    queryRows: async <Row extends QueryResultRow>(statement: Sql) => (await runQuery<Row>(statement)).rows,
+    queryOptionalRow: async <Row extends QueryResultRow>(statement: Sql) => (await runQuery<Row>(statement)).rows[0],
+    async queryRow<Row extends QueryResultRow>(statement: Sql) {
+      const [row] = (await runQuery<Row>(statement)).rows;
+      if (!row) throw new RowNotFoundError(`Statement returned no row: ${statement.text}`);
+      return row;
+    },
+    execute: async (statement) => (await runQuery(statement)).rowCount ?? 0,
+    runTransaction,
+  };
+}
+
+export function createDatabase(pool: Pool): Database {
+  return wrapClient(pool, async (callback) => {
+    const client = await pool.connect();
+    const transaction: Database = wrapClient(client, (nestedCallback) => nestedCallback(transaction));
+    let isConnectionBroken = false;
+    try {
+      await client.query('BEGIN');
+      const result = await callback(transaction);
+      await client.query('COMMIT');
+      return result;
+    } catch (error) {
+      await client.query('ROLLBACK').catch(() => (isConnectionBroken = true));
+      throw error;
+    } finally {
+      client.release(isConnectionBroken);
+    }
+  });
+}

@@ -1,0 +1,27 @@
+import { deleteExpiredCredentialsJob } from './auth/jobs.ts';
+import { authRoutes } from './auth/routes.ts';
+import { gameRoutes } from './games/routes.ts';
+import { healthRoutes } from './health/routes.ts';
+import type { Route } from './http/route.ts';
+import type { Job } from './jobs/job.ts';
+import { leagueRoutes } from './leagues/routes.ts';
+import { leagueTopic } from './leagues/topic.ts';
+import type { Topic } from './realtime/topic.ts';
+import { teamRoutes } from './teams/routes.ts';
+import { userRoutes } from './users/routes.ts';
+
+/** Keys are the section titles of the API reference. */
+export const ROUTES_BY_SECTION: Record<string, Route[]> = {
+  Health: healthRoutes,
+  'Sign-in': authRoutes,
+  Account: userRoutes,
+  Leagues: leagueRoutes,
+  Teams: teamRoutes,
+  Games: gameRoutes,
+};
+
+export const ROUTES: Route[] = Object.values(ROUTES_BY_SECTION).flat();
+
+export const TOPICS: Topic[] = [leagueTopic];
+
+export const JOBS: Job[] = [deleteExpiredCredentialsJob];

@@ -1,0 +1,114 @@
+import sql, { empty, type Sql } from 'sql-template-tag';
+import type { Game } from '@homestand/domain/games/game';
+import type { Database } from '../database/database.ts';
+import { toJsonb } from '../database/fragments.ts';
+import { getUtcOffsetMinutes } from '../leagues/timeZones.ts';
+import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { buildTeamSummaryJson } from '../teams/queries.ts';
+
+/** Selects rows of type Game. Append WHERE and ORDER BY; the tables are games, home_team, away_team and venues. */
+export const SELECT_GAMES: Sql = sql`
+  SELECT games.id, games.league_id AS "leagueId", games.season_id AS "seasonId", leagues.sport,
+    games.division_id AS "divisionId", games.away_division_id AS "awayDivisionId",
+    games.home_team_id AS "homeTeamId", games.away_team_id AS "awayTeamId",
+    ${buildTeamSummaryJson('home_team')} AS "homeTeam", ${buildTeamSummaryJson('away_team')} AS "awayTeam",
+    games.venue_id AS "venueId",
+    CASE WHEN venues.id IS NOT NULL THEN json_build_object('id', venues.id, 'name', venues.name, 'note', venues.note) END AS venue,
+    games.start_at AS "startAt", games.utc_offset_minutes AS "utcOffsetMinutes", games.matchday, games.status,
+    games.home_score AS "homeScore", games.away_score AS "awayScore", games.period_scores AS "periodScores",
+    games.shootout_score AS "shootoutScore", games.forfeited_by AS "forfeitedBy",
+    games.result_details AS "resultDetails", games.outcome, games.live_status AS "liveStatus",
+    games.is_knockout AS "isKnockout", games.round_name AS "roundName", games.bracket_slot AS "bracketSlot",
+    games.video_ids AS "videoIds", games.sheet_status AS "sheetStatus",
+    greatest(games.updated_at, home_team.updated_at, away_team.updated_at, venues.updated_at) AS "updatedAt"
+  FROM games
+  JOIN leagues ON leagues.id = games.league_id
+  JOIN teams home_team ON home_team.id = games.home_team_id
+  JOIN teams away_team ON away_team.id = games.away_team_id
+  LEFT JOIN venues ON venues.id = games.venue_id`;
+
+/** Games with no date sort last. */
+const SCHEDULE_ORDER = sql`coalesce(games.start_at, 'infinity'), games.id`;
+
+export interface SeasonGamesFilter {
+  leagueId: string;
+  seasonId: string;
+  divisionId?: string;
+  since?: string;
+  after?: Pick<Game, 'startAt' | 'id'>;
+  limit?: number;
+}
+
+export function listSeasonGames(
+  database: Database,
+  { leagueId, seasonId, divisionId, since, after, limit }: SeasonGamesFilter,
+): Promise<Game[]> {
+  // A game embeds its teams and venue, so a change to one of them is a change to the game.
+  const changedAt = sql`greatest(games.updated_at, home_team.updated_at, away_team.updated_at, venues.updated_at)`;
+  return database.queryRows(sql`
+    ${SELECT_GAMES}
+    WHERE games.league_id = ${leagueId} AND games.season_id = ${seasonId}
+      ${divisionId ? sql`AND ${divisionId} IN (games.division_id, games.away_division_id)` : empty}
+      ${since ? sql`AND ${changedAt} > ${since}` : empty}
+      ${after ? sql`AND (${SCHEDULE_ORDER}) > (${after.startAt ?? 'infinity'}, ${after.id})` : empty}
+    ORDER BY ${SCHEDULE_ORDER} LIMIT ${limit ?? null}`);
+}
+
+export function listGamesByIds(database: Database, gameIds: string[]): Promise<Game[]> {
+  return database.queryRows(sql`${SELECT_GAMES} WHERE games.id = ANY(${gameIds}) ORDER BY ${SCHEDULE_ORDER}`);
+}
+
+export function getGame(database: Database, gameId: string): Promise<Game> {
+  return database.queryRow(sql`${SELECT_GAMES} WHERE games.id = ${gameId}`);
+}
+
+export async function listDeletedGameIds(database: Database, leagueId: string, since: string): Promise<string[]> {
+  const rows = await database.queryRows<{ id: string }>(sql`
+    SELECT game_id AS id FROM deleted_games WHERE league_id = ${leagueId} AND deleted_at > ${since}`);
+  return rows.map((row) => row.id);
+}
+
+export function getGameChanges(
+  transaction: Database,
+  leagueId: string,
+  updatedAt: string,
+  limit: number,
+): Promise<{ gameIds: string[]; hasDeletions: boolean }> {
+  return transaction.queryRow(sql`
+    SELECT
+      ARRAY(SELECT id FROM games WHERE league_id = ${leagueId} AND updated_at = ${updatedAt} LIMIT ${limit}) AS "gameIds",
+      EXISTS (SELECT FROM deleted_games WHERE league_id = ${leagueId} AND deleted_at = ${updatedAt}) AS "hasDeletions"`);
+}
+
+export type NewGame = Pick<
+  Game,
+  'id' | 'homeTeamId' | 'awayTeamId' | 'venueId' | 'startAt' | 'matchday' | 'isKnockout'
+>;
+
+/** Inserts into the current season, in one statement. The caller has checked that teams and venues are the league's. */
+export async function insertGames({ transaction, league, updatedAt }: LeagueWrite, games: NewGame[]): Promise<void> {
+  const rows = games.map((game) => ({
+    ...game,
+    utcOffsetMinutes: getUtcOffsetMinutes(game.startAt ?? updatedAt, league.timeZone),
+  }));
+  await transaction.execute(sql`
+    INSERT INTO games (
+      id, league_id, season_id, division_id, away_division_id, home_team_id, away_team_id, venue_id,
+      start_at, utc_offset_minutes, matchday, is_knockout, updated_at
+    )
+    SELECT id, ${league.id}, ${league.currentSeasonId},
+      (SELECT division_id FROM division_entries WHERE team_id = "homeTeamId" AND season_id = ${league.currentSeasonId}),
+      (SELECT division_id FROM division_entries WHERE team_id = "awayTeamId" AND season_id = ${league.currentSeasonId}),
+      "homeTeamId", "awayTeamId", "venueId", "startAt", "utcOffsetMinutes", matchday, "isKnockout", ${updatedAt}
+    FROM jsonb_to_recordset(${toJsonb(rows)}) AS new_games (
+      id uuid, "homeTeamId" uuid, "awayTeamId" uuid, "venueId" uuid,
+      "startAt" timestamptz, "utcOffsetMinutes" integer, matchday integer, "isKnockout" boolean
+    )`);
+}
+
+/** Leaves a record of each deletion for `since` requests. */
+export async function deleteGames({ transaction, league, updatedAt }: LeagueWrite, gameIds: string[]): Promise<void> {
+  await transaction.execute(sql`
+    WITH deleted AS (DELETE FROM games WHERE league_id = ${league.id} AND id = ANY(${gameIds}) RETURNING id, league_id)
+    INSERT INTO deleted_games (game_id, league_id, deleted_at) SELECT id, league_id, ${updatedAt} FROM deleted`);
+}

@@ -1,0 +1,44 @@
+import cors from 'cors';
+import express, { type Express, type Request } from 'express';
+import helmet from 'helmet';
+import { idSchema } from '@homestand/domain/common/schemas';
+import type { ServerContext } from '../context.ts';
+import { createErrorHandler } from './errorHandler.ts';
+import { createNotFoundError } from './errors.ts';
+import { createResponseCache } from './responseCache.ts';
+import type { Route } from './route.ts';
+
+/** A path parameter that cannot match any row is a 404, and never reaches SQL. */
+function validateParams(request: Request): void {
+  for (const [name, value] of Object.entries(request.params)) {
+    const isValid = name.endsWith('Id') ? idSchema.safeParse(value).data === value : !value.includes('\0');
+    if (!isValid) throw createNotFoundError(name);
+  }
+}
+
+export function createApp(routes: Route[], context: ServerContext): Express {
+  const cache = createResponseCache();
+  const app = express();
+  app.set('trust proxy', context.settings.trustedProxyCount);
+  app.set('etag', false);
+  // Any origin may call the API: it authenticates with Bearer tokens, never with cookies.
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }), cors({ maxAge: 86_400 }));
+
+  for (const route of routes) {
+    const method = route.endpoint.method.toLowerCase() as Lowercase<Route['endpoint']['method']>;
+    app[method](route.endpoint.path, async (request, response) => {
+      validateParams(request);
+      const { status, headers, body } = await route.handleRequest(request, response, context, cache);
+      response
+        .status(status)
+        .set({ 'Cache-Control': 'private, no-store', ...headers })
+        .send(body);
+    });
+  }
+
+  app.use(() => {
+    throw createNotFoundError('Route');
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

@@ -1,0 +1,68 @@
+import sql, { empty } from 'sql-template-tag';
+import type { EndpointQuery } from '@homestand/domain/api/endpoint';
+import { LEAGUE_SEARCH_LIMIT, type leaguesApi } from '@homestand/domain/api/leagues';
+import { normalizeSearchText } from '@homestand/domain/common/text';
+import type { League, LeagueSummary, Season } from '@homestand/domain/leagues/league';
+import type { Database } from '../database/database.ts';
+import { buildSearchCondition, toJsonb } from '../database/fragments.ts';
+
+const SUMMARY_COLUMNS = sql`id, name, sport, logo_url AS "logoUrl", is_flash AS "isFlash"`;
+const LEAGUE_COLUMNS = sql`
+  ${SUMMARY_COLUMNS}, time_zone AS "timeZone", current_season_id AS "currentSeasonId",
+  settings, standings_rules AS "standingsRules"`;
+
+export function searchLeagues(
+  database: Database,
+  { sport, query }: EndpointQuery<typeof leaguesApi.searchLeagues>,
+): Promise<(LeagueSummary & { teamCount: number })[]> {
+  return database.queryRows(sql`
+    SELECT ${SUMMARY_COLUMNS}, (SELECT count(*) FROM division_entries WHERE season_id = current_season_id) AS "teamCount"
+    FROM leagues
+    WHERE NOT is_private
+      ${sport ? sql`AND sport = ${sport}` : empty}
+      ${query ? sql`AND ${buildSearchCondition(sql`search_name`, query)}` : empty}
+    ORDER BY search_name, id LIMIT ${LEAGUE_SEARCH_LIMIT}`);
+}
+
+export function getLeague(database: Database, leagueId: string): Promise<League> {
+  return database.queryRow(sql`SELECT ${LEAGUE_COLUMNS} FROM leagues WHERE id = ${leagueId}`);
+}
+
+/** Takes the row lock and advances updated_at by at least 1 ms, so its order is commit order whatever the clock does. */
+export function lockLeague(
+  transaction: Database,
+  leagueId: string,
+  now: Date,
+): Promise<League & { updatedAt: string }> {
+  return transaction.queryRow(sql`
+    UPDATE leagues SET updated_at = greatest(${now}, updated_at + interval '1 millisecond')
+    WHERE id = ${leagueId} RETURNING ${LEAGUE_COLUMNS}, updated_at AS "updatedAt"`);
+}
+
+export async function insertLeague(
+  transaction: Database,
+  league: Omit<League, 'logoUrl' | 'isFlash'>,
+  now: Date,
+): Promise<void> {
+  await transaction.execute(sql`
+    INSERT INTO leagues (id, name, search_name, sport, time_zone, settings, standings_rules, current_season_id, updated_at)
+    VALUES (
+      ${league.id}, ${league.name}, ${normalizeSearchText(league.name)}, ${league.sport}, ${league.timeZone},
+      ${toJsonb(league.settings)}, ${toJsonb(league.standingsRules)}, ${league.currentSeasonId}, ${now}
+    )`);
+}
+
+export async function insertStaffMember(transaction: Database, leagueId: string, userId: string): Promise<void> {
+  await transaction.execute(sql`
+    INSERT INTO league_members (league_id, user_id, role) VALUES (${leagueId}, ${userId}, 'staff')
+    ON CONFLICT (league_id, user_id) DO UPDATE SET role = 'staff'`);
+}
+
+export async function insertSeason(transaction: Database, leagueId: string, season: Season, now: Date): Promise<void> {
+  await transaction.execute(sql`
+    INSERT INTO seasons (id, league_id, name, created_at) VALUES (${season.id}, ${leagueId}, ${season.name}, ${now})`);
+}
+
+export function listSeasons(database: Database, leagueId: string): Promise<Season[]> {
+  return database.queryRows(sql`SELECT id, name FROM seasons WHERE league_id = ${leagueId} ORDER BY created_at DESC`);
+}

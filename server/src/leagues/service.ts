@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import type { EndpointBody } from '@homestand/domain/api/endpoint';
+import type { leaguesApi } from '@homestand/domain/api/leagues';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import type { ServerContext } from '../context.ts';
+import type { Database } from '../database/database.ts';
+import { listDivisions } from '../divisions/queries.ts';
+import { createNotFoundError, createValidationError } from '../http/errors.ts';
+import { listLeagueTeams } from '../teams/queries.ts';
+import { listVenues } from '../venues/queries.ts';
+import { getLeague, insertLeague, insertSeason, insertStaffMember, listSeasons } from './queries.ts';
+import { isValidTimeZone } from './timeZones.ts';
+
+export async function getLeagueDetail(database: Database, leagueId: string, seasonId: string): Promise<LeagueDetail> {
+  const seasons = await listSeasons(database, leagueId);
+  if (!seasons.some((season) => season.id === seasonId)) throw createNotFoundError('Season');
+  return {
+    ...(await getLeague(database, leagueId)),
+    seasons,
+    divisions: await listDivisions(database, leagueId, seasonId),
+    teams: await listLeagueTeams(database, leagueId, seasonId),
+    venues: await listVenues(database, leagueId),
+  };
+}
+
+export function createLeague(
+  context: ServerContext,
+  userId: string,
+  input: EndpointBody<typeof leaguesApi.createLeague>,
+): Promise<LeagueDetail> {
+  if (!isValidTimeZone(input.timeZone))
+    throw createValidationError({ timeZone: 'Choose a time zone, such as Europe/Madrid.' });
+  const rules = getSportRules(input.sport);
+  const now = context.clock.now();
+  const season = { id: randomUUID(), name: String(now.getUTCFullYear()) };
+  const league = {
+    ...input,
+    id: randomUUID(),
+    currentSeasonId: season.id,
+    settings: { ...rules.defaultSettings, ...input.settings },
+    standingsRules: { ...rules.defaultStandingsRules, ...input.standingsRules },
+  };
+  return context.database.runTransaction(async (transaction) => {
+    await insertLeague(transaction, league, now);
+    await insertSeason(transaction, league.id, season, now);
+    await insertStaffMember(transaction, league.id, userId);
+    return getLeagueDetail(transaction, league.id, season.id);
+  });
+}

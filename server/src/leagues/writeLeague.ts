@@ -1,0 +1,40 @@
+import type { League } from '@homestand/domain/leagues/league';
+import type { ServerContext } from '../context.ts';
+import type { Database } from '../database/database.ts';
+import { getGameChanges } from '../games/queries.ts';
+import { publishChange } from '../realtime/publish.ts';
+import { lockLeague } from './queries.ts';
+import { leagueTopic } from './topic.ts';
+
+/** Above this many changed games, subscribers get one message and fetch the changes. */
+const MAX_BROADCAST_GAMES = 20;
+
+export interface LeagueWrite {
+  transaction: Database;
+  league: League;
+  /** Set this on every game, team and venue row that the write changes: it is the `since` cursor. */
+  updatedAt: string;
+  now: Date;
+}
+
+/**
+ * Every change to a league's data runs in this transaction. It locks the league, advances its updated_at (which
+ * expires its cached responses) and notifies its subscribers at commit.
+ */
+export function writeLeague<Result>(
+  context: ServerContext,
+  leagueId: string,
+  callback: (write: LeagueWrite) => Promise<Result>,
+): Promise<Result> {
+  return context.database.runTransaction(async (transaction) => {
+    const now = context.clock.now();
+    const { updatedAt, ...league } = await lockLeague(transaction, leagueId, now);
+    const result = await callback({ transaction, league, updatedAt, now });
+
+    const changes = await getGameChanges(transaction, leagueId, updatedAt, MAX_BROADCAST_GAMES + 1);
+    const gameIds = changes.gameIds.length > MAX_BROADCAST_GAMES ? [] : changes.gameIds;
+    const requiresRefetch = gameIds.length === 0 || changes.hasDeletions;
+    await publishChange(transaction, leagueTopic, leagueId, { updatedAt, gameIds, requiresRefetch });
+    return result;
+  });
+}

@@ -1,0 +1,6 @@
+import path from 'node:path';
+
+// src/paths.ts and dist/main.js are both one level below the package root.
+const PACKAGE_DIRECTORY = path.resolve(import.meta.dirname, '..');
+
+export const MIGRATIONS_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'migrations');

@@ -1,0 +1,27 @@
+import sql from 'sql-template-tag';
+import type { Database } from '../database/database.ts';
+import type { Topic } from './topic.ts';
+
+export const NOTIFICATION_CHANNEL = 'homestand_changes';
+
+export type ChangeNotification =
+  { type: 'topic'; topicName: string; change: unknown } | { type: 'access'; userId: string };
+
+async function sendNotification(database: Database, notification: ChangeNotification): Promise<void> {
+  await database.execute(sql`SELECT pg_notify(${NOTIFICATION_CHANNEL}, ${JSON.stringify(notification)})`);
+}
+
+/** Reaches every server process at commit. A payload is limited to 8,000 bytes, so `change` holds ids only. */
+export function publishChange<Change>(
+  database: Database,
+  topic: Topic<Change>,
+  id: string,
+  change: Change,
+): Promise<void> {
+  return sendNotification(database, { type: 'topic', topicName: `${topic.prefix}:${id}`, change });
+}
+
+/** Makes every process check the user's open sockets and subscriptions again. */
+export function publishAccessChange(database: Database, userId: string): Promise<void> {
+  return sendNotification(database, { type: 'access', userId });
+}

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { emailSchema } from '@homestand/domain/api/auth';
+
+const MIN_SECRET_LENGTH = 32;
+const MIN_SECRET_DISTINCT_CHARACTERS = 8;
+
+const commaSeparatedSchema = z
+  .string()
+  .default('')
+  .transform((list) =>
+    list
+      .split(',')
+      .map((item) => item.trim())
+      .filter(Boolean),
+  );
+
+const environmentSchema = z
+  .object({
+    DATABASE_URL: z.string('is required'),
+    PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) URL' }),
+    JWT_SECRET: z
+      .string('is required')
+      .refine(
+        (secret) => secret.length >= MIN_SECRET_LENGTH && new Set(secret).size >= MIN_SECRET_DISTINCT_CHARACTERS,
+        `must be at least ${MIN_SECRET_LENGTH} random characters; generate one with "openssl rand -hex 32"`,
+      ),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp(s) URL' }),
+    MAIL_FROM: z.string('is required'),
+    OPERATOR_EMAILS: commaSeparatedSchema.pipe(z.array(emailSchema)),
+    TRUST_PROXY: z.coerce.number('must be the number of proxies in front of the server').int().min(0).default(0),
+  })
+  .transform((environment) => ({
+    databaseUrl: environment.DATABASE_URL,
+    port: environment.PORT,
+    host: environment.HOST,
+    publicUrl: environment.PUBLIC_URL.replace(/\/+$/, ''),
+    jwtSecret: environment.JWT_SECRET,
+    smtpUrl: environment.SMTP_URL,
+    mailFrom: environment.MAIL_FROM,
+    operatorEmails: environment.OPERATOR_EMAILS,
+    trustedProxyCount: environment.TRUST_PROXY,
+  }));
+
+export type Settings = z.output<typeof environmentSchema>;
+
+/** Throws one error that names every missing or invalid variable. An empty variable counts as unset. */
+export function parseSettings(environment: Record<string, string | undefined>): Settings {
+  const result = environmentSchema.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  );
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`);
+  throw new Error(`Invalid settings. ${problems.join('; ')}`);
+}

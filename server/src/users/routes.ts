@@ -1,0 +1,13 @@
+import { usersApi } from '@homestand/domain/api/users';
+import { allowSignedIn } from '../access/policies.ts';
+import { defineRoute, type Route } from '../http/route.ts';
+import { updateUser } from './queries.ts';
+import { getUser } from './service.ts';
+
+export const userRoutes: Route[] = [
+  defineRoute(usersApi.getCurrentUser, allowSignedIn, ({ session }, context) => getUser(context, session.userId)),
+  defineRoute(usersApi.updateCurrentUser, allowSignedIn, async ({ session, body }, context) => {
+    await updateUser(context.database, session.userId, body);
+    return getUser(context, session.userId);
+  }),
+];

@@ -1,0 +1,72 @@
+import sql from 'sql-template-tag';
+import { expect, test } from 'vitest';
+import { authApi } from '@homestand/domain/api/auth';
+import { TEST_LOGINS } from '../../dev/testLogins.ts';
+import { ROUTES } from '../src/features.ts';
+import { startTestBackend } from './support/backend.ts';
+import { createEmail, createTestLeague } from './support/leagues.ts';
+import { createRouteParams } from './support/routeParams.ts';
+
+const backend = await startTestBackend();
+const getRouteName = ({ endpoint }) => `${endpoint.method} ${endpoint.path}`;
+
+const outsiders = [
+  { name: 'guest', client: backend.guest, roles: [] },
+  { name: 'member', client: await backend.signIn(createEmail()), roles: ['signedIn'] },
+  { name: 'operator', client: await backend.signIn(TEST_LOGINS.operator), roles: ['signedIn', 'operator'] },
+  { name: 'staff of another league', client: (await createTestLeague(backend)).staff, roles: ['signedIn'] },
+];
+
+async function createFixture() {
+  const testLeague = await createTestLeague(backend);
+  const callers = [
+    ...outsiders,
+    { name: 'captain of another team', client: await testLeague.addTeamMember('Delta'), roles: ['signedIn'] },
+    {
+      name: 'team member',
+      client: await testLeague.addTeamMember('Alpha', 'teamMember'),
+      roles: ['signedIn', 'teamMember'],
+    },
+    { name: 'captain', client: await testLeague.addTeamMember('Alpha'), roles: ['signedIn', 'captain'] },
+    { name: 'staff', client: testLeague.staff, roles: ['signedIn', 'staff'] },
+  ];
+  return { testLeague, callers };
+}
+
+const sharedFixture = await createFixture();
+// Signing out would revoke the shared tokens; auth.test.ts covers it.
+const routes = ROUTES.filter(({ endpoint }) => endpoint !== authApi.signOut);
+
+test.each(routes.map((route) => [getRouteName(route), route]))(
+  '%s admits exactly its declared audience',
+  async (_name, { endpoint, policy }) => {
+    const isDestructive = endpoint.method === 'DELETE' && /:(leagueId|teamId)$/.test(endpoint.path);
+    const { testLeague, callers } = isDestructive ? await createFixture() : sharedFixture;
+    for (const { name, client, roles } of callers) {
+      const { status } = await client.sendRequest(endpoint, { params: await createRouteParams(testLeague, endpoint) });
+      const isAdmitted = policy.audience.some((audience) => ['anyone', 'viewer', ...roles].includes(audience));
+      if (isAdmitted) expect([401, 403, 500], name).not.toContain(status);
+      else expect(status, name).toBe(client.token ? 403 : 401);
+    }
+  },
+);
+
+test('guests can call no other write than these', () => {
+  const publicWrites = ROUTES.filter(
+    ({ endpoint, policy }) =>
+      endpoint.method !== 'GET' && policy.audience.some((audience) => ['anyone', 'viewer'].includes(audience)),
+  );
+  expect(publicWrites.map(getRouteName)).toEqual(['POST /auth/code', 'POST /auth/verify']);
+});
+
+test("a private league's data is refused to everyone outside it", async () => {
+  const testLeague = await createTestLeague(backend);
+  await backend.context.database.execute(sql`UPDATE leagues SET is_private = true WHERE id = ${testLeague.league.id}`);
+  for (const route of ROUTES.filter(({ policy }) => policy.audience.includes('viewer'))) {
+    const params = await createRouteParams(testLeague, route.endpoint);
+    for (const { name, client } of outsiders) {
+      const { status } = await client.sendRequest(route.endpoint, { params });
+      expect(status, `${getRouteName(route)} as ${name}`).toBe(client.token ? 403 : 401);
+    }
+  }
+});
