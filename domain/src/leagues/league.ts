@@ -43,3 +43,9 @@ export const leagueDetailSchema = leagueSchema
   })
   .meta({ id: 'League' });
 export type LeagueDetail = z.infer<typeof leagueDetailSchema>;
+
+/** The division's name, with its category when another of `divisions` has the same name. */
+export function getDivisionLabel({ id, name, category }: Division, divisions: readonly Division[]): string {
+  const isAmbiguous = divisions.some((other) => other.id !== id && other.name === name);
+  return isAmbiguous && category ? `${name} (${category})` : name;
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+import type { PagerProps, PlatformAdapters } from '@/platform/PlatformAdapters';
+
+const TOKEN_KEY = 'token';
+
+function BrowserPager({ selectedIndex, children }: PagerProps): ReactNode {
+  return children.map((page, index) => (
+    <View key={page.key} style={{ flex: 1, display: index === selectedIndex ? 'flex' : 'none' }}>
+      {page}
+    </View>
+  ));
+}
+
+export const browserAdapters: PlatformAdapters = {
+  tokenStorage: {
+    readToken: () => Promise.resolve(localStorage.getItem(TOKEN_KEY)),
+    writeToken: (token) => Promise.resolve(localStorage.setItem(TOKEN_KEY, token)),
+    deleteToken: () => Promise.resolve(localStorage.removeItem(TOKEN_KEY)),
+  },
+  Pager: BrowserPager,
+  SheetTextInput: TextInput,
+};

@@ -1,0 +1,36 @@
+import type { Game } from './game.ts';
+
+function compareText(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
+/** By start time, with undated games last. */
+export function compareBySchedule(first: Game, second: Game): number {
+  return compareText(first.startAt ?? 'z', second.startAt ?? 'z') || compareText(first.id, second.id);
+}
+
+/** Keeps the newest copy of each game, in schedule order. An unchanged game keeps its identity. */
+export function mergeGames(
+  games: readonly Game[],
+  changedGames: readonly Game[],
+  deletedIds: readonly string[] = [],
+): Game[] {
+  const gamesById = new Map(games.map((game) => [game.id, game]));
+  for (const game of changedGames) {
+    if (game.updatedAt > (gamesById.get(game.id)?.updatedAt ?? '')) gamesById.set(game.id, game);
+  }
+  for (const id of deletedIds) gamesById.delete(id);
+  return [...gamesById.values()].sort(compareBySchedule);
+}
+
+/** Up to `count` consecutive games around nowMs. `games` must be in schedule order. */
+export function selectNearestGames(games: readonly Game[], nowMs: number, count: number): Game[] {
+  const now = new Date(nowMs).toISOString();
+  const pastCount = games.filter((game) => game.startAt !== null && game.startAt < now).length;
+  const startIndex = Math.max(0, Math.min(pastCount - Math.floor(count / 2), games.length - count));
+  return games.slice(startIndex, startIndex + count);
+}
+
+export function isGameInDivision(game: Pick<Game, 'divisionId' | 'awayDivisionId'>, divisionId: string): boolean {
+  return game.divisionId === divisionId || game.awayDivisionId === divisionId;
+}

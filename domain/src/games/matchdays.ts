@@ -1,0 +1,71 @@
+import { groupBy } from '../common/collections.ts';
+import { capitalizeText } from '../common/text.ts';
+import { formatVenueDate, getVenueDate } from '../common/venueTime.ts';
+import { getSportRules } from '../sports/registry.ts';
+import type { Game } from './game.ts';
+
+const DAY_MS = 86_400_000;
+
+type DatedGame = Game & { startAt: string };
+
+/** The games of one named round, one numbered matchday, or one date when they have neither. */
+export interface Matchday {
+  key: string;
+  /** Null when the matchday is known only by its date. */
+  name: string | null;
+  games: Game[];
+  /** The median game dates the matchday, so one rescheduled game does not move it. */
+  medianGame: DatedGame | undefined;
+}
+
+function getMatchdayName(game: Game): string | null {
+  if (game.roundName !== null) return game.roundName;
+  return game.matchday === null ? null : `${capitalizeText(getSportRules(game.sport).terms.matchday)} ${game.matchday}`;
+}
+
+function isDated(game: Game): game is DatedGame {
+  return game.startAt !== null;
+}
+
+function getGameDate(game: DatedGame): string {
+  return getVenueDate(game.startAt, game.utcOffsetMinutes);
+}
+
+/** `games` must be in schedule order. Matchdays come in date order, with undated ones last. */
+export function groupByMatchday(games: readonly Game[]): Matchday[] {
+  const getStartMs = ({ medianGame }: Matchday): number =>
+    medianGame ? Date.parse(medianGame.startAt) : Number.MAX_SAFE_INTEGER;
+  return [...groupBy(games, (game) => getMatchdayName(game) ?? (isDated(game) ? getGameDate(game) : ''))]
+    .map(([key, matchdayGames]) => {
+      const datedGames = matchdayGames.filter(isDated);
+      const name = matchdayGames[0] ? getMatchdayName(matchdayGames[0]) : null;
+      return { key, name, games: matchdayGames, medianGame: datedGames[Math.floor((datedGames.length - 1) / 2)] };
+    })
+    .sort((first, second) => getStartMs(first) - getStartMs(second));
+}
+
+/** The matchday with a game today, else the first from yesterday on, else the last. -1 when there is none. */
+export function findCurrentMatchdayIndex(matchdays: readonly Matchday[], nowMs: number): number {
+  const isToday = (game: Game): boolean =>
+    isDated(game) && getGameDate(game) === getVenueDate(nowMs, game.utcOffsetMinutes);
+  // A game that nobody finished must not hold the list on an old matchday.
+  const isInPlay = (game: Game): boolean => game.status === 'live' && nowMs - Date.parse(game.updatedAt) < DAY_MS;
+  const isRecentOrLater = ({ medianGame }: Matchday): boolean =>
+    medianGame !== undefined && getGameDate(medianGame) >= getVenueDate(nowMs - DAY_MS, medianGame.utcOffsetMinutes);
+  const candidateIndexes = [
+    matchdays.findIndex(({ games }) => games.some(isInPlay)),
+    matchdays.findIndex(({ games }) => games.some(isToday)),
+    matchdays.findIndex(isRecentOrLater),
+    matchdays.findLastIndex(({ medianGame }) => medianGame),
+  ];
+  return candidateIndexes.find((index) => index >= 0) ?? matchdays.length - 1;
+}
+
+/** "Matchday 7" with the detail "Sat 9 Jan", or the date alone. */
+export function describeMatchday(
+  { name, medianGame }: Matchday,
+  nowMs: number,
+): { title: string; detail: string | null } {
+  const date = medianGame ? formatVenueDate(medianGame.startAt, medianGame.utcOffsetMinutes, nowMs) : 'No date yet';
+  return name === null ? { title: date, detail: null } : { title: name, detail: date };
+}

@@ -1,0 +1,1 @@
+export { exportWebBuild as default } from '../../dev/web/exportWebBuild.ts';

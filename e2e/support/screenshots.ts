@@ -1,0 +1,39 @@
+import { mkdir } from 'node:fs/promises';
+import sharp from 'sharp';
+import { loadDemoData } from '../../dev/demo/loadDemoData.ts';
+import { test as base } from './fixtures.ts';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const GAP = 12;
+const LARGE_PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 568 };
+export const TABLET = { width: 820, height: 1180 };
+
+export const test = base.extend({
+  demo: [async ({ backend }, provide) => provide(await loadDemoData(backend)), { scope: 'worker', timeout: 300_000 }],
+});
+
+/** Writes screenshots/<name>.png: the current screen at each viewport, light and dark, side by side. */
+export async function captureScreen(page, name, viewports = [LARGE_PHONE, SMALL_PHONE]) {
+  const initialViewport = page.viewportSize();
+  const layers = [];
+  let left = 0;
+  for (const viewport of viewports) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['light', 'dark']) {
+      await page.emulateMedia({ colorScheme });
+      // Lists and sheets measure themselves over several frames.
+      await page.waitForTimeout(350);
+      layers.push({ input: await page.screenshot(), left, top: 0 });
+      left += viewport.width + GAP;
+    }
+  }
+  await page.setViewportSize(initialViewport);
+  await page.emulateMedia({ colorScheme: 'light' });
+
+  const height = Math.max(...viewports.map((viewport) => viewport.height));
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  await sharp({ create: { width: left - GAP, height, channels: 3, background: '#808080' } })
+    .composite(layers)
+    .toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
+}

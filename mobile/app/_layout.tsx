@@ -1,0 +1,63 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import * as SystemUI from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AccountSheet } from '@/components/account/AccountSheet';
+import { OfflineBarLayout } from '@/components/navigation/OfflineBar';
+import { Screen } from '@/components/navigation/Screen';
+import { TabBar } from '@/components/navigation/TabBar';
+import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { layout } from '@/constants/theme';
+import { useColors, useThemeName } from '@/contexts/theme';
+import { useUserRefresh } from '@/hooks/useUserRefresh';
+import { clearCachedData } from '@/services/session';
+
+/** Puts the tabs beneath a screen that a link opens at cold start. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  useEffect(() => SplashScreen.hide(), []);
+  // Cached data may be the cause, and it can always be downloaded again.
+  const action = { label: 'Try again', onPress: () => void clearCachedData().then(retry) };
+  return (
+    <Screen>
+      <EmptyState
+        icon="alert-outline"
+        title="Something went wrong"
+        message="This screen couldn't be shown."
+        action={action}
+      />
+    </Screen>
+  );
+}
+
+export default function RootLayout(): ReactNode {
+  const { page } = useColors();
+  const isDark = useThemeName() === 'dark';
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  useUserRefresh();
+  useEffect(() => SplashScreen.hide(), []);
+  useEffect(() => void SystemUI.setBackgroundColorAsync(page), [page]);
+
+  return (
+    <GestureHandlerRootView style={[layout.fill, { backgroundColor: page }]}>
+      <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: page } }}>
+        <StatusBar style={isDark ? 'light' : 'dark'} />
+        <BottomSheetModalProvider>
+          <OfflineBarLayout>
+            <Stack screenOptions={{ headerShown: false }} />
+          </OfflineBarLayout>
+          <TabBar />
+          <AccountSheet />
+        </BottomSheetModalProvider>
+        <ConfirmationDialog />
+        <ToastHost />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

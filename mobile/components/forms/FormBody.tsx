@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HAIRLINE, layout, SPACING } from '@/constants/theme';
+import { createStyleHook } from '@/contexts/theme';
+import type { FormStatus } from '@/hooks/useApiForm';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { SubmitButton } from './SubmitButton';
+
+/** Holds a screen's main action above the home bar. */
+export function Footer({ children }: { children: ReactNode }): ReactNode {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
+  return <View style={[layout.stack, useStyles().footer, { paddingBottom }]}>{children}</View>;
+}
+
+interface FormBodyProps {
+  form: FormStatus;
+  submitLabel: string;
+  children: ReactNode;
+}
+
+/** The body of a form inside `<Screen avoidsKeyboard>`: scrolling fields, a fixed submit button and a discard guard. */
+export function FormBody({ form, submitLabel, children }: FormBodyProps): ReactNode {
+  useDiscardGuard(form.hasUnsavedChanges);
+  return (
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[layout.sections, useStyles().fields]}>
+        {children}
+      </ScrollView>
+      <Footer>
+        <SubmitButton form={form} label={submitLabel} />
+      </Footer>
+    </>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  fields: { padding: SPACING.gutter, paddingBottom: SPACING.section },
+  footer: { padding: SPACING.gutter, borderTopWidth: HAIRLINE, borderColor: colors.separator },
+}));

@@ -1,0 +1,105 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Side } from '@homestand/domain/common/sides';
+import { hasScore, type Game } from '@homestand/domain/games/game';
+import { formatMatchup, getResultNote, getStatusLabel, hasLost } from '@homestand/domain/games/gameLabels';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { Crest } from '@/components/teams/Crest';
+import { TeamName } from '@/components/teams/TeamName';
+import { Icon } from '@/components/ui/Icon';
+import { SkeletonBlock, SkeletonGroup } from '@/components/ui/Skeleton';
+import { Card, TouchableCard } from '@/components/ui/Surfaces';
+import { Text } from '@/components/ui/Text';
+import { HAIRLINE, layout, RADII, SPACING } from '@/constants/theme';
+import { createStyleHook } from '@/contexts/theme';
+import { useStartLabels } from '@/hooks/useStartLabels';
+import { openGame } from '@/services/navigation';
+import { GameStatus } from './GameStatus';
+import { VenueLine } from './VenueLine';
+
+function SideRow({ game, side }: { game: Game; side: Side }): ReactNode {
+  const styles = useStyles();
+  const team = game[`${side}Team`];
+  const color = hasLost(game, side) || game.status === 'cancelled' ? 'tertiary' : 'primary';
+  return (
+    <View style={[layout.row, styles.side]}>
+      <Crest owner={team} size={24} />
+      <View style={[layout.tightRow, layout.fill]}>
+        <TeamName name={team.name} color={color} />
+      </View>
+      {hasScore(game) && (
+        <Text variant="title" color={color} align="right">
+          {game[`${side}Score`]}
+        </Text>
+      )}
+      <View style={styles.winnerMark}>{game.outcome === side && <Icon name="caret-back" size={12} />}</View>
+    </View>
+  );
+}
+
+interface GameCardProps {
+  game: Game;
+  /** A line above the teams, such as the division or the league. */
+  caption?: string;
+}
+
+/** The stacked card of every sport. Memoised, so a score change renders one card. */
+export const GameCard = memo(function GameCard({ game, caption }: GameCardProps): ReactNode {
+  const styles = useStyles();
+  const start = useStartLabels(game);
+  const status = game.status === 'scheduled' ? [start?.date, start?.time] : [getStatusLabel(game), getResultNote(game)];
+  const label = [formatMatchup(game), ...status, game.venue?.name, game.venue?.note].filter(Boolean).join(', ');
+  return (
+    <TouchableCard aria-label={label} onPress={() => openGame(game.id)} style={styles.card}>
+      {Boolean(caption) && (
+        <Text variant="label" color="tertiary" numberOfLines={1}>
+          {caption}
+        </Text>
+      )}
+      <View style={styles.body}>
+        <View style={[layout.fill, layout.tightStack]}>
+          {getSportRules(game.sport).sideOrder.map((side) => (
+            <SideRow key={side} game={game} side={side} />
+          ))}
+        </View>
+        <View style={[layout.center, styles.status]}>
+          <GameStatus game={game} />
+        </View>
+      </View>
+      {game.venue && <VenueLine venue={game.venue} />}
+    </TouchableCard>
+  );
+});
+
+export function GameCardSkeletons({ count = 5 }: { count?: number }): ReactNode {
+  return (
+    <SkeletonGroup count={count}>
+      <Card style={layout.row}>
+        <View style={[layout.fill, layout.stack]}>
+          {[140, 110].map((width) => (
+            <View key={width} style={layout.row}>
+              <SkeletonBlock width={24} height={24} radius={RADII.full} />
+              <SkeletonBlock width={width} />
+            </View>
+          ))}
+          <SkeletonBlock width={170} height={8} />
+        </View>
+        <SkeletonBlock width={52} height={28} />
+      </Card>
+    </SkeletonGroup>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  card: { gap: 6, paddingVertical: 10 },
+  body: { flexDirection: 'row' },
+  side: { minHeight: 28 },
+  winnerMark: { width: 12, marginLeft: -SPACING.tight, marginRight: -2 },
+  status: {
+    width: 76,
+    marginRight: -SPACING.inner,
+    paddingLeft: SPACING.tight,
+    borderLeftWidth: HAIRLINE,
+    borderColor: colors.separator,
+  },
+}));

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Game } from '@homestand/domain/games/game';
+import { getResultNote, getStatusLabel } from '@homestand/domain/games/gameLabels';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { layout } from '@/constants/theme';
+import { useStartLabels } from '@/hooks/useStartLabels';
+
+function Detail({ text }: { text: string | null | undefined }): ReactNode {
+  if (!text) return null;
+  return (
+    <Text variant="caption" color="secondary" align="center">
+      {text}
+    </Text>
+  );
+}
+
+export function LiveMark(): ReactNode {
+  return (
+    <View style={layout.tightRow}>
+      <Icon name="ellipse" size={8} color="red" />
+      <Text variant="bodyStrong" color="red">
+        Live
+      </Text>
+    </View>
+  );
+}
+
+/** When a game starts, how far it has got, or how it ended, as a centred column. */
+export function GameStatus({ game }: { game: Game }): ReactNode {
+  const start = useStartLabels(game);
+  if (game.status === 'live') {
+    return (
+      <View style={layout.center}>
+        <LiveMark />
+        <Detail text={game.liveStatus?.periodLabel} />
+      </View>
+    );
+  }
+  if (game.status === 'scheduled') {
+    return (
+      <View style={layout.center}>
+        <Detail text={start?.date ?? 'No date yet'} />
+        {start && <Text variant="rowStrong">{start.time}</Text>}
+        <Detail text={start?.zone} />
+      </View>
+    );
+  }
+  return (
+    <View style={layout.center}>
+      <Text variant="bodyStrong" color={game.status === 'postponed' ? 'orange' : 'secondary'} align="center">
+        {getStatusLabel(game)}
+      </Text>
+      {game.status === 'final' && <Detail text={getResultNote(game)} />}
+      {game.status !== 'postponed' && <Detail text={start?.date} />}
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { LEAGUE_SEARCH_LIMIT, leaguesApi } from '@homestand/domain/api/leagues';
+import { formatCount } from '@homestand/domain/common/text';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { SPORTS, type Sport } from '@homestand/domain/sports/sport';
+import { SearchField } from '@/components/forms/SearchField';
+import { Crest } from '@/components/teams/Crest';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { ScreenList } from '@/components/ui/Lists';
+import { Notice } from '@/components/ui/Notice';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { SelectorStrip } from '@/components/ui/SelectorStrip';
+import { Separator } from '@/components/ui/Surfaces';
+import { layout } from '@/constants/theme';
+import { SEARCH_QUERY_OPTIONS, useApiQuery } from '@/hooks/useApiQuery';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { openLeague } from '@/services/navigation';
+
+const SPORT_OPTIONS = [
+  { value: undefined, label: 'All' },
+  ...SPORTS.map((sport) => ({ value: sport, label: getSportRules(sport).name })),
+];
+
+export function LeagueFinder({ initialSport }: { initialSport: Sport | undefined }): ReactNode {
+  const [sport, setSport] = useState(initialSport);
+  const [searchText, setSearchText] = useState('');
+  const searchQuery = useDebouncedValue(searchText.trim());
+  const query = useApiQuery(
+    leaguesApi.searchLeagues,
+    { query: { sport, query: searchQuery } },
+    searchQuery ? SEARCH_QUERY_OPTIONS : {},
+  );
+
+  return (
+    <>
+      <View style={[layout.gutter, layout.tightStack]}>
+        <SearchField label="Search leagues" value={searchText} onChangeText={setSearchText} />
+        <SelectorStrip label="Sport" options={SPORT_OPTIONS} value={sport} onChange={setSport} />
+      </View>
+      <QueryBoundary query={query}>
+        {({ leagues }) => (
+          <ScreenList
+            data={leagues}
+            keyExtractor={(league) => league.id}
+            ItemSeparatorComponent={Separator}
+            renderItem={({ item: league }) => (
+              <ListRow
+                leading={<Crest owner={league} size={40} />}
+                title={league.name}
+                subtitle={`${getSportRules(league.sport).name} · ${formatCount(league.teamCount, 'team')}`}
+                onPress={() => openLeague(league.id)}
+              />
+            )}
+            ListEmptyComponent={
+              <EmptyState
+                icon="search-outline"
+                title="No leagues found"
+                message={
+                  searchQuery
+                    ? 'Check the spelling, or ask your league for its link.'
+                    : 'No league has been set up here yet.'
+                }
+                action={sport && { label: 'Search all sports', onPress: () => setSport(undefined) }}
+              />
+            }
+            ListFooterComponent={
+              leagues.length === LEAGUE_SEARCH_LIMIT ? (
+                <Notice message="There are more leagues. Search by name to find yours." />
+              ) : null
+            }
+          />
+        )}
+      </QueryBoundary>
+    </>
+  );
+}

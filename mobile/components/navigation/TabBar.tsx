@@ -1,0 +1,61 @@
+import { BlurView } from 'expo-blur';
+import { useSegments } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { HAIRLINE, layout, TAB_BAR_HEIGHT } from '@/constants/theme';
+import { createStyleHook, useThemeName } from '@/contexts/theme';
+import { navigateToTab } from '@/services/navigation';
+
+const TABS = [{ name: 'games', label: 'Games', icon: 'calendar' }] as const;
+
+/** Drawn over the stack, so that it stays on the screens of the (browse) group as well as on the tabs. */
+export function TabBar(): ReactNode {
+  const styles = useStyles();
+  const themeName = useThemeName();
+  const insets = useSafeAreaInsets();
+  const [group, routeName] = useSegments() as string[];
+  const [selectedName, setSelectedName] = useState<string>(TABS[0].name);
+  if (group === '(tabs)' && routeName && routeName !== selectedName) setSelectedName(routeName);
+  if (group !== '(tabs)' && group !== '(browse)') return null;
+
+  return (
+    <BlurView tint={themeName} intensity={60} style={styles.blur}>
+      <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {TABS.map(({ name, label, icon }) => {
+          const isSelected = name === selectedName;
+          const color = isSelected ? 'primary' : 'tertiary';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigateToTab(`/${name}`)}
+              style={[layout.center, styles.tab]}
+            >
+              <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+              <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </BlurView>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  blur: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    borderTopWidth: HAIRLINE,
+    borderColor: colors.separator,
+    backgroundColor: colors.tabBarTint,
+  },
+  tab: { flex: 1, maxWidth: 140, height: TAB_BAR_HEIGHT, gap: 2 },
+}));

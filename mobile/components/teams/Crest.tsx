@@ -1,0 +1,56 @@
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getDefaultColor, getInitials } from '@homestand/domain/teams/identity';
+import { Text } from '@/components/ui/Text';
+import { createTextStyle, FONTS, HAIRLINE, layout, RADII } from '@/constants/theme';
+import { createStyleHook } from '@/contexts/theme';
+import { resolveApiUrl } from '@/services/apiClient';
+
+interface CrestProps {
+  /** A team or a league. */
+  owner: { id: string; name: string; logoUrl: string | null; color?: string };
+  size: number;
+}
+
+/** The logo on a white disc. Without one, while it loads and if it fails, initials on the owner's colour. */
+export function Crest({ owner, size }: CrestProps): ReactNode {
+  const styles = useStyles();
+  // The URL, not a flag: list cells are recycled.
+  const [loadedUrl, setLoadedUrl] = useState<string>();
+  const { logoUrl, color = getDefaultColor(owner.id) } = owner;
+  const isLogoShown = logoUrl === loadedUrl;
+  return (
+    <View
+      aria-hidden
+      style={[layout.center, styles.disc, { width: size, height: size }, !isLogoShown && { backgroundColor: color }]}
+    >
+      {!isLogoShown && (
+        <Text color="white" allowFontScaling={false} style={createTextStyle(Math.max(11, size * 0.4), FONTS.bold)}>
+          {getInitials(owner.name)}
+        </Text>
+      )}
+      {logoUrl !== null && (
+        <Image
+          source={resolveApiUrl(logoUrl)}
+          alt=""
+          recyclingKey={logoUrl}
+          contentFit="contain"
+          cachePolicy="memory-disk"
+          onLoad={() => setLoadedUrl(logoUrl)}
+          style={[StyleSheet.absoluteFill, { margin: size * 0.13 }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  disc: {
+    borderRadius: RADII.full,
+    borderWidth: HAIRLINE,
+    borderColor: colors.separator,
+    backgroundColor: colors.white,
+    overflow: 'hidden',
+  },
+}));

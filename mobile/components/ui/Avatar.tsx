@@ -1,0 +1,41 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getInitials } from '@homestand/domain/teams/identity';
+import { Text } from './Text';
+import { createTextStyle, FONTS, HAIRLINE, layout, RADII } from '@/constants/theme';
+import { createStyleHook } from '@/contexts/theme';
+import { resolveApiUrl } from '@/services/apiClient';
+
+interface AvatarProps {
+  person: { name: string; photoUrl?: string | null };
+  size: number;
+}
+
+/** A person's photo over their initials. */
+export function Avatar({ person: { name, photoUrl }, size }: AvatarProps): ReactNode {
+  return (
+    <View aria-hidden style={[layout.center, useStyles().disc, { width: size, height: size }]}>
+      <Text
+        color="secondary"
+        allowFontScaling={false}
+        style={createTextStyle(Math.max(11, size * 0.36), FONTS.semiBold)}
+      >
+        {getInitials(name)}
+      </Text>
+      {photoUrl ? (
+        <Image source={resolveApiUrl(photoUrl)} alt="" recyclingKey={photoUrl} style={StyleSheet.absoluteFill} />
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  disc: {
+    borderRadius: RADII.full,
+    borderWidth: HAIRLINE,
+    borderColor: colors.separator,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+}));

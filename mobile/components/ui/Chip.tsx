@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { createStyleHook } from '@/contexts/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  icon?: IconName;
+  /** Makes the chip a toggle. */
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+/** An outlined pill, for a shortcut or a filter. */
+export function Chip({ label, icon, isSelected, onPress }: ChipProps): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? 'page' : 'primary';
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[layout.row, styles.pill, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text color={color} numberOfLines={1}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  pill: {
+    minHeight: 34,
+    gap: 6,
+    paddingHorizontal: SPACING.gutter,
+    borderRadius: RADII.full,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+}));

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { layout, RADII, SPACING } from '@/constants/theme';
+import { createStyleHook } from '@/contexts/theme';
+import { useConfirmation } from '@/store/confirmation';
+import { Button } from './Button';
+import { Text } from './Text';
+
+/** Mounted once, in the root layout. Call requestConfirmation to show it. */
+export function ConfirmationDialog(): ReactNode {
+  const styles = useStyles();
+  const pending = useConfirmation((state) => state.pending);
+  if (!pending) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={() => pending.resolve(false)}
+    >
+      <View style={[layout.fill, layout.center, styles.scrim]}>
+        <View role="alertdialog" aria-label={pending.title} style={[layout.stack, styles.dialog]}>
+          <Text role="heading" variant="heading" align="center">
+            {pending.title}
+          </Text>
+          {Boolean(pending.message) && (
+            <ScrollView alwaysBounceVertical={false} style={styles.message}>
+              <Text color="secondary" align="center">
+                {pending.message}
+              </Text>
+            </ScrollView>
+          )}
+          <View style={layout.row}>
+            <Button
+              variant="outlined"
+              label={pending.cancelLabel ?? 'Cancel'}
+              onPress={() => pending.resolve(false)}
+              style={styles.button}
+            />
+            <Button
+              variant={pending.isDestructive ? 'destructive' : 'primary'}
+              label={pending.confirmLabel}
+              onPress={() => pending.resolve(true)}
+              style={styles.button}
+            />
+          </View>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  scrim: { padding: SPACING.section, backgroundColor: colors.scrim },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    maxHeight: '90%',
+    padding: SPACING.section,
+    borderRadius: RADII.dialog,
+    backgroundColor: colors.card,
+  },
+  message: { flexGrow: 0 },
+  button: { flex: 1, alignSelf: 'stretch', borderRadius: RADII.full, paddingHorizontal: SPACING.inner },
+}));

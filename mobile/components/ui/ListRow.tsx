@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout, SPACING, type ColorRole } from '@/constants/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'role' | 'aria-checked'> {
+  title: string;
+  subtitle?: string | null;
+  color?: ColorRole;
+  icon?: IconName;
+  /** A crest or photo in place of the icon. */
+  leading?: ReactNode;
+  /** Part of the row's tap target. Default: a chevron when the row has onPress and no control. */
+  trailing?: ReactNode;
+  /** A button or switch beside the row's tap target. */
+  control?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  color,
+  icon,
+  leading,
+  trailing,
+  control,
+  ...touchProps
+}: ListRowProps): ReactNode {
+  const Container = touchProps.onPress ? Touchable : View;
+  const hasChevron = trailing === undefined && !control && touchProps.onPress;
+  return (
+    <View style={layout.tightRow}>
+      <Container style={[layout.row, styles.content]} {...touchProps}>
+        {icon ? <Icon name={icon} color={color} /> : leading}
+        <View style={layout.fill}>
+          <Text variant="row" color={color} numberOfLines={2}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="secondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {hasChevron ? <Icon name="chevron-forward" size={18} color="tertiary" /> : trailing}
+      </Container>
+      {control}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, minHeight: 52, gap: SPACING.gutter, paddingVertical: SPACING.inner },
+});

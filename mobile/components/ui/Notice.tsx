@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { layout } from '@/constants/theme';
+import { useColors } from '@/contexts/theme';
+import { Icon } from './Icon';
+import { Card } from './Surfaces';
+import { Text } from './Text';
+
+const TONES = {
+  info: { icon: 'information-circle-outline', color: 'secondary', fill: 'card' },
+  warning: { icon: 'warning-outline', color: 'orange', fill: 'card' },
+  error: { icon: 'alert-circle-outline', color: 'red', fill: 'errorFill' },
+} as const;
+
+interface NoticeProps {
+  message: string;
+  tone?: keyof typeof TONES;
+  action?: ReactNode;
+}
+
+export function Notice({ message, tone = 'info', action }: NoticeProps): ReactNode {
+  const { icon, color, fill } = TONES[tone];
+  return (
+    <Card role={tone === 'error' ? 'alert' : undefined} style={[layout.row, { backgroundColor: useColors()[fill] }]}>
+      <Icon name={icon} size={20} color={color} />
+      <Text color={color} style={layout.fill}>
+        {message}
+      </Text>
+      {action}
+    </Card>
+  );
+}

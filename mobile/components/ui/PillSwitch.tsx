@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { createStyleHook } from '@/contexts/theme';
+import type { SelectionProps } from './options';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A segmented control for two to four short options. */
+export function PillSwitch<Value>({ label, options, value, onChange }: SelectionProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[layout.center, styles.segment, isSelected && styles.selected]}
+          >
+            <Text variant="bodyStrong" color={isSelected ? 'page' : 'secondary'} align="center" numberOfLines={2}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  track: { flexDirection: 'row', borderRadius: RADII.full, backgroundColor: colors.card },
+  segment: { flex: 1, minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.inner, borderRadius: RADII.full },
+  selected: { backgroundColor: colors.primary },
+}));

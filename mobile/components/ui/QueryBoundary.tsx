@@ -1,0 +1,73 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/constants/theme';
+import { NetworkError } from '@/services/apiClient';
+import { getErrorMessage, hasErrorCode } from '@/services/errorMessages';
+import { navigateToTab } from '@/services/navigation';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { SkeletonRows } from './Skeleton';
+
+interface QueryErrorProps {
+  query: Pick<UseQueryResult<unknown>, 'error' | 'refetch'>;
+  /** Replaces parts of the default 404 state. */
+  notFound?: Partial<EmptyStateProps>;
+}
+
+export function QueryError({ query, notFound }: QueryErrorProps): ReactNode {
+  const { error } = query;
+  if (hasErrorCode(error, 'not_found')) {
+    const action = { label: 'Go to Games', onPress: () => navigateToTab('/games') };
+    return (
+      <EmptyState
+        icon="search-outline"
+        title="Not found"
+        message="It may have been deleted, or the link is incomplete."
+        action={action}
+        {...notFound}
+      />
+    );
+  }
+  const message = getErrorMessage(error);
+  if (hasErrorCode(error, 'forbidden'))
+    return <EmptyState icon="lock-closed-outline" title="No access" message={message} />;
+  const action = { label: 'Try again', onPress: () => void query.refetch() };
+  if (hasErrorCode(error, 'unauthenticated')) {
+    return (
+      <EmptyState
+        icon="person-outline"
+        title="Sign in needed"
+        message={message}
+        action={{ ...action, label: 'Sign in' }}
+      />
+    );
+  }
+  return error instanceof NetworkError ? (
+    <EmptyState icon="cloud-offline-outline" title="No connection" message={message} action={action} />
+  ) : (
+    <EmptyState icon="alert-outline" title="That didn't load" message={message} action={action} />
+  );
+}
+
+interface QueryBoundaryProps<Data> extends QueryErrorProps {
+  query: UseQueryResult<Data>;
+  /** The screen's own layout in placeholders. Default: padded rows. */
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows data whenever there is some, unless the server says that it is gone or off limits. */
+export function QueryBoundary<Data>({ query, skeleton, notFound, children }: QueryBoundaryProps<Data>): ReactNode {
+  const isRefused = ['not_found', 'forbidden', 'unauthenticated'].some((code) => hasErrorCode(query.error, code));
+  if (query.data !== undefined && !isRefused) return children(query.data);
+  if (query.error) return <QueryError query={query} notFound={notFound} />;
+  return (
+    skeleton ?? (
+      <View style={styles.defaultSkeleton}>
+        <SkeletonRows />
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({ defaultSkeleton: { padding: SPACING.gutter } });

@@ -1,0 +1,123 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, RADII, SPACING } from '@/constants/theme';
+import { createStyleHook } from '@/contexts/theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export const IsInsideSheetContext = createContext(false);
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Rendered in a portal at the root, so it does not see the screen's own contexts or route parameters. */
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} />;
+}
+
+/** A bottom sheet as tall as its content, which scrolls when it does not fit. */
+export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  // Dismissing a modal that is not presented stops it from opening again.
+  const phaseRef = useRef<'closed' | 'open' | 'closing'>('closed');
+
+  function presentModal(): void {
+    phaseRef.current = 'open';
+    modalRef.current?.present();
+  }
+
+  useEffect(() => {
+    if (isOpen && phaseRef.current === 'closed') {
+      Keyboard.dismiss();
+      presentModal();
+    } else if (!isOpen && phaseRef.current === 'open') {
+      phaseRef.current = 'closing';
+      modalRef.current?.dismiss();
+    }
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen, onClose]);
+
+  // The library calls the handler from the render that started the animation, so current props come from a ref.
+  const propsRef = useRef({ isOpen, onClose });
+  useEffect(() => {
+    propsRef.current = { isOpen, onClose };
+  });
+
+  function handleDismiss(): void {
+    const previousPhase = phaseRef.current;
+    phaseRef.current = 'closed';
+    if (!propsRef.current.isOpen) return;
+    if (previousPhase === 'closing') setTimeout(presentModal);
+    else propsRef.current.onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      topInset={insets.top + SPACING.section}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      accessible={false}
+      accessibilityRole="none"
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[layout.stack, styles.content, { paddingBottom: insets.bottom + SPACING.section }]}
+        >
+          <View style={layout.row}>
+            <View style={layout.fill}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {Boolean(subtitle) && <Text color="secondary">{subtitle}</Text>}
+            </View>
+            <IconButton icon="close" label="Close" onPress={onClose} style={styles.closeButton} />
+          </View>
+          <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  background: {
+    backgroundColor: colors.page,
+    borderRadius: 0,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  handle: { width: 36, backgroundColor: colors.separator },
+  content: { width: '100%', maxWidth: 560, alignSelf: 'center', paddingHorizontal: 16 },
+  closeButton: { alignSelf: 'flex-start', marginRight: -SPACING.inner },
+}));

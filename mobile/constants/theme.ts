@@ -1,0 +1,102 @@
+import { StyleSheet, type TextStyle } from 'react-native';
+
+const LIGHT_COLORS = {
+  page: '#ffffff',
+  card: '#eeeeee',
+  primary: '#1d1d1d',
+  secondary: '#555555',
+  tertiary: '#6b6b6b',
+  red: '#cc0000',
+  green: '#177901',
+  blue: '#0062cc',
+  orange: '#b04600',
+  yellow: '#7d6400',
+  gold: '#7a6839',
+  errorFill: '#ffdada',
+  outline: '#888888',
+  separator: '#aaaaaa',
+  // Opaque enough to read on Android, where the blur is only a fill.
+  tabBarTint: 'rgba(255, 255, 255, 0.86)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+  /** For text on team colours, photos and scrims. */
+  white: '#ffffff',
+};
+
+export type ColorRole = keyof typeof LIGHT_COLORS;
+export type Colors = Record<ColorRole, string>;
+export type ThemeName = 'light' | 'dark';
+
+export const COLORS_BY_THEME: Record<ThemeName, Colors> = {
+  light: LIGHT_COLORS,
+  dark: {
+    ...LIGHT_COLORS,
+    page: '#1d1d1d',
+    card: '#2e2e2e',
+    primary: '#ffffff',
+    secondary: '#aaaaaa',
+    tertiary: '#999999',
+    red: '#ff6b6b',
+    green: '#4caf50',
+    blue: '#4da3ff',
+    orange: '#fa7115',
+    yellow: '#facc15',
+    gold: '#cda765',
+    errorFill: '#5a1f1f',
+    separator: '#555555',
+    tabBarTint: 'rgba(29, 29, 29, 0.86)',
+  },
+};
+
+// One family per weight: Android ignores fontWeight on fonts loaded at run time.
+export const FONTS = {
+  regular: 'Oswald_400Regular',
+  medium: 'Oswald_500Medium',
+  semiBold: 'Oswald_600SemiBold',
+  bold: 'Oswald_700Bold',
+  /** Has tabular figures, which Oswald lacks. */
+  clock: 'BarlowCondensed_800ExtraBold',
+} as const;
+
+/** A tighter line height clips Oswald's accents on phones. */
+export function createTextStyle(fontSize: number, fontFamily: string): TextStyle {
+  return { fontSize, fontFamily, lineHeight: Math.round(fontSize * 1.36) };
+}
+
+export const TEXT_VARIANTS = {
+  score: createTextStyle(36, FONTS.bold),
+  largeTitle: { ...createTextStyle(24, FONTS.bold), textTransform: 'uppercase' },
+  title: createTextStyle(20, FONTS.bold),
+  heading: createTextStyle(20, FONTS.medium),
+  tab: { ...createTextStyle(18, FONTS.regular), textTransform: 'uppercase' },
+  rowStrong: createTextStyle(16, FONTS.bold),
+  button: createTextStyle(16, FONTS.medium),
+  row: createTextStyle(16, FONTS.regular),
+  bodyStrong: createTextStyle(14, FONTS.semiBold),
+  body: createTextStyle(14, FONTS.regular),
+  captionStrong: createTextStyle(12, FONTS.semiBold),
+  caption: createTextStyle(12, FONTS.regular),
+  label: { ...createTextStyle(11, FONTS.medium), textTransform: 'uppercase', letterSpacing: 1.2 },
+} satisfies Record<string, TextStyle>;
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+export const SPACING = { tight: 4, inner: 8, gutter: 12, section: 20 } as const;
+export const RADII = { badge: 4, skeleton: 6, card: 8, button: 12, sheet: 20, dialog: 28, full: 999 } as const;
+export const HAIRLINE = StyleSheet.hairlineWidth;
+export const TOUCH_TARGET = 44;
+export const HEADER_HEIGHT = 56;
+export const TAB_BAR_HEIGHT = 58;
+/** On tablets, content is centred at this width. */
+export const MAX_CONTENT_WIDTH = 820;
+
+/** Arrangements that do not depend on the theme. */
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  center: { alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.inner },
+  tightRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight },
+  stack: { gap: SPACING.gutter },
+  tightStack: { gap: SPACING.tight },
+  sections: { gap: SPACING.section },
+  gutter: { paddingHorizontal: SPACING.gutter },
+});

@@ -1,0 +1,28 @@
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent, type LayoutRectangle, type ScrollView } from 'react-native';
+
+interface CenteredItem {
+  scrollRef: RefObject<ScrollView | null>;
+  selectedFrame: LayoutRectangle | undefined;
+  recordItemLayout: (index: number, event: LayoutChangeEvent) => void;
+}
+
+/** Keeps the selected item of a horizontal scroll view near its centre. */
+export function useCenteredItem(selectedIndex: number): CenteredItem {
+  const scrollRef = useRef<ScrollView>(null);
+  const [frames, setFrames] = useState<Record<number, LayoutRectangle>>({});
+  const { width } = useWindowDimensions();
+  const selectedFrame = frames[selectedIndex];
+
+  useEffect(() => {
+    if (selectedFrame)
+      scrollRef.current?.scrollTo({ x: Math.max(0, selectedFrame.x + (selectedFrame.width - width) / 2) });
+  }, [selectedFrame, width]);
+
+  return {
+    scrollRef,
+    selectedFrame,
+    recordItemLayout: (index, { nativeEvent }) =>
+      setFrames((previous) => ({ ...previous, [index]: nativeEvent.layout })),
+  };
+}

@@ -1,0 +1,24 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { gamesApi } from '@homestand/domain/api/games';
+import { leaguesApi } from '@homestand/domain/api/leagues';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { applyLeagueGame, fetchLeagueGames, selectStoredGames, type LeagueGames } from '@/services/leagueGames';
+import { useApiQuery } from './useApiQuery';
+
+export function useLeague(leagueId: string): UseQueryResult<LeagueDetail> {
+  return useApiQuery(leaguesApi.getLeague, { params: { leagueId } });
+}
+
+/** Every game of the league's current season, in schedule order. */
+export function useLeagueGames(leagueId: string): UseQueryResult<LeagueGames> {
+  return useApiQuery<typeof gamesApi.listLeagueGames, LeagueGames>(
+    gamesApi.listLeagueGames,
+    { params: { leagueId } },
+    {
+      queryFn: () => fetchLeagueGames(leagueId),
+      // Merging already keeps the identity of unchanged games.
+      structuralSharing: false,
+      meta: { isAffectedByGame: () => false, applyGame: applyLeagueGame, selectStoredData: selectStoredGames },
+    },
+  );
+}

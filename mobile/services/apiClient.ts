@@ -1,0 +1,64 @@
+import axios, { type AxiosProgressEvent, type AxiosResponse } from 'axios';
+import { buildRequest, type Endpoint, type EndpointInput, type EndpointResponse } from '@homestand/domain/api/endpoint';
+import { ApiError, errorResponseSchema } from '@homestand/domain/api/errors';
+import { requireSignIn } from '@/store/accountSheet';
+import { markServerReachable, useConnectivity } from '@/store/connectivity';
+import { expireSession, useToken } from '@/store/session';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** The request got no response from our server, so a write may or may not have been applied. */
+export class NetworkError extends Error {}
+
+export interface CallOptions {
+  /** By default a 401 opens sign-in and then repeats the call. Background work passes false. */
+  canPromptSignIn?: boolean;
+  onUploadProgress?: (event: AxiosProgressEvent) => void;
+}
+
+const httpClient = axios.create({ validateStatus: () => true });
+
+export function setApiUrl(apiUrl: string): void {
+  httpClient.defaults.baseURL = apiUrl;
+}
+
+/** The absolute URL of a path on the server, such as a logoUrl or a shared link. */
+export function resolveApiUrl(path: string): string {
+  return `${httpClient.defaults.baseURL}${path}`;
+}
+
+/** Proxies and Wi-Fi sign-in pages answer too, but not with our JSON. */
+function isApiResponse({ status, data }: AxiosResponse<unknown>): boolean {
+  return status >= 400 ? errorResponseSchema.safeParse(data).success : status === 204 || typeof data === 'object';
+}
+
+export async function callApi<E extends Endpoint>(
+  endpoint: E,
+  input: EndpointInput<E>,
+  options: CallOptions = {},
+): Promise<EndpointResponse<E>> {
+  const { token } = useToken.getState();
+  const response = await httpClient
+    .request<unknown>({
+      ...buildRequest(endpoint, input),
+      headers: token === null ? {} : { Authorization: `Bearer ${token}` },
+      timeout: endpoint.upload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+      onUploadProgress: options.onUploadProgress,
+    })
+    .catch(() => null);
+  if (!response || !isApiResponse(response)) {
+    useConnectivity.setState({ isServerUnreachable: true });
+    throw new NetworkError(`${endpoint.method} ${endpoint.path} got no API response`);
+  }
+  markServerReachable();
+  if (response.status < 400) return response.data as EndpointResponse<E>;
+
+  if (response.status === 401) {
+    expireSession(token);
+    if (options.canPromptSignIn !== false && (await requireSignIn())) {
+      return callApi(endpoint, input, { ...options, canPromptSignIn: false });
+    }
+  }
+  throw new ApiError(response.status, errorResponseSchema.parse(response.data).error);
+}

@@ -1,0 +1,57 @@
+import { gamesApi } from '@homestand/domain/api/games';
+import type { Game } from '@homestand/domain/games/game';
+import { mergeGames, selectNearestGames } from '@homestand/domain/games/gameLists';
+import { callApi } from './apiClient';
+import { getQueryKey, queryClient } from './queryClient';
+
+const MAX_STORED_GAMES = 700;
+
+export interface LeagueGames {
+  games: Game[];
+  seasonId: string;
+  /** The next request's `since`. Null when `games` is only part of the season. */
+  updatedAt: string | null;
+}
+
+function getCachedGames(leagueId: string): LeagueGames | undefined {
+  return queryClient.getQueryData(getQueryKey(gamesApi.listLeagueGames, { params: { leagueId } }));
+}
+
+/** Downloads the current season once, and afterwards only what changed. */
+export async function fetchLeagueGames(
+  leagueId: string,
+  since = getCachedGames(leagueId)?.updatedAt ?? null,
+): Promise<LeagueGames> {
+  const input = { params: { leagueId }, query: { since: since ?? undefined } };
+  const { games, deletedIds, seasonId, updatedAt, nextCursor } = await callApi(gamesApi.listLeagueGames, input);
+  for (let cursor = nextCursor; cursor !== null;) {
+    const page = await callApi(gamesApi.listLeagueGames, { ...input, query: { ...input.query, seasonId, cursor } });
+    games.push(...page.games);
+    cursor = page.nextCursor;
+  }
+
+  // Read after the requests, because socket messages may have patched the cache meanwhile.
+  const cached = getCachedGames(leagueId);
+  if (cached?.seasonId !== seasonId)
+    return since ? fetchLeagueGames(leagueId, null) : { games: mergeGames([], games), seasonId, updatedAt };
+  const knownGames = since ? cached.games : cached.games.filter((game) => game.updatedAt > updatedAt);
+  return { games: mergeGames(knownGames, games, deletedIds), seasonId, updatedAt };
+}
+
+export function applyLeagueGame(data: LeagueGames, game: Game): LeagueGames {
+  return game.seasonId === data.seasonId ? { ...data, games: mergeGames(data.games, [game]) } : data;
+}
+
+/** A very large season does not fit the phone's storage, so only its games nearest to today are kept. */
+export function selectStoredGames(data: LeagueGames): LeagueGames {
+  if (data.games.length <= MAX_STORED_GAMES) return data;
+  return { ...data, games: selectNearestGames(data.games, Date.now(), MAX_STORED_GAMES), updatedAt: null };
+}
+
+/** The newest copy of a game in any cached list, so that its screen can draw before its own request answers. */
+export function findCachedGame(gameId: string): Game | undefined {
+  const copies = queryClient
+    .getQueriesData<{ games?: Game[] }>({})
+    .flatMap(([, data]) => data?.games?.find((game) => game.id === gameId) ?? []);
+  return mergeGames([], copies)[0];
+}

@@ -1,0 +1,42 @@
+import type { Query } from '@tanstack/react-query';
+import type { UntypedEndpointInput } from '@homestand/domain/api/endpoint';
+import { parseTopic, type ServerMessage } from '@homestand/domain/api/socketMessages';
+import type { Game } from '@homestand/domain/games/game';
+import { getLeagueIds, queryClient, refreshQuery } from './queryClient';
+
+function findLeagueQueries(leagueId: string): Query[] {
+  return queryClient.getQueryCache().findAll({
+    predicate: ({ queryKey, state }) =>
+      getLeagueIds(queryKey[1] as UntypedEndpointInput, state.data).includes(leagueId),
+  });
+}
+
+function replaceGame(data: Partial<Game> & { games?: Game[] }, game: Game): object {
+  const isOlderCopy = ({ id, updatedAt = '' }: Partial<Game>): boolean => id === game.id && updatedAt < game.updatedAt;
+  if (isOlderCopy(data)) return { ...data, ...game };
+  if (!data.games?.some(isOlderCopy)) return data;
+  return {
+    ...data,
+    games: data.games.map((listedGame) => (isOlderCopy(listedGame) ? { ...listedGame, ...game } : listedGame)),
+  };
+}
+
+export function applyGameUpdate(game: Game): void {
+  for (const query of findLeagueQueries(game.leagueId)) {
+    const { data, dataUpdatedAt, isInvalidated } = query.state;
+    const { applyGame = replaceGame, isAffectedByGame } = query.meta ?? {};
+    const patchedData = data && applyGame(data as never, game);
+    if (patchedData !== data) {
+      // One game does not make the rest of the response fresh.
+      queryClient.setQueryData(query.queryKey, patchedData, { updatedAt: dataUpdatedAt });
+      if (isInvalidated) query.invalidate();
+    }
+    if (isAffectedByGame?.(game) ?? game.status !== 'live') void refreshQuery(query);
+  }
+}
+
+export function handleLeagueMessage(message: ServerMessage): void {
+  if (message.type === 'game.updated') return applyGameUpdate(message.game);
+  if (message.type !== 'league.updated' && message.type !== 'subscribed') return;
+  for (const query of findLeagueQueries(parseTopic(message.topic).id)) void refreshQuery(query);
+}

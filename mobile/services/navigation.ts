@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import { usePreferences } from '@/store/preferences';
+
+/** A screen opened by a link at cold start has nothing beneath it. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/games');
+}
+
+/** Closes every screen above the tabs. */
+export function navigateToTab(path: string): void {
+  if (router.canDismiss()) router.dismissTo(path);
+  else router.replace(path);
+}
+
+export function openLeague(leagueId: string, tabPath = '/games'): void {
+  usePreferences.setState({ leagueId });
+  navigateToTab(tabPath);
+}
+
+export function openGame(gameId: string): void {
+  router.push(`/game/${gameId}`);
+}

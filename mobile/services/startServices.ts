@@ -1,0 +1,63 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { healthApi } from '@homestand/domain/api/health';
+import type { PlatformAdapters } from '@/platform/PlatformAdapters';
+import { markServerReachable, selectIsOffline, useConnectivity } from '@/store/connectivity';
+import { usePreferences } from '@/store/preferences';
+import { expireSession, useSession, useToken } from '@/store/session';
+import { resolveApiUrl, setApiUrl } from './apiClient';
+import { handleLeagueMessage } from './liveUpdates';
+import { queryStorage } from './queryStorage';
+import { restoreSession } from './session';
+import { socketClient } from './SocketClient';
+
+const PERSISTED_STORES = [usePreferences, useSession];
+
+function watchConnectivity(): (() => void)[] {
+  NetInfo.configure({
+    reachabilityUrl: resolveApiUrl(healthApi.checkReachability.path),
+    reachabilityTest: (response) => Promise.resolve(response.status === 204),
+  });
+  // The store is the only source, in place of TanStack Query's own browser listener.
+  onlineManager.setEventListener(() => undefined);
+  return [
+    NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+      // Null means unknown.
+      useConnectivity.setState({ isDeviceOffline: isConnected === false || isInternetReachable === false });
+    }),
+    useConnectivity.subscribe((state, previousState) => {
+      onlineManager.setOnline(!selectIsOffline(state));
+      if (previousState.isDeviceOffline && !state.isDeviceOffline) socketClient.reconnect();
+    }),
+  ];
+}
+
+function watchAppState(): () => void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') socketClient.reconnect();
+  });
+  return () => subscription.remove();
+}
+
+/** Loads what the phone has stored and starts background work, without waiting for the network. */
+export async function startServices(apiUrl: string, adapters: PlatformAdapters): Promise<() => void> {
+  setApiUrl(apiUrl);
+  await Promise.all(PERSISTED_STORES.map(async (store) => store.persist.rehydrate()));
+  const cleanups = [
+    await restoreSession(adapters.tokenStorage),
+    await queryStorage.start(),
+    ...watchConnectivity(),
+    watchAppState(),
+    socketClient.addListener(handleLeagueMessage),
+    socketClient.start({
+      apiUrl,
+      getToken: () => useToken.getState().token,
+      onOpen: markServerReachable,
+      onTokenRejected: expireSession,
+    }),
+    useToken.subscribe(() => socketClient.reconnect()),
+  ];
+  return () => cleanups.forEach((cleanup) => cleanup());
+}
