@@ -1,0 +1,164 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+import { HAIRLINE, layout, SPACING, type ColorRole } from '@/constants/theme';
+import { createStyleHook } from '@/contexts/theme';
+import { FadingScrollView } from './FadingScrollView';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const HEADING_HEIGHT = 34;
+const MAX_FONT_SCALE = 2;
+
+export interface DataColumn<Row> {
+  key: string;
+  /** The abbreviation on screen. */
+  heading: string;
+  /** The full name, for screen readers. */
+  title: string;
+  /** At font scale 1. */
+  width: number;
+  isEmphasized?: boolean;
+  /** Shown unless there is a renderCell, and always read aloud. */
+  getText: (row: Row) => string;
+  getColor?: (row: Row) => ColorRole;
+  renderCell?: (row: Row) => ReactNode;
+}
+
+export interface DataTableProps<Row> {
+  /** Names the table for screen readers. */
+  label: string;
+  rows: readonly Row[];
+  getRowKey: (row: Row) => string;
+  /** The frozen first column. It takes any width that the other columns leave, and its cell supplies its padding. */
+  leadingColumn: Pick<DataColumn<Row>, 'heading' | 'width' | 'getText' | 'renderCell'>;
+  columns: readonly DataColumn<Row>[];
+  /** Frozen at the right, such as runs, hits and errors. */
+  trailingColumns?: readonly DataColumn<Row>[];
+  /** At font scale 1. */
+  rowHeight?: number;
+  onRowPress?: (row: Row) => void;
+  isRowPressable?: (row: Row) => boolean;
+  /** Gives the row the card fill: a followed team, or every second row. */
+  isRowHighlighted?: (row: Row, rowIndex: number) => boolean;
+  /** Sets the row in bold, for totals. */
+  isRowEmphasized?: (row: Row) => boolean;
+  /** A second tap target, drawn over the left edge of the leading cell. */
+  renderRowControl?: (row: Row) => ReactNode;
+  /** Slides rows to their new positions when their order changes. */
+  animatesOrder?: boolean;
+}
+
+function RowSegment({ onPress, ...props }: ViewProps & { onPress?: () => void }): ReactNode {
+  return onPress ? <Touchable onPress={onPress} {...props} /> : <View accessible role="group" {...props} />;
+}
+
+/** A table whose outer columns stay in view while the rest scroll. Screen readers get each row as one sentence. */
+export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
+  const { rows, leadingColumn, columns, trailingColumns = [], rowHeight = 44, onRowPress } = props;
+  const styles = useStyles();
+  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const headingStyle = [styles.cells, { height: Math.round(HEADING_HEIGHT * scale) }];
+  const transition = props.animatesOrder ? LinearTransition : undefined;
+
+  // The frozen and scrolling parts are separate views, so only a fixed height keeps their rows aligned.
+  const getRowStyle = (row: Row, rowIndex: number): StyleProp<ViewStyle> => [
+    styles.row,
+    { height: Math.round(rowHeight * scale) },
+    props.isRowHighlighted?.(row, rowIndex) && styles.highlighted,
+  ];
+  const getPressHandler = (row: Row): (() => void) | undefined =>
+    onRowPress && props.isRowPressable?.(row) !== false ? () => onRowPress(row) : undefined;
+
+  function describeRow(row: Row): string {
+    const values = [...columns, ...trailingColumns].flatMap(({ title, getText }) =>
+      getText(row) === '' ? [] : `${title} ${getText(row)}`,
+    );
+    return [leadingColumn.getText(row), ...values].join(', ');
+  }
+
+  function renderText(column: Pick<DataColumn<Row>, 'getText' | 'getColor' | 'isEmphasized'>, row: Row): ReactNode {
+    const isEmphasized = column.isEmphasized || props.isRowEmphasized?.(row);
+    return (
+      <Text variant={isEmphasized ? 'bodyStrong' : 'body'} color={column.getColor?.(row)} numberOfLines={1}>
+        {column.getText(row)}
+      </Text>
+    );
+  }
+
+  function renderColumnGroup(group: readonly DataColumn<Row>[]): ReactNode {
+    const renderCells = (renderContent: (column: DataColumn<Row>) => ReactNode): ReactNode =>
+      group.map((column) => (
+        <View key={column.key} style={[layout.center, { width: column.width * scale }]}>
+          {renderContent(column)}
+        </View>
+      ));
+    return (
+      <View aria-hidden>
+        <View style={[headingStyle, styles.endPadding]}>
+          {renderCells(({ heading, isEmphasized }) => (
+            <Text
+              variant="label"
+              color={isEmphasized ? 'primary' : 'secondary'}
+              numberOfLines={1}
+              style={styles.heading}
+            >
+              {heading}
+            </Text>
+          ))}
+        </View>
+        {rows.map((row, rowIndex) => (
+          <Animated.View key={props.getRowKey(row)} layout={transition} style={getRowStyle(row, rowIndex)}>
+            <RowSegment
+              tabIndex={-1}
+              onPress={getPressHandler(row)}
+              style={[layout.fill, styles.cells, styles.endPadding]}
+            >
+              {renderCells((column) => column.renderCell?.(row) ?? renderText(column, row))}
+            </RowSegment>
+          </Animated.View>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <View role="group" aria-label={props.label} style={styles.table}>
+      <View style={[styles.leading, { width: leadingColumn.width * Math.min(scale, 1.2) }]}>
+        <View style={[headingStyle, layout.gutter]}>
+          <Text variant="label" color="secondary" numberOfLines={1} style={styles.heading}>
+            {leadingColumn.heading}
+          </Text>
+        </View>
+        {rows.map((row, rowIndex) => (
+          <Animated.View key={props.getRowKey(row)} layout={transition} style={getRowStyle(row, rowIndex)}>
+            <RowSegment
+              aria-label={describeRow(row)}
+              onPress={getPressHandler(row)}
+              style={[layout.fill, styles.cells]}
+            >
+              {leadingColumn.renderCell?.(row) ?? (
+                <View style={[layout.fill, layout.gutter]}>{renderText(leadingColumn, row)}</View>
+              )}
+            </RowSegment>
+            {props.renderRowControl && <View style={styles.control}>{props.renderRowControl(row)}</View>}
+          </Animated.View>
+        ))}
+      </View>
+      <FadingScrollView>{renderColumnGroup(columns)}</FadingScrollView>
+      {trailingColumns.length > 0 && <View style={styles.trailing}>{renderColumnGroup(trailingColumns)}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  table: { flexDirection: 'row' },
+  leading: { flexGrow: 1 },
+  trailing: { borderLeftWidth: HAIRLINE, borderColor: colors.separator },
+  row: { borderTopWidth: HAIRLINE, borderColor: colors.separator },
+  highlighted: { backgroundColor: colors.card },
+  cells: { flexDirection: 'row', alignItems: 'center' },
+  endPadding: { paddingRight: SPACING.tight },
+  heading: { letterSpacing: 0.4 },
+  control: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+}));
