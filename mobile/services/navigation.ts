@@ -21,3 +21,11 @@ export function openLeague(leagueId: string, tabPath = '/games'): void {
 export function openGame(gameId: string): void {
   router.push(`/game/${gameId}`);
 }
+
+export function openTeam(teamId: string): void {
+  router.push(`/team/${teamId}`);
+}
+
+export function openPlayer(playerId: string): void {
+  router.push(`/player/${playerId}`);
+}

@@ -3,10 +3,20 @@ import type { EndpointBody } from '@homestand/domain/api/endpoint';
 import type { teamsApi } from '@homestand/domain/api/teams';
 import { getDefaultColor } from '@homestand/domain/teams/identity';
 import type { Team } from '@homestand/domain/teams/team';
+import { findTeamDetail, type TeamDetail } from '@homestand/domain/teams/teamDetail';
+import type { LeagueScope } from '../access/queries.ts';
+import type { Database } from '../database/database.ts';
 import { findDivision } from '../divisions/queries.ts';
-import { createDuplicateError, createValidationError } from '../http/errors.ts';
+import { createDuplicateError, createNotFoundError, createValidationError } from '../http/errors.ts';
+import { getLeagueDetail } from '../leagues/service.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { findDivisionTeamByName, insertDivisionEntry, insertTeam } from './queries.ts';
+
+export async function getTeamDetail(database: Database, scope: LeagueScope, teamId: string): Promise<TeamDetail> {
+  const team = findTeamDetail(await getLeagueDetail(database, scope.leagueId, scope.currentSeasonId), teamId);
+  if (!team) throw createNotFoundError('Team');
+  return team;
+}
 
 export async function createTeam(
   write: LeagueWrite,

@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
+import { splitTeamSchedule } from '@homestand/domain/teams/teamSchedule';
+import { GameCard, GameCardSkeletons } from '@/components/games/GameCard';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScreenList } from '@/components/ui/Lists';
+import { PillSwitch } from '@/components/ui/PillSwitch';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { SectionHeading } from '@/components/ui/Section';
+import { SelectorStrip } from '@/components/ui/SelectorStrip';
+import { Separator } from '@/components/ui/Surfaces';
+import { layout, SPACING } from '@/constants/theme';
+import { useNowMs } from '@/hooks/useNowMs';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useTeamGames } from '@/hooks/useTeam';
+
+export function TeamGames({ team }: { team: TeamDetail }): ReactNode {
+  const { terms } = getSportRules(team.league.sport);
+  const [seasonId, setSeasonId] = useState<string>();
+  const [listKey, setListKey] = useState('results');
+  const query = useTeamGames(team, seasonId);
+  const { featuredGame, pastGames, upcomingGames } = splitTeamSchedule(query.data?.games ?? [], useNowMs());
+  const lists = [
+    { value: 'results', label: 'Results', games: pastGames },
+    { value: 'upcoming', label: 'Upcoming', games: upcomingGames },
+  ].filter(({ games }) => games.length > 0);
+  const list = lists.find(({ value }) => value === listKey) ?? lists[0];
+  const seasonOptions = team.seasons.map(({ id, name }) => ({
+    value: id === team.currentSeasonId ? undefined : id,
+    label: name,
+  }));
+
+  return (
+    <ScreenList
+      refresh={useRefresh(query)}
+      data={list?.games ?? []}
+      keyExtractor={(game) => game.id}
+      ItemSeparatorComponent={Separator}
+      renderItem={({ item: game }) => <GameCard game={game} />}
+      ListHeaderComponent={
+        <View style={[layout.stack, styles.header]}>
+          {seasonOptions.length > 1 && (
+            <SelectorStrip label="Season" options={seasonOptions} value={seasonId} onChange={setSeasonId} />
+          )}
+          {featuredGame && (
+            <GameCard
+              game={featuredGame}
+              caption={featuredGame.status === 'live' ? 'Playing now' : `Next ${terms.game}`}
+            />
+          )}
+          {lists.length > 1 ? (
+            <PillSwitch label="Show" options={lists} value={listKey} onChange={setListKey} />
+          ) : (
+            list && <SectionHeading title={list.label} />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <QueryBoundary query={query} skeleton={<GameCardSkeletons count={3} />}>
+          {() =>
+            !featuredGame && (
+              <EmptyState
+                icon="calendar-outline"
+                title={`No ${terms.games} scheduled`}
+                message="They appear here as soon as the league publishes them."
+              />
+            )
+          }
+        </QueryBoundary>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingTop: SPACING.gutter, paddingBottom: SPACING.tight } });
