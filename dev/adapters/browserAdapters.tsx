@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import type { PagerProps, PlatformAdapters } from '@/platform/PlatformAdapters';
+import { browserNotifier } from './browserNotifier';
 
 const TOKEN_KEY = 'token';
 
@@ -18,6 +19,7 @@ export const browserAdapters: PlatformAdapters = {
     writeToken: (token) => Promise.resolve(localStorage.setItem(TOKEN_KEY, token)),
     deleteToken: () => Promise.resolve(localStorage.removeItem(TOKEN_KEY)),
   },
+  notifier: browserNotifier,
   Pager: BrowserPager,
   SheetTextInput: TextInput,
 };

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
+import type { Notifier } from './Notifier';
 
 export interface TokenStorage {
   readToken(): Promise<string | null>;
@@ -16,6 +17,7 @@ export interface PagerProps {
 /** Everything that exists only on a phone. Each entry point hands in its own implementations. */
 export interface PlatformAdapters {
   tokenStorage: TokenStorage;
+  notifier: Notifier;
   Pager: ComponentType<PagerProps>;
   /** A text input that keeps a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;

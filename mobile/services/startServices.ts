@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { healthApi } from '@homestand/domain/api/health';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { markServerReachable, selectIsOffline, useConnectivity } from '@/store/connectivity';
+import { useFollows } from '@/store/follows';
 import { usePreferences } from '@/store/preferences';
 import { expireSession, useSession, useToken } from '@/store/session';
 import { resolveApiUrl, setApiUrl } from './apiClient';
@@ -12,7 +13,7 @@ import { queryStorage } from './queryStorage';
 import { restoreSession } from './session';
 import { socketClient } from './SocketClient';
 
-const PERSISTED_STORES = [usePreferences, useSession];
+const PERSISTED_STORES = [usePreferences, useSession, useFollows];
 
 function watchConnectivity(): (() => void)[] {
   NetInfo.configure({

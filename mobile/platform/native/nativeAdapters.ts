@@ -3,7 +3,8 @@ import type { PlatformAdapters } from '../PlatformAdapters';
 import { NativePager } from './NativePager';
 import { secureTokenStorage } from './tokenStorage';
 
-export const nativeAdapters: PlatformAdapters = {
+/** The entry point adds the notifier, whose native module exists only in the app's own binary. */
+export const nativeAdapters: Omit<PlatformAdapters, 'notifier'> = {
   tokenStorage: secureTokenStorage,
   Pager: NativePager,
   SheetTextInput: BottomSheetTextInput,
