@@ -9,6 +9,7 @@ import { leagueTopic } from './leagues/topic.ts';
 import type { Topic } from './realtime/topic.ts';
 import { teamRoutes } from './teams/routes.ts';
 import { userRoutes } from './users/routes.ts';
+import { videoRoutes } from './videos/routes.ts';
 
 /** Keys are the section titles of the API reference. */
 export const ROUTES_BY_SECTION: Record<string, Route[]> = {
@@ -18,6 +19,7 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   Leagues: leagueRoutes,
   Teams: teamRoutes,
   Games: gameRoutes,
+  Videos: videoRoutes,
 };
 
 export const ROUTES: Route[] = Object.values(ROUTES_BY_SECTION).flat();

@@ -4,4 +4,5 @@ import type { FieldErrors } from '@homestand/domain/api/errors';
 export const FIELD_ERRORS_BY_CONSTRAINT: Record<string, FieldErrors> = {
   divisions_name_unique: { name: 'This season already has a division with that name.' },
   venues_name_unique: { name: 'This league already has a venue with that name.' },
+  videos_source_unique: { url: 'This game already has that video.' },
 };

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { formatMatchup } from '@homestand/domain/games/gameLabels';
+import type { VideoWithGame } from '@homestand/domain/videos/video';
+import { useStartLabels } from '@/hooks/useStartLabels';
+import { VideoRow } from './VideoRow';
+
+/** A video outside its game's screen. A tap opens the game with this video playing. */
+export function VideoLinkRow({ video }: { video: VideoWithGame }): ReactNode {
+  const { game } = video;
+  const detail = [formatMatchup(game), useStartLabels(game)?.date].filter(Boolean).join(' · ');
+  return (
+    <VideoRow
+      video={video}
+      game={game}
+      detail={detail}
+      onPress={() => router.push(`/game/${game.id}?video=${video.id}`)}
+    />
+  );
+}
