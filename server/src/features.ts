@@ -7,6 +7,7 @@ import type { Job } from './jobs/job.ts';
 import { leagueRoutes } from './leagues/routes.ts';
 import { leagueTopic } from './leagues/topic.ts';
 import type { Topic } from './realtime/topic.ts';
+import { resultRoutes } from './results/routes.ts';
 import { teamRoutes } from './teams/routes.ts';
 import { userRoutes } from './users/routes.ts';
 import { videoRoutes } from './videos/routes.ts';
@@ -19,6 +20,7 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   Leagues: leagueRoutes,
   Teams: teamRoutes,
   Games: gameRoutes,
+  Results: resultRoutes,
   Videos: videoRoutes,
 };
 

@@ -1,4 +1,5 @@
 import type { Side } from '../common/sides.ts';
+import type { ResultRules } from '../results/ResultRules.ts';
 import type { StandingsRules } from '../standings/standingsRules.ts';
 import type { GameSettings } from './gameSettings.ts';
 
@@ -20,6 +21,7 @@ export interface SportRules {
   terms: SportTerms;
   /** Display order of the two sides. */
   sideOrder: readonly [Side, Side];
+  results: ResultRules;
   defaultSettings: GameSettings;
   editableSettings: readonly (keyof GameSettings)[];
   defaultStandingsRules: StandingsRules;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { gamesApi } from '@homestand/domain/api/games';
 import { leaguesApi } from '@homestand/domain/api/leagues';
+import { resultsApi } from '@homestand/domain/api/results';
 import { teamsApi } from '@homestand/domain/api/teams';
 
 export function createEmail(prefix = 'user') {
@@ -46,6 +47,15 @@ export async function createTestLeague(
     return staff.call(gamesApi.createGame, { params, body });
   }
 
+  function recordResult(game, body, client = staff) {
+    return client.call(resultsApi.recordResult, { params: { gameId: game.id }, body });
+  }
+
+  /** Creates a final game. gameFields may also hold result fields, such as periodScores, statLines or forfeitedBy. */
+  async function addResult(homeName, awayName, homeScore, awayScore, gameFields = {}) {
+    return recordResult(await addGame(homeName, awayName, gameFields), { homeScore, awayScore, ...gameFields });
+  }
+
   function addPlayer(teamName, name, number = null) {
     return staff.call(teamsApi.createPlayer, { params: { teamId: teams[teamName].id }, body: { name, number } });
   }
@@ -59,5 +69,18 @@ export async function createTestLeague(
   }
 
   const division = await addDivision('First Division', teamNames);
-  return { staff, staffEmail, league, params, division, teams, addDivision, addGame, addPlayer, addTeamMember };
+  return {
+    staff,
+    staffEmail,
+    league,
+    params,
+    division,
+    teams,
+    addDivision,
+    addGame,
+    recordResult,
+    addResult,
+    addPlayer,
+    addTeamMember,
+  };
 }

@@ -1,5 +1,6 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
+import { basketballResultRules } from './results.ts';
 
 export const basketballRules: SportRules = {
   name: 'Basketball',
@@ -14,6 +15,7 @@ export const basketballRules: SportRules = {
     matchday: 'matchday',
   },
   sideOrder: ['home', 'away'],
+  results: basketballResultRules,
   defaultSettings: {
     ...BASE_GAME_SETTINGS,
     periodCount: 4,

@@ -1,5 +1,6 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
+import { bowlingResultRules } from './results.ts';
 
 export const bowlingRules: SportRules = {
   name: 'Bowling',
@@ -14,6 +15,7 @@ export const bowlingRules: SportRules = {
     matchday: 'night',
   },
   sideOrder: ['home', 'away'],
+  results: bowlingResultRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3 },
   editableSettings: [
     'periodCount',

@@ -1,5 +1,6 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
+import { jiujitsuResultRules, mmaResultRules } from './results.ts';
 
 export const mmaRules: SportRules = {
   name: 'MMA',
@@ -14,6 +15,7 @@ export const mmaRules: SportRules = {
     matchday: 'event',
   },
   sideOrder: ['home', 'away'],
+  results: mmaResultRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3, periodMinutes: 3 },
   editableSettings: ['periodCount', 'periodMinutes'],
   defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: [] },
@@ -32,6 +34,7 @@ export const jiujitsuRules: SportRules = {
     matchday: 'event',
   },
   sideOrder: ['home', 'away'],
+  results: jiujitsuResultRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 1, periodMinutes: 5 },
   editableSettings: ['periodMinutes'],
   defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: [] },

@@ -1,5 +1,6 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
+import { footballResultRules } from './results.ts';
 
 export const footballRules: SportRules = {
   name: 'Football',
@@ -14,6 +15,7 @@ export const footballRules: SportRules = {
     matchday: 'matchday',
   },
   sideOrder: ['home', 'away'],
+  results: footballResultRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, forfeitScore: 3 },
   editableSettings: ['periodCount', 'periodMinutes', 'extraPeriodMinutes', 'forfeitScore', 'qualifyingPercent'],
   defaultStandingsRules: {

@@ -1,5 +1,6 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
+import { padelResultRules, volleyballResultRules } from './results.ts';
 
 export const volleyballRules: SportRules = {
   name: 'Volleyball',
@@ -14,6 +15,7 @@ export const volleyballRules: SportRules = {
     matchday: 'matchday',
   },
   sideOrder: ['home', 'away'],
+  results: volleyballResultRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 5 },
   editableSettings: ['periodCount', 'qualifyingPercent'],
   defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: ['scoreDifference'] },
@@ -32,6 +34,7 @@ export const padelRules: SportRules = {
     matchday: 'matchday',
   },
   sideOrder: ['home', 'away'],
+  results: padelResultRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3 },
   editableSettings: ['hasSuperTiebreak', 'qualifyingPercent'],
   defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: ['scoreDifference'] },

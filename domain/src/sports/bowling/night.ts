@@ -1,0 +1,73 @@
+import { sumBy } from '../../common/collections.ts';
+import type { BySide } from '../../common/sides.ts';
+import type { GameResult, PeriodScore, ScorePair } from '../../results/gameResult.ts';
+import { getLeadingSide, sumPeriodScores } from '../../results/scores.ts';
+import type { StatLine } from '../../statistics/statLine.ts';
+import type { GameSettings } from '../gameSettings.ts';
+
+export const MAX_GAME_PINS = 300;
+export const ABSENT_PENALTY_PINS = 10;
+
+/** Keys: game1..gameN (scratch pins, or the absent score), handicap (per game) and isAbsent (0 or 1). */
+export type BowlerStats = StatLine['stats'];
+
+export function getGameKey(gameIndex: number): string {
+  return `game${gameIndex + 1}`;
+}
+
+/** Scratch pins of the games that count in an average. An absent bowler has none. */
+export function getBowledGames(stats: BowlerStats): number[] {
+  if (stats.isAbsent) return [];
+  return Object.entries(stats)
+    .filter(([key]) => /^game\d+$/.test(key))
+    .map(([, pins]) => pins);
+}
+
+/** Truncated. Returns null when gameCount is 0. */
+export function computeAverage(pins: number, gameCount: number): number | null {
+  return gameCount === 0 ? null : Math.floor(pins / gameCount);
+}
+
+/** Pins per game. Multiplies before dividing: 0.7 * 90 is below 63 in floating point. */
+export function computeHandicap(average: number | null, { handicapBase, handicapPercent }: GameSettings): number {
+  return average === null ? 0 : Math.floor((Math.max(0, handicapBase - average) * handicapPercent) / 100);
+}
+
+export function computeAbsentScore(average: number): number {
+  return Math.max(0, average - ABSENT_PENALTY_PINS);
+}
+
+function awardPoints(pins: PeriodScore, points: number): ScorePair {
+  const winner = getLeadingSide(pins);
+  if (winner === null) return [points / 2, points / 2];
+  return winner === 'home' ? [points, 0] : [0, points];
+}
+
+/** periodScores holds team pins per game. */
+export function computeNightPoints(periodScores: readonly PeriodScore[], settings: GameSettings): ScorePair {
+  if (periodScores.length === 0) return [0, 0];
+  return sumPeriodScores([
+    ...periodScores.map((pins) => awardPoints(pins, settings.pointsPerGame)),
+    awardPoints(sumPeriodScores(periodScores), settings.pointsForTotalPins),
+  ]);
+}
+
+export function getPointsPerNight({ periodCount, pointsPerGame, pointsForTotalPins }: GameSettings): number {
+  return periodCount * pointsPerGame + pointsForTotalPins;
+}
+
+/** Team pins include each bowler's handicap in the games that the bowler has a score for. */
+export function computeNightResult(
+  statsBySide: BySide<readonly BowlerStats[]>,
+  settings: GameSettings,
+): Pick<GameResult, 'homeScore' | 'awayScore' | 'periodScores'> {
+  const sumTeamPins = (teamStats: readonly BowlerStats[], gameKey: string): number =>
+    sumBy(teamStats, ({ [gameKey]: pins, handicap = 0 }) => (pins === undefined ? 0 : pins + handicap));
+  const allStats = [...statsBySide.home, ...statsBySide.away];
+  const gameKeys = Array.from({ length: settings.periodCount }, (_, gameIndex) => getGameKey(gameIndex));
+  const periodScores = gameKeys
+    .slice(0, gameKeys.findLastIndex((gameKey) => allStats.some((stats) => gameKey in stats)) + 1)
+    .map((gameKey): ScorePair => [sumTeamPins(statsBySide.home, gameKey), sumTeamPins(statsBySide.away, gameKey)]);
+  const [homeScore, awayScore] = computeNightPoints(periodScores, settings);
+  return { homeScore, awayScore, periodScores };
+}
