@@ -87,6 +87,8 @@ CREATE TABLE players (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   league_id uuid NOT NULL REFERENCES leagues ON DELETE CASCADE,
   team_id uuid REFERENCES teams ON DELETE SET NULL,
+  -- The roster that the player was last removed from.
+  former_team_id uuid REFERENCES teams ON DELETE SET NULL,
   name text NOT NULL,
   search_name text NOT NULL,
   number integer,
@@ -94,3 +96,4 @@ CREATE TABLE players (
 );
 CREATE INDEX ON players (league_id, search_name);
 CREATE INDEX ON players (team_id);
+CREATE INDEX ON players (former_team_id);

@@ -3,11 +3,16 @@ import { authRoutes } from './auth/routes.ts';
 import { gameRoutes } from './games/routes.ts';
 import { healthRoutes } from './health/routes.ts';
 import type { Route } from './http/route.ts';
+import { deleteExpiredImagesJob } from './images/jobs.ts';
+import { imageRoutes } from './images/routes.ts';
+import { invitationRoutes } from './invitations/routes.ts';
 import type { Job } from './jobs/job.ts';
 import { leagueRoutes } from './leagues/routes.ts';
 import { leagueTopic } from './leagues/topic.ts';
+import { memberRoutes } from './members/routes.ts';
 import type { Topic } from './realtime/topic.ts';
 import { resultRoutes } from './results/routes.ts';
+import { rosterRoutes } from './rosters/routes.ts';
 import { teamRoutes } from './teams/routes.ts';
 import { userRoutes } from './users/routes.ts';
 import { videoRoutes } from './videos/routes.ts';
@@ -19,6 +24,10 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   Account: userRoutes,
   Leagues: leagueRoutes,
   Teams: teamRoutes,
+  Rosters: rosterRoutes,
+  Members: memberRoutes,
+  Invitations: invitationRoutes,
+  Images: imageRoutes,
   Games: gameRoutes,
   Results: resultRoutes,
   Videos: videoRoutes,
@@ -28,4 +37,4 @@ export const ROUTES: Route[] = Object.values(ROUTES_BY_SECTION).flat();
 
 export const TOPICS: Topic[] = [leagueTopic];
 
-export const JOBS: Job[] = [deleteExpiredCredentialsJob];
+export const JOBS: Job[] = [deleteExpiredCredentialsJob, deleteExpiredImagesJob];

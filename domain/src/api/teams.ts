@@ -1,9 +1,17 @@
 import { z } from 'zod';
-import { createIntegerSchema, idSchema, nameSchema } from '../common/schemas.ts';
+import { idSchema, nameSchema } from '../common/schemas.ts';
 import { gameSchema } from '../games/game.ts';
-import { playerSchema, teamSchema } from '../teams/team.ts';
+import { TEAM_COLORS } from '../teams/identity.ts';
+import { playerSchema, teamSchema, teamSummarySchema } from '../teams/team.ts';
 import { teamDetailSchema } from '../teams/teamDetail.ts';
 import { defineEndpoint } from './endpoint.ts';
+import { defineImageFieldApi } from './images.ts';
+import { newPlayerSchema } from './rosters.ts';
+
+export const teamIdentitySchema = z.object({
+  name: nameSchema,
+  color: z.enum<readonly string[]>(TEAM_COLORS, 'Choose one of the team colours.'),
+});
 
 export const teamsApi = {
   createTeam: defineEndpoint({
@@ -19,6 +27,13 @@ export const teamsApi = {
     path: '/teams/:teamId',
     summary: 'Get a team with its league and division.',
     response: teamDetailSchema,
+  }),
+  updateTeam: defineEndpoint({
+    method: 'PATCH',
+    path: '/teams/:teamId',
+    summary: "Change a team's name or colour.",
+    body: teamIdentitySchema.partial(),
+    response: teamSummarySchema,
   }),
   listTeamGames: defineEndpoint({
     method: 'GET',
@@ -37,8 +52,10 @@ export const teamsApi = {
     method: 'POST',
     path: '/teams/:teamId/players',
     summary: 'Add a player to the roster.',
-    body: z.object({ name: nameSchema, number: createIntegerSchema(0, 999).nullable().default(null) }),
+    body: newPlayerSchema,
     response: playerSchema,
     status: 201,
   }),
 };
+
+export const teamLogoApi = defineImageFieldApi('/teams/:teamId/logo', 'logo', "a team's logo");

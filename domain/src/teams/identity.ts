@@ -23,6 +23,15 @@ export function getDefaultColor(id: string): string {
   return TEAM_COLORS[hash % TEAM_COLORS.length] ?? TEAM_COLORS[0];
 }
 
+/** Coprime with the palette's length. Neighbours in TEAM_COLORS have similar hues, so new teams skip this many. */
+const COLOR_STRIDE = 5;
+
+export function selectLeastUsedColor(usedColors: readonly string[]): string {
+  const candidates = TEAM_COLORS.map((_color, index) => TEAM_COLORS[(index * COLOR_STRIDE) % TEAM_COLORS.length]);
+  const useCounts = candidates.map((candidate) => usedColors.filter((color) => color === candidate).length);
+  return candidates[useCounts.indexOf(Math.min(...useCounts))] ?? TEAM_COLORS[0];
+}
+
 /** Two letters for a generated crest. */
 export function getInitials(name: string): string {
   const words: string[] = name.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu) ?? [];

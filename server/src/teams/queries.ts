@@ -3,6 +3,7 @@ import { normalizeSearchText } from '@homestand/domain/common/text';
 import type { Division } from '@homestand/domain/leagues/league';
 import type { Team, TeamSummary } from '@homestand/domain/teams/team';
 import type { Database } from '../database/database.ts';
+import { buildAssignments } from '../database/fragments.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 
 /** A TeamSummary built from the teams row that the query calls `tableAlias`. */
@@ -35,6 +36,27 @@ export async function insertTeam(
   await transaction.execute(sql`
     INSERT INTO teams (id, league_id, name, search_name, color, updated_at)
     VALUES (${id}, ${league.id}, ${name}, ${normalizeSearchText(name)}, ${color}, ${updatedAt})`);
+}
+
+export function updateTeam(
+  { transaction, updatedAt }: LeagueWrite,
+  teamId: string,
+  { name, color, logoUrl }: Partial<TeamSummary>,
+): Promise<TeamSummary> {
+  const assignments = buildAssignments({
+    name,
+    search_name: name && normalizeSearchText(name),
+    color,
+    logo_url: logoUrl,
+    updated_at: updatedAt,
+  });
+  return transaction.queryRow(sql`
+    UPDATE teams SET ${assignments} WHERE id = ${teamId} RETURNING id, name, color, logo_url AS "logoUrl"`);
+}
+
+export async function listTeamColors(database: Database, leagueId: string): Promise<string[]> {
+  const rows = await database.queryRows<{ color: string }>(sql`SELECT color FROM teams WHERE league_id = ${leagueId}`);
+  return rows.map((row) => row.color);
 }
 
 export async function insertDivisionEntry(

@@ -1,10 +1,13 @@
-import { teamsApi } from '@homestand/domain/api/teams';
+import { teamLogoApi, teamsApi } from '@homestand/domain/api/teams';
 import { allowRoles } from '../access/policies.ts';
 import { defineCachedRoute, defineRoute, type Route } from '../http/route.ts';
+import { defineImageFieldRoutes } from '../images/routes.ts';
 import { writeLeague } from '../leagues/writeLeague.ts';
-import { insertPlayer, listRosterPlayers } from '../players/queries.ts';
+import { listRosterPlayers } from '../players/queries.ts';
+import { addPlayer } from '../rosters/service.ts';
 import { listTeamGames } from './games.ts';
-import { createTeam, getTeamDetail } from './service.ts';
+import { updateTeam } from './queries.ts';
+import { createTeam, editTeam, getTeamDetail } from './service.ts';
 
 export const teamRoutes: Route[] = [
   defineRoute(teamsApi.createTeam, allowRoles('staff'), ({ scope, body }, context) =>
@@ -12,6 +15,12 @@ export const teamRoutes: Route[] = [
   ),
   defineCachedRoute(teamsApi.getTeam, ({ scope, params }, { database }) =>
     getTeamDetail(database, scope, params.teamId),
+  ),
+  defineRoute(teamsApi.updateTeam, allowRoles('staff', 'captain'), ({ scope, params, body }, context) =>
+    writeLeague(context, scope.leagueId, (write) => editTeam(write, params.teamId, body)),
+  ),
+  ...defineImageFieldRoutes(teamLogoApi, allowRoles('staff', 'captain'), (write, { teamId }, logoUrl) =>
+    updateTeam(write, teamId, { logoUrl }),
   ),
   defineCachedRoute(teamsApi.listTeamGames, async ({ scope, params, query }, { database }) => ({
     leagueId: scope.leagueId,
@@ -22,6 +31,6 @@ export const teamRoutes: Route[] = [
     players: await listRosterPlayers(database, [params.teamId]),
   })),
   defineRoute(teamsApi.createPlayer, allowRoles('staff', 'captain'), ({ scope, params, body }, context) =>
-    writeLeague(context, scope.leagueId, (write) => insertPlayer(write, params.teamId, body)),
+    writeLeague(context, scope.leagueId, (write) => addPlayer(write, params.teamId, body)),
   ),
 ];
