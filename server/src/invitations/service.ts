@@ -18,7 +18,14 @@ import { getMemberScope, listManagedRoles, requireManagedRole } from '../members
 import { upsertMember } from '../members/queries.ts';
 import { publishAccessChange } from '../realtime/publish.ts';
 import { getUser } from '../users/service.ts';
-import { closeInvitation, getInvitation, insertInvitation, listOpenInvitations, revokeTeamLink } from './queries.ts';
+import {
+  closeInvitation,
+  getInvitation,
+  getInvitationRole,
+  insertInvitation,
+  listOpenInvitations,
+  revokeTeamLink,
+} from './queries.ts';
 import { buildInvitationUrl, deriveToken, hashToken } from './tokens.ts';
 
 const DAY_MS = 86_400_000;
