@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createIntegerSchema, idSchema } from '../common/schemas.ts';
 import { sideSchema } from '../common/sides.ts';
+import { resultDetailsSchema } from '../results/gameResult.ts';
 
 export const MAX_ADDED_MINUTES = 30;
 export const ADDED_TIME_MESSAGE = `Added time can be from 0 to ${MAX_ADDED_MINUTES} minutes.`;
@@ -61,6 +62,7 @@ const eventFieldsSchema = z.object({
     .regex(/^[a-z][a-zA-Z]{0,39}$/, 'Choose one from the list.')
     .nullish()
     .describe('Refines the type, such as "ownGoal", "strikeout" or "submission"'),
+  judgeCards: resultDetailsSchema.shape.judgeCards.nullable(),
 });
 
 /** An event as a client sends it. Fields that its type does not use are ignored. */

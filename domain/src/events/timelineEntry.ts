@@ -35,6 +35,7 @@ export const timelineEntrySchema = z
     period: z.number().nullable().describe('From 1'),
     periodLabel: z.string().nullable(),
     elapsedSeconds: z.number().nullable().describe("From the period's start; null for an event without a time"),
+    realElapsedSeconds: z.number().nullable().describe('elapsedSeconds plus the pauses of the clock, as in a video'),
   })
   .meta({ id: 'TimelineEntry' });
 export type TimelineEntry = z.infer<typeof timelineEntrySchema>;

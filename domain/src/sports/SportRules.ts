@@ -1,4 +1,5 @@
 import type { Side } from '../common/sides.ts';
+import type { EventRules } from '../events/EventRules.ts';
 import type { ResultRules } from '../results/ResultRules.ts';
 import type { StandingsRules } from '../standings/standingsRules.ts';
 import type { GameSettings } from './gameSettings.ts';
@@ -22,6 +23,7 @@ export interface SportRules {
   /** Display order of the two sides. */
   sideOrder: readonly [Side, Side];
   results: ResultRules;
+  events: EventRules;
   defaultSettings: GameSettings;
   editableSettings: readonly (keyof GameSettings)[];
   defaultStandingsRules: StandingsRules;

@@ -1,5 +1,6 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
+import { basketballEventRules } from './events.ts';
 import { basketballResultRules } from './results.ts';
 
 export const basketballRules: SportRules = {
@@ -16,6 +17,7 @@ export const basketballRules: SportRules = {
   },
   sideOrder: ['home', 'away'],
   results: basketballResultRules,
+  events: basketballEventRules,
   defaultSettings: {
     ...BASE_GAME_SETTINGS,
     periodCount: 4,

@@ -1,5 +1,6 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
+import { bowlingEventRules } from './events.ts';
 import { bowlingResultRules } from './results.ts';
 
 export const bowlingRules: SportRules = {
@@ -16,6 +17,7 @@ export const bowlingRules: SportRules = {
   },
   sideOrder: ['home', 'away'],
   results: bowlingResultRules,
+  events: bowlingEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3 },
   editableSettings: [
     'periodCount',

@@ -1,5 +1,6 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
+import { jiujitsuEventRules, mmaEventRules } from './events.ts';
 import { jiujitsuResultRules, mmaResultRules } from './results.ts';
 
 export const mmaRules: SportRules = {
@@ -16,6 +17,7 @@ export const mmaRules: SportRules = {
   },
   sideOrder: ['home', 'away'],
   results: mmaResultRules,
+  events: mmaEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3, periodMinutes: 3 },
   editableSettings: ['periodCount', 'periodMinutes'],
   defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: [] },
@@ -35,6 +37,7 @@ export const jiujitsuRules: SportRules = {
   },
   sideOrder: ['home', 'away'],
   results: jiujitsuResultRules,
+  events: jiujitsuEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 1, periodMinutes: 5 },
   editableSettings: ['periodMinutes'],
   defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: [] },

@@ -10,7 +10,7 @@ import {
 } from '../../results/resultChecks.ts';
 import { getLeadingSide, sortScorePair, sumPeriodScores } from '../../results/scores.ts';
 
-const EXTRA_PERIOD_COUNT = 2;
+export const EXTRA_PERIOD_COUNT = 2;
 const EXTRA_TIME_MESSAGE = 'Extra time is played only when a knockout game is level.';
 
 /** A shootout stops once it is decided, which bounds the winner's score for each margin. */

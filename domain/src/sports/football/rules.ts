@@ -1,5 +1,6 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
+import { footballEventRules } from './events.ts';
 import { footballResultRules } from './results.ts';
 
 export const footballRules: SportRules = {
@@ -16,6 +17,7 @@ export const footballRules: SportRules = {
   },
   sideOrder: ['home', 'away'],
   results: footballResultRules,
+  events: footballEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, forfeitScore: 3 },
   editableSettings: ['periodCount', 'periodMinutes', 'extraPeriodMinutes', 'forfeitScore', 'qualifyingPercent'],
   defaultStandingsRules: {

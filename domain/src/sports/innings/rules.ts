@@ -1,5 +1,6 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
+import { inningsEventRules } from './events.ts';
 import { inningsResultRules } from './results.ts';
 
 export const baseballRules: SportRules = {
@@ -16,6 +17,7 @@ export const baseballRules: SportRules = {
   },
   sideOrder: ['away', 'home'],
   results: inningsResultRules,
+  events: inningsEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 9, forfeitScore: 9 },
   editableSettings: ['periodCount', 'forfeitScore', 'qualifyingPercent'],
   defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: ['scoreAgainst'] },

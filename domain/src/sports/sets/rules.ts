@@ -1,5 +1,6 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
+import { padelEventRules, volleyballEventRules } from './events.ts';
 import { padelResultRules, volleyballResultRules } from './results.ts';
 
 export const volleyballRules: SportRules = {
@@ -16,6 +17,7 @@ export const volleyballRules: SportRules = {
   },
   sideOrder: ['home', 'away'],
   results: volleyballResultRules,
+  events: volleyballEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 5 },
   editableSettings: ['periodCount', 'qualifyingPercent'],
   defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: ['scoreDifference'] },
@@ -35,6 +37,7 @@ export const padelRules: SportRules = {
   },
   sideOrder: ['home', 'away'],
   results: padelResultRules,
+  events: padelEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3 },
   editableSettings: ['hasSuperTiebreak', 'qualifyingPercent'],
   defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: ['scoreDifference'] },

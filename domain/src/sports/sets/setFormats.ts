@@ -27,6 +27,7 @@ function createWinByTwoFormat(subject: string, targetScore: number): SetFormat {
 
 const VOLLEYBALL_SET = createWinByTwoFormat('A set', 25);
 const VOLLEYBALL_DECIDING_SET = createWinByTwoFormat('The deciding set', 15);
+export const TIEBREAK = createWinByTwoFormat('A tiebreak', 7);
 const SUPER_TIEBREAK = createWinByTwoFormat('A super tiebreak', 10);
 
 const PADEL_SET: SetFormat = {

@@ -1,0 +1,83 @@
+import { getSportRules } from '../sports/registry.ts';
+import { catchRejection, EventRejectionError, rejectEvent } from './eventChecks.ts';
+import type { EventTransition } from './EventRules.ts';
+import type { GameEvent } from './gameEvent.ts';
+import type { GameState } from './gameState.ts';
+import type { ScoringContext } from './scoringContext.ts';
+
+/** A correction voids or replaces an earlier event. */
+export function isCorrection(event: GameEvent): boolean {
+  return event.type === 'void' || Boolean(event.targetId);
+}
+
+/**
+ * The events that count, in log order. A replacement takes the id, position and occurredAt of its target, and
+ * restores a target that was voided. Undo is a "void" that targets the last event returned here.
+ */
+export function resolveEvents(log: readonly GameEvent[]): GameEvent[] {
+  const slotsByEventId = new Map<string, { original: GameEvent; current: GameEvent | null }>();
+  for (const event of log) {
+    const slot = slotsByEventId.get(event.targetId ?? '');
+    if (slot) {
+      const { id, occurredAt } = slot.original;
+      slot.current = event.type === 'void' ? null : { ...event, id, occurredAt, targetId: null };
+    } else if (!isCorrection(event)) {
+      slotsByEventId.set(event.id, { original: event, current: event });
+    }
+  }
+  return [...slotsByEventId.values()].flatMap((slot) => slot.current ?? []);
+}
+
+export interface LogReplay {
+  state: GameState;
+  transitions: EventTransition[];
+  /** Events that were skipped, as happens after a change of the league's settings. */
+  rejectionsByEventId: Map<string, EventRejectionError>;
+}
+
+export function replayLog(log: readonly GameEvent[], context: ScoringContext): LogReplay {
+  const rules = getSportRules(context.sport).events;
+  const replay: LogReplay = { state: rules.initialState, transitions: [], rejectionsByEventId: new Map() };
+  for (const event of resolveEvents(log)) {
+    const state = catchRejection(() => rules.applyGameEvent(replay.state, event, context));
+    if (state instanceof EventRejectionError) {
+      replay.rejectionsByEventId.set(event.id, state);
+    } else {
+      replay.transitions.push({ event, previousState: replay.state, state });
+      replay.state = state;
+    }
+  }
+  return replay;
+}
+
+function applyCorrection(log: readonly GameEvent[], correction: GameEvent, context: ScoringContext): GameState {
+  if (!log.some((event) => event.id === correction.targetId && !isCorrection(event))) {
+    rejectEvent('targetId', 'The event to change is not in this game.');
+  }
+  const { state, rejectionsByEventId } = replayLog([...log, correction], context);
+  if (rejectionsByEventId.size === 0) return state;
+
+  const earlierRejections = replayLog(log, context).rejectionsByEventId;
+  for (const [eventId, rejection] of rejectionsByEventId) {
+    if (eventId === correction.targetId) throw rejection;
+    if (!earlierRejections.has(eventId)) {
+      rejectEvent('targetId', `A later event depends on this one, so change that first. ${rejection.message}`);
+    }
+  }
+  return state;
+}
+
+/**
+ * The state after appending `event` to a log that replays to `state`; throws EventRejectionError. `log` is read only
+ * for a correction, so any other event costs the same however long the game is.
+ */
+export function appendEvent(
+  state: GameState,
+  log: readonly GameEvent[],
+  event: GameEvent,
+  context: ScoringContext,
+): GameState {
+  return isCorrection(event)
+    ? applyCorrection(log, event, context)
+    : getSportRules(context.sport).events.applyGameEvent(state, event, context);
+}

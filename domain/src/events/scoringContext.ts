@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { gameSettingsSchema } from '../sports/gameSettings.ts';
+import { sportSchema } from '../sports/sport.ts';
+
+/** Everything besides its events that a game's state depends on. */
+export const scoringContextSchema = z
+  .object({
+    sport: sportSchema,
+    settings: gameSettingsSchema,
+    isKnockout: z.boolean(),
+    homeTeamId: z.string(),
+    awayTeamId: z.string(),
+    averagesByPlayerId: z.record(z.string(), z.number()).describe('Bowling averages before this night'),
+  })
+  .meta({ id: 'ScoringContext' });
+export type ScoringContext = z.infer<typeof scoringContextSchema>;
