@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import type { PagerProps, PlatformAdapters } from '@/platform/PlatformAdapters';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserNotifier } from './browserNotifier';
 
 const TOKEN_KEY = 'token';
@@ -21,5 +22,6 @@ export const browserAdapters: PlatformAdapters = {
   },
   notifier: browserNotifier,
   Pager: BrowserPager,
+  DateTimePicker: BrowserDateTimePicker,
   SheetTextInput: TextInput,
 };

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
+import type { DateTimePickerProps } from './DateTimePickerProps';
 import type { Notifier } from './Notifier';
 
 export interface TokenStorage {
@@ -19,6 +20,7 @@ export interface PlatformAdapters {
   tokenStorage: TokenStorage;
   notifier: Notifier;
   Pager: ComponentType<PagerProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   /** A text input that keeps a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
 }

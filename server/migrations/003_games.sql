@@ -13,6 +13,8 @@ CREATE TABLE games (
   -- The league's offset at start_at. Stored because reads are frequent and zone lookups are slow.
   utc_offset_minutes integer NOT NULL,
   matchday integer,
+  -- Counts schedule changes; calendar feeds send it as SEQUENCE.
+  schedule_revision integer NOT NULL DEFAULT 0,
   status text NOT NULL DEFAULT 'scheduled' CHECK (status IN ('scheduled', 'live', 'final', 'postponed', 'cancelled')),
   -- Not integers: a bowling tie splits a point.
   home_score real NOT NULL DEFAULT 0,

@@ -12,6 +12,7 @@ import { leagueTopic } from './leagues/topic.ts';
 import { memberRoutes } from './members/routes.ts';
 import type { Topic } from './realtime/topic.ts';
 import { resultRoutes } from './results/routes.ts';
+import { scheduleRoutes } from './schedule/routes.ts';
 import { rosterRoutes } from './rosters/routes.ts';
 import { teamRoutes } from './teams/routes.ts';
 import { userRoutes } from './users/routes.ts';
@@ -29,6 +30,7 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   Invitations: invitationRoutes,
   Images: imageRoutes,
   Games: gameRoutes,
+  Schedule: scheduleRoutes,
   Results: resultRoutes,
   Videos: videoRoutes,
 };

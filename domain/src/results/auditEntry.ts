@@ -8,7 +8,7 @@ export type ResultSource = z.infer<typeof resultSourceSchema>;
 export const auditEntrySchema = z
   .object({
     id: z.string(),
-    userName: z.string().nullable().describe('Null when the account has no name or was deleted'),
+    userName: z.string().nullable().describe('Display name, else email address; null for a deleted account'),
     createdAt: z.string(),
     source: resultSourceSchema,
     previousResult: gameResultSchema.nullable().describe('Null when the game had no result'),

@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { PlatformAdapters } from '../PlatformAdapters';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativePager } from './NativePager';
 import { secureTokenStorage } from './tokenStorage';
 
@@ -7,5 +8,6 @@ import { secureTokenStorage } from './tokenStorage';
 export const nativeAdapters: Omit<PlatformAdapters, 'notifier'> = {
   tokenStorage: secureTokenStorage,
   Pager: NativePager,
+  DateTimePicker: NativeDateTimePicker,
   SheetTextInput: BottomSheetTextInput,
 };

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import type { AuditEntry, ResultSource } from '@homestand/domain/results/auditEntry';
 import type { GameResult, Outcome } from '@homestand/domain/results/gameResult';
+import type { Database } from '../database/database.ts';
 import { toJsonb } from '../database/fragments.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 
@@ -10,14 +11,15 @@ export interface ResultAuthor {
   source?: ResultSource;
 }
 
-/** A null outcome puts the game back to scheduled. */
+/** A null outcome makes the game unplayed. */
 export async function updateGameResults(
   { transaction, league, updatedAt }: LeagueWrite,
   results: (GameResult & { gameId: string; outcome: Outcome | null })[],
 ): Promise<void> {
   await transaction.execute(sql`
     UPDATE games SET
-      status = CASE WHEN results.outcome IS NULL THEN 'scheduled' ELSE 'final' END, outcome = results.outcome,
+      status = CASE WHEN results.outcome IS NOT NULL THEN 'final' WHEN start_at IS NULL THEN 'postponed' ELSE 'scheduled' END,
+      schedule_revision = schedule_revision + (status IN ('postponed', 'cancelled'))::integer, outcome = results.outcome,
       home_score = "homeScore", away_score = "awayScore", period_scores = "periodScores",
       shootout_score = "shootoutScore", forfeited_by = "forfeitedBy", result_details = "resultDetails",
       live_status = NULL, updated_at = ${updatedAt}
@@ -37,4 +39,13 @@ export async function insertAuditEntries(
     INSERT INTO audit_entries (game_id, user_id, source, previous_result, result, created_at)
     SELECT "gameId", ${userId}, ${source}, "previousResult", result, ${now}
     FROM jsonb_to_recordset(${toJsonb(entries)}) AS entries ("gameId" uuid, "previousResult" jsonb, result jsonb)`);
+}
+
+/** Newest first. */
+export function listAuditEntries(database: Database, gameId: string): Promise<AuditEntry[]> {
+  return database.queryRows(sql`
+    SELECT audit_entries.id::text, coalesce(nullif(display_name, ''), email) AS "userName", audit_entries.created_at AS "createdAt",
+      source, previous_result AS "previousResult", result
+    FROM audit_entries LEFT JOIN users ON users.id = user_id
+    WHERE game_id = ${gameId} ORDER BY audit_entries.id DESC`);
 }

@@ -1,11 +1,16 @@
 import { resultsApi } from '@homestand/domain/api/results';
 import { allowRoles } from '../access/policies.ts';
-import { defineRoute, type Route } from '../http/route.ts';
+import { getGame } from '../games/queries.ts';
+import { defineCachedRoute, defineRoute, type Route } from '../http/route.ts';
 import { writeLeague } from '../leagues/writeLeague.ts';
 import { requireResultAccess } from './access.ts';
+import { listBowlerAverages } from './bowlerAverages.ts';
 import { recordGameResult } from './recordGameResult.ts';
+import { resetGame } from './resetGame.ts';
+import { getResultHistory, getStoredResult } from './service.ts';
 
 export const resultRoutes: Route[] = [
+  defineCachedRoute(resultsApi.getResult, ({ params }, { database }) => getStoredResult(database, params.gameId)),
   defineRoute(
     resultsApi.recordResult,
     allowRoles('staff', 'captain'),
@@ -15,4 +20,14 @@ export const resultRoutes: Route[] = [
         return recordGameResult(write, { gameId, userId: session.userId, input: body });
       }),
   ),
+  defineRoute(resultsApi.resetGame, allowRoles('staff'), ({ scope, session, params }, context) =>
+    writeLeague(context, scope.leagueId, (write) => resetGame(write, params.gameId, session.userId)),
+  ),
+  defineRoute(resultsApi.getResultHistory, allowRoles('staff'), ({ params }, { database }) =>
+    getResultHistory(database, params.gameId),
+  ),
+  defineCachedRoute(resultsApi.listBowlers, async ({ scope, params }, { database }) => ({
+    leagueId: scope.leagueId,
+    bowlers: await listBowlerAverages(database, await getGame(database, params.gameId)),
+  })),
 ];

@@ -1,0 +1,18 @@
+import { hasScore, type Game } from '@homestand/domain/games/game';
+import { EMPTY_RESULT, pickGameResult } from '@homestand/domain/results/gameResult';
+import { getGame } from '../games/queries.ts';
+import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { insertAuditEntries, updateGameResults } from './queries.ts';
+import { replaceStatLines } from './statLines.ts';
+
+/** Makes a live or final game unplayed again. Only its audit entries remain. */
+export async function resetGame(write: LeagueWrite, gameId: string, userId: string): Promise<Game> {
+  const game = await getGame(write.transaction, gameId);
+  if (!hasScore(game)) return game;
+  await updateGameResults(write, [{ ...EMPTY_RESULT, gameId, outcome: null }]);
+  await replaceStatLines(write, [{ game, statLines: [] }]);
+  await insertAuditEntries(write, { userId, source: 'reset' }, [
+    { gameId, previousResult: pickGameResult(game), result: null },
+  ]);
+  return getGame(write.transaction, gameId);
+}

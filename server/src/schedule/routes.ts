@@ -1,0 +1,15 @@
+import { scheduleApi } from '@homestand/domain/api/schedule';
+import { allowRoles } from '../access/policies.ts';
+import { getGame } from '../games/queries.ts';
+import { defineRoute, type Route } from '../http/route.ts';
+import { writeLeague } from '../leagues/writeLeague.ts';
+import { updateGameSchedules } from './service.ts';
+
+export const scheduleRoutes: Route[] = [
+  defineRoute(scheduleApi.updateGame, allowRoles('staff'), ({ scope, params: { gameId }, body }, context) =>
+    writeLeague(context, scope.leagueId, async (write) => {
+      await updateGameSchedules(write, [{ game: await getGame(write.transaction, gameId), change: body }]);
+      return getGame(write.transaction, gameId);
+    }),
+  ),
+];

@@ -1,0 +1,59 @@
+import { hasScore, type Game } from '@homestand/domain/games/game';
+import type { ScheduleChange } from '@homestand/domain/scheduling/scheduleChange';
+import { createConflictError, createValidationError } from '../http/errors.ts';
+import { convertLocalDateTime } from '../leagues/timeZones.ts';
+import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { listVenues } from '../venues/queries.ts';
+import { saveGameSchedules, type GameSchedule } from './queries.ts';
+
+const SCHEDULE_FIELDS = ['startAt', 'venueId', 'matchday', 'status'] as const;
+
+export interface ScheduleEntry {
+  /** As read inside the same write. */
+  game: Game;
+  change: ScheduleChange;
+}
+
+function resolveStartAt(
+  { game, change: { startAt = game.startAt, localStartAt } }: ScheduleEntry,
+  timeZone: string,
+): string | null {
+  if (localStartAt === undefined) return startAt;
+  const instant = convertLocalDateTime(localStartAt, timeZone);
+  if (instant === null)
+    throw createValidationError({ localStartAt: 'The clocks skip this time on that day. Choose another.' });
+  return instant;
+}
+
+function resolveSchedule({ game, change }: ScheduleEntry, timeZone: string): GameSchedule {
+  if (change.status && hasScore(game)) {
+    throw createConflictError('game_has_score', 'This game already has a score. Reset it first.');
+  }
+  const startAt = resolveStartAt({ game, change }, timeZone);
+  const isRescheduled = game.status === 'postponed' && startAt !== null && startAt !== game.startAt;
+  const {
+    venueId = game.venueId,
+    matchday = game.matchday,
+    status = isRescheduled ? 'scheduled' : game.status,
+  } = change;
+  const isDateRequired = change.status === 'scheduled' || (change.startAt === null && status !== 'postponed');
+  if (startAt === null && isDateRequired) throw createValidationError({ startAt: 'Choose a date and time.' });
+  return { id: game.id, startAt, venueId, matchday, status };
+}
+
+/** The one path by which games are moved, postponed, cancelled or reinstated. An invalid entry refuses them all. */
+export async function updateGameSchedules(write: LeagueWrite, entries: ScheduleEntry[]): Promise<void> {
+  const { transaction, league } = write;
+  const venueIds = new Set((await listVenues(transaction, league.id)).map((venue) => venue.id));
+  if (entries.some(({ change }) => change.venueId && !venueIds.has(change.venueId))) {
+    throw createValidationError({ venueId: "Choose one of this league's venues." });
+  }
+
+  const changes = entries
+    .map((entry) => ({ previousGame: entry.game, schedule: resolveSchedule(entry, league.timeZone) }))
+    .filter(({ previousGame, schedule }) => SCHEDULE_FIELDS.some((field) => schedule[field] !== previousGame[field]));
+  await saveGameSchedules(
+    write,
+    changes.map(({ schedule }) => schedule),
+  );
+}
