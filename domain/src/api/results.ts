@@ -39,7 +39,7 @@ export const resultsApi = {
     method: 'GET',
     path: '/games/:gameId/result/history',
     summary: 'List the changes to a result, newest first, and what no longer adds up to it.',
-    response: z.object({ leagueId: z.string(), entries: z.array(auditEntrySchema), mismatches: z.array(z.string()) }),
+    response: z.object({ leagueId: z.string(), entries: z.array(auditEntrySchema) }),
   }),
   listBowlers: defineEndpoint({
     method: 'GET',

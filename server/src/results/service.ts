@@ -1,6 +1,5 @@
 import type { EndpointResponse } from '@homestand/domain/api/endpoint';
 import type { resultsApi, StoredResult } from '@homestand/domain/api/results';
-import { findStatMismatches } from '@homestand/domain/statistics/validateStatLines';
 import type { Database } from '../database/database.ts';
 import { getGame } from '../games/queries.ts';
 import { getLeague } from '../leagues/queries.ts';
@@ -17,10 +16,9 @@ export async function getResultHistory(
   database: Database,
   gameId: string,
 ): Promise<EndpointResponse<typeof resultsApi.getResultHistory>> {
-  const { game, statLines } = await getStoredResult(database, gameId);
+  const { game } = await getStoredResult(database, gameId);
   return {
     leagueId: game.leagueId,
     entries: await listAuditEntries(database, gameId),
-    mismatches: game.status === 'final' ? findStatMismatches(game, statLines) : [],
   };
 }
