@@ -14,6 +14,7 @@ import type { Topic } from './realtime/topic.ts';
 import { resultRoutes } from './results/routes.ts';
 import { scheduleRoutes } from './schedule/routes.ts';
 import { rosterRoutes } from './rosters/routes.ts';
+import { statisticsRoutes } from './statistics/routes.ts';
 import { teamRoutes } from './teams/routes.ts';
 import { userRoutes } from './users/routes.ts';
 import { videoRoutes } from './videos/routes.ts';
@@ -33,6 +34,7 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   Schedule: scheduleRoutes,
   Results: resultRoutes,
   Videos: videoRoutes,
+  Statistics: statisticsRoutes,
 };
 
 export const ROUTES: Route[] = Object.values(ROUTES_BY_SECTION).flat();

@@ -2,6 +2,7 @@ import type { Side } from '../common/sides.ts';
 import type { EventRules } from '../events/EventRules.ts';
 import type { ResultRules } from '../results/ResultRules.ts';
 import type { StandingsRules } from '../standings/standingsRules.ts';
+import type { StatisticsRules } from '../statistics/StatisticsRules.ts';
 import type { GameSettings } from './gameSettings.ts';
 
 /** A sport's words as users see them, in lower case. */
@@ -23,6 +24,7 @@ export interface SportRules {
   /** Display order of the two sides. */
   sideOrder: readonly [Side, Side];
   results: ResultRules;
+  statistics: StatisticsRules;
   events: EventRules;
   defaultSettings: GameSettings;
   editableSettings: readonly (keyof GameSettings)[];

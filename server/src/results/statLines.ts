@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { getTeamSide, type Game } from '@homestand/domain/games/game';
 import type { StatLine } from '@homestand/domain/statistics/statLine';
+import { validateStatLines } from '@homestand/domain/statistics/validateStatLines';
 import type { Database } from '../database/database.ts';
 import { toJsonb } from '../database/fragments.ts';
 import { createValidationError } from '../http/errors.ts';
@@ -17,13 +18,15 @@ export function listGameStatLines(database: Database, gameId: string): Promise<S
 }
 
 // A player need not be on the team's roster now: a correction can follow a transfer.
-async function validateStatLineIds({ transaction, league }: LeagueWrite, entries: GameStatLines[]): Promise<void> {
+async function requireValidStatLines({ transaction, league }: LeagueWrite, entries: GameStatLines[]): Promise<void> {
   const playerIds = entries.flatMap(({ statLines }) => statLines.map((line) => line.playerId));
   const players = await transaction.queryRows<{ id: string }>(sql`
     SELECT id FROM players WHERE league_id = ${league.id} AND id = ANY(${playerIds})`);
   const leaguePlayerIds = new Set(players.map((player) => player.id));
 
   for (const { game, statLines } of entries) {
+    const fieldErrors = validateStatLines(league.sport, league.settings, statLines);
+    if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
     for (const [index, { playerId, teamId }] of statLines.entries()) {
       if (!getTeamSide(game, teamId))
         throw createValidationError({ [`statLines.${index}.teamId`]: 'Choose one of the two teams.' });
@@ -39,7 +42,7 @@ async function validateStatLineIds({ transaction, league }: LeagueWrite, entries
 /** Replaces all stat lines of each listed game. */
 export async function replaceStatLines(write: LeagueWrite, entries: GameStatLines[]): Promise<void> {
   if (entries.length === 0) return;
-  await validateStatLineIds(write, entries);
+  await requireValidStatLines(write, entries);
   const rows = entries.flatMap(({ game, statLines }) =>
     statLines.map((line, sortIndex) => ({ ...line, gameId: game.id, sortIndex })),
   );

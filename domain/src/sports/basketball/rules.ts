@@ -2,6 +2,7 @@ import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
 import { basketballEventRules } from './events.ts';
 import { basketballResultRules } from './results.ts';
+import { basketballStatistics } from './statistics.ts';
 
 export const basketballRules: SportRules = {
   name: 'Basketball',
@@ -17,6 +18,7 @@ export const basketballRules: SportRules = {
   },
   sideOrder: ['home', 'away'],
   results: basketballResultRules,
+  statistics: basketballStatistics,
   events: basketballEventRules,
   defaultSettings: {
     ...BASE_GAME_SETTINGS,

@@ -2,6 +2,7 @@ import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
 import { bowlingEventRules } from './events.ts';
 import { bowlingResultRules } from './results.ts';
+import { bowlingStatistics } from './statistics.ts';
 
 export const bowlingRules: SportRules = {
   name: 'Bowling',
@@ -17,6 +18,7 @@ export const bowlingRules: SportRules = {
   },
   sideOrder: ['home', 'away'],
   results: bowlingResultRules,
+  statistics: bowlingStatistics,
   events: bowlingEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3 },
   editableSettings: [

@@ -2,6 +2,7 @@ import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
 import { jiujitsuEventRules, mmaEventRules } from './events.ts';
 import { jiujitsuResultRules, mmaResultRules } from './results.ts';
+import { combatStatistics } from './statistics.ts';
 
 export const mmaRules: SportRules = {
   name: 'MMA',
@@ -17,6 +18,7 @@ export const mmaRules: SportRules = {
   },
   sideOrder: ['home', 'away'],
   results: mmaResultRules,
+  statistics: combatStatistics,
   events: mmaEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3, periodMinutes: 3 },
   editableSettings: ['periodCount', 'periodMinutes'],
@@ -37,6 +39,7 @@ export const jiujitsuRules: SportRules = {
   },
   sideOrder: ['home', 'away'],
   results: jiujitsuResultRules,
+  statistics: combatStatistics,
   events: jiujitsuEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 1, periodMinutes: 5 },
   editableSettings: ['periodMinutes'],

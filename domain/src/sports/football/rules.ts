@@ -2,6 +2,7 @@ import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
 import { footballEventRules } from './events.ts';
 import { footballResultRules } from './results.ts';
+import { footballStatistics } from './statistics.ts';
 
 export const footballRules: SportRules = {
   name: 'Football',
@@ -17,6 +18,7 @@ export const footballRules: SportRules = {
   },
   sideOrder: ['home', 'away'],
   results: footballResultRules,
+  statistics: footballStatistics,
   events: footballEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, forfeitScore: 3 },
   editableSettings: ['periodCount', 'periodMinutes', 'extraPeriodMinutes', 'forfeitScore', 'qualifyingPercent'],

@@ -2,6 +2,7 @@ import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
 import { inningsEventRules } from './events.ts';
 import { inningsResultRules } from './results.ts';
+import { inningsStatistics } from './statistics.ts';
 
 export const baseballRules: SportRules = {
   name: 'Baseball',
@@ -17,6 +18,7 @@ export const baseballRules: SportRules = {
   },
   sideOrder: ['away', 'home'],
   results: inningsResultRules,
+  statistics: inningsStatistics,
   events: inningsEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 9, forfeitScore: 9 },
   editableSettings: ['periodCount', 'forfeitScore', 'qualifyingPercent'],

@@ -2,6 +2,7 @@ import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
 import { padelEventRules, volleyballEventRules } from './events.ts';
 import { padelResultRules, volleyballResultRules } from './results.ts';
+import { padelStatistics, volleyballStatistics } from './statistics.ts';
 
 export const volleyballRules: SportRules = {
   name: 'Volleyball',
@@ -17,6 +18,7 @@ export const volleyballRules: SportRules = {
   },
   sideOrder: ['home', 'away'],
   results: volleyballResultRules,
+  statistics: volleyballStatistics,
   events: volleyballEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 5 },
   editableSettings: ['periodCount', 'qualifyingPercent'],
@@ -37,6 +39,7 @@ export const padelRules: SportRules = {
   },
   sideOrder: ['home', 'away'],
   results: padelResultRules,
+  statistics: padelStatistics,
   events: padelEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3 },
   editableSettings: ['hasSuperTiebreak', 'qualifyingPercent'],

@@ -1,0 +1,32 @@
+import { statisticsApi } from '@homestand/domain/api/statistics';
+import { allowRoles } from '../access/policies.ts';
+import { defineCachedRoute, defineRoute, type Route } from '../http/route.ts';
+import { writeLeague } from '../leagues/writeLeague.ts';
+import { deleteManualStatistic, insertManualStatistic, updateManualStatistic } from './manualQueries.ts';
+import { getLeaders, getNightSummary, getPlayerStatistics, getTeamStatistics, saveManualValues } from './service.ts';
+
+export const statisticsRoutes: Route[] = [
+  defineCachedRoute(statisticsApi.getLeaders, ({ scope, query }, { database }) => getLeaders(database, scope, query)),
+  defineCachedRoute(statisticsApi.getNightSummary, ({ scope, query }, { database }) =>
+    getNightSummary(database, scope, query),
+  ),
+  defineCachedRoute(statisticsApi.getTeamStatistics, ({ scope, params, query }, { database }) =>
+    getTeamStatistics(database, scope, params.teamId, query),
+  ),
+  defineCachedRoute(statisticsApi.getPlayerStatistics, ({ scope, params, query }, { database }) =>
+    getPlayerStatistics(database, scope, params.playerId, query),
+  ),
+  defineRoute(statisticsApi.createManualStatistic, allowRoles('staff'), ({ scope, body }, context) =>
+    writeLeague(context, scope.leagueId, async (write) =>
+      saveManualValues(write, await insertManualStatistic(write, body), body),
+    ),
+  ),
+  defineRoute(statisticsApi.updateManualStatistic, allowRoles('staff'), ({ scope, params, body }, context) =>
+    writeLeague(context, scope.leagueId, async (write) =>
+      saveManualValues(write, await updateManualStatistic(write, params.statisticId, body), body),
+    ),
+  ),
+  defineRoute(statisticsApi.deleteManualStatistic, allowRoles('staff'), ({ scope, params }, context) =>
+    writeLeague(context, scope.leagueId, (write) => deleteManualStatistic(write, params.statisticId)),
+  ),
+];
