@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 import type { PagerProps, PlatformAdapters } from '@/platform/PlatformAdapters';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserNotifier } from './browserNotifier';
+import { browserSharing } from './browserSharing';
 
 const TOKEN_KEY = 'token';
 
@@ -21,6 +22,8 @@ export const browserAdapters: PlatformAdapters = {
     deleteToken: () => Promise.resolve(localStorage.removeItem(TOKEN_KEY)),
   },
   notifier: browserNotifier,
+  sharing: browserSharing,
+  createUploadPart: async ({ uri, name, type }) => new File([await (await fetch(uri)).blob()], name, { type }),
   Pager: BrowserPager,
   DateTimePicker: BrowserDateTimePicker,
   SheetTextInput: TextInput,

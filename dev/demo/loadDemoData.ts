@@ -6,6 +6,7 @@ import { createDemoLeague, type DemoLeague } from './createDemoLeague.ts';
 import { LEAGUE_DEFINITIONS } from './leagueDefinitions.ts';
 import { createRandom } from './random.ts';
 import { addProfiles } from './steps/profiles.ts';
+import { addTeamLogos, addTeamMembers } from './steps/teams.ts';
 
 export interface Demo {
   backend: Backend;
@@ -16,7 +17,7 @@ export interface Demo {
 }
 
 /** One step per feature, run in order after the leagues and their schedules exist. */
-const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [addProfiles];
+const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [addProfiles, addTeamLogos, addTeamMembers];
 
 /** Fills an empty database through the public API, with dates relative to today. */
 export async function loadDemoData(backend: Backend): Promise<Demo> {

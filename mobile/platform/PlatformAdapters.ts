@@ -2,6 +2,7 @@ import type { ComponentType, ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
 import type { DateTimePickerProps } from './DateTimePickerProps';
 import type { Notifier } from './Notifier';
+import type { Sharing } from './Sharing';
 
 export interface TokenStorage {
   readToken(): Promise<string | null>;
@@ -15,10 +16,20 @@ export interface PagerProps {
   children: ReactElement[];
 }
 
+export interface LocalFile {
+  uri: string;
+  name: string;
+  /** The MIME type. */
+  type: string;
+}
+
 /** Everything that exists only on a phone. Each entry point hands in its own implementations. */
 export interface PlatformAdapters {
   tokenStorage: TokenStorage;
   notifier: Notifier;
+  sharing: Sharing;
+  /** Returns the value to pass as an upload endpoint's `file`. */
+  createUploadPart: (file: LocalFile) => Promise<Blob>;
   Pager: ComponentType<PagerProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** A text input that keeps a bottom sheet above the keyboard. */

@@ -10,7 +10,10 @@ import { HAIRLINE, layout, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { createStyleHook, useThemeName } from '@/contexts/theme';
 import { navigateToTab } from '@/services/navigation';
 
-const TABS = [{ name: 'games', label: 'Games', icon: 'calendar' }] as const;
+const TABS = [
+  { name: 'games', label: 'Games', icon: 'calendar' },
+  { name: 'teams', label: 'Teams', icon: 'shirt' },
+] as const;
 
 /** Drawn over the stack, so that it stays on the screens of the (browse) group as well as on the tabs. */
 export function TabBar(): ReactNode {

@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { selectIconSize } from '@homestand/domain/images/image';
 import { getDefaultColor, getInitials } from '@homestand/domain/teams/identity';
 import { Text } from '@/components/ui/Text';
 import { createTextStyle, FONTS, HAIRLINE, layout, RADII } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
-import { resolveApiUrl } from '@/services/apiClient';
+import { resolveImageUrl } from '@/services/images';
 
 interface CrestProps {
   /** A team or a league. */
@@ -32,7 +33,7 @@ export function Crest({ owner, size }: CrestProps): ReactNode {
       )}
       {logoUrl !== null && (
         <Image
-          source={resolveApiUrl(logoUrl)}
+          source={resolveImageUrl(logoUrl, selectIconSize(size))}
           alt=""
           recyclingKey={logoUrl}
           contentFit="contain"

@@ -8,7 +8,7 @@ import { openPlayer } from '@/services/navigation';
 export function PlayerRow({
   player,
   ...row
-}: { player: Player } & Pick<ListRowProps, 'subtitle' | 'control'>): ReactNode {
+}: { player: Player } & Pick<ListRowProps, 'subtitle' | 'onPress'>): ReactNode {
   return (
     <ListRow
       leading={<Avatar person={player} size={44} />}

@@ -15,6 +15,7 @@ import { layout, SPACING } from '@/constants/theme';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useTeamGames } from '@/hooks/useTeam';
+import { TeamGameRow } from './TeamGameRow';
 
 export function TeamGames({ team }: { team: TeamDetail }): ReactNode {
   const { terms } = getSportRules(team.league.sport);
@@ -38,7 +39,7 @@ export function TeamGames({ team }: { team: TeamDetail }): ReactNode {
       data={list?.games ?? []}
       keyExtractor={(game) => game.id}
       ItemSeparatorComponent={Separator}
-      renderItem={({ item: game }) => <GameCard game={game} />}
+      renderItem={({ item: game }) => <TeamGameRow game={game} teamId={team.id} isPast={list?.games === pastGames} />}
       ListHeaderComponent={
         <View style={[layout.stack, styles.header]}>
           {seasonOptions.length > 1 && (

@@ -2,10 +2,14 @@ import type { ReactNode } from 'react';
 import { capitalizeText } from '@homestand/domain/common/text';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
+import { FollowButton } from '@/components/following/FollowButton';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
+import { ManageTeamButton } from '@/components/teamEditing/ManageTeamButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { TabbedPages, type TabbedPage } from '@/components/ui/TabbedPages';
+import { TeamVideos } from '@/components/videos/TeamVideos';
+import { useDefaultLeague } from '@/hooks/useDefaultLeague';
 import { useTeam } from '@/hooks/useTeam';
 import { TeamGames } from './TeamGames';
 import { TeamHeader } from './TeamHeader';
@@ -16,12 +20,27 @@ function buildPages(team: TeamDetail): TabbedPage[] {
   return [
     { key: 'games', title: capitalizeText(terms.games), content: <TeamGames team={team} /> },
     { key: 'roster', title: 'Roster', content: <TeamRoster team={team} /> },
+    { key: 'videos', title: 'Videos', content: <TeamVideos teamId={team.id} /> },
   ];
+}
+
+function TeamActions({ team }: { team: TeamDetail }): ReactNode {
+  return (
+    <>
+      <ManageTeamButton team={team} />
+      <FollowButton team={team} color="white" />
+    </>
+  );
 }
 
 export function TeamPage({ teamId, initialTab }: { teamId: string; initialTab?: string }): ReactNode {
   const query = useTeam(teamId);
-  const header = query.data ? <TeamHeader team={query.data} actions={null} /> : <Header title="Team" />;
+  useDefaultLeague(query.data?.leagueId);
+  const header = query.data ? (
+    <TeamHeader team={query.data} actions={<TeamActions team={query.data} />} />
+  ) : (
+    <Header title="Team" />
+  );
   return (
     <Screen header={header}>
       <QueryBoundary query={query} notFound={{ title: 'Team not found' }}>

@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { selectIconSize } from '@homestand/domain/images/image';
 import { getInitials } from '@homestand/domain/teams/identity';
 import { Text } from './Text';
 import { createTextStyle, FONTS, HAIRLINE, layout, RADII } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
-import { resolveApiUrl } from '@/services/apiClient';
+import { resolveImageUrl } from '@/services/images';
 
 interface AvatarProps {
   person: { name: string; photoUrl?: string | null };
@@ -24,7 +25,12 @@ export function Avatar({ person: { name, photoUrl }, size }: AvatarProps): React
         {getInitials(name)}
       </Text>
       {photoUrl ? (
-        <Image source={resolveApiUrl(photoUrl)} alt="" recyclingKey={photoUrl} style={StyleSheet.absoluteFill} />
+        <Image
+          source={resolveImageUrl(photoUrl, selectIconSize(size))}
+          alt=""
+          recyclingKey={photoUrl}
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );

@@ -2,11 +2,15 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { PlatformAdapters } from '../PlatformAdapters';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativePager } from './NativePager';
+import { nativeSharing } from './sharing';
 import { secureTokenStorage } from './tokenStorage';
 
 /** The entry point adds the notifier, whose native module exists only in the app's own binary. */
 export const nativeAdapters: Omit<PlatformAdapters, 'notifier'> = {
   tokenStorage: secureTokenStorage,
+  sharing: nativeSharing,
+  // React Native's FormData takes { uri, name, type } in place of a Blob and streams the file from disk.
+  createUploadPart: (file) => Promise.resolve(file as unknown as Blob),
   Pager: NativePager,
   DateTimePicker: NativeDateTimePicker,
   SheetTextInput: BottomSheetTextInput,

@@ -1,0 +1,40 @@
+import { invitationsApi } from '@homestand/domain/api/invitations';
+import { teamLogoApi } from '@homestand/domain/api/teams';
+import { usersApi } from '@homestand/domain/api/users';
+import { TEST_LOGINS } from '../../testLogins.ts';
+import { drawCrest } from '../drawCrest.ts';
+import type { Demo } from '../loadDemoData.ts';
+
+/** The team of the captain's test login. */
+export const CAPTAIN_TEAM_NAME = 'Harbour Rovers';
+
+const TEAM_MEMBERS = [
+  { email: TEST_LOGINS.captain, displayName: 'Callum Reid', role: 'captain' },
+  { email: 'idris@homestand.test', displayName: 'Idris Mensah', role: 'teamMember' },
+  { email: 'tomas@homestand.test', displayName: 'Tomás Quiroga', role: 'teamMember' },
+] as const;
+
+/** Every second team gets a logo, so that screens show generated crests too. */
+export async function addTeamLogos({ staff, leagues }: Demo): Promise<void> {
+  const teams = leagues.flatMap(({ league }) => league.teams.filter((_team, index) => index % 2 === 0));
+  await Promise.all(
+    teams.map(async (team, index) => {
+      const file = new Blob([new Uint8Array(await drawCrest(team, index))]);
+      await staff.call(teamLogoApi.uploadImage, { params: { teamId: team.id }, file });
+    }),
+  );
+}
+
+export async function addTeamMembers({ backend, staff, getLeague }: Demo): Promise<void> {
+  const team = getLeague('football').league.teams.find(({ name }) => name === CAPTAIN_TEAM_NAME);
+  if (!team) throw new Error(`No demo team has name "${CAPTAIN_TEAM_NAME}"`);
+  for (const { email, displayName, role } of TEAM_MEMBERS) {
+    const member = await backend.signIn(email);
+    await member.call(usersApi.updateCurrentUser, { body: { displayName } });
+    const { token } = await staff.call(invitationsApi.createTeamInvitation, {
+      params: { teamId: team.id },
+      body: { role },
+    });
+    await member.call(invitationsApi.acceptInvitation, { params: { token } });
+  }
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { TeamForm } from '@/components/teamEditing/TeamForm';
+import { TeamEditorScreen } from '@/components/teamEditing/TeamEditorScreen';
+
+export default function EditTeamRoute(): ReactNode {
+  return <TeamEditorScreen title="Edit team">{({ team }) => <TeamForm team={team} />}</TeamEditorScreen>;
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { MemberList } from '@homestand/domain/api/members';
+import type { Team } from '@homestand/domain/teams/team';
+import { Crest } from '@/components/teams/Crest';
+import { OwnerCard } from '@/components/teams/OwnerCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { ScreenScrollView } from '@/components/ui/Lists';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { Section } from '@/components/ui/Section';
+import { SeparatedRows } from '@/components/ui/SeparatedRows';
+import { useLeague } from '@/hooks/useLeague';
+import { useLeagueMembers } from '@/hooks/useMembers';
+import { getMemberName, RoleSection } from './RoleSection';
+
+function describeCaptains({ members, invitations }: MemberList, team: Team): string {
+  const captains = members.filter(({ teamId }) => teamId === team.id);
+  if (captains.length > 0) return captains.map(getMemberName).join(', ');
+  return invitations.some(({ teamId }) => teamId === team.id) ? 'Invited, not accepted yet' : 'No captain yet';
+}
+
+function TeamCaptains({ list, teams }: { list: MemberList; teams: Team[] }): ReactNode {
+  const captainedCount = teams.filter((team) => list.members.some(({ teamId }) => teamId === team.id)).length;
+  return (
+    <Section title="Captains" detail={`${captainedCount} of ${teams.length} teams`}>
+      <SeparatedRows>
+        {teams.map((team) => (
+          <ListRow
+            key={team.id}
+            leading={<Crest owner={team} size={40} />}
+            title={team.name}
+            subtitle={describeCaptains(list, team)}
+            onPress={() => router.push(`/team/${team.id}/members`)}
+          />
+        ))}
+      </SeparatedRows>
+    </Section>
+  );
+}
+
+export function LeagueMembers({ leagueId }: { leagueId: string }): ReactNode {
+  const membersQuery = useLeagueMembers(leagueId);
+  return (
+    <QueryBoundary query={useLeague(leagueId)} notFound={{ title: 'League not found' }}>
+      {(league) => (
+        <QueryBoundary query={membersQuery}>
+          {(list) => (
+            <ScreenScrollView>
+              <OwnerCard owner={league} />
+              <RoleSection role="staff" list={list} owner={league} canManage />
+              {league.teams.length > 0 && <TeamCaptains list={list} teams={league.teams} />}
+            </ScreenScrollView>
+          )}
+        </QueryBoundary>
+      )}
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,38 @@
+import type { MemberRole } from '@homestand/domain/members/member';
+
+interface RoleTexts {
+  sectionTitle: string;
+  /** Follows "as" or "You're". */
+  roleName: string;
+  inviteLabel: string;
+  summary: string;
+  permissions: string[];
+}
+
+export const ROLE_TEXTS: Record<MemberRole, RoleTexts> = {
+  staff: {
+    sectionTitle: 'Staff',
+    roleName: 'league staff',
+    inviteLabel: 'Invite staff',
+    summary: 'Staff can change everything in the league.',
+    permissions: [
+      'Edit teams and the schedule',
+      'Score games and correct results',
+      'Invite and remove staff and captains',
+    ],
+  },
+  captain: {
+    sectionTitle: 'Captains',
+    roleName: 'captain',
+    inviteLabel: 'Invite a captain',
+    summary: 'Captains edit the team and its roster, and score its games.',
+    permissions: ["Edit the team's name, logo and roster", "Score the team's games live", 'Invite team members'],
+  },
+  teamMember: {
+    sectionTitle: 'Members',
+    roleName: 'a team member',
+    inviteLabel: 'Invite the team',
+    summary: 'Players, coaches and parents all join with the same link.',
+    permissions: ["Find the team's games under My teams", 'See who else is in the team'],
+  },
+};

@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import type { Team } from '@homestand/domain/teams/team';
+import { isStaffOrCaptain } from '@homestand/domain/users/user';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { SeparatedRows } from '@/components/ui/SeparatedRows';
+import { Sheet } from '@/components/ui/Sheet';
+import { useCurrentUser } from '@/store/session';
+
+const TASKS = [
+  {
+    path: 'edit',
+    icon: 'color-palette-outline',
+    title: 'Name, colour and logo',
+    subtitle: 'How the team looks everywhere',
+  },
+  { path: 'roster', icon: 'shirt-outline', title: 'Roster', subtitle: 'Names, numbers and photos' },
+  { path: 'members', icon: 'people-outline', title: 'Captains and members', subtitle: 'Invite people with a link' },
+] as const;
+
+/** The team header's button for staff and captains. A team member gets the member list only. */
+export function ManageTeamButton({ team }: { team: Team }): ReactNode {
+  const user = useCurrentUser();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function openTask(path: string): void {
+    setIsOpen(false);
+    router.push(`/team/${team.id}/${path}`);
+  }
+
+  if (!isStaffOrCaptain(user, team.leagueId, [team.id])) {
+    return (
+      user?.teamIds.includes(team.id) && (
+        <IconButton icon="people-outline" label="Team members" color="white" onPress={() => openTask('members')} />
+      )
+    );
+  }
+  return (
+    <>
+      <IconButton icon="create-outline" label="Edit team" color="white" onPress={() => setIsOpen(true)} />
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Edit team" subtitle={team.name}>
+        <SeparatedRows>
+          {TASKS.map(({ path, ...row }) => (
+            <ListRow key={path} {...row} onPress={() => openTask(path)} />
+          ))}
+        </SeparatedRows>
+      </Sheet>
+    </>
+  );
+}

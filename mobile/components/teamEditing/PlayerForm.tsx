@@ -1,0 +1,115 @@
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { newPlayerSchema, playerPhotoApi, rostersApi } from '@homestand/domain/api/rosters';
+import { teamsApi } from '@homestand/domain/api/teams';
+import { describeNumberConflict } from '@homestand/domain/teams/rosterPreview';
+import type { Player } from '@homestand/domain/teams/team';
+import { FormBody } from '@/components/forms/FormBody';
+import { ImageField } from '@/components/forms/ImageField';
+import { NumberField, TextField } from '@/components/forms/TextField';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useApiForm } from '@/hooks/useApiForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { IMAGE_FIELD_SHAPE, useSaveImage } from '@/hooks/useSaveImage';
+import { sendMutation } from '@/services/mutations';
+import { navigateBack } from '@/services/navigation';
+import { requestConfirmation } from '@/store/confirmation';
+import type { TeamEditorProps } from './TeamEditorScreen';
+
+const playerFormSchema = newPlayerSchema.extend(IMAGE_FIELD_SHAPE);
+
+/** Edits `player`, or adds a new one. */
+export function PlayerForm({ team, players, terms, player }: TeamEditorProps & { player?: Player }): ReactNode {
+  // Set once a new player is created, so that retrying a failed photo upload does not add a second one.
+  const [playerId, setPlayerId] = useState(player?.id);
+  const storedPhotoUrl = player?.photoUrl ?? null;
+  const savePhoto = useSaveImage(playerPhotoApi, storedPhotoUrl);
+  const removal = useApiMutation(rostersApi.removePlayer, navigateBack);
+  const form = useApiForm({
+    schema: playerFormSchema,
+    defaultValues: { name: player?.name ?? '', number: player?.number ?? null, file: storedPhotoUrl },
+    async onSubmit({ file, ...body }) {
+      const { id } = playerId
+        ? await sendMutation(rostersApi.updatePlayer, { params: { playerId }, body })
+        : await sendMutation(teamsApi.createPlayer, { params: { teamId: team.id }, body });
+      setPlayerId(id);
+      await savePhoto({ playerId: id }, file);
+      navigateBack();
+    },
+  });
+  const [name, number] = useWatch({ control: form.control, name: ['name', 'number'] });
+
+  async function confirmRemoval({ id, name: storedName }: Player): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Remove ${storedName}?`,
+      message:
+        'They leave the roster and their photo is deleted. Their statistics stay, and adding the same name brings them back.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) removal.mutate({ params: { playerId: id } });
+  }
+
+  return (
+    <FormBody
+      form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !removal.isPending }}
+      submitLabel={player ? 'Save changes' : `Save ${terms.player}`}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label="Name"
+        autoFocus={!player}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('number')}
+      />
+      <NumberField
+        control={form.control}
+        name="number"
+        label="Number"
+        maxLength={3}
+        hint={
+          describeNumberConflict(
+            number,
+            players.filter(({ id }) => id !== playerId),
+          ) ?? 'Optional'
+        }
+      />
+      <ImageField
+        control={form.control}
+        name="file"
+        label="Photo"
+        hint="Anyone can see it. Ask first, and ask a parent for a child."
+        kind={playerPhotoApi.kind}
+        renderPreview={(photoUrl) => <Avatar person={{ name, photoUrl }} size={80} />}
+      />
+      {player && (
+        <Button
+          variant="destructiveText"
+          label="Remove from roster"
+          isLoading={removal.isPending}
+          onPress={() => void confirmRemoval(player)}
+        />
+      )}
+    </FormBody>
+  );
+}
+
+export function ExistingPlayerForm({ playerId, ...editor }: TeamEditorProps & { playerId: string }): ReactNode {
+  // Remembered, so that the form stays while its screen closes after a removal.
+  const [player, setPlayer] = useState<Player>();
+  const listedPlayer = editor.players.find(({ id }) => id === playerId);
+  if (listedPlayer && listedPlayer !== player) setPlayer(listedPlayer);
+  if (player) return <PlayerForm {...editor} player={player} />;
+  return (
+    <EmptyState
+      icon="person-outline"
+      title="Not on the roster"
+      message="They were removed, or moved to another team."
+    />
+  );
+}

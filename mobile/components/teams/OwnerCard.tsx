@@ -1,0 +1,18 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ListRow } from '@/components/ui/ListRow';
+import { Card } from '@/components/ui/Surfaces';
+import { Crest } from './Crest';
+
+type OwnerCardProps = Pick<ComponentProps<typeof Crest>, 'owner'> & { subtitle?: string | null };
+
+/** Names the team or league that a task screen changes. */
+export function OwnerCard({ owner, subtitle }: OwnerCardProps): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <ListRow leading={<Crest owner={owner} size={40} />} title={owner.name} subtitle={subtitle} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: 2 } });

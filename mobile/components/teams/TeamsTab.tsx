@@ -1,0 +1,112 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PLAYER_SEARCH_LIMIT } from '@homestand/domain/api/rosters';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { listCategories } from '@homestand/domain/teams/teamSearch';
+import { FollowButton } from '@/components/following/FollowButton';
+import { SearchField } from '@/components/forms/SearchField';
+import { LeagueTitle } from '@/components/leagues/LeagueTitle';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { ScreenList } from '@/components/ui/Lists';
+import { Notice } from '@/components/ui/Notice';
+import { SectionHeading } from '@/components/ui/Section';
+import { SelectorStrip } from '@/components/ui/SelectorStrip';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { Separator } from '@/components/ui/Surfaces';
+import { layout, SPACING } from '@/constants/theme';
+import { useLeague } from '@/hooks/useLeague';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useTeamSearch, type TeamSearchItem } from '@/hooks/useTeamSearch';
+import { openTeam } from '@/services/navigation';
+import { Crest } from './Crest';
+import { PlayerRow } from './PlayerRow';
+
+function renderItem({ item }: { item: TeamSearchItem }): ReactElement {
+  if (item.type === 'player') return <PlayerRow player={item.player} subtitle={item.teamName} />;
+  if (item.type === 'team') {
+    const { team } = item;
+    return (
+      <ListRow
+        leading={<Crest owner={team} size={40} />}
+        title={team.name}
+        control={<FollowButton team={team} />}
+        onPress={() => openTeam(team.id)}
+      />
+    );
+  }
+  return (
+    <View style={styles.block}>
+      <SectionHeading title={item.title} detail={item.detail} />
+    </View>
+  );
+}
+
+function RowSeparator({
+  leadingItem,
+  trailingItem,
+}: Record<'leadingItem' | 'trailingItem', TeamSearchItem>): ReactNode {
+  return leadingItem.type === trailingItem.type && <Separator />;
+}
+
+export function TeamsTab({ league }: { league: LeagueDetail }): ReactNode {
+  const playersTerm = `${getSportRules(league.sport).terms.player}s`;
+  const [searchText, setSearchText] = useState('');
+  const [category, setCategory] = useState<string>();
+  const { items, playerCount, playerStatus } = useTeamSearch(league, searchText, category);
+  const categoryOptions = listCategories(league).map((name) => ({ value: name, label: name }));
+  const hasCategoryFilter = league.divisions.some((division) => division.category !== league.divisions[0]?.category);
+
+  function renderFooter(): ReactNode {
+    if (playerStatus === 'error') {
+      return <Notice message={`Only teams were searched. Finding ${playersTerm} needs a connection.`} />;
+    }
+    if (playerCount === PLAYER_SEARCH_LIMIT)
+      return <Notice message={`There are more ${playersTerm}. Type more of the name.`} />;
+    if (items.length > 0) return null;
+    if (playerStatus === 'pending') return <SkeletonRows count={3} />;
+    return playerStatus === 'idle' ? (
+      <EmptyState
+        icon="shirt-outline"
+        title="No teams yet"
+        message="Teams appear here as soon as the league adds them."
+      />
+    ) : (
+      <EmptyState
+        icon="search-outline"
+        title="No matches"
+        message="Check the spelling, or type only part of the name."
+        action={category ? { label: 'Search all categories', onPress: () => setCategory(undefined) } : undefined}
+      />
+    );
+  }
+
+  return (
+    <ScreenList
+      refresh={useRefresh(useLeague(league.id))}
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
+      ItemSeparatorComponent={RowSeparator}
+      ListHeaderComponent={
+        <View style={layout.tightStack}>
+          <LeagueTitle league={league} />
+          <SearchField label={`Search teams and ${playersTerm}`} value={searchText} onChangeText={setSearchText} />
+          {hasCategoryFilter && (
+            <SelectorStrip
+              label="Category"
+              options={[{ value: undefined, label: 'All' }, ...categoryOptions]}
+              value={category}
+              onChange={setCategory}
+            />
+          )}
+        </View>
+      }
+      ListFooterComponent={<View style={styles.block}>{renderFooter()}</View>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ block: { paddingTop: SPACING.gutter } });

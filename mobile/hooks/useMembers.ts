@@ -1,0 +1,23 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { invitationsApi } from '@homestand/domain/api/invitations';
+import { membersApi, type MemberList } from '@homestand/domain/api/members';
+import type { InvitationPreview } from '@homestand/domain/members/invitation';
+import { useApiQuery } from './useApiQuery';
+
+/** These queries hold invitation tokens, so they are never stored on the phone. */
+const QUERY_OPTIONS = {
+  staleTime: 0,
+  meta: { selectStoredData: (): undefined => undefined, isAffectedByGame: (): boolean => false },
+};
+
+export function useLeagueMembers(leagueId: string): UseQueryResult<MemberList> {
+  return useApiQuery(membersApi.listLeagueMembers, { params: { leagueId } }, QUERY_OPTIONS);
+}
+
+export function useTeamMembers(teamId: string): UseQueryResult<MemberList> {
+  return useApiQuery(membersApi.listTeamMembers, { params: { teamId } }, QUERY_OPTIONS);
+}
+
+export function useInvitation(token: string): UseQueryResult<InvitationPreview> {
+  return useApiQuery(invitationsApi.getInvitation, { params: { token } }, QUERY_OPTIONS);
+}
