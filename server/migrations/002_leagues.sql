@@ -40,6 +40,8 @@ CREATE TABLE divisions (
   search_name text NOT NULL,
   category text NOT NULL DEFAULT '',
   sort_index integer NOT NULL,
+  zones jsonb NOT NULL DEFAULT '[]',
+  is_schedule_complete boolean NOT NULL DEFAULT false,
   CONSTRAINT divisions_name_unique UNIQUE (season_id, search_name, category)
 );
 CREATE INDEX ON divisions (league_id);
@@ -70,6 +72,7 @@ CREATE TABLE division_entries (
   season_id uuid NOT NULL REFERENCES seasons ON DELETE CASCADE,
   team_id uuid NOT NULL REFERENCES teams ON DELETE CASCADE,
   division_id uuid NOT NULL REFERENCES divisions ON DELETE CASCADE,
+  withdrawal_mode text CHECK (withdrawal_mode IN ('forfeitRemaining', 'voidAll')),
   PRIMARY KEY (team_id, season_id)
 );
 CREATE INDEX ON division_entries (division_id);

@@ -15,6 +15,7 @@ import { resultRoutes } from './results/routes.ts';
 import { scheduleRoutes } from './schedule/routes.ts';
 import { rosterRoutes } from './rosters/routes.ts';
 import { statisticsRoutes } from './statistics/routes.ts';
+import { standingsRoutes } from './standings/routes.ts';
 import { teamRoutes } from './teams/routes.ts';
 import { userRoutes } from './users/routes.ts';
 import { videoRoutes } from './videos/routes.ts';
@@ -35,6 +36,7 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   Results: resultRoutes,
   Videos: videoRoutes,
   Statistics: statisticsRoutes,
+  Standings: standingsRoutes,
 };
 
 export const ROUTES: Route[] = Object.values(ROUTES_BY_SECTION).flat();

@@ -6,24 +6,27 @@ import type { Game } from './game.ts';
 
 const DAY_MS = 86_400_000;
 
-type DatedGame = Game & { startAt: string };
+type MatchdayGame = Pick<Game, 'sport' | 'roundName' | 'matchday' | 'startAt' | 'utcOffsetMinutes'>;
+type DatedGame = Pick<Game, 'utcOffsetMinutes'> & { startAt: string };
 
 /** The games of one named round, one numbered matchday, or one date when they have neither. */
-export interface Matchday {
+export interface Matchday<Item = Game> {
   key: string;
   /** Null when the matchday is known only by its date. */
   name: string | null;
-  games: Game[];
+  games: Item[];
   /** The median game dates the matchday, so one rescheduled game does not move it. */
-  medianGame: DatedGame | undefined;
+  medianGame?: DatedGame;
 }
 
-function getMatchdayName(game: Game): string | null {
+export type MatchdaySummary = Omit<Matchday, 'games'>;
+
+function getMatchdayName(game: MatchdayGame): string | null {
   if (game.roundName !== null) return game.roundName;
   return game.matchday === null ? null : `${capitalizeText(getSportRules(game.sport).terms.matchday)} ${game.matchday}`;
 }
 
-function isDated(game: Game): game is DatedGame {
+function isDated<Item extends MatchdayGame>(game: Item): game is Item & DatedGame {
   return game.startAt !== null;
 }
 
@@ -32,8 +35,8 @@ function getGameDate(game: DatedGame): string {
 }
 
 /** `games` must be in schedule order. Matchdays come in date order, with undated ones last. */
-export function groupByMatchday(games: readonly Game[]): Matchday[] {
-  const getStartMs = ({ medianGame }: Matchday): number =>
+export function groupByMatchday<Item extends MatchdayGame>(games: readonly Item[]): Matchday<Item>[] {
+  const getStartMs = ({ medianGame }: MatchdaySummary): number =>
     medianGame ? Date.parse(medianGame.startAt) : Number.MAX_SAFE_INTEGER;
   return [...groupBy(games, (game) => getMatchdayName(game) ?? (isDated(game) ? getGameDate(game) : ''))]
     .map(([key, matchdayGames]) => {
@@ -63,7 +66,7 @@ export function findCurrentMatchdayIndex(matchdays: readonly Matchday[], nowMs: 
 
 /** "Matchday 7" with the detail "Sat 9 Jan", or the date alone. */
 export function describeMatchday(
-  { name, medianGame }: Matchday,
+  { name, medianGame }: MatchdaySummary,
   nowMs: number,
 ): { title: string; detail: string | null } {
   const date = medianGame ? formatVenueDate(medianGame.startAt, medianGame.utcOffsetMinutes, nowMs) : 'No date yet';

@@ -1,6 +1,7 @@
 import type { Side } from '../common/sides.ts';
 import type { EventRules } from '../events/EventRules.ts';
 import type { ResultRules } from '../results/ResultRules.ts';
+import type { StandingsFormat } from '../standings/StandingsFormat.ts';
 import type { StandingsRules } from '../standings/standingsRules.ts';
 import type { StatisticsRules } from '../statistics/StatisticsRules.ts';
 import type { GameSettings } from './gameSettings.ts';
@@ -28,5 +29,6 @@ export interface SportRules {
   events: EventRules;
   defaultSettings: GameSettings;
   editableSettings: readonly (keyof GameSettings)[];
+  standings: StandingsFormat;
   defaultStandingsRules: StandingsRules;
 }

@@ -1,16 +1,20 @@
 import { z } from 'zod';
 import { createIntegerSchema } from '../common/schemas.ts';
 
+/** Every sport accepts these. Its StandingsFormat may offer more. */
+export const COMMON_TIEBREAKERS = [
+  'scoreDifference',
+  'scoreFor',
+  'scoreAgainst',
+  'wins',
+  'losses',
+  'headToHeadPoints',
+  'headToHeadScoreDifference',
+  'headToHeadScoreFor',
+] as const;
+
 export const tiebreakerSchema = z.enum(
-  [
-    'scoreDifference',
-    'scoreFor',
-    'scoreAgainst',
-    'wins',
-    'headToHeadPoints',
-    'headToHeadScoreDifference',
-    'headToHeadScoreFor',
-  ],
+  [...COMMON_TIEBREAKERS, 'scoreRatio', 'periodScoreFor', 'periodScoreDifference', 'periodScoreRatio'],
   'Choose a tiebreaker from the list.',
 );
 export type Tiebreaker = z.infer<typeof tiebreakerSchema>;

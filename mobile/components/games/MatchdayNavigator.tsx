@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { describeMatchday, type Matchday } from '@homestand/domain/games/matchdays';
+import { describeMatchday, type MatchdaySummary } from '@homestand/domain/games/matchdays';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -11,7 +11,7 @@ import { createStyleHook } from '@/contexts/theme';
 import { useNowMs } from '@/hooks/useNowMs';
 
 interface MatchdayNavigatorProps {
-  matchdays: Matchday[];
+  matchdays: MatchdaySummary[];
   selectedIndex: number;
   onSelect: (index: number) => void;
 }

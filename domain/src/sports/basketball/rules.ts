@@ -3,6 +3,7 @@ import type { SportRules } from '../SportRules.ts';
 import { basketballEventRules } from './events.ts';
 import { basketballResultRules } from './results.ts';
 import { basketballStatistics } from './statistics.ts';
+import { basketballStandings } from './standings.ts';
 
 export const basketballRules: SportRules = {
   name: 'Basketball',
@@ -28,6 +29,7 @@ export const basketballRules: SportRules = {
     forfeitScore: 20,
   },
   editableSettings: ['periodCount', 'periodMinutes', 'extraPeriodMinutes', 'forfeitScore', 'qualifyingPercent'],
+  standings: basketballStandings,
   defaultStandingsRules: {
     pointsForWin: 3,
     pointsForDraw: 1,

@@ -3,6 +3,7 @@ import type { SportRules } from '../SportRules.ts';
 import { bowlingEventRules } from './events.ts';
 import { bowlingResultRules } from './results.ts';
 import { bowlingStatistics } from './statistics.ts';
+import { bowlingStandings } from './standings.ts';
 
 export const bowlingRules: SportRules = {
   name: 'Bowling',
@@ -29,5 +30,6 @@ export const bowlingRules: SportRules = {
     'handicapBase',
     'qualifyingPercent',
   ],
-  defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: [] },
+  standings: bowlingStandings,
+  defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: ['periodScoreFor'] },
 };

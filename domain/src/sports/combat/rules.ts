@@ -3,6 +3,7 @@ import type { SportRules } from '../SportRules.ts';
 import { jiujitsuEventRules, mmaEventRules } from './events.ts';
 import { jiujitsuResultRules, mmaResultRules } from './results.ts';
 import { combatStatistics } from './statistics.ts';
+import { combatStandings } from './standings.ts';
 
 export const mmaRules: SportRules = {
   name: 'MMA',
@@ -22,7 +23,13 @@ export const mmaRules: SportRules = {
   events: mmaEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3, periodMinutes: 3 },
   editableSettings: ['periodCount', 'periodMinutes'],
-  defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: [] },
+  standings: combatStandings,
+  defaultStandingsRules: {
+    pointsForWin: 3,
+    pointsForDraw: 1,
+    pointsForLoss: 0,
+    tiebreakers: ['losses', 'headToHeadPoints'],
+  },
 };
 
 export const jiujitsuRules: SportRules = {
@@ -43,5 +50,11 @@ export const jiujitsuRules: SportRules = {
   events: jiujitsuEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 1, periodMinutes: 5 },
   editableSettings: ['periodMinutes'],
-  defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: [] },
+  standings: combatStandings,
+  defaultStandingsRules: {
+    pointsForWin: 3,
+    pointsForDraw: 1,
+    pointsForLoss: 0,
+    tiebreakers: ['losses', 'headToHeadPoints'],
+  },
 };

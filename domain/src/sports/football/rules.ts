@@ -3,6 +3,7 @@ import type { SportRules } from '../SportRules.ts';
 import { footballEventRules } from './events.ts';
 import { footballResultRules } from './results.ts';
 import { footballStatistics } from './statistics.ts';
+import { footballStandings } from './standings.ts';
 
 export const footballRules: SportRules = {
   name: 'Football',
@@ -22,6 +23,7 @@ export const footballRules: SportRules = {
   events: footballEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, forfeitScore: 3 },
   editableSettings: ['periodCount', 'periodMinutes', 'extraPeriodMinutes', 'forfeitScore', 'qualifyingPercent'],
+  standings: footballStandings,
   defaultStandingsRules: {
     pointsForWin: 3,
     pointsForDraw: 1,

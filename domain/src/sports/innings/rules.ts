@@ -3,6 +3,7 @@ import type { SportRules } from '../SportRules.ts';
 import { inningsEventRules } from './events.ts';
 import { inningsResultRules } from './results.ts';
 import { inningsStatistics } from './statistics.ts';
+import { inningsStandings } from './standings.ts';
 
 export const baseballRules: SportRules = {
   name: 'Baseball',
@@ -22,6 +23,7 @@ export const baseballRules: SportRules = {
   events: inningsEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 9, forfeitScore: 9 },
   editableSettings: ['periodCount', 'forfeitScore', 'qualifyingPercent'],
+  standings: inningsStandings,
   defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: ['scoreAgainst'] },
 };
 

@@ -3,6 +3,7 @@ import type { SportRules } from '../SportRules.ts';
 import { padelEventRules, volleyballEventRules } from './events.ts';
 import { padelResultRules, volleyballResultRules } from './results.ts';
 import { padelStatistics, volleyballStatistics } from './statistics.ts';
+import { padelStandings, volleyballStandings } from './standings.ts';
 
 export const volleyballRules: SportRules = {
   name: 'Volleyball',
@@ -22,7 +23,13 @@ export const volleyballRules: SportRules = {
   events: volleyballEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 5 },
   editableSettings: ['periodCount', 'qualifyingPercent'],
-  defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: ['scoreDifference'] },
+  standings: volleyballStandings,
+  defaultStandingsRules: {
+    pointsForWin: 3,
+    pointsForDraw: 1,
+    pointsForLoss: 0,
+    tiebreakers: ['scoreRatio', 'periodScoreRatio'],
+  },
 };
 
 export const padelRules: SportRules = {
@@ -43,5 +50,11 @@ export const padelRules: SportRules = {
   events: padelEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3 },
   editableSettings: ['hasSuperTiebreak', 'qualifyingPercent'],
-  defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: ['scoreDifference'] },
+  standings: padelStandings,
+  defaultStandingsRules: {
+    pointsForWin: 3,
+    pointsForDraw: 1,
+    pointsForLoss: 0,
+    tiebreakers: ['scoreDifference', 'periodScoreDifference'],
+  },
 };

@@ -1,0 +1,53 @@
+import { getSportRules } from '../sports/registry.ts';
+import type { Sport } from '../sports/sport.ts';
+import type { Criterion } from './criteria.ts';
+import { getMetric } from './metrics.ts';
+import type { ColumnKey, ColumnLabel } from './StandingsFormat.ts';
+import type { Totals } from './totals.ts';
+
+export function getColumnLabel(sport: Sport, key: ColumnKey): ColumnLabel {
+  const { terms, standings } = getSportRules(sport);
+  const initial = terms.score.charAt(0).toUpperCase();
+  const labels: Record<ColumnKey, ColumnLabel> = {
+    points: { heading: 'Pts', name: 'points' },
+    winPercentage: { heading: 'Pct', name: 'win percentage' },
+    gamesPlayed: { heading: 'P', name: 'played' },
+    wins: { heading: 'W', name: 'wins' },
+    draws: { heading: 'D', name: 'draws' },
+    losses: { heading: 'L', name: 'losses' },
+    noContests: { heading: 'NC', name: 'no contests' },
+    gamesBehind: { heading: 'GB', name: 'games behind' },
+    lastNightPoints: { heading: 'Last', name: "last night's points" },
+    scoreFor: { heading: `${initial}F`, name: `${terms.scores} for` },
+    scoreAgainst: { heading: `${initial}A`, name: `${terms.scores} against` },
+    scoreDifference: { heading: `${initial}D`, name: `${terms.score} difference` },
+    scoreRatio: { heading: `${initial}R`, name: `${terms.score} ratio` },
+    periodScoreFor: { heading: 'PF', name: 'points for' },
+    periodScoreAgainst: { heading: 'PA', name: 'points against' },
+    periodScoreDifference: { heading: 'PD', name: 'point difference' },
+    periodScoreRatio: { heading: 'PR', name: 'point ratio' },
+  };
+  return standings.labels?.[key] ?? labels[key];
+}
+
+/** "goal difference", "head-to-head wins" or "fewer runs allowed". */
+export function getCriterionName(sport: Sport, { metricKey, isHeadToHead }: Criterion): string {
+  const { name } = getColumnLabel(sport, metricKey);
+  if (isHeadToHead) return `head-to-head ${name}`;
+  return getMetric(metricKey).isLowerBetter ? `fewer ${name}` : name;
+}
+
+/** Wins, draws and losses in the order of the sport's columns: "5-1-2", "10-4" or "10-4-1". */
+export function formatRecord(sport: Sport, { wins, draws, losses }: Pick<Totals, 'wins' | 'draws' | 'losses'>): string {
+  const { columns, hasRegularDraws } = getSportRules(sport).standings;
+  if (draws === 0 && !hasRegularDraws) return `${wins}-${losses}`;
+  return (columns.indexOf('draws') < columns.indexOf('losses') ? [wins, draws, losses] : [wins, losses, draws]).join(
+    '-',
+  );
+}
+
+/** "1st", "12th", "23rd". */
+export function formatOrdinal(value: number): string {
+  const isTeen = Math.floor(value / 10) % 10 === 1;
+  return `${value}${(!isTeen && ['th', 'st', 'nd', 'rd'][value % 10]) || 'th'}`;
+}
