@@ -45,9 +45,3 @@ export function formatRecord(sport: Sport, { wins, draws, losses }: Pick<Totals,
     '-',
   );
 }
-
-/** "1st", "12th", "23rd". */
-export function formatOrdinal(value: number): string {
-  const isTeen = Math.floor(value / 10) % 10 === 1;
-  return `${value}${(!isTeen && ['th', 'st', 'nd', 'rd'][value % 10]) || 'th'}`;
-}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createIntegerSchema, nameSchema } from '../common/schemas.ts';
-import { formatOrdinal } from './labels.ts';
+import { formatOrdinal } from '../common/text.ts';
 import type { RankRange } from './rankRanges.ts';
 
 export const MAX_ZONE_COUNT = 6;
