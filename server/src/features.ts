@@ -1,5 +1,6 @@
 import { deleteExpiredCredentialsJob } from './auth/jobs.ts';
 import { authRoutes } from './auth/routes.ts';
+import { eventRoutes } from './events/routes.ts';
 import { gameRoutes } from './games/routes.ts';
 import { healthRoutes } from './health/routes.ts';
 import type { Route } from './http/route.ts';
@@ -34,6 +35,7 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   Games: gameRoutes,
   Schedule: scheduleRoutes,
   Results: resultRoutes,
+  'Live scoring': eventRoutes,
   Videos: videoRoutes,
   Statistics: statisticsRoutes,
   Standings: standingsRoutes,

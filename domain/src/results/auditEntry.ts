@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { gameResultSchema } from './gameResult.ts';
 
-export const resultSourceSchema = z.enum(['form', 'liveScoring', 'sheet', 'import', 'withdrawal', 'reset']);
+export const resultSourceSchema = z.enum([
+  'form',
+  'liveScoring',
+  'eventCorrection',
+  'sheet',
+  'import',
+  'withdrawal',
+  'reset',
+]);
 export type ResultSource = z.infer<typeof resultSourceSchema>;
 
 /** Who changed a result, when, from what, to what. */

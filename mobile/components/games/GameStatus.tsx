@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { LiveStatus } from '@homestand/domain/events/liveStatus';
 import type { Game } from '@homestand/domain/games/game';
 import { getResultNote, getStatusLabel } from '@homestand/domain/games/gameLabels';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
 import { useStartLabels } from '@/hooks/useStartLabels';
+import { LiveClock } from './LiveClock';
 
 function Detail({ text }: { text: string | null | undefined }): ReactNode {
   if (!text) return null;
@@ -27,6 +29,24 @@ export function LiveMark(): ReactNode {
   );
 }
 
+function LiveProgress({ liveStatus: { periodLabel, clock, detail } }: { liveStatus: LiveStatus }): ReactNode {
+  return (
+    <>
+      {periodLabel !== '' && (
+        <Text variant="caption" align="center">
+          {periodLabel}
+        </Text>
+      )}
+      {clock && <LiveClock clock={clock} />}
+      {detail !== null && (
+        <Text variant="bodyStrong" align="center">
+          {detail}
+        </Text>
+      )}
+    </>
+  );
+}
+
 /** When a game starts, how far it has got, or how it ended, as a centred column. */
 export function GameStatus({ game }: { game: Game }): ReactNode {
   const start = useStartLabels(game);
@@ -34,7 +54,7 @@ export function GameStatus({ game }: { game: Game }): ReactNode {
     return (
       <View style={layout.center}>
         <LiveMark />
-        <Detail text={game.liveStatus?.periodLabel} />
+        {game.liveStatus && <LiveProgress liveStatus={game.liveStatus} />}
       </View>
     );
   }

@@ -98,13 +98,13 @@ export async function dismissHeldEvents(transaction: Database, gameId: string, e
     WHERE game_id = ${gameId} AND status = 'held' AND id = ANY(${eventIds})`);
 }
 
-/** Empties the logs and frees the games for any scorer. The ids stay known, so a late retry applies nothing. */
-export async function clearEventLogs(transaction: Database, gameIds: string[]): Promise<void> {
+/** Empties the log and frees the game for any scorer. The ids stay known, so a late retry applies nothing. */
+export async function clearEventLog(transaction: Database, gameId: string): Promise<void> {
   await transaction.execute(sql`
-    WITH snapshots AS (DELETE FROM game_snapshots WHERE game_id = ANY(${gameIds})),
-      scorers AS (DELETE FROM game_scorers WHERE game_id = ANY(${gameIds}))
+    WITH snapshots AS (DELETE FROM game_snapshots WHERE game_id = ${gameId}),
+      scorers AS (DELETE FROM game_scorers WHERE game_id = ${gameId})
     UPDATE game_events SET status = 'dismissed', reason = 'The game was reset.'
-    WHERE game_id = ANY(${gameIds}) AND status IN ('applied', 'held')`);
+    WHERE game_id = ${gameId} AND status IN ('applied', 'held')`);
 }
 
 /** The players with these ids, and the rosters of teamIds. */

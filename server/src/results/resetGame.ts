@@ -1,5 +1,6 @@
 import { hasScore, type Game } from '@homestand/domain/games/game';
 import { EMPTY_RESULT, pickGameResult } from '@homestand/domain/results/gameResult';
+import { clearEventLog } from '../events/queries.ts';
 import { getGame } from '../games/queries.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { insertAuditEntries, updateGameResults } from './queries.ts';
@@ -11,6 +12,7 @@ export async function resetGame(write: LeagueWrite, gameId: string, userId: stri
   if (!hasScore(game)) return game;
   await updateGameResults(write, [{ ...EMPTY_RESULT, gameId, outcome: null }]);
   await replaceStatLines(write, [{ game, statLines: [] }]);
+  await clearEventLog(write.transaction, gameId);
   await insertAuditEntries(write, { userId, source: 'reset' }, [
     { gameId, previousResult: pickGameResult(game), result: null },
   ]);

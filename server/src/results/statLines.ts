@@ -43,6 +43,11 @@ async function requireValidStatLines({ transaction, league }: LeagueWrite, entri
 export async function replaceStatLines(write: LeagueWrite, entries: GameStatLines[]): Promise<void> {
   if (entries.length === 0) return;
   await requireValidStatLines(write, entries);
+  await writeStatLines(write, entries);
+}
+
+/** As replaceStatLines, without validation. */
+export async function writeStatLines(write: LeagueWrite, entries: GameStatLines[]): Promise<void> {
   const rows = entries.flatMap(({ game, statLines }) =>
     statLines.map((line, sortIndex) => ({ ...line, gameId: game.id, sortIndex })),
   );

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { formatClock, type GameClock } from '@homestand/domain/events/gameClock';
+import { Text } from '@/components/ui/Text';
+import { createTextStyle, FONTS, type ColorRole } from '@/constants/theme';
+import { useNowMs } from '@/hooks/useNowMs';
+
+// Shorter than a second, so that timer drift never skips one.
+const TICK_INTERVAL_MS = 500;
+
+interface LiveClockProps {
+  clock: GameClock;
+  fontSize?: number;
+  color?: ColorRole;
+}
+
+/** Owns its timer, so a tick renders nothing else. Shows nothing for a clock that was left running. */
+export function LiveClock({ clock, fontSize = 16, color = 'red' }: LiveClockProps): ReactNode {
+  const time = formatClock(clock, useNowMs(clock.runningSince === null ? undefined : TICK_INTERVAL_MS));
+  if (time === null) return null;
+  return (
+    <Text
+      role="timer"
+      color={color}
+      align="center"
+      style={[createTextStyle(fontSize, FONTS.clock), { fontVariant: ['tabular-nums'] }]}
+    >
+      {time}
+    </Text>
+  );
+}

@@ -1,0 +1,77 @@
+import { isDeepStrictEqual } from 'node:util';
+import { rejectEvent, requireTeam } from '@homestand/domain/events/eventChecks';
+import { appendEvent, isCorrection, replayLog, resolveEvents } from '@homestand/domain/events/eventLog';
+import {
+  listEventPlayerIds,
+  MAX_EVENTS_PER_GAME,
+  PLAYER_FIELDS,
+  type GameEvent,
+} from '@homestand/domain/events/gameEvent';
+import type { GameState } from '@homestand/domain/events/gameState';
+import type { ScoringContext } from '@homestand/domain/events/scoringContext';
+import type { Game } from '@homestand/domain/games/game';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { recordCorrectedResult, recordLiveResult } from './logResults.ts';
+import { findSnapshot, listAppliedEvents, listEventPlayers, updateLiveGame, upsertSnapshot } from './queries.ts';
+import { loadScoringContext } from './scoringContext.ts';
+
+/** Applies events to one game in memory, then stores the state and the game's result. The caller stores the events. */
+export interface LogWriter {
+  context: ScoringContext;
+  /** Before any call of appendEvent. */
+  storedState: GameState;
+  /** Throws EventRejectionError unless the event's team is in the game and its players are in that team. */
+  validateParticipants(event: GameEvent): void;
+  /** Throws EventRejectionError and changes nothing when the rules refuse the event. */
+  appendEvent(event: GameEvent): void;
+  saveChanges(userId: string): Promise<void>;
+}
+
+/** pendingEvents are those that the caller may append. The log is read only when they or a new context need a replay. */
+export async function openLogWriter(write: LeagueWrite, game: Game, pendingEvents: GameEvent[]): Promise<LogWriter> {
+  const { transaction, league } = write;
+  const rules = getSportRules(game.sport).events;
+  const snapshot = await findSnapshot(transaction, game.id);
+  const context = await loadScoringContext(transaction, game, league.settings, snapshot);
+  const isSnapshotStale = snapshot !== undefined && !isDeepStrictEqual(snapshot.context, context);
+  const requiresReplay = isSnapshotStale || pendingEvents.some(isCorrection);
+  const log = requiresReplay ? await listAppliedEvents(transaction, game.id) : [];
+  const storedState = snapshot && !isSnapshotStale ? snapshot.state : replayLog(log, context).state;
+  const storedEventCount = snapshot?.eventCount ?? 0;
+  const playerIds = listEventPlayerIds(pendingEvents);
+  const players = playerIds.length > 0 ? await listEventPlayers(transaction, playerIds) : [];
+  // A player who has appeared in the game keeps that team, so a transfer does not prevent a correction.
+  const teamIdsByPlayerId = new Map([
+    ...players.map(({ id, teamId }) => [id, teamId] as const),
+    ...rules.deriveStatLines(storedState, context).map(({ playerId, teamId }) => [playerId, teamId] as const),
+  ]);
+  let state = storedState;
+  let eventCount = storedEventCount;
+
+  return {
+    context,
+    storedState,
+    validateParticipants(event) {
+      const playerFields = PLAYER_FIELDS.filter((field) => event[field]);
+      if (!event.teamId && playerFields.length === 0) return;
+      const { teamId } = requireTeam(event, context);
+      const invalidField = playerFields.find((field) => teamIdsByPlayerId.get(event[field] ?? '') !== teamId);
+      if (invalidField) rejectEvent(invalidField, "Choose one of this team's players.");
+    },
+    appendEvent(event) {
+      if (eventCount >= MAX_EVENTS_PER_GAME)
+        rejectEvent('id', `A game can have at most ${MAX_EVENTS_PER_GAME} events.`);
+      state = appendEvent(state, log, event, context);
+      log.push(event);
+      eventCount++;
+    },
+    async saveChanges(userId) {
+      if (eventCount === storedEventCount) return;
+      await upsertSnapshot(transaction, game.id, { context, state, eventCount });
+      const scoredGame = { game, userId, context, state };
+      if (game.status === 'final') await recordCorrectedResult(write, scoredGame, storedState);
+      else await recordLiveResult(write, scoredGame, storedState, resolveEvents(log).length > 0);
+    },
+  };
+}
