@@ -53,7 +53,7 @@ export default defineConfig(
     },
   },
   {
-    files: [...TEST_FILES, '**/*.{js,cjs}', '*.config.ts'],
+    files: [...TEST_FILES, '**/*.{js,cjs}', '**/*.config.ts'],
     extends: [tseslint.configs.disableTypeChecked],
     rules: {
       '@typescript-eslint/explicit-function-return-type': 'off',

@@ -79,6 +79,9 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
       onDismiss={handleDismiss}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
+      // Over-drag pads the sheet below the screen, and a field focused while the sheet opens scrolls that into view.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       topInset={insets.top + SPACING.section}
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}

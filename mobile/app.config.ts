@@ -1,0 +1,92 @@
+import path from 'node:path';
+import type { ExpoConfig } from 'expo/config';
+import manifest from './package.json';
+
+const BRAND_BACKGROUND = '#1d1d1d';
+/** The trailing slash keeps API paths, such as /teams/:id/calendar.ics, from opening the app. */
+const SHARED_PATH_PREFIXES = ['/game/', '/team/', '/league/', '/invite/', '/join/'];
+
+function readPublicUrl(): URL {
+  const publicUrl = process.env.PUBLIC_URL ?? '';
+  // Release builds cannot use cleartext HTTP. Expo CLI sets NODE_ENV when it bundles one.
+  const originPattern = process.env.NODE_ENV === 'production' ? /^https:\/\/[^/]+\/?$/ : /^https?:\/\/[^/]+\/?$/;
+  if (originPattern.test(publicUrl)) return new URL(publicUrl);
+  throw new Error(`PUBLIC_URL must be the server's origin, and https for a release build; received "${publicUrl}"`);
+}
+
+export default function createConfig(): ExpoConfig {
+  const { origin, hostname } = readPublicUrl();
+  const applicationId = process.env.APPLICATION_ID ?? 'app.homestand';
+  const buildNumber = process.env.BUILD_NUMBER ?? '1';
+  const notifeeDirectory = path.dirname(require.resolve('@notifee/react-native/package.json'));
+
+  return {
+    name: 'Homestand',
+    slug: 'homestand',
+    scheme: 'homestand',
+    version: manifest.version,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/brand/icon.png',
+    extra: { apiUrl: origin },
+    ios: {
+      bundleIdentifier: applicationId,
+      buildNumber,
+      supportsTablet: true,
+      // An iPad ignores orientation locks in split view.
+      requireFullScreen: true,
+      associatedDomains: [`applinks:${hostname}`],
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: applicationId,
+      versionCode: Number(buildNumber),
+      // A restored backup would hold cached private data and queued events without the token that they belong to.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: './assets/brand/adaptive-icon.png',
+        monochromeImage: './assets/brand/adaptive-icon.png',
+        backgroundColor: BRAND_BACKGROUND,
+      },
+      intentFilters: [
+        {
+          action: 'VIEW',
+          autoVerify: true,
+          category: ['BROWSABLE', 'DEFAULT'],
+          data: SHARED_PATH_PREFIXES.map((pathPrefix) => ({ scheme: 'https', host: hostname, pathPrefix })),
+        },
+      ],
+      permissions: ['android.permission.POST_NOTIFICATIONS'],
+      // Libraries declare these. The app uses none, and Google Play restricts them.
+      blockedPermissions: [
+        'android.permission.READ_MEDIA_IMAGES',
+        'android.permission.SCHEDULE_EXACT_ALARM',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    plugins: [
+      'expo-router',
+      'expo-font',
+      'expo-image',
+      'expo-localization',
+      '@react-native-community/datetimepicker',
+      [
+        'expo-splash-screen',
+        { image: './assets/brand/splash.png', imageWidth: 200, backgroundColor: BRAND_BACKGROUND },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: 'Homestand uses the camera to photograph score sheets and to take photos for stories.',
+          photosPermission: 'Homestand uses the photos you choose for score sheets, stories, logos and players.',
+          microphonePermission: false,
+        },
+      ],
+      // Notifee ships its core library inside its package and has no config plugin.
+      ['expo-build-properties', { android: { extraMavenRepos: [path.join(notifeeDirectory, 'android/libs')] } }],
+    ],
+  };
+}

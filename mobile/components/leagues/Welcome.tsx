@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccountButton } from '@/components/account/AccountButton';
+import { SportPicker } from '@/components/sports/SportPicker';
+import { Button } from '@/components/ui/Button';
+import { ScreenScrollView } from '@/components/ui/Lists';
+import { Text } from '@/components/ui/Text';
+import { Wordmark } from '@/components/ui/Wordmark';
+import { SPACING } from '@/constants/theme';
+
+export function Welcome(): ReactNode {
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.gutter;
+  return (
+    <ScreenScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <View style={styles.titleRow}>
+        <Wordmark height={44} />
+        <AccountButton />
+      </View>
+      <View>
+        <Text role="heading" variant="heading">
+          Pick your sport
+        </Text>
+        <Text color="secondary">Live scores, standings and schedules for your league.</Text>
+      </View>
+      <SportPicker onSelect={(sport) => router.push(`/leagues?sport=${sport}`)} />
+      <Button icon="search" label="Search all leagues" onPress={() => router.push('/leagues')} />
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.gutter },
+  titleRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginBottom: SPACING.tight,
+    marginRight: -SPACING.inner,
+  },
+});
