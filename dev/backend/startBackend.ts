@@ -1,6 +1,8 @@
 import pino from 'pino';
+import { createInboxPushSender } from '@homestand/server/alerts/PushSender';
 import type { ServerContext } from '@homestand/server/context';
 import { createServer } from '@homestand/server/createServer';
+import { createDatabase } from '@homestand/server/database/database';
 import { createPool } from '@homestand/server/database/pool';
 import { createSmtpMailer } from '@homestand/server/mail/mailer';
 import { parseSettings } from '@homestand/server/settings';
@@ -8,6 +10,7 @@ import { TEST_LOGINS } from '../testLogins.ts';
 import { AdjustableClock } from './AdjustableClock.ts';
 import { ApiClient } from './ApiClient.ts';
 import { createTemporaryDatabase } from './databases.ts';
+import { FakePushSender } from './FakePushSender.ts';
 import { findSignInCode, startMailbox, type Mailbox, type ReceivedMail } from './mailbox.ts';
 
 export interface Backend {
@@ -15,6 +18,7 @@ export interface Backend {
   context: ServerContext;
   clock: AdjustableClock;
   mailbox: Mailbox;
+  pushSender: FakePushSender;
   guest: ApiClient;
   signIn(email: string): Promise<ApiClient>;
   /** Number of statements that routes, services and jobs have run. */
@@ -34,6 +38,7 @@ export const DEVELOPMENT_ENVIRONMENT = {
 export async function startBackend(
   environment: Record<string, string>,
   onMail?: (mail: ReceivedMail) => void,
+  logPush?: (line: string) => void,
 ): Promise<Backend> {
   const mailbox = await startMailbox(onMail);
   const settings = parseSettings({ ...DEVELOPMENT_ENVIRONMENT, SMTP_URL: mailbox.smtpUrl, ...environment });
@@ -50,7 +55,8 @@ export async function startBackend(
     };
   });
 
-  const server = await createServer({ settings, pool, logger, clock, mailer: createSmtpMailer(settings) });
+  const pushSender = new FakePushSender(createInboxPushSender(createDatabase(pool), clock), logPush);
+  const server = await createServer({ settings, pool, logger, clock, pushSender, mailer: createSmtpMailer(settings) });
   const url = `http://127.0.0.1:${server.port}`;
   // With PORT=0 the address is known only after listening.
   settings.publicUrl = environment.PUBLIC_URL ?? url;
@@ -61,6 +67,7 @@ export async function startBackend(
     context: server.context,
     clock,
     mailbox,
+    pushSender,
     guest,
     signIn: (email) => guest.signIn(email, () => findSignInCode(mailbox.messages, email)),
     getQueryCount: () => queryCount,

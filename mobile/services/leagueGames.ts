@@ -48,10 +48,14 @@ export function selectStoredGames(data: LeagueGames): LeagueGames {
   return { ...data, games: selectNearestGames(data.games, Date.now(), MAX_STORED_GAMES), updatedAt: null };
 }
 
-/** The newest copy of a game in any cached list, so that its screen can draw before its own request answers. */
-export function findCachedGame(gameId: string): Game | undefined {
+/** The newest copy of each matching game in any cached list, so a screen can draw before its own request answers. */
+export function findCachedGames(isMatch: (game: Game) => boolean): Game[] {
   const copies = queryClient
     .getQueriesData<{ games?: Game[] }>({})
-    .flatMap(([, data]) => data?.games?.find((game) => game.id === gameId) ?? []);
-  return mergeGames([], copies)[0];
+    .flatMap(([, data]) => data?.games?.filter(isMatch) ?? []);
+  return mergeGames([], copies);
+}
+
+export function findCachedGame(gameId: string): Game | undefined {
+  return findCachedGames((game) => game.id === gameId)[0];
 }

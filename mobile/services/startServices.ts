@@ -5,15 +5,18 @@ import { healthApi } from '@homestand/domain/api/health';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { markServerReachable, selectIsOffline, useConnectivity } from '@/store/connectivity';
 import { useFollows } from '@/store/follows';
+import { useNotificationPermission } from '@/store/notificationPermission';
 import { usePreferences } from '@/store/preferences';
 import { expireSession, useSession, useToken } from '@/store/session';
+import { watchAlerts } from './alerts';
 import { resolveApiUrl, setApiUrl } from './apiClient';
+import { watchFollows } from './followSync';
 import { handleLeagueMessage } from './liveUpdates';
 import { queryStorage } from './queryStorage';
 import { restoreSession } from './session';
 import { socketClient } from './SocketClient';
 
-const PERSISTED_STORES = [usePreferences, useSession, useFollows];
+const PERSISTED_STORES = [usePreferences, useSession, useFollows, useNotificationPermission];
 
 function watchConnectivity(): (() => void)[] {
   NetInfo.configure({
@@ -51,6 +54,8 @@ export async function startServices(apiUrl: string, adapters: PlatformAdapters):
     await queryStorage.start(),
     ...watchConnectivity(),
     watchAppState(),
+    ...watchFollows(),
+    ...watchAlerts(adapters.notifier),
     socketClient.addListener(handleLeagueMessage),
     socketClient.start({
       apiUrl,

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { applyFollowChange, type Follow, type FollowChange } from '@homestand/domain/following/follows';
 import { createPersistedStore } from './createPersistedStore';
@@ -28,9 +27,16 @@ export function useIsFollowed(teamId: string | null): boolean {
   return useFollows(({ follows }) => follows.some(({ team }) => team.id === teamId));
 }
 
+function combineTeamIds(follows: Follow[], ownTeamIds: string[] = []): string[] {
+  return [...new Set([...follows.map(({ team }) => team.id), ...ownTeamIds])];
+}
+
 /** The followed teams in the user's order, then the other teams that the user plays for. */
+export function getMyTeamIds(): string[] {
+  return combineTeamIds(useFollows.getState().follows, useSession.getState().user?.teamIds);
+}
+
 export function useMyTeamIds(): string[] {
-  const followedTeamIds = useFollows(useShallow(({ follows }) => follows.map(({ team }) => team.id)));
-  const ownTeamIds = useSession(useShallow(({ user }) => user?.teamIds ?? []));
-  return useMemo(() => [...new Set([...followedTeamIds, ...ownTeamIds])], [followedTeamIds, ownTeamIds]);
+  const ownTeamIds = useSession(useShallow(({ user }) => user?.teamIds));
+  return useFollows(useShallow(({ follows }) => combineTeamIds(follows, ownTeamIds)));
 }

@@ -4,6 +4,9 @@ CREATE TABLE users (
   email text NOT NULL UNIQUE,
   display_name text NOT NULL DEFAULT '',
   theme text NOT NULL DEFAULT 'system' CHECK (theme IN ('light', 'dark', 'system')),
+  accepts_alert_emails boolean NOT NULL DEFAULT true,
+  -- The secret in the unsubscribe link of the user's emails.
+  unsubscribe_id uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
   created_at timestamptz NOT NULL
 );
 

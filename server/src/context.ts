@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { PushSender } from './alerts/PushSender.ts';
 import type { Database } from './database/database.ts';
 import type { RateLimiter } from './http/rateLimiter.ts';
 import type { Mailer } from './mail/mailer.ts';
@@ -14,6 +15,7 @@ export interface ServerDependencies {
   settings: Settings;
   pool: Pool;
   mailer: Mailer;
+  pushSender: PushSender;
   clock: Clock;
   logger: Logger;
 }

@@ -1,6 +1,10 @@
+import { deleteOldAlertsJob, deliverAlertsJob } from './alerts/jobs.ts';
+import { alertRoutes } from './alerts/routes.ts';
 import { deleteExpiredCredentialsJob } from './auth/jobs.ts';
 import { authRoutes } from './auth/routes.ts';
 import { eventRoutes } from './events/routes.ts';
+import { announceGameChangesJob } from './following/jobs.ts';
+import { followingRoutes } from './following/routes.ts';
 import { gameRoutes } from './games/routes.ts';
 import { healthRoutes } from './health/routes.ts';
 import type { Route } from './http/route.ts';
@@ -19,6 +23,7 @@ import { statisticsRoutes } from './statistics/routes.ts';
 import { standingsRoutes } from './standings/routes.ts';
 import { teamRoutes } from './teams/routes.ts';
 import { userRoutes } from './users/routes.ts';
+import { userTopic } from './users/topic.ts';
 import { videoRoutes } from './videos/routes.ts';
 
 /** Keys are the section titles of the API reference. */
@@ -39,10 +44,18 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   Videos: videoRoutes,
   Statistics: statisticsRoutes,
   Standings: standingsRoutes,
+  Following: followingRoutes,
+  Alerts: alertRoutes,
 };
 
 export const ROUTES: Route[] = Object.values(ROUTES_BY_SECTION).flat();
 
-export const TOPICS: Topic[] = [leagueTopic];
+export const TOPICS: Topic[] = [leagueTopic, userTopic];
 
-export const JOBS: Job[] = [deleteExpiredCredentialsJob, deleteExpiredImagesJob];
+export const JOBS: Job[] = [
+  deleteExpiredCredentialsJob,
+  deleteExpiredImagesJob,
+  announceGameChangesJob,
+  deliverAlertsJob,
+  deleteOldAlertsJob,
+];

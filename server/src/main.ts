@@ -1,5 +1,7 @@
 import pino from 'pino';
+import { createInboxPushSender } from './alerts/PushSender.ts';
 import { createServer } from './createServer.ts';
+import { createDatabase } from './database/database.ts';
 import { createPool } from './database/pool.ts';
 import { createSmtpMailer } from './mail/mailer.ts';
 import { parseSettings } from './settings.ts';
@@ -9,12 +11,14 @@ const logger = pino();
 try {
   const settings = parseSettings(process.env);
   const pool = createPool(settings.databaseUrl, logger);
+  const clock = { now: () => new Date() };
   const server = await createServer({
     settings,
     pool,
     logger,
     mailer: createSmtpMailer(settings),
-    clock: { now: () => new Date() },
+    clock,
+    pushSender: createInboxPushSender(createDatabase(pool), clock),
   });
   logger.info({ host: settings.host, port: server.port }, 'Server is listening');
 

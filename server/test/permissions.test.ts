@@ -56,7 +56,11 @@ test('guests can call no other write than these', () => {
     ({ endpoint, policy }) =>
       endpoint.method !== 'GET' && policy.audience.some((audience) => ['anyone', 'viewer'].includes(audience)),
   );
-  expect(publicWrites.map(getRouteName)).toEqual(['POST /auth/code', 'POST /auth/verify']);
+  expect(publicWrites.map(getRouteName)).toEqual([
+    'POST /auth/code',
+    'POST /auth/verify',
+    'POST /unsubscribe/:unsubscribeId',
+  ]);
 });
 
 test("a private league's data is refused to everyone outside it", async () => {

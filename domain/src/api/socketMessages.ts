@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { inboxAlertSchema } from '../alerts/alert.ts';
 import { gameSchema } from '../games/game.ts';
 
 export const SOCKET_PATH = '/ws';
@@ -25,11 +26,17 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   z
     .object({ type: z.literal('league.updated'), topic, updatedAt: z.string() })
     .describe('Any other change: fetch again'),
+  z.object({ type: z.literal('alert.created'), topic, alert: inboxAlertSchema }),
+  z.object({ type: z.literal('user.updated'), topic, endpointPath: z.string() }).describe('Fetch that endpoint again'),
 ]);
 export type ServerMessage = z.infer<typeof serverMessageSchema>;
 
 export function getLeagueTopic(leagueId: string): string {
   return `league:${leagueId}`;
+}
+
+export function getUserTopic(userId: string): string {
+  return `user:${userId}`;
 }
 
 export function parseTopic(topicName: string): { prefix: string; id: string } {

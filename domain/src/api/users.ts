@@ -14,7 +14,9 @@ export const usersApi = {
     method: 'PATCH',
     path: '/me',
     summary: "Change the signed-in user's profile.",
-    body: z.object({ displayName: nameSchema, theme: themePreferenceSchema }).partial(),
+    body: z
+      .object({ displayName: nameSchema, theme: themePreferenceSchema, acceptsAlertEmails: z.boolean() })
+      .partial(),
     response: userSchema,
   }),
 };

@@ -13,6 +13,8 @@ export const userSchema = z
     roles: z.record(z.string(), z.enum(['staff', 'captain'])).describe('Highest role by league id'),
     teamIds: z.array(z.string()).describe('Teams that the user is a member or captain of'),
     captainTeamIds: z.array(z.string()),
+    followedTeamIds: z.array(z.string()),
+    acceptsAlertEmails: z.boolean(),
   })
   .meta({ id: 'User' });
 export type User = z.infer<typeof userSchema>;

@@ -4,6 +4,7 @@ import type { Side } from '@homestand/domain/common/sides';
 import { hasScore, type Game } from '@homestand/domain/games/game';
 import { formatMatchup, getResultNote, getStatusLabel, hasLost } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import { FollowMark } from '@/components/following/FollowMark';
 import { Crest } from '@/components/teams/Crest';
 import { TeamName } from '@/components/teams/TeamName';
 import { Icon } from '@/components/ui/Icon';
@@ -26,6 +27,7 @@ function SideRow({ game, side }: { game: Game; side: Side }): ReactNode {
       <Crest owner={team} size={24} />
       <View style={[layout.tightRow, layout.fill]}>
         <TeamName name={team.name} color={color} />
+        <FollowMark teamId={team.id} />
       </View>
       {hasScore(game) && (
         <Text variant="title" color={color} align="right">
@@ -37,6 +39,13 @@ function SideRow({ game, side }: { game: Game; side: Side }): ReactNode {
   );
 }
 
+/** What a screen reader says for a game's card. */
+export function useGameLabel(game: Game): string {
+  const start = useStartLabels(game);
+  const status = game.status === 'scheduled' ? [start?.date, start?.time] : [getStatusLabel(game), getResultNote(game)];
+  return [formatMatchup(game), ...status, game.venue?.name, game.venue?.note].filter(Boolean).join(', ');
+}
+
 interface GameCardProps {
   game: Game;
   /** A line above the teams, such as the division or the league. */
@@ -46,9 +55,7 @@ interface GameCardProps {
 /** The stacked card of every sport. Memoised, so a score change renders one card. */
 export const GameCard = memo(function GameCard({ game, caption }: GameCardProps): ReactNode {
   const styles = useStyles();
-  const start = useStartLabels(game);
-  const status = game.status === 'scheduled' ? [start?.date, start?.time] : [getStatusLabel(game), getResultNote(game)];
-  const label = [formatMatchup(game), ...status, game.venue?.name, game.venue?.note].filter(Boolean).join(', ');
+  const label = useGameLabel(game);
   return (
     <TouchableCard aria-label={label} onPress={() => openGame(game.id)} style={styles.card}>
       {Boolean(caption) && (

@@ -4,6 +4,7 @@ import { render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { AppProviders } from '@/components/navigation/AppProviders';
 import { nativeAdapters } from '@/platform/native/nativeAdapters';
+import { notifeeNotifier } from '@/platform/native/notifeeNotifier';
 import { queryClient } from '@/services/queryClient';
 import { queryStorage } from '@/services/queryStorage';
 import { closeAccountSheet } from '@/store/accountSheet';
@@ -45,7 +46,7 @@ export async function renderApp(url, { leagueId = null, session = null } = {}) {
   useSession.setState({ user: session?.user ?? null });
   if (session) await nativeAdapters.tokenStorage.writeToken(session.token);
   render(
-    <AppProviders apiUrl={DEMO.apiUrl} adapters={nativeAdapters}>
+    <AppProviders apiUrl={DEMO.apiUrl} adapters={{ ...nativeAdapters, notifier: notifeeNotifier }}>
       <ExpoRoot context={routeContext} location={url} />
     </AppProviders>,
   );

@@ -1,6 +1,7 @@
 import type { League } from '@homestand/domain/leagues/league';
 import type { ServerContext } from '../context.ts';
 import type { Database } from '../database/database.ts';
+import { scheduleGameAnnouncement } from '../following/jobs.ts';
 import { getGameChanges } from '../games/queries.ts';
 import { publishChange } from '../realtime/publish.ts';
 import { lockLeague } from './queries.ts';
@@ -35,6 +36,7 @@ export function writeLeague<Result>(
     const gameIds = changes.gameIds.length > MAX_BROADCAST_GAMES ? [] : changes.gameIds;
     const requiresRefetch = gameIds.length === 0 || changes.hasDeletions;
     await publishChange(transaction, leagueTopic, leagueId, { updatedAt, gameIds, requiresRefetch });
+    await scheduleGameAnnouncement(transaction, leagueId, updatedAt);
     return result;
   });
 }

@@ -14,7 +14,8 @@ export async function upsertUser(database: Database, email: string, now: Date): 
 
 export function getUserRow(database: Database, userId: string): Promise<Omit<User, 'isOperator'>> {
   return database.queryRow(sql`
-    SELECT id, email, display_name AS "displayName", theme,
+    SELECT id, email, display_name AS "displayName", theme, accepts_alert_emails AS "acceptsAlertEmails",
+      ARRAY(SELECT team_id FROM follows WHERE user_id = users.id ORDER BY sort_index) AS "followedTeamIds",
       ARRAY(SELECT team_id FROM team_members WHERE user_id = users.id) AS "teamIds",
       ARRAY(SELECT team_id FROM team_members WHERE user_id = users.id AND role = 'captain') AS "captainTeamIds",
       (SELECT coalesce(jsonb_object_agg(league_id, role), '{}')
@@ -29,6 +30,10 @@ export async function updateUser(
   userId: string,
   changes: EndpointBody<typeof usersApi.updateCurrentUser>,
 ): Promise<void> {
-  const assignments = buildAssignments({ display_name: changes.displayName, theme: changes.theme });
+  const assignments = buildAssignments({
+    display_name: changes.displayName,
+    theme: changes.theme,
+    accepts_alert_emails: changes.acceptsAlertEmails,
+  });
   await database.execute(sql`UPDATE users SET ${assignments} WHERE id = ${userId}`);
 }

@@ -1,0 +1,25 @@
+import { followingApi } from '@homestand/domain/api/following';
+import { scheduleApi } from '@homestand/domain/api/schedule';
+import type { Game } from '@homestand/domain/games/game';
+import { NEXT_MATCHDAY, type DemoLeague } from '../createDemoLeague.ts';
+import type { Demo } from '../loadDemoData.ts';
+
+const OVERLAP_OFFSET_MS = 60 * 60_000;
+
+function getNextGame({ league, games }: DemoLeague): Game {
+  const game = games.findLast(({ matchday }) => matchday === NEXT_MATCHDAY);
+  if (!game) throw new Error(`League "${league.name}" has no game on matchday ${NEXT_MATCHDAY}`);
+  return game;
+}
+
+/** The fan follows teams in three leagues. One game then moves to overlap another, which also puts an alert in the inbox. */
+export async function addFollows({ staff, fan, getLeague }: Demo): Promise<void> {
+  const footballGame = getNextGame(getLeague('football'));
+  const volleyballGame = getNextGame(getLeague('volleyball'));
+  const padelGame = getNextGame(getLeague('padel'));
+  for (const { homeTeamId } of [footballGame, volleyballGame, padelGame]) {
+    await fan.call(followingApi.followTeam, { params: { teamId: homeTeamId } });
+  }
+  const startAt = new Date(Date.parse(volleyballGame.startAt ?? '') + OVERLAP_OFFSET_MS).toISOString();
+  await staff.call(scheduleApi.updateGame, { params: { gameId: padelGame.id }, body: { startAt } });
+}

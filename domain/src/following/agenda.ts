@@ -1,0 +1,52 @@
+import { getTeamSide, hasScore, type Game } from '../games/game.ts';
+
+/** A game that nobody scores live stays among the coming games for this long after its start. */
+export const STARTED_GAME_GRACE_MS = 3 * 60 * 60_000;
+
+export function involvesAnyTeam(game: Game, teamIds: readonly string[]): boolean {
+  return teamIds.some((teamId) => getTeamSide(game, teamId) !== null);
+}
+
+/** A withdrawal forfeits games ahead of their dates. */
+function isAdvanceForfeit({ forfeitedBy, startAt }: Game, nowMs: number): boolean {
+  return forfeitedBy !== null && startAt !== null && Date.parse(startAt) > nowMs;
+}
+
+/** Includes games that are called off, so that nobody travels to one. */
+export function isComingGame(game: Game, nowMs: number): boolean {
+  if (hasScore(game)) return isAdvanceForfeit(game, nowMs);
+  return game.startAt === null ? game.status === 'scheduled' : Date.parse(game.startAt) > nowMs - STARTED_GAME_GRACE_MS;
+}
+
+export interface KeyGames {
+  liveGame?: Game;
+  nextGame?: Game;
+  lastResult?: Game;
+}
+
+/** `games` must be in schedule order. */
+export function findKeyGames(games: readonly Game[], teamId: string, nowMs: number): KeyGames {
+  const teamGames = games.filter((game) => getTeamSide(game, teamId) !== null);
+  return {
+    liveGame: teamGames.find((game) => game.status === 'live'),
+    nextGame: teamGames.find((game) => game.status === 'scheduled' && isComingGame(game, nowMs)),
+    lastResult: teamGames.filter((game) => game.status === 'final' && !isAdvanceForfeit(game, nowMs)).at(-1),
+  };
+}
+
+/** For each live or scheduled game that overlaps others, those others. `games` must be in schedule order. */
+export function findOverlaps(games: readonly Game[], getGameMinutes: (game: Game) => number): Map<string, Game[]> {
+  const overlapsByGameId = new Map<string, Game[]>();
+  let runningGames: { game: Game; endMs: number }[] = [];
+  for (const game of games) {
+    if (game.startAt === null || (game.status !== 'scheduled' && game.status !== 'live')) continue;
+    const startMs = Date.parse(game.startAt);
+    runningGames = runningGames.filter(({ endMs }) => endMs > startMs);
+    for (const { game: other } of runningGames) {
+      overlapsByGameId.set(game.id, [...(overlapsByGameId.get(game.id) ?? []), other]);
+      overlapsByGameId.set(other.id, [...(overlapsByGameId.get(other.id) ?? []), game]);
+    }
+    runningGames.push({ game, endMs: startMs + getGameMinutes(game) * 60_000 });
+  }
+  return overlapsByGameId;
+}

@@ -1,0 +1,153 @@
+import { followingApi } from '@homestand/domain/api/following';
+import { leaguesApi } from '@homestand/domain/api/leagues';
+import { scheduleApi } from '@homestand/domain/api/schedule';
+import { createFollower, fetchCalendarText, getFollowedTeamIds } from '../server/test/support/follows.ts';
+import { getOfflineBar, getVisibleText, openTab, submitSignInForm } from './support/actions.ts';
+import { createTestLeague, expect, getInstantFromNow, test } from './support/fixtures.ts';
+import {
+  getScheduledNotifications,
+  getShownNotifications,
+  stubNotifications,
+  tapLastNotification,
+} from './support/notifications.ts';
+
+const getButton = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
+const getAccountSheet = (page) => page.getByRole('dialog', { name: 'Account' });
+const getRowButtons = (page) => page.getByRole('group', { name: 'Followed teams' }).first().getByRole('button');
+const getInstantAt = (dayCount, time) => `${getInstantFromNow(dayCount).slice(0, 10)}T${time}:00.000Z`;
+
+test('acceptance 3: a starred team is in the followed list and its games are marked', async ({ openApp, backend }) => {
+  const { league, teams, addGame, addTeamMember } = await createTestLeague(backend, {
+    teamNames: ['Alpha', 'Bravo', 'Charlie', 'Delta', 'Echo'],
+  });
+  await addGame('Alpha', 'Bravo', { startAt: getInstantAt(1, '10:00') });
+  await addGame('Charlie', 'Delta', { startAt: getInstantAt(1, '12:00') });
+  await addGame('Echo', 'Bravo', { startAt: getInstantAt(1, '14:00') });
+  const user = await addTeamMember('Echo', 'teamMember');
+  const page = await openApp({
+    leagueId: league.id,
+    user,
+    path: `/team/${teams.Alpha.id}`,
+    prepare: stubNotifications('denied'),
+  });
+
+  await getButton(page, 'Follow Alpha').click();
+  await openTab(page, 'Games');
+  await expect(getRowButtons(page)).toHaveText([/Alpha/, /Edit/]);
+  await expect(getButton(page, /Alpha vs Bravo/).getByLabel('Followed team')).toBeVisible();
+  await expect(getButton(page, / vs /).getByLabel('Followed team')).toHaveCount(1);
+  await page.getByRole('radio', { name: 'My teams' }).click();
+  await expect(getButton(page, /Charlie vs Delta/)).toBeHidden();
+  await expect(getButton(page, /(Alpha|Echo) vs Bravo/)).toHaveCount(2);
+
+  await getButton(page, 'Account').click();
+  await expect(getButton(getAccountSheet(page), 'Unfollow Alpha')).toBeVisible();
+  await expect(getAccountSheet(page)).toContainText('Notifications are off');
+  await expect.poll(() => getFollowedTeamIds(user)).toEqual([teams.Alpha.id]);
+});
+
+test("a guest's follow merges at sign-in, reaches a second device, and is gone after sign-out", async ({
+  openApp,
+  backend,
+}) => {
+  const { league, teams } = await createTestLeague(backend);
+  const user = await createFollower(backend, teams.Delta);
+  const secondPage = await openApp({ leagueId: league.id, user });
+  const page = await openApp({ leagueId: league.id, path: '/following' });
+  await getButton(page, 'Follow Alpha').click();
+  await getButton(page, 'Account').click();
+  await submitSignInForm(page, backend, user.email);
+  await expect(getRowButtons(secondPage)).toHaveText([/Delta/, /Alpha/, /Edit/]);
+
+  await getButton(secondPage, 'Edit followed teams').click();
+  await getButton(secondPage, 'Reorder').click();
+  await getButton(secondPage, 'Move Alpha up').click();
+  await expect(getRowButtons(page)).toHaveText([/Alpha/, /Delta/, /Edit/]);
+
+  await getButton(page, 'Sign out').click();
+  await page.restartApp('/following');
+  await expect(getVisibleText(page, 'Who do you follow?')).toBeVisible();
+  expect(await getFollowedTeamIds(user)).toEqual([teams.Alpha.id, teams.Delta.id]);
+});
+
+test('offline from a cold start, games are one tap away, and changes sync on reconnect', async ({
+  openApp,
+  backend,
+}) => {
+  const { league, teams, addGame } = await createTestLeague(backend);
+  const other = await createTestLeague(backend, { sport: 'basketball', teamNames: ['Hawks', 'Owls'] });
+  await addGame('Alpha', 'Bravo', { startAt: getInstantFromNow(1) });
+  await addGame('Charlie', 'Delta', { startAt: getInstantFromNow(2) });
+  await other.addResult('Hawks', 'Owls', 61, 58, { startAt: getInstantFromNow(-3) });
+  await other.addGame('Owls', 'Hawks', { startAt: getInstantFromNow(3) });
+  const user = await createFollower(backend, teams.Alpha, other.teams.Hawks, teams.Bravo);
+  const page = await openApp({ leagueId: league.id, user, prepare: stubNotifications('granted') });
+  await expect(getButton(page, /Alpha vs Bravo/)).toBeVisible();
+  await expect
+    .poll(() => getScheduledNotifications(page))
+    .toMatchObject([{ title: 'Alpha vs Bravo' }, { title: 'Owls vs Hawks' }]);
+
+  page.network.setOffline(true);
+  await page.restartApp();
+  await expect(getOfflineBar(page)).toBeVisible();
+  await getButton(page, 'Hawks').click();
+  const preview = page.getByRole('dialog', { name: 'Hawks' });
+  await expect(getButton(preview, /Owls vs Hawks/)).toBeVisible();
+  await expect(getButton(preview, /Hawks 61–58 Owls/)).toBeVisible();
+  await getButton(preview, 'Unfollow Hawks').click();
+
+  await page.restartApp('/find-teams');
+  await getButton(page, 'Follow Charlie').click();
+  await page.restartApp('/following');
+  await expect(getButton(page, /^Charlie vs Delta/)).toBeVisible();
+  await expect(getButton(page, /Hawks/)).toHaveCount(0);
+
+  // Another device unfollows a team that this one still lists.
+  await user.call(followingApi.unfollowTeam, { params: { teamId: teams.Bravo.id } });
+  page.network.setOffline(false);
+  await expect(getRowButtons(page)).toHaveText([/Alpha/, /Charlie/, /Edit/]);
+  expect(await getFollowedTeamIds(user)).toEqual([teams.Alpha.id, teams.Charlie.id]);
+});
+
+test('moving a game changes the tab, the alert, the reminder and the calendar feed', async ({ openApp, backend }) => {
+  const { staff, params, teams, addGame } = await createTestLeague(backend);
+  const other = await createTestLeague(backend, { sport: 'basketball', teamNames: ['Hawks', 'Owls'] });
+  const venue = await staff.call(leaguesApi.createVenue, { params, body: { name: 'Mill Park', note: 'Use gate 2' } });
+  const game = await addGame('Alpha', 'Bravo', { startAt: getInstantAt(2, '10:00') });
+  await other.addGame('Hawks', 'Owls', { startAt: getInstantAt(2, '16:00') });
+  const user = await createFollower(backend, teams.Alpha, other.teams.Hawks);
+  const page = await openApp({ user, path: '/following', prepare: stubNotifications('granted') });
+  const getReminder = async () =>
+    (await getScheduledNotifications(page))?.find(({ title }) => title === 'Alpha vs Bravo');
+  await expect.poll(getReminder).toMatchObject({ triggerAtMs: Date.parse(getInstantAt(2, '09:00')) });
+  await expect(getVisibleText(page, 'Overlaps')).toHaveCount(0);
+
+  await staff.call(scheduleApi.updateGame, {
+    params: { gameId: game.id },
+    body: { startAt: getInstantAt(2, '15:30'), venueId: venue.id },
+  });
+  await expect(getButton(page, /^Alpha vs Bravo/)).toContainText(/15:30.*Mill Park.*Use gate 2/);
+  await expect(getVisibleText(page, 'Overlaps Hawks vs Owls at 16:00')).toBeVisible();
+  await expect.poll(getReminder).toMatchObject({ triggerAtMs: Date.parse(getInstantAt(2, '14:30')) });
+  expect(await fetchCalendarText(user, teams.Alpha)).toMatch(/DTSTART:\d{8}T153000Z/);
+  await expect
+    .poll(() => getShownNotifications(page))
+    .toEqual([expect.stringMatching(/^New time and venue: Alpha vs Bravo.*15:30/)]);
+  const requestedUrls = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
+  expect(requestedUrls.join()).not.toContain('/leagues/');
+
+  await getButton(page, 'Alerts, 1 unread').click();
+  await expect(getButton(page, /New time and venue/)).toContainText('Unread');
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Alerts')).toBeVisible();
+  await tapLastNotification(page);
+  await expect(page).toHaveURL(`/game/${game.id}`);
+
+  await page.restartApp(`/team/${teams.Alpha.id}`);
+  await getButton(page, 'Alerts for Alpha').click();
+  await page.getByRole('switch', { name: 'Reminder' }).click();
+  await expect.poll(getReminder).toBeUndefined();
+  await expect
+    .poll(async () => (await user.call(followingApi.listFollows, {})).follows[0].mutedKinds)
+    .toEqual(['reminder']);
+});

@@ -1,0 +1,1 @@
+export { FollowedTeamsEditor as default } from '@/components/following/FollowedTeamsEditor';

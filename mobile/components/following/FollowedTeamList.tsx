@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Crest } from '@/components/teams/Crest';
+import { ListRow } from '@/components/ui/ListRow';
+import { SeparatedRows } from '@/components/ui/SeparatedRows';
+import { useFollowedTeamRows } from '@/hooks/useFollowedTeamRows';
+import { FollowButton } from './FollowButton';
+import { TeamAlertsButton } from './TeamAlertsButton';
+
+/** Each followed team with its alert switches and star, and a last row that finds more. */
+export function FollowedTeamList({ onNavigate }: { onNavigate: (path: string) => void }): ReactNode {
+  return (
+    <SeparatedRows role="group" aria-label="Followed teams">
+      {useFollowedTeamRows().map((team) => (
+        <ListRow
+          key={team.id}
+          leading={<Crest owner={team} size={28} />}
+          title={team.name}
+          onPress={() => onNavigate(`/team/${team.id}`)}
+          control={
+            <>
+              <TeamAlertsButton teamId={team.id} color="secondary" />
+              <FollowButton team={team} />
+            </>
+          }
+        />
+      ))}
+      <ListRow icon="add-circle-outline" title="Follow a team" onPress={() => onNavigate('/find-teams')} />
+    </SeparatedRows>
+  );
+}

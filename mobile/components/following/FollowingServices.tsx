@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { followingApi } from '@homestand/domain/api/following';
+import { getUserTopic } from '@homestand/domain/api/socketMessages';
+import { planGameReminders } from '@homestand/domain/following/reminders';
+import { usePlatform } from '@/contexts/platform';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useFollowingFeed } from '@/hooks/useFollowingFeed';
+import { useTopics } from '@/hooks/useTopics';
+import { requestNotificationPermission, scheduleNotifications } from '@/services/alerts';
+import { syncFollows } from '@/services/followSync';
+import { refreshQueries } from '@/services/queryClient';
+import { closeAccountSheet } from '@/store/accountSheet';
+import { useFollows, useMyTeamIds } from '@/store/follows';
+import { useNotificationPermission } from '@/store/notificationPermission';
+import { useCurrentUser } from '@/store/session';
+
+/** Runs as a query, which repeats it on reconnect and on return to the app, one run at a time. */
+function useFollowSync(): void {
+  const user = useCurrentUser();
+  useTopics(user ? [getUserTopic(user.id)] : []);
+  useApiQuery<typeof followingApi.listFollows, null>(
+    followingApi.listFollows,
+    {},
+    { enabled: user !== null, queryFn: syncFollows, staleTime: 0, meta: { selectStoredData: () => undefined } },
+  );
+}
+
+function useFeedRefresh(): void {
+  const teamSetKey = [...useMyTeamIds()].sort().join();
+  const fetchedKeyRef = useRef(teamSetKey);
+  useEffect(() => {
+    if (fetchedKeyRef.current !== teamSetKey) void refreshQueries(followingApi.getFeed);
+    fetchedKeyRef.current = teamSetKey;
+  }, [teamSetKey]);
+}
+
+function useGameReminders(): void {
+  const { notifier } = usePlatform();
+  const {
+    games,
+    query: { dataUpdatedAt },
+  } = useFollowingFeed();
+  const follows = useFollows((state) => state.follows);
+  const isGranted = useNotificationPermission((state) => state.isGranted);
+  const hasFollows = follows.length > 0;
+
+  useEffect(() => {
+    if (hasFollows) void requestNotificationPermission(notifier);
+  }, [notifier, hasFollows]);
+
+  useEffect(() => {
+    scheduleNotifications(notifier, isGranted ? planGameReminders(games, follows, Date.now()) : []);
+  }, [notifier, isGranted, games, follows, dataUpdatedAt]);
+}
+
+function openNotificationPath(path: string): void {
+  closeAccountSheet();
+  router.navigate(path);
+}
+
+/** Mounted once, in the root layout, so follows, the feed and reminders stay current whichever screen is open. */
+export function FollowingServices(): ReactNode {
+  const { notifier } = usePlatform();
+  useFollowSync();
+  useFeedRefresh();
+  useGameReminders();
+  useEffect(() => notifier.setPressListener(openNotificationPath), [notifier]);
+  return null;
+}

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getOpposingSide } from '@homestand/domain/common/sides';
+import type { KeyGames } from '@homestand/domain/following/agenda';
+import type { FeedTeam } from '@homestand/domain/following/feed';
+import { getTeamSide, type Game } from '@homestand/domain/games/game';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { getFormResult } from '@homestand/domain/standings/form';
+import { useGameLabel } from '@/components/games/GameCard';
+import { FORM_STYLES } from '@/components/standings/FormBadges';
+import { Crest } from '@/components/teams/Crest';
+import { ListRow } from '@/components/ui/ListRow';
+import { SeparatedRows } from '@/components/ui/SeparatedRows';
+import { Panel } from '@/components/ui/Surfaces';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { layout, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { useStartLabels } from '@/hooks/useStartLabels';
+import { openGame, openTeam } from '@/services/navigation';
+import { TeamAlertsButton } from './TeamAlertsButton';
+import { TeamPosition } from './TeamPosition';
+
+function KeyGameRow({ label, game, teamId }: { label: string; game: Game; teamId: string }): ReactNode {
+  const start = useStartLabels(game);
+  const side = getTeamSide(game, teamId) ?? 'home';
+  const opposingSide = getOpposingSide(side);
+  const opponent = game[`${opposingSide}Team`];
+  const result = game.outcome && getFormResult(game.outcome, side);
+  const { letter = '', color = 'primary' } = result ? FORM_STYLES[result] : {};
+  const score = `${letter} ${game[`${side}Score`]}–${game[`${opposingSide}Score`]}`;
+  return (
+    <Touchable
+      aria-label={`${label}: ${useGameLabel(game)}`}
+      onPress={() => openGame(game.id)}
+      style={[layout.row, styles.row]}
+    >
+      <Text variant="label" color="secondary" style={styles.label}>
+        {label}
+      </Text>
+      <Crest owner={opponent} size={24} />
+      <Text numberOfLines={2} style={layout.fill}>{`${side === 'home' ? 'vs' : 'at'} ${opponent.name}`}</Text>
+      <View>
+        <Text variant="rowStrong" color={color} align="right">
+          {game.status === 'final' ? score : (start?.time ?? 'No date yet')}
+        </Text>
+        {start && (
+          <Text variant="caption" color="secondary" align="right">
+            {game.status === 'final' || start.zone === null ? start.date : `${start.date} · ${start.zone}`}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+export function TeamPanel({
+  team,
+  keyGames: { lastResult, nextGame },
+}: {
+  team: FeedTeam;
+  keyGames: KeyGames;
+}): ReactNode {
+  const { id, name, league, standing } = team;
+  const sportRules = getSportRules(league.sport);
+  return (
+    <Panel role="group" aria-label={name}>
+      <SeparatedRows style={layout.gutter}>
+        <ListRow
+          leading={<Crest owner={team} size={40} />}
+          title={name}
+          subtitle={`${sportRules.name} · ${league.name}`}
+          onPress={() => openTeam(id)}
+          control={<TeamAlertsButton teamId={id} color="secondary" />}
+        />
+        {standing && standing.gamesPlayed > 0 && (
+          <View style={styles.row}>
+            <TeamPosition standing={standing} />
+          </View>
+        )}
+        {lastResult && <KeyGameRow label="Last" game={lastResult} teamId={id} />}
+        {nextGame ? (
+          <KeyGameRow label="Next" game={nextGame} teamId={id} />
+        ) : (
+          <View style={[layout.row, styles.row]}>
+            <Text color="secondary">{`No ${sportRules.terms.game} scheduled`}</Text>
+          </View>
+        )}
+      </SeparatedRows>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_TARGET, paddingVertical: SPACING.inner },
+  label: { minWidth: 32 },
+});

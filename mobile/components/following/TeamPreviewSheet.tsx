@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { KeyGames } from '@homestand/domain/following/agenda';
+import type { FeedTeam } from '@homestand/domain/following/feed';
+import type { TeamSummary } from '@homestand/domain/teams/team';
+import { GameCard } from '@/components/games/GameCard';
+import { Crest } from '@/components/teams/Crest';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import { layout } from '@/constants/theme';
+import { openTeam } from '@/services/navigation';
+import { FollowButton } from './FollowButton';
+import { TeamAlertsButton } from './TeamAlertsButton';
+import { TeamPosition } from './TeamPosition';
+
+export interface TeamPreview {
+  /** Only the summary is known until the feed includes the team. */
+  team: TeamSummary & Partial<FeedTeam>;
+  keyGames: KeyGames;
+}
+
+export function TeamPreviewSheet({
+  team,
+  keyGames: { liveGame, nextGame, lastResult },
+  ...sheetProps
+}: TeamPreview & Pick<SheetProps, 'isOpen' | 'onClose'>): ReactNode {
+  const { standing } = team;
+  const emptyMessage = team.league
+    ? 'Nothing else is scheduled yet.'
+    : "This team's games haven't been downloaded yet.";
+  return (
+    <Sheet {...sheetProps} title={team.name} subtitle={team.league?.name}>
+      {standing && standing.gamesPlayed > 0 && (
+        <View style={layout.row}>
+          <Crest owner={team} size={40} />
+          <View style={layout.fill}>
+            <TeamPosition standing={standing} />
+          </View>
+        </View>
+      )}
+      {liveGame && <GameCard game={liveGame} caption="Playing now" />}
+      {nextGame ? <GameCard game={nextGame} caption="Next" /> : <Notice message={emptyMessage} />}
+      {lastResult && <GameCard game={lastResult} caption="Last result" />}
+      <View style={layout.tightRow}>
+        <Button label="Open team" onPress={() => openTeam(team.id)} style={layout.fill} />
+        <TeamAlertsButton teamId={team.id} />
+        <FollowButton team={team} />
+      </View>
+    </Sheet>
+  );
+}

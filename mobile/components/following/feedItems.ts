@@ -1,0 +1,70 @@
+import { findKeyGames, findOverlaps, isComingGame, type KeyGames } from '@homestand/domain/following/agenda';
+import type { FeedTeam } from '@homestand/domain/following/feed';
+import type { Game } from '@homestand/domain/games/game';
+import { estimateGameMinutes } from '@homestand/domain/games/gameDuration';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import type { VideoWithGame } from '@homestand/domain/videos/video';
+import type { FeedContent } from '@/hooks/useFollowingFeed';
+
+/** Until the list is expanded it has each team's next game, and the other games that start within this time. */
+const COLLAPSED_RANGE_MS = 6 * 24 * 60 * 60_000;
+
+export type FeedItem = { key: string } & (
+  | { type: 'heading'; title: string }
+  | { type: 'featuredGame' | 'game'; game: Game; caption: string; overlappingGames: Game[] }
+  | { type: 'laterGamesToggle'; laterCount: number }
+  | { type: 'team'; team: FeedTeam; keyGames: KeyGames }
+  | { type: 'video'; video: VideoWithGame }
+);
+
+function buildSection(title: string, items: FeedItem[]): FeedItem[] {
+  return items.length > 0 ? [{ type: 'heading', key: title, title }, ...items] : [];
+}
+
+export function buildFeedItems({ teams, games, videos }: FeedContent, nowMs: number, isExpanded: boolean): FeedItem[] {
+  const teamsByLeagueId = new Map(teams.map((team) => [team.leagueId, team]));
+  const teamItems = teams.map((team) => ({
+    type: 'team' as const,
+    key: team.id,
+    team,
+    keyGames: findKeyGames(games, team.id, nowMs),
+  }));
+  const nextGames = new Set(teamItems.map(({ keyGames }) => keyGames.nextGame));
+  const liveGames = games.filter((game) => game.status === 'live');
+  const comingGames = games.filter((game) => isComingGame(game, nowMs));
+  const nearGames = comingGames.filter(
+    (game) => nextGames.has(game) || Date.parse(game.startAt ?? '') < nowMs + COLLAPSED_RANGE_MS,
+  );
+  const laterCount = comingGames.length - nearGames.length;
+  const overlapsByGameId = findOverlaps(
+    games,
+    (game) => teamsByLeagueId.get(game.leagueId)?.gameMinutes ?? estimateGameMinutes(game.sport),
+  );
+
+  function buildGameItem(game: Game): FeedItem {
+    const captionParts = [
+      getSportRules(game.sport).name,
+      game.roundName,
+      teamsByLeagueId.get(game.leagueId)?.league.name,
+    ];
+    return {
+      type: game.status === 'live' || nextGames.has(game) ? 'featuredGame' : 'game',
+      key: game.id,
+      game,
+      caption: captionParts.filter(Boolean).join(' · '),
+      overlappingGames: overlapsByGameId.get(game.id) ?? [],
+    };
+  }
+
+  const comingItems = (isExpanded ? comingGames : nearGames).map(buildGameItem);
+  if (laterCount > 0) comingItems.push({ type: 'laterGamesToggle', key: 'laterGamesToggle', laterCount });
+  return [
+    ...buildSection('Live now', liveGames.map(buildGameItem)),
+    ...buildSection('Coming up', comingItems),
+    ...buildSection('Your teams', teamItems),
+    ...buildSection(
+      'Latest videos',
+      videos.map((video) => ({ type: 'video', key: video.id, video })),
+    ),
+  ];
+}

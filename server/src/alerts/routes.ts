@@ -1,0 +1,23 @@
+import { alertsApi } from '@homestand/domain/api/alerts';
+import { allowAnyone, allowSignedIn } from '../access/policies.ts';
+import { defineRoute, type Route } from '../http/route.ts';
+import { publishChange } from '../realtime/publish.ts';
+import { userTopic } from '../users/topic.ts';
+import { listInboxAlerts, markInboxAlertsRead } from './inboxQueries.ts';
+import { disableAlertEmails } from './outboxQueries.ts';
+import { UNSUBSCRIBE_PAGES } from './unsubscribePages.ts';
+
+export const alertRoutes: Route[] = [
+  defineRoute(alertsApi.listAlerts, allowSignedIn, async ({ session }, { database }) => ({
+    alerts: await listInboxAlerts(database, session.userId),
+  })),
+  defineRoute(alertsApi.markAlertsRead, allowSignedIn, async ({ session, body }, { database }) => {
+    await markInboxAlertsRead(database, session.userId, body.until);
+    await publishChange(database, userTopic, session.userId, { endpointPath: alertsApi.listAlerts.path });
+  }),
+  // Mail scanners open every link, so the GET only asks.
+  defineRoute(alertsApi.getUnsubscribePage, allowAnyone, () => Promise.resolve(UNSUBSCRIBE_PAGES.confirmation)),
+  defineRoute(alertsApi.unsubscribeFromEmail, allowAnyone, async ({ params }, { database }) =>
+    (await disableAlertEmails(database, params.unsubscribeId)) ? UNSUBSCRIBE_PAGES.success : UNSUBSCRIBE_PAGES.notFound,
+  ),
+];

@@ -1,0 +1,56 @@
+import { summarizeGameAlerts, type GameAlert } from '@homestand/domain/alerts/gameAlerts';
+import { groupBy } from '@homestand/domain/common/collections';
+import { getTeamSide } from '@homestand/domain/games/game';
+import { formatMatchup } from '@homestand/domain/games/gameLabels';
+import type { NewAlert } from '../alerts/outboxQueries.ts';
+import type { Follower } from './followQueries.ts';
+import type { AnnouncedLeague } from './gameChangeQueries.ts';
+
+type UnaddressedAlert = Omit<NewAlert, 'userIds'>;
+
+function formatEmailLine({ title, body }: GameAlert): string {
+  return `${title}: ${body}`;
+}
+
+function buildSingleAlert(alert: GameAlert, league: AnnouncedLeague): UnaddressedAlert {
+  const { title, body, path, dedupeKey, priority, game } = alert;
+  const text = [league.name, formatEmailLine(alert)].join('\n\n');
+  const email = priority === 'urgent' ? { subject: `${title}: ${formatMatchup(game)}`, text } : undefined;
+  return { title, body, path, dedupeKey, email };
+}
+
+function buildSummary(alerts: GameAlert[], league: AnnouncedLeague): UnaddressedAlert {
+  const emailLines = alerts.filter(({ priority }) => priority === 'urgent').map(formatEmailLine);
+  const email = { subject: `Schedule changes in ${league.name}`, text: emailLines.join('\n') };
+  return {
+    title: league.name,
+    body: summarizeGameAlerts(alerts),
+    path: `/league/${league.id}`,
+    dedupeKey: `summary:${league.id}:${league.updatedAt}`,
+    email: emailLines.length > 0 ? email : undefined,
+  };
+}
+
+function selectAlerts(alerts: GameAlert[], follows: Follower[], league: AnnouncedLeague): UnaddressedAlert[] {
+  const enabledAlerts = alerts.filter(({ game, kind }) =>
+    follows.some(({ teamId, mutedKinds }) => getTeamSide(game, teamId) !== null && !mutedKinds.includes(kind)),
+  );
+  const gameCount = new Set(enabledAlerts.map(({ game }) => game.id)).size;
+  if (gameCount > 1) return [buildSummary(enabledAlerts, league)];
+  return enabledAlerts
+    .filter(({ priority }) => priority !== 'summaryOnly')
+    .map((alert) => buildSingleAlert(alert, league));
+}
+
+/** Gives each follower the alerts that they have switched on, or one summary when those concern several games. */
+export function addressGameAlerts(alerts: GameAlert[], followers: Follower[], league: AnnouncedLeague): NewAlert[] {
+  // Users with the same teams and switches get the same alerts, which are therefore selected once.
+  const audiences = groupBy(
+    groupBy(followers, ({ userId }) => userId),
+    ([, follows]) => follows.map(({ teamId, mutedKinds }) => `${teamId}:${mutedKinds.join()}`).join(' '),
+  );
+  return [...audiences.values()].flatMap((users) => {
+    const userIds = users.map(([userId]) => userId);
+    return selectAlerts(alerts, users[0]?.[1] ?? [], league).map((alert) => ({ ...alert, userIds }));
+  });
+}

@@ -1,0 +1,64 @@
+import { followingApi } from '@homestand/domain/api/following';
+import type { FollowingFeed } from '@homestand/domain/following/feed';
+import { FOLLOW_LIMIT_MESSAGE, MAX_FOLLOWED_TEAMS } from '@homestand/domain/following/follows';
+import { estimateGameMinutes } from '@homestand/domain/games/gameDuration';
+import type { ServerContext } from '../context.ts';
+import type { Database } from '../database/database.ts';
+import { createTooLargeError } from '../http/errors.ts';
+import { publishChange } from '../realtime/publish.ts';
+import { getTeamStandings } from '../standings/service.ts';
+import { userTopic } from '../users/topic.ts';
+import { listNewestVideos } from '../videos/queries.ts';
+import { listFeedGames } from './feedQueries.ts';
+import { insertFollow, listFollows, lockUser } from './followQueries.ts';
+import { listVisibleTeams } from './teamQueries.ts';
+
+const FEED_VIDEO_COUNT = 5;
+const MAX_GAMES_PER_TEAM = 10;
+/** Shared between the teams, so that the largest feed fits one entry of the phone's storage. */
+const MAX_SCHEDULED_GAMES = 250;
+
+/** Runs a change to the user's follows under their lock, and tells their devices at commit. */
+export function writeFollows(
+  database: Database,
+  userId: string,
+  callback: (transaction: Database) => Promise<void>,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await lockUser(transaction, userId);
+    await callback(transaction);
+    await publishChange(transaction, userTopic, userId, { endpointPath: followingApi.listFollows.path });
+  });
+}
+
+export async function followTeam(transaction: Database, userId: string, teamId: string): Promise<void> {
+  await insertFollow(transaction, userId, teamId);
+  if ((await listFollows(transaction, userId)).length > MAX_FOLLOWED_TEAMS)
+    throw createTooLargeError(FOLLOW_LIMIT_MESSAGE);
+}
+
+/** Runs the same statements for any number of teams. userId is null for a guest. */
+export async function getFollowingFeed(
+  { database, clock }: ServerContext,
+  requestedTeamIds: string[],
+  userId: string | null,
+): Promise<FollowingFeed> {
+  const teams = await listVisibleTeams(database, requestedTeamIds, userId);
+  const teamIds = teams.map((team) => team.id);
+  const gameLimit = Math.min(MAX_GAMES_PER_TEAM, Math.floor(MAX_SCHEDULED_GAMES / teams.length));
+  const [standingsByTeamId, games, videos] = await Promise.all([
+    getTeamStandings(database, teamIds),
+    listFeedGames(database, teamIds, gameLimit, clock.now()),
+    listNewestVideos(database, teamIds, FEED_VIDEO_COUNT),
+  ]);
+  return {
+    leagueIds: [...new Set(teams.map((team) => team.leagueId))].sort(),
+    teams: teams.map(({ settings, ...team }) => ({
+      ...team,
+      standing: standingsByTeamId.get(team.id) ?? null,
+      gameMinutes: estimateGameMinutes(team.league.sport, settings),
+    })),
+    games,
+    videos,
+  };
+}

@@ -1,0 +1,46 @@
+import sql from 'sql-template-tag';
+import { TEAM_SEARCH_LIMIT } from '@homestand/domain/api/following';
+import type { GameSettings } from '@homestand/domain/sports/gameSettings';
+import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
+import type { Database } from '../database/database.ts';
+import { buildSearchCondition } from '../database/fragments.ts';
+import { buildTeamVisibilityCondition } from './followQueries.ts';
+
+const TEAM_DETAIL_COLUMNS = sql`
+  teams.id, teams.name, teams.color, teams.logo_url AS "logoUrl", leagues.id AS "leagueId", divisions.id AS "divisionId",
+  json_build_object(
+    'id', leagues.id, 'name', leagues.name, 'sport', sport, 'logoUrl', leagues.logo_url, 'isFlash', is_flash
+  ) AS league,
+  CASE WHEN divisions.id IS NOT NULL THEN json_build_object(
+    'id', divisions.id, 'leagueId', leagues.id, 'seasonId', divisions.season_id, 'name', divisions.name, 'category', category
+  ) END AS division,
+  current_season_id AS "currentSeasonId",
+  (SELECT json_agg(json_build_object('id', id, 'name', name) ORDER BY created_at DESC)
+    FROM seasons WHERE league_id = leagues.id) AS seasons`;
+
+const TEAM_DETAIL_TABLES = sql`
+  teams JOIN leagues ON leagues.id = teams.league_id
+  LEFT JOIN division_entries entries ON entries.team_id = teams.id AND entries.season_id = current_season_id
+  LEFT JOIN divisions ON divisions.id = entries.division_id`;
+
+/** Those of teamIds that the user (null for a guest) may see, in the given order. */
+export function listVisibleTeams(
+  database: Database,
+  teamIds: string[],
+  userId: string | null,
+): Promise<(TeamDetail & { settings: GameSettings })[]> {
+  return database.queryRows(sql`
+    SELECT ${TEAM_DETAIL_COLUMNS}, leagues.settings FROM ${TEAM_DETAIL_TABLES}
+    WHERE teams.id = ANY(${teamIds}) AND ${buildTeamVisibilityCondition(userId)}
+    ORDER BY array_position(${teamIds}::uuid[], teams.id)`);
+}
+
+/** Teams that play this season. Those that match by their own name come first. */
+export function searchPublicTeams(database: Database, searchText: string): Promise<TeamDetail[]> {
+  const names = sql`concat_ws(' ', teams.search_name, divisions.search_name, leagues.search_name)`;
+  return database.queryRows(sql`
+    SELECT ${TEAM_DETAIL_COLUMNS} FROM ${TEAM_DETAIL_TABLES}
+    WHERE NOT is_private AND divisions.id IS NOT NULL AND ${buildSearchCondition(names, searchText)}
+    ORDER BY ${buildSearchCondition(sql`teams.search_name`, searchText)} DESC, teams.search_name, teams.id
+    LIMIT ${TEAM_SEARCH_LIMIT}`);
+}
