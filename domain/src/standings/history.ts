@@ -1,4 +1,5 @@
 import { groupBy } from '../common/collections.ts';
+import { getVenueTime } from '../common/venueTime.ts';
 import { getDivisionAfterMatchday, listPlayedMatchdays, rankDivision, type DivisionSeason } from './divisionSeason.ts';
 import type { StandingsHistory } from './standings.ts';
 
@@ -10,9 +11,13 @@ export function buildStandingsHistory(division: DivisionSeason): StandingsHistor
     (row) => row.entrant.id,
   );
   return {
-    matchdays: matchdays.map(({ key, name, medianGame }) => ({
+    matchdays: matchdays.map(({ key, name, games, medianGame }) => ({
       key,
       name,
+      axisLabel: String(
+        games[0]?.matchday ??
+          (medianGame ? getVenueTime(medianGame.startAt, medianGame.utcOffsetMinutes).format('D MMM') : ''),
+      ),
       medianGame: medianGame && {
         startAt: new Date(medianGame.startAt).toISOString(),
         utcOffsetMinutes: medianGame.utcOffsetMinutes,

@@ -1,9 +1,9 @@
 import { getSportRules } from '../sports/registry.ts';
 import type { Sport } from '../sports/sport.ts';
-import type { Criterion } from './criteria.ts';
-import { getMetric } from './metrics.ts';
+import { listCriteria, type Criterion } from './criteria.ts';
+import { formatSignedNumber, getMetric } from './metrics.ts';
 import type { ColumnKey, ColumnLabel } from './StandingsFormat.ts';
-import type { Totals } from './totals.ts';
+import type { StandingsConfig, Totals } from './totals.ts';
 
 export function getColumnLabel(sport: Sport, key: ColumnKey): ColumnLabel {
   const { terms, standings } = getSportRules(sport);
@@ -44,4 +44,15 @@ export function formatRecord(sport: Sport, { wins, draws, losses }: Pick<Totals,
   return (columns.indexOf('draws') < columns.indexOf('losses') ? [wins, draws, losses] : [wins, losses, draws]).join(
     '-',
   );
+}
+
+/** "Ranked by points, then goal difference, then goals for." */
+export function describeRankingOrder(config: StandingsConfig): string {
+  const names = listCriteria(config).map((criterion) => getCriterionName(config.sport, criterion));
+  return `Ranked by ${names.join(', then ')}.`;
+}
+
+/** "−3 points" or "+1 point". */
+export function formatAdjustment(points: number): string {
+  return `${formatSignedNumber(points)} ${Math.abs(points) === 1 ? 'point' : 'points'}`;
 }

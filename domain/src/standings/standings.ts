@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { groupBy } from '../common/collections.ts';
 import { teamSummarySchema } from '../teams/team.ts';
 import { formResultSchema } from './form.ts';
 import { rankRangeSchema } from './rankRanges.ts';
@@ -71,6 +72,7 @@ export const standingsHistorySchema = z.object({
     z.object({
       key: z.string(),
       name: z.string().nullable(),
+      axisLabel: z.string().describe("The matchday's number, or its day and month"),
       medianGame: z.object({ startAt: z.string(), utcOffsetMinutes: z.number() }).optional(),
     }),
   ),
@@ -85,4 +87,11 @@ export function findTiedRows(rows: readonly StandingsRow[], teamId: string): Sta
   while (rows[firstIndex - 1]?.tieExplanation) firstIndex--;
   while (rows[lastIndex]?.tieExplanation) lastIndex++;
   return firstIndex === lastIndex ? [] : rows.slice(firstIndex, lastIndex + 1);
+}
+
+/** The groups of teams that are level on everything, which staff can order by hand. */
+export function listSharedRankGroups(rows: readonly StandingsRow[]): StandingsRow[][] {
+  return [...groupBy(rows, (row) => row.rank).values()].filter(
+    (group) => group.length > 1 && group.some((row) => row.gamesPlayed > 0),
+  );
 }

@@ -2,7 +2,16 @@ import type { ReactNode } from 'react';
 import { GameCardSkeletons } from '@/components/games/GameCard';
 import { GamesTab } from '@/components/games/GamesTab';
 import { LeagueTabScreen } from '@/components/leagues/LeagueTabScreen';
+import { TeamRecordsProvider } from '@/components/standings/TeamRecords';
 
 export default function GamesRoute(): ReactNode {
-  return <LeagueTabScreen skeleton={<GameCardSkeletons />}>{(league) => <GamesTab league={league} />}</LeagueTabScreen>;
+  return (
+    <LeagueTabScreen skeleton={<GameCardSkeletons />}>
+      {(league) => (
+        <TeamRecordsProvider leagueId={league.id}>
+          <GamesTab league={league} />
+        </TeamRecordsProvider>
+      )}
+    </LeagueTabScreen>
+  );
 }

@@ -3,7 +3,7 @@ import { Switch } from 'react-native';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { useColors } from '@/contexts/theme';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'color'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }

@@ -5,6 +5,7 @@ import { hasScore, type Game } from '@homestand/domain/games/game';
 import { formatMatchup, getResultNote, getStatusLabel, hasLost } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { FollowMark } from '@/components/following/FollowMark';
+import { TeamRecord } from '@/components/standings/TeamRecords';
 import { Crest } from '@/components/teams/Crest';
 import { TeamName } from '@/components/teams/TeamName';
 import { Icon } from '@/components/ui/Icon';
@@ -29,6 +30,7 @@ function SideRow({ game, side }: { game: Game; side: Side }): ReactNode {
         <TeamName name={team.name} color={color} />
         <FollowMark teamId={team.id} />
       </View>
+      {game.status === 'scheduled' && <TeamRecord teamId={team.id} />}
       {hasScore(game) && (
         <Text variant="title" color={color} align="right">
           {game[`${side}Score`]}

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { League } from '@homestand/domain/leagues/league';
+import { describeRankingOrder, formatAdjustment } from '@homestand/domain/standings/labels';
+import { findTiedRows, listSharedRankGroups, type DivisionStandings } from '@homestand/domain/standings/standings';
+import { Button } from '@/components/ui/Button';
+import { Panel } from '@/components/ui/Surfaces';
+import { Text } from '@/components/ui/Text';
+import { layout, SPACING } from '@/constants/theme';
+import { useMyTeamIds } from '@/store/follows';
+import { StandingsLegend } from './StandingsLegend';
+import { StandingsTable } from './StandingsTable';
+import { TieSheet } from './TieSheet';
+import { WITHDRAWAL_TEXTS } from './withdrawalTexts';
+
+function listFootnotes({ rows, adjustments }: DivisionStandings): string[] {
+  return rows.flatMap(({ teamId, teamName, withdrawalMode }) => [
+    ...adjustments
+      .filter((adjustment) => adjustment.teamId === teamId)
+      .map(({ points, reason }) => `* ${teamName}, ${formatAdjustment(points)}: ${reason}`),
+    ...(withdrawalMode ? [`${teamName} withdrew. ${WITHDRAWAL_TEXTS[withdrawalMode].description}`] : []),
+  ]);
+}
+
+interface DivisionTableProps {
+  league: League;
+  division: DivisionStandings;
+  title: string;
+  /** Dims a table that stands in for one that is loading. */
+  isPlaceholder: boolean;
+  canSettleTies?: boolean;
+}
+
+/** One table in its panel, with footnotes, legend and tie explanations. */
+export function DivisionTable({
+  league,
+  division,
+  title,
+  isPlaceholder,
+  canSettleTies,
+}: DivisionTableProps): ReactNode {
+  const [tie, setTie] = useState({ teamId: '', isOpen: false });
+  const closeTie = (): void => setTie({ ...tie, isOpen: false });
+  const isRankShared = listSharedRankGroups(division.rows)
+    .flat()
+    .some((row) => row.teamId === tie.teamId);
+
+  function openTieForm(): void {
+    closeTie();
+    router.push(`/league/${league.id}/table-settings/tie/${tie.teamId}`);
+  }
+
+  return (
+    <View aria-busy={isPlaceholder} style={[layout.stack, isPlaceholder && styles.placeholder]}>
+      <Panel>
+        <Text role="heading" variant="heading" style={[layout.gutter, styles.title]}>
+          {title}
+        </Text>
+        <StandingsTable
+          config={league}
+          division={division}
+          highlightedTeamIds={useMyTeamIds()}
+          onTiePress={(teamId) => setTie({ teamId, isOpen: true })}
+        />
+      </Panel>
+      {listFootnotes(division).map((footnote, index) => (
+        <Text key={index} color="secondary">
+          {footnote}
+        </Text>
+      ))}
+      <StandingsLegend config={league} division={division} />
+      <TieSheet
+        isOpen={tie.isOpen}
+        onClose={closeTie}
+        subtitle={describeRankingOrder(league)}
+        rows={findTiedRows(division.rows, tie.teamId)}
+        action={
+          canSettleTies && isRankShared && <Button variant="outlined" label="Settle this tie" onPress={openTieForm} />
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ title: { paddingTop: SPACING.inner }, placeholder: { opacity: 0.5 } });

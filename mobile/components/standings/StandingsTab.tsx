@@ -1,0 +1,130 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '@homestand/domain/common/text';
+import { getDivisionLabel, type LeagueDetail } from '@homestand/domain/leagues/league';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import type { StandingsView } from '@homestand/domain/standings/standings';
+import { isLeagueStaff } from '@homestand/domain/users/user';
+import { SwitchRow } from '@/components/forms/SwitchRow';
+import { LeagueTitle } from '@/components/leagues/LeagueTitle';
+import { Chip } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { HorizontalRow } from '@/components/ui/HorizontalRow';
+import { ScreenScrollView } from '@/components/ui/Lists';
+import { PillSwitch } from '@/components/ui/PillSwitch';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { SelectorStrip } from '@/components/ui/SelectorStrip';
+import { Card } from '@/components/ui/Surfaces';
+import { layout, SPACING } from '@/constants/theme';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useStandings } from '@/hooks/useStandings';
+import { useMyTeamIds } from '@/store/follows';
+import { useCurrentUser } from '@/store/session';
+import { DivisionTable } from './DivisionTable';
+import { StandingsSkeleton } from './StandingsSkeleton';
+
+const VIEW_OPTIONS = [
+  { value: 'overall', label: 'Overall' },
+  { value: 'home', label: 'Home' },
+  { value: 'away', label: 'Away' },
+] as const;
+
+const TITLE_SUFFIXES: Record<StandingsView, string> = {
+  overall: '',
+  home: ' · at home',
+  away: ' · away',
+  live: ' · as it stands',
+};
+
+export function StandingsTab({ league }: { league: LeagueDetail }): ReactNode {
+  const { terms } = getSportRules(league.sport);
+  const isStaff = isLeagueStaff(useCurrentUser(), league.id);
+  const [chosenDivisionId, setChosenDivisionId] = useState<string>();
+  const [chosenView, setChosenView] = useState<StandingsView>('overall');
+
+  const options = league.divisions.map((item) => ({ value: item.id, label: getDivisionLabel(item, league.divisions) }));
+  const myDivisionIds = useMyTeamIds().map((teamId) => league.teams.find(({ id }) => id === teamId)?.divisionId);
+  const [option = options[0]] = [chosenDivisionId, ...myDivisionIds].flatMap((id) =>
+    options.filter(({ value }) => value === id),
+  );
+  const isSelected = ({ divisionId }: { divisionId: string }): boolean => divisionId === option?.value;
+
+  const officialQuery = useStandings(league.id);
+  const officialDivision = officialQuery.data?.divisions.find(isSelected);
+  const liveGameCount = officialDivision?.liveGameIds.length ?? 0;
+  const view = chosenView === 'live' && liveGameCount === 0 ? 'overall' : chosenView;
+  const query = useStandings(league.id, { view });
+
+  return (
+    <ScreenScrollView refresh={useRefresh(officialQuery)} contentContainerStyle={styles.content}>
+      <View>
+        <LeagueTitle league={league} />
+        <HorizontalRow>
+          {officialDivision?.rows.some((row) => row.gamesPlayed > 0) && (
+            <Chip
+              icon="analytics-outline"
+              label="Season so far"
+              onPress={() => router.push(`/league/${league.id}/table-history/${officialDivision.divisionId}`)}
+            />
+          )}
+          {isStaff && (
+            <Chip
+              icon="options-outline"
+              label="Table settings"
+              onPress={() => router.push(`/league/${league.id}/table-settings`)}
+            />
+          )}
+        </HorizontalRow>
+        {options.length > 1 && (
+          <SelectorStrip label="Division" options={options} value={option?.value} onChange={setChosenDivisionId} />
+        )}
+      </View>
+      {Boolean(officialDivision?.rows.length) && (
+        <PillSwitch<StandingsView>
+          label="Games counted"
+          options={VIEW_OPTIONS}
+          value={view === 'live' ? 'overall' : view}
+          onChange={setChosenView}
+        />
+      )}
+      {liveGameCount > 0 && (
+        <Card style={styles.liveCard}>
+          <SwitchRow
+            icon="radio-outline"
+            color="red"
+            title="Live table"
+            subtitle={`${formatCount(liveGameCount, terms.game, terms.games)} in play`}
+            value={view === 'live'}
+            onChange={(isLive) => setChosenView(isLive ? 'live' : 'overall')}
+          />
+        </Card>
+      )}
+      <View style={layout.sections}>
+        <QueryBoundary query={query} skeleton={<StandingsSkeleton />}>
+          {({ divisions }) => {
+            const division = divisions.find(isSelected);
+            return option && division?.rows.length ? (
+              <DivisionTable
+                key={division.divisionId}
+                league={league}
+                division={division}
+                title={option.label + TITLE_SUFFIXES[view]}
+                isPlaceholder={query.isPlaceholderData}
+                canSettleTies={isStaff && view === 'overall'}
+              />
+            ) : (
+              <EmptyState
+                icon="podium-outline"
+                title="No table yet"
+                message="It appears here as soon as the league adds teams."
+              />
+            );
+          }}
+        </QueryBoundary>
+      </View>
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.inner, paddingTop: 0 }, liveCard: { paddingVertical: 0 } });

@@ -1,0 +1,129 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatOrdinal } from '@homestand/domain/common/text';
+import { findTiedRows, type DivisionStandings, type StandingsRow } from '@homestand/domain/standings/standings';
+import type { StandingsConfig } from '@homestand/domain/standings/totals';
+import { describeZoneMark, findZone, getZoneMark, type Zone, type ZoneMark } from '@homestand/domain/standings/zones';
+import { FollowMark } from '@/components/following/FollowMark';
+import { Crest } from '@/components/teams/Crest';
+import { TeamName } from '@/components/teams/TeamName';
+import { DataTable, type DataColumn } from '@/components/ui/DataTable';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { layout, RADII, TOUCH_TARGET } from '@/constants/theme';
+import { createStyleHook } from '@/contexts/theme';
+import { openTeam } from '@/services/navigation';
+import { FormBadges } from './FormBadges';
+import { RankCell } from './RankCell';
+import { useStandingsColumns } from './useStandingsColumns';
+import { ZoneSwatch } from './ZoneSwatch';
+
+interface TableRow extends StandingsRow {
+  zone: Zone | undefined;
+  mark: ZoneMark | null;
+  isTied: boolean;
+  hasAdjustment: boolean;
+}
+
+const FORM_COLUMN: DataColumn<TableRow> = {
+  key: 'form',
+  heading: 'Form',
+  title: 'form',
+  width: 118,
+  getText: (row) => row.form.join(' '),
+  renderCell: (row) => <FormBadges form={row.form} />,
+};
+
+function getStatusText({ liveScore, withdrawalMode }: TableRow): string | null {
+  if (liveScore) return `Live ${liveScore.scoreFor}–${liveScore.scoreAgainst}`;
+  return withdrawalMode && 'Withdrawn';
+}
+
+function describeTeam(row: TableRow): string {
+  const { rank, teamName, movement, zone, mark } = row;
+  const movementText = movement !== 0 && `${movement > 0 ? 'up' : 'down'} ${Math.abs(movement)}`;
+  const zoneText = mark ? describeZoneMark(mark).description : zone?.name;
+  return [formatOrdinal(rank), teamName, getStatusText(row), movementText, zoneText].filter(Boolean).join(', ');
+}
+
+function TeamCell({ row }: { row: TableRow }): ReactNode {
+  const styles = useStyles();
+  const statusText = getStatusText(row);
+  return (
+    <>
+      {row.zone && <ZoneSwatch kind={row.zone.kind} style={styles.zone} />}
+      <RankCell rank={row.rank} movement={row.movement} mark={row.mark} isTied={row.isTied} />
+      <View>
+        <Crest owner={row.team} size={28} />
+        <View style={styles.followMark}>
+          <FollowMark teamId={row.teamId} />
+        </View>
+      </View>
+      <View style={[layout.fill, styles.name]}>
+        <View style={styles.nameLine}>
+          <TeamName name={row.teamName} color={row.withdrawalMode ? 'tertiary' : 'primary'} />
+          {row.hasAdjustment && <Text color="orange">*</Text>}
+        </View>
+        {statusText !== null && (
+          <Text variant="captionStrong" color={row.liveScore ? 'red' : 'tertiary'} numberOfLines={1}>
+            {statusText}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+interface StandingsTableProps {
+  config: StandingsConfig;
+  division: DivisionStandings;
+  highlightedTeamIds: readonly string[];
+  onTiePress: (teamId: string) => void;
+}
+
+export function StandingsTable({ config, division, highlightedTeamIds, onTiePress }: StandingsTableProps): ReactNode {
+  const styles = useStyles();
+  const rows = division.rows.map((row, index): TableRow => ({
+    ...row,
+    zone: findZone(division.zones, index + 1),
+    mark: getZoneMark(division.zones, row.rankRange),
+    isTied: findTiedRows(division.rows, row.teamId).length > 0,
+    hasAdjustment: division.adjustments.some(({ teamId }) => teamId === row.teamId),
+  }));
+  const { columns, leadingWidth } = useStandingsColumns(config, rows);
+  return (
+    <DataTable
+      label={`${division.name} table`}
+      rows={rows}
+      getRowKey={(row) => row.teamId}
+      leadingColumn={{
+        heading: 'Team',
+        width: leadingWidth,
+        getText: describeTeam,
+        renderCell: (row) => <TeamCell row={row} />,
+      }}
+      columns={rows.some((row) => row.form.length > 0) ? [...columns, FORM_COLUMN] : columns}
+      rowHeight={58}
+      animatesOrder={rows.some((row) => row.liveScore)}
+      onRowPress={(row) => openTeam(row.teamId)}
+      isRowHighlighted={(row) => highlightedTeamIds.includes(row.teamId)}
+      renderRowControl={(row) =>
+        row.isTied && (
+          <Touchable
+            aria-label={`Why ${row.teamName} is ${formatOrdinal(row.rank)}`}
+            onPress={() => onTiePress(row.teamId)}
+            style={styles.tieTarget}
+          />
+        )
+      }
+    />
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  zone: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+  followMark: { position: 'absolute', top: -4, right: -4, borderRadius: RADII.full, backgroundColor: colors.card },
+  name: { paddingLeft: 6, paddingRight: 2 },
+  nameLine: { flexDirection: 'row', gap: 2 },
+  tieTarget: { flex: 1, width: TOUCH_TARGET },
+}));

@@ -1,0 +1,13 @@
+import type { Zone, ZoneMark } from '@homestand/domain/standings/zones';
+import type { ColorRole } from '@/constants/theme';
+
+export const ZONE_COLORS: Record<Zone['kind'], ColorRole> = {
+  title: 'gold',
+  promotion: 'green',
+  playoffs: 'blue',
+  relegation: 'red',
+};
+
+export function getMarkColor({ type, zone }: ZoneMark): ColorRole {
+  return type === 'clinched' || type === 'atLeast' ? ZONE_COLORS[zone.kind] : 'tertiary';
+}
