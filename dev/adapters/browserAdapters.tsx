@@ -4,6 +4,7 @@ import type { PagerProps, PlatformAdapters } from '@/platform/PlatformAdapters';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserNotifier } from './browserNotifier';
 import { browserSharing } from './browserSharing';
+import { BrowserVideoEmbed } from './BrowserVideoEmbed';
 
 const TOKEN_KEY = 'token';
 
@@ -25,6 +26,7 @@ export const browserAdapters: PlatformAdapters = {
   sharing: browserSharing,
   createUploadPart: async ({ uri, name, type }) => new File([await (await fetch(uri)).blob()], name, { type }),
   Pager: BrowserPager,
+  VideoEmbed: BrowserVideoEmbed,
   DateTimePicker: BrowserDateTimePicker,
   SheetTextInput: TextInput,
 };

@@ -1,17 +1,39 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { gamesApi } from '@homestand/domain/api/games';
-import type { Game } from '@homestand/domain/games/game';
+import { leaguesApi } from '@homestand/domain/api/leagues';
+import { isGameDetail, type GameDetail, type PartialGameDetail } from '@homestand/domain/games/gameDetail';
 import { findCachedGame } from '@/services/leagueGames';
+import { getQueryKey, queryClient } from '@/services/queryClient';
 import { useApiQuery } from './useApiQuery';
 
-export function useGame(gameId: string): UseQueryResult<Game> {
-  return useApiQuery(
+function addCachedLeague(game: PartialGameDetail): PartialGameDetail {
+  const queryKey = getQueryKey(leaguesApi.getLeague, { params: { leagueId: game.leagueId } });
+  return { ...game, league: queryClient.getQueryData(queryKey) };
+}
+
+/** The game from its cached card at once, and with its detail once the request has answered. */
+export function useGame(gameId: string): UseQueryResult<PartialGameDetail> {
+  const card = useMemo(() => findCachedGame(gameId), [gameId]);
+  return useApiQuery<typeof gamesApi.getGame, PartialGameDetail>(
     gamesApi.getGame,
     { params: { gameId } },
     {
-      initialData: () => findCachedGame(gameId),
+      initialData: () => card && addCachedLeague(card),
       initialDataUpdatedAt: 0,
-      meta: { isAffectedByGame: (game) => game.id === gameId },
+      // Detail that was stored on an earlier visit can be older than the card.
+      select: (game) => (card && card.updatedAt > game.updatedAt ? { ...game, ...card } : game),
+      // Another game's result can move these teams in the table.
+      meta: { isAffectedByGame: (game) => game.id === gameId || game.status !== 'live' },
     },
   );
+}
+
+/** Like useGame, but has no data until the detail has loaded. */
+export function useGameDetail(gameId: string): UseQueryResult<GameDetail> {
+  const query = useGame(gameId);
+  return {
+    ...query,
+    data: query.data && isGameDetail(query.data) ? query.data : undefined,
+  } as UseQueryResult<GameDetail>;
 }

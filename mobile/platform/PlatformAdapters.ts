@@ -3,6 +3,7 @@ import type { TextInputProps } from 'react-native';
 import type { DateTimePickerProps } from './DateTimePickerProps';
 import type { Notifier } from './Notifier';
 import type { Sharing } from './Sharing';
+import type { VideoEmbedProps } from './VideoEmbed';
 
 export interface TokenStorage {
   readToken(): Promise<string | null>;
@@ -31,6 +32,7 @@ export interface PlatformAdapters {
   /** Returns the value to pass as an upload endpoint's `file`. */
   createUploadPart: (file: LocalFile) => Promise<Blob>;
   Pager: ComponentType<PagerProps>;
+  VideoEmbed: ComponentType<VideoEmbedProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** A text input that keeps a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;

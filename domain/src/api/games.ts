@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createIntegerSchema, idSchema, instantSchema } from '../common/schemas.ts';
 import { gameSchema } from '../games/game.ts';
+import { gameDetailSchema } from '../games/gameDetail.ts';
 import { defineEndpoint } from './endpoint.ts';
 
 export const GAMES_PAGE_SIZE = 500;
@@ -44,7 +45,12 @@ export const gamesApi = {
     response: gameSchema,
     status: 201,
   }),
-  getGame: defineEndpoint({ method: 'GET', path: '/games/:gameId', summary: 'Get a game.', response: gameSchema }),
+  getGame: defineEndpoint({
+    method: 'GET',
+    path: '/games/:gameId',
+    summary: 'Get a game with its videos, timeline, box score, table positions, form and head-to-head.',
+    response: gameDetailSchema,
+  }),
   deleteGame: defineEndpoint({
     method: 'DELETE',
     path: '/games/:gameId',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { gameSchema } from '../games/game.ts';
+import { gameSchema, type Game } from '../games/game.ts';
+import { isStaffOrCaptain, type User } from '../users/user.ts';
 
 /** 99:59:59, the most that a time field holds. */
 export const MAX_VIDEO_SECONDS = 100 * 3600 - 1;
@@ -39,4 +40,15 @@ export type VideoWithGame = z.infer<typeof videoWithGameSchema>;
 
 export function getVideoTitle({ title, kind }: Pick<Video, 'title' | 'kind'>): string {
   return title || VIDEO_KIND_LABELS[kind];
+}
+
+/** The title, and the kind to show above it unless the kind is the title. */
+export function getVideoLabels(video: Pick<Video, 'title' | 'kind'>): { title: string; overline?: string } {
+  const title = getVideoTitle(video);
+  const kindLabel = VIDEO_KIND_LABELS[video.kind];
+  return { title, overline: title === kindLabel ? undefined : kindLabel };
+}
+
+export function canEditVideos(user: User | null, game: Game): boolean {
+  return isStaffOrCaptain(user, game.leagueId, [game.homeTeamId, game.awayTeamId]);
 }

@@ -1,26 +1,65 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScoreBlock } from '@/components/games/ScoreBlock';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { ScreenScrollView } from '@/components/ui/Lists';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { QueryBoundary, QueryError } from '@/components/ui/QueryBoundary';
+import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { layout, RADII, SPACING } from '@/constants/theme';
 import { useDefaultLeague } from '@/hooks/useDefaultLeague';
 import { useGame } from '@/hooks/useGame';
+import { usePlayback } from '@/hooks/usePlayback';
+import { useRefresh } from '@/hooks/useRefresh';
 import { GameHeader } from './GameHeader';
-import { GameInformation } from './GameInformation';
+import { GameSections } from './GameSections';
+import { PinnedScore } from './PinnedScore';
 
-export function GameDetailScreen({ gameId }: { gameId: string }): ReactNode {
+const MIN_WIDE_LAYOUT_WIDTH = 700;
+
+function GameSkeleton(): ReactNode {
+  const team = (
+    <View style={[layout.center, layout.stack]}>
+      <SkeletonBlock width={50} height={50} radius={RADII.full} />
+      <SkeletonBlock width={76} />
+    </View>
+  );
+  return (
+    <View style={[layout.sections, layout.gutter]}>
+      <View style={styles.scoreSkeleton}>
+        {team}
+        <SkeletonBlock width={96} height={36} />
+        {team}
+      </View>
+      <SkeletonRows count={5} />
+    </View>
+  );
+}
+
+interface GameDetailScreenProps {
+  gameId: string;
+  /** The video that was tapped on another screen. */
+  initialGameVideoId?: string;
+}
+
+export function GameDetailScreen({ gameId, initialGameVideoId }: GameDetailScreenProps): ReactNode {
   const query = useGame(gameId);
+  const refresh = useRefresh(query);
+  const playback = usePlayback(query.data, initialGameVideoId);
+  const isWide = useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH;
   useDefaultLeague(query.data?.leagueId);
   return (
     <Screen header={query.data ? <GameHeader game={query.data} /> : <Header title="Game" />}>
-      <QueryBoundary query={query} notFound={{ title: 'Game not found' }}>
+      <QueryBoundary query={query} skeleton={<GameSkeleton />} notFound={{ title: 'Game not found' }}>
         {(game) => (
           <>
-            <ScoreBlock game={game} onTeamPress={(teamId) => router.push(`/team/${teamId}`)} />
-            <ScreenScrollView>
-              <GameInformation game={game} />
+            <PinnedScore game={game} playback={playback} isWide={isWide} />
+            <ScreenScrollView refresh={refresh}>
+              <GameSections
+                game={game}
+                playback={playback}
+                isWide={isWide}
+                fallback={query.error ? <QueryError query={query} /> : <SkeletonRows count={4} />}
+              />
             </ScreenScrollView>
           </>
         )}
@@ -28,3 +67,12 @@ export function GameDetailScreen({ gameId }: { gameId: string }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  scoreSkeleton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+    paddingVertical: SPACING.section,
+  },
+});

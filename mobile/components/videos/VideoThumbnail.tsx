@@ -17,12 +17,11 @@ interface VideoThumbnailProps {
   videoId: string;
   game: Matchup;
   size: keyof typeof DIMENSIONS;
-  isPlaying?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
 /** YouTube's still over a poster in the team colours, which shows while the still loads and when it fails. */
-export function VideoThumbnail({ videoId, game, size, isPlaying, style }: VideoThumbnailProps): ReactNode {
+export function VideoThumbnail({ videoId, game, size, style }: VideoThumbnailProps): ReactNode {
   const { crestSize, ringWidth, discSize } = DIMENSIONS[size];
   return (
     <View aria-hidden style={[layout.center, styles.frame, style]}>
@@ -45,7 +44,7 @@ export function VideoThumbnail({ videoId, game, size, isPlaying, style }: VideoT
       <View
         style={[layout.center, styles.ring, styles.disc, { width: discSize, height: discSize, borderWidth: ringWidth }]}
       >
-        <Icon name={isPlaying ? 'stats-chart' : 'play'} size={discSize * 0.46} color="white" />
+        <Icon name="play" size={discSize * 0.46} color="white" />
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { PlatformAdapters } from '../PlatformAdapters';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativePager } from './NativePager';
+import { NativeVideoEmbed } from './NativeVideoEmbed';
 import { nativeSharing } from './sharing';
 import { secureTokenStorage } from './tokenStorage';
 
@@ -12,6 +13,7 @@ export const nativeAdapters: Omit<PlatformAdapters, 'notifier'> = {
   // React Native's FormData takes { uri, name, type } in place of a Blob and streams the file from disk.
   createUploadPart: (file) => Promise.resolve(file as unknown as Blob),
   Pager: NativePager,
+  VideoEmbed: NativeVideoEmbed,
   DateTimePicker: NativeDateTimePicker,
   SheetTextInput: BottomSheetTextInput,
 };

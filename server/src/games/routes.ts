@@ -2,7 +2,8 @@ import { gamesApi } from '@homestand/domain/api/games';
 import { allowRoles } from '../access/policies.ts';
 import { defineCachedRoute, defineRoute, type Route } from '../http/route.ts';
 import { writeLeague } from '../leagues/writeLeague.ts';
-import { deleteGames, getGame } from './queries.ts';
+import { getGameDetail } from './detail.ts';
+import { deleteGames } from './queries.ts';
 import { createGame, getGamesPage } from './service.ts';
 
 export const gameRoutes: Route[] = [
@@ -10,7 +11,7 @@ export const gameRoutes: Route[] = [
   defineRoute(gamesApi.createGame, allowRoles('staff'), ({ scope, body }, context) =>
     writeLeague(context, scope.leagueId, (write) => createGame(write, body)),
   ),
-  defineCachedRoute(gamesApi.getGame, ({ params }, { database }) => getGame(database, params.gameId)),
+  defineCachedRoute(gamesApi.getGame, ({ params }, { database }) => getGameDetail(database, params.gameId)),
   defineRoute(gamesApi.deleteGame, allowRoles('staff'), ({ scope, params }, context) =>
     writeLeague(context, scope.leagueId, (write) => deleteGames(write, [params.gameId])),
   ),

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { hasScore } from '@homestand/domain/games/game';
+import { isGameDetail } from '@homestand/domain/games/gameDetail';
+import { canEditVideos } from '@homestand/domain/videos/video';
+import { LineScore } from '@/components/games/LineScore';
+import { GameVideos } from '@/components/videos/GameVideos';
+import { useCurrentUser } from '@/store/session';
+import { GameInformation } from './GameInformation';
+import { Countdown, SeasonComparison } from './GamePreview';
+import { HeadToHead } from './HeadToHead';
+import type { GameLayoutProps } from './PinnedScore';
+import { RecentResults } from './RecentResults';
+import { TablePositions } from './TablePositions';
+import { Timeline } from './Timeline';
+
+interface GameSectionsProps extends GameLayoutProps {
+  /** Stands in for the sections that a game's card has no data for, until the request answers. */
+  fallback: ReactNode;
+}
+
+/** Everything that scrolls under the score. A game that has not started reads as a preview. */
+export function GameSections({ game, playback, isWide, fallback }: GameSectionsProps): ReactNode {
+  const user = useCurrentUser();
+  const isPreview = !hasScore(game);
+  return (
+    <>
+      <GameVideos
+        game={game}
+        playback={playback}
+        hasPoster={!isWide && !playback.playing}
+        canEdit={canEditVideos(user, game)}
+      />
+      <Countdown game={game} />
+      {isPreview && <GameInformation game={game} />}
+      {!isPreview && game.league && <LineScore game={game} settings={game.league.settings} />}
+      {isGameDetail(game) ? (
+        <>
+          {isPreview && <SeasonComparison game={game} />}
+          <Timeline game={game} playback={playback} />
+          <TablePositions game={game} />
+          <RecentResults game={game} />
+          <HeadToHead game={game} />
+        </>
+      ) : (
+        fallback
+      )}
+      {!isPreview && <GameInformation game={game} />}
+    </>
+  );
+}

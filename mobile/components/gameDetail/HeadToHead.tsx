@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Side } from '@homestand/domain/common/sides';
+import { formatCount } from '@homestand/domain/common/text';
+import type { GameDetail } from '@homestand/domain/games/gameDetail';
+import type { PastResult } from '@homestand/domain/games/pastResults';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { Crest } from '@/components/teams/Crest';
+import { Section } from '@/components/ui/Section';
+import { SeparatedRows } from '@/components/ui/SeparatedRows';
+import { Panel } from '@/components/ui/Surfaces';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { layout, SPACING } from '@/constants/theme';
+import { useColors } from '@/contexts/theme';
+import { useStartLabels } from '@/hooks/useStartLabels';
+import { openGame } from '@/services/navigation';
+import { ProportionBar } from './ProportionBar';
+
+interface MirroredRowProps {
+  game: GameDetail;
+  label: string;
+  getValue: (side: Side) => string;
+  losingSide?: Side;
+  onPress?: () => void;
+}
+
+/** Each team keeps its side of the score block, wherever a meeting was played. */
+function MirroredRow({ game, label, getValue, losingSide, onPress }: MirroredRowProps): ReactNode {
+  const { sideOrder } = getSportRules(game.sport);
+  const [left, right] = sideOrder.map((side, index) => (
+    <View key={side} style={[layout.row, layout.fill, index === 1 && styles.reversed]}>
+      <Crest owner={game[`${side}Team`]} size={28} />
+      <Text variant="title" color={side === losingSide ? 'tertiary' : 'primary'} style={layout.shrink}>
+        {getValue(side)}
+      </Text>
+    </View>
+  ));
+  const Container = onPress ? Touchable : View;
+  const description = [...sideOrder.map((side) => `${game[`${side}Team`].name} ${getValue(side)}`), label].join(', ');
+  return (
+    <Container
+      accessible
+      role={onPress ? 'button' : 'group'}
+      aria-label={description}
+      onPress={onPress}
+      style={[layout.row, styles.row]}
+    >
+      {left}
+      <Text color="secondary">{label}</Text>
+      {right}
+    </Container>
+  );
+}
+
+function MeetingRow({ game, meeting }: { game: GameDetail; meeting: PastResult }): ReactNode {
+  return (
+    <MirroredRow
+      game={game}
+      label={useStartLabels(meeting)?.date ?? ''}
+      getValue={(side) => String(side === 'home' ? meeting.scoreFor : meeting.scoreAgainst)}
+      losingSide={({ win: 'away', loss: 'home', draw: undefined } as const)[meeting.result]}
+      onPress={() => openGame(meeting.gameId)}
+    />
+  );
+}
+
+export function HeadToHead({ game }: { game: GameDetail }): ReactNode {
+  const { separator } = useColors();
+  const { wins, draws, losses, latestResults } = game.headToHead;
+  if (latestResults.length === 0) {
+    return (
+      <Section title="Head-to-head">
+        <Text color="secondary">This is their first meeting.</Text>
+      </Section>
+    );
+  }
+
+  const winsBySide = { home: wins, away: losses };
+  const segments = getSportRules(game.sport).sideOrder.map((side) => ({
+    value: winsBySide[side],
+    color: game[`${side}Team`].color,
+  }));
+  segments.splice(1, 0, { value: draws, color: separator });
+  return (
+    <Section title="Head-to-head" detail={formatCount(wins + draws + losses, 'earlier meeting')}>
+      <Panel>
+        <SeparatedRows>
+          <View>
+            <MirroredRow
+              game={game}
+              label={draws > 0 ? formatCount(draws, 'draw') : ''}
+              getValue={(side) => formatCount(winsBySide[side], 'win')}
+            />
+            <View style={styles.bar}>
+              <ProportionBar segments={segments} />
+            </View>
+          </View>
+          {latestResults.map((meeting) => (
+            <MeetingRow key={meeting.gameId} game={game} meeting={meeting} />
+          ))}
+        </SeparatedRows>
+      </Panel>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 48, paddingHorizontal: SPACING.gutter },
+  reversed: { flexDirection: 'row-reverse' },
+  bar: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
+});

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Side } from '@homestand/domain/common/sides';
+import { formatOrdinal } from '@homestand/domain/common/text';
+import type { PartialGameDetail } from '@homestand/domain/games/gameDetail';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { ScoreBlock } from '@/components/games/ScoreBlock';
+import { Text } from '@/components/ui/Text';
+import { FirstVideoPoster } from '@/components/videos/GameVideos';
+import { VideoPlayer } from '@/components/videos/VideoPlayer';
+import { layout, SPACING } from '@/constants/theme';
+import { createStyleHook } from '@/contexts/theme';
+import type { Playback } from '@/hooks/usePlayback';
+import { openTeam } from '@/services/navigation';
+
+function formatCompetition({ sport, league, roundName, matchday }: PartialGameDetail): string {
+  const stage = roundName ?? (matchday !== null && `${getSportRules(sport).terms.matchday} ${matchday}`);
+  return [stage, league?.name ?? getSportRules(sport).name].filter(Boolean).join(' · ');
+}
+
+function formatStanding(game: PartialGameDetail, side: Side): string | undefined {
+  const standing = game.standings?.[side];
+  return standing?.gamesPlayed ? `${formatOrdinal(standing.rank)} · ${standing.record}` : undefined;
+}
+
+export interface GameLayoutProps {
+  game: PartialGameDetail;
+  playback: Playback;
+  /** Puts the video beside the score. */
+  isWide: boolean;
+}
+
+/** The part that never scrolls. Both layouts share one tree, so a rotation or a resize keeps the player mounted. */
+export function PinnedScore({ game, playback, isWide }: GameLayoutProps): ReactNode {
+  const styles = useStyles();
+  const { firstVideo, playing, stop } = playback;
+  const isCompact = playing !== null && !isWide;
+  return (
+    <View style={[styles.pinned, isWide && layout.row]}>
+      <View style={isWide && layout.fill}>
+        {!isCompact && (
+          <Text
+            variant="label"
+            color="secondary"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.competition}
+          >
+            {formatCompetition(game)}
+          </Text>
+        )}
+        <ScoreBlock
+          game={game}
+          isCompact={isCompact}
+          captions={{ home: formatStanding(game, 'home'), away: formatStanding(game, 'away') }}
+          onTeamPress={openTeam}
+        />
+      </View>
+      {(playing ?? (isWide && firstVideo)) && (
+        <View style={isWide && styles.videoColumn}>
+          {playing ? (
+            <VideoPlayer key={playing.playCount} {...playing} onClose={stop} />
+          ) : (
+            <FirstVideoPoster game={game} playback={playback} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  pinned: { borderBottomWidth: 1, borderColor: colors.separator },
+  competition: { paddingTop: SPACING.inner, paddingHorizontal: SPACING.gutter },
+  videoColumn: { width: '54%', padding: SPACING.gutter, paddingLeft: 0 },
+}));

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { TimelineEntry, TimelineKind } from '@homestand/domain/events/timelineEntry';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import type { Matchup } from '@/components/games/MatchupBackdrop';
+import { Crest } from '@/components/teams/Crest';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { HAIRLINE, layout, SPACING, type ColorRole } from '@/constants/theme';
+import { createStyleHook } from '@/contexts/theme';
+
+const YELLOW_CARD = '#facc15';
+const RED_CARD = '#dc2626';
+
+const SYMBOLS: Record<TimelineKind, { name: IconName; color?: ColorRole } | { cardColors: string[] } | null> = {
+  goal: { name: 'football' },
+  penaltyGoal: { name: 'football' },
+  ownGoal: { name: 'football', color: 'red' },
+  yellowCard: { cardColors: [YELLOW_CARD] },
+  secondYellowCard: { cardColors: [YELLOW_CARD, RED_CARD] },
+  redCard: { cardColors: [RED_CARD] },
+  substitution: { name: 'swap-vertical', color: 'green' },
+  shootoutScored: { name: 'checkmark-circle', color: 'green' },
+  shootoutMissed: { name: 'close-circle', color: 'red' },
+  score: null,
+  foul: { name: 'hand-left-outline', color: 'orange' },
+  play: null,
+  periodEnd: { name: 'flag-outline', color: 'secondary' },
+  ending: { name: 'trophy-outline', color: 'gold' },
+};
+
+function KindSymbol({ kind }: { kind: TimelineKind }): ReactNode {
+  const styles = useStyles();
+  const symbol = SYMBOLS[kind];
+  if (symbol === null) return null;
+  if ('name' in symbol) return <Icon {...symbol} size={16} />;
+  return symbol.cardColors.map((color) => <View key={color} style={[styles.card, { backgroundColor: color }]} />);
+}
+
+/** "2–1", in the sport's side order. */
+function formatTimelineScore({ sport }: Matchup, [home, away]: [number, number]): string {
+  return getSportRules(sport)
+    .sideOrder.map((side) => ({ home, away })[side])
+    .join('–');
+}
+
+interface TimelineRowProps {
+  game: Matchup;
+  entry: TimelineEntry;
+  /** A button at the right. */
+  control?: ReactNode;
+}
+
+export function TimelineRow({ game, entry, control }: TimelineRowProps): ReactNode {
+  const styles = useStyles();
+  const { timeLabel, title, detail, isKeyEvent } = entry;
+  const team = entry.side && game[`${entry.side}Team`];
+  const score = entry.score && formatTimelineScore(game, entry.score);
+  return (
+    <View style={styles.row}>
+      <View
+        accessible
+        role="group"
+        aria-label={[timeLabel, title, detail, team?.name, score].filter(Boolean).join(', ')}
+        style={[layout.row, styles.content]}
+      >
+        {timeLabel !== null && (
+          <Text variant="bodyStrong" color="secondary" style={styles.time}>
+            {timeLabel}
+          </Text>
+        )}
+        {team && <Crest owner={team} size={24} />}
+        <View style={layout.fill}>
+          <View style={layout.tightRow}>
+            <KindSymbol kind={entry.kind} />
+            <Text variant={isKeyEvent ? 'bodyStrong' : 'body'} style={layout.shrink}>
+              {title}
+            </Text>
+          </View>
+          {detail !== null && (
+            <Text variant="caption" color="secondary">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {score !== null && <Text variant={isKeyEvent ? 'rowStrong' : 'body'}>{score}</Text>}
+      </View>
+      {Boolean(control) && <View style={styles.control}>{control}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: { flex: 1, minHeight: 48, paddingVertical: 6, paddingHorizontal: SPACING.gutter },
+  control: { marginLeft: -SPACING.inner },
+  time: { minWidth: 32 },
+  card: { width: 11, height: 15, borderRadius: 2, borderWidth: HAIRLINE, borderColor: colors.outline },
+}));

@@ -1,0 +1,92 @@
+import * as Clipboard from 'expo-clipboard';
+import { useState, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import type { EndpointInput } from '@homestand/domain/api/endpoint';
+import { videosApi } from '@homestand/domain/api/videos';
+import type { Game } from '@homestand/domain/games/game';
+import { getVideoLabels, VIDEO_KIND_LABELS, VIDEO_KINDS, type Video } from '@homestand/domain/videos/video';
+import { formatVideoTime } from '@homestand/domain/videos/videoTime';
+import { buildWatchUrl, parseYouTubeLink, type YouTubeLink } from '@homestand/domain/videos/youtubeLinks';
+import { Field } from '@/components/forms/Field';
+import { FormBody } from '@/components/forms/FormBody';
+import { TextField } from '@/components/forms/TextField';
+import { Button } from '@/components/ui/Button';
+import { PillSwitch } from '@/components/ui/PillSwitch';
+import { layout } from '@/constants/theme';
+import { useApiForm } from '@/hooks/useApiForm';
+import { sendMutation } from '@/services/mutations';
+import { navigateBack } from '@/services/navigation';
+import { showErrorToast, showToast } from '@/services/toasts';
+import { VideoPlayer } from './VideoPlayer';
+import { VideoPoster } from './VideoPoster';
+
+const KIND_OPTIONS = VIDEO_KINDS.map((value) => ({ value, label: VIDEO_KIND_LABELS[value] }));
+
+function VideoPreview({ game, draft }: { game: Game; draft: YouTubeLink & { title: string } }): ReactNode {
+  const [isPlaying, setIsPlaying] = useState(false);
+  const titleBar = { ...getVideoLabels(draft), source: draft };
+  if (isPlaying) return <VideoPlayer {...titleBar} onClose={() => setIsPlaying(false)} />;
+  return <VideoPoster {...titleBar} game={game} onPlay={() => setIsPlaying(true)} />;
+}
+
+/** Adds a video to the game, or edits `video`. */
+export function VideoForm({ game, video }: { game: Game; video?: Video }): ReactNode {
+  function saveVideo(body: EndpointInput<typeof videosApi.addVideo>['body']): Promise<Video> {
+    if (!video) return sendMutation(videosApi.addVideo, { params: { gameId: game.id }, body });
+    return sendMutation(videosApi.updateVideo, { params: { gameId: game.id, gameVideoId: video.id }, body });
+  }
+
+  const form = useApiForm({
+    schema: videosApi.addVideo.body,
+    defaultValues: { url: video ? buildWatchUrl(video) : '', title: video?.title ?? '', kind: video?.kind },
+    async onSubmit({ url, ...fields }) {
+      await saveVideo({ ...fields, url: buildWatchUrl(url), kind: fields.kind ?? url.kind });
+      showToast(video ? 'Video saved' : 'Video added');
+      navigateBack();
+    },
+  });
+  const { control } = form;
+  const [url, title = ''] = useWatch({ control, name: ['url', 'title'] });
+  const { value: chosenKind, onChange: chooseKind } = useController({ control, name: 'kind' }).field;
+  const { link } = parseYouTubeLink(url);
+  const kind = chosenKind ?? link?.kind ?? 'fullGame';
+
+  /** A pasted link is checked at once; a typed one is not, until it has been refused. */
+  function changeUrl(text: string, isPasted = text.length > url.length + 1): void {
+    form.setValue('url', text, { shouldDirty: true, shouldValidate: isPasted || form.getFieldState('url').invalid });
+  }
+
+  return (
+    <FormBody form={form} submitLabel={video ? 'Save' : 'Add video'}>
+      <View style={layout.stack}>
+        <TextField
+          control={control}
+          name="url"
+          label="YouTube link"
+          hint={link ? `Starts at ${formatVideoTime(link.startSeconds)}.` : 'In YouTube, tap Share and then Copy link.'}
+          placeholder="https://youtu.be/…"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          selectTextOnFocus
+          onChangeText={(text) => changeUrl(text)}
+        />
+        {link ? (
+          <VideoPreview key={buildWatchUrl(link)} game={game} draft={{ ...link, kind, title: title.trim() }} />
+        ) : (
+          <Button
+            variant="outlined"
+            icon="clipboard-outline"
+            label="Paste link"
+            onPress={() => void Clipboard.getStringAsync().then((text) => changeUrl(text, true), showErrorToast)}
+          />
+        )}
+      </View>
+      <Field label="Kind">
+        <PillSwitch label="Kind" options={KIND_OPTIONS} value={kind} onChange={chooseKind} />
+      </Field>
+      <TextField control={control} name="title" label="Title (optional)" placeholder={VIDEO_KIND_LABELS[kind]} />
+    </FormBody>
+  );
+}
