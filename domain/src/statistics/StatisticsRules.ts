@@ -39,7 +39,7 @@ export interface StatGroup {
   gameColumns: readonly Statistic[];
   seasonColumns: readonly Statistic[];
   /** The first one also orders a team's players. */
-  leaderCategories: readonly Statistic[];
+  leaderCategories: readonly [Statistic, ...Statistic[]];
 }
 
 export interface ScoreCheck {

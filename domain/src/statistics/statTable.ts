@@ -21,7 +21,10 @@ export const statRowSchema = z.object({ cells: z.array(statCellSchema).describe(
 export type StatTable<Subject> = z.infer<typeof statTableSchema> & { rows: (Subject & { cells: StatCell[] })[] };
 
 export const playerTableSchema = statTableSchema
-  .extend({ rows: z.array(statRowSchema.extend({ player: playerSchema, note: z.string().nullable() })) })
+  .extend({
+    sortKey: z.string().describe('The column that orders the rows'),
+    rows: z.array(statRowSchema.extend({ player: playerSchema, note: z.string().nullable() })),
+  })
   .meta({ id: 'PlayerTable' });
 export type PlayerTable = z.infer<typeof playerTableSchema>;
 
@@ -70,7 +73,7 @@ export function buildFigures(
 }
 
 /** Best value first and missing values last. The sort is stable, and an unknown columnKey keeps the order. */
-export function sortStatTable<Table extends StatTable<object>>(table: Table, columnKey: string | undefined): Table {
+export function sortStatTable<Table extends StatTable<object>>(table: Table, columnKey: string): Table {
   const columnIndex = table.columns.findIndex((column) => column.key === columnKey);
   const direction = table.columns[columnIndex]?.isLowestFirst ? 1 : -1;
   const getSortKey = ({ cells }: { cells: StatCell[] }): number =>

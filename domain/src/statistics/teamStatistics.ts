@@ -39,7 +39,8 @@ export function computeSeasonTables(
         return [{ subject, games: appearances.map(({ counts }) => counts) }];
       });
       const table = buildStatTable(group, group.seasonColumns, subjects, settings);
-      return sortStatTable(table, group.leaderCategories[0]?.key);
+      const sortKey = group.leaderCategories[0].key;
+      return sortStatTable({ ...table, sortKey }, sortKey);
     })
     .filter(({ rows }) => rows.length > 0);
 }

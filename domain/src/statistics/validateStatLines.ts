@@ -8,6 +8,12 @@ import type { Sport } from '../sports/sport.ts';
 import type { StatCounts, StatField } from './StatisticsRules.ts';
 import type { StatLine } from './statLine.ts';
 
+export type ScoredGame = GameResult & Pick<Game, 'sport' | 'homeTeam' | 'awayTeam'>;
+
+export function getStatFieldPath(lineIndex: number, statKey: string): string {
+  return `statLines.${lineIndex}.stats.${statKey}`;
+}
+
 function checkFieldRanges(counts: StatCounts, fields: readonly StatField[], sportName: string): FieldErrors {
   const fieldErrors: FieldErrors = {};
   for (const [key, value] of Object.entries(counts)) {
@@ -21,14 +27,14 @@ function checkFieldRanges(counts: StatCounts, fields: readonly StatField[], spor
   return fieldErrors;
 }
 
-/** Finds lines that no game can produce. Keys are "statLines.<index>.stats.<key>". */
+/** Finds lines that no game can produce. Keys come from getStatFieldPath. */
 export function validateStatLines(sport: Sport, settings: GameSettings, statLines: readonly StatLine[]): FieldErrors {
   const { name, statistics } = getSportRules(sport);
   const fields = statistics.getGroups(settings).flatMap((group) => group.fields);
   return Object.fromEntries(
     statLines.flatMap(({ stats }, lineIndex) =>
       Object.entries({ ...statistics.validateCounts?.(stats), ...checkFieldRanges(stats, fields, name) }).map(
-        ([key, message]) => [`statLines.${lineIndex}.stats.${key}`, message],
+        ([key, message]) => [getStatFieldPath(lineIndex, key), message],
       ),
     ),
   );
@@ -38,10 +44,7 @@ export function validateStatLines(sport: Sport, settings: GameSettings, statLine
  * Sentences for staff about lines that do not add up to the result. These are warnings, not errors, because a scorer
  * may be unknown. A side without lines is not checked.
  */
-export function findStatMismatches(
-  game: GameResult & Pick<Game, 'sport' | 'homeTeam' | 'awayTeam'>,
-  statLines: readonly StatLine[],
-): string[] {
+export function findStatMismatches(game: ScoredGame, statLines: readonly StatLine[]): string[] {
   if (game.forfeitedBy) return [];
   const { sideOrder, statistics } = getSportRules(game.sport);
   const listSideLines = (side: Side): StatCounts[] =>

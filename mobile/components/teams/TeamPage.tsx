@@ -5,6 +5,7 @@ import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
 import { FollowButton } from '@/components/following/FollowButton';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
+import { TeamStatistics } from '@/components/statistics/TeamStatistics';
 import { ManageTeamButton } from '@/components/teamEditing/ManageTeamButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { TabbedPages, type TabbedPage } from '@/components/ui/TabbedPages';
@@ -20,6 +21,7 @@ function buildPages(team: TeamDetail): TabbedPage[] {
   return [
     { key: 'games', title: capitalizeText(terms.games), content: <TeamGames team={team} /> },
     { key: 'roster', title: 'Roster', content: <TeamRoster team={team} /> },
+    { key: 'stats', title: 'Stats', content: <TeamStatistics teamId={team.id} /> },
     { key: 'videos', title: 'Videos', content: <TeamVideos teamId={team.id} /> },
   ];
 }

@@ -1,0 +1,101 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { FieldErrors } from '@homestand/domain/api/errors';
+import type { StatCounts, StatField } from '@homestand/domain/statistics/StatisticsRules';
+import { FieldError } from '@/components/forms/Field';
+import { Input } from '@/components/forms/Input';
+import { Stepper } from '@/components/forms/Stepper';
+import { parseDigits } from '@/components/forms/TextField';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { layout, SPACING, TOUCH_TARGET } from '@/constants/theme';
+
+/** When every count is this small, steppers are quicker than the keyboard. */
+const MAX_STEPPER_VALUE = 30;
+
+interface CountInputProps {
+  field: StatField;
+  label: string;
+  value: number;
+  isInvalid: boolean;
+  onChange: (value: number) => void;
+}
+
+/** Keeps the typed text, since "3." is on the way to "3.1". Text that cannot be parsed has the value NaN. */
+function CountInput({ field: { notation, formatValue }, value, onChange, ...inputProps }: CountInputProps): ReactNode {
+  const [text, setText] = useState(value ? formatValue(value) : '');
+  function handleChangeText(newText: string): void {
+    const digitsValue = parseDigits(newText);
+    setText(notation ? newText : String(digitsValue ?? ''));
+    onChange(notation ? (notation.parseText(newText) ?? NaN) : (digitsValue ?? 0));
+  }
+  return (
+    <Input
+      {...inputProps}
+      value={text}
+      onChangeText={handleChangeText}
+      placeholder={formatValue(0)}
+      inputMode={notation ? 'decimal' : 'numeric'}
+      maxLength={notation ? 4 : 3}
+      selectTextOnFocus
+      style={styles.input}
+    />
+  );
+}
+
+interface StatFieldsProps {
+  playerName: string;
+  fields: readonly StatField[];
+  counts: StatCounts;
+  /** By stat key. */
+  fieldErrors: FieldErrors;
+  onChange: (changes: StatCounts) => void;
+}
+
+/** The inputs of one player's line. */
+export function StatFields({ playerName, fields, counts, fieldErrors, onChange }: StatFieldsProps): ReactNode {
+  const [showsAllFields, setShowsAllFields] = useState(fields.some(({ key, isOptional }) => isOptional && counts[key]));
+  const shownFields = fields.filter(({ isOptional }) => showsAllFields || !isOptional);
+  const usesSteppers = fields.every(({ maximum }) => maximum <= MAX_STEPPER_VALUE);
+  const cellStyle = usesSteppers ? styles.stepperCell : styles.inputCell;
+  return (
+    <View style={[layout.tightStack, styles.container]}>
+      <View style={styles.grid}>
+        {shownFields.map((field) => {
+          const controlProps = {
+            label: `${field.label}, ${playerName}`,
+            value: counts[field.key] ?? 0,
+            onChange: (value: number): void => onChange({ [field.key]: value }),
+          };
+          const isInvalid = field.key in fieldErrors;
+          return (
+            <View key={field.key} style={cellStyle}>
+              <Text variant="caption" color={isInvalid ? 'red' : 'secondary'}>
+                {field.label}
+              </Text>
+              {usesSteppers ? (
+                <Stepper {...controlProps} minimum={0} maximum={field.maximum} />
+              ) : (
+                <CountInput {...controlProps} field={field} isInvalid={isInvalid} />
+              )}
+            </View>
+          );
+        })}
+        {shownFields.length < fields.length && (
+          <Button variant="text" label="More" onPress={() => setShowsAllFields(true)} />
+        )}
+      </View>
+      {Object.entries(fieldErrors).map(([key, message]) => (
+        <FieldError key={key} message={message} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: SPACING.inner },
+  stepperCell: { width: '48%', alignItems: 'flex-start', gap: 2 },
+  inputCell: { width: '31%', gap: 2 },
+  input: { minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.tight, textAlign: 'center' },
+});

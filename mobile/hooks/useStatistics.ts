@@ -1,0 +1,36 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { EndpointQuery, EndpointResponse } from '@homestand/domain/api/endpoint';
+import { statisticsApi } from '@homestand/domain/api/statistics';
+import { useApiQuery } from './useApiQuery';
+
+type Api = typeof statisticsApi;
+export type TeamStatisticsData = EndpointResponse<Api['getTeamStatistics']>;
+export type PlayerStatisticsData = EndpointResponse<Api['getPlayerStatistics']>;
+
+export function useLeaders(
+  leagueId: string,
+  query: EndpointQuery<Api['getLeaders']>,
+): UseQueryResult<EndpointResponse<Api['getLeaders']>> {
+  return useApiQuery(statisticsApi.getLeaders, { params: { leagueId }, query });
+}
+
+export function useNightSummary(
+  leagueId: string,
+  divisionId: string,
+): UseQueryResult<EndpointResponse<Api['getNightSummary']>> {
+  return useApiQuery(statisticsApi.getNightSummary, { params: { leagueId }, query: { divisionId } });
+}
+
+export function useTeamStatistics(
+  teamId: string,
+  query: EndpointQuery<Api['getTeamStatistics']>,
+): UseQueryResult<TeamStatisticsData> {
+  return useApiQuery(statisticsApi.getTeamStatistics, { params: { teamId }, query });
+}
+
+export function usePlayerStatistics(
+  playerId: string,
+  query: EndpointQuery<Api['getPlayerStatistics']> = {},
+): UseQueryResult<PlayerStatisticsData> {
+  return useApiQuery(statisticsApi.getPlayerStatistics, { params: { playerId }, query });
+}
