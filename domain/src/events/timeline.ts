@@ -18,7 +18,6 @@ export interface DescribedEvent {
 
 const ENTRY_DEFAULTS = {
   isKeyEvent: false,
-  timeLabel: null,
   detail: null,
   score: null,
   period: null,
@@ -53,7 +52,14 @@ export function describeLog(
     const { event, state } = transition;
     const names = Object.fromEntries(PLAYER_FIELDS.map((field) => [field, namesById.get(event[field] ?? '')]));
     const { isLogOnly = false, ...description } = rules.describeEvent(transition, names, context);
-    const entry = { ...ENTRY_DEFAULTS, eventId: event.id, side: findEventSide(event, context), ...description };
+    const timeLabel = event.minute ? `${event.minute}'` : null;
+    const entry = {
+      ...ENTRY_DEFAULTS,
+      eventId: event.id,
+      side: findEventSide(event, context),
+      timeLabel,
+      ...description,
+    };
     const pause = entry.period === state.period ? (pausedSeconds[index] ?? 0) : 0;
     const realElapsedSeconds = entry.elapsedSeconds === null ? null : entry.elapsedSeconds + pause;
     return { event, entry: { ...entry, realElapsedSeconds }, isLogOnly };
