@@ -5,6 +5,7 @@ import { TEST_LOGINS } from '../testLogins.ts';
 import { createDemoLeague, type DemoLeague } from './createDemoLeague.ts';
 import { LEAGUE_DEFINITIONS } from './leagueDefinitions.ts';
 import { createRandom } from './random.ts';
+import { addFollows } from './steps/follows.ts';
 import { addProfiles } from './steps/profiles.ts';
 import { addTeamLogos, addTeamMembers } from './steps/teams.ts';
 
@@ -17,7 +18,7 @@ export interface Demo {
 }
 
 /** One step per feature, run in order after the leagues and their schedules exist. */
-const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [addProfiles, addTeamLogos, addTeamMembers];
+const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [addProfiles, addTeamLogos, addTeamMembers, addFollows];
 
 /** Fills an empty database through the public API, with dates relative to today. */
 export async function loadDemoData(backend: Backend): Promise<Demo> {

@@ -6,6 +6,7 @@ import * as SystemUI from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AccountSheet } from '@/components/account/AccountSheet';
+import { FollowingServices } from '@/components/following/FollowingServices';
 import { OfflineBarLayout } from '@/components/navigation/OfflineBar';
 import { Screen } from '@/components/navigation/Screen';
 import { TabBar } from '@/components/navigation/TabBar';
@@ -57,6 +58,7 @@ export default function RootLayout(): ReactNode {
         </BottomSheetModalProvider>
         <ConfirmationDialog />
         <ToastHost />
+        <FollowingServices />
       </ThemeProvider>
     </GestureHandlerRootView>
   );

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { closeAccountSheet } from '@/store/accountSheet';
 import { usePreferences } from '@/store/preferences';
 
 /** A screen opened by a link at cold start has nothing beneath it. */
@@ -28,4 +29,10 @@ export function openTeam(teamId: string): void {
 
 export function openPlayer(playerId: string): void {
   router.push(`/player/${playerId}`);
+}
+
+/** The account sheet is drawn above the navigator, so it would cover the new screen. */
+export function navigateFromAccountSheet(path: string): void {
+  closeAccountSheet();
+  router.navigate(path);
 }

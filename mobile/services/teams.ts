@@ -4,19 +4,24 @@ import { getTeamSide, type Game } from '@homestand/domain/games/game';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import type { Team } from '@homestand/domain/teams/team';
 import { findTeamDetail, type TeamDetail } from '@homestand/domain/teams/teamDetail';
+import { getCachedFeed } from './followingFeed';
 import type { LeagueGames } from './leagueGames';
 import { getQueryKey, queryClient } from './queryClient';
 
-// A team's page draws from its league's cached data before its own requests answer, and offline.
+// A team's page draws from its league's cached data or the Following feed before its own requests answer, and offline.
 
 export function findCachedTeam(teamId: string): TeamDetail | undefined {
-  return queryClient
+  const leagueTeam = queryClient
     .getQueriesData<LeagueDetail>({ queryKey: [leaguesApi.getLeague.path] })
     .map(([, league]) => league && findTeamDetail(league, teamId))
     .find((team) => team && team.division?.seasonId === team.currentSeasonId);
+  return getCachedFeed().teams.find(({ id }) => id === teamId) ?? leagueTeam;
 }
 
 export function findCachedTeamGames({ id, leagueId }: Team): { leagueId: string; games: Game[] } | undefined {
-  const cached = queryClient.getQueryData<LeagueGames>(getQueryKey(gamesApi.listLeagueGames, { params: { leagueId } }));
+  const feed = getCachedFeed();
+  const cached =
+    queryClient.getQueryData<LeagueGames>(getQueryKey(gamesApi.listLeagueGames, { params: { leagueId } })) ??
+    (feed.teams.some((team) => team.id === id) ? feed : undefined);
   return cached && { leagueId, games: cached.games.filter((game) => getTeamSide(game, id) !== null) };
 }

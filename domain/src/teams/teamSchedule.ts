@@ -1,7 +1,5 @@
+import { STARTED_GAME_GRACE_MS } from '../following/agenda.ts';
 import type { Game } from '../games/game.ts';
-
-/** A scheduled game stays "next" this long after its start, since most games are not scored live. */
-const GAME_DURATION_MS = 3 * 3_600_000;
 
 export interface TeamSchedule {
   /** The game in play, or else the next dated one. */
@@ -14,7 +12,7 @@ export interface TeamSchedule {
 
 /** Puts each game in exactly one part. `games` must be in schedule order. */
 export function splitTeamSchedule(games: readonly Game[], nowMs: number): TeamSchedule {
-  const cutoff = new Date(nowMs - GAME_DURATION_MS).toISOString();
+  const cutoff = new Date(nowMs - STARTED_GAME_GRACE_MS).toISOString();
   function isPast({ status, startAt }: Game): boolean {
     if (status === 'live' || status === 'postponed') return false;
     return status === 'final' || (startAt !== null && startAt < cutoff);

@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { NotificationsDeniedBanner } from '@/components/alerts/NotificationsDeniedBanner';
+import { FollowSettings } from '@/components/following/FollowSettings';
 import { Field } from '@/components/forms/Field';
 import { Button } from '@/components/ui/Button';
 import { PillSwitch } from '@/components/ui/PillSwitch';
@@ -22,9 +24,11 @@ function AccountSettings(): ReactNode {
   return (
     <>
       {user ? <ProfileRow user={user} /> : <SignInForm />}
+      <NotificationsDeniedBanner />
       <Field label="Theme">
         <PillSwitch label="Theme" options={THEME_OPTIONS} value={theme} onChange={changeTheme} />
       </Field>
+      <FollowSettings />
       {user && <Button variant="outlined" icon="log-out-outline" label="Sign out" onPress={() => void signOut()} />}
     </>
   );

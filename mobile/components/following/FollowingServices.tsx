@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { followingApi } from '@homestand/domain/api/following';
 import { getUserTopic } from '@homestand/domain/api/socketMessages';
@@ -9,8 +8,8 @@ import { useFollowingFeed } from '@/hooks/useFollowingFeed';
 import { useTopics } from '@/hooks/useTopics';
 import { requestNotificationPermission, scheduleNotifications } from '@/services/alerts';
 import { syncFollows } from '@/services/followSync';
+import { navigateFromAccountSheet } from '@/services/navigation';
 import { refreshQueries } from '@/services/queryClient';
-import { closeAccountSheet } from '@/store/accountSheet';
 import { useFollows, useMyTeamIds } from '@/store/follows';
 import { useNotificationPermission } from '@/store/notificationPermission';
 import { useCurrentUser } from '@/store/session';
@@ -54,17 +53,12 @@ function useGameReminders(): void {
   }, [notifier, isGranted, games, follows, dataUpdatedAt]);
 }
 
-function openNotificationPath(path: string): void {
-  closeAccountSheet();
-  router.navigate(path);
-}
-
 /** Mounted once, in the root layout, so follows, the feed and reminders stay current whichever screen is open. */
 export function FollowingServices(): ReactNode {
   const { notifier } = usePlatform();
   useFollowSync();
   useFeedRefresh();
   useGameReminders();
-  useEffect(() => notifier.setPressListener(openNotificationPath), [notifier]);
+  useEffect(() => notifier.setPressListener(navigateFromAccountSheet), [notifier]);
   return null;
 }

@@ -1,7 +1,9 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { involvesAnyTeam } from '@homestand/domain/following/agenda';
 import { isGameInDivision } from '@homestand/domain/games/gameLists';
 import { getDivisionLabel, type LeagueDetail } from '@homestand/domain/leagues/league';
+import { FollowedTeamsRow } from '@/components/following/FollowedTeamsRow';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/Lists';
@@ -12,27 +14,36 @@ import { layout, SPACING } from '@/constants/theme';
 import { useLeagueGames } from '@/hooks/useLeague';
 import { useMatchdayList, type MatchdayListItem } from '@/hooks/useMatchdayList';
 import { useRefresh } from '@/hooks/useRefresh';
+import { useMyTeamIds } from '@/store/follows';
 import { GameCard, GameCardSkeletons } from './GameCard';
 import { GamesShortcuts } from './GamesShortcuts';
 import { MatchdayNavigator } from './MatchdayNavigator';
 
 const ALL_DIVISIONS = { value: 'all', label: 'All' };
+const MY_TEAMS = { value: 'myTeams', label: 'My teams' };
 
 export function GamesTab({ league }: { league: LeagueDetail }): ReactNode {
   const query = useLeagueGames(league.id);
-  const [filter, setFilter] = useState(ALL_DIVISIONS.value);
+  const myTeamIds = useMyTeamIds();
+  const [pickedFilter, setPickedFilter] = useState(ALL_DIVISIONS.value);
   const divisionOptions = league.divisions.map((division) => ({
     value: division.id,
     label: getDivisionLabel(division, league.divisions),
   }));
   const hasSeveralDivisions = divisionOptions.length > 1;
-  const isFiltered = filter !== ALL_DIVISIONS.value;
+  const filterOptions = [
+    ALL_DIVISIONS,
+    ...(league.teams.some(({ id }) => myTeamIds.includes(id)) ? [MY_TEAMS] : []),
+    ...(hasSeveralDivisions ? divisionOptions : []),
+  ];
+  const filter = filterOptions.find(({ value }) => value === pickedFilter)?.value ?? ALL_DIVISIONS.value;
+  const isDivisionFilter = divisionOptions.some(({ value }) => value === filter);
 
   const allGames = query.data?.games;
-  const games = useMemo(
-    () => allGames?.filter((game) => !isFiltered || isGameInDivision(game, filter)) ?? [],
-    [allGames, isFiltered, filter],
-  );
+  const games = useMemo(() => {
+    if (filter === MY_TEAMS.value) return allGames?.filter((game) => involvesAnyTeam(game, myTeamIds)) ?? [];
+    return allGames?.filter((game) => !isDivisionFilter || isGameInDivision(game, filter)) ?? [];
+  }, [allGames, isDivisionFilter, filter, myTeamIds]);
   const { matchdays, selectedIndex, selectMatchday, items } = useMatchdayList(games);
 
   function renderItem({ item }: { item: MatchdayListItem }): ReactElement {
@@ -44,7 +55,7 @@ export function GamesTab({ league }: { league: LeagueDetail }): ReactNode {
       );
     }
     const division =
-      hasSeveralDivisions && !isFiltered
+      hasSeveralDivisions && !isDivisionFilter
         ? divisionOptions.find(({ value }) => value === item.game.divisionId)
         : undefined;
     return (
@@ -64,14 +75,10 @@ export function GamesTab({ league }: { league: LeagueDetail }): ReactNode {
       ListHeaderComponent={
         <View style={layout.tightStack}>
           <LeagueTitle league={league} />
+          <FollowedTeamsRow />
           <GamesShortcuts />
-          {hasSeveralDivisions && (
-            <SelectorStrip
-              label="Division"
-              options={[ALL_DIVISIONS, ...divisionOptions]}
-              value={filter}
-              onChange={setFilter}
-            />
+          {filterOptions.length > 1 && (
+            <SelectorStrip label="Division" options={filterOptions} value={filter} onChange={setPickedFilter} />
           )}
           <MatchdayNavigator matchdays={matchdays} selectedIndex={selectedIndex} onSelect={selectMatchday} />
         </View>

@@ -12,6 +12,7 @@ import { navigateToTab } from '@/services/navigation';
 
 const TABS = [
   { name: 'games', label: 'Games', icon: 'calendar' },
+  { name: 'following', label: 'Following', icon: 'star' },
   { name: 'standings', label: 'Standings', icon: 'podium' },
   { name: 'teams', label: 'Teams', icon: 'shirt' },
 ] as const;

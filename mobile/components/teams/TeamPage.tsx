@@ -3,6 +3,8 @@ import { capitalizeText } from '@homestand/domain/common/text';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
 import { FollowButton } from '@/components/following/FollowButton';
+import { TeamAlertsButton } from '@/components/following/TeamAlertsButton';
+import { TeamCalendarButton } from '@/components/following/TeamCalendarButton';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { TeamStatistics } from '@/components/statistics/TeamStatistics';
@@ -30,6 +32,8 @@ function TeamActions({ team }: { team: TeamDetail }): ReactNode {
   return (
     <>
       <ManageTeamButton team={team} />
+      <TeamAlertsButton teamId={team.id} color="white" />
+      <TeamCalendarButton teamId={team.id} color="white" />
       <FollowButton team={team} color="white" />
     </>
   );
