@@ -24,5 +24,5 @@ CREATE INDEX ON tie_decisions (division_id);
 CREATE TABLE withdrawn_games (
   game_id uuid PRIMARY KEY REFERENCES games ON DELETE CASCADE,
   original_state jsonb NOT NULL,
-  applied_effect text NOT NULL CHECK (applied_effect IN ('cancelled', 'home', 'away', 'both'))
+  effect text NOT NULL CHECK (effect IN ('cancelled', 'home', 'away', 'both'))
 );

@@ -2,9 +2,8 @@ import { z } from 'zod';
 import { LIMITS } from '../common/limits.ts';
 import { createTextSchema, idSchema, nameSchema, noteSchema } from '../common/schemas.ts';
 import { divisionSchema, leagueDetailSchema, leagueSummarySchema, venueSchema } from '../leagues/league.ts';
-import { gameSettingsSchema } from '../sports/gameSettings.ts';
+import { leagueRulesChangeSchema } from '../leagues/leagueRules.ts';
 import { sportSchema } from '../sports/sport.ts';
-import { standingsRulesSchema } from '../standings/standingsRules.ts';
 import { defineEndpoint } from './endpoint.ts';
 
 export const LEAGUE_SEARCH_LIMIT = 100;
@@ -25,8 +24,7 @@ export const leaguesApi = {
       name: nameSchema,
       sport: sportSchema,
       timeZone: createTextSchema(64).describe('IANA name, such as Europe/Madrid'),
-      settings: gameSettingsSchema.partial().optional(),
-      standingsRules: standingsRulesSchema.partial().optional(),
+      ...leagueRulesChangeSchema.shape,
     }),
     response: leagueDetailSchema,
     status: 201,

@@ -29,6 +29,8 @@ export interface SportRules {
   events: EventRules;
   defaultSettings: GameSettings;
   editableSettings: readonly (keyof GameSettings)[];
+  /** Present when settings.periodCount is a best-of count, which can take only these values. */
+  periodCountOptions?: readonly number[];
   standings: StandingsFormat;
   defaultStandingsRules: StandingsRules;
 }

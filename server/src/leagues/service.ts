@@ -10,6 +10,7 @@ import { createNotFoundError, createValidationError } from '../http/errors.ts';
 import { listLeagueTeams } from '../teams/queries.ts';
 import { listVenues } from '../venues/queries.ts';
 import { getLeague, insertLeague, insertSeason, insertStaffMember, listSeasons } from './queries.ts';
+import { mergeLeagueRules } from './rules.ts';
 import { isValidTimeZone } from './timeZones.ts';
 
 export async function getLeagueDetail(database: Database, leagueId: string, seasonId: string): Promise<LeagueDetail> {
@@ -38,8 +39,11 @@ export function createLeague(
     ...input,
     id: randomUUID(),
     currentSeasonId: season.id,
-    settings: { ...rules.defaultSettings, ...input.settings },
-    standingsRules: { ...rules.defaultStandingsRules, ...input.standingsRules },
+    ...mergeLeagueRules(
+      input.sport,
+      { settings: rules.defaultSettings, standingsRules: rules.defaultStandingsRules },
+      input,
+    ),
   };
   return context.database.runTransaction(async (transaction) => {
     await insertLeague(transaction, league, now);

@@ -2,6 +2,8 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { DivisionSeason, SeasonGame } from '@homestand/domain/standings/divisionSeason';
 import type { StandingsConfig } from '@homestand/domain/standings/totals';
 import type { Database } from '../database/database.ts';
+import { buildAssignments, toJsonb } from '../database/fragments.ts';
+import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { buildTeamSummaryJson } from '../teams/queries.ts';
 
 interface SeasonRow extends StandingsConfig {
@@ -87,4 +89,15 @@ export async function listTeamDivisionSeasons(
     )`),
   );
   return seasons.flatMap(splitSeason).filter(({ entries }) => entries.some(({ team }) => teamIds.includes(team.id)));
+}
+
+/** Throws RowNotFoundError when the division is not the league's. */
+export async function updateDivisionTable(
+  { transaction, league }: LeagueWrite,
+  divisionId: string,
+  { zones, isScheduleComplete }: Partial<Pick<DivisionSeason, 'zones' | 'isScheduleComplete'>>,
+): Promise<void> {
+  await transaction.queryRow(sql`
+    UPDATE divisions SET ${buildAssignments({ zones: zones && toJsonb(zones), is_schedule_complete: isScheduleComplete })}
+    WHERE id = ${divisionId} AND league_id = ${league.id} RETURNING id`);
 }

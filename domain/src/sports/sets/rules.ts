@@ -23,6 +23,7 @@ export const volleyballRules: SportRules = {
   events: volleyballEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 5 },
   editableSettings: ['periodCount', 'qualifyingPercent'],
+  periodCountOptions: [3, 5],
   standings: volleyballStandings,
   defaultStandingsRules: {
     pointsForWin: 3,
