@@ -5,8 +5,9 @@ import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { applyLeagueGame, fetchLeagueGames, selectStoredGames, type LeagueGames } from '@/services/leagueGames';
 import { useApiQuery } from './useApiQuery';
 
-export function useLeague(leagueId: string): UseQueryResult<LeagueDetail> {
-  return useApiQuery(leaguesApi.getLeague, { params: { leagueId } });
+/** With the divisions and teams of one season (default: the current one). */
+export function useLeague(leagueId: string, seasonId?: string): UseQueryResult<LeagueDetail> {
+  return useApiQuery(leaguesApi.getLeague, { params: { leagueId }, query: seasonId ? { seasonId } : undefined });
 }
 
 /** Every game of the league's current season, in schedule order. */

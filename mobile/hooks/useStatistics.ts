@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import type { EndpointQuery, EndpointResponse } from '@homestand/domain/api/endpoint';
 import { statisticsApi } from '@homestand/domain/api/statistics';
 import { useApiQuery } from './useApiQuery';
@@ -6,6 +6,9 @@ import { useApiQuery } from './useApiQuery';
 type Api = typeof statisticsApi;
 export type TeamStatisticsData = EndpointResponse<Api['getTeamStatistics']>;
 export type PlayerStatisticsData = EndpointResponse<Api['getPlayerStatistics']>;
+
+/** The screen stays in place while another season or stage loads. */
+const KEEP_PREVIOUS = { placeholderData: keepPreviousData };
 
 export function useLeaders(
   leagueId: string,
@@ -25,12 +28,25 @@ export function useTeamStatistics(
   teamId: string,
   query: EndpointQuery<Api['getTeamStatistics']>,
 ): UseQueryResult<TeamStatisticsData> {
-  return useApiQuery(statisticsApi.getTeamStatistics, { params: { teamId }, query });
+  return useApiQuery(statisticsApi.getTeamStatistics, { params: { teamId }, query }, KEEP_PREVIOUS);
 }
 
 export function usePlayerStatistics(
   playerId: string,
   query: EndpointQuery<Api['getPlayerStatistics']> = {},
 ): UseQueryResult<PlayerStatisticsData> {
-  return useApiQuery(statisticsApi.getPlayerStatistics, { params: { playerId }, query });
+  return useApiQuery(statisticsApi.getPlayerStatistics, { params: { playerId }, query }, KEEP_PREVIOUS);
+}
+
+/** A manual statistic's whole table. It is never cached, because a form reads its initial values once. */
+export function useEditableTable(
+  leagueId: string,
+  statisticId: string,
+  seasonId: string | undefined,
+): UseQueryResult<EndpointResponse<Api['getManualStatistic']>> {
+  return useApiQuery(
+    statisticsApi.getManualStatistic,
+    { params: { leagueId, statisticId }, query: { seasonId } },
+    { gcTime: 0, meta: { selectStoredData: () => undefined, isAffectedByGame: () => false } },
+  );
 }

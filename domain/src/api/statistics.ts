@@ -43,7 +43,7 @@ export const statisticsApi = {
       ...stageQuerySchema.shape,
       statistic: z.string().max(40).optional().describe("A table's key: lists that table only, with every row"),
     }),
-    response: stageSelectionSchema.extend({ tables: z.array(leaderTableSchema) }),
+    response: stageSelectionSchema.extend({ seasonId: z.string(), tables: z.array(leaderTableSchema) }),
   }),
   getNightSummary: defineEndpoint({
     method: 'GET',
@@ -90,6 +90,13 @@ export const statisticsApi = {
     body: manualChangesSchema.extend({ name: nameSchema, isLowestFirst: z.boolean().default(false) }),
     response: manualStatisticSchema,
     status: 201,
+  }),
+  getManualStatistic: defineEndpoint({
+    method: 'GET',
+    path: '/leagues/:leagueId/statistics/:statisticId',
+    summary: "Get a manual statistic's values of one season, in every division.",
+    query: z.object({ seasonId: seasonIdSchema }),
+    response: leaderTableSchema,
   }),
   updateManualStatistic: defineEndpoint({
     method: 'PATCH',

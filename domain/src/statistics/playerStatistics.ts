@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { getOpposingSide, sideSchema } from '../common/sides.ts';
+import { capitalizeText } from '../common/text.ts';
 import { gameSchema } from '../games/game.ts';
 import { getSportRules } from '../sports/registry.ts';
+import { formResultSchema, getFormResult } from '../standings/form.ts';
 import { teamSummarySchema, type TeamSummary } from '../teams/team.ts';
 import { listAppearances, type StatLeague, type TeamGame } from './appearances.ts';
 import { isLineInGroup } from './definitions.ts';
@@ -14,8 +16,9 @@ export const gameLogSchema = statTableSchema.extend({
   rows: z.array(
     statRowSchema.extend({
       gameId: z.string(),
-      ...gameSchema.pick({ startAt: true, utcOffsetMinutes: true, outcome: true, isKnockout: true }).shape,
+      ...gameSchema.pick({ startAt: true, utcOffsetMinutes: true, isKnockout: true }).shape,
       side: sideSchema,
+      result: formResultSchema.nullable(),
       opponent: teamSummarySchema,
       scoreFor: z.number(),
       scoreAgainst: z.number(),
@@ -32,7 +35,8 @@ export function computePlayerTotals(playerGames: readonly TeamGame[], { sport, s
     .flatMap((group) => {
       const games = allGames.filter((counts) => isLineInGroup(counts, group));
       if (games.length === 0) return [];
-      return [{ key: group.key, label: group.label, figures: buildFigures(group.seasonColumns, games, settings) }];
+      const label = group.requiresField ? group.label : 'Season totals';
+      return [{ key: group.key, label, figures: buildFigures(group.seasonColumns, games, settings) }];
     });
 }
 
@@ -48,15 +52,18 @@ export function buildGameLogs(
     const opposingSide = getOpposingSide(side);
     const opponent = teamsById.get(game[`${opposingSide}TeamId`]);
     if (!opponent) return [];
+    const result = outcome && getFormResult(outcome, side);
     const score = { scoreFor: game[`${side}Score`], scoreAgainst: game[`${opposingSide}Score`] };
-    const subject = { gameId, startAt, utcOffsetMinutes, outcome, isKnockout, side, opponent, ...score };
+    const subject = { gameId, startAt, utcOffsetMinutes, isKnockout, side, result, opponent, ...score };
     return statLines.map(({ stats }) => ({ subject, games: [stats] as const }));
   });
-  return getSportRules(sport)
-    .statistics.getGroups(settings)
+  const { statistics, terms } = getSportRules(sport);
+  return statistics
+    .getGroups(settings)
     .map((group) => {
       const groupSubjects = subjects.filter(({ games }) => isLineInGroup(games[0], group));
-      return buildStatTable(group, group.gameColumns, groupSubjects, settings);
+      const label = `${group.requiresField ? group.label : capitalizeText(terms.game)} log`;
+      return { ...buildStatTable(group, group.gameColumns, groupSubjects, settings), label };
     })
     .filter(({ rows }) => rows.length > 0);
 }

@@ -76,7 +76,7 @@ export function GamesTab({ league }: { league: LeagueDetail }): ReactNode {
         <View style={layout.tightStack}>
           <LeagueTitle league={league} />
           <FollowedTeamsRow />
-          <GamesShortcuts />
+          <GamesShortcuts league={league} />
           {filterOptions.length > 1 && (
             <SelectorStrip label="Division" options={filterOptions} value={filter} onChange={setPickedFilter} />
           )}

@@ -8,6 +8,7 @@ import type { StandingsView } from '@homestand/domain/standings/standings';
 import { isLeagueStaff } from '@homestand/domain/users/user';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
+import { BowlingNight } from '@/components/statistics/BowlingNight';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HorizontalRow } from '@/components/ui/HorizontalRow';
@@ -19,6 +20,7 @@ import { Card } from '@/components/ui/Surfaces';
 import { layout, SPACING } from '@/constants/theme';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useStandings } from '@/hooks/useStandings';
+import { openLeaders } from '@/services/leaders';
 import { useMyTeamIds } from '@/store/follows';
 import { useCurrentUser } from '@/store/session';
 import { DivisionTable } from './DivisionTable';
@@ -38,7 +40,7 @@ const TITLE_SUFFIXES: Record<StandingsView, string> = {
 };
 
 export function StandingsTab({ league }: { league: LeagueDetail }): ReactNode {
-  const { terms } = getSportRules(league.sport);
+  const { terms, statistics } = getSportRules(league.sport);
   const isStaff = isLeagueStaff(useCurrentUser(), league.id);
   const [chosenDivisionId, setChosenDivisionId] = useState<string>();
   const [chosenView, setChosenView] = useState<StandingsView>('overall');
@@ -61,6 +63,11 @@ export function StandingsTab({ league }: { league: LeagueDetail }): ReactNode {
       <View>
         <LeagueTitle league={league} />
         <HorizontalRow>
+          <Chip
+            icon="stats-chart-outline"
+            label="Leaders"
+            onPress={() => openLeaders(league.id, { divisionId: option?.value })}
+          />
           {officialDivision?.rows.some((row) => row.gamesPlayed > 0) && (
             <Chip
               icon="analytics-outline"
@@ -122,6 +129,7 @@ export function StandingsTab({ league }: { league: LeagueDetail }): ReactNode {
             );
           }}
         </QueryBoundary>
+        {statistics.nightAward && option && <BowlingNight league={league} divisionId={option.value} />}
       </View>
     </ScreenScrollView>
   );

@@ -12,7 +12,7 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useTeamStatistics, type TeamStatisticsData } from '@/hooks/useStatistics';
 import { useTeam } from '@/hooks/useTeam';
-import { FigureCard } from './FigureCard';
+import { FigureCard } from './Figures';
 import { SeasonTable } from './SeasonTable';
 import { SeasonStrip, StageSwitch } from './StatFilters';
 

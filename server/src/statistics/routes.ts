@@ -1,5 +1,6 @@
 import { statisticsApi } from '@homestand/domain/api/statistics';
 import { allowRoles } from '../access/policies.ts';
+import { createNotFoundError } from '../http/errors.ts';
 import { defineCachedRoute, defineRoute, type Route } from '../http/route.ts';
 import { writeLeague } from '../leagues/writeLeague.ts';
 import { deleteManualStatistic, insertManualStatistic, updateManualStatistic } from './manualQueries.ts';
@@ -16,6 +17,11 @@ export const statisticsRoutes: Route[] = [
   defineCachedRoute(statisticsApi.getPlayerStatistics, ({ scope, params, query }, { database }) =>
     getPlayerStatistics(database, scope, params.playerId, query),
   ),
+  defineCachedRoute(statisticsApi.getManualStatistic, async ({ scope, params, query }, { database }) => {
+    const [table] = (await getLeaders(database, scope, { ...query, statistic: params.statisticId })).tables;
+    if (!table) throw createNotFoundError('Statistic');
+    return table;
+  }),
   defineRoute(statisticsApi.createManualStatistic, allowRoles('staff'), ({ scope, body }, context) =>
     writeLeague(context, scope.leagueId, async (write) =>
       saveManualValues(write, await insertManualStatistic(write, body), body),

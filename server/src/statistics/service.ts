@@ -68,6 +68,7 @@ export async function getLeaders(
   const tables = computeLeaderTables({ ...data, teamGames: listTeamGames(games, data.league, filter.divisionId) });
   return {
     ...stageSelection,
+    seasonId: data.seasonId,
     tables: statistic
       ? tables.filter(({ key }) => key === statistic)
       : tables

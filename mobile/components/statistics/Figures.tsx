@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Figure } from '@homestand/domain/statistics/statTable';
+import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { Card } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/theme';
+import { layout, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 
 export const FIGURES_PER_ROW = 3;
@@ -27,7 +28,25 @@ export function FigureCard({ figures }: { figures: readonly Figure[] }): ReactNo
   );
 }
 
+export function FigureRows({ figures }: { figures: readonly Figure[] }): ReactNode {
+  const styles = useStyles();
+  if (figures.length === 0) return null;
+  return (
+    <SeparatedRows>
+      {figures.map(({ key, label, text }) => (
+        <View key={key} accessible role="group" aria-label={`${label} ${text}`} style={[layout.row, styles.row]}>
+          <Text color="secondary" style={layout.fill}>
+            {label}
+          </Text>
+          <Text variant="rowStrong">{text}</Text>
+        </View>
+      ))}
+    </SeparatedRows>
+  );
+}
+
 const useStyles = createStyleHook((colors) => ({
+  row: { paddingVertical: SPACING.inner },
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',

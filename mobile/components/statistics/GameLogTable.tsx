@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatVenueDate } from '@homestand/domain/common/venueTime';
+import type { GameLog } from '@homestand/domain/statistics/playerStatistics';
+import { FORM_STYLES } from '@/components/standings/FormBadges';
+import { Panel } from '@/components/ui/Surfaces';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useNowMs } from '@/hooks/useNowMs';
+import { openGame } from '@/services/navigation';
+import { ExpandableRows } from './ExpandableRows';
+import { StatTableView } from './StatTableView';
+
+const COLLAPSED_ROW_COUNT = 15;
+
+type GameLogRow = GameLog['rows'][number];
+
+function formatOpponent({ side, opponent }: GameLogRow): string {
+  return `${side === 'home' ? 'vs' : 'at'} ${opponent.name}`;
+}
+
+function formatDate({ startAt, utcOffsetMinutes, isKnockout }: GameLogRow, nowMs: number): string {
+  const date = startAt && formatVenueDate(startAt, utcOffsetMinutes, nowMs);
+  return [date, isKnockout && 'Playoff'].filter(Boolean).join(' · ');
+}
+
+function GameCell({ row, nowMs }: { row: GameLogRow; nowMs: number }): ReactNode {
+  const style = row.result && FORM_STYLES[row.result];
+  return (
+    <View style={styles.cell}>
+      <Text numberOfLines={1}>{formatOpponent(row)}</Text>
+      <Text variant="caption" color="secondary" numberOfLines={1}>
+        <Text variant="captionStrong" color={style?.color}>
+          {style?.letter} {row.scoreFor}–{row.scoreAgainst}
+        </Text>
+        {'  '}
+        {formatDate(row, nowMs)}
+      </Text>
+    </View>
+  );
+}
+
+/** A row opens its game. */
+export function GameLogTable({ log: { label, columns, rows } }: { log: GameLog }): ReactNode {
+  const nowMs = useNowMs();
+  return (
+    <Panel>
+      <ExpandableRows rowCount={rows.length} collapsedCount={COLLAPSED_ROW_COUNT}>
+        {(visibleCount) => (
+          <StatTableView
+            label={label}
+            columns={columns}
+            rows={rows.slice(0, visibleCount)}
+            rowHeight={50}
+            leadingColumn={{
+              heading: 'Opponent',
+              width: 150,
+              getText: (row) =>
+                `${formatOpponent(row)}, ${row.result ?? 'no contest'} ${row.scoreFor}–${row.scoreAgainst}, ${formatDate(row, nowMs)}`,
+              renderCell: (row) => <GameCell row={row} nowMs={nowMs} />,
+            }}
+            getRowKey={({ gameId }) => gameId}
+            onRowPress={({ gameId }) => openGame(gameId)}
+          />
+        )}
+      </ExpandableRows>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ cell: { flex: 1, paddingLeft: SPACING.gutter } });

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LeaderRow } from '@homestand/domain/statistics/leaders';
+import { Crest } from '@/components/teams/Crest';
+import { TeamName } from '@/components/teams/TeamName';
+import { Avatar } from '@/components/ui/Avatar';
+import { TouchableCard } from '@/components/ui/Surfaces';
+import { Text } from '@/components/ui/Text';
+import { layout, SPACING } from '@/constants/theme';
+import { openPlayer } from '@/services/navigation';
+
+export function LeaderCard({ row: { rank, player, team, text, appearanceCount } }: { row: LeaderRow }): ReactNode {
+  const appearanceText = appearanceCount === null ? null : `${appearanceCount} played`;
+  return (
+    <TouchableCard
+      aria-label={[rank, player.name, team.name, text, appearanceText].filter(Boolean).join(', ')}
+      onPress={() => openPlayer(player.id)}
+      style={[layout.row, styles.card]}
+    >
+      <Text variant="rowStrong" color={rank === 1 ? 'gold' : 'secondary'} align="center" style={styles.rank}>
+        {rank}
+      </Text>
+      {player.photoUrl === null ? <Crest owner={team} size={40} /> : <Avatar person={player} size={40} />}
+      <View style={layout.fill}>
+        <Text variant={rank === 1 ? 'rowStrong' : 'row'} numberOfLines={2}>
+          {player.name}
+        </Text>
+        <TeamName name={team.name} variant="caption" color="secondary" />
+      </View>
+      <View>
+        <Text variant="title" color={rank === 1 ? 'gold' : 'primary'} align="right">
+          {text}
+        </Text>
+        {appearanceText !== null && (
+          <Text variant="caption" color="secondary" align="right">
+            {appearanceText}
+          </Text>
+        )}
+      </View>
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, paddingVertical: SPACING.inner, paddingLeft: SPACING.inner },
+  rank: { minWidth: 22 },
+});

@@ -1,0 +1,117 @@
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { getDivisionLabel, type LeagueDetail } from '@homestand/domain/leagues/league';
+import type { LeaderTable } from '@homestand/domain/statistics/leaders';
+import type { LeadersLocation } from '@homestand/domain/statistics/leadersPath';
+import { isLeagueStaff } from '@homestand/domain/users/user';
+import { Header } from '@/components/navigation/Header';
+import { Screen } from '@/components/navigation/Screen';
+import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { SelectorStrip } from '@/components/ui/SelectorStrip';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { layout } from '@/constants/theme';
+import { useLeague } from '@/hooks/useLeague';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useLeaders } from '@/hooks/useStatistics';
+import { openLeaders, openStatisticForm } from '@/services/leaders';
+import { useCurrentUser } from '@/store/session';
+import { LeaderTables } from './LeaderTables';
+import { SeasonStrip, StageSwitch } from './StatFilters';
+
+/** The URL holds the filters, so that it can be shared. */
+function updateLocation(changes: LeadersLocation): void {
+  router.setParams(changes);
+}
+
+const UNKNOWN_STATISTIC: EmptyStateProps = {
+  icon: 'search-outline',
+  title: 'Statistic not found',
+  message: 'The league may have deleted it.',
+  action: { label: 'See all leaders', onPress: () => updateLocation({ statistic: undefined }) },
+};
+
+interface LeagueLeadersProps {
+  league: LeagueDetail;
+  location: LeadersLocation;
+  /** Set for staff. */
+  onEditStatistic: ((statisticId?: string) => void) | undefined;
+}
+
+function LeagueLeaders({ league, location, onEditStatistic }: LeagueLeadersProps): ReactNode {
+  const query = useLeaders(league.id, location);
+  const shownSeasonId = location.seasonId ?? league.currentSeasonId;
+  const loadedSeasonId = query.data?.seasonId ?? shownSeasonId;
+  // A link may name a division whose season has since ended.
+  useEffect(() => {
+    if (loadedSeasonId !== shownSeasonId) updateLocation({ seasonId: loadedSeasonId });
+  }, [loadedSeasonId, shownSeasonId]);
+
+  const divisionOptions = league.divisions.map((division) => ({
+    value: division.id,
+    label: getDivisionLabel(division, league.divisions),
+  }));
+  const noLeaders: EmptyStateProps = {
+    icon: 'podium-outline',
+    title: 'No leaders yet',
+    message: "They appear as soon as a result is entered with its players' numbers.",
+    action: onEditStatistic && { label: 'Create a statistic', onPress: () => onEditStatistic() },
+  };
+
+  function getAction({ key, isManual, rowCount }: LeaderTable): { label: string; onPress: () => void } | null {
+    if (!location.statistic && rowCount > 0) {
+      return { label: 'See all', onPress: () => openLeaders(league.id, { ...location, statistic: key }) };
+    }
+    return isManual && onEditStatistic ? { label: 'Edit', onPress: () => onEditStatistic(key) } : null;
+  }
+
+  return (
+    <LeaderTables
+      refresh={useRefresh(query)}
+      tables={query.data?.tables.filter(({ rowCount }) => rowCount > 0 || location.statistic || onEditStatistic) ?? []}
+      getAction={getAction}
+      header={
+        <View style={layout.tightStack}>
+          <SeasonStrip
+            seasons={league.seasons}
+            seasonId={shownSeasonId}
+            onChange={(seasonId) => updateLocation({ seasonId, divisionId: undefined })}
+          />
+          {divisionOptions.length > 1 && (
+            <SelectorStrip
+              label="Division"
+              options={[{ value: undefined, label: 'All' }, ...divisionOptions]}
+              value={location.divisionId}
+              onChange={(divisionId) => updateLocation({ divisionId })}
+            />
+          )}
+          <StageSwitch selection={query.data} onChange={(stage) => updateLocation({ stage })} />
+        </View>
+      }
+      emptyState={
+        <QueryBoundary query={query} skeleton={<SkeletonRows />} notFound={{ title: 'Division not found' }}>
+          {() => <EmptyState {...(location.statistic ? UNKNOWN_STATISTIC : noLeaders)} />}
+        </QueryBoundary>
+      }
+    />
+  );
+}
+
+export function LeadersScreen({ leagueId, location }: { leagueId: string; location: LeadersLocation }): ReactNode {
+  const { seasonId } = location;
+  const editStatistic = isLeagueStaff(useCurrentUser(), leagueId)
+    ? (statisticId?: string): void => openStatisticForm(leagueId, { statisticId, seasonId })
+    : undefined;
+  const createButton = editStatistic && !location.statistic && (
+    <IconButton icon="add" label="New statistic" onPress={() => editStatistic()} />
+  );
+  return (
+    <Screen header={<Header title="Leaders" actions={createButton} />}>
+      <QueryBoundary query={useLeague(leagueId, seasonId)} notFound={{ title: 'League not found' }}>
+        {(league) => <LeagueLeaders league={league} location={location} onEditStatistic={editStatistic} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}

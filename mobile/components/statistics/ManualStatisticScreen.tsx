@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { statisticsApi } from '@homestand/domain/api/statistics';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import type { LeaderTable } from '@homestand/domain/statistics/leaders';
+import { getLeadersPath } from '@homestand/domain/statistics/leadersPath';
+import { isLeagueStaff } from '@homestand/domain/users/user';
+import { Field } from '@/components/forms/Field';
+import { FormBody } from '@/components/forms/FormBody';
+import { TextField } from '@/components/forms/TextField';
+import { Header } from '@/components/navigation/Header';
+import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PillSwitch } from '@/components/ui/PillSwitch';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useLeague } from '@/hooks/useLeague';
+import { useStatisticForm } from '@/hooks/useStatisticForm';
+import { useEditableTable } from '@/hooks/useStatistics';
+import { showToast } from '@/services/toasts';
+import { requestConfirmation } from '@/store/confirmation';
+import { useCurrentUser } from '@/store/session';
+import { ManualValueFields } from './ManualValueFields';
+
+const ORDER_OPTIONS = [
+  { value: false, label: 'Highest leads' },
+  { value: true, label: 'Lowest leads' },
+];
+
+interface FormProps {
+  league: LeagueDetail;
+  seasonId: string | undefined;
+}
+
+function ManualStatisticForm({ league, seasonId, table }: FormProps & { table?: LeaderTable }): ReactNode {
+  const form = useStatisticForm(league.id, seasonId, table);
+  const { field: order } = useController({ control: form.control, name: 'isLowestFirst' });
+  const deletion = useApiMutation(statisticsApi.deleteManualStatistic, () => {
+    showToast('Statistic deleted');
+    router.dismissTo(getLeadersPath(league.id, { seasonId }));
+  });
+
+  async function deleteStatistic({ key, label }: LeaderTable): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${label}?`,
+      message: "Its table and every player's values go too, in all seasons.",
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate({ params: { leagueId: league.id, statisticId: key } });
+  }
+
+  const hasUnsavedChanges = form.hasUnsavedChanges && !deletion.isPending && !deletion.isSuccess;
+  return (
+    <FormBody form={{ ...form, hasUnsavedChanges }} submitLabel="Save">
+      <TextField control={form.control} name="name" label="Name" placeholder="Player of the match awards" />
+      <Field label="Order">
+        <PillSwitch label="Order" options={ORDER_OPTIONS} value={order.value} onChange={order.onChange} />
+      </Field>
+      <ManualValueFields league={league} form={form} rows={table?.rows ?? []} />
+      {table && (
+        <Button
+          variant="destructiveText"
+          label="Delete statistic"
+          isLoading={deletion.isPending}
+          onPress={() => void deleteStatistic(table)}
+        />
+      )}
+    </FormBody>
+  );
+}
+
+function SavedStatisticForm({ statisticId, ...props }: FormProps & { statisticId: string }): ReactNode {
+  return (
+    <QueryBoundary
+      query={useEditableTable(props.league.id, statisticId, props.seasonId)}
+      notFound={{ title: 'Statistic not found' }}
+    >
+      {(table) => <ManualStatisticForm table={table} {...props} />}
+    </QueryBoundary>
+  );
+}
+
+interface ManualStatisticScreenProps {
+  leagueId: string;
+  /** Omitted for a new statistic. */
+  statisticId?: string;
+  seasonId?: string;
+}
+
+export function ManualStatisticScreen({ leagueId, statisticId, seasonId }: ManualStatisticScreenProps): ReactNode {
+  const isStaff = isLeagueStaff(useCurrentUser(), leagueId);
+
+  function renderForm(league: LeagueDetail): ReactNode {
+    if (!isStaff) {
+      return (
+        <EmptyState icon="lock-closed-outline" title="No access" message="Only league staff can edit statistics." />
+      );
+    }
+    if (statisticId === undefined) return <ManualStatisticForm league={league} seasonId={seasonId} />;
+    return <SavedStatisticForm league={league} seasonId={seasonId} statisticId={statisticId} />;
+  }
+
+  return (
+    <Screen avoidsKeyboard header={<Header title={statisticId ? 'Edit statistic' : 'New statistic'} />}>
+      <QueryBoundary query={useLeague(leagueId, seasonId)}>{renderForm}</QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+import { useState, type ReactNode } from 'react';
+import { useController, useFormState } from 'react-hook-form';
+import { Platform, StyleSheet, View } from 'react-native';
+import { getDivisionLabel, type LeagueDetail } from '@homestand/domain/leagues/league';
+import type { LeaderRow } from '@homestand/domain/statistics/leaders';
+import type { Player } from '@homestand/domain/teams/team';
+import { FieldError } from '@/components/forms/Field';
+import { Input } from '@/components/forms/Input';
+import { SelectField } from '@/components/forms/SelectField';
+import { Crest } from '@/components/teams/Crest';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { Section } from '@/components/ui/Section';
+import { SeparatedRows } from '@/components/ui/SeparatedRows';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { SPACING, TOUCH_TARGET } from '@/constants/theme';
+import type { StatisticForm } from '@/hooks/useStatisticForm';
+import { useRoster } from '@/hooks/useTeam';
+
+function ValueRow({ form, player }: { form: StatisticForm; player: Player }): ReactNode {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: `valuesByPlayerId.${player.id}` });
+  const input = (
+    <Input
+      ref={ref}
+      label={player.name}
+      value={value ?? ''}
+      onChangeText={onChange}
+      isInvalid={fieldState.invalid}
+      placeholder="–"
+      // The decimal pad of iOS has no minus sign.
+      keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
+      selectTextOnFocus
+      style={styles.input}
+    />
+  );
+  return (
+    <View>
+      <ListRow title={player.name} subtitle={player.number === null ? null : `#${player.number}`} control={input} />
+      <FieldError message={fieldState.error?.message} />
+    </View>
+  );
+}
+
+interface ManualValueFieldsProps {
+  form: StatisticForm;
+  /** The saved values. */
+  rows: LeaderRow[];
+}
+
+function TeamValueRows({ form, rows, teamId }: ManualValueFieldsProps & { teamId: string }): ReactNode {
+  const formerPlayers = rows.flatMap(({ player, team }) =>
+    team.id === teamId && player.teamId !== teamId ? player : [],
+  );
+  return (
+    <QueryBoundary query={useRoster(teamId)} skeleton={<SkeletonRows count={4} />}>
+      {({ players }) =>
+        players.length + formerPlayers.length === 0 ? (
+          <Notice message="This team has no roster yet. Add its players on the team page." />
+        ) : (
+          <SeparatedRows>
+            {[...players, ...formerPlayers].map((player) => (
+              <ValueRow key={player.id} form={form} player={player} />
+            ))}
+          </SeparatedRows>
+        )
+      }
+    </QueryBoundary>
+  );
+}
+
+/** One team's inputs at a time. The form keeps what was typed for the other teams. */
+export function ManualValueFields({
+  league,
+  form,
+  rows,
+}: ManualValueFieldsProps & { league: LeagueDetail }): ReactNode {
+  const teamOptions = league.divisions.flatMap((division) =>
+    league.teams
+      .filter(({ divisionId }) => divisionId === division.id)
+      .map((team) => ({
+        value: team.id,
+        label: team.name,
+        subtitle: getDivisionLabel(division, league.divisions),
+        leading: <Crest owner={team} size={28} />,
+      })),
+  );
+  const [teamId, setTeamId] = useState(teamOptions[0]?.value);
+  const hasErrors = useFormState({ control: form.control }).errors.valuesByPlayerId !== undefined;
+  if (teamId === undefined) return <Notice message="You can enter values once the league has teams." />;
+
+  // An invalid value must stay in view, or it would block saving unseen.
+  async function selectTeam(selectedTeamId: string): Promise<void> {
+    if (await form.trigger('valuesByPlayerId')) setTeamId(selectedTeamId);
+  }
+
+  return (
+    <Section title="Values">
+      <SelectField
+        label="Team"
+        hint="Fill in one team after another, then save. An empty box keeps a player out of the table."
+        error={hasErrors ? 'Correct the value marked below first.' : undefined}
+        options={teamOptions}
+        value={teamId}
+        onChange={(selectedTeamId) => void selectTeam(selectedTeamId)}
+      />
+      <TeamValueRows form={form} rows={rows} teamId={teamId} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { width: 96, minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.inner, textAlign: 'center' },
+});

@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { capitalizeText } from '@homestand/domain/common/text';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import type { Stage } from '@homestand/domain/statistics/appearances';
+import { Header } from '@/components/navigation/Header';
+import { Screen } from '@/components/navigation/Screen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScreenScrollView } from '@/components/ui/Lists';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { Section } from '@/components/ui/Section';
+import { useRefresh } from '@/hooks/useRefresh';
+import { usePlayerStatistics, type PlayerStatisticsData } from '@/hooks/useStatistics';
+import { FigureCard, FigureRows, FIGURES_PER_ROW } from './Figures';
+import { GameLogTable } from './GameLogTable';
+import { PlayerHeader } from './PlayerHeader';
+import { SeasonStrip, StageSwitch } from './StatFilters';
+import { StatLegend } from './StatTableView';
+
+function PlayerSections({
+  data: { league, totals, manualFigures, gameLogs },
+}: {
+  data: PlayerStatisticsData;
+}): ReactNode {
+  const { terms } = getSportRules(league.sport);
+  if (gameLogs.length + manualFigures.length === 0) {
+    const message = `They appear here once this ${terms.player} is entered in a result.`;
+    return <EmptyState icon="stats-chart-outline" title="No statistics this season" message={message} />;
+  }
+  return (
+    <>
+      {totals.map(({ key, label, figures }) => (
+        <Section key={key} title={label}>
+          <FigureCard figures={figures.slice(0, FIGURES_PER_ROW)} />
+          <FigureRows figures={figures.slice(FIGURES_PER_ROW)} />
+        </Section>
+      ))}
+      {manualFigures.length > 0 && (
+        <Section title="Kept by the league">
+          <FigureRows figures={manualFigures} />
+        </Section>
+      )}
+      {gameLogs.map((log) => (
+        <Section key={log.key} title={log.label}>
+          <GameLogTable log={log} />
+          <StatLegend columns={log.columns} />
+        </Section>
+      ))}
+    </>
+  );
+}
+
+export function PlayerPage({ playerId }: { playerId: string }): ReactNode {
+  const [seasonId, setSeasonId] = useState<string>();
+  const [stage, setStage] = useState<Stage>();
+  const query = usePlayerStatistics(playerId, { seasonId, stage });
+  const refresh = useRefresh(query);
+  return (
+    <Screen header={<Header title={query.data?.league.name ?? 'Player'} />}>
+      <QueryBoundary query={query} notFound={{ title: 'Player not found' }}>
+        {(data) => (
+          <ScreenScrollView refresh={refresh}>
+            <PlayerHeader player={data.player} team={data.team} />
+            <SeasonStrip seasons={data.seasons} seasonId={data.seasonId} onChange={setSeasonId} />
+            <StageSwitch selection={data} onChange={setStage} />
+            <PlayerSections data={data} />
+          </ScreenScrollView>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
