@@ -80,8 +80,8 @@ export async function createDemoLeague(
   definition: LeagueDefinition,
   random: Random,
 ): Promise<DemoLeague> {
-  const { name, sport, timeZone } = definition;
-  const { id: leagueId } = await staff.call(leaguesApi.createLeague, { body: { name, sport, timeZone } });
+  const { name, sport, timeZone, settings } = definition;
+  const { id: leagueId } = await staff.call(leaguesApi.createLeague, { body: { name, sport, timeZone, settings } });
   for (const venue of definition.venues)
     await staff.call(leaguesApi.createVenue, { params: { leagueId }, body: venue });
   const players = await createTeams(staff, leagueId, definition, random);

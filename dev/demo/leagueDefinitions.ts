@@ -1,3 +1,4 @@
+import type { GameSettings } from '@homestand/domain/sports/gameSettings';
 import type { Sport } from '@homestand/domain/sports/sport';
 
 export interface DivisionDefinition {
@@ -10,6 +11,7 @@ export interface LeagueDefinition {
   name: string;
   sport: Sport;
   timeZone: string;
+  settings?: Partial<GameSettings>;
   rosterSize: number;
   /** Local start times of a matchday's games, as HH:mm. */
   startTimes: string[];
@@ -181,6 +183,7 @@ export const LEAGUE_DEFINITIONS: LeagueDefinition[] = [
   {
     name: 'Starlite Lanes Mixed Fours',
     sport: 'bowling',
+    settings: { handicapPercent: 80, handicapBase: 200 },
     timeZone: 'America/Denver',
     rosterSize: 4,
     startTimes: ['19:00'],

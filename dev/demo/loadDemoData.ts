@@ -7,6 +7,7 @@ import { LEAGUE_DEFINITIONS } from './leagueDefinitions.ts';
 import { createRandom } from './random.ts';
 import { addFollows } from './steps/follows.ts';
 import { addProfiles } from './steps/profiles.ts';
+import { addResults } from './steps/results.ts';
 import { addTeamLogos, addTeamMembers } from './steps/teams.ts';
 
 export interface Demo {
@@ -18,7 +19,13 @@ export interface Demo {
 }
 
 /** One step per feature, run in order after the leagues and their schedules exist. */
-const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [addProfiles, addTeamLogos, addTeamMembers, addFollows];
+const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [
+  addProfiles,
+  addResults,
+  addTeamLogos,
+  addTeamMembers,
+  addFollows,
+];
 
 /** Fills an empty database through the public API, with dates relative to today. */
 export async function loadDemoData(backend: Backend): Promise<Demo> {

@@ -39,12 +39,12 @@ export const resultsApi = {
     method: 'GET',
     path: '/games/:gameId/result/history',
     summary: 'List the changes to a result, newest first, and what no longer adds up to it.',
-    response: z.object({ leagueId: z.string(), entries: z.array(auditEntrySchema) }),
+    response: z.object({ leagueId: z.string(), entries: z.array(auditEntrySchema), mismatches: z.array(z.string()) }),
   }),
   listBowlers: defineEndpoint({
     method: 'GET',
     path: '/games/:gameId/bowlers',
     summary: "List both teams' bowlers with their averages before that night.",
-    response: z.object({ leagueId: z.string(), bowlers: z.array(bowlerSchema) }),
+    response: z.object({ bowlers: z.array(bowlerSchema) }),
   }),
 };

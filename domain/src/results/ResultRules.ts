@@ -1,6 +1,6 @@
 import type { FieldErrors } from '../api/errors.ts';
 import type { GameSettings } from '../sports/gameSettings.ts';
-import type { ForfeitedBy, GameResult, Outcome, PeriodScore } from './gameResult.ts';
+import type { ForfeitedBy, GameResult, Outcome, PeriodScore, ScorePair } from './gameResult.ts';
 
 export interface ResultContext {
   settings: GameSettings;
@@ -23,6 +23,10 @@ export interface ResultRules {
   validateResult(result: GameResult, context: ResultContext): FieldErrors;
   getOutcome(result: GameResult): Outcome;
   createForfeitResult(forfeitedBy: ForfeitedBy, settings: GameSettings): GameResult;
+  /** The final score that these periods give. */
+  computeScore(periodScores: readonly PeriodScore[], settings: GameSettings): ScorePair;
+  /** How many periods a game has that began with periodScores: one more when it needs overtime or another set. */
+  getPeriodCount(periodScores: readonly PeriodScore[], context: ResultContext): number;
   /** Column heading: "Q1", "OT", "7", "STB". */
   getPeriodLabel(periodIndex: number, settings: GameSettings): string;
   /** In full: "Quarter 1", "Overtime", "Super tiebreak". */
@@ -30,4 +34,6 @@ export interface ResultRules {
   getTotalColumns(result: GameResult): TotalColumn[];
   /** True when each period is won or lost by itself, as a set is. */
   hasPeriodWinners: boolean;
+  /** True when a score can end in .5. */
+  hasHalfPoints: boolean;
 }

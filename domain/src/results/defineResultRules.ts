@@ -1,15 +1,20 @@
 import type { FieldErrors } from '../api/errors.ts';
 import { getOpposingSide } from '../common/sides.ts';
 import type { GameSettings } from '../sports/gameSettings.ts';
-import { EMPTY_RESULT, type GameResult, type Outcome, type ScorePair } from './gameResult.ts';
+import { EMPTY_RESULT, type GameResult, type Outcome, type PeriodScore, type ScorePair } from './gameResult.ts';
 import type { ResultCheck } from './resultChecks.ts';
-import type { ResultRules } from './ResultRules.ts';
-import { getLeadingSide, getScorePair } from './scores.ts';
+import type { ResultContext, ResultRules } from './ResultRules.ts';
+import { getLeadingSide, getScorePair, sumPeriodScores } from './scores.ts';
 
 interface ResultDefinition
   extends
     Pick<ResultRules, 'getPeriodName'>,
-    Partial<Pick<ResultRules, 'getPeriodLabel' | 'getTotalColumns' | 'hasPeriodWinners'>> {
+    Partial<
+      Pick<
+        ResultRules,
+        'computeScore' | 'getPeriodCount' | 'getPeriodLabel' | 'getTotalColumns' | 'hasPeriodWinners' | 'hasHalfPoints'
+      >
+    > {
   /** Run on played games only. The first message for each field is kept. */
   checks: ResultCheck[];
   /** What the team that did not forfeit is awarded. */
@@ -21,18 +26,27 @@ export function getOutcomeByScore(result: GameResult): Outcome {
   return getLeadingSide(getScorePair(result)) ?? 'draw';
 }
 
+/** For sports that add one period at a time while the score is level. */
+export function countPeriodsUntilDecided(periodScores: readonly PeriodScore[], { settings }: ResultContext): number {
+  const isLevel = getLeadingSide(sumPeriodScores(periodScores)) === null;
+  return Math.max(settings.periodCount, periodScores.length + Number(isLevel));
+}
+
 /** Adds what all sports share, forfeits above all, to one sport's definition. */
 export function defineResultRules({
   checks,
   getForfeitAward = ({ forfeitScore }) => ({ score: forfeitScore, periodScores: [] }),
   getPlayedOutcome = getOutcomeByScore,
-  ...lineScoreRules
+  ...periodRules
 }: ResultDefinition): ResultRules {
   return {
+    computeScore: sumPeriodScores,
+    getPeriodCount: (_periodScores, { settings }) => settings.periodCount,
     getPeriodLabel: (periodIndex) => String(periodIndex + 1),
     getTotalColumns: (result) => [{ label: 'T', name: 'Total', values: getScorePair(result) }],
     hasPeriodWinners: false,
-    ...lineScoreRules,
+    hasHalfPoints: false,
+    ...periodRules,
     validateResult(result, context) {
       if (result.forfeitedBy) return {};
       return checks.reduce<FieldErrors>((fieldErrors, check) => ({ ...check(result, context), ...fieldErrors }), {});

@@ -34,3 +34,7 @@ export function isSameScore(first: ScorePair, second: ScorePair): boolean {
 export function getSideIndex(side: Side): 0 | 1 {
   return side === 'home' ? 0 : 1;
 }
+
+export function setSideValue([home, away]: PeriodScore = [null, null], side: Side, value: number | null): PeriodScore {
+  return side === 'home' ? [value, away] : [home, value];
+}

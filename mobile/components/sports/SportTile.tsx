@@ -7,10 +7,10 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { layout, RADII, SPACING } from '@/constants/theme';
 import { BLACK, OUTLINE_WIDTH, WHITE } from './illustrations/artwork';
-import { ARTWORK_BY_SPORT } from './illustrations/registry';
+import { SPORT_COMPONENTS } from './sportComponents';
 
 export function SportTile({ sport, onPress }: { sport: Sport; onPress: () => void }): ReactNode {
-  const { color, fieldPath, equipment } = ARTWORK_BY_SPORT[sport];
+  const { color, fieldPath, equipment } = SPORT_COMPONENTS[sport].artwork;
   return (
     <Touchable onPress={onPress} style={[styles.tile, { backgroundColor: color }]}>
       <View aria-hidden style={[layout.fill, styles.picture]}>

@@ -4,9 +4,9 @@ import { layout, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface ChipProps {
+interface ChipProps extends Pick<TouchableProps, 'aria-label'> {
   label: string;
   icon?: IconName;
   /** Makes the chip a toggle. */
@@ -15,14 +15,14 @@ interface ChipProps {
 }
 
 /** An outlined pill, for a shortcut or a filter. */
-export function Chip({ label, icon, isSelected, onPress }: ChipProps): ReactNode {
+export function Chip({ label, icon, isSelected, ...touchProps }: ChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'page' : 'primary';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
-      onPress={onPress}
+      {...touchProps}
       style={styles.target}
     >
       <View style={[layout.row, styles.pill, isSelected && styles.selected]}>

@@ -1,9 +1,8 @@
 import sql from 'sql-template-tag';
-import { sumBy } from '@homestand/domain/common/collections';
 import { getVenueDate } from '@homestand/domain/common/venueTime';
 import type { Game } from '@homestand/domain/games/game';
 import type { Bowler } from '@homestand/domain/sports/bowling/bowler';
-import { computeAverage, getBowledGames, type BowlerStats } from '@homestand/domain/sports/bowling/night';
+import { computeAverage, getBowledGames, sumPins, type BowlerStats } from '@homestand/domain/sports/bowling/night';
 import type { Player } from '@homestand/domain/teams/team';
 import type { Database } from '../database/database.ts';
 import { PLAYER_COLUMNS } from '../players/queries.ts';
@@ -25,10 +24,7 @@ export async function listBowlerAverages(database: Database, game: Game): Promis
     const bowledGames = earlierStats.flatMap(getBowledGames);
     return {
       ...player,
-      average: computeAverage(
-        sumBy(bowledGames, (pins) => pins),
-        bowledGames.length,
-      ),
+      average: computeAverage(sumPins(bowledGames), bowledGames.length),
     };
   });
 }

@@ -26,8 +26,7 @@ export const resultRoutes: Route[] = [
   defineRoute(resultsApi.getResultHistory, allowRoles('staff'), ({ params }, { database }) =>
     getResultHistory(database, params.gameId),
   ),
-  defineCachedRoute(resultsApi.listBowlers, async ({ scope, params }, { database }) => ({
-    leagueId: scope.leagueId,
+  defineCachedRoute(resultsApi.listBowlers, async ({ params }, { database }) => ({
     bowlers: await listBowlerAverages(database, await getGame(database, params.gameId)),
   })),
 ];

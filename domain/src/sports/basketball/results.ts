@@ -1,4 +1,4 @@
-import { defineResultRules } from '../../results/defineResultRules.ts';
+import { countPeriodsUntilDecided, defineResultRules } from '../../results/defineResultRules.ts';
 import {
   allowDetails,
   refuseShootout,
@@ -23,6 +23,7 @@ export const basketballResultRules = defineResultRules({
     requirePeriodTotal('quarters'),
     requireLevelBeforeExtraPeriods('Overtime is played only when the score is level.'),
   ],
+  getPeriodCount: countPeriodsUntilDecided,
   getPeriodLabel(periodIndex, { periodCount }) {
     if (periodIndex < periodCount) return `${getPeriodTerm(periodCount).charAt(0)}${periodIndex + 1}`;
     return periodIndex === periodCount ? 'OT' : `${periodIndex - periodCount + 1}OT`;

@@ -15,6 +15,14 @@ export function getGameKey(gameIndex: number): string {
   return `game${gameIndex + 1}`;
 }
 
+export function listGameKeys({ periodCount }: GameSettings): string[] {
+  return Array.from({ length: periodCount }, (_, gameIndex) => getGameKey(gameIndex));
+}
+
+export function sumPins(games: readonly number[]): number {
+  return sumBy(games, (pins) => pins);
+}
+
 /** Scratch pins of the games that count in an average. An absent bowler has none. */
 export function getBowledGames(stats: BowlerStats): number[] {
   if (stats.isAbsent) return [];
@@ -56,18 +64,24 @@ export function getPointsPerNight({ periodCount, pointsPerGame, pointsForTotalPi
   return periodCount * pointsPerGame + pointsForTotalPins;
 }
 
-/** Team pins include each bowler's handicap in the games that the bowler has a score for. */
+/** Includes the handicap of each bowler who has a score in that game. Returns null when none has. */
+export function sumTeamPins(teamStats: readonly BowlerStats[], gameKey: string): number | null {
+  const scores = teamStats.flatMap(({ [gameKey]: pins, handicap = 0 }) => (pins === undefined ? [] : pins + handicap));
+  return scores.length === 0 ? null : sumPins(scores);
+}
+
 export function computeNightResult(
   statsBySide: BySide<readonly BowlerStats[]>,
   settings: GameSettings,
 ): Pick<GameResult, 'homeScore' | 'awayScore' | 'periodScores'> {
-  const sumTeamPins = (teamStats: readonly BowlerStats[], gameKey: string): number =>
-    sumBy(teamStats, ({ [gameKey]: pins, handicap = 0 }) => (pins === undefined ? 0 : pins + handicap));
   const allStats = [...statsBySide.home, ...statsBySide.away];
-  const gameKeys = Array.from({ length: settings.periodCount }, (_, gameIndex) => getGameKey(gameIndex));
+  const gameKeys = listGameKeys(settings);
   const periodScores = gameKeys
     .slice(0, gameKeys.findLastIndex((gameKey) => allStats.some((stats) => gameKey in stats)) + 1)
-    .map((gameKey): ScorePair => [sumTeamPins(statsBySide.home, gameKey), sumTeamPins(statsBySide.away, gameKey)]);
+    .map((gameKey): ScorePair => [
+      sumTeamPins(statsBySide.home, gameKey) ?? 0,
+      sumTeamPins(statsBySide.away, gameKey) ?? 0,
+    ]);
   const [homeScore, awayScore] = computeNightPoints(periodScores, settings);
   return { homeScore, awayScore, periodScores };
 }

@@ -36,6 +36,7 @@ const checkPins: ResultCheck = (result, { settings }) => {
 export const bowlingResultRules = defineResultRules({
   checks: [checkPoints, requireKnockoutWinner, refuseShootout, allowDetails(), requireCompletePeriods, checkPins],
   getForfeitAward: (settings) => ({ score: getPointsPerNight(settings), periodScores: [] }),
+  computeScore: computeNightPoints,
   getPeriodLabel: (gameIndex) => `G${gameIndex + 1}`,
   getPeriodName: (gameIndex) => `Game ${gameIndex + 1}`,
   getTotalColumns: (result) => [
@@ -45,4 +46,5 @@ export const bowlingResultRules = defineResultRules({
     { label: 'Pts', name: 'Points', values: getScorePair(result) },
   ],
   hasPeriodWinners: true,
+  hasHalfPoints: true,
 });

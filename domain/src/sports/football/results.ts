@@ -1,5 +1,5 @@
 import { defineResultRules } from '../../results/defineResultRules.ts';
-import type { ScorePair } from '../../results/gameResult.ts';
+import type { PeriodScore, ScorePair } from '../../results/gameResult.ts';
 import {
   allowDetails,
   createPeriodError,
@@ -8,6 +8,7 @@ import {
   requireWholeScores,
   type ResultCheck,
 } from '../../results/resultChecks.ts';
+import type { ResultContext } from '../../results/ResultRules.ts';
 import { getLeadingSide, sortScorePair, sumPeriodScores } from '../../results/scores.ts';
 
 export const EXTRA_PERIOD_COUNT = 2;
@@ -32,12 +33,22 @@ const checkShootout: ResultCheck = ({ homeScore, awayScore, shootoutScore }, { i
     : { shootoutScore: `A shootout is over before it reaches ${shootoutScore.join('–')}.` };
 };
 
-const checkExtraPeriods: ResultCheck = ({ periodScores }, { settings: { periodCount }, isKnockout }) => {
+function getPeriodCount(
+  periodScores: readonly PeriodScore[],
+  { settings: { periodCount }, isKnockout }: ResultContext,
+): number {
+  const isLevelAtFullTime =
+    periodScores.length >= periodCount && getLeadingSide(sumPeriodScores(periodScores.slice(0, periodCount))) === null;
+  return isKnockout && isLevelAtFullTime ? periodCount + EXTRA_PERIOD_COUNT : periodCount;
+}
+
+const checkExtraPeriods: ResultCheck = ({ periodScores }, context) => {
+  const periodCount = getPeriodCount(periodScores, context);
   if (periodScores.length <= periodCount) return null;
-  if (!isKnockout || getLeadingSide(sumPeriodScores(periodScores.slice(0, periodCount)))) {
-    return createPeriodError(periodCount, EXTRA_TIME_MESSAGE);
-  }
-  return periodScores.length > periodCount + EXTRA_PERIOD_COUNT ? { periodScores: 'Extra time has two halves.' } : null;
+  return createPeriodError(
+    periodCount,
+    periodCount > context.settings.periodCount ? 'Extra time has two halves.' : EXTRA_TIME_MESSAGE,
+  );
 };
 
 const checkExtraTime: ResultCheck = ({ resultDetails }, { isKnockout }) =>
@@ -53,6 +64,7 @@ export const footballResultRules = defineResultRules({
     checkExtraTime,
     checkShootout,
   ],
+  getPeriodCount,
   getPeriodLabel(periodIndex, { periodCount }) {
     if (periodIndex >= periodCount) return `ET${periodIndex - periodCount + 1}`;
     return periodCount === 2 ? `${periodIndex + 1}H` : `P${periodIndex + 1}`;

@@ -1,4 +1,5 @@
-import { defineResultRules } from '../../results/defineResultRules.ts';
+import { countPeriodsUntilDecided, defineResultRules } from '../../results/defineResultRules.ts';
+import type { PeriodScore } from '../../results/gameResult.ts';
 import {
   allowDetails,
   createPeriodError,
@@ -9,7 +10,21 @@ import {
   requireWholeScores,
   type ResultCheck,
 } from '../../results/resultChecks.ts';
-import { getScorePair } from '../../results/scores.ts';
+import { getLeadingSide, getScorePair, sumPeriodScores } from '../../results/scores.ts';
+import type { GameSettings } from '../gameSettings.ts';
+
+/** Completes a line in which only the scoring half-innings were entered. A home team that leads does not bat last. */
+export function fillScorelessInnings(
+  periodScores: readonly PeriodScore[],
+  { periodCount }: GameSettings,
+): PeriodScore[] {
+  const inningCount = Math.max(periodCount, periodScores.length);
+  const isHomeAhead = getLeadingSide(sumPeriodScores(periodScores)) === 'home';
+  return Array.from({ length: inningCount }, (_, index) => {
+    const [home, away] = periodScores[index] ?? [];
+    return [home ?? (isHomeAhead && index === inningCount - 1 ? null : 0), away ?? 0];
+  });
+}
 
 // The home team need not be ahead: a game can be called in the middle of an inning.
 const checkUnplayedHalfInnings: ResultCheck = ({ periodScores }) =>
@@ -30,6 +45,7 @@ export const inningsResultRules = defineResultRules({
     requirePeriodTotal('innings'),
     requireLevelBeforeExtraPeriods('An extra inning is played only when the game is tied.'),
   ],
+  getPeriodCount: countPeriodsUntilDecided,
   getPeriodName: (periodIndex) => `Inning ${periodIndex + 1}`,
   getTotalColumns(result) {
     const { hits, errors } = result.resultDetails;

@@ -85,6 +85,9 @@ function requirePossibleSets({ getSetFormat, canEndEarly }: MatchFormat): Result
 }
 
 function defineSetResultRules(matchFormat: MatchFormat): ResultRules {
+  const listEndedSets = (periodScores: readonly PeriodScore[], settings: GameSettings): PeriodScore[] =>
+    periodScores.filter((score, index) => matchFormat.getSetFormat(index, settings).getStatus(score) !== 'unfinished');
+
   return defineResultRules({
     checks: [
       requireWinner("A match can't end level."),
@@ -99,6 +102,15 @@ function defineSetResultRules(matchFormat: MatchFormat): ResultRules {
       score: getSetsToWin(settings),
       periodScores: Array<number>(getSetsToWin(settings)).fill(matchFormat.getSetFormat(0, settings).targetScore),
     }),
+    computeScore(periodScores, settings) {
+      const setWins = countPeriodWins(listEndedSets(periodScores, settings));
+      // An unfinished set decides only a match that is otherwise level.
+      return matchFormat.canEndEarly && getLeadingSide(setWins) ? setWins : countPeriodWins(periodScores);
+    },
+    getPeriodCount(periodScores, { settings }) {
+      const [homeWins, awayWins] = countPeriodWins(listEndedSets(periodScores, settings));
+      return getSetsToWin(settings) + Math.min(homeWins, awayWins);
+    },
     getPeriodLabel: (setIndex, settings) => (isSuperTiebreak(setIndex, settings) ? 'STB' : String(setIndex + 1)),
     getPeriodName: (setIndex, settings) =>
       isSuperTiebreak(setIndex, settings) ? 'Super tiebreak' : `Set ${setIndex + 1}`,

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import type { StoredResult } from '@homestand/domain/api/results';
+import { getOpposingSide } from '@homestand/domain/common/sides';
+import type { ForfeitedBy } from '@homestand/domain/results/gameResult';
+import { getScorePair, sortScorePair } from '@homestand/domain/results/scores';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { FieldError } from '@/components/forms/Field';
+import { Crest } from '@/components/teams/Crest';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { SeparatedRows } from '@/components/ui/SeparatedRows';
+import type { ResultFieldsProps } from '@/hooks/useResultForm';
+
+function describeForfeit(forfeitedBy: ForfeitedBy, { game, settings }: StoredResult): ListRowProps {
+  if (forfeitedBy === 'both')
+    return {
+      title: 'Both teams',
+      subtitle: 'A loss for each, at 0–0',
+      leading: <Icon name="people-outline" size={28} />,
+    };
+  const score = getScorePair(getSportRules(game.sport).results.createForfeitResult(forfeitedBy, settings));
+  const team = game[`${forfeitedBy}Team`];
+  return {
+    title: team.name,
+    subtitle: `${sortScorePair(score).join('–')} to ${game[`${getOpposingSide(forfeitedBy)}Team`].name}`,
+    leading: <Crest owner={team} size={28} />,
+  };
+}
+
+export function ForfeitFields({ storedResult, draft, onChange, fieldErrors }: ResultFieldsProps): ReactNode {
+  const choices: ForfeitedBy[] = [...getSportRules(storedResult.game.sport).sideOrder, 'both'];
+  return (
+    <Section title="Who forfeited?">
+      <SeparatedRows role="radiogroup" aria-label="Who forfeited?">
+        {choices.map((forfeitedBy) => (
+          <ListRow
+            key={forfeitedBy}
+            {...describeForfeit(forfeitedBy, storedResult)}
+            role="radio"
+            aria-checked={forfeitedBy === draft.forfeitedBy}
+            trailing={
+              forfeitedBy === draft.forfeitedBy ? (
+                <Icon name="radio-button-on" color="blue" />
+              ) : (
+                <Icon name="radio-button-off" color="outline" />
+              )
+            }
+            onPress={() => onChange({ ...draft, forfeitedBy })}
+          />
+        ))}
+      </SeparatedRows>
+      <FieldError message={fieldErrors.forfeitedBy} />
+      {storedResult.statLines.length > 0 && (
+        <Notice tone="warning" message="A forfeit has no player statistics, so saving removes the ones entered." />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Side } from '@homestand/domain/common/sides';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import type { Sport } from '@homestand/domain/sports/sport';
+import { FieldError } from '@/components/forms/Field';
+import { Text } from '@/components/ui/Text';
+import { layout, SPACING } from '@/constants/theme';
+
+interface MirroredRowProps {
+  sport: Sport;
+  label?: string;
+  error?: string;
+  renderSide: (side: Side) => ReactNode;
+}
+
+/** One column per team with a label between them, as on a scoreboard. */
+export function MirroredRow({ sport, label, error, renderSide }: MirroredRowProps): ReactNode {
+  const [firstSide, secondSide] = getSportRules(sport).sideOrder;
+  return (
+    <View style={layout.tightStack}>
+      <View style={styles.row}>
+        <View style={styles.side}>{renderSide(firstSide)}</View>
+        <Text variant="label" color="secondary" align="center" style={styles.label}>
+          {label}
+        </Text>
+        <View style={styles.side}>{renderSide(secondSide)}</View>
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.tight },
+  side: { flex: 3 },
+  label: { flex: 2, alignSelf: 'center' },
+});

@@ -1,0 +1,123 @@
+import type { ReactNode } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { capitalizeText } from '@homestand/domain/common/text';
+import type { Game } from '@homestand/domain/games/game';
+import { formatMatchup } from '@homestand/domain/games/gameLabels';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { DateField, TimeField } from '@/components/forms/DateTimeFields';
+import { FormBody } from '@/components/forms/FormBody';
+import { SelectField } from '@/components/forms/SelectField';
+import { NumberField } from '@/components/forms/TextField';
+import { Header } from '@/components/navigation/Header';
+import { Screen } from '@/components/navigation/Screen';
+import { PillSwitch } from '@/components/ui/PillSwitch';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { Text } from '@/components/ui/Text';
+import { layout } from '@/constants/theme';
+import { useGame } from '@/hooks/useGame';
+import { useGameScheduleForm } from '@/hooks/useGameScheduleForm';
+import { useLeague } from '@/hooks/useLeague';
+import { useStartLabels } from '@/hooks/useStartLabels';
+
+const DATE_OPTIONS = [
+  { value: false, label: 'No date yet' },
+  { value: true, label: 'New date' },
+];
+
+interface GameScheduleFormProps {
+  game: Game;
+  league: LeagueDetail;
+  isPostponing: boolean;
+}
+
+function GameScheduleForm({ game, league, isPostponing }: GameScheduleFormProps): ReactNode {
+  const form = useGameScheduleForm(game, isPostponing);
+  const { control } = form;
+  const hasDate = useWatch({ control, name: 'hasDate' });
+  const start = useStartLabels(game);
+  const venueOptions = [
+    ...league.venues.map((venue) => ({ value: venue.id, label: venue.name, subtitle: venue.note })),
+    { value: null, label: 'No venue' },
+  ];
+  return (
+    <FormBody form={form} submitLabel={isPostponing ? 'Postpone' : 'Save changes'}>
+      <View>
+        <Text variant="rowStrong">{formatMatchup(game)}</Text>
+        <Text color="secondary">{start ? `Currently: ${start.date}, ${start.time}` : 'Currently without a date'}</Text>
+      </View>
+      {(isPostponing || game.status === 'postponed') && (
+        <Controller
+          control={control}
+          name="hasDate"
+          render={({ field: { value, onChange } }) => (
+            <PillSwitch label="When it will be played" options={DATE_OPTIONS} value={value} onChange={onChange} />
+          )}
+        />
+      )}
+      {hasDate ? (
+        <View style={layout.stack}>
+          <Controller
+            control={control}
+            name="date"
+            render={({ field: { value, onChange }, fieldState }) => (
+              <DateField label="Date" value={value} onChange={onChange} error={fieldState.error?.message} />
+            )}
+          />
+          <Controller
+            control={control}
+            name="time"
+            render={({ field: { value, onChange }, fieldState }) => (
+              <TimeField
+                label="Start time"
+                hint={`At the venue (${league.timeZone.replaceAll('_', ' ')})`}
+                value={value}
+                onChange={onChange}
+                error={fieldState.error?.message}
+              />
+            )}
+          />
+          <Controller
+            control={control}
+            name="venueId"
+            render={({ field: { value, onChange }, fieldState }) => (
+              <SelectField
+                label="Venue"
+                options={venueOptions}
+                value={value}
+                onChange={onChange}
+                error={fieldState.error?.message}
+              />
+            )}
+          />
+          <NumberField
+            control={control}
+            name="matchday"
+            label={capitalizeText(getSportRules(game.sport).terms.matchday)}
+          />
+        </View>
+      ) : (
+        <Text color="secondary">It shows as postponed, and keeps its link, until you set a new date.</Text>
+      )}
+    </FormBody>
+  );
+}
+
+function LeagueBoundary(props: Omit<GameScheduleFormProps, 'league'>): ReactNode {
+  return (
+    <QueryBoundary query={useLeague(props.game.leagueId)}>
+      {(league) => <GameScheduleForm {...props} league={league} />}
+    </QueryBoundary>
+  );
+}
+
+export function GameScheduleScreen({ gameId, isPostponing }: { gameId: string; isPostponing: boolean }): ReactNode {
+  return (
+    <Screen avoidsKeyboard header={<Header title={isPostponing ? 'Postpone' : 'Time and venue'} />}>
+      <QueryBoundary query={useGame(gameId)} notFound={{ title: 'Game not found' }}>
+        {(game) => <LeagueBoundary game={game} isPostponing={isPostponing} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}

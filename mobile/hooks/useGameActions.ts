@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import { gamesApi } from '@homestand/domain/api/games';
+import { resultsApi } from '@homestand/domain/api/results';
+import { scheduleApi } from '@homestand/domain/api/schedule';
+import { capitalizeText } from '@homestand/domain/common/text';
+import { hasScore, type Game } from '@homestand/domain/games/game';
+import { formatMatchup } from '@homestand/domain/games/gameLabels';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { isLeagueStaff, isStaffOrCaptain } from '@homestand/domain/users/user';
+import type { IconName } from '@/components/ui/Icon';
+import { navigateBack } from '@/services/navigation';
+import { showToast } from '@/services/toasts';
+import type { Confirmation } from '@/store/confirmation';
+import { useCurrentUser } from '@/store/session';
+import { useApiMutation } from './useApiMutation';
+
+export interface GameAction {
+  label: string;
+  icon: IconName;
+  /** Asked before `run`. */
+  confirmation?: Confirmation;
+  run: () => void;
+}
+
+/** What the current user may do to the game, the main action first. */
+export function useGameActions(game: Game): GameAction[] {
+  const user = useCurrentUser();
+  const term = getSportRules(game.sport).terms.game;
+  const announceChange = (change: string): void => showToast(`${capitalizeText(term)} ${change}`);
+  const updateGame = useApiMutation(scheduleApi.updateGame, ({ status }) =>
+    announceChange(status === 'cancelled' ? 'cancelled' : 'reinstated'),
+  );
+  const resetGame = useApiMutation(resultsApi.resetGame, () => announceChange('reset'));
+  const deleteGame = useApiMutation(gamesApi.deleteGame, () => {
+    announceChange('deleted');
+    navigateBack();
+  });
+  if (!isStaffOrCaptain(user, game.leagueId, [game.homeTeamId, game.awayTeamId])) return [];
+
+  const params = { gameId: game.id };
+  const openTask = (path: string): void => router.push(`/game/${game.id}/${path}`);
+  const isStaff = isLeagueStaff(user, game.leagueId);
+  const { status } = game;
+  const actions: (GameAction | false)[] = [
+    status !== 'final' &&
+      status !== 'cancelled' && { label: 'Enter result', icon: 'create-outline', run: () => openTask('result') },
+    isStaff && status === 'final' && { label: 'Correct result', icon: 'create-outline', run: () => openTask('result') },
+    isStaff &&
+      status === 'cancelled' && {
+        label: `Reinstate ${term}`,
+        icon: 'arrow-undo-outline',
+        run: () => updateGame.mutate({ params, body: { status: game.startAt === null ? 'postponed' : 'scheduled' } }),
+      },
+    isStaff &&
+      status !== 'cancelled' && {
+        label: status === 'postponed' ? 'Set a new date' : 'Change time or venue',
+        icon: 'calendar-outline',
+        run: () => openTask('schedule'),
+      },
+    isStaff &&
+      status === 'scheduled' && {
+        label: 'Postpone',
+        icon: 'time-outline',
+        run: () => openTask('schedule?action=postpone'),
+      },
+    isStaff && { label: 'Result history', icon: 'list-outline', run: () => openTask('history') },
+    isStaff &&
+      (status === 'scheduled' || status === 'postponed') && {
+        label: `Cancel ${term}`,
+        icon: 'close-circle-outline',
+        confirmation: {
+          title: `Cancel this ${term}?`,
+          message: "It stays on the schedule as cancelled and doesn't count in the table. You can reinstate it later.",
+          confirmLabel: `Cancel ${term}`,
+        },
+        run: () => updateGame.mutate({ params, body: { status: 'cancelled' } }),
+      },
+    isStaff &&
+      hasScore(game) && {
+        label: 'Reset to not played',
+        icon: 'refresh-outline',
+        confirmation: {
+          title: `Reset this ${term}?`,
+          message:
+            "Its score, timeline and player statistics are removed, and it goes back on the schedule. This can't be undone.",
+          confirmLabel: 'Reset',
+        },
+        run: () => resetGame.mutate({ params }),
+      },
+    isStaff && {
+      label: `Delete ${term}`,
+      icon: 'trash-outline',
+      confirmation: {
+        title: `Delete this ${term}?`,
+        message: `${formatMatchup(game)} is removed with its result, statistics and videos, and links to it stop working. This can't be undone.`,
+        confirmLabel: 'Delete',
+      },
+      run: () => deleteGame.mutate({ params }),
+    },
+  ];
+  return actions.filter((action) => action !== false);
+}
