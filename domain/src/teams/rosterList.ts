@@ -21,7 +21,10 @@ const PERSONAL_DETAILS = /[^\s,;|]+@[^\s,;|]+|\d{1,4}([/.-])\d{1,2}\1\d{1,4}|(?:
 const NUMBER_PREFIX = /(^|[\s(])(?:#|n[º°]|n[or]\.?)\s*(?=\d)/gi;
 const CELL_SEPARATOR = /[\t;|]| [-–—] |: /;
 const LIST_ORDINAL = /^(\d{1,3})[.)]/;
-const NUMBER_TOKEN = /^[^\p{L}\d]*(\d+)[^\p{L}\d]*$/u;
+/** Punctuation that joins a number to a name, as in "7.Ana" and "Ana-7". */
+const NUMBER_JOINER = /(\d)[.):-]+(?=\p{L})|(\p{L})[-:#(]+(?=\d)/gu;
+const POSITION_SUFFIX = / (GK|DEF|MID|FWD)$/;
+const NUMBER_TOKEN = /^[^\p{L}\d]*(\d{1,3})[^\p{L}\d]*$/u;
 
 function cleanName(text: string): string {
   return text
@@ -30,22 +33,19 @@ function cleanName(text: string): string {
     .split(' ')
     .filter((word) => /\p{L}/u.test(word))
     .join(' ')
-    .replace(/^[.-]+|-+$/g, '');
+    .replace(/^[.-]+|-+$/g, '')
+    .replace(POSITION_SUFFIX, '');
 }
 
 function findNumbers(text: string): number[] {
   return text
-    .replace(/^(\d+)[.)-]+|\(/g, '$1 ')
     .split(/[\s,;|]+/)
     .flatMap((token) => NUMBER_TOKEN.exec(token)?.[1] ?? [])
     .map(Number);
 }
 
 function parseName(text: string): string {
-  const [firstCell = '', secondCell = ''] = text
-    .replace(/^\d+[.)-]+/, '')
-    .split(CELL_SEPARATOR)
-    .filter(isNameCell);
+  const [firstCell = '', secondCell = ''] = text.split(CELL_SEPARATOR).filter(isNameCell);
   const [firstPart = '', secondPart] = firstCell.split(',').filter(isNameCell).map(cleanName);
   // "López, Ana"
   if (secondPart && /\p{L}, \p{L}/u.test(firstCell)) return `${secondPart} ${firstPart}`;
@@ -112,7 +112,8 @@ export function parseRosterList(text: string, areOrdinalsShirtNumbers = false): 
     if (headerReader || isHeading(line)) return null;
     const publicText = line.replace(PERSONAL_DETAILS, ' ').replace(NUMBER_PREFIX, '$1');
     if (readRow) return readRow(publicText);
-    const content = dropsOrdinals ? publicText.trim().replace(LIST_ORDINAL, '') : publicText.trim();
+    const listItem = dropsOrdinals ? publicText.trim().replace(LIST_ORDINAL, '') : publicText;
+    const content = listItem.replace(NUMBER_JOINER, '$1$2 ');
     return { name: parseName(content), number: findNumbers(content)[0] ?? null };
   }
 

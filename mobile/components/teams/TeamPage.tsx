@@ -17,6 +17,7 @@ import { useTeam } from '@/hooks/useTeam';
 import { TeamGames } from './TeamGames';
 import { TeamHeader } from './TeamHeader';
 import { TeamRoster } from './TeamRoster';
+import { TeamStandingBar } from './TeamStandingBar';
 
 function buildPages(team: TeamDetail): TabbedPage[] {
   const { terms } = getSportRules(team.league.sport);
@@ -50,7 +51,12 @@ export function TeamPage({ teamId, initialTab }: { teamId: string; initialTab?: 
   return (
     <Screen header={header}>
       <QueryBoundary query={query} notFound={{ title: 'Team not found' }}>
-        {(team) => <TabbedPages pages={buildPages(team)} initialKey={initialTab} />}
+        {(team) => (
+          <>
+            <TeamStandingBar standing={team.standing} />
+            <TabbedPages pages={buildPages(team)} initialKey={initialTab} />
+          </>
+        )}
       </QueryBoundary>
     </Screen>
   );

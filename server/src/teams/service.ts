@@ -10,6 +10,7 @@ import { findDivision } from '../divisions/queries.ts';
 import { createDuplicateError, createNotFoundError, createValidationError } from '../http/errors.ts';
 import { getLeagueDetail } from '../leagues/service.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { getTeamStandings } from '../standings/service.ts';
 import {
   findDivisionTeamByName,
   insertDivisionEntry,
@@ -22,7 +23,7 @@ import {
 export async function getTeamDetail(database: Database, scope: LeagueScope, teamId: string): Promise<TeamDetail> {
   const team = findTeamDetail(await getLeagueDetail(database, scope.leagueId, scope.currentSeasonId), teamId);
   if (!team) throw createNotFoundError('Team');
-  return team;
+  return { ...team, standing: (await getTeamStandings(database, [teamId])).get(teamId) ?? null };
 }
 
 /** A club may use one name in several divisions, but not twice in one table. */
