@@ -20,7 +20,7 @@ function findCachedFeedTeam(teamId: string): FeedTeam | undefined {
   const team =
     queryClient.getQueryData<TeamDetail>(getQueryKey(teamsApi.getTeam, { params: { teamId } })) ??
     findCachedTeam(teamId);
-  return team && { standing: null, ...team, gameMinutes: estimateGameMinutes(team.league.sport) };
+  return team && { ...team, gameMinutes: estimateGameMinutes(team.league.sport) };
 }
 
 /** Drops teams that were unfollowed since the feed was fetched, and fills in newly followed ones from other caches. */
