@@ -6,6 +6,7 @@ import { createDemoLeague, type DemoLeague } from './createDemoLeague.ts';
 import { LEAGUE_DEFINITIONS } from './leagueDefinitions.ts';
 import { createRandom } from './random.ts';
 import { addFollows } from './steps/follows.ts';
+import { addManualStatistics } from './steps/manualStatistics.ts';
 import { addProfiles } from './steps/profiles.ts';
 import { addResults } from './steps/results.ts';
 import { addTeamLogos, addTeamMembers } from './steps/teams.ts';
@@ -25,6 +26,7 @@ const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [
   addTeamLogos,
   addTeamMembers,
   addFollows,
+  addManualStatistics,
 ];
 
 /** Fills an empty database through the public API, with dates relative to today. */
