@@ -5,6 +5,7 @@ import type { ApiClient } from '../backend/ApiClient.ts';
 import { getDevelopmentDatabaseUrl } from '../backend/databases.ts';
 import { DEVELOPMENT_ENVIRONMENT, startBackend, startTemporaryBackend, type Backend } from '../backend/startBackend.ts';
 import { prepareDatabase } from '../launcher/prepareDatabase.ts';
+import { isEventSeason, loadEventSeason } from '../seasons/eventSeason.ts';
 import { loadTableSeason } from '../seasons/tableSeason.ts';
 import { TEST_LOGINS } from '../testLogins.ts';
 
@@ -21,7 +22,8 @@ function reportError(error: unknown, prefix = ''): void {
 
 async function loadSeasonFile(staff: ApiClient, filePath: string): Promise<void> {
   const fileContent: unknown = JSON.parse(await readFile(filePath, 'utf8'));
-  const { summary, differences } = await loadTableSeason(staff, fileContent);
+  const loadSeason = isEventSeason(fileContent) ? loadEventSeason : loadTableSeason;
+  const { summary, differences } = await loadSeason(staff, fileContent);
   console.log(`${summary}, ${differences.length === 0 ? 'all as expected' : `${differences.length} different`}`);
   for (const difference of differences) console.log(`  ${difference}`);
   if (differences.length > 0) process.exitCode = 1;

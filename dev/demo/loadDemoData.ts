@@ -5,6 +5,7 @@ import { TEST_LOGINS } from '../testLogins.ts';
 import { createDemoLeague, type DemoLeague } from './createDemoLeague.ts';
 import { LEAGUE_DEFINITIONS } from './leagueDefinitions.ts';
 import { createRandom } from './random.ts';
+import { addEvents } from './steps/events.ts';
 import { addFollows } from './steps/follows.ts';
 import { addManualStatistics } from './steps/manualStatistics.ts';
 import { addProfiles } from './steps/profiles.ts';
@@ -23,6 +24,7 @@ export interface Demo {
 const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [
   addProfiles,
   addResults,
+  addEvents,
   addTeamLogos,
   addTeamMembers,
   addFollows,

@@ -141,6 +141,16 @@ describe('ending a game', () => {
     await expect(finishGame()).rejects.toMatchObject({ status: 409, code: 'cannot_finish' });
   });
 
+  test('a shootout decides a drawn knockout game', async () => {
+    const { addEvents, finishGame } = await createScoredGame({ isKnockout: true });
+    const kicks = [0, 1, 2].flatMap(() => [
+      { type: 'shootout', teamId: teams.Alpha.id, scored: false },
+      { type: 'shootout', teamId: teams.Bravo.id, scored: true },
+    ]);
+    await addEvents(createGoal(), createGoal({ teamId: teams.Bravo.id }), ...kicks);
+    expect(await finishGame()).toMatchObject({ homeScore: 1, awayScore: 1, shootoutScore: [0, 3], outcome: 'away' });
+  });
+
   test('a typed result ends a live game and keeps its events and stat lines', async () => {
     const { game, addEvents } = await createScoredGame();
     await addEvents({ type: 'clockStart' }, createGoal({ playerId: ana.id }));

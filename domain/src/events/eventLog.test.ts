@@ -23,6 +23,11 @@ test('an edit keeps the id and position of its target, and the log only grows', 
   expect(log.map(({ teamId }) => teamId)).toEqual(['A', 'A', 'B']);
 });
 
+test('an appearance gives a stat line and no timeline entry', () => {
+  const { stats, timeline } = scoreGame('padel', [{ type: 'appearance', teamId: 'A', playerId: 'Ana' }]);
+  expect([stats, timeline]).toEqual([{ Ana: {} }, []]);
+});
+
 test('a replacement restores a voided event', () => {
   const events = [createGoal('A'), { type: 'void', targetId: '0' }];
   expect(scoreGame('football', events).result.homeScore).toBe(0);

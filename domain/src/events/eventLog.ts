@@ -1,8 +1,8 @@
 import { getSportRules } from '../sports/registry.ts';
-import { catchRejection, EventRejectionError, rejectEvent } from './eventChecks.ts';
+import { catchRejection, EventRejectionError, rejectEvent, requirePlayerId, requireTeam } from './eventChecks.ts';
 import type { EventTransition } from './EventRules.ts';
 import type { GameEvent } from './gameEvent.ts';
-import type { GameState } from './gameState.ts';
+import { addPlayerStats, type GameState } from './gameState.ts';
 import type { ScoringContext } from './scoringContext.ts';
 
 /** A correction voids or replaces an earlier event. */
@@ -28,6 +28,13 @@ export function resolveEvents(log: readonly GameEvent[]): GameEvent[] {
   return [...slotsByEventId.values()].flatMap((slot) => slot.current ?? []);
 }
 
+/** An appearance means the same in every sport: the player took part, with or without any count. */
+function applyEvent(state: GameState, event: GameEvent, context: ScoringContext): GameState {
+  return event.type === 'appearance'
+    ? addPlayerStats(state, requireTeam(event, context).teamId, requirePlayerId(event), {})
+    : getSportRules(context.sport).events.applyGameEvent(state, event, context);
+}
+
 export interface LogReplay {
   state: GameState;
   transitions: EventTransition[];
@@ -36,10 +43,10 @@ export interface LogReplay {
 }
 
 export function replayLog(log: readonly GameEvent[], context: ScoringContext): LogReplay {
-  const rules = getSportRules(context.sport).events;
-  const replay: LogReplay = { state: rules.initialState, transitions: [], rejectionsByEventId: new Map() };
+  const { initialState } = getSportRules(context.sport).events;
+  const replay: LogReplay = { state: initialState, transitions: [], rejectionsByEventId: new Map() };
   for (const event of resolveEvents(log)) {
-    const state = catchRejection(() => rules.applyGameEvent(replay.state, event, context));
+    const state = catchRejection(() => applyEvent(replay.state, event, context));
     if (state instanceof EventRejectionError) {
       replay.rejectionsByEventId.set(event.id, state);
     } else {
@@ -77,7 +84,5 @@ export function appendEvent(
   event: GameEvent,
   context: ScoringContext,
 ): GameState {
-  return isCorrection(event)
-    ? applyCorrection(log, event, context)
-    : getSportRules(context.sport).events.applyGameEvent(state, event, context);
+  return isCorrection(event) ? applyCorrection(log, event, context) : applyEvent(state, event, context);
 }

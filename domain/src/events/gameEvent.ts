@@ -17,6 +17,7 @@ export const EVENT_TYPES = [
   'shootout',
   'point',
   'frame',
+  'appearance',
   'foul',
   'stat',
   'hit',

@@ -2,9 +2,10 @@ import type { ScorePair } from '../results/gameResult.ts';
 import { getSportRules } from '../sports/registry.ts';
 import { findEventSide } from './eventChecks.ts';
 import { replayLog } from './eventLog.ts';
-import type { EventTransition } from './EventRules.ts';
+import type { EventDescription, EventTransition } from './EventRules.ts';
 import { getClockElapsedMs } from './gameClock.ts';
 import { PLAYER_FIELDS, type GameEvent } from './gameEvent.ts';
+import { describeAction } from './playerEvents.ts';
 import type { ScoringContext } from './scoringContext.ts';
 import type { TimelineEntry } from './timelineEntry.ts';
 
@@ -51,7 +52,10 @@ export function describeLog(
   return transitions.map((transition, index) => {
     const { event, state } = transition;
     const names = Object.fromEntries(PLAYER_FIELDS.map((field) => [field, namesById.get(event[field] ?? '')]));
-    const { isLogOnly = false, ...description } = rules.describeEvent(transition, names, context);
+    const { isLogOnly = false, ...description }: EventDescription =
+      event.type === 'appearance'
+        ? { ...describeAction('In the line-up', names), kind: 'play', isLogOnly: true }
+        : rules.describeEvent(transition, names, context);
     const timeLabel = event.minute ? `${event.minute}'` : null;
     const entry = {
       ...ENTRY_DEFAULTS,

@@ -23,7 +23,7 @@ interface ResultDefinition
 }
 
 export function getOutcomeByScore(result: GameResult): Outcome {
-  return getLeadingSide(getScorePair(result)) ?? 'draw';
+  return getLeadingSide(result.shootoutScore ?? getScorePair(result)) ?? 'draw';
 }
 
 /** For sports that add one period at a time while the score is level. */

@@ -148,8 +148,7 @@ function defineCombatEventRules(
         ? { ...state, penalties: addToSide(state.penalties, requireTeam(event, context).side) }
         : rules.applyGameEvent(state, event, context);
     },
-    // Records come from results, so a bout has no counts of its own.
-    deriveStatLines: () => [],
+    deriveStatLines: (state) => state.statLines,
     getLiveStatus: (state, { settings }) =>
       state.ending
         ? { ...UNTIMED_LIVE_STATUS, periodLabel: BOUT_METHOD_LABELS[state.ending.method] }
