@@ -5,7 +5,7 @@ import { adjustmentSchema, tieDecisionSchema, withdrawalModeSchema } from '../st
 import { zonesSchema } from '../standings/zones.ts';
 import { defineEndpoint } from './endpoint.ts';
 
-export const MAX_ADJUSTMENT_POINTS = 999;
+const MAX_ADJUSTMENT_POINTS = 999;
 
 const reasonSchema = noteSchema.min(1, 'Give a reason. Everyone can read it.');
 const seasonQuerySchema = z.object({ seasonId: idSchema.optional() });

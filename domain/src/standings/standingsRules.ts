@@ -19,11 +19,13 @@ export const tiebreakerSchema = z.enum(
 );
 export type Tiebreaker = z.infer<typeof tiebreakerSchema>;
 
+export const MAX_OUTCOME_POINTS = 10;
+
 export const standingsRulesSchema = z
   .object({
-    pointsForWin: createIntegerSchema(0, 10),
-    pointsForDraw: createIntegerSchema(0, 10),
-    pointsForLoss: createIntegerSchema(0, 10),
+    pointsForWin: createIntegerSchema(0, MAX_OUTCOME_POINTS),
+    pointsForDraw: createIntegerSchema(0, MAX_OUTCOME_POINTS),
+    pointsForLoss: createIntegerSchema(0, MAX_OUTCOME_POINTS),
     tiebreakers: z.array(tiebreakerSchema).max(12).describe("Applied in order after the sport's primary criterion"),
   })
   .meta({ id: 'StandingsRules' });

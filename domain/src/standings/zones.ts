@@ -73,3 +73,19 @@ export function describeZoneMark({ type, zone }: ZoneMark): { letter: string; de
     eliminated: { letter: 'E', description: `${zone.name}: out of reach` },
   }[type];
 }
+
+const DEFAULT_ZONE_NAMES: Record<Zone['kind'], string> = {
+  title: 'Champions',
+  promotion: 'Promotion',
+  playoffs: 'Playoffs',
+  relegation: 'Relegation',
+};
+
+/** A one-position zone at the highest free position, or at the lowest for relegation. */
+export function suggestZone(kind: Zone['kind'], zones: readonly Zone[], teamCount: number): Zone {
+  const freePositions = Array.from({ length: teamCount }, (_value, index) => index + 1).filter(
+    (position) => !findZone(zones, position),
+  );
+  const position = freePositions.at(kind === 'relegation' ? -1 : 0) ?? 1;
+  return { name: DEFAULT_ZONE_NAMES[kind], kind, firstRank: position, lastRank: position };
+}

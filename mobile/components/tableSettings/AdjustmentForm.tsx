@@ -1,0 +1,103 @@
+import { useState, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { tableSettingsApi } from '@homestand/domain/api/tableSettings';
+import { idSchema } from '@homestand/domain/common/schemas';
+import { formatNumber } from '@homestand/domain/standings/metrics';
+import { FormBody } from '@/components/forms/FormBody';
+import { TextField } from '@/components/forms/TextField';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { PillSwitch } from '@/components/ui/PillSwitch';
+import { useApiForm } from '@/hooks/useApiForm';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { sendMutation } from '@/services/mutations';
+import { navigateBack } from '@/services/navigation';
+import { requestConfirmation } from '@/store/confirmation';
+import type { TableSettingsProps } from './TableSettingsScreen';
+import { TeamField } from './TeamField';
+
+const SIGN_OPTIONS = [
+  { value: -1, label: 'Deduct' },
+  { value: 1, label: 'Add' },
+];
+
+// A numeric keypad has no minus key, so the sign is a field of its own.
+const bodySchema = tableSettingsApi.createAdjustment.body;
+const formSchema = bodySchema.extend({
+  teamId: idSchema,
+  sign: z.number(),
+  points: z
+    .string()
+    .transform((text) => Math.abs(Number(text.replace(',', '.'))))
+    .pipe(bodySchema.shape.points),
+});
+
+/** Edits the adjustment with adjustmentId, or adds a new one. */
+export function AdjustmentForm({ divisions, adjustmentId }: TableSettingsProps & { adjustmentId?: string }): ReactNode {
+  // Read once, so that the form does not change while its screen closes after a removal.
+  const [adjustment] = useState(
+    divisions.flatMap(({ adjustments }) => adjustments).find(({ id }) => id === adjustmentId),
+  );
+  const params = adjustment && { teamId: adjustment.teamId, adjustmentId: adjustment.id };
+  const removal = useApiMutation(tableSettingsApi.deleteAdjustment, navigateBack);
+  const form = useApiForm({
+    schema: formSchema,
+    defaultValues: {
+      teamId: adjustment?.teamId ?? '',
+      sign: Math.sign(adjustment?.points ?? -1),
+      points: adjustment ? String(Math.abs(adjustment.points)) : '',
+      reason: adjustment?.reason ?? '',
+    },
+    async onSubmit({ teamId, sign, points, reason }) {
+      const body = { points: sign * points, reason };
+      await (params
+        ? sendMutation(tableSettingsApi.updateAdjustment, { params, body })
+        : sendMutation(tableSettingsApi.createAdjustment, { params: { teamId }, body }));
+      navigateBack();
+    },
+  });
+  const { control } = form;
+  const {
+    field: { value: sign, onChange: setSign },
+  } = useController({ control, name: 'sign' });
+  const [teamId, pointsText] = useWatch({ control, name: ['teamId', 'points'] });
+  const row = divisions.flatMap(({ rows }) => rows).find((candidate) => candidate.teamId === teamId);
+  const magnitude = formSchema.shape.points.safeParse(pointsText).data;
+  const pointsChange = magnitude === undefined ? 0 : sign * magnitude - (adjustment?.points ?? 0);
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Remove this adjustment?',
+      message: 'Its points and its footnote leave the table.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed && params) removal.mutate({ params });
+  }
+
+  return (
+    <FormBody
+      form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !removal.isPending }}
+      submitLabel="Save adjustment"
+    >
+      <TeamField control={control} name="teamId" divisions={divisions} isFixed={Boolean(adjustment)} />
+      <PillSwitch label="Deduct or add" options={SIGN_OPTIONS} value={sign} onChange={setSign} />
+      <TextField control={control} name="points" label="Points" inputMode="decimal" maxLength={5} />
+      <TextField control={control} name="reason" label="Reason" hint="Everyone sees it under the table." />
+      {row?.points !== undefined && pointsChange !== 0 && (
+        <Notice
+          message={`Points for ${row.teamName} go from ${formatNumber(row.points)} to ${formatNumber(row.points + pointsChange)}.`}
+        />
+      )}
+      {adjustment && (
+        <Button
+          variant="destructiveText"
+          label="Remove adjustment"
+          isLoading={removal.isPending}
+          onPress={() => void confirmRemoval()}
+        />
+      )}
+    </FormBody>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { getDivisionLabel, type LeagueDetail } from '@homestand/domain/leagues/league';
+import type { DivisionStandings } from '@homestand/domain/standings/standings';
+import { LeagueStaffScreen } from '@/components/leagues/LeagueStaffScreen';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { useStandings } from '@/hooks/useStandings';
+
+export interface TableSettingsProps {
+  league: LeagueDetail;
+  /** Their names are unique labels. */
+  divisions: DivisionStandings[];
+}
+
+type RenderContent = (props: TableSettingsProps) => ReactNode;
+
+function StandingsBoundary({ league, children }: { league: LeagueDetail; children: RenderContent }): ReactNode {
+  const labels = new Map(
+    league.divisions.map((division) => [division.id, getDivisionLabel(division, league.divisions)]),
+  );
+  const addLabel = (division: DivisionStandings): DivisionStandings => ({
+    ...division,
+    name: labels.get(division.divisionId) ?? division.name,
+  });
+  return (
+    <QueryBoundary query={useStandings(league.id)}>
+      {({ divisions }) => children({ league, divisions: divisions.map(addLabel) })}
+    </QueryBoundary>
+  );
+}
+
+export function TableSettingsScreen({ title, children }: { title: string; children: RenderContent }): ReactNode {
+  return (
+    <LeagueStaffScreen title={title}>
+      {(league) => <StandingsBoundary league={league}>{children}</StandingsBoundary>}
+    </LeagueStaffScreen>
+  );
+}
