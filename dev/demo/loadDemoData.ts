@@ -10,6 +10,7 @@ import { addFollows } from './steps/follows.ts';
 import { addManualStatistics } from './steps/manualStatistics.ts';
 import { addProfiles } from './steps/profiles.ts';
 import { addResults } from './steps/results.ts';
+import { addTableSettings } from './steps/tableSettings.ts';
 import { addTeamLogos, addTeamMembers } from './steps/teams.ts';
 
 export interface Demo {
@@ -24,6 +25,7 @@ export interface Demo {
 const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [
   addProfiles,
   addResults,
+  addTableSettings,
   addEvents,
   addTeamLogos,
   addTeamMembers,
