@@ -1,6 +1,7 @@
 import { followingApi } from '@homestand/domain/api/following';
 import { leaguesApi } from '@homestand/domain/api/leagues';
 import { scheduleApi } from '@homestand/domain/api/schedule';
+import { createScorer } from '../server/test/support/events.ts';
 import { createFollower, fetchCalendarText, getFollowedTeamIds } from '../server/test/support/follows.ts';
 import { getOfflineBar, getVisibleText, openTab, submitSignInForm } from './support/actions.ts';
 import { createTestLeague, expect, getInstantFromNow, test } from './support/fixtures.ts';
@@ -150,4 +151,28 @@ test('moving a game changes the tab, the alert, the reminder and the calendar fe
   await expect
     .poll(async () => (await user.call(followingApi.listFollows, {})).follows[0].mutedKinds)
     .toEqual(['reminder']);
+});
+
+test("a guest's Following tab puts a live game first, then shows its result and the new position", async ({
+  openApp,
+  backend,
+}) => {
+  const { staff, teams, addGame } = await createTestLeague(backend, { teamNames: ['Zúñiga Rovers', 'Bravo'] });
+  const team = teams['Zúñiga Rovers'];
+  await addGame('Zúñiga Rovers', 'Bravo', { startAt: getInstantFromNow(7) });
+  const { addEvents, finishGame } = createScorer(staff, await addGame('Bravo', 'Zúñiga Rovers'));
+  const page = await openApp({ path: '/following', prepare: stubNotifications('granted') });
+  await page.getByRole('searchbox').fill('zuniga rovers');
+  await getButton(page, 'Follow Zúñiga Rovers').click();
+  await expect.poll(() => getScheduledNotifications(page)).toMatchObject([{ title: 'Zúñiga Rovers vs Bravo' }]);
+
+  for (const score of [1, 2]) {
+    await addEvents({ type: 'goal', teamId: team.id });
+    await expect(getButton(page, new RegExp(`^Bravo 0–${score} Zúñiga Rovers, Live`))).toBeVisible();
+  }
+  const getHeadingTop = async (name) => (await page.getByRole('heading', { name }).boundingBox()).y;
+  expect(await getHeadingTop('Live now')).toBeLessThan(await getHeadingTop('Coming up'));
+  await finishGame();
+  await expect(page.getByRole('group', { name: team.name, exact: true })).toContainText(/1st.*W 2–0/);
+  await expect(getVisibleText(page, 'Live now')).toBeHidden();
 });

@@ -12,6 +12,10 @@ export function useInbox(): UseQueryResult<{ alerts: InboxAlert[] }> {
   return useApiQuery(alertsApi.listAlerts, {}, { enabled: useCurrentUser() !== null });
 }
 
+export function useUnreadAlertCount(): number {
+  return useInbox().data?.alerts.filter(({ isRead }) => !isRead).length ?? 0;
+}
+
 /** Marks `alerts` as read on the server, and returns the ids that were unread at any time during this visit. */
 export function useMarkAlertsRead(alerts: InboxAlert[]): string[] {
   const [newIds, setNewIds] = useState<string[]>([]);

@@ -24,13 +24,18 @@ export async function requestNotificationPermission(notifier: Notifier): Promise
   useNotificationPermission.setState({ hasAsked: true, isGranted: await notifier.hasPermission() });
 }
 
-let lastScheduling = Promise.resolve();
+/** Resolves to the serialised list that the system holds, or to null when that is unknown. */
+let lastScheduling = Promise.resolve<string | null>(null);
 
-/** Calls run in sequence, so an older list never overwrites a newer one. The next refresh repairs a failure. */
+/** Calls run in sequence, so an older list never overwrites a newer one. The next call repairs a failure. */
 export function scheduleNotifications(notifier: Notifier, notifications: ScheduledNotification[]): void {
+  const serializedList = JSON.stringify(notifications);
   lastScheduling = lastScheduling
-    .then(() => notifier.replaceScheduledNotifications(notifications))
-    .catch(() => undefined);
+    .then(async (scheduledList) => {
+      if (scheduledList !== serializedList) await notifier.replaceScheduledNotifications(notifications);
+      return serializedList;
+    })
+    .catch(() => null);
 }
 
 function displayAlert(notifier: Notifier, alert: InboxAlert): void {

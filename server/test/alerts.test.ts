@@ -9,6 +9,7 @@ import { videosApi } from '@homestand/domain/api/videos';
 import { enqueueAlerts } from '../src/alerts/enqueueAlerts.ts';
 import { writeLeague } from '../src/leagues/writeLeague.ts';
 import { startTestBackend } from './support/backend.ts';
+import { createScorer } from './support/events.ts';
 import { createFollower } from './support/follows.ts';
 import { createTestLeague, getInstantFromNow } from './support/leagues.ts';
 import { openTestSocket } from './support/sockets.ts';
@@ -82,6 +83,17 @@ test('a result reaches the inbox and socket of each follower who has it switched
   await fan.call(alertsApi.markAlertsRead, { body: { until: alert.createdAt } });
   expect(await fan.call(alertsApi.listAlerts, {})).toEqual({ alerts: [{ ...alert, isRead: true }] });
   expect((await fanOfBoth.call(alertsApi.listAlerts, {})).alerts).toMatchObject([{ isRead: false }]);
+});
+
+test('live scoring alerts at the start and at the finish only', async () => {
+  const { staff, teams, game, fan } = await createFixture();
+  const { addEvents, finishGame } = createScorer(staff, game);
+  const addGoal = () => addEvents({ type: 'goal', teamId: teams.Alpha.id });
+  for (const runStep of [addGoal, addGoal, finishGame, finishGame]) {
+    await runStep();
+    await drainJobs();
+  }
+  expect(getPushLines(fan)).toEqual(['Under way: Alpha vs Bravo', 'Final score: Alpha 2–0 Bravo']);
 });
 
 test('moves, cancellations, videos and deletions alert, and only changes in the coming week are emailed', async () => {

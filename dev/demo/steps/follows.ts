@@ -7,7 +7,7 @@ import type { Demo } from '../loadDemoData.ts';
 const OVERLAP_OFFSET_MS = 60 * 60_000;
 
 function getNextGame({ league, games }: DemoLeague): Game {
-  const game = games.findLast(({ matchday }) => matchday === NEXT_MATCHDAY);
+  const game = games.find(({ matchday }) => matchday === NEXT_MATCHDAY);
   if (!game) throw new Error(`League "${league.name}" has no game on matchday ${NEXT_MATCHDAY}`);
   return game;
 }

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
-import { useInbox } from '@/hooks/useInbox';
+import { useUnreadAlertCount } from '@/hooks/useInbox';
 
 const MAX_BADGE_COUNT = 9;
 
 export function InboxButton(): ReactNode {
-  const unreadCount = useInbox().data?.alerts.filter(({ isRead }) => !isRead).length ?? 0;
+  const unreadCount = useUnreadAlertCount();
   return (
     <View>
       <IconButton

@@ -1,17 +1,19 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Game } from '@homestand/domain/games/game';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import { useGameLabel } from '@/components/games/GameCard';
 import { GameStatus } from '@/components/games/GameStatus';
 import { MatchupBackdrop } from '@/components/games/MatchupBackdrop';
 import { ScoreBlock } from '@/components/games/ScoreBlock';
 import { VenueLine } from '@/components/games/VenueLine';
-import { Icon } from '@/components/ui/Icon';
 import { TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
+import { VideoBadge } from '@/components/videos/VideoBadge';
 import { COLORS_BY_THEME, layout, RADII, SPACING } from '@/constants/theme';
 import { ThemeContext } from '@/contexts/theme';
 import { openGame } from '@/services/navigation';
+import { FollowMark } from './FollowMark';
 
 /** A live or next game, mirrored on the two teams' colours. */
 export const FeaturedGameCard = memo(function FeaturedGameCard({
@@ -26,6 +28,13 @@ export const FeaturedGameCard = memo(function FeaturedGameCard({
       <ThemeContext value="dark">
         <View style={styles.matchup}>
           <MatchupBackdrop game={game} />
+          <View style={styles.marks}>
+            {getSportRules(game.sport).sideOrder.map((side) => (
+              <View key={side}>
+                <FollowMark teamId={game[`${side}TeamId`]} />
+              </View>
+            ))}
+          </View>
           <ScoreBlock
             game={game}
             status={
@@ -41,7 +50,7 @@ export const FeaturedGameCard = memo(function FeaturedGameCard({
           <Text variant="label" color="secondary" numberOfLines={1} style={layout.fill}>
             {caption}
           </Text>
-          {game.videoIds.length > 0 && <Icon name="play-circle" size={16} color="secondary" />}
+          {game.videoIds.length > 0 && <VideoBadge />}
         </View>
         {game.venue && <VenueLine venue={game.venue} />}
       </View>
@@ -51,6 +60,14 @@ export const FeaturedGameCard = memo(function FeaturedGameCard({
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
+  marks: {
+    position: 'absolute',
+    top: SPACING.inner,
+    left: SPACING.inner,
+    right: SPACING.inner,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
   matchup: { paddingTop: SPACING.tight },
   status: {
     paddingHorizontal: SPACING.inner,

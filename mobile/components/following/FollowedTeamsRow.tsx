@@ -2,21 +2,52 @@ import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findKeyGames } from '@homestand/domain/following/agenda';
+import { splitNameSuffix } from '@homestand/domain/teams/identity';
 import { Crest } from '@/components/teams/Crest';
 import { Badge } from '@/components/ui/Badge';
 import { DISC_SIZE, DiscCell, IconDisc } from '@/components/ui/DiscCell';
 import { HorizontalRow } from '@/components/ui/HorizontalRow';
-import { SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
+import { useColors } from '@/contexts/theme';
 import { useFollowingFeed } from '@/hooks/useFollowingFeed';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useFollows } from '@/store/follows';
+import { describeResult } from './describeResult';
 import { TeamPreviewSheet, type TeamPreview } from './TeamPreviewSheet';
+
+const LIVE_BADGE = { label: 'Live', color: 'red' } as const;
 
 function openFollowedTeams(): void {
   router.push('/followed-teams');
 }
 
-/** The followed teams' crests. A tap previews a team's next game and last result. */
+function TeamCell({
+  team,
+  keyGames: { liveGame, lastResult },
+  onPress,
+}: TeamPreview & { onPress: () => void }): ReactNode {
+  const { page } = useColors();
+  const { baseName, suffix } = splitNameSuffix(team.name);
+  const badge = liveGame ? LIVE_BADGE : lastResult && describeResult(lastResult, team.id);
+  return (
+    <DiscCell
+      caption={baseName}
+      captionSuffix={suffix}
+      aria-label={liveGame ? `${team.name}, playing now` : team.name}
+      onPress={onPress}
+      onLongPress={openFollowedTeams}
+    >
+      <Crest owner={team} size={DISC_SIZE} />
+      {badge && (
+        <View style={[styles.badge, { borderColor: page }]}>
+          <Badge {...badge} />
+        </View>
+      )}
+    </DiscCell>
+  );
+}
+
+/** The followed teams' crests, each with its last result. A tap previews the team's games. */
 export function FollowedTeamsRow(): ReactNode {
   const follows = useFollows((state) => state.follows);
   const { teams, games } = useFollowingFeed();
@@ -39,21 +70,8 @@ export function FollowedTeamsRow(): ReactNode {
   return (
     <>
       <HorizontalRow role="group" aria-label="Followed teams" contentContainerStyle={styles.row}>
-        {previews.map(({ team, keyGames }) => (
-          <DiscCell
-            key={team.id}
-            caption={team.name}
-            aria-label={keyGames.liveGame ? `${team.name}, playing now` : team.name}
-            onPress={() => openPreview({ team, keyGames })}
-            onLongPress={openFollowedTeams}
-          >
-            <Crest owner={team} size={DISC_SIZE} />
-            {keyGames.liveGame && (
-              <View style={styles.liveBadge}>
-                <Badge color="red" label="Live" />
-              </View>
-            )}
-          </DiscCell>
+        {previews.map((preview) => (
+          <TeamCell key={preview.team.id} {...preview} onPress={() => openPreview(preview)} />
         ))}
         {follows.length > 0 ? (
           <DiscCell caption="Edit" aria-label="Edit followed teams" onPress={openFollowedTeams}>
@@ -78,5 +96,5 @@ export function FollowedTeamsRow(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.tight, paddingHorizontal: SPACING.inner },
-  liveBadge: { position: 'absolute', bottom: -SPACING.tight, alignSelf: 'center' },
+  badge: { position: 'absolute', bottom: -SPACING.tight - 2, borderWidth: 2, borderRadius: RADII.badge + 2 },
 });

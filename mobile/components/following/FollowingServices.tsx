@@ -36,21 +36,20 @@ function useFeedRefresh(): void {
 
 function useGameReminders(): void {
   const { notifier } = usePlatform();
-  const {
-    games,
-    query: { dataUpdatedAt },
-  } = useFollowingFeed();
+  const { games, query } = useFollowingFeed();
   const follows = useFollows((state) => state.follows);
   const isGranted = useNotificationPermission((state) => state.isGranted);
   const hasFollows = follows.length > 0;
+  // A dropped cache must not cancel the reminders that the system still holds.
+  const isFeedMissing = hasFollows && query.data === undefined;
 
   useEffect(() => {
     if (hasFollows) void requestNotificationPermission(notifier);
   }, [notifier, hasFollows]);
 
   useEffect(() => {
-    scheduleNotifications(notifier, isGranted ? planGameReminders(games, follows, Date.now()) : []);
-  }, [notifier, isGranted, games, follows, dataUpdatedAt]);
+    if (!isFeedMissing) scheduleNotifications(notifier, isGranted ? planGameReminders(games, follows, Date.now()) : []);
+  }, [notifier, isGranted, games, follows, isFeedMissing, query.dataUpdatedAt]);
 }
 
 /** Mounted once, in the root layout, so follows, the feed and reminders stay current whichever screen is open. */

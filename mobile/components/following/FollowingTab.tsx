@@ -54,11 +54,12 @@ function Feed(): ReactNode {
       case 'game': {
         const Card = item.type === 'game' ? GameCard : FeaturedGameCard;
         const [overlappingGame, ...moreGames] = item.overlappingGames;
+        const card = <Card game={item.game} caption={item.caption} />;
+        if (!overlappingGame) return card;
         return (
-          <View style={layout.tightStack}>
-            <Card game={item.game} caption={item.caption} />
-            {overlappingGame && <OverlapWarning game={overlappingGame} moreCount={moreGames.length} />}
-          </View>
+          <OverlapWarning game={overlappingGame} moreCount={moreGames.length}>
+            {card}
+          </OverlapWarning>
         );
       }
       case 'laterGamesToggle': {

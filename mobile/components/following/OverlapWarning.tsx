@@ -4,11 +4,20 @@ import type { Game } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { layout } from '@/constants/theme';
+import { HAIRLINE, layout, RADII, SPACING } from '@/constants/theme';
+import { createStyleHook } from '@/contexts/theme';
 import { useStartLabels } from '@/hooks/useStartLabels';
 
-/** Names the first of the games that overlap the card above it, and counts the rest. */
-export function OverlapWarning({ game, moreCount }: { game: Game; moreCount: number }): ReactNode {
+interface OverlapWarningProps {
+  /** The first of the overlapping games. */
+  game: Game;
+  moreCount: number;
+  /** The card that the warning extends. */
+  children: ReactNode;
+}
+
+export function OverlapWarning({ game, moreCount, children }: OverlapWarningProps): ReactNode {
+  const styles = useStyles();
   const start = useStartLabels(game);
   const words = [
     'Overlaps',
@@ -19,11 +28,25 @@ export function OverlapWarning({ game, moreCount }: { game: Game; moreCount: num
     moreCount > 0 && `and ${moreCount} more`,
   ];
   return (
-    <View style={[layout.row, layout.gutter]}>
-      <Icon name="warning" size={16} color="orange" />
-      <Text color="orange" style={layout.fill}>
-        {words.filter(Boolean).join(' ')}
-      </Text>
+    <View style={styles.card}>
+      {children}
+      <View style={[layout.row, styles.warning]}>
+        <Icon name="warning" size={16} color="orange" />
+        <Text color="orange" style={layout.fill}>
+          {words.filter(Boolean).join(' ')}
+        </Text>
+      </View>
     </View>
   );
 }
+
+const useStyles = createStyleHook((colors) => ({
+  card: { borderRadius: RADII.card, backgroundColor: colors.card },
+  warning: {
+    gap: SPACING.gutter,
+    paddingHorizontal: 16,
+    paddingVertical: SPACING.inner,
+    borderTopWidth: HAIRLINE,
+    borderColor: colors.separator,
+  },
+}));

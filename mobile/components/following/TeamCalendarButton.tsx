@@ -1,6 +1,6 @@
 import * as Clipboard from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { buildRequest } from '@homestand/domain/api/endpoint';
 import { followingApi } from '@homestand/domain/api/following';
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,6 +9,7 @@ import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { Sheet } from '@/components/ui/Sheet';
 import type { ColorRole } from '@/constants/theme';
 import { resolveApiUrl } from '@/services/apiClient';
+import { openExternalUrl } from '@/services/externalLinks';
 import { showToast } from '@/services/toasts';
 
 export function TeamCalendarButton({ teamId, color }: { teamId: string; color?: ColorRole }): ReactNode {
@@ -19,7 +20,7 @@ export function TeamCalendarButton({ teamId, color }: { teamId: string; color?: 
 
   function openSubscription(url: string): void {
     setIsOpen(false);
-    Linking.openURL(url).catch(() => showToast('No app could open the calendar. Copy the link instead.', 'error'));
+    openExternalUrl(url);
   }
 
   async function copyFeedUrl(): Promise<void> {

@@ -5,9 +5,7 @@ import type { KeyGames } from '@homestand/domain/following/agenda';
 import type { FeedTeam } from '@homestand/domain/following/feed';
 import { getTeamSide, type Game } from '@homestand/domain/games/game';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import { getFormResult } from '@homestand/domain/standings/form';
 import { useGameLabel } from '@/components/games/GameCard';
-import { FORM_STYLES } from '@/components/standings/FormBadges';
 import { Crest } from '@/components/teams/Crest';
 import { ListRow } from '@/components/ui/ListRow';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
@@ -17,17 +15,15 @@ import { Touchable } from '@/components/ui/Touchable';
 import { layout, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useStartLabels } from '@/hooks/useStartLabels';
 import { openGame, openTeam } from '@/services/navigation';
+import { describeResult } from './describeResult';
 import { TeamAlertsButton } from './TeamAlertsButton';
 import { TeamPosition } from './TeamPosition';
 
 function KeyGameRow({ label, game, teamId }: { label: string; game: Game; teamId: string }): ReactNode {
   const start = useStartLabels(game);
   const side = getTeamSide(game, teamId) ?? 'home';
-  const opposingSide = getOpposingSide(side);
-  const opponent = game[`${opposingSide}Team`];
-  const result = game.outcome && getFormResult(game.outcome, side);
-  const { letter = '', color = 'primary' } = result ? FORM_STYLES[result] : {};
-  const score = `${letter} ${game[`${side}Score`]}–${game[`${opposingSide}Score`]}`;
+  const opponent = game[`${getOpposingSide(side)}Team`];
+  const result = game.status === 'final' ? describeResult(game, teamId) : null;
   return (
     <Touchable
       aria-label={`${label}: ${useGameLabel(game)}`}
@@ -40,12 +36,12 @@ function KeyGameRow({ label, game, teamId }: { label: string; game: Game; teamId
       <Crest owner={opponent} size={24} />
       <Text numberOfLines={2} style={layout.fill}>{`${side === 'home' ? 'vs' : 'at'} ${opponent.name}`}</Text>
       <View>
-        <Text variant="rowStrong" color={color} align="right">
-          {game.status === 'final' ? score : (start?.time ?? 'No date yet')}
+        <Text variant="rowStrong" color={result?.color} align="right">
+          {result?.label ?? start?.time ?? 'No date yet'}
         </Text>
         {start && (
           <Text variant="caption" color="secondary" align="right">
-            {game.status === 'final' || start.zone === null ? start.date : `${start.date} · ${start.zone}`}
+            {result || start.zone === null ? start.date : `${start.date} · ${start.zone}`}
           </Text>
         )}
       </View>

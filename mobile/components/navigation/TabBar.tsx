@@ -3,6 +3,7 @@ import { useSegments } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { UnreadAlertsDot } from '@/components/alerts/UnreadAlertsDot';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -45,6 +46,7 @@ export function TabBar(): ReactNode {
               <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                 {label}
               </Text>
+              {name === 'following' && <UnreadAlertsDot />}
             </Touchable>
           );
         })}

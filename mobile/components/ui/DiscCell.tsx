@@ -8,18 +8,29 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export const DISC_SIZE = 56;
 
+interface DiscCellProps extends Omit<TouchableProps, 'children'> {
+  caption: string;
+  /** Stays visible when the caption is truncated. */
+  captionSuffix?: string | null;
+  children: ReactNode;
+}
+
 /** One cell of a row of discs: a crest, photo or icon above a one-line caption. */
-export function DiscCell({
-  caption,
-  children,
-  ...props
-}: Omit<TouchableProps, 'children'> & { caption: string; children: ReactNode }): ReactNode {
+export function DiscCell({ caption, captionSuffix, children, ...props }: DiscCellProps): ReactNode {
+  const textProps = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1.3 } as const;
   return (
     <Touchable style={styles.cell} {...props}>
-      <View>{children}</View>
-      <Text variant="caption" align="center" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.caption}>
-        {caption}
-      </Text>
+      <View style={layout.center}>{children}</View>
+      <View style={styles.caption}>
+        <Text {...textProps} style={layout.shrink}>
+          {caption}
+        </Text>
+        {Boolean(captionSuffix) && (
+          <Text {...textProps} style={styles.suffix}>
+            {captionSuffix}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -34,7 +45,8 @@ export function IconDisc({ icon }: { icon: IconName }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cell: { width: 72, alignItems: 'center', gap: SPACING.tight },
-  caption: { alignSelf: 'stretch' },
+  cell: { width: 72, gap: SPACING.tight },
+  caption: { flexDirection: 'row', justifyContent: 'center', gap: 3 },
+  suffix: { flexShrink: 0 },
   disc: { width: DISC_SIZE, height: DISC_SIZE, borderRadius: RADII.full },
 });

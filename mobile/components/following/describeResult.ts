@@ -1,0 +1,14 @@
+import { getOpposingSide } from '@homestand/domain/common/sides';
+import { getTeamSide, type Game } from '@homestand/domain/games/game';
+import { getFormResult } from '@homestand/domain/standings/form';
+import { FORM_STYLES } from '@/components/standings/FormBadges';
+import type { ColorRole } from '@/constants/theme';
+
+/** A final game as one team sees it, with its own score first: "W 2–0" in green. */
+export function describeResult(game: Game, teamId: string): { label: string; color: ColorRole } {
+  const side = getTeamSide(game, teamId) ?? 'home';
+  const result = game.outcome && getFormResult(game.outcome, side);
+  const score = `${game[`${side}Score`]}–${game[`${getOpposingSide(side)}Score`]}`;
+  if (!result) return { label: score, color: 'secondary' };
+  return { label: `${FORM_STYLES[result].letter} ${score}`, color: FORM_STYLES[result].color };
+}

@@ -1,0 +1,27 @@
+import notifee, { EventType } from '@notifee/react-native';
+import { notifeeNotifier } from '@/platform/native/notifeeNotifier';
+
+const [[emitEvent]] = notifee.onForegroundEvent.mock.calls;
+const REMINDER = { id: 'reminder:1', title: 'Alpha vs Bravo', body: 'Starts at 10:00', path: '/game/1' };
+
+test('replacing the schedule cancels stale triggers and creates tappable ones on the channel', async () => {
+  const triggerAtMs = Date.now() + 60_000;
+  notifee.getTriggerNotificationIds.mockResolvedValueOnce(['reminder:1', 'reminder:2']);
+  await notifeeNotifier.replaceScheduledNotifications([{ ...REMINDER, triggerAtMs }]);
+  expect(notifee.cancelTriggerNotification.mock.calls).toEqual([['reminder:2']]);
+  expect(notifee.createTriggerNotification.mock.calls).toMatchObject([
+    [
+      { id: 'reminder:1', data: { path: '/game/1' }, android: { channelId: 'alerts', pressAction: { id: 'default' } } },
+      { timestamp: triggerAtMs },
+    ],
+  ]);
+});
+
+test('a tap before the app can navigate is reported once it can, and a dismissal is not', () => {
+  const listener = jest.fn();
+  emitEvent({ type: EventType.PRESS, detail: { notification: { data: { path: '/game/1' } } } });
+  const removeListener = notifeeNotifier.setPressListener(listener);
+  emitEvent({ type: EventType.DISMISSED, detail: { notification: { data: { path: '/game/2' } } } });
+  removeListener();
+  expect(listener.mock.calls).toEqual([['/game/1']]);
+});
