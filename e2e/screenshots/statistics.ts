@@ -80,3 +80,18 @@ test('statistics: empty, manual, offline, loading and error', async ({ openApp, 
   await page.getByRole('heading', { name: longName }).waitFor();
   await captureScreen(page, 'player-long-name');
 });
+
+for (const sport of ['football', 'baseball']) {
+  test(`statistics: ${sport} editor`, async ({ openApp, demo }) => {
+    const { league, games } = demo.getLeague(sport);
+    const page = await openApp({ leagueId: league.id, user: demo.staff, path: `/game/${games[0].id}/result` });
+    await page.getByRole('button', { name: /^1 / }).click();
+    if (sport === 'baseball')
+      await page
+        .getByRole('textbox', { name: /^Hits, / })
+        .last()
+        .fill('9');
+    await scrollToTop(page.getByRole('heading', { name: 'Players' }));
+    await captureScreen(page, `stat-lines-${sport}`);
+  });
+}

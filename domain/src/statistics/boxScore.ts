@@ -8,7 +8,6 @@ import { isLineInGroup } from './definitions.ts';
 import type { StatGroup } from './StatisticsRules.ts';
 import type { StatLine } from './statLine.ts';
 import { buildStatTable, statRowSchema, statTableSchema } from './statTable.ts';
-import { findStatMismatches } from './validateStatLines.ts';
 
 const boxTableSchema = statTableSchema.extend({
   rows: z.array(
@@ -25,7 +24,6 @@ export const boxScoreSchema = z
     teams: z
       .array(z.object({ team: teamSummarySchema, tables: z.array(boxTableSchema) }))
       .describe('The teams that have stat lines, in display order'),
-    mismatches: z.array(z.string()).describe('Where the lines do not add up to the final result'),
   })
   .meta({ id: 'BoxScore' });
 export type BoxScore = z.infer<typeof boxScoreSchema>;
@@ -46,7 +44,7 @@ function buildBoxTables(group: StatGroup, teamLines: readonly PlayerStatLine[], 
 }
 
 export function buildBoxScore(game: Game, settings: GameSettings, statLines: readonly PlayerStatLine[]): BoxScore {
-  if (game.forfeitedBy) return { teams: [], mismatches: [] };
+  if (game.forfeitedBy) return { teams: [] };
   const { sideOrder, statistics } = getSportRules(game.sport);
   const teams = sideOrder.map((side) => {
     const team = game[`${side}Team`];
@@ -58,6 +56,5 @@ export function buildBoxScore(game: Game, settings: GameSettings, statLines: rea
   });
   return {
     teams: teams.filter(({ tables }) => tables.length > 0),
-    mismatches: game.status === 'final' ? findStatMismatches(game, statLines) : [],
   };
 }

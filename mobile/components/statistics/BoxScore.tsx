@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type { BoxScore as BoxScoreData, BoxTable } from '@homestand/domain/statistics/boxScore';
 import { Crest } from '@/components/teams/Crest';
 import { TeamName } from '@/components/teams/TeamName';
-import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { Panel } from '@/components/ui/Surfaces';
@@ -28,18 +27,11 @@ function BoxScoreTable({ teamName, table }: { teamName: string; table: BoxTable 
   );
 }
 
-interface BoxScoreProps {
-  boxScore: BoxScoreData;
-  /** For those who can correct the lines. */
-  showsMismatches?: boolean;
-}
-
-export function BoxScore({ boxScore: { teams, mismatches }, showsMismatches = false }: BoxScoreProps): ReactNode {
+export function BoxScore({ boxScore: { teams } }: { boxScore: BoxScoreData }): ReactNode {
   if (teams.length === 0) return null;
   const columns = teams.flatMap(({ tables }) => tables.flatMap((table) => table.columns));
   return (
     <Section title={columns.length > 0 ? 'Box score' : 'Line-ups'}>
-      {showsMismatches && mismatches.length > 0 && <Notice tone="warning" message={mismatches.join('\n')} />}
       {teams.map(({ team, tables }) => (
         <Panel key={team.id}>
           <SeparatedRows>

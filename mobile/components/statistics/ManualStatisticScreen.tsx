@@ -5,23 +5,18 @@ import { statisticsApi } from '@homestand/domain/api/statistics';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import type { LeaderTable } from '@homestand/domain/statistics/leaders';
 import { getLeadersPath } from '@homestand/domain/statistics/leadersPath';
-import { isLeagueStaff } from '@homestand/domain/users/user';
 import { Field } from '@/components/forms/Field';
 import { FormBody } from '@/components/forms/FormBody';
 import { TextField } from '@/components/forms/TextField';
-import { Header } from '@/components/navigation/Header';
-import { Screen } from '@/components/navigation/Screen';
+import { LeagueStaffScreen } from '@/components/leagues/LeagueStaffScreen';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { useLeague } from '@/hooks/useLeague';
 import { useStatisticForm } from '@/hooks/useStatisticForm';
 import { useEditableTable } from '@/hooks/useStatistics';
 import { showToast } from '@/services/toasts';
 import { requestConfirmation } from '@/store/confirmation';
-import { useCurrentUser } from '@/store/session';
 import { ManualValueFields } from './ManualValueFields';
 
 const ORDER_OPTIONS = [
@@ -83,29 +78,23 @@ function SavedStatisticForm({ statisticId, ...props }: FormProps & { statisticId
   );
 }
 
-interface ManualStatisticScreenProps {
-  leagueId: string;
-  /** Omitted for a new statistic. */
+/** Creates a statistic when statisticId is omitted. */
+export function ManualStatisticScreen({
+  statisticId,
+  seasonId,
+}: {
   statisticId?: string;
   seasonId?: string;
-}
-
-export function ManualStatisticScreen({ leagueId, statisticId, seasonId }: ManualStatisticScreenProps): ReactNode {
-  const isStaff = isLeagueStaff(useCurrentUser(), leagueId);
-
-  function renderForm(league: LeagueDetail): ReactNode {
-    if (!isStaff) {
-      return (
-        <EmptyState icon="lock-closed-outline" title="No access" message="Only league staff can edit statistics." />
-      );
-    }
-    if (statisticId === undefined) return <ManualStatisticForm league={league} seasonId={seasonId} />;
-    return <SavedStatisticForm league={league} seasonId={seasonId} statisticId={statisticId} />;
-  }
-
+}): ReactNode {
   return (
-    <Screen avoidsKeyboard header={<Header title={statisticId ? 'Edit statistic' : 'New statistic'} />}>
-      <QueryBoundary query={useLeague(leagueId, seasonId)}>{renderForm}</QueryBoundary>
-    </Screen>
+    <LeagueStaffScreen title={statisticId ? 'Edit statistic' : 'New statistic'}>
+      {(league) =>
+        statisticId ? (
+          <SavedStatisticForm league={league} seasonId={seasonId} statisticId={statisticId} />
+        ) : (
+          <ManualStatisticForm league={league} seasonId={seasonId} />
+        )
+      }
+    </LeagueStaffScreen>
   );
 }

@@ -13,7 +13,7 @@ import { layout, SPACING, TOUCH_TARGET } from '@/constants/theme';
 /** When every count is this small, steppers are quicker than the keyboard. */
 const MAX_STEPPER_VALUE = 30;
 
-interface CountInputProps {
+interface StatInputProps {
   field: StatField;
   label: string;
   value: number;
@@ -21,8 +21,8 @@ interface CountInputProps {
   onChange: (value: number) => void;
 }
 
-/** Keeps the typed text, since "3." is on the way to "3.1". Text that cannot be parsed has the value NaN. */
-function CountInput({ field: { notation, formatValue }, value, onChange, ...inputProps }: CountInputProps): ReactNode {
+/** Keeps the typed text of a notation, since "3." is a prefix of "3.1". Text that cannot be parsed has the value NaN. */
+function StatInput({ field: { notation, formatValue }, value, onChange, ...inputProps }: StatInputProps): ReactNode {
   const [text, setText] = useState(value ? formatValue(value) : '');
   function handleChangeText(newText: string): void {
     const digitsValue = parseDigits(newText);
@@ -76,7 +76,7 @@ export function StatFields({ playerName, fields, counts, fieldErrors, onChange }
               {usesSteppers ? (
                 <Stepper {...controlProps} minimum={0} maximum={field.maximum} />
               ) : (
-                <CountInput {...controlProps} field={field} isInvalid={isInvalid} />
+                <StatInput {...controlProps} field={field} isInvalid={isInvalid} />
               )}
             </View>
           );

@@ -7,7 +7,7 @@ import { listPlayersByIds } from './queries.ts';
 
 export async function getBoxScore(database: Database, game: Game): Promise<BoxScore> {
   const statLines = await listGameStatLines(database, game.id);
-  if (statLines.length === 0) return { teams: [], mismatches: [] };
+  if (statLines.length === 0) return { teams: [] };
   const playerIds = statLines.map(({ playerId }) => playerId);
   const [{ settings }, players] = await Promise.all([
     getLeague(database, game.leagueId),

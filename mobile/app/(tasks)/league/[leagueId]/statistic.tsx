@@ -3,6 +3,6 @@ import type { ReactNode } from 'react';
 import { ManualStatisticScreen } from '@/components/statistics/ManualStatisticScreen';
 
 export default function ManualStatisticRoute(): ReactNode {
-  const params = useLocalSearchParams<{ leagueId: string; statisticId?: string; seasonId?: string }>();
+  const params = useLocalSearchParams<{ statisticId?: string; seasonId?: string }>();
   return <ManualStatisticScreen {...params} />;
 }
