@@ -25,7 +25,7 @@ export const teamsApi = {
   getTeam: defineEndpoint({
     method: 'GET',
     path: '/teams/:teamId',
-    summary: 'Get a team with its league and division.',
+    summary: 'Get a team with its league, division and standing.',
     response: teamDetailSchema,
   }),
   updateTeam: defineEndpoint({

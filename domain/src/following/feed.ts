@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { gameSchema } from '../games/game.ts';
-import { teamStandingSchema } from '../standings/standings.ts';
 import { teamDetailSchema } from '../teams/teamDetail.ts';
 import { videoWithGameSchema } from '../videos/video.ts';
 
 const feedTeamSchema = teamDetailSchema.extend({
-  standing: teamStandingSchema.nullable(),
   gameMinutes: z.number().describe("The estimated length of the league's games"),
 });
 export type FeedTeam = z.infer<typeof feedTeamSchema>;

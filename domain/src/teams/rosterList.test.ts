@@ -72,6 +72,16 @@ test('a header row chooses the columns', () => {
   expect(parseEntries('Name,Age,#\n"López, Ana",24,7')).toEqual([['Ana López', 7]]);
 });
 
+test('a role column is not mistaken for a header row', () => {
+  const rows = 'Ana López\tPlayer\nBea Ruiz\tPlayer';
+  const expectedEntries = [
+    ['Ana López', null],
+    ['Bea Ruiz', null],
+  ];
+  expect(parseEntries(rows)).toEqual(expectedEntries);
+  expect(parseEntries(`Harbour Belles 2027\nName\tRole\n${rows}`)).toEqual(expectedEntries);
+});
+
 test("a list's own numbering becomes shirt numbers only on request", () => {
   const text = '1. Ana\n2. Bea\n3. Carla';
   expect(isNumberedList(text)).toBe(true);

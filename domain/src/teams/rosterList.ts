@@ -13,7 +13,7 @@ const NUMBER_HEADER = /^(#|no?\.?|n°|nr\.?|num\.?|number|numero|dorsal|(shirt|j
 const GIVEN_NAME_HEADER = /^((full|first|player) )?(names?|players?|nombres?( y apellidos?)?|jugadora?(e?s)?)$/;
 const SURNAME_HEADER = /^(surname|(last|family) name|apellidos?)$/;
 const POSITION =
-  /^(gk|def|mid|fwd|pg|sg|sf|pf|goalkeeper|keeper|defender|midfielder|forward|striker|guard|captain|porter[oa]|defensa|delanter[oa]|capitana?)$/;
+  /^(gk|def|mid|fwd|pg|sg|sf|pf|goalkeeper|keeper|defender|midfielder|forward|striker|guard|captain|player|jugadora?|porter[oa]|defensa|delanter[oa]|capitana?)$/;
 
 const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\ufe0f|\u20e3/g;
 /** Email addresses, dates and phone numbers, which must not end up in a public name. */
@@ -58,10 +58,10 @@ function isNameCell(cell: string): boolean {
   return name !== '' && !POSITION.test(normalizeSearchText(name));
 }
 
-/** Returns a reader of the rows under headerLine, or null when it does not name a name column. */
+/** Returns a reader of the rows under headerLine, or null when none of its cells is the header of a name column. */
 function createRowReader(headerLine: string): ((line: string) => RosterEntry) | null {
   const separator = /[\t;|,]/.exec(headerLine)?.[0];
-  if (separator === undefined) return null;
+  if (separator === undefined || /\d/.test(headerLine)) return null;
   // A separator between quotes is part of its cell.
   const separatorPattern = new RegExp(`[${separator}](?=(?:[^"]*"[^"]*")*[^"]*$)`);
   const headers = headerLine.split(separatorPattern).map((header) => normalizeSearchText(header.replace(/"/g, '')));
@@ -104,12 +104,13 @@ export function isNumberedList(text: string): boolean {
 /** Reads names and shirt numbers from a chat message, a note or spreadsheet cells. */
 export function parseRosterList(text: string, areOrdinalsShirtNumbers = false): RosterLine[] {
   const dropsOrdinals = !areOrdinalsShirtNumbers && isNumberedList(text);
-  let readRow: ReturnType<typeof createRowReader> = null;
+  const lines = splitLines(text);
+  // A role column also has cells that say "Player", so a header counts only when the next row has a name under it.
+  const headerIndex = lines.findIndex((line, index) => createRowReader(line)?.(lines[index + 1] ?? '').name);
+  const readRow = createRowReader(lines[headerIndex] ?? '');
 
-  function parseLine(line: string): RosterEntry | null {
-    const headerReader = createRowReader(line);
-    if (headerReader) readRow = headerReader;
-    if (headerReader || isHeading(line)) return null;
+  function parseLine(line: string, index: number): RosterEntry | null {
+    if (index <= headerIndex || isHeading(line)) return null;
     const publicText = line.replace(PERSONAL_DETAILS, ' ').replace(NUMBER_PREFIX, '$1');
     if (readRow) return readRow(publicText);
     const listItem = dropsOrdinals ? publicText.trim().replace(LIST_ORDINAL, '') : publicText;
@@ -117,8 +118,8 @@ export function parseRosterList(text: string, areOrdinalsShirtNumbers = false): 
     return { name: parseName(content), number: findNumbers(content)[0] ?? null };
   }
 
-  return splitLines(text).map((line) => {
-    const entry = parseLine(line);
+  return lines.map((line, index) => {
+    const entry = parseLine(line, index);
     return { text: line.trim(), entry: entry?.name ? entry : null };
   });
 }

@@ -7,13 +7,15 @@ function splitGameIds(definitions) {
   const games = definitions.map(([id, status, hoursFromNow]) => ({
     id,
     status,
+    homeTeamId: 'team',
+    forfeitedBy: null,
     startAt: hoursFromNow === null ? null : new Date(NOW_MS + hoursFromNow * 3_600_000).toISOString(),
   }));
-  const { featuredGame, pastGames, upcomingGames } = splitTeamSchedule(games, NOW_MS);
+  const { featuredGame, pastGames, upcomingGames } = splitTeamSchedule(games, 'team', NOW_MS);
   return [featuredGame?.id, pastGames.map(({ id }) => id), upcomingGames.map(({ id }) => id)];
 }
 
-test('the next game is never one that is cancelled, postponed, undated or long past', () => {
+test('the next game is never one that is cancelled, postponed or long past', () => {
   expect(
     splitGameIds([
       ['played', 'final', -200],

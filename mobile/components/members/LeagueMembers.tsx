@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { MemberList } from '@homestand/domain/api/members';
+import { formatCount } from '@homestand/domain/common/text';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import type { Team } from '@homestand/domain/teams/team';
 import { Crest } from '@/components/teams/Crest';
 import { OwnerCard } from '@/components/teams/OwnerCard';
@@ -9,7 +11,6 @@ import { ScreenScrollView } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Section } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
-import { useLeague } from '@/hooks/useLeague';
 import { useLeagueMembers } from '@/hooks/useMembers';
 import { getMemberName, RoleSection } from './RoleSection';
 
@@ -22,7 +23,7 @@ function describeCaptains({ members, invitations }: MemberList, team: Team): str
 function TeamCaptains({ list, teams }: { list: MemberList; teams: Team[] }): ReactNode {
   const captainedCount = teams.filter((team) => list.members.some(({ teamId }) => teamId === team.id)).length;
   return (
-    <Section title="Captains" detail={`${captainedCount} of ${teams.length} teams`}>
+    <Section title="Captains" detail={`${captainedCount} of ${formatCount(teams.length, 'team')}`}>
       <SeparatedRows>
         {teams.map((team) => (
           <ListRow
@@ -38,20 +39,15 @@ function TeamCaptains({ list, teams }: { list: MemberList; teams: Team[] }): Rea
   );
 }
 
-export function LeagueMembers({ leagueId }: { leagueId: string }): ReactNode {
-  const membersQuery = useLeagueMembers(leagueId);
+export function LeagueMembers({ league }: { league: LeagueDetail }): ReactNode {
   return (
-    <QueryBoundary query={useLeague(leagueId)} notFound={{ title: 'League not found' }}>
-      {(league) => (
-        <QueryBoundary query={membersQuery}>
-          {(list) => (
-            <ScreenScrollView>
-              <OwnerCard owner={league} />
-              <RoleSection role="staff" list={list} owner={league} canManage />
-              {league.teams.length > 0 && <TeamCaptains list={list} teams={league.teams} />}
-            </ScreenScrollView>
-          )}
-        </QueryBoundary>
+    <QueryBoundary query={useLeagueMembers(league.id)}>
+      {(list) => (
+        <ScreenScrollView>
+          <OwnerCard owner={league} />
+          <RoleSection role="staff" list={list} owner={league} canManage />
+          {league.teams.length > 0 && <TeamCaptains list={list} teams={league.teams} />}
+        </ScreenScrollView>
       )}
     </QueryBoundary>
   );

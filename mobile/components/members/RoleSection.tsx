@@ -84,9 +84,8 @@ export function RoleSection({ role, list, owner, canManage }: RoleSectionProps):
     return (
       canManage && (
         <IconButton
-          icon="person-remove-outline"
-          size={20}
-          color="secondary"
+          icon="remove-circle-outline"
+          color="red"
           label={label}
           onPress={() => void confirmRemoval(member)}
         />

@@ -4,12 +4,12 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
 import { splitTeamSchedule } from '@homestand/domain/teams/teamSchedule';
 import { GameCard, GameCardSkeletons } from '@/components/games/GameCard';
+import { SeasonStrip } from '@/components/statistics/StatFilters';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/Lists';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SectionHeading } from '@/components/ui/Section';
-import { SelectorStrip } from '@/components/ui/SelectorStrip';
 import { Separator } from '@/components/ui/Surfaces';
 import { layout, SPACING } from '@/constants/theme';
 import { useNowMs } from '@/hooks/useNowMs';
@@ -22,16 +22,12 @@ export function TeamGames({ team }: { team: TeamDetail }): ReactNode {
   const [seasonId, setSeasonId] = useState<string>();
   const [listKey, setListKey] = useState('results');
   const query = useTeamGames(team, seasonId);
-  const { featuredGame, pastGames, upcomingGames } = splitTeamSchedule(query.data?.games ?? [], useNowMs());
+  const { featuredGame, pastGames, upcomingGames } = splitTeamSchedule(query.data?.games ?? [], team.id, useNowMs());
   const lists = [
     { value: 'results', label: 'Results', games: pastGames },
     { value: 'upcoming', label: 'Upcoming', games: upcomingGames },
   ].filter(({ games }) => games.length > 0);
   const list = lists.find(({ value }) => value === listKey) ?? lists[0];
-  const seasonOptions = team.seasons.map(({ id, name }) => ({
-    value: id === team.currentSeasonId ? undefined : id,
-    label: name,
-  }));
 
   return (
     <ScreenList
@@ -42,9 +38,11 @@ export function TeamGames({ team }: { team: TeamDetail }): ReactNode {
       renderItem={({ item: game }) => <TeamGameRow game={game} teamId={team.id} isPast={list?.games === pastGames} />}
       ListHeaderComponent={
         <View style={[layout.stack, styles.header]}>
-          {seasonOptions.length > 1 && (
-            <SelectorStrip label="Season" options={seasonOptions} value={seasonId} onChange={setSeasonId} />
-          )}
+          <SeasonStrip
+            seasons={team.seasons}
+            seasonId={seasonId ?? team.currentSeasonId}
+            onChange={(id) => setSeasonId(id === team.currentSeasonId ? undefined : id)}
+          />
           {featuredGame && (
             <GameCard
               game={featuredGame}
