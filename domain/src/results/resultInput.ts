@@ -12,7 +12,7 @@ import {
 } from './gameResult.ts';
 import type { ResultContext, ResultRules } from './ResultRules.ts';
 
-export const MAX_PERIOD_COUNT = 40;
+const MAX_PERIOD_COUNT = 40;
 const MAX_STAT_LINE_COUNT = 200;
 
 const SCORE_RANGE_MESSAGE = 'Enter a score from 0 to 999.';

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import type { StoredResult } from '@homestand/domain/api/results';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import { isStaffOrCaptain } from '@homestand/domain/users/user';
 import { FormBody } from '@/components/forms/FormBody';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { SPORT_COMPONENTS } from '@/components/sports/sportComponents';
+import { AccessBoundary } from '@/components/ui/AccessBoundary';
 import { Notice } from '@/components/ui/Notice';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
@@ -60,7 +62,17 @@ export function ResultScreen({ gameId }: { gameId: string }): ReactNode {
       header={<Header title={query.data?.game.status === 'final' ? 'Correct result' : 'Enter result'} />}
     >
       <QueryBoundary query={query} notFound={{ title: 'Game not found' }}>
-        {(storedResult) => <ResultForm storedResult={storedResult} />}
+        {(storedResult) => {
+          const { leagueId, homeTeamId, awayTeamId } = storedResult.game;
+          return (
+            <AccessBoundary
+              isAllowed={(user) => isStaffOrCaptain(user, leagueId, [homeTeamId, awayTeamId])}
+              message="Only league staff and the two captains can enter a result."
+            >
+              <ResultForm storedResult={storedResult} />
+            </AccessBoundary>
+          );
+        }}
       </QueryBoundary>
     </Screen>
   );

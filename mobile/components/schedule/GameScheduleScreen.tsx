@@ -6,12 +6,14 @@ import type { Game } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import { isLeagueStaff } from '@homestand/domain/users/user';
 import { DateField, TimeField } from '@/components/forms/DateTimeFields';
 import { FormBody } from '@/components/forms/FormBody';
 import { SelectField } from '@/components/forms/SelectField';
 import { NumberField } from '@/components/forms/TextField';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
+import { AccessBoundary } from '@/components/ui/AccessBoundary';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Text } from '@/components/ui/Text';
@@ -116,7 +118,14 @@ export function GameScheduleScreen({ gameId, isPostponing }: { gameId: string; i
   return (
     <Screen avoidsKeyboard header={<Header title={isPostponing ? 'Postpone' : 'Time and venue'} />}>
       <QueryBoundary query={useGame(gameId)} notFound={{ title: 'Game not found' }}>
-        {(game) => <LeagueBoundary game={game} isPostponing={isPostponing} />}
+        {(game) => (
+          <AccessBoundary
+            isAllowed={(user) => isLeagueStaff(user, game.leagueId)}
+            message="Only league staff can change the schedule."
+          >
+            <LeagueBoundary game={game} isPostponing={isPostponing} />
+          </AccessBoundary>
+        )}
       </QueryBoundary>
     </Screen>
   );
