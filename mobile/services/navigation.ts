@@ -8,10 +8,10 @@ export function navigateBack(): void {
   else router.replace('/games');
 }
 
-/** Closes every screen above the tabs. */
+/** Closes every screen above the tabs. On a first launch the tabs replace the sport picker. */
 export function navigateToTab(path: string): void {
-  if (router.canDismiss()) router.dismissTo(path);
-  else router.replace(path);
+  if (router.canDismiss()) router.dismissAll();
+  router.replace(path);
 }
 
 export function openLeague(leagueId: string, tabPath = '/games'): void {

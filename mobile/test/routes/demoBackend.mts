@@ -1,37 +1,39 @@
 import { once } from 'node:events';
 import { invitationsApi } from '@homestand/domain/api/invitations';
 import { usersApi } from '@homestand/domain/api/users';
+import { videosApi } from '@homestand/domain/api/videos';
 import { startTemporaryBackend } from '../../../dev/backend/startBackend.ts';
 import { loadDemoData } from '../../../dev/demo/loadDemoData.ts';
 
-/** The values of each [parameter] in the names under app/. A route renders once with each of its values. */
-function getRouteParams({ league, games, players }, invitation) {
+/** Values for each [parameter] under app/. A route renders as many times as its shortest list has values. */
+async function createRouteParams(staff, { league, games, players }) {
+  const params = { leagueId: league.id, gameId: games[0].id, teamId: players[0].teamId };
+  const video = await staff.call(videosApi.addVideo, { params, body: { url: 'https://youtu.be/aaaaaaaaaaa' } });
+  const invitation = await staff.call(invitationsApi.createLeagueInvitation, { params });
   return {
     leagueId: [league.id],
     // One played game and one that is still scheduled.
-    gameId: [games[0]?.id, games.at(-1)?.id],
-    teamId: [league.teams[0].id],
+    gameId: [params.gameId, games.at(-1).id],
+    teamId: [params.teamId],
     playerId: [players[0].id],
     divisionId: [league.divisions[0].id],
+    gameVideoId: [video.id],
     token: [invitation.token],
   };
 }
 
 const backend = await startTemporaryBackend();
 try {
-  const { leagues, staff } = await loadDemoData(backend);
-  const invitation = await staff.call(invitationsApi.createTeamInvitation, {
-    params: { teamId: leagues[0].league.teams[0].id },
-    body: { role: 'captain' },
-  });
-  process.send({
-    apiUrl: backend.url,
-    staff: { token: staff.token, user: await staff.call(usersApi.getCurrentUser, {}) },
-    leagues: leagues.map((demoLeague) => ({
-      sport: demoLeague.league.sport,
-      params: getRouteParams(demoLeague, invitation),
-    })),
-  });
+  const demo = await loadDemoData(backend);
+  const { staff } = demo;
+  const leagues = await Promise.all(
+    demo.leagues.map(async (demoLeague) => {
+      const { name, sport } = demoLeague.league;
+      return { name, sport, params: await createRouteParams(staff, demoLeague) };
+    }),
+  );
+  const user = await staff.call(usersApi.getCurrentUser, {});
+  process.send({ apiUrl: backend.url, staff: { token: staff.token, user }, leagues });
   await once(process, 'disconnect');
 } finally {
   await backend.close();

@@ -1,7 +1,8 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { render, screen, waitFor } from '@testing-library/react-native';
-import { ExpoRoot } from 'expo-router';
+import { ExpoRoot, usePathname } from 'expo-router';
+import { View } from 'react-native';
 import { AppProviders } from '@/components/navigation/AppProviders';
 import { nativeAdapters } from '@/platform/native/nativeAdapters';
 import { notifeeNotifier } from '@/platform/native/notifeeNotifier';
@@ -24,7 +25,15 @@ const routeContext = Object.assign((file) => require(path.join(APP_DIRECTORY, fi
   keys: () => APP_FILES.map((file) => `./${file}`),
 });
 
-async function waitUntilLoaded() {
+function PathnameProbe() {
+  return <View testID="pathname" id={usePathname()} />;
+}
+
+export function getPathname() {
+  return screen.getByTestId('pathname', { includeHiddenElements: true }).props.id;
+}
+
+export async function waitUntilLoaded() {
   let idlePollCount = 0;
   await waitFor(
     () => {
@@ -40,6 +49,8 @@ async function waitUntilLoaded() {
 
 /** Cold-starts the app at `url` with the native adapters, against the demo backend, and waits for its data. */
 export async function renderApp(url, { leagueId = null, session = null } = {}) {
+  // A real server answers at any time, so its updates cannot be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   queryClient.clear();
   await queryStorage.clear();
   usePreferences.setState({ leagueId });
@@ -48,6 +59,7 @@ export async function renderApp(url, { leagueId = null, session = null } = {}) {
   render(
     <AppProviders apiUrl={DEMO.apiUrl} adapters={{ ...nativeAdapters, notifier: notifeeNotifier }}>
       <ExpoRoot context={routeContext} location={url} />
+      <PathnameProbe />
     </AppProviders>,
   );
   await waitUntilLoaded();

@@ -10,6 +10,8 @@ jest.mock('react-native-webview', () => ({ __esModule: true, default: 'WebView',
 // This mock renders a sheet's content whether it is open or not. Opening and closing are tested in e2e/.
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLinkingURL: jest.fn(() => null) }));
+
 jest.mock('expo-secure-store', () => {
   const valuesByKey = new Map();
   return {
@@ -21,3 +23,9 @@ jest.mock('expo-secure-store', () => {
 
 // React Native's XMLHttpRequest needs its native networking module, so requests go through Node's.
 jest.mock('axios', () => require('axios/dist/node/axios.cjs'));
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));

@@ -1,0 +1,83 @@
+import { QueryObserver } from '@tanstack/react-query';
+import { handleLeagueMessage } from '@/services/liveUpdates';
+import { queryClient } from '@/services/queryClient';
+import { SocketClient } from '@/services/SocketClient';
+import { FakeSocketServer } from '../../dev/backend/FakeSocketServer';
+import { createGame } from '../../domain/test/createGame';
+import { waitUntil } from './support/waitUntil';
+
+const TOPIC = 'league:league';
+const LATER_INSTANT = '2027-01-02T00:00:00.000Z';
+const cleanups = [];
+
+afterEach(async () => {
+  for (const cleanup of cleanups.splice(0)) await cleanup();
+  queryClient.clear();
+});
+
+/** A fresh query that is on screen. */
+function observeQuery(name, data, leagueId = 'league') {
+  const queryKey = [name, { params: { leagueId } }];
+  const queryFn = jest.fn(async () => data);
+  cleanups.push(new QueryObserver(queryClient, { queryKey, queryFn, initialData: data }).subscribe(jest.fn()));
+  return { queryFn, getData: () => queryClient.getQueryData(queryKey) };
+}
+
+function createGameMessage(game, changes) {
+  return { type: 'game.updated', topic: TOPIC, game: { ...game, updatedAt: LATER_INSTANT, ...changes } };
+}
+
+test('a live score patches every cached copy of the game without a request', () => {
+  const [game, otherGame] = [createGame(), createGame()];
+  const list = observeQuery('list', { games: [game, otherGame] });
+  const detail = observeQuery('detail', { ...game, timeline: [] });
+
+  handleLeagueMessage(createGameMessage(game, { status: 'live', homeScore: 1 }));
+  expect(list.getData().games.map(({ homeScore }) => homeScore)).toEqual([1, 0]);
+  expect(list.getData().games[1]).toBe(otherGame);
+  expect(detail.getData()).toMatchObject({ homeScore: 1, timeline: [] });
+  expect(list.queryFn).not.toHaveBeenCalled();
+});
+
+test('a message that arrives late does not undo a newer score', () => {
+  const game = createGame({ homeScore: 2, updatedAt: '2027-01-03T00:00:00.000Z' });
+  const detail = observeQuery('detail', game);
+  handleLeagueMessage(createGameMessage(game, { status: 'live', homeScore: 1 }));
+  expect(detail.getData().homeScore).toBe(2);
+});
+
+test("a final result refetches its own league's table only", async () => {
+  const standings = observeQuery('standings', {});
+  const otherStandings = observeQuery('standings', {}, 'other-league');
+  handleLeagueMessage(createGameMessage(createGame(), { status: 'final' }));
+  await waitUntil(() => expect(standings.queryFn).toHaveBeenCalledTimes(1));
+  expect(otherStandings.queryFn).not.toHaveBeenCalled();
+});
+
+test('changes during a request cause one more request after it', async () => {
+  const standings = observeQuery('standings', { points: 0 });
+  standings.queryFn.mockResolvedValueOnce({ points: 3 }).mockResolvedValue({ points: 9 });
+  for (let messageCount = 0; messageCount < 3; messageCount++) {
+    handleLeagueMessage({ type: 'league.updated', topic: TOPIC, updatedAt: LATER_INSTANT });
+  }
+  await waitUntil(() => expect(standings.getData()).toEqual({ points: 9 }));
+  expect(standings.queryFn).toHaveBeenCalledTimes(2);
+});
+
+test('after a reconnect the client fetches what it missed, and messages flow again', async () => {
+  const server = await FakeSocketServer.start();
+  const game = createGame({ status: 'live' });
+  const detail = observeQuery('detail', game);
+  const client = new SocketClient();
+  client.addListener(handleLeagueMessage);
+  client.subscribe(TOPIC);
+  cleanups.push(client.start({ apiUrl: server.apiUrl, getToken: () => null, onOpen: jest.fn() }), () => server.close());
+  await waitUntil(() => expect(detail.queryFn).toHaveBeenCalledTimes(1));
+
+  server.dropConnections();
+  detail.queryFn.mockResolvedValue({ ...game, homeScore: 1 });
+  await waitUntil(() => expect(detail.getData().homeScore).toBe(1));
+
+  server.publishMessage(createGameMessage(game, { homeScore: 2 }));
+  await waitUntil(() => expect(detail.getData().homeScore).toBe(2));
+});
