@@ -22,7 +22,7 @@ test('results: innings, sets and bowling', async ({ openApp, demo }) => {
   await scrollToHeading(baseball.page, 'Innings');
   await captureScreen(baseball.page, 'result-innings');
 
-  const volleyball = await openDemoGame(openApp, demo, 'volleyball', NEXT_MATCHDAY, '/result');
+  const volleyball = await openDemoGame(openApp, demo, 'volleyball', NEXT_MATCHDAY + 1, '/result');
   await fillScores(volleyball.page, volleyball.game, { 'Set 1': [25, 24], 'Set 2': [25, 19] });
   await submitResult(volleyball.page);
   await captureScreen(volleyball.page, 'result-sets-error');

@@ -21,6 +21,18 @@ test('the final score follows the periods until a different one is typed', () =>
   expect(setDraftPeriods({ ...draft, scoreTexts }, periodScores, storedResult).scoreTexts).toEqual(scoreTexts);
 });
 
+test('the score of a live match follows the sets that complete it', () => {
+  const { storedResult, draft } = openForm('volleyball', {
+    status: 'live',
+    homeScore: 2,
+    periodScores: parseScores('25-1 25-1 7-9'),
+  });
+  expect(setDraftPeriods(draft, parseScores('25-1 25-1 25-9'), storedResult).scoreTexts).toEqual({
+    home: '3',
+    away: '0',
+  });
+});
+
 test('a new score alone is valid, with a warning that it removes the stored periods', () => {
   const { storedResult, draft } = openForm('football', {
     status: 'final',

@@ -75,9 +75,10 @@ export function setDraftPeriods(
       ? BLANK_SCORE_TEXTS
       : formatScoreTexts(getSportRules(game.sport).results.computeScore(scores, settings));
   const periodScores = enteredScores.slice(0, enteredScores.findLastIndex((score) => !isBlank(score)) + 1);
-  const isScoreDerived = [BLANK_SCORE_TEXTS, computeScoreTexts(draft.periodScores)].some((texts) =>
-    isSameJson(texts, draft.scoreTexts),
-  );
+  const derivedTexts = [BLANK_SCORE_TEXTS, computeScoreTexts(draft.periodScores)];
+  // A live score comes from its periods too, but leaves out the set in play.
+  if (game.periodScores.length > 0) derivedTexts.push(formatScoreTexts(getScorePair(game)));
+  const isScoreDerived = derivedTexts.some((texts) => isSameJson(texts, draft.scoreTexts));
   return { ...draft, periodScores, scoreTexts: isScoreDerived ? computeScoreTexts(periodScores) : draft.scoreTexts };
 }
 

@@ -3,6 +3,7 @@ import { hasScore } from '@homestand/domain/games/game';
 import { isGameDetail } from '@homestand/domain/games/gameDetail';
 import { canEditVideos } from '@homestand/domain/videos/video';
 import { LineScore } from '@/components/games/LineScore';
+import { GameStaffActions } from '@/components/results/GameStaffActions';
 import { GameVideos } from '@/components/videos/GameVideos';
 import { useCurrentUser } from '@/store/session';
 import { GameInformation } from './GameInformation';
@@ -30,6 +31,7 @@ export function GameSections({ game, playback, isWide, fallback }: GameSectionsP
         hasPoster={!isWide && !playback.playing}
         canEdit={canEditVideos(user, game)}
       />
+      <GameStaffActions game={game} />
       <Countdown game={game} />
       {isPreview && <GameInformation game={game} />}
       {!isPreview && game.league && <LineScore game={game} settings={game.league.settings} />}
