@@ -1,4 +1,3 @@
-import { STARTED_GAME_GRACE_MS } from '../following/agenda.ts';
 import { findKeyGames, isComingGame } from '../following/agenda.ts';
 import type { Game } from '../games/game.ts';
 
