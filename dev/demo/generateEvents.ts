@@ -39,7 +39,7 @@ function generateFootballPlay(
   if (sample < 0.0015) return { type: 'goal', variant: 'penalty', ...fields };
   if (sample < 0.014) return { type: 'goal', assistId: pickAssistId(outfield, player, random), ...fields };
   if (sample < 0.0145) return { type: 'goal', variant: 'ownGoal', ...fields };
-  if (sample < 0.035) {
+  if (sample < 0.04) {
     if (booked.has(player)) outfield.splice(outfield.indexOf(player), 1);
     booked.add(player);
     return { type: 'card', card: 'yellow', ...fields };

@@ -15,7 +15,7 @@ interface MatchdayList {
   matchdays: Matchday[];
   selectedIndex: number;
   selectMatchday: (index: number) => void;
-  /** The selected matchday's games, then each later matchday under its heading. */
+  /** The selected matchday's games, then each later matchday under its heading. Games in play come first. */
   items: MatchdayListItem[];
 }
 
@@ -30,7 +30,9 @@ export function useMatchdayList(games: Game[]): MatchdayList {
   const items = useMemo(
     () =>
       matchdays.slice(selectedIndex).flatMap((matchday, index): MatchdayListItem[] => {
-        const gameItems = matchday.games.map((game) => ({ type: 'game' as const, key: game.id, game }));
+        const gameItems = [...matchday.games]
+          .sort((first, second) => Number(second.status === 'live') - Number(first.status === 'live'))
+          .map((game) => ({ type: 'game' as const, key: game.id, game }));
         return index === 0
           ? gameItems
           : [{ type: 'heading', key: `heading:${matchday.key}`, ...describeMatchday(matchday, nowMs) }, ...gameItems];

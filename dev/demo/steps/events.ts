@@ -24,7 +24,7 @@ interface ScoredLeague {
 }
 
 const SCORED_LEAGUES: ScoredLeague[] = [
-  { sport: 'football', generateEvents: generateFootballEvents, playsLastMatchday: true, liveGameMinutes: [75, 25] },
+  { sport: 'football', generateEvents: generateFootballEvents, playsLastMatchday: true, liveGameMinutes: [80, 25] },
   { sport: 'basketball', generateEvents: generateBasketballEvents, playsLastMatchday: true, liveGameMinutes: [29] },
   { sport: 'volleyball', generateEvents: generateVolleyballEvents, playsLastMatchday: false, liveGameMinutes: [60] },
 ];

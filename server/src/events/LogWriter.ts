@@ -13,7 +13,7 @@ import type { Game } from '@homestand/domain/games/game';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { recordCorrectedResult, recordLiveResult } from './logResults.ts';
-import { findSnapshot, listAppliedEvents, listEventPlayers, updateLiveGame, upsertSnapshot } from './queries.ts';
+import { findSnapshot, listAppliedEvents, listEventPlayers, upsertSnapshot } from './queries.ts';
 import { loadScoringContext } from './scoringContext.ts';
 
 /** Applies events to one game in memory, then stores the state and the game's result. The caller stores the events. */

@@ -7,7 +7,6 @@ import { createResult, INITIAL_GAME_STATE, upsertByPlayerId, type GameState } fr
 import { UNTIMED_LIVE_STATUS } from '../../events/liveStatus.ts';
 import { describeAction } from '../../events/playerEvents.ts';
 import type { ScoringContext } from '../../events/scoringContext.ts';
-import type { StatLine } from '../../statistics/statLine.ts';
 import { buildScorecard } from './frames.ts';
 import { computeAbsentScore, computeHandicap, computeNightResult, getGameKey, type BowlerStats } from './night.ts';
 import { bowlingResultRules } from './results.ts';
