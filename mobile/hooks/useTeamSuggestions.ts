@@ -2,17 +2,16 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { followingApi } from '@homestand/domain/api/following';
 import { leaguesApi } from '@homestand/domain/api/leagues';
-import { findTeamDetail, type TeamDetail } from '@homestand/domain/teams/teamDetail';
+import type { ListedTeam } from '@homestand/domain/following/feed';
+import { findTeamDetail } from '@homestand/domain/teams/teamDetail';
 import { usePreferences } from '@/store/preferences';
 import { SEARCH_QUERY_OPTIONS, useApiQuery } from './useApiQuery';
 import { useDebouncedValue } from './useDebouncedValue';
 
-const SEARCH_DELAY_MS = 200;
-
 /** Teams of any league that match searchText. Without one, the chosen league's teams, which are available offline. */
-export function useTeamSuggestions(searchText: string): { query: UseQueryResult<unknown>; teams: TeamDetail[] } {
+export function useTeamSuggestions(searchText: string): { query: UseQueryResult<unknown>; teams: ListedTeam[] } {
   const leagueId = usePreferences((state) => state.leagueId) ?? '';
-  const debouncedText = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const debouncedText = useDebouncedValue(searchText.trim());
   const isSearch = debouncedText !== '' || leagueId === '';
   const searchQuery = useApiQuery(
     followingApi.searchTeams,

@@ -6,17 +6,18 @@ import type { Demo } from '../loadDemoData.ts';
 
 const OVERLAP_OFFSET_MS = 60 * 60_000;
 
-function getNextGame({ league, games }: DemoLeague): Game {
-  const game = games.find(({ matchday }) => matchday === NEXT_MATCHDAY);
+function getNextGame({ league, games }: DemoLeague, index: number): Game {
+  const game = games.filter(({ matchday }) => matchday === NEXT_MATCHDAY).at(index);
   if (!game) throw new Error(`League "${league.name}" has no game on matchday ${NEXT_MATCHDAY}`);
   return game;
 }
 
 /** The fan follows teams in three leagues. One game then moves to overlap another, which also puts an alert in the inbox. */
 export async function addFollows({ staff, fan, getLeague }: Demo): Promise<void> {
-  const footballGame = getNextGame(getLeague('football'));
-  const volleyballGame = getNextGame(getLeague('volleyball'));
-  const padelGame = getNextGame(getLeague('padel'));
+  // The matchday's first games are live, and its last ones are still scheduled.
+  const footballGame = getNextGame(getLeague('football'), 0);
+  const volleyballGame = getNextGame(getLeague('volleyball'), -1);
+  const padelGame = getNextGame(getLeague('padel'), -1);
   for (const { homeTeamId } of [footballGame, volleyballGame, padelGame]) {
     await fan.call(followingApi.followTeam, { params: { teamId: homeTeamId } });
   }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../common/limits.ts';
 import { createTextSchema, idSchema } from '../common/schemas.ts';
-import { followingFeedSchema } from '../following/feed.ts';
+import { followingFeedSchema, listedTeamSchema } from '../following/feed.ts';
 import {
   FOLLOW_LIMIT_MESSAGE,
   followSchema,
@@ -9,7 +9,6 @@ import {
   TEAM_ALERT_KINDS,
   teamAlertKindSchema,
 } from '../following/follows.ts';
-import { teamDetailSchema } from '../teams/teamDetail.ts';
 import { defineEndpoint } from './endpoint.ts';
 
 export const TEAM_SEARCH_LIMIT = 50;
@@ -60,7 +59,7 @@ export const followingApi = {
     path: '/teams',
     summary: `Find up to ${TEAM_SEARCH_LIMIT} teams of any public league by words of the team's, division's or league's name.`,
     query: z.object({ query: createTextSchema(LIMITS.nameLength).default('') }),
-    response: z.object({ teams: z.array(teamDetailSchema) }),
+    response: z.object({ teams: z.array(listedTeamSchema) }),
   }),
   getTeamCalendar: defineEndpoint({
     method: 'GET',

@@ -3,6 +3,9 @@ import { gameSchema } from '../games/game.ts';
 import { teamDetailSchema } from '../teams/teamDetail.ts';
 import { videoWithGameSchema } from '../videos/video.ts';
 
+export const listedTeamSchema = teamDetailSchema.omit({ standing: true });
+export type ListedTeam = z.infer<typeof listedTeamSchema>;
+
 const feedTeamSchema = teamDetailSchema.extend({
   gameMinutes: z.number().describe("The estimated length of the league's games"),
 });

@@ -96,5 +96,5 @@ export function FollowedTeamsRow(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.tight, paddingHorizontal: SPACING.inner },
-  badge: { position: 'absolute', bottom: -SPACING.tight - 2, borderWidth: 2, borderRadius: RADII.badge + 2 },
+  badge: { position: 'absolute', bottom: -SPACING.inner, borderWidth: 2, borderRadius: RADII.badge + 2 },
 });

@@ -52,7 +52,8 @@ export function buildFeedItems({ teams, games, videos }: FeedContent, nowMs: num
       key: game.id,
       game,
       caption: captionParts.filter(Boolean).join(' · '),
-      overlappingGames: overlapsByGameId.get(game.id) ?? [],
+      // Once a game is live it is too late to plan around it.
+      overlappingGames: game.status === 'live' ? [] : (overlapsByGameId.get(game.id) ?? []),
     };
   }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout, RADII, SPACING } from '@/constants/theme';
+import { layout, RADII } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -45,7 +45,7 @@ export function IconDisc({ icon }: { icon: IconName }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cell: { width: 72, gap: SPACING.tight },
+  cell: { width: 72, gap: 6 },
   caption: { flexDirection: 'row', justifyContent: 'center', gap: 3 },
   suffix: { flexShrink: 0 },
   disc: { width: DISC_SIZE, height: DISC_SIZE, borderRadius: RADII.full },

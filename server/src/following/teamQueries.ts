@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { TEAM_SEARCH_LIMIT } from '@homestand/domain/api/following';
+import type { ListedTeam } from '@homestand/domain/following/feed';
 import type { GameSettings } from '@homestand/domain/sports/gameSettings';
-import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
 import type { Database } from '../database/database.ts';
 import { buildSearchCondition } from '../database/fragments.ts';
 import { buildTeamVisibilityCondition } from './followQueries.ts';
@@ -28,7 +28,7 @@ export function listVisibleTeams(
   database: Database,
   teamIds: string[],
   userId: string | null,
-): Promise<(TeamDetail & { settings: GameSettings })[]> {
+): Promise<(ListedTeam & { settings: GameSettings })[]> {
   return database.queryRows(sql`
     SELECT ${TEAM_DETAIL_COLUMNS}, leagues.settings FROM ${TEAM_DETAIL_TABLES}
     WHERE teams.id = ANY(${teamIds}) AND ${buildTeamVisibilityCondition(userId)}
@@ -36,7 +36,7 @@ export function listVisibleTeams(
 }
 
 /** Teams that play this season. Those that match by their own name come first. */
-export function searchPublicTeams(database: Database, searchText: string): Promise<TeamDetail[]> {
+export function searchPublicTeams(database: Database, searchText: string): Promise<ListedTeam[]> {
   const names = sql`concat_ws(' ', teams.search_name, divisions.search_name, leagues.search_name)`;
   return database.queryRows(sql`
     SELECT ${TEAM_DETAIL_COLUMNS} FROM ${TEAM_DETAIL_TABLES}
