@@ -18,14 +18,20 @@ for (const sport of ['basketball', 'baseball', 'volleyball', 'padel', 'bowling']
 test('standings: football', async ({ openApp, demo }) => {
   const page = await openApp({ path: '/standings', leagueId: demo.getLeague('football').league.id, user: demo.fan });
   await getLegend(page).waitFor();
+  await page.getByRole('radio', { name: 'Premier' }).click();
   await captureScreen(page, 'standings');
-  await page.getByText('Form', { exact: true }).scrollIntoViewIfNeeded();
+  await page.getByRole('radio', { name: 'Form' }).click();
   await getLegend(page).evaluate((element) => element.scrollIntoView());
-  await captureScreen(page, 'standings-legend');
+  await captureScreen(page, 'standings-form');
   await getButton(page, 'Season so far').click();
   await getButton(page, 'Previous matchday').click();
   await getLegend(page).waitFor();
   await captureScreen(page, 'standings-history');
+  await page.restartApp('/games');
+  await getVisibleText(page, /^\d+-\d+-\d+$/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'standings-records');
   page.network.setOffline(true);
   await page.restartApp('/standings');
   await getOfflineBar(page).waitFor();

@@ -14,7 +14,7 @@ export interface ColumnLabel {
 /** How a sport's table is ranked and shown. */
 export interface StandingsFormat {
   primaryCriterion: 'points' | 'winPercentage' | 'wins';
-  /** The deciding columns come first, so that they need no scrolling. */
+  /** The primary criterion comes first. */
   columns: readonly ColumnKey[];
   /** Replaces labels that the sport's terms would give. */
   labels?: Partial<Record<ColumnKey, ColumnLabel>>;

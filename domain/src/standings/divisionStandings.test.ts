@@ -168,7 +168,7 @@ describe('default tiebreakers', () => {
       ],
       'game difference, +12 to +3',
     ],
-    ['bowling', [['A', 'B', 2, 2, parsePeriods('601-600 601-600 500-600')]], 'total pins, 1800 to 1702'],
+    ['bowling', [['A', 'B', 2, 2, parsePeriods('601-600 601-600 500-600')]], 'total pins, 1,800 to 1,702'],
   ])('%s', (sport, games, expectedText) => {
     const rows = buildRows('AB', games, { sport });
     expect(formatRanks(rows)).toBe('1B 2A');

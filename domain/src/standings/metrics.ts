@@ -8,12 +8,14 @@ export interface Metric {
   isLowerBetter?: boolean;
 }
 
+const numberFormat = new Intl.NumberFormat('en');
+
 export function formatNumber(value: number): string {
-  return String(value).replace('-', '−');
+  return numberFormat.format(value).replace('-', '−');
 }
 
 export function formatSignedNumber(value: number): string {
-  return value > 0 ? `+${value}` : formatNumber(value);
+  return (value > 0 ? '+' : '') + formatNumber(value);
 }
 
 function formatRatio(value: number, extraDigitCount: number): string {

@@ -26,7 +26,8 @@ function listFootnotes({ rows, adjustments }: DivisionStandings): string[] {
 interface DivisionTableProps {
   league: League;
   division: DivisionStandings;
-  title: string;
+  title?: string;
+  isFormView?: boolean;
   /** Dims a table that stands in for one that is loading. */
   isPlaceholder: boolean;
   canSettleTies?: boolean;
@@ -37,6 +38,7 @@ export function DivisionTable({
   league,
   division,
   title,
+  isFormView,
   isPlaceholder,
   canSettleTies,
 }: DivisionTableProps): ReactNode {
@@ -54,12 +56,15 @@ export function DivisionTable({
   return (
     <View aria-busy={isPlaceholder} style={[layout.stack, isPlaceholder && styles.placeholder]}>
       <Panel>
-        <Text role="heading" variant="heading" style={[layout.gutter, styles.title]}>
-          {title}
-        </Text>
+        {title !== undefined && (
+          <Text role="heading" variant="heading" style={[layout.gutter, styles.title]}>
+            {title}
+          </Text>
+        )}
         <StandingsTable
           config={league}
           division={division}
+          isFormView={isFormView}
           highlightedTeamIds={useMyTeamIds()}
           onTiePress={(teamId) => setTie({ teamId, isOpen: true })}
         />

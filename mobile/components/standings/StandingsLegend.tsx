@@ -67,5 +67,5 @@ export function StandingsLegend({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.tight },
   entry: { width: '50%', paddingRight: SPACING.inner },
-  symbol: { minWidth: 26, alignItems: 'center' },
+  symbol: { minWidth: 30, alignItems: 'center' },
 });

@@ -30,20 +30,17 @@ const VIEW_OPTIONS = [
   { value: 'overall', label: 'Overall' },
   { value: 'home', label: 'Home' },
   { value: 'away', label: 'Away' },
+  { value: 'form', label: 'Form' },
 ] as const;
 
-const TITLE_SUFFIXES: Record<StandingsView, string> = {
-  overall: '',
-  home: ' · at home',
-  away: ' · away',
-  live: ' · as it stands',
-};
+/** "form" is the overall table with the last five results in place of most columns. */
+type TableMode = StandingsView | 'form';
 
 export function StandingsTab({ league }: { league: LeagueDetail }): ReactNode {
   const { terms, statistics } = getSportRules(league.sport);
   const isStaff = isLeagueStaff(useCurrentUser(), league.id);
   const [chosenDivisionId, setChosenDivisionId] = useState<string>();
-  const [chosenView, setChosenView] = useState<StandingsView>('overall');
+  const [chosenView, setChosenView] = useState<TableMode>('overall');
 
   const options = league.divisions.map((item) => ({ value: item.id, label: getDivisionLabel(item, league.divisions) }));
   const myDivisionIds = useMyTeamIds().map((teamId) => league.teams.find(({ id }) => id === teamId)?.divisionId);
@@ -56,7 +53,7 @@ export function StandingsTab({ league }: { league: LeagueDetail }): ReactNode {
   const officialDivision = officialQuery.data?.divisions.find(isSelected);
   const liveGameCount = officialDivision?.liveGameIds.length ?? 0;
   const view = chosenView === 'live' && liveGameCount === 0 ? 'overall' : chosenView;
-  const query = useStandings(league.id, { view });
+  const query = useStandings(league.id, { view: view === 'form' ? 'overall' : view });
 
   return (
     <ScreenScrollView refresh={useRefresh(officialQuery)} contentContainerStyle={styles.content}>
@@ -88,8 +85,8 @@ export function StandingsTab({ league }: { league: LeagueDetail }): ReactNode {
         )}
       </View>
       {Boolean(officialDivision?.rows.length) && (
-        <PillSwitch<StandingsView>
-          label="Games counted"
+        <PillSwitch<TableMode>
+          label="View"
           options={VIEW_OPTIONS}
           value={view === 'live' ? 'overall' : view}
           onChange={setChosenView}
@@ -101,7 +98,7 @@ export function StandingsTab({ league }: { league: LeagueDetail }): ReactNode {
             icon="radio-outline"
             color="red"
             title="Live table"
-            subtitle={`${formatCount(liveGameCount, terms.game, terms.games)} in play`}
+            subtitle={`${formatCount(liveGameCount, terms.game, terms.games)} in play${view === 'live' ? ' · as it stands' : ''}`}
             value={view === 'live'}
             onChange={(isLive) => setChosenView(isLive ? 'live' : 'overall')}
           />
@@ -116,7 +113,8 @@ export function StandingsTab({ league }: { league: LeagueDetail }): ReactNode {
                 key={division.divisionId}
                 league={league}
                 division={division}
-                title={option.label + TITLE_SUFFIXES[view]}
+                title={options.length === 1 ? option.label : undefined}
+                isFormView={view === 'form'}
                 isPlaceholder={query.isPlaceholderData}
                 canSettleTies={isStaff && view === 'overall'}
               />

@@ -25,13 +25,16 @@ interface TableRow extends StandingsRow {
   hasAdjustment: boolean;
 }
 
+/** Leaves room for a win percentage and five badges at 320 wide. */
+const FORM_VIEW_LEADING_WIDTH = 136;
+
 const FORM_COLUMN: DataColumn<TableRow> = {
   key: 'form',
   heading: 'Form',
   title: 'form',
-  width: 118,
+  width: 110,
   getText: (row) => row.form.join(' '),
-  renderCell: (row) => <FormBadges form={row.form} />,
+  renderCell: (row) => (row.form.length > 0 ? <FormBadges form={row.form} /> : <Text color="tertiary">–</Text>),
 };
 
 function getStatusText({ liveScore, withdrawalMode }: TableRow): string | null {
@@ -77,11 +80,19 @@ function TeamCell({ row }: { row: TableRow }): ReactNode {
 interface StandingsTableProps {
   config: StandingsConfig;
   division: DivisionStandings;
+  /** Shows only the ranking column and the form. */
+  isFormView?: boolean;
   highlightedTeamIds: readonly string[];
   onTiePress: (teamId: string) => void;
 }
 
-export function StandingsTable({ config, division, highlightedTeamIds, onTiePress }: StandingsTableProps): ReactNode {
+export function StandingsTable({
+  config,
+  division,
+  isFormView,
+  highlightedTeamIds,
+  onTiePress,
+}: StandingsTableProps): ReactNode {
   const styles = useStyles();
   const rows = division.rows.map((row, index): TableRow => ({
     ...row,
@@ -98,12 +109,12 @@ export function StandingsTable({ config, division, highlightedTeamIds, onTiePres
       getRowKey={(row) => row.teamId}
       leadingColumn={{
         heading: 'Team',
-        width: leadingWidth,
+        width: isFormView ? FORM_VIEW_LEADING_WIDTH : leadingWidth,
         getText: describeTeam,
         renderCell: (row) => <TeamCell row={row} />,
       }}
-      columns={rows.some((row) => row.form.length > 0) ? [...columns, FORM_COLUMN] : columns}
-      rowHeight={58}
+      columns={[...(isFormView ? columns.slice(0, 1) : columns), FORM_COLUMN]}
+      rowHeight={rows.some(getStatusText) ? 64 : 56}
       animatesOrder={rows.some((row) => row.liveScore)}
       onRowPress={(row) => openTeam(row.teamId)}
       isRowHighlighted={(row) => highlightedTeamIds.includes(row.teamId)}

@@ -2,6 +2,6 @@ import type { StandingsFormat } from '../../standings/StandingsFormat.ts';
 
 export const footballStandings: StandingsFormat = {
   primaryCriterion: 'points',
-  columns: ['points', 'gamesPlayed', 'scoreDifference', 'wins', 'draws', 'losses', 'scoreFor', 'scoreAgainst'],
+  columns: ['points', 'gamesPlayed', 'wins', 'draws', 'losses', 'scoreDifference', 'scoreFor', 'scoreAgainst'],
   hasRegularDraws: true,
 };
