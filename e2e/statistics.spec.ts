@@ -36,6 +36,7 @@ test('staff create a statistic across two teams, correct it and delete it', asyn
   });
   const page = await openApp({ leagueId: league.id, user: staff, path: `/league/${league.id}/leaders` });
   await getButton(page, 'New statistic').click();
+  // An untouched form closes without a question.
   await getInput(page, 'Ana').focus();
   await getButton(page, 'Back').click();
   await getButton(page, 'New statistic').click();

@@ -89,8 +89,9 @@ export interface CountLimit {
 export function checkCountLimits(counts: StatCounts, limits: readonly CountLimit[]): FieldErrors {
   const fieldErrors: FieldErrors = {};
   for (const { parts, whole, message } of limits) {
+    if (parts.some((part) => part in fieldErrors)) continue;
     const key = parts.find((part) => counts[part]);
-    if (key && sumCounts([counts], ...parts) > (counts[whole] ?? 0)) fieldErrors[key] ??= message;
+    if (key && sumCounts([counts], ...parts) > (counts[whole] ?? 0)) fieldErrors[key] = message;
   }
   return fieldErrors;
 }

@@ -28,9 +28,9 @@ export function removeFromGroup(statLines: readonly StatLine[], playerId: string
   });
 }
 
-/** "2 G · 1 A". Empty when every count of the group is zero. */
+/** "G 2 · A 1". Empty when every count of the group is zero. */
 export function summarizeCounts(counts: StatCounts, group: StatGroup): string {
   return group.fields
-    .flatMap(({ key, abbreviation, formatValue }) => (counts[key] ? `${formatValue(counts[key])} ${abbreviation}` : []))
+    .flatMap(({ key, abbreviation, formatValue }) => (counts[key] ? `${abbreviation} ${formatValue(counts[key])}` : []))
     .join(' · ');
 }

@@ -95,7 +95,7 @@ test.each([
   ['football', { yellowCards: 3, redCards: 1 }, 'yellowCards', 'at most 2'],
   ['football', { yellowCards: 2 }, 'redCards', 'second yellow'],
   ['basketball', { points: 5, threePointers: 2 }, 'points', 'at least 6'],
-  ['baseball', { atBats: 2, hits: 3 }, 'hits', "Hits can't be more than at-bats."],
+  ['baseball', { atBats: 2, hits: 3, strikeouts: 1 }, 'hits', "Hits can't be more than at-bats."],
   ['baseball', { atBats: 2, hits: 1, strikeouts: 2 }, 'strikeouts', 'at-bats'],
   ['baseball', { atBats: 4, hits: 1, doubles: 1, triples: 1 }, 'doubles', 'more than hits'],
   ['softball', { runsAllowed: 1, earnedRuns: 2 }, 'earnedRuns', 'runs allowed'],

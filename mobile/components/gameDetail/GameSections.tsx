@@ -4,6 +4,7 @@ import { isGameDetail } from '@homestand/domain/games/gameDetail';
 import { canEditVideos } from '@homestand/domain/videos/video';
 import { LineScore } from '@/components/games/LineScore';
 import { GameStaffActions } from '@/components/results/GameStaffActions';
+import { BoxScore } from '@/components/statistics/BoxScore';
 import { GameVideos } from '@/components/videos/GameVideos';
 import { useCurrentUser } from '@/store/session';
 import { GameInformation } from './GameInformation';
@@ -39,6 +40,7 @@ export function GameSections({ game, playback, isWide, fallback }: GameSectionsP
         <>
           {isPreview && <SeasonComparison game={game} />}
           <Timeline game={game} playback={playback} />
+          <BoxScore boxScore={game.boxScore} />
           <TablePositions game={game} />
           <RecentResults game={game} />
           <HeadToHead game={game} />

@@ -7,11 +7,14 @@ import type { LeadersLocation } from '@homestand/domain/statistics/leadersPath';
 import { isLeagueStaff } from '@homestand/domain/users/user';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
+import { Chip } from '@/components/ui/Chip';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
+import { HorizontalRow } from '@/components/ui/HorizontalRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SelectorStrip } from '@/components/ui/SelectorStrip';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
 import { useLeague } from '@/hooks/useLeague';
 import { useRefresh } from '@/hooks/useRefresh';
@@ -20,6 +23,8 @@ import { openLeaders, openStatisticForm } from '@/services/leaders';
 import { useCurrentUser } from '@/store/session';
 import { LeaderTables } from './LeaderTables';
 import { SeasonStrip, StageSwitch } from './StatFilters';
+
+const MAX_TABLES_WITHOUT_INDEX = 3;
 
 /** The URL holds the filters, so that it can be shared. */
 function updateLocation(changes: LeadersLocation): void {
@@ -60,9 +65,14 @@ function LeagueLeaders({ league, location, onEditStatistic }: LeagueLeadersProps
     action: onEditStatistic && { label: 'Create a statistic', onPress: () => onEditStatistic() },
   };
 
+  // Staff also see an empty manual statistic, so that they can fill it in.
+  const tables =
+    query.data?.tables.filter(({ rowCount }) => rowCount > 0 || location.statistic || onEditStatistic) ?? [];
+  const openTable = (statistic: string): void => openLeaders(league.id, { ...location, statistic });
+
   function getAction({ key, isManual, rowCount }: LeaderTable): { label: string; onPress: () => void } | null {
     if (!location.statistic && rowCount > 0) {
-      return { label: 'See all', onPress: () => openLeaders(league.id, { ...location, statistic: key }) };
+      return { label: 'See all', onPress: () => openTable(key) };
     }
     return isManual && onEditStatistic ? { label: 'Edit', onPress: () => onEditStatistic(key) } : null;
   }
@@ -70,7 +80,7 @@ function LeagueLeaders({ league, location, onEditStatistic }: LeagueLeadersProps
   return (
     <LeaderTables
       refresh={useRefresh(query)}
-      tables={query.data?.tables.filter(({ rowCount }) => rowCount > 0 || location.statistic || onEditStatistic) ?? []}
+      tables={tables}
       getAction={getAction}
       header={
         <View style={layout.tightStack}>
@@ -88,6 +98,13 @@ function LeagueLeaders({ league, location, onEditStatistic }: LeagueLeadersProps
             />
           )}
           <StageSwitch selection={query.data} onChange={(stage) => updateLocation({ stage })} />
+          {tables.length > MAX_TABLES_WITHOUT_INDEX && (
+            <HorizontalRow>
+              {tables.map(({ key, label }) => (
+                <Chip key={key} label={label} onPress={() => openTable(key)} />
+              ))}
+            </HorizontalRow>
+          )}
         </View>
       }
       emptyState={
@@ -107,9 +124,20 @@ export function LeadersScreen({ leagueId, location }: { leagueId: string; locati
   const createButton = editStatistic && !location.statistic && (
     <IconButton icon="add" label="New statistic" onPress={() => editStatistic()} />
   );
+  const leagueQuery = useLeague(leagueId, seasonId);
+  const title = (
+    <>
+      <Text role="heading" variant="heading" align="center">
+        Leaders
+      </Text>
+      <Text variant="caption" color="secondary" align="center" numberOfLines={1}>
+        {leagueQuery.data?.name}
+      </Text>
+    </>
+  );
   return (
-    <Screen header={<Header title="Leaders" actions={createButton} />}>
-      <QueryBoundary query={useLeague(leagueId, seasonId)} notFound={{ title: 'League not found' }}>
+    <Screen header={<Header title={title} actions={createButton} />}>
+      <QueryBoundary query={leagueQuery} notFound={{ title: 'League not found' }}>
         {(league) => <LeagueLeaders league={league} location={location} onEditStatistic={editStatistic} />}
       </QueryBoundary>
     </Screen>

@@ -1,21 +1,38 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Player, TeamSummary } from '@homestand/domain/teams/team';
 import { Crest } from '@/components/teams/Crest';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
+import { SkeletonBlock, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { layout, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { layout, MAX_CONTENT_WIDTH, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import { openTeam } from '@/services/navigation';
+
+const PHOTO_SIZE = 128;
+
+export function PlayerHeaderSkeleton(): ReactNode {
+  const cardWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SPACING.gutter;
+  return (
+    <SkeletonGroup count={1}>
+      <View style={[layout.center, layout.sections, useStyles().skeleton]}>
+        <SkeletonBlock width={PHOTO_SIZE} height={PHOTO_SIZE} radius={RADII.full} />
+        <SkeletonBlock width={200} height={24} />
+        <SkeletonBlock width={130} />
+        <SkeletonBlock width={cardWidth} height={68} radius={RADII.card} />
+      </View>
+    </SkeletonGroup>
+  );
+}
 
 export function PlayerHeader({ player, team }: { player: Player; team: TeamSummary | null }): ReactNode {
   const styles = useStyles();
   return (
     <View style={layout.center}>
       <View style={[styles.ring, team && { borderColor: team.color }]}>
-        <Avatar person={player} size={128} />
+        <Avatar person={player} size={PHOTO_SIZE} />
       </View>
       {player.number !== null && (
         <View style={styles.numberBadge}>
@@ -43,6 +60,7 @@ export function PlayerHeader({ player, team }: { player: Player; team: TeamSumma
 }
 
 const useStyles = createStyleHook((colors) => ({
+  skeleton: { paddingTop: SPACING.section },
   ring: { padding: SPACING.tight, borderWidth: 2, borderColor: colors.primary, borderRadius: RADII.full },
   numberBadge: {
     marginTop: -SPACING.gutter,

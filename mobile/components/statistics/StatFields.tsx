@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FieldErrors } from '@homestand/domain/api/errors';
+import { groupBy } from '@homestand/domain/common/collections';
 import type { StatCounts, StatField } from '@homestand/domain/statistics/StatisticsRules';
 import { FieldError } from '@/components/forms/Field';
 import { Input } from '@/components/forms/Input';
@@ -57,45 +58,57 @@ export function StatFields({ playerName, fields, counts, fieldErrors, onChange }
   const [showsAllFields, setShowsAllFields] = useState(fields.some(({ key, isOptional }) => isOptional && counts[key]));
   const shownFields = fields.filter(({ isOptional }) => showsAllFields || !isOptional);
   const usesSteppers = fields.every(({ maximum }) => maximum <= MAX_STEPPER_VALUE);
-  const cellStyle = usesSteppers ? styles.stepperCell : styles.inputCell;
-  return (
-    <View style={[layout.tightStack, styles.container]}>
-      <View style={styles.grid}>
-        {shownFields.map((field) => {
-          const controlProps = {
-            label: `${field.label}, ${playerName}`,
-            value: counts[field.key] ?? 0,
-            onChange: (value: number): void => onChange({ [field.key]: value }),
-          };
-          const isInvalid = field.key in fieldErrors;
-          return (
-            <View key={field.key} style={cellStyle}>
-              <Text variant="caption" color={isInvalid ? 'red' : 'secondary'}>
-                {field.label}
-              </Text>
-              {usesSteppers ? (
-                <Stepper {...controlProps} minimum={0} maximum={field.maximum} />
-              ) : (
-                <StatInput {...controlProps} field={field} isInvalid={isInvalid} />
-              )}
-            </View>
-          );
-        })}
-        {shownFields.length < fields.length && (
-          <Button variant="text" label="More" onPress={() => setShowsAllFields(true)} />
+  const columnCount = usesSteppers ? 2 : 3;
+  const gridRows = groupBy(shownFields, (field) => Math.floor(shownFields.indexOf(field) / columnCount));
+
+  function renderField(field: StatField): ReactNode {
+    const controlProps = {
+      label: `${field.label}, ${playerName}`,
+      value: counts[field.key] ?? 0,
+      onChange: (value: number): void => onChange({ [field.key]: value }),
+    };
+    const isInvalid = field.key in fieldErrors;
+    return (
+      <View key={field.key} style={usesSteppers ? styles.stepperCell : styles.inputCell}>
+        <Text variant="caption" color={isInvalid ? 'red' : 'secondary'}>
+          {field.label}
+        </Text>
+        {usesSteppers ? (
+          <Stepper {...controlProps} minimum={0} maximum={field.maximum} />
+        ) : (
+          <StatInput {...controlProps} field={field} isInvalid={isInvalid} />
         )}
       </View>
-      {Object.entries(fieldErrors).map(([key, message]) => (
-        <FieldError key={key} message={message} />
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      {[...gridRows].map(([rowIndex, rowFields]) => (
+        <View key={rowIndex} style={layout.tightStack}>
+          <View style={styles.gridRow}>{rowFields.map(renderField)}</View>
+          {rowFields.map(({ key }) => (
+            <FieldError key={key} message={fieldErrors[key]} />
+          ))}
+        </View>
       ))}
+      {shownFields.length < fields.length && (
+        <Button
+          variant="text"
+          label="More statistics"
+          onPress={() => setShowsAllFields(true)}
+          style={styles.moreButton}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: SPACING.inner },
-  stepperCell: { width: '48%', alignItems: 'flex-start', gap: 2 },
-  inputCell: { width: '31%', gap: 2 },
+  container: { gap: SPACING.inner, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
+  gridRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.inner },
+  stepperCell: { flex: 1, alignItems: 'center', gap: 2 },
+  inputCell: { width: '31.5%', gap: 2 },
+  moreButton: { marginTop: -SPACING.inner, marginBottom: -SPACING.gutter },
   input: { minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.tight, textAlign: 'center' },
 });

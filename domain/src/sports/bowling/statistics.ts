@@ -32,10 +32,10 @@ const markFields = [
 ];
 
 // A box score adds an absent bowler's score too, since it counts for the team.
-const series = defineTotal('series', 'Series', 'Pins', {
+const series = defineTotal('series', 'Series', 'SER', {
   getValue: (nights) => sumBy(nights, (counts) => sumBowledPins({ ...counts, isAbsent: 0 })),
 });
-const handicapSeries = defineTotal('handicapSeries', 'Series with handicap', 'Total', {
+const handicapSeries = defineTotal('handicapSeries', 'Series with handicap', 'TOT', {
   getValue: (nights, settings) =>
     sumPeriodScores(computeNightResult({ home: nights, away: [] }, settings).periodScores)[0],
 });
@@ -43,7 +43,7 @@ const handicapSeries = defineTotal('handicapSeries', 'Series with handicap', 'To
 const average = defineTotal('average', 'Average', 'AVG', { isRate: true, getValue: getSeasonAverage });
 const highGame = defineMaximum('highGame', 'High game', 'HG', (counts) => Math.max(0, ...getBowledGames(counts)));
 const highSeries = defineMaximum('highSeries', 'High series', 'HS', sumBowledPins);
-const totalPins = defineTotal('pins', 'Total pins', 'Pins', { getValue: (nights) => sumBy(nights, sumBowledPins) });
+const totalPins = defineTotal('pins', 'Total pins', 'PINS', { getValue: (nights) => sumBy(nights, sumBowledPins) });
 const currentHandicap = defineTotal('currentHandicap', 'Handicap', 'HCP', {
   isOptional: true,
   getValue: (nights, settings) => computeHandicap(getSeasonAverage(nights), settings),
@@ -75,7 +75,7 @@ export const bowlingStatistics: StatisticsRules = {
   teamStatistics: [
     defineTotal('scoreFor', 'Points won', 'PW'),
     defineTotal('scoreAgainst', 'Points lost', 'PL'),
-    defineTotal('teamPins', 'Total pins', 'Pins'),
+    defineTotal('teamPins', 'Total pins', 'PINS'),
     defineTotal('teamAverage', 'Pins per game', 'AVG', {
       getValue: (nights) => computeAverage(sumCounts(nights, 'teamPins'), sumCounts(nights, 'teamGameCount')),
     }),
