@@ -12,6 +12,7 @@ import { addProfiles } from './steps/profiles.ts';
 import { addResults } from './steps/results.ts';
 import { addTableSettings } from './steps/tableSettings.ts';
 import { addTeamLogos, addTeamMembers } from './steps/teams.ts';
+import { addVideos } from './steps/videos.ts';
 
 export interface Demo {
   backend: Backend;
@@ -31,6 +32,7 @@ const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [
   addTeamMembers,
   addFollows,
   addManualStatistics,
+  addVideos,
 ];
 
 /** Fills an empty database through the public API, with dates relative to today. */

@@ -12,6 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { SkeletonBlock, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Card, TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
+import { VideoBadge } from '@/components/videos/VideoBadge';
 import { HAIRLINE, layout, RADII, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import { useStartLabels } from '@/hooks/useStartLabels';
@@ -45,7 +46,9 @@ function SideRow({ game, side }: { game: Game; side: Side }): ReactNode {
 export function useGameLabel(game: Game): string {
   const start = useStartLabels(game);
   const status = game.status === 'scheduled' ? [start?.date, start?.time] : [getStatusLabel(game), getResultNote(game)];
-  return [formatMatchup(game), ...status, game.venue?.name, game.venue?.note].filter(Boolean).join(', ');
+  return [formatMatchup(game), ...status, game.venue?.name, game.venue?.note, game.videoIds.length > 0 && 'has video']
+    .filter(Boolean)
+    .join(', ');
 }
 
 interface GameCardProps {
@@ -58,6 +61,7 @@ interface GameCardProps {
 export const GameCard = memo(function GameCard({ game, caption }: GameCardProps): ReactNode {
   const styles = useStyles();
   const label = useGameLabel(game);
+  const hasVideo = game.videoIds.length > 0;
   return (
     <TouchableCard aria-label={label} onPress={() => openGame(game.id)} style={styles.card}>
       {Boolean(caption) && (
@@ -75,7 +79,12 @@ export const GameCard = memo(function GameCard({ game, caption }: GameCardProps)
           <GameStatus game={game} />
         </View>
       </View>
-      {game.venue && <VenueLine venue={game.venue} />}
+      {(game.venue !== null || hasVideo) && (
+        <View style={styles.footer}>
+          <View style={layout.fill}>{game.venue && <VenueLine venue={game.venue} />}</View>
+          {hasVideo && <VideoBadge />}
+        </View>
+      )}
     </TouchableCard>
   );
 });
@@ -102,6 +111,7 @@ export function GameCardSkeletons({ count = 5 }: { count?: number }): ReactNode 
 const useStyles = createStyleHook((colors) => ({
   card: { gap: 6, paddingVertical: 10 },
   body: { flexDirection: 'row' },
+  footer: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.inner, paddingRight: SPACING.tight },
   side: { minHeight: 28 },
   winnerMark: { width: 12, marginLeft: -SPACING.tight, marginRight: -2 },
   status: {
