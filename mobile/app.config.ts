@@ -80,7 +80,7 @@ export default function createConfig(): ExpoConfig {
       [
         'expo-image-picker',
         {
-          cameraPermission: 'Homestand uses the camera to photograph score sheets and to take photos for stories.',
+          cameraPermission: 'Homestand uses the camera to photograph score sheets, logos and players, and for stories.',
           photosPermission: 'Homestand uses the photos you choose for score sheets, stories, logos and players.',
           microphonePermission: false,
         },
