@@ -2,14 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/ui/Button';
 import { ScreenScrollView } from '@/components/ui/Lists';
-import { QueryBoundary, QueryError } from '@/components/ui/QueryBoundary';
+import { Notice } from '@/components/ui/Notice';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { layout, RADII, SPACING } from '@/constants/theme';
 import { useDefaultLeague } from '@/hooks/useDefaultLeague';
 import { useGame } from '@/hooks/useGame';
 import { usePlayback } from '@/hooks/usePlayback';
 import { useRefresh } from '@/hooks/useRefresh';
+import { getErrorMessage } from '@/services/errorMessages';
 import { GameHeader } from './GameHeader';
 import { GameSections } from './GameSections';
 import { PinnedScore } from './PinnedScore';
@@ -47,6 +50,7 @@ export function GameDetailScreen({ gameId, initialGameVideoId }: GameDetailScree
   const playback = usePlayback(query.data, initialGameVideoId);
   const isWide = useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH;
   useDefaultLeague(query.data?.leagueId);
+  const retryButton = <Button variant="text" label="Try again" onPress={() => void query.refetch()} />;
   return (
     <Screen header={query.data ? <GameHeader game={query.data} /> : <Header title="Game" />}>
       <QueryBoundary query={query} skeleton={<GameSkeleton />} notFound={{ title: 'Game not found' }}>
@@ -58,7 +62,13 @@ export function GameDetailScreen({ gameId, initialGameVideoId }: GameDetailScree
                 game={game}
                 playback={playback}
                 isWide={isWide}
-                fallback={query.error ? <QueryError query={query} /> : <SkeletonRows count={4} />}
+                fallback={
+                  query.error ? (
+                    <Notice message={getErrorMessage(query.error)} action={retryButton} />
+                  ) : (
+                    <SkeletonRows count={4} />
+                  )
+                }
               />
             </ScreenScrollView>
           </>

@@ -17,7 +17,7 @@ import { useStartLabels } from '@/hooks/useStartLabels';
 import { openGame } from '@/services/navigation';
 import { ProportionBar } from './ProportionBar';
 
-interface MirroredRowProps {
+interface TallyRowProps {
   game: GameDetail;
   label: string;
   getValue: (side: Side) => string;
@@ -26,7 +26,7 @@ interface MirroredRowProps {
 }
 
 /** Each team keeps its side of the score block, wherever a meeting was played. */
-function MirroredRow({ game, label, getValue, losingSide, onPress }: MirroredRowProps): ReactNode {
+function TallyRow({ game, label, getValue, losingSide, onPress }: TallyRowProps): ReactNode {
   const { sideOrder } = getSportRules(game.sport);
   const [left, right] = sideOrder.map((side, index) => (
     <View key={side} style={[layout.row, layout.fill, index === 1 && styles.reversed]}>
@@ -55,7 +55,7 @@ function MirroredRow({ game, label, getValue, losingSide, onPress }: MirroredRow
 
 function MeetingRow({ game, meeting }: { game: GameDetail; meeting: PastResult }): ReactNode {
   return (
-    <MirroredRow
+    <TallyRow
       game={game}
       label={useStartLabels(meeting)?.date ?? ''}
       getValue={(side) => String(side === 'home' ? meeting.scoreFor : meeting.scoreAgainst)}
@@ -87,7 +87,7 @@ export function HeadToHead({ game }: { game: GameDetail }): ReactNode {
       <Panel>
         <SeparatedRows>
           <View>
-            <MirroredRow
+            <TallyRow
               game={game}
               label={draws > 0 ? formatCount(draws, 'draw') : ''}
               getValue={(side) => formatCount(winsBySide[side], 'win')}

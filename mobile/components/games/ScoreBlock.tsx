@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { BySide, Side } from '@homestand/domain/common/sides';
 import { hasScore, type Game } from '@homestand/domain/games/game';
 import { formatMatchup, hasLost } from '@homestand/domain/games/gameLabels';
@@ -13,6 +13,7 @@ import { GameStatus } from './GameStatus';
 
 /** The block is pinned on most screens, so its text must not grow to fill them. */
 const MAX_FONT_SCALE = 1.3;
+const MIN_WIDTH_FOR_LARGE_NAMES = 360;
 
 interface ScoreBlockProps {
   game: Game;
@@ -27,6 +28,7 @@ interface ScoreBlockProps {
 
 function TeamColumn({ game, side, captions, isCompact, onTeamPress }: ScoreBlockProps & { side: Side }): ReactNode {
   const team = game[`${side}Team`];
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_NAMES;
   const caption = isCompact ? undefined : captions?.[side];
   const textProps = { align: 'center', maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
   const content = (
@@ -34,7 +36,7 @@ function TeamColumn({ game, side, captions, isCompact, onTeamPress }: ScoreBlock
       <Crest owner={team} size={isCompact ? 28 : 50} />
       <TeamName
         name={team.name}
-        variant={isCompact ? 'caption' : 'body'}
+        variant={isCompact || isNarrow ? 'caption' : 'body'}
         numberOfLines={isCompact ? 1 : 2}
         {...textProps}
       />

@@ -3,10 +3,10 @@ import type { GameDetail } from '@homestand/domain/games/gameDetail';
 import { canEditVideos, type Video } from '@homestand/domain/videos/video';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
+import { AccessBoundary } from '@/components/ui/AccessBoundary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useGameDetail } from '@/hooks/useGame';
-import { useCurrentUser } from '@/store/session';
 
 interface VideoEditorScreenProps {
   gameId: string;
@@ -16,21 +16,17 @@ interface VideoEditorScreenProps {
 
 /** The frame of the screens on which staff and captains change a game's videos. */
 export function VideoEditorScreen({ gameId, title, children }: VideoEditorScreenProps): ReactNode {
-  const user = useCurrentUser();
   return (
     <Screen avoidsKeyboard header={<Header title={title} />}>
       <QueryBoundary query={useGameDetail(gameId)} notFound={{ title: 'Game not found' }}>
-        {(game) =>
-          canEditVideos(user, game) ? (
-            children(game)
-          ) : (
-            <EmptyState
-              icon="lock-closed-outline"
-              title="No access"
-              message="Sign in as league staff or as one of the two captains to change videos."
-            />
-          )
-        }
+        {(game) => (
+          <AccessBoundary
+            isAllowed={(user) => canEditVideos(user, game)}
+            message="Only league staff and the two captains can change videos."
+          >
+            {children(game)}
+          </AccessBoundary>
+        )}
       </QueryBoundary>
     </Screen>
   );
