@@ -16,8 +16,10 @@ const BREAK_MINUTES = 5;
 
 async function addRecordings(staff: ApiClient, { settings }: League, game: Game): Promise<void> {
   const params = { gameId: game.id };
-  const title = `${game.homeTeam.name} v ${game.awayTeam.name}: the best moments`;
-  await staff.call(videosApi.addVideo, { params, body: { url: SINTEL_ID, kind: 'highlights', title } });
+  await staff.call(videosApi.addVideo, {
+    params,
+    body: { url: SINTEL_ID, kind: 'highlights', title: 'All the best moments' },
+  });
   const { id } = await staff.call(videosApi.addVideo, { params, body: { url: BIG_BUCK_BUNNY_ID } });
   const periodStartSeconds = Array.from(
     { length: settings.periodCount },

@@ -19,7 +19,9 @@ function formatCompetition({ sport, league, roundName, matchday }: PartialGameDe
 }
 
 function formatStanding(game: PartialGameDetail, side: Side): string | undefined {
-  const standing = game.standings?.[side];
+  // A blank line holds the space while the detail loads.
+  if (!game.standings) return '\u00a0';
+  const standing = game.standings[side];
   return standing?.gamesPlayed ? `${formatOrdinal(standing.rank)} · ${standing.record}` : undefined;
 }
 

@@ -13,7 +13,7 @@ import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { Panel } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { layout, RADII, SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
 import { openGame } from '@/services/navigation';
 
@@ -26,15 +26,10 @@ function ResultCell({ gameId, opponent, isHome, result, scoreFor, scoreAgainst }
       onPress={() => openGame(gameId)}
       style={styles.cell}
     >
-      <View style={layout.tightRow}>
-        <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.2}>
-          {letter}
-        </Text>
-        <Crest owner={opponent} size={28} />
-      </View>
+      <Crest owner={opponent} size={28} />
       <View style={[styles.score, { backgroundColor: useColors()[color] }]}>
         <Text variant="captionStrong" color="page" align="center" maxFontSizeMultiplier={1.2}>
-          {score}
+          {`${letter} ${score}`}
         </Text>
       </View>
     </Touchable>

@@ -25,7 +25,7 @@ const SYMBOLS: Record<TimelineKind, { name: IconName; color?: ColorRole } | { ca
   score: null,
   foul: { name: 'hand-left-outline', color: 'orange' },
   play: null,
-  periodEnd: { name: 'flag-outline', color: 'secondary' },
+  periodEnd: null,
   ending: { name: 'trophy-outline', color: 'gold' },
 };
 
@@ -56,6 +56,13 @@ export function TimelineRow({ game, entry, control }: TimelineRowProps): ReactNo
   const { timeLabel, title, detail, isKeyEvent } = entry;
   const team = entry.side && game[`${entry.side}Team`];
   const score = entry.score && formatTimelineScore(game, entry.score);
+  if (entry.kind === 'periodEnd') {
+    return (
+      <Text variant="bodyStrong" color="secondary" align="center" style={styles.divider}>
+        {[title, detail, score].filter(Boolean).join('  ·  ')}
+      </Text>
+    );
+  }
   return (
     <View style={styles.row}>
       <View
@@ -93,6 +100,7 @@ export function TimelineRow({ game, entry, control }: TimelineRowProps): ReactNo
 const useStyles = createStyleHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: { flex: 1, minHeight: 48, paddingVertical: 6, paddingHorizontal: SPACING.gutter },
+  divider: { padding: SPACING.inner },
   control: { marginLeft: -SPACING.inner },
   time: { minWidth: 32 },
   card: { width: 11, height: 15, borderRadius: 2, borderWidth: HAIRLINE, borderColor: colors.outline },

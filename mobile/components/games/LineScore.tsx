@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { sumBy } from '@homestand/domain/common/collections';
 import type { Side } from '@homestand/domain/common/sides';
 import type { Game } from '@homestand/domain/games/game';
@@ -10,18 +10,22 @@ import { Crest } from '@/components/teams/Crest';
 import { TeamName } from '@/components/teams/TeamName';
 import { DataTable, type DataColumn } from '@/components/ui/DataTable';
 import { Panel } from '@/components/ui/Surfaces';
-import { layout, SPACING } from '@/constants/theme';
+import { layout, MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 
-/** Above this total width of the score columns, the narrowest phone has room for a crest and no name. */
-const MAX_WIDTH_BESIDE_NAMES = 190;
+/** The least width for a crest with a name, and for a crest alone. */
+const NAME_COLUMN_WIDTH = 104;
+const CREST_COLUMN_WIDTH = 44;
+/** The screen's gutters and the table's borders and padding. */
+const INSET_WIDTH = 36;
+const PREFERRED_COLUMN_WIDTH = 30;
 
-function convertColumn({ label, name, isTotal, values, winner }: LineScoreColumn): DataColumn<Side> {
+function convertColumn({ label, name, isTotal, values, winner }: LineScoreColumn, minWidth: number): DataColumn<Side> {
   const characterCount = Math.max(label.length, values.home.length, values.away.length);
   return {
     key: name,
     heading: label,
     title: name,
-    width: 16 + characterCount * 8,
+    width: Math.max(minWidth, 12 + characterCount * 8),
     isEmphasized: isTotal,
     getText: (side) => values[side],
     getColor: (side) => (winner === null || winner === side ? 'primary' : 'tertiary'),
@@ -30,9 +34,16 @@ function convertColumn({ label, name, isTotal, values, winner }: LineScoreColumn
 
 /** The score by period with the sport's totals: innings, quarters, halves, sets or bowling games. */
 export function LineScore({ game, settings }: { game: Game; settings: GameSettings }): ReactNode {
-  const columns = buildLineScore(game, settings).columns.map(convertColumn);
-  if (columns.length === 0) return null;
-  const hasNames = sumBy(columns, (column) => column.width) <= MAX_WIDTH_BESIDE_NAMES;
+  const availableWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - INSET_WIDTH;
+  const lineScore = buildLineScore(game, settings);
+  if (lineScore.columns.length === 0) return null;
+  // Columns narrow before the table scrolls, so nine innings fit a small phone.
+  const minWidth = Math.min(
+    PREFERRED_COLUMN_WIDTH,
+    Math.floor((availableWidth - CREST_COLUMN_WIDTH) / lineScore.columns.length),
+  );
+  const columns = lineScore.columns.map((column) => convertColumn(column, minWidth));
+  const hasNames = sumBy(columns, (column) => column.width) + NAME_COLUMN_WIDTH <= availableWidth;
 
   function renderTeam(side: Side): ReactNode {
     const team = game[`${side}Team`];
@@ -52,7 +63,7 @@ export function LineScore({ game, settings }: { game: Game; settings: GameSettin
         getRowKey={(side) => side}
         leadingColumn={{
           heading: '',
-          width: hasNames ? 96 : 44,
+          width: hasNames ? NAME_COLUMN_WIDTH : CREST_COLUMN_WIDTH,
           getText: (side) => game[`${side}Team`].name,
           renderCell: renderTeam,
         }}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { BySide, Side } from '@homestand/domain/common/sides';
 import { hasScore, type Game } from '@homestand/domain/games/game';
 import { formatMatchup, hasLost } from '@homestand/domain/games/gameLabels';
@@ -13,30 +13,44 @@ import { GameStatus } from './GameStatus';
 
 /** The block is pinned on most screens, so its text must not grow to fill them. */
 const MAX_FONT_SCALE = 1.3;
-const MIN_WIDTH_FOR_LARGE_NAMES = 360;
 
 interface ScoreBlockProps {
   game: Game;
   /** A line under each team's name, such as its record. */
   captions?: Partial<BySide<string>>;
-  /** One low row, for when a player or a console needs the height. */
+  /** Lower and without captions, for when a player or a console needs the height. */
   isCompact?: boolean;
   /** Replaces the game's status between the scores. */
   status?: ReactNode;
   onTeamPress?: (teamId: string) => void;
 }
 
-function TeamColumn({ game, side, captions, isCompact, onTeamPress }: ScoreBlockProps & { side: Side }): ReactNode {
+type SideProps = ScoreBlockProps & { side: Side };
+
+function TeamCrest({ game, side, isCompact, onTeamPress }: SideProps): ReactNode {
   const team = game[`${side}Team`];
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_NAMES;
+  const crest = <Crest owner={team} size={isCompact ? 36 : 50} />;
+  if (!onTeamPress) return crest;
+  return (
+    <Touchable
+      role="link"
+      aria-label={team.name}
+      onPress={() => onTeamPress(team.id)}
+      style={[layout.center, styles.crestTarget]}
+    >
+      {crest}
+    </Touchable>
+  );
+}
+
+function TeamLabels({ game, side, captions, isCompact, align }: SideProps & { align: 'left' | 'right' }): ReactNode {
   const caption = isCompact ? undefined : captions?.[side];
-  const textProps = { align: 'center', maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
-  const content = (
-    <>
-      <Crest owner={team} size={isCompact ? 28 : 50} />
+  const textProps = { align, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  return (
+    <View style={[layout.fill, { alignItems: align === 'left' ? 'flex-start' : 'flex-end' }]}>
       <TeamName
-        name={team.name}
-        variant={isCompact || isNarrow ? 'caption' : 'body'}
+        name={game[`${side}Team`].name}
+        variant={isCompact ? 'caption' : 'bodyStrong'}
         numberOfLines={isCompact ? 1 : 2}
         {...textProps}
       />
@@ -45,34 +59,24 @@ function TeamColumn({ game, side, captions, isCompact, onTeamPress }: ScoreBlock
           {caption}
         </Text>
       )}
-    </>
-  );
-  if (!onTeamPress) return <View style={styles.team}>{content}</View>;
-  return (
-    <Touchable
-      role="link"
-      aria-label={[team.name, caption].filter(Boolean).join(', ')}
-      onPress={() => onTeamPress(team.id)}
-      style={styles.team}
-    >
-      {content}
-    </Touchable>
+    </View>
   );
 }
 
-function Score({ game, side, isCompact }: ScoreBlockProps & { side: Side }): ReactNode {
-  if (!hasScore(game)) return null;
+function Score({ game, side }: SideProps): ReactNode {
   const isLong = Math.max(String(game.homeScore).length, String(game.awayScore).length) > 2;
   return (
-    <Text
-      variant={isCompact || isLong ? 'largeTitle' : 'score'}
-      color={hasLost(game, side) ? 'tertiary' : 'primary'}
-      align="center"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={styles.score}
-    >
-      {game[`${side}Score`]}
-    </Text>
+    <View style={styles.score}>
+      {hasScore(game) && (
+        <Text
+          variant={isLong ? 'largeTitle' : 'score'}
+          color={hasLost(game, side) ? 'tertiary' : 'primary'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {game[`${side}Score`]}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -81,24 +85,31 @@ export function ScoreBlock(props: ScoreBlockProps): ReactNode {
   const { game, isCompact, status = <GameStatus game={game} /> } = props;
   const [leftSide, rightSide] = getSportRules(game.sport).sideOrder;
   return (
-    <View role="group" aria-label={formatMatchup(game)} style={[styles.block, isCompact && styles.compactBlock]}>
-      <TeamColumn {...props} side={leftSide} />
-      <View style={[layout.tightRow, isCompact ? styles.compactMiddle : styles.middle]}>
+    <View
+      role="group"
+      aria-label={formatMatchup(game)}
+      style={[layout.gutter, isCompact ? styles.compactBlock : styles.block]}
+    >
+      <View style={layout.tightRow}>
+        <TeamCrest {...props} side={leftSide} />
         <Score {...props} side={leftSide} />
         <View style={[layout.center, styles.status]}>{status}</View>
         <Score {...props} side={rightSide} />
+        <TeamCrest {...props} side={rightSide} />
       </View>
-      <TeamColumn {...props} side={rightSide} />
+      <View style={styles.labels}>
+        <TeamLabels {...props} side={leftSide} align="left" />
+        <TeamLabels {...props} side={rightSide} align="right" />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  block: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.tight, padding: SPACING.inner },
-  compactBlock: { paddingVertical: SPACING.tight },
-  team: { flex: 1, alignItems: 'center', gap: 2, minHeight: TOUCH_TARGET },
-  middle: { minHeight: 60 },
-  compactMiddle: { minHeight: TOUCH_TARGET },
-  score: { minWidth: 36 },
-  status: { minWidth: 60, maxWidth: 96 },
+  block: { width: '100%', maxWidth: 480, alignSelf: 'center', gap: SPACING.tight, paddingVertical: SPACING.inner },
+  compactBlock: { paddingTop: 2, paddingBottom: SPACING.tight },
+  crestTarget: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
+  score: { flexGrow: 1, flexBasis: 44, alignItems: 'center' },
+  status: { flexShrink: 1, minWidth: 60 },
+  labels: { flexDirection: 'row', gap: SPACING.section },
 });

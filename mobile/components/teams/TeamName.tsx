@@ -18,7 +18,7 @@ export function TeamName({ name, style, ...textProps }: TextProps & { name: stri
     );
   }
   return (
-    <View style={textProps.align === 'center' ? styles.column : styles.row}>
+    <View style={styles.row}>
       <Text numberOfLines={2} style={[layout.shrink, style]} {...textProps}>
         {baseName}
       </Text>
@@ -31,6 +31,5 @@ export function TeamName({ name, style, ...textProps }: TextProps & { name: stri
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', flexShrink: 1, maxWidth: '100%', gap: SPACING.tight },
-  column: { maxWidth: '100%' },
   suffix: { flexShrink: 0 },
 });

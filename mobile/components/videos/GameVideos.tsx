@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PartialGameDetail } from '@homestand/domain/games/gameDetail';
+import { isFullGameVideo } from '@homestand/domain/videos/moments';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { HorizontalRow } from '@/components/ui/HorizontalRow';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { layout } from '@/constants/theme';
 import type { Playback } from '@/hooks/usePlayback';
+import { MarkPeriodsChip } from './MarkPeriodsChip';
 import { VideoPoster } from './VideoPoster';
 import { VideoRow } from './VideoRow';
 
@@ -30,7 +32,8 @@ export function FirstVideoPoster({ game, playback }: Pick<GameVideosProps, 'game
 
 export function GameVideos({ game, playback, hasPoster, canEdit }: GameVideosProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { videos = [] } = game;
+  const { videos = [], timeline = [] } = game;
+  const unmarkedVideo = videos.find((video) => isFullGameVideo(video) && video.periodStartSeconds.length === 0);
   const { firstVideo, playing, play } = playback;
   const rowVideos = videos.filter((video) => video !== (playing ?? firstVideo)?.video);
   const isCollapsed = !isExpanded && rowVideos.length > COLLAPSED_ROW_COUNT + 1;
@@ -54,6 +57,7 @@ export function GameVideos({ game, playback, hasPoster, canEdit }: GameVideosPro
           {videos.length > 0 && (
             <Chip icon="create-outline" label="Edit videos" onPress={() => router.push(`/game/${game.id}/videos`)} />
           )}
+          {unmarkedVideo && timeline.length > 0 && <MarkPeriodsChip sport={game.sport} video={unmarkedVideo} />}
         </HorizontalRow>
       )}
     </View>

@@ -3,13 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { videosApi } from '@homestand/domain/api/videos';
 import type { GameDetail } from '@homestand/domain/games/gameDetail';
-import { getSportRules } from '@homestand/domain/sports/registry';
 import { isFullGameVideo } from '@homestand/domain/videos/moments';
 import { getVideoTitle, type Video } from '@homestand/domain/videos/video';
 import { formatVideoTime } from '@homestand/domain/videos/videoTime';
 import { Footer } from '@/components/forms/FormBody';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -19,13 +17,13 @@ import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { requestConfirmation } from '@/store/confirmation';
+import { MarkPeriodsChip } from './MarkPeriodsChip';
 import { VideoRow } from './VideoRow';
 
 function ManagedVideo({ game, video, index }: { game: GameDetail; video: Video; index: number }): ReactNode {
   const reorder = useApiMutation(videosApi.reorderVideos);
   const removal = useApiMutation(videosApi.removeVideo);
   const title = getVideoTitle(video);
-  const path = `/game/${game.id}/videos/${video.id}`;
 
   function moveVideo(newIndex: number): void {
     const ids = game.videos.map(({ id }) => id).filter((id) => id !== video.id);
@@ -50,19 +48,13 @@ function ManagedVideo({ game, video, index }: { game: GameDetail; video: Video; 
         game={game}
         actionLabel="Edit"
         detail={video.startSeconds > 0 ? `Starts at ${formatVideoTime(video.startSeconds)}` : undefined}
-        onPress={() => router.push(path)}
+        onPress={() => router.push(`/game/${game.id}/videos/${video.id}`)}
         trailing={<Icon name="create-outline" size={20} />}
       />
       <Separator />
       <View style={styles.actions}>
         <View style={[layout.fill, layout.row]}>
-          {isFullGameVideo(video) && (
-            <Chip
-              icon="flag-outline"
-              label={`Mark ${getSportRules(game.sport).terms.periods}`}
-              onPress={() => router.push(`${path}/marks`)}
-            />
-          )}
+          {isFullGameVideo(video) && <MarkPeriodsChip sport={game.sport} video={video} />}
         </View>
         <IconButton
           icon="arrow-up"

@@ -133,11 +133,13 @@ export function VideoMarksForm({ game, video }: { game: GameDetail; video: Video
           <Button variant="outlined" icon="add" label="Correct an event" onPress={() => setIsPickerOpen(true)} />
           <OptionSheet
             label="Event to correct"
-            options={game.timeline.map((entry) => ({
-              value: entry.eventId,
-              label: formatMomentLabel(entry),
-              subtitle: [entry.periodLabel, entry.detail].filter(Boolean).join(' · '),
-            }))}
+            options={game.timeline
+              .filter(({ kind }) => kind !== 'periodEnd')
+              .map((entry) => ({
+                value: entry.eventId,
+                label: formatMomentLabel(entry),
+                subtitle: [entry.periodLabel, entry.detail].filter(Boolean).join(' · '),
+              }))}
             value={null}
             onChange={startCorrection}
             isOpen={isPickerOpen}

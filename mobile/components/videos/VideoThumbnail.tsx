@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { COLORS_BY_THEME, layout, RADII } from '@/constants/theme';
 
 const DIMENSIONS = {
-  small: { crestSize: 24, ringWidth: 1, discSize: 34 },
+  small: { crestSize: 24, ringWidth: 1, discSize: 30 },
   large: { crestSize: 64, ringWidth: 2, discSize: 60 },
 };
 

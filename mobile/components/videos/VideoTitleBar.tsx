@@ -21,7 +21,7 @@ export interface VideoTitleBarProps {
 export function VideoTitleBar({ source, title, overline, onClose }: VideoTitleBarProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, !onClose && styles.padded]}>
       <View style={[layout.fill, styles.titles]}>
         {Boolean(overline) && (
           <Text variant="label" color="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -49,6 +49,7 @@ export function VideoTitleBar({ source, title, overline, onClose }: VideoTitleBa
 
 const useStyles = createStyleHook((colors) => ({
   bar: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.card },
+  padded: { paddingVertical: SPACING.tight },
   titles: { paddingLeft: SPACING.gutter, paddingVertical: 5 },
   link: { minHeight: TOUCH_TARGET, marginHorizontal: SPACING.gutter },
   closeButton: { marginLeft: -SPACING.inner },
