@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { Input } from '@/components/forms/Input';
 import { Crest } from '@/components/teams/Crest';
-import { TeamName } from '@/components/teams/TeamName';
+import { Text } from '@/components/ui/Text';
 import { FONTS, layout, SPACING, TEXT_VARIANTS } from '@/constants/theme';
 import type { ResultFieldsProps } from '@/hooks/useResultForm';
 import { MirroredRow } from './MirroredRow';
@@ -22,7 +22,7 @@ export function FinalScoreFields({
         renderSide={(side) => (
           <View style={styles.team}>
             <Crest owner={game[`${side}Team`]} size={40} />
-            <TeamName name={game[`${side}Team`].name} align="center" />
+            <Text align="center">{game[`${side}Team`].name}</Text>
           </View>
         )}
       />

@@ -1,24 +1,28 @@
 import { z } from 'zod';
 
+export const MMA_METHODS = [
+  'knockout',
+  'technicalKnockout',
+  'submission',
+  'unanimousDecision',
+  'splitDecision',
+  'majorityDecision',
+  'disqualification',
+  'draw',
+  'noContest',
+] as const;
+
+export const JIUJITSU_METHODS = [
+  'submission',
+  'points',
+  'advantages',
+  'penalties',
+  'refereeDecision',
+  'disqualification',
+] as const;
+
 /** How a bout ended. */
-export const boutMethodSchema = z.enum(
-  [
-    'knockout',
-    'technicalKnockout',
-    'submission',
-    'unanimousDecision',
-    'splitDecision',
-    'majorityDecision',
-    'disqualification',
-    'draw',
-    'noContest',
-    'points',
-    'advantages',
-    'penalties',
-    'refereeDecision',
-  ],
-  'Choose how it ended.',
-);
+export const boutMethodSchema = z.enum([...MMA_METHODS, ...JIUJITSU_METHODS], 'Choose how it ended.');
 export type BoutMethod = z.infer<typeof boutMethodSchema>;
 
 export const BOUT_METHOD_LABELS: Record<BoutMethod, string> = {
@@ -36,27 +40,6 @@ export const BOUT_METHOD_LABELS: Record<BoutMethod, string> = {
   penalties: 'Fewer penalties',
   refereeDecision: "Referee's decision",
 };
-
-export const MMA_METHODS: readonly BoutMethod[] = [
-  'knockout',
-  'technicalKnockout',
-  'submission',
-  'unanimousDecision',
-  'splitDecision',
-  'majorityDecision',
-  'disqualification',
-  'draw',
-  'noContest',
-];
-
-export const JIUJITSU_METHODS: readonly BoutMethod[] = [
-  'submission',
-  'points',
-  'advantages',
-  'penalties',
-  'refereeDecision',
-  'disqualification',
-];
 
 /** These end a bout before its time, whatever the score or the judges' cards say. */
 export const STOPPAGE_METHODS: readonly BoutMethod[] = [
