@@ -44,7 +44,7 @@ async function sendEvents(staff: ApiClient, gameId: string, startMs: number, tim
 }
 
 async function scoreLeague({ staff, getLeague }: Demo, scoredLeague: ScoredLeague): Promise<void> {
-  const { games, players, random } = getLeague(scoredLeague.sport);
+  const { league, games, players, random } = getLeague(scoredLeague.sport);
   const listGames = (matchday: number): Game[] => games.filter((game) => game.matchday === matchday);
   const generateGameEvents = ({ homeTeamId, awayTeamId }: Game): TimedEvent[] =>
     scoredLeague.generateEvents(
@@ -65,7 +65,7 @@ async function scoreLeague({ staff, getLeague }: Demo, scoredLeague: ScoredLeagu
     const startMs = Math.floor((Date.now() - minutes * MINUTE_MS) / START_TIME_STEP_MS) * START_TIME_STEP_MS;
     await staff.call(scheduleApi.updateGame, {
       params: { gameId: game.id },
-      body: { startAt: new Date(startMs).toISOString() },
+      body: { startAt: new Date(startMs).toISOString(), venueId: league.venues[index]?.id },
     });
     const playedEvents = generateGameEvents(game).filter(({ offsetMs }) => offsetMs <= minutes * MINUTE_MS);
     await sendEvents(staff, game.id, startMs, playedEvents);
