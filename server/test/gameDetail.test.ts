@@ -49,6 +49,19 @@ test('an event shows in the timeline and box score of the next read', async () =
   expect(JSON.stringify(detail.boxScore)).toContain('Ada Moss');
 });
 
+test("without a game clock, a play's real time counts from its period's first play", async () => {
+  const { staff, teams, addGame } = await createTestLeague(backend, { sport: 'volleyball' });
+  const game = await addGame('Alpha', 'Bravo');
+  const events = [100_000, 70_000, 5_000].map((ageMs) => ({
+    id: randomUUID(),
+    type: 'point',
+    teamId: teams.Alpha.id,
+    ageMs,
+  }));
+  await staff.call(eventsApi.addEvents, { params: { gameId: game.id }, body: { events } });
+  expect((await getDetail(game)).timeline.map((entry) => entry.realElapsedSeconds)).toEqual([0, 30, 95]);
+});
+
 test.each(SPORTS)('the detail of a first %s game is that game with its league', async (sport) => {
   const { league, addGame } = await createTestLeague(backend, { sport, teamNames: ['Alpha', 'Bravo'] });
   const game = await addGame('Alpha', 'Bravo');

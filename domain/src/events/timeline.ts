@@ -39,6 +39,18 @@ function listPausedSeconds(transitions: EventTransition[]): number[] {
   });
 }
 
+/** Times plays that have no game clock, as in volleyball or a shootout, in seconds from their period's first play. */
+function createPlayTimer(): (entry: Pick<TimelineEntry, 'period' | 'kind'>, event: GameEvent) => number | null {
+  const firstPlayMsByPeriod = new Map<number, number>();
+  return ({ period, kind }, { occurredAt }) => {
+    if (period === null || kind === 'periodEnd') return null;
+    const occurredMs = Date.parse(occurredAt);
+    const firstPlayMs = Math.min(firstPlayMsByPeriod.get(period) ?? occurredMs, occurredMs);
+    firstPlayMsByPeriod.set(period, firstPlayMs);
+    return Math.round((occurredMs - firstPlayMs) / 1000);
+  };
+}
+
 /** Every event that counts, in log order, clock events included: the list that a scorer edits. */
 export function describeLog(
   log: readonly GameEvent[],
@@ -49,6 +61,7 @@ export function describeLog(
   const namesById = new Map(players.map(({ id, name }) => [id, name]));
   const { transitions } = replayLog(log, context);
   const pausedSeconds = listPausedSeconds(transitions);
+  const measureSinceFirstPlay = createPlayTimer();
   return transitions.map((transition, index) => {
     const { event, state } = transition;
     const names = Object.fromEntries(PLAYER_FIELDS.map((field) => [field, namesById.get(event[field] ?? '')]));
@@ -65,7 +78,8 @@ export function describeLog(
       ...description,
     };
     const pause = entry.period === state.period ? (pausedSeconds[index] ?? 0) : 0;
-    const realElapsedSeconds = entry.elapsedSeconds === null ? null : entry.elapsedSeconds + pause;
+    const realElapsedSeconds =
+      entry.elapsedSeconds === null ? measureSinceFirstPlay(entry, event) : entry.elapsedSeconds + pause;
     return { event, entry: { ...entry, realElapsedSeconds }, isLogOnly };
   });
 }

@@ -35,7 +35,12 @@ export const timelineEntrySchema = z
     period: z.number().nullable().describe('From 1'),
     periodLabel: z.string().nullable(),
     elapsedSeconds: z.number().nullable().describe("From the period's start; null for an event without a time"),
-    realElapsedSeconds: z.number().nullable().describe('elapsedSeconds plus the pauses of the clock, as in a video'),
+    realElapsedSeconds: z
+      .number()
+      .nullable()
+      .describe(
+        "As in a video: elapsedSeconds plus the clock's pauses, or without a clock the time since the period's first play",
+      ),
   })
   .meta({ id: 'TimelineEntry' });
 export type TimelineEntry = z.infer<typeof timelineEntrySchema>;

@@ -108,8 +108,8 @@ export function VideoMarksForm({ game, video }: { game: GameDetail; video: Video
     <FormBody form={form} submitLabel="Save">
       <Section title={`Start of each ${getSportRules(game.sport).terms.period}`}>
         <Text color="secondary">
-          Play the video, find each start and type the time that the player shows. Events in the timeline then get a
-          play button.
+          Play the video, find each start (with no game clock, the first recorded play) and type the time that the
+          player shows. Events in the timeline then get a play button.
         </Text>
         {periodNames.map((name, index) => (
           <VideoMarkRow
