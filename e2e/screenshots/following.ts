@@ -3,8 +3,8 @@ import { stubNotifications } from '../support/notifications.ts';
 import { captureScreen, test } from '../support/screenshots.ts';
 
 const TALL_PHONES = [
-  { width: 390, height: 2000 },
-  { width: 320, height: 2000 },
+  { width: 390, height: 2500 },
+  { width: 320, height: 2500 },
 ];
 
 test('following', async ({ openApp, demo }) => {
