@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { capitalizeText } from '@homestand/domain/common/text';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { Stage } from '@homestand/domain/statistics/appearances';
 import { Header } from '@/components/navigation/Header';
@@ -12,7 +11,7 @@ import { useRefresh } from '@/hooks/useRefresh';
 import { usePlayerStatistics, type PlayerStatisticsData } from '@/hooks/useStatistics';
 import { FigureCard, FigureRows, FIGURES_PER_ROW } from './Figures';
 import { GameLogTable } from './GameLogTable';
-import { PlayerHeader } from './PlayerHeader';
+import { PlayerHeader, PlayerHeaderSkeleton } from './PlayerHeader';
 import { SeasonStrip, StageSwitch } from './StatFilters';
 import { StatLegend } from './StatTableView';
 
@@ -56,7 +55,7 @@ export function PlayerPage({ playerId }: { playerId: string }): ReactNode {
   const refresh = useRefresh(query);
   return (
     <Screen header={<Header title={query.data?.league.name ?? 'Player'} />}>
-      <QueryBoundary query={query} notFound={{ title: 'Player not found' }}>
+      <QueryBoundary query={query} skeleton={<PlayerHeaderSkeleton />} notFound={{ title: 'Player not found' }}>
         {(data) => (
           <ScreenScrollView refresh={refresh}>
             <PlayerHeader player={data.player} team={data.team} />
