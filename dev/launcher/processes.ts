@@ -7,6 +7,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { LaunchError } from './launchSettings.ts';
 
 const POLL_INTERVAL_MS = 200;
+const SHUTDOWN_GRACE_MS = 2_000;
 
 interface ProcessDefinition {
   /** A command-line tool's entry module. Node runs it directly, so that no shell comes between it and a signal. */
@@ -53,6 +54,8 @@ export async function runProcesses(definitions: ProcessDefinition[]): Promise<nu
     (signal) => new Promise<number>((resolve) => process.on(signal, () => resolve(0))),
   );
   const exitCode = await Promise.race([...signals, ...exits]);
+  // Ctrl-C reaches the children too, and a second signal would cut their shutdown short.
+  await Promise.race([Promise.all(exits), delay(SHUTDOWN_GRACE_MS)]);
   for (const child of children) child.kill();
   await Promise.all(exits);
   return exitCode;
