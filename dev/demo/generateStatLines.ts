@@ -113,7 +113,7 @@ function fillInningsLines(context: SideContext): void {
     walksAllowed: sumCounts(lineup, 'walks'),
     strikeoutsPitched: sumCounts(lineup, 'strikeouts'),
   };
-  const [reliever = {}, starter = reliever] = opposingLineup.slice(-2);
+  const [starter = {}, reliever = starter] = opposingLineup.slice(-2);
   const starterShare = random.nextInteger(55, 85) / 100;
   for (const [key, total] of Object.entries(totals)) {
     const starterCount = Math.round(total * starterShare);

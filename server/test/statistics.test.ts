@@ -177,6 +177,15 @@ test('a box score has batting and pitching with totals', async () => {
   ]);
 });
 
+test('a basketball box score lists the top scorer first', async () => {
+  const { addResult, createLines } = await createStatisticsLeague(backend, 'basketball', { Alpha: ['Ana', 'Eva'] });
+  const game = await addResult('Alpha', 'Bravo', 30, 20, {
+    statLines: createLines({ Ana: { points: 9 }, Eva: { points: 21 } }),
+  });
+  const { teams } = await getBoxScore(context.database, game);
+  expect(readRows(teams[0].tables[0])).toMatchObject([{ name: 'Eva' }, { name: 'Ana' }, { points: '30' }]);
+});
+
 test("padel players get their pair's sets and games", async () => {
   const { addResult, createLines, teams } = await createStatisticsLeague(backend, 'padel', { Bravo: ['Ana'] });
   const periodScores = [

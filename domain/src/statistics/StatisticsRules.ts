@@ -37,6 +37,8 @@ export interface StatGroup {
   /** A line belongs to the group only when it has one of the group's fields. */
   requiresField?: boolean;
   gameColumns: readonly Statistic[];
+  /** The count that orders a box score, highest first. Default: the order of entry, such as the batting order. */
+  gameSortKey?: string;
   seasonColumns: readonly Statistic[];
   /** The first one also orders a team's players. */
   leaderCategories: readonly [Statistic, ...Statistic[]];

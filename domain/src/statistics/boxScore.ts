@@ -33,6 +33,8 @@ export type PlayerStatLine = StatLine & { player: Player };
 function buildBoxTables(group: StatGroup, teamLines: readonly PlayerStatLine[], settings: GameSettings): BoxTable[] {
   const lines = teamLines.filter(({ stats }) => isLineInGroup(stats, group));
   if (lines.length === 0) return [];
+  const sortKey = group.gameSortKey;
+  if (sortKey) lines.sort((first, second) => (second.stats[sortKey] ?? 0) - (first.stats[sortKey] ?? 0));
   const playerSubjects = lines.map((line) => ({
     subject: { player: line.player, note: isAbsentLine(line) ? 'Absent' : null },
     games: [line.stats],

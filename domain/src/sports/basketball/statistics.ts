@@ -38,6 +38,7 @@ const GROUPS: StatGroup[] = [
       points,
       ...[rebounds, assists, threePointers, twoPointers, freeThrows, steals, blocks, fouls].map(markOptional),
     ],
+    gameSortKey: points.key,
     seasonColumns: [APPEARANCES, pointsPerGame, ...optionalRates, points, ...[threePointers, fouls].map(markOptional)],
     leaderCategories: [pointsPerGame, points, ...optionalRates, threePointers],
   },

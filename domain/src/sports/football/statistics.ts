@@ -22,6 +22,7 @@ const GROUPS: StatGroup[] = [
     label: 'Players',
     fields,
     gameColumns: fields,
+    gameSortKey: goals.key,
     seasonColumns: [APPEARANCES, ...fields],
     leaderCategories: [
       goals,

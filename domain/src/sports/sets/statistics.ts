@@ -44,6 +44,7 @@ const VOLLEYBALL_GROUPS: StatGroup[] = [
     label: 'Players',
     fields: [points, ...skillFields],
     gameColumns: [points, ...skillFields.map(markOptional)],
+    gameSortKey: points.key,
     seasonColumns: [APPEARANCES, points, pointsPerMatch, ...skillFields.map(markOptional)],
     leaderCategories: [points, pointsPerMatch, ...skillFields],
   },
