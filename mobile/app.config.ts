@@ -1,10 +1,9 @@
 import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
+import appLinks from '@homestand/domain/links/appLinks.json';
 import manifest from './package.json';
 
 const BRAND_BACKGROUND = '#1d1d1d';
-/** The trailing slash keeps API paths, such as /teams/:id/calendar.ics, from opening the app. */
-const SHARED_PATH_PREFIXES = ['/game/', '/team/', '/league/', '/invite/', '/join/'];
 
 function readPublicUrl(): URL {
   const publicUrl = process.env.PUBLIC_URL ?? '';
@@ -16,14 +15,14 @@ function readPublicUrl(): URL {
 
 export default function createConfig(): ExpoConfig {
   const { origin, hostname } = readPublicUrl();
-  const applicationId = process.env.APPLICATION_ID ?? 'app.homestand';
+  const applicationId = process.env.APPLICATION_ID ?? appLinks.defaultApplicationId;
   const buildNumber = process.env.BUILD_NUMBER ?? '1';
   const notifeeDirectory = path.dirname(require.resolve('@notifee/react-native/package.json'));
 
   return {
     name: 'Homestand',
     slug: 'homestand',
-    scheme: 'homestand',
+    scheme: appLinks.scheme,
     version: manifest.version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
@@ -54,7 +53,8 @@ export default function createConfig(): ExpoConfig {
           action: 'VIEW',
           autoVerify: true,
           category: ['BROWSABLE', 'DEFAULT'],
-          data: SHARED_PATH_PREFIXES.map((pathPrefix) => ({ scheme: 'https', host: hostname, pathPrefix })),
+          // Each prefix ends in a slash, which keeps API paths such as /teams/:id/calendar.ics from opening the app.
+          data: appLinks.pathPrefixes.map((pathPrefix) => ({ scheme: 'https', host: hostname, pathPrefix })),
         },
       ],
       permissions: ['android.permission.POST_NOTIFICATIONS'],

@@ -2,11 +2,12 @@ import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 
 const BRAND_DIRECTORY = path.resolve(import.meta.dirname, '../../mobile/assets/brand');
+const SOURCE_DIRECTORY = path.resolve(import.meta.dirname, '../../server/browser/brand');
 const ICON_SIZE = 1024;
 const TRANSPARENT = '#00000000';
 
 function renderSource(fileName: string, height: number): Promise<Buffer> {
-  return sharp(path.join(BRAND_DIRECTORY, fileName)).resize({ height }).toBuffer();
+  return sharp(path.join(SOURCE_DIRECTORY, fileName)).resize({ height }).toBuffer();
 }
 
 function createCanvas(width: number, height: number, background: string): Sharp {

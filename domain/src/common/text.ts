@@ -34,3 +34,8 @@ export function formatOrdinal(value: number): string {
   const isTeen = Math.floor(value / 10) % 10 === 1;
   return `${value}${(!isTeen && ['th', 'st', 'nd', 'rd'][value % 10]) || 'th'}`;
 }
+
+/** "Matchday 3 · Riverside League", without the absent parts. */
+export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

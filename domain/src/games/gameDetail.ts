@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import type { Side } from '../common/sides.ts';
+import { formatOrdinal, joinDetails } from '../common/text.ts';
 import { timelineEntrySchema } from '../events/timelineEntry.ts';
 import { leagueSchema } from '../leagues/league.ts';
 import { getSportRules } from '../sports/registry.ts';
@@ -6,6 +8,7 @@ import { teamStandingSchema } from '../standings/standings.ts';
 import { boxScoreSchema } from '../statistics/boxScore.ts';
 import { videoSchema } from '../videos/video.ts';
 import { gameSchema, type Game } from './game.ts';
+import { getMatchdayName } from './matchdays.ts';
 import { headToHeadSchema, pastResultSchema } from './pastResults.ts';
 
 export const gameDetailSchema = gameSchema
@@ -41,4 +44,15 @@ export function listPeriodNames({ sport, status, league, periodScores, timeline 
       timeline.find(({ period }) => period === index + 1)?.periodLabel ??
       getSportRules(sport).results.getPeriodName(index, league.settings),
   );
+}
+
+/** "Matchday 3 · Riverside League". */
+export function formatCompetition(game: PartialGameDetail): string {
+  return joinDetails([getMatchdayName(game), game.league?.name ?? getSportRules(game.sport).name]);
+}
+
+/** "2nd · 5-1-2". Undefined before the team's first result. */
+export function formatStanding(game: PartialGameDetail, side: Side): string | undefined {
+  const standing = game.standings?.[side];
+  return standing?.gamesPlayed ? joinDetails([formatOrdinal(standing.rank), standing.record]) : undefined;
 }

@@ -21,7 +21,7 @@ export interface Matchday<Item = Game> {
 
 export type MatchdaySummary = Omit<Matchday, 'games'>;
 
-function getMatchdayName(game: MatchdayGame): string | null {
+export function getMatchdayName(game: MatchdayGame): string | null {
   if (game.roundName !== null) return game.roundName;
   return game.matchday === null ? null : `${capitalizeText(getSportRules(game.sport).terms.matchday)} ${game.matchday}`;
 }

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import type { Game } from '@homestand/domain/games/game';
+import type { PartialGameDetail } from '@homestand/domain/games/gameDetail';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { getInitials } from '@homestand/domain/teams/identity';
 import { MatchupBackdrop } from '@/components/games/MatchupBackdrop';
 import { Header } from '@/components/navigation/Header';
+import { ShareButton } from '@/components/sharing/ShareButton';
 import { Text } from '@/components/ui/Text';
 import { COLORS_BY_THEME, layout, RADII } from '@/constants/theme';
 
@@ -17,11 +18,12 @@ function TeamCode({ name, align }: { name: string; align: 'left' | 'right' }): R
   );
 }
 
-export function GameHeader({ game }: { game: Game }): ReactNode {
+export function GameHeader({ game }: { game: PartialGameDetail }): ReactNode {
   const [leftSide, rightSide] = getSportRules(game.sport).sideOrder;
   const [leftName, rightName] = [game[`${leftSide}Team`].name, game[`${rightSide}Team`].name];
   return (
     <Header
+      actions={<ShareButton subject={{ type: 'game', game }} color="white" />}
       background={
         <Animated.View entering={FadeIn.duration(250)} style={layout.fill}>
           <MatchupBackdrop game={game} logoSize={180} slantPercent={3} />

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Side } from '@homestand/domain/common/sides';
-import { formatOrdinal } from '@homestand/domain/common/text';
-import type { PartialGameDetail } from '@homestand/domain/games/gameDetail';
-import { getSportRules } from '@homestand/domain/sports/registry';
+import { formatCompetition, formatStanding, type PartialGameDetail } from '@homestand/domain/games/gameDetail';
 import { ScoreBlock } from '@/components/games/ScoreBlock';
 import { Text } from '@/components/ui/Text';
 import { FirstVideoPoster } from '@/components/videos/GameVideos';
@@ -12,18 +9,6 @@ import { layout, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import type { Playback } from '@/hooks/usePlayback';
 import { openTeam } from '@/services/navigation';
-
-function formatCompetition({ sport, league, roundName, matchday }: PartialGameDetail): string {
-  const stage = roundName ?? (matchday !== null && `${getSportRules(sport).terms.matchday} ${matchday}`);
-  return [stage, league?.name ?? getSportRules(sport).name].filter(Boolean).join(' · ');
-}
-
-function formatStanding(game: PartialGameDetail, side: Side): string | undefined {
-  // A blank line holds the space while the detail loads.
-  if (!game.standings) return '\u00a0';
-  const standing = game.standings[side];
-  return standing?.gamesPlayed ? `${formatOrdinal(standing.rank)} · ${standing.record}` : undefined;
-}
 
 export interface GameLayoutProps {
   game: PartialGameDetail;

@@ -7,6 +7,7 @@ import { usersApi } from '@homestand/domain/api/users';
 import { nameSchema } from '@homestand/domain/common/schemas';
 import { CLOSED_INVITATION_MESSAGES, type InvitationPreview } from '@homestand/domain/members/invitation';
 import { hasMemberRole } from '@homestand/domain/members/member';
+import { describeInvitation, ROLE_TEXTS } from '@homestand/domain/members/roleTexts';
 import { FormBody } from '@/components/forms/FormBody';
 import { TextField } from '@/components/forms/TextField';
 import { Header } from '@/components/navigation/Header';
@@ -27,7 +28,6 @@ import { showToast } from '@/services/toasts';
 import { requireSignIn } from '@/store/accountSheet';
 import { useCurrentUser, useSession } from '@/store/session';
 import { formatExpiry } from './InvitationCard';
-import { ROLE_TEXTS } from './roleTexts';
 
 const CLOSED_STATES = {
   used: { icon: 'checkmark-done-outline', title: 'Invitation already used' },
@@ -48,7 +48,7 @@ interface InvitationProps {
 }
 
 function AcceptanceForm({ token, invitation }: InvitationProps): ReactNode {
-  const { league, team, inviterName, expiresAt } = invitation;
+  const { league, team, expiresAt } = invitation;
   const { roleName, permissions } = ROLE_TEXTS[invitation.role];
   const user = useCurrentUser();
   // Member lists show names and never email addresses, so an account without a name is asked for one.
@@ -79,7 +79,7 @@ function AcceptanceForm({ token, invitation }: InvitationProps): ReactNode {
           </Text>
         )}
         <Text variant="row" align="center" style={styles.spaced}>
-          {inviterName ? `${inviterName} invites you` : "You're invited"} to join as {roleName}.
+          {describeInvitation(invitation)}
         </Text>
       </View>
       {needsName && (

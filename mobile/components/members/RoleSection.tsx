@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { MemberList } from '@homestand/domain/api/members';
 import { INVITATION_RULES, type Invitation } from '@homestand/domain/members/invitation';
 import type { Member, MemberRole } from '@homestand/domain/members/member';
+import { ROLE_TEXTS } from '@homestand/domain/members/roleTexts';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,7 +18,6 @@ import { showErrorToast } from '@/services/toasts';
 import { requestConfirmation } from '@/store/confirmation';
 import { useCurrentUser } from '@/store/session';
 import { InvitationCard } from './InvitationCard';
-import { ROLE_TEXTS } from './roleTexts';
 
 export function getMemberName(member: Member): string {
   return member.displayName || 'No name yet';

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { League } from '@homestand/domain/leagues/league';
-import { describeRankingOrder, formatAdjustment } from '@homestand/domain/standings/labels';
+import { listFootnotes } from '@homestand/domain/standings/footnotes';
+import { describeRankingOrder } from '@homestand/domain/standings/labels';
 import { findTiedRows, listSharedRankGroups, type DivisionStandings } from '@homestand/domain/standings/standings';
 import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Surfaces';
@@ -12,16 +13,6 @@ import { useMyTeamIds } from '@/store/follows';
 import { StandingsLegend } from './StandingsLegend';
 import { StandingsTable } from './StandingsTable';
 import { TieSheet } from './TieSheet';
-import { WITHDRAWAL_TEXTS } from './withdrawalTexts';
-
-function listFootnotes({ rows, adjustments }: DivisionStandings): string[] {
-  return rows.flatMap(({ teamId, teamName, withdrawalMode }) => [
-    ...adjustments
-      .filter((adjustment) => adjustment.teamId === teamId)
-      .map(({ points, reason }) => `* ${teamName}, ${formatAdjustment(points)}: ${reason}`),
-    ...(withdrawalMode ? [`${teamName} withdrew. ${WITHDRAWAL_TEXTS[withdrawalMode].description}`] : []),
-  ]);
-}
 
 interface DivisionTableProps {
   league: League;

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polyline, Rect, Text as SvgText } from 'react-native-svg';
 import { formatOrdinal } from '@homestand/domain/common/text';
 import type { StandingsHistory } from '@homestand/domain/standings/standings';
+import { ZONE_COLORS } from '@homestand/domain/standings/zoneColors';
 import type { Zone } from '@homestand/domain/standings/zones';
 import { Crest } from '@/components/teams/Crest';
 import { FONTS } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
-import { ZONE_COLORS } from './zoneColors';
 
 const CREST_SIZE = 24;
 const RANK_HEIGHT = 26;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getMarkColor } from '@homestand/domain/standings/zoneColors';
 import { describeZoneMark, type ZoneMark } from '@homestand/domain/standings/zones';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { createTextStyle, FONTS, layout, RADII } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
-import { getMarkColor } from './zoneColors';
 
 export function MarkBadge({ mark }: { mark: ZoneMark }): ReactNode {
   return (

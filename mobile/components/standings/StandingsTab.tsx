@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@homestand/domain/common/text';
-import { getDivisionLabel, type LeagueDetail } from '@homestand/domain/leagues/league';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { StandingsView } from '@homestand/domain/standings/standings';
 import { isLeagueStaff } from '@homestand/domain/users/user';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
+import { ShareButton } from '@/components/sharing/ShareButton';
 import { BowlingNight } from '@/components/statistics/BowlingNight';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -18,10 +19,10 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SelectorStrip } from '@/components/ui/SelectorStrip';
 import { Card } from '@/components/ui/Surfaces';
 import { layout, SPACING } from '@/constants/theme';
+import { useDivisionSelection, type DivisionSelection } from '@/hooks/useDivisionSelection';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useStandings } from '@/hooks/useStandings';
 import { openLeaders } from '@/services/leaders';
-import { useMyTeamIds } from '@/store/follows';
 import { useCurrentUser } from '@/store/session';
 import { DivisionTable } from './DivisionTable';
 import { StandingsSkeleton } from './StandingsSkeleton';
@@ -36,21 +37,21 @@ const VIEW_OPTIONS = [
 /** "form" is the overall table with the last five results in place of most columns. */
 type TableMode = StandingsView | 'form';
 
-export function StandingsTab({ league }: { league: LeagueDetail }): ReactNode {
+interface LeagueStandingsProps {
+  league: LeagueDetail;
+  selection: DivisionSelection;
+  /** Scrolls with the table. */
+  title?: ReactNode;
+}
+
+export function LeagueStandings({ league, selection, title }: LeagueStandingsProps): ReactNode {
+  const { options, option, selectDivision, officialQuery, officialDivision } = selection;
   const { terms, statistics } = getSportRules(league.sport);
   const isStaff = isLeagueStaff(useCurrentUser(), league.id);
-  const [chosenDivisionId, setChosenDivisionId] = useState<string>();
   const [chosenView, setChosenView] = useState<TableMode>('overall');
 
-  const options = league.divisions.map((item) => ({ value: item.id, label: getDivisionLabel(item, league.divisions) }));
-  const myDivisionIds = useMyTeamIds().map((teamId) => league.teams.find(({ id }) => id === teamId)?.divisionId);
-  const [option = options[0]] = [chosenDivisionId, ...myDivisionIds].flatMap((id) =>
-    options.filter(({ value }) => value === id),
-  );
   const isSelected = ({ divisionId }: { divisionId: string }): boolean => divisionId === option?.value;
 
-  const officialQuery = useStandings(league.id);
-  const officialDivision = officialQuery.data?.divisions.find(isSelected);
   const liveGameCount = officialDivision?.liveGameIds.length ?? 0;
   const view = chosenView === 'live' && liveGameCount === 0 ? 'overall' : chosenView;
   const query = useStandings(league.id, { view: view === 'form' ? 'overall' : view });
@@ -58,7 +59,7 @@ export function StandingsTab({ league }: { league: LeagueDetail }): ReactNode {
   return (
     <ScreenScrollView refresh={useRefresh(officialQuery)} contentContainerStyle={styles.content}>
       <View>
-        <LeagueTitle league={league} />
+        {title}
         <HorizontalRow>
           <Chip
             icon="stats-chart-outline"
@@ -81,7 +82,7 @@ export function StandingsTab({ league }: { league: LeagueDetail }): ReactNode {
           )}
         </HorizontalRow>
         {options.length > 1 && (
-          <SelectorStrip label="Division" options={options} value={option?.value} onChange={setChosenDivisionId} />
+          <SelectorStrip label="Division" options={options} value={option?.value} onChange={selectDivision} />
         )}
       </View>
       {Boolean(officialDivision?.rows.length) && (
@@ -130,6 +131,19 @@ export function StandingsTab({ league }: { league: LeagueDetail }): ReactNode {
         {statistics.nightAward && option && <BowlingNight league={league} divisionId={option.value} />}
       </View>
     </ScreenScrollView>
+  );
+}
+
+export function StandingsTab({ league }: { league: LeagueDetail }): ReactNode {
+  const selection = useDivisionSelection(league);
+  const division = selection.officialDivision;
+  const shareButton = division && <ShareButton subject={{ type: 'standings', league, division }} />;
+  return (
+    <LeagueStandings
+      league={league}
+      selection={selection}
+      title={<LeagueTitle league={league} actions={shareButton} />}
+    />
   );
 }
 

@@ -7,6 +7,7 @@ import type { LeadersLocation } from '@homestand/domain/statistics/leadersPath';
 import { isLeagueStaff } from '@homestand/domain/users/user';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
+import { ShareButton } from '@/components/sharing/ShareButton';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { HorizontalRow } from '@/components/ui/HorizontalRow';
@@ -16,6 +17,7 @@ import { SelectorStrip } from '@/components/ui/SelectorStrip';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
+import { useDefaultLeague } from '@/hooks/useDefaultLeague';
 import { useLeague } from '@/hooks/useLeague';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useLeaders } from '@/hooks/useStatistics';
@@ -125,6 +127,15 @@ export function LeadersScreen({ leagueId, location }: { leagueId: string; locati
     <IconButton icon="add" label="New statistic" onPress={() => editStatistic()} />
   );
   const leagueQuery = useLeague(leagueId, seasonId);
+  const league = leagueQuery.data;
+  const tables = useLeaders(leagueId, location).data?.tables;
+  useDefaultLeague(league?.id);
+  const actions = (
+    <>
+      {createButton}
+      {league && tables && <ShareButton subject={{ type: 'leaders', league, location, tables }} />}
+    </>
+  );
   const title = (
     <>
       <Text role="heading" variant="heading" align="center">
@@ -136,9 +147,9 @@ export function LeadersScreen({ leagueId, location }: { leagueId: string; locati
     </>
   );
   return (
-    <Screen header={<Header title={title} actions={createButton} />}>
+    <Screen header={<Header title={title} actions={actions} />}>
       <QueryBoundary query={leagueQuery} notFound={{ title: 'League not found' }}>
-        {(league) => <LeagueLeaders league={league} location={location} onEditStatistic={editStatistic} />}
+        {(loadedLeague) => <LeagueLeaders league={loadedLeague} location={location} onEditStatistic={editStatistic} />}
       </QueryBoundary>
     </Screen>
   );

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScrollView } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Section } from '@/components/ui/Section';
+import { useDefaultLeague } from '@/hooks/useDefaultLeague';
 import { useRefresh } from '@/hooks/useRefresh';
 import { usePlayerStatistics, type PlayerStatisticsData } from '@/hooks/useStatistics';
 import { FigureCard, FigureRows, FIGURES_PER_ROW } from './Figures';
@@ -53,6 +54,7 @@ export function PlayerPage({ playerId }: { playerId: string }): ReactNode {
   const [stage, setStage] = useState<Stage>();
   const query = usePlayerStatistics(playerId, { seasonId, stage });
   const refresh = useRefresh(query);
+  useDefaultLeague(query.data?.leagueId);
   return (
     <Screen header={<Header title={query.data?.league.name ?? 'Player'} />}>
       <QueryBoundary query={query} skeleton={<PlayerHeaderSkeleton />} notFound={{ title: 'Player not found' }}>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { tableSettingsApi } from '@homestand/domain/api/tableSettings';
 import { formatOrdinal } from '@homestand/domain/common/text';
+import { WITHDRAWAL_TEXTS } from '@homestand/domain/standings/footnotes';
 import { formatAdjustment } from '@homestand/domain/standings/labels';
 import { listSharedRankGroups, type DivisionStandings } from '@homestand/domain/standings/standings';
 import { formatRankSpan } from '@homestand/domain/standings/zones';
 import { SwitchRow } from '@/components/forms/SwitchRow';
-import { WITHDRAWAL_TEXTS } from '@/components/standings/withdrawalTexts';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';

@@ -7,6 +7,7 @@ import { TeamAlertsButton } from '@/components/following/TeamAlertsButton';
 import { TeamCalendarButton } from '@/components/following/TeamCalendarButton';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
+import { ShareButton } from '@/components/sharing/ShareButton';
 import { TeamStatistics } from '@/components/statistics/TeamStatistics';
 import { ManageTeamButton } from '@/components/teamEditing/ManageTeamButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
@@ -35,6 +36,7 @@ function TeamActions({ team }: { team: TeamDetail }): ReactNode {
       <ManageTeamButton team={team} />
       <TeamAlertsButton teamId={team.id} color="white" />
       <TeamCalendarButton teamId={team.id} color="white" />
+      <ShareButton subject={{ type: 'team', team }} color="white" />
       <FollowButton team={team} color="white" />
     </>
   );

@@ -1,5 +1,5 @@
-import type { Zone, ZoneMark } from '@homestand/domain/standings/zones';
-import type { ColorRole } from '@/constants/theme';
+import type { ColorRole } from '../theme/colors.ts';
+import type { Zone, ZoneMark } from './zones.ts';
 
 export const ZONE_COLORS: Record<Zone['kind'], ColorRole> = {
   title: 'gold',

@@ -1,4 +1,5 @@
-import type { MemberRole } from '@homestand/domain/members/member';
+import type { InvitationPreview } from './invitation.ts';
+import type { MemberRole } from './member.ts';
 
 interface RoleTexts {
   sectionTitle: string;
@@ -36,3 +37,7 @@ export const ROLE_TEXTS: Record<MemberRole, RoleTexts> = {
     permissions: ["Find the team's games under My teams", 'See who else is in the team'],
   },
 };
+
+export function describeInvitation({ inviterName, role }: InvitationPreview): string {
+  return `${inviterName ? `${inviterName} invites you` : "You're invited"} to join as ${ROLE_TEXTS[role].roleName}.`;
+}

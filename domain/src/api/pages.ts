@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema } from '../common/schemas.ts';
+import { defineEndpoint } from './endpoint.ts';
+import { statisticsApi } from './statistics.ts';
+
+/** Shared links. Each path is also a route of the app, and starts with a prefix in links/appLinks.json. */
+export const pagesApi = {
+  getGamePage: defineEndpoint({ method: 'GET', path: '/game/:gameId', summary: "A game's HTML page." }),
+  getTeamPage: defineEndpoint({ method: 'GET', path: '/team/:teamId', summary: "A team's HTML page." }),
+  getPlayerPage: defineEndpoint({ method: 'GET', path: '/player/:playerId', summary: "A player's HTML page." }),
+  getLeaguePage: defineEndpoint({
+    method: 'GET',
+    path: '/league/:leagueId',
+    summary: "The HTML page of one matchday's games.",
+    query: z.object({
+      divisionId: idSchema.optional(),
+      matchdayKey: createTextSchema(100).optional().describe('Default: the current matchday'),
+    }),
+  }),
+  getStandingsPage: defineEndpoint({
+    method: 'GET',
+    path: '/league/:leagueId/standings',
+    summary: "The HTML page of a division's table.",
+    query: z.object({ divisionId: idSchema.optional().describe("Default: the current season's first division") }),
+  }),
+  getLeadersPage: defineEndpoint({
+    method: 'GET',
+    path: '/league/:leagueId/leaders',
+    summary: 'The HTML page of the leader tables, or of one of them.',
+    query: statisticsApi.getLeaders.query,
+  }),
+  getInvitationPage: defineEndpoint({ method: 'GET', path: '/invite/:token', summary: "An invitation's HTML page." }),
+};

@@ -1,0 +1,67 @@
+import { formatOrdinal, joinDetails } from '../common/text.ts';
+import { formatVenueTime, getVenueTime } from '../common/venueTime.ts';
+import type { Game } from '../games/game.ts';
+import { formatMatchup, getResultNote, getStatusLabel } from '../games/gameLabels.ts';
+import { getDivisionLabel, type LeagueDetail } from '../leagues/league.ts';
+import { getSportRules } from '../sports/registry.ts';
+import type { Sport } from '../sports/sport.ts';
+import { formatColumnValue } from '../standings/columns.ts';
+import { getColumnLabel } from '../standings/labels.ts';
+import type { StandingsRow } from '../standings/standings.ts';
+import type { LeaderTable } from '../statistics/leaders.ts';
+import type { TeamDetail } from '../teams/teamDetail.ts';
+
+// Texts for share messages and link previews. Both are read days later, so dates are never relative.
+
+const SUMMARY_ROW_COUNT = 3;
+
+/** "Final: Rovers 1–1 United (4–3 pens)" or "Rovers vs United". */
+export function formatGameHeadline(game: Game): string {
+  if (game.status === 'scheduled') return formatMatchup(game);
+  const note = game.status === 'final' ? getResultNote(game) : game.liveStatus?.periodLabel;
+  return `${getStatusLabel(game)}: ${formatMatchup(game)}${note ? ` (${note})` : ''}`;
+}
+
+/** "Sat 9 Jan, 15:00 · Mill Park". A postponed game's old date is omitted. */
+export function formatStartAndVenue({ status, startAt, utcOffsetMinutes, venue }: Game): string {
+  const start =
+    startAt !== null &&
+    status !== 'postponed' &&
+    `${getVenueTime(startAt, utcOffsetMinutes).format('ddd D MMM')}, ${formatVenueTime(startAt, utcOffsetMinutes)}`;
+  return joinDetails([start, venue?.name]);
+}
+
+/** "2nd in First Division · Riverside League". */
+export function formatTeamSummary({ standing, division, league }: TeamDetail): string {
+  const position = standing?.gamesPlayed ? `${formatOrdinal(standing.rank)} in ${standing.divisionName}` : null;
+  return joinDetails([position ?? division?.name, league.name]);
+}
+
+export function findDivisionLabel({ divisions }: LeagueDetail, divisionId: string | undefined): string | undefined {
+  const division = divisions.find(({ id }) => id === divisionId);
+  return division && getDivisionLabel(division, divisions);
+}
+
+/** "1. Rovers (12 Pts)" for each top row. Empty before the first result. */
+export function summarizeStandings(sport: Sport, rows: readonly StandingsRow[]): string[] {
+  if (rows.every((row) => row.gamesPlayed === 0)) return [];
+  const key = getSportRules(sport).standings.primaryCriterion;
+  const { heading } = getColumnLabel(sport, key);
+  return rows
+    .slice(0, SUMMARY_ROW_COUNT)
+    .map(
+      (row) =>
+        `${row.rank}. ${row.teamName} (${key === 'points' ? `${formatColumnValue(key, row)} ${heading}` : row.record})`,
+    );
+}
+
+/** "1. Ana Ruiz, Rovers (9)" for each top row. */
+export function summarizeLeaders({ rows }: LeaderTable): string[] {
+  return rows
+    .slice(0, SUMMARY_ROW_COUNT)
+    .map((row) => `${row.rank}. ${row.player.name}, ${row.team.name} (${row.text})`);
+}
+
+export function formatLeadersTitle(table: LeaderTable | undefined): string {
+  return table ? `Leaders: ${table.label}` : 'Leaders';
+}

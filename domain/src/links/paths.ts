@@ -1,0 +1,22 @@
+import { buildRequest, type EndpointQuery } from '../api/endpoint.ts';
+import { pagesApi } from '../api/pages.ts';
+
+export function getGamePath(gameId: string): string {
+  return buildRequest(pagesApi.getGamePage, { params: { gameId } }).url;
+}
+
+export function getTeamPath(teamId: string): string {
+  return buildRequest(pagesApi.getTeamPage, { params: { teamId } }).url;
+}
+
+export function getPlayerPath(playerId: string): string {
+  return buildRequest(pagesApi.getPlayerPage, { params: { playerId } }).url;
+}
+
+export function getLeaguePath(leagueId: string, query: EndpointQuery<typeof pagesApi.getLeaguePage> = {}): string {
+  return buildRequest(pagesApi.getLeaguePage, { params: { leagueId }, query }).url;
+}
+
+export function getStandingsPath(leagueId: string, divisionId?: string): string {
+  return buildRequest(pagesApi.getStandingsPage, { params: { leagueId }, query: { divisionId } }).url;
+}

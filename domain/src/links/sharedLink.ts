@@ -1,0 +1,63 @@
+import { joinDetails } from '../common/text.ts';
+import { hasScore } from '../games/game.ts';
+import { formatCompetition, type PartialGameDetail } from '../games/gameDetail.ts';
+import type { LeagueDetail } from '../leagues/league.ts';
+import type { DivisionStandings } from '../standings/standings.ts';
+import type { LeaderTable } from '../statistics/leaders.ts';
+import { getLeadersPath, type LeadersLocation } from '../statistics/leadersPath.ts';
+import type { TeamDetail } from '../teams/teamDetail.ts';
+import {
+  findDivisionLabel,
+  formatGameHeadline,
+  formatLeadersTitle,
+  formatStartAndVenue,
+  formatTeamSummary,
+  summarizeLeaders,
+  summarizeStandings,
+} from './linkTexts.ts';
+import { getGamePath, getStandingsPath, getTeamPath } from './paths.ts';
+
+/** What a screen shares, with the data that it shows. */
+export type ShareSubject =
+  | { type: 'game'; game: PartialGameDetail }
+  | { type: 'team'; team: TeamDetail }
+  | { type: 'standings'; league: LeagueDetail; division: DivisionStandings }
+  | { type: 'leaders'; league: LeagueDetail; location: LeadersLocation; tables: readonly LeaderTable[] };
+
+export interface SharedLink {
+  /** Path and query string, without an origin. */
+  path: string;
+  /** Plain lines with no markup, since the user chooses the messenger. */
+  message: string;
+}
+
+function createLink(path: string, lines: string[]): SharedLink {
+  return { path, message: lines.filter(Boolean).join('\n') };
+}
+
+export function buildSharedLink(subject: ShareSubject): SharedLink {
+  switch (subject.type) {
+    case 'game': {
+      const { game } = subject;
+      const startLine = hasScore(game) ? '' : formatStartAndVenue(game);
+      return createLink(getGamePath(game.id), [formatGameHeadline(game), startLine, formatCompetition(game)]);
+    }
+    case 'team':
+      return createLink(getTeamPath(subject.team.id), [subject.team.name, formatTeamSummary(subject.team)]);
+    case 'standings': {
+      const { league, division } = subject;
+      return createLink(getStandingsPath(league.id, division.divisionId), [
+        joinDetails(['Standings', findDivisionLabel(league, division.divisionId), league.name]),
+        ...summarizeStandings(league.sport, division.rows),
+      ]);
+    }
+    case 'leaders': {
+      const { league, location, tables } = subject;
+      const table = tables.find(({ key }) => key === location.statistic);
+      return createLink(getLeadersPath(league.id, location), [
+        joinDetails([formatLeadersTitle(table), findDivisionLabel(league, location.divisionId), league.name]),
+        ...(table ? summarizeLeaders(table) : []),
+      ]);
+    }
+  }
+}

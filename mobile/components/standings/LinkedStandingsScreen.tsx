@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { Header } from '@/components/navigation/Header';
+import { Screen } from '@/components/navigation/Screen';
+import { ShareButton } from '@/components/sharing/ShareButton';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { useDefaultLeague } from '@/hooks/useDefaultLeague';
+import { useDivisionSelection } from '@/hooks/useDivisionSelection';
+import { useLeague } from '@/hooks/useLeague';
+import { LeagueStandings } from './StandingsTab';
+
+function LoadedScreen({ league, divisionId }: { league: LeagueDetail; divisionId?: string }): ReactNode {
+  const selection = useDivisionSelection(league, divisionId);
+  const division = selection.officialDivision;
+  useDefaultLeague(league.id);
+  const shareButton = division && <ShareButton subject={{ type: 'standings', league, division }} />;
+  return (
+    <Screen header={<Header title={league.name} actions={shareButton} />}>
+      <LeagueStandings league={league} selection={selection} />
+    </Screen>
+  );
+}
+
+/** A shared table. It opens above the tabs, so the league that they show stays chosen. */
+export function LinkedStandingsScreen({ leagueId, divisionId }: { leagueId: string; divisionId?: string }): ReactNode {
+  const query = useLeague(leagueId);
+  if (query.data) return <LoadedScreen league={query.data} divisionId={divisionId} />;
+  return (
+    <Screen header={<Header title="Standings" />}>
+      <QueryBoundary query={query} notFound={{ title: 'League not found' }}>
+        {() => null}
+      </QueryBoundary>
+    </Screen>
+  );
+}
