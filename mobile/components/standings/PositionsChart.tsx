@@ -35,6 +35,7 @@ export function PositionsChart({
   const [width, setWidth] = useState(0);
   const plotHeight = teams.length * RANK_HEIGHT;
   const stepWidth = (width - PLOT_LEFT - PLOT_RIGHT_MARGIN) / Math.max(1, matchdays.length - 1);
+  const isDense = stepWidth < MIN_DOT_SPACING;
   const labelInterval = Math.ceil(matchdays.length / MAX_AXIS_LABEL_COUNT);
   const getX = (index: number): number => PLOT_LEFT + index * stepWidth;
   const getY = (rank: number): number => (rank - 0.5) * RANK_HEIGHT;
@@ -82,7 +83,13 @@ export function PositionsChart({
               ),
           )}
           {teams.map(({ team, ranks }) => (
-            <Polyline key={team.id} points={getPoints(ranks)} fill="none" stroke={colors.separator} opacity={0.7} />
+            <Polyline
+              key={team.id}
+              points={getPoints(ranks)}
+              fill="none"
+              stroke={colors.separator}
+              opacity={isDense ? 0.3 : 0.7}
+            />
           ))}
           <Polyline
             points={getPoints(selectedSeries.ranks)}
@@ -93,7 +100,7 @@ export function PositionsChart({
           />
           {selectedSeries.ranks.map(
             (rank, index) =>
-              (index === matchdayIndex || stepWidth >= MIN_DOT_SPACING) && (
+              (index === matchdayIndex || !isDense) && (
                 <Circle
                   key={index}
                   cx={getX(index)}
