@@ -55,15 +55,17 @@ interface GameCardProps {
   game: Game;
   /** A line above the teams, such as the division or the league. */
   caption?: string;
+  /** Default: opens the game. */
+  onPress?: () => void;
 }
 
 /** The stacked card of every sport. Memoised, so a score change renders one card. */
-export const GameCard = memo(function GameCard({ game, caption }: GameCardProps): ReactNode {
+export const GameCard = memo(function GameCard({ game, caption, onPress }: GameCardProps): ReactNode {
   const styles = useStyles();
   const label = useGameLabel(game);
   const hasVideo = game.videoIds.length > 0;
   return (
-    <TouchableCard aria-label={label} onPress={() => openGame(game.id)} style={styles.card}>
+    <TouchableCard aria-label={label} onPress={onPress ?? (() => openGame(game.id))} style={styles.card}>
       {Boolean(caption) && (
         <Text variant="label" color="tertiary" numberOfLines={1}>
           {caption}

@@ -1,13 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { isLeagueStaff } from '@homestand/domain/users/user';
 import { Chip } from '@/components/ui/Chip';
 import { HorizontalRow } from '@/components/ui/HorizontalRow';
 import { openLeaders } from '@/services/leaders';
+import { openManagePage } from '@/services/management';
+import { useCurrentUser } from '@/store/session';
 
 export function GamesShortcuts({ league }: { league: LeagueDetail }): ReactNode {
+  const isStaff = isLeagueStaff(useCurrentUser(), league.id);
   return (
     <HorizontalRow>
+      {isStaff && <Chip icon="settings-outline" label="Manage" onPress={() => openManagePage(league.id)} />}
       <Chip icon="stats-chart-outline" label="Leaders" onPress={() => openLeaders(league.id)} />
       <Chip icon="search-outline" label="Leagues" onPress={() => router.push('/leagues')} />
     </HorizontalRow>

@@ -1,0 +1,26 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { League } from '@homestand/domain/leagues/league';
+import type { IconName } from '@/components/ui/Icon';
+import { getManagePath } from '@/services/management';
+import { useAttentionGames } from './useAttentionGames';
+
+export interface AttentionItem {
+  icon: IconName;
+  title: string;
+  /** The item is hidden at 0. */
+  count: number;
+  path: string;
+  /** The source of `count`. */
+  query: UseQueryResult<unknown>;
+}
+
+/** Everything that the management home lists under "Needs attention". */
+export function useAttentionItems(league: League): AttentionItem[] {
+  return useAttentionGames(league).map(({ key, icon, title, games, query }) => ({
+    icon,
+    title,
+    count: games.length,
+    path: getManagePath(league.id, `attention?list=${key}`),
+    query,
+  }));
+}
