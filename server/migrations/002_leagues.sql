@@ -8,8 +8,6 @@ CREATE TABLE leagues (
   logo_url text,
   is_flash boolean NOT NULL DEFAULT false,
   is_private boolean NOT NULL DEFAULT false,
-  settings jsonb NOT NULL,
-  standings_rules jsonb NOT NULL,
   current_season_id uuid NOT NULL,
   updated_at timestamptz(3) NOT NULL
 );
@@ -27,6 +25,8 @@ CREATE TABLE seasons (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   league_id uuid NOT NULL REFERENCES leagues ON DELETE CASCADE,
   name text NOT NULL,
+  settings jsonb NOT NULL,
+  standings_rules jsonb NOT NULL,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON seasons (league_id);

@@ -25,7 +25,8 @@ export const tableSettingsApi = {
   updateRules: defineEndpoint({
     method: 'PATCH',
     path: '/leagues/:leagueId/rules',
-    summary: "Change the league's game settings, points or tiebreakers.",
+    summary: "Change one season's game settings, points or tiebreakers.",
+    query: seasonQuerySchema,
     body: leagueRulesChangeSchema,
   }),
   updateDivisionTable: defineEndpoint({

@@ -11,7 +11,7 @@ import type { GameState } from '@homestand/domain/events/gameState';
 import type { ScoringContext } from '@homestand/domain/events/scoringContext';
 import type { Game } from '@homestand/domain/games/game';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { getGameSettings, type LeagueWrite } from '../leagues/writeLeague.ts';
 import { recordCorrectedResult, recordLiveResult } from './logResults.ts';
 import { findSnapshot, listAppliedEvents, listEventPlayers, upsertSnapshot } from './queries.ts';
 import { loadScoringContext } from './scoringContext.ts';
@@ -30,10 +30,10 @@ export interface LogWriter {
 
 /** pendingEvents are those that the caller may append. The log is read only when they or a new context need a replay. */
 export async function openLogWriter(write: LeagueWrite, game: Game, pendingEvents: GameEvent[]): Promise<LogWriter> {
-  const { transaction, league } = write;
+  const { transaction } = write;
   const rules = getSportRules(game.sport).events;
   const snapshot = await findSnapshot(transaction, game.id);
-  const context = await loadScoringContext(transaction, game, league.settings, snapshot);
+  const context = await loadScoringContext(transaction, game, getGameSettings(write, game), snapshot);
   const isSnapshotStale = snapshot !== undefined && !isDeepStrictEqual(snapshot.context, context);
   const requiresReplay = isSnapshotStale || pendingEvents.some(isCorrection);
   const log = requiresReplay ? await listAppliedEvents(transaction, game.id) : [];

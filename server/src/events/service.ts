@@ -71,7 +71,7 @@ export async function finishGame(
 
 export async function getGameLog(database: Database, gameId: string, device: ScoringDevice): Promise<GameLog> {
   const game = await getGame(database, gameId);
-  const { settings } = await getLeague(database, game.leagueId);
+  const { settings } = await getLeague(database, game.leagueId, game.seasonId);
   const events = await listAppliedEvents(database, gameId);
   const heldEvents = (await listHeldEvents(database, gameId)).map(({ event }) => event);
   const playerIds = listEventPlayerIds([...events, ...heldEvents]);

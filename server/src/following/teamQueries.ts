@@ -30,7 +30,8 @@ export function listVisibleTeams(
   userId: string | null,
 ): Promise<(ListedTeam & { settings: GameSettings })[]> {
   return database.queryRows(sql`
-    SELECT ${TEAM_DETAIL_COLUMNS}, leagues.settings FROM ${TEAM_DETAIL_TABLES}
+    SELECT ${TEAM_DETAIL_COLUMNS}, (SELECT settings FROM seasons WHERE id = current_season_id) AS settings
+    FROM ${TEAM_DETAIL_TABLES}
     WHERE teams.id = ANY(${teamIds}) AND ${buildTeamVisibilityCondition(userId)}
     ORDER BY array_position(${teamIds}::uuid[], teams.id)`);
 }

@@ -35,7 +35,7 @@ export async function getGameDetail(database: Database, gameId: string): Promise
   const game = await getGame(database, gameId);
   const { homeTeamId, awayTeamId } = game;
   const [league, videos, timeline, boxScore, standings, homeGames, awayGames, meetings] = await Promise.all([
-    getLeague(database, game.leagueId),
+    getLeague(database, game.leagueId, game.seasonId),
     listGameVideos(database, gameId),
     getGameTimeline(database, gameId),
     getBoxScore(database, game),

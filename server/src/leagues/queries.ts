@@ -1,8 +1,10 @@
-import sql, { empty } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import type { EndpointQuery } from '@homestand/domain/api/endpoint';
 import { LEAGUE_SEARCH_LIMIT, type leaguesApi } from '@homestand/domain/api/leagues';
 import { normalizeSearchText } from '@homestand/domain/common/text';
 import type { League, LeagueSummary, Season } from '@homestand/domain/leagues/league';
+import type { LeagueRules } from '@homestand/domain/leagues/leagueRules';
+import type { GameSettings } from '@homestand/domain/sports/gameSettings';
 import type { Database } from '../database/database.ts';
 import { buildSearchCondition, toJsonb } from '../database/fragments.ts';
 
@@ -10,6 +12,13 @@ const SUMMARY_COLUMNS = sql`id, name, sport, logo_url AS "logoUrl", is_flash AS 
 const LEAGUE_COLUMNS = sql`
   ${SUMMARY_COLUMNS}, time_zone AS "timeZone", current_season_id AS "currentSeasonId",
   settings, standings_rules AS "standingsRules"`;
+
+function buildSeasonRules(seasonId?: string): Sql {
+  return sql`LATERAL (
+    SELECT settings, standings_rules FROM seasons
+    WHERE league_id = leagues.id AND id = coalesce(${seasonId ?? null}, current_season_id)
+  ) season_rules`;
+}
 
 export function searchLeagues(
   database: Database,
@@ -24,31 +33,37 @@ export function searchLeagues(
     ORDER BY search_name, id LIMIT ${LEAGUE_SEARCH_LIMIT}`);
 }
 
-export function getLeague(database: Database, leagueId: string): Promise<League> {
-  return database.queryRow(sql`SELECT ${LEAGUE_COLUMNS} FROM leagues WHERE id = ${leagueId}`);
+/** The league with the rules of seasonId (default: the current season). Throws RowNotFoundError for a foreign season. */
+export function getLeague(database: Database, leagueId: string, seasonId?: string): Promise<League> {
+  return database.queryRow(sql`
+    SELECT ${LEAGUE_COLUMNS} FROM leagues, ${buildSeasonRules(seasonId)} WHERE id = ${leagueId}`);
 }
 
 /** Takes the row lock and advances updated_at by at least 1 ms, so its order is commit order whatever the clock does. */
-export function lockLeague(
+export async function lockLeague(
   transaction: Database,
   leagueId: string,
   now: Date,
-): Promise<League & { updatedAt: string }> {
+): Promise<League & { updatedAt: string; settingsBySeasonId: Record<string, GameSettings> }> {
+  await transaction.execute(sql`
+    UPDATE leagues SET updated_at = greatest(${now}, updated_at + interval '1 millisecond') WHERE id = ${leagueId}`);
+  // A separate statement: the UPDATE's snapshot predates the commit of the previous lock holder.
   return transaction.queryRow(sql`
-    UPDATE leagues SET updated_at = greatest(${now}, updated_at + interval '1 millisecond')
-    WHERE id = ${leagueId} RETURNING ${LEAGUE_COLUMNS}, updated_at AS "updatedAt"`);
+    SELECT ${LEAGUE_COLUMNS}, updated_at AS "updatedAt",
+      (SELECT json_object_agg(id, settings) FROM seasons WHERE league_id = leagues.id) AS "settingsBySeasonId"
+    FROM leagues, ${buildSeasonRules()} WHERE id = ${leagueId}`);
 }
 
 export async function insertLeague(
   transaction: Database,
-  league: Omit<League, 'logoUrl' | 'isFlash'>,
+  league: Omit<League, 'logoUrl' | 'isFlash' | keyof LeagueRules>,
   now: Date,
 ): Promise<void> {
   await transaction.execute(sql`
-    INSERT INTO leagues (id, name, search_name, sport, time_zone, settings, standings_rules, current_season_id, updated_at)
+    INSERT INTO leagues (id, name, search_name, sport, time_zone, current_season_id, updated_at)
     VALUES (
       ${league.id}, ${league.name}, ${normalizeSearchText(league.name)}, ${league.sport}, ${league.timeZone},
-      ${toJsonb(league.settings)}, ${toJsonb(league.standingsRules)}, ${league.currentSeasonId}, ${now}
+      ${league.currentSeasonId}, ${now}
     )`);
 }
 
@@ -58,9 +73,15 @@ export async function insertStaffMember(transaction: Database, leagueId: string,
     ON CONFLICT (league_id, user_id) DO UPDATE SET role = 'staff'`);
 }
 
-export async function insertSeason(transaction: Database, leagueId: string, season: Season, now: Date): Promise<void> {
+export async function insertSeason(
+  transaction: Database,
+  leagueId: string,
+  season: Season & LeagueRules,
+  now: Date,
+): Promise<void> {
   await transaction.execute(sql`
-    INSERT INTO seasons (id, league_id, name, created_at) VALUES (${season.id}, ${leagueId}, ${season.name}, ${now})`);
+    INSERT INTO seasons (id, league_id, name, settings, standings_rules, created_at)
+    VALUES (${season.id}, ${leagueId}, ${season.name}, ${toJsonb(season.settings)}, ${toJsonb(season.standingsRules)}, ${now})`);
 }
 
 export function listSeasons(database: Database, leagueId: string): Promise<Season[]> {

@@ -7,6 +7,7 @@ import {
 import type { Sport } from '@homestand/domain/sports/sport';
 import { toJsonb } from '../database/fragments.ts';
 import { parseInput } from '../http/readInput.ts';
+import { getLeague } from './queries.ts';
 import type { LeagueWrite } from './writeLeague.ts';
 
 /** Throws a 400 when the merged rules are not valid for `sport`. */
@@ -17,12 +18,15 @@ export function mergeLeagueRules(sport: Sport, rules: LeagueRules, change: Leagu
   });
 }
 
+/** Throws RowNotFoundError when seasonId is not one of the league's seasons. */
 export async function updateLeagueRules(
   { transaction, league }: LeagueWrite,
   change: LeagueRulesChange,
+  seasonId = league.currentSeasonId,
 ): Promise<void> {
-  const { settings, standingsRules } = mergeLeagueRules(league.sport, league, change);
+  const seasonRules = await getLeague(transaction, league.id, seasonId);
+  const { settings, standingsRules } = mergeLeagueRules(league.sport, seasonRules, change);
   await transaction.execute(sql`
-    UPDATE leagues SET settings = ${toJsonb(settings)}, standings_rules = ${toJsonb(standingsRules)}
-    WHERE id = ${league.id}`);
+    UPDATE seasons SET settings = ${toJsonb(settings)}, standings_rules = ${toJsonb(standingsRules)}
+    WHERE id = ${seasonId}`);
 }

@@ -17,7 +17,7 @@ export async function getLeagueDetail(database: Database, leagueId: string, seas
   const seasons = await listSeasons(database, leagueId);
   if (!seasons.some((season) => season.id === seasonId)) throw createNotFoundError('Season');
   return {
-    ...(await getLeague(database, leagueId)),
+    ...(await getLeague(database, leagueId, seasonId)),
     seasons,
     divisions: await listDivisions(database, leagueId, seasonId),
     teams: await listLeagueTeams(database, leagueId, seasonId),
@@ -34,17 +34,16 @@ export function createLeague(
     throw createValidationError({ timeZone: 'Choose a time zone, such as Europe/Madrid.' });
   const rules = getSportRules(input.sport);
   const now = context.clock.now();
-  const season = { id: randomUUID(), name: String(now.getUTCFullYear()) };
-  const league = {
-    ...input,
+  const season = {
     id: randomUUID(),
-    currentSeasonId: season.id,
+    name: String(now.getUTCFullYear()),
     ...mergeLeagueRules(
       input.sport,
       { settings: rules.defaultSettings, standingsRules: rules.defaultStandingsRules },
       input,
     ),
   };
+  const league = { ...input, id: randomUUID(), currentSeasonId: season.id };
   return context.database.runTransaction(async (transaction) => {
     await insertLeague(transaction, league, now);
     await insertSeason(transaction, league.id, season, now);

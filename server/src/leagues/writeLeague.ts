@@ -1,4 +1,6 @@
+import type { Game } from '@homestand/domain/games/game';
 import type { League } from '@homestand/domain/leagues/league';
+import type { GameSettings } from '@homestand/domain/sports/gameSettings';
 import type { ServerContext } from '../context.ts';
 import type { Database } from '../database/database.ts';
 import { scheduleGameAnnouncement } from '../following/jobs.ts';
@@ -12,10 +14,19 @@ const MAX_BROADCAST_GAMES = 20;
 
 export interface LeagueWrite {
   transaction: Database;
+  /** Has the current season's rules. For a game, use getGameSettings. */
   league: League;
+  settingsBySeasonId: Record<string, GameSettings>;
   /** Set this on every game, team and venue row that the write changes: it is the `since` cursor. */
   updatedAt: string;
   now: Date;
+}
+
+export function getGameSettings(
+  { league, settingsBySeasonId }: LeagueWrite,
+  game: Pick<Game, 'seasonId'>,
+): GameSettings {
+  return settingsBySeasonId[game.seasonId] ?? league.settings;
 }
 
 /**
@@ -29,8 +40,8 @@ export function writeLeague<Result>(
 ): Promise<Result> {
   return context.database.runTransaction(async (transaction) => {
     const now = context.clock.now();
-    const { updatedAt, ...league } = await lockLeague(transaction, leagueId, now);
-    const result = await callback({ transaction, league, updatedAt, now });
+    const { updatedAt, settingsBySeasonId, ...league } = await lockLeague(transaction, leagueId, now);
+    const result = await callback({ transaction, league, settingsBySeasonId, updatedAt, now });
 
     const changes = await getGameChanges(transaction, leagueId, updatedAt, MAX_BROADCAST_GAMES + 1);
     const gameIds = changes.gameIds.length > MAX_BROADCAST_GAMES ? [] : changes.gameIds;

@@ -5,7 +5,7 @@ import { resolveResult, type ResultInput } from '@homestand/domain/results/resul
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { getGame } from '../games/queries.ts';
 import { createValidationError } from '../http/errors.ts';
-import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { getGameSettings, type LeagueWrite } from '../leagues/writeLeague.ts';
 import { insertAuditEntries, updateGameResults, type ResultAuthor } from './queries.ts';
 import { replaceStatLines } from './statLines.ts';
 
@@ -21,9 +21,9 @@ export async function recordGameResults(
   author: ResultAuthor,
   entries: ResultEntry[],
 ): Promise<void> {
-  const { sport, settings } = write.league;
-  const rules = getSportRules(sport).results;
+  const rules = getSportRules(write.league.sport).results;
   const changes = entries.map(({ game, input }) => {
+    const settings = getGameSettings(write, game);
     const { result, fieldErrors } = resolveResult(rules, game, input, { settings, isKnockout: game.isKnockout });
     if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
     const previousResult = game.status === 'final' ? pickGameResult(game) : null;

@@ -12,7 +12,7 @@ import { listGameStatLines } from './statLines.ts';
 
 export async function getStoredResult(database: Database, gameId: string): Promise<StoredResult> {
   const game = await getGame(database, gameId);
-  const { settings } = await getLeague(database, game.leagueId);
+  const { settings } = await getLeague(database, game.leagueId, game.seasonId);
   return { game, settings, statLines: await listGameStatLines(database, gameId) };
 }
 

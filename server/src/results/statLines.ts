@@ -5,10 +5,10 @@ import { validateStatLines } from '@homestand/domain/statistics/validateStatLine
 import type { Database } from '../database/database.ts';
 import { toJsonb } from '../database/fragments.ts';
 import { createValidationError } from '../http/errors.ts';
-import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { getGameSettings, type LeagueWrite } from '../leagues/writeLeague.ts';
 
 export interface GameStatLines {
-  game: Pick<Game, 'id' | 'homeTeamId' | 'awayTeamId'>;
+  game: Pick<Game, 'id' | 'seasonId' | 'homeTeamId' | 'awayTeamId'>;
   statLines: StatLine[];
 }
 
@@ -18,14 +18,15 @@ export function listGameStatLines(database: Database, gameId: string): Promise<S
 }
 
 // A player need not be on the team's roster now: a correction can follow a transfer.
-async function requireValidStatLines({ transaction, league }: LeagueWrite, entries: GameStatLines[]): Promise<void> {
+async function requireValidStatLines(write: LeagueWrite, entries: GameStatLines[]): Promise<void> {
+  const { transaction, league } = write;
   const playerIds = entries.flatMap(({ statLines }) => statLines.map((line) => line.playerId));
   const players = await transaction.queryRows<{ id: string }>(sql`
     SELECT id FROM players WHERE league_id = ${league.id} AND id = ANY(${playerIds})`);
   const leaguePlayerIds = new Set(players.map((player) => player.id));
 
   for (const { game, statLines } of entries) {
-    const fieldErrors = validateStatLines(league.sport, league.settings, statLines);
+    const fieldErrors = validateStatLines(league.sport, getGameSettings(write, game), statLines);
     if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
     for (const [index, { playerId, teamId }] of statLines.entries()) {
       if (!getTeamSide(game, teamId))

@@ -22,8 +22,8 @@ export const standingsRoutes: Route[] = [
       await getDivisionSeason(database, { ...params, seasonId: query.seasonId ?? scope.currentSeasonId }),
     ),
   ),
-  defineRoute(tableSettingsApi.updateRules, allowStaff, ({ scope, body }, context) =>
-    writeLeague(context, scope.leagueId, (write) => updateLeagueRules(write, body)),
+  defineRoute(tableSettingsApi.updateRules, allowStaff, ({ scope, query, body }, context) =>
+    writeLeague(context, scope.leagueId, (write) => updateLeagueRules(write, body, query.seasonId)),
   ),
   defineRoute(tableSettingsApi.updateDivisionTable, allowStaff, ({ scope, params, body }, context) =>
     writeLeague(context, scope.leagueId, (write) => updateDivisionTable(write, params.divisionId, body)),

@@ -10,7 +10,7 @@ export async function getBoxScore(database: Database, game: Game): Promise<BoxSc
   if (statLines.length === 0) return { teams: [] };
   const playerIds = statLines.map(({ playerId }) => playerId);
   const [{ settings }, players] = await Promise.all([
-    getLeague(database, game.leagueId),
+    getLeague(database, game.leagueId, game.seasonId),
     listPlayersByIds(database, playerIds),
   ]);
   const playerLines = statLines.flatMap((line) =>

@@ -40,7 +40,7 @@ async function loadSeasonData(
   const seasonId = division?.seasonId ?? request.seasonId ?? currentSeasonId;
   const filter = { ...request, leagueId, seasonId };
   const [league, games, manualStatistics, leagueTeams] = await Promise.all([
-    getLeague(database, leagueId),
+    getLeague(database, leagueId, seasonId),
     listStatGames(database, filter),
     listManualStatistics(database, filter),
     listLeagueTeams(database, leagueId, seasonId),
