@@ -2,6 +2,7 @@ import { deleteOldAlertsJob, deliverAlertsJob } from './alerts/jobs.ts';
 import { alertRoutes } from './alerts/routes.ts';
 import { deleteExpiredCredentialsJob } from './auth/jobs.ts';
 import { authRoutes } from './auth/routes.ts';
+import { disciplineRoutes } from './discipline/routes.ts';
 import { eventRoutes } from './events/routes.ts';
 import { announceGameChangesJob } from './following/jobs.ts';
 import { followingRoutes } from './following/routes.ts';
@@ -41,6 +42,7 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   Schedule: scheduleRoutes,
   Results: resultRoutes,
   'Live scoring': eventRoutes,
+  Discipline: disciplineRoutes,
   Videos: videoRoutes,
   Statistics: statisticsRoutes,
   Standings: standingsRoutes,

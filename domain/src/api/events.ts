@@ -42,6 +42,7 @@ export const gameLogSchema = gameSchema.extend({
   context: scoringContextSchema,
   events: z.array(gameEventSchema).describe('Applied events in order, corrections included'),
   players: z.array(playerSchema).describe('Both rosters, and any other player that an event names'),
+  suspendedPlayerIds: z.array(z.string()).describe('Players with an active sanction from another game'),
   scorer: scorerSchema.nullable(),
   heldEventCount: z.number(),
 });

@@ -39,6 +39,8 @@ export interface StatGroup {
   gameColumns: readonly Statistic[];
   /** The count that orders a box score, highest first. Default: the order of entry, such as the batting order. */
   gameSortKey?: string;
+  /** The game column whose leaders the board lists. */
+  boardColumnKey?: string;
   seasonColumns: readonly Statistic[];
   /** The first one also orders a team's players. */
   leaderCategories: readonly [Statistic, ...Statistic[]];
@@ -68,5 +70,7 @@ export interface StatisticsRules {
   getResultCounts?: (result: GameResult, side: Side, settings: GameSettings) => StatCounts;
   /** Checks the counts of one line against each other. Keys are stat keys. */
   validateCounts?: (counts: StatCounts) => FieldErrors;
+  /** The reason that one line's counts suspend its player for a game, or null when they do not. */
+  getSanctionReason?: (counts: StatCounts) => string | null;
   listScoreChecks?: (input: ScoreCheckInput) => ScoreCheck[];
 }

@@ -4,6 +4,7 @@ import { listEventPlayerIds } from '@homestand/domain/events/gameEvent';
 import type { Game, GameStatus } from '@homestand/domain/games/game';
 import type { LeagueRole } from '../access/queries.ts';
 import type { Database } from '../database/database.ts';
+import { findSuspendedPlayerIds } from '../discipline/service.ts';
 import { getGame } from '../games/queries.ts';
 import { createConflictError } from '../http/errors.ts';
 import { getLeague } from '../leagues/queries.ts';
@@ -75,11 +76,13 @@ export async function getGameLog(database: Database, gameId: string, device: Sco
   const events = await listAppliedEvents(database, gameId);
   const heldEvents = (await listHeldEvents(database, gameId)).map(({ event }) => event);
   const playerIds = listEventPlayerIds([...events, ...heldEvents]);
+  const players = await listEventPlayers(database, playerIds, [game.homeTeamId, game.awayTeamId]);
   return {
     ...game,
     events,
     context: await loadScoringContext(database, game, settings, await findSnapshot(database, gameId)),
-    players: await listEventPlayers(database, playerIds, [game.homeTeamId, game.awayTeamId]),
+    players,
+    suspendedPlayerIds: await findSuspendedPlayerIds(database, game, players),
     scorer: await findScorer(database, gameId, device),
     heldEventCount: heldEvents.length,
   };

@@ -4,6 +4,7 @@ import type { StatLine } from '@homestand/domain/statistics/statLine';
 import { validateStatLines } from '@homestand/domain/statistics/validateStatLines';
 import type { Database } from '../database/database.ts';
 import { toJsonb } from '../database/fragments.ts';
+import { deriveSanctions } from '../discipline/service.ts';
 import { createValidationError } from '../http/errors.ts';
 import { getGameSettings, type LeagueWrite } from '../leagues/writeLeague.ts';
 
@@ -59,4 +60,5 @@ export async function writeStatLines(write: LeagueWrite, entries: GameStatLines[
     INSERT INTO stat_lines (game_id, player_id, team_id, sort_index, stats)
     SELECT * FROM jsonb_to_recordset(${toJsonb(rows)})
       AS lines ("gameId" uuid, "playerId" uuid, "teamId" uuid, "sortIndex" integer, stats jsonb)`);
+  await deriveSanctions(write, entries);
 }

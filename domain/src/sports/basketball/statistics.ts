@@ -39,6 +39,7 @@ const GROUPS: StatGroup[] = [
       ...[rebounds, assists, threePointers, twoPointers, freeThrows, steals, blocks, fouls].map(markOptional),
     ],
     gameSortKey: points.key,
+    boardColumnKey: points.key,
     seasonColumns: [APPEARANCES, pointsPerGame, ...optionalRates, points, ...[threePointers, fouls].map(markOptional)],
     leaderCategories: [pointsPerGame, points, ...optionalRates, threePointers],
   },

@@ -64,6 +64,7 @@ function getGroups({ periodCount, handicapPercent }: GameSettings): StatGroup[] 
       label: 'Bowlers',
       fields: [...gameFields, handicap, isAbsent, ...markFields],
       gameColumns: [...gameFields, series, handicap, ...(handicapPercent > 0 ? [handicapSeries] : []), ...markFields],
+      boardColumnKey: series.key,
       seasonColumns: [average, highGame, highSeries, currentHandicap, gameCount, totalPins, ...markFields],
       leaderCategories: [average, highGame, highSeries, totalPins, ...markFields],
     },

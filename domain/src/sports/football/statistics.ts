@@ -51,6 +51,7 @@ export const footballStatistics: StatisticsRules = {
   ],
   validateCounts: (counts): FieldErrors =>
     counts.yellowCards === 2 && !counts.redCards ? { redCards: 'A second yellow card is also a red card.' } : {},
+  getSanctionReason: (counts) => (counts.redCards ? 'Red card' : null),
   listScoreChecks: ({ result, side, lines, opposingLines }) => [
     {
       label: 'goals',

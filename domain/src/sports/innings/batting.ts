@@ -56,6 +56,7 @@ export const battingGroup: StatGroup = {
   fields,
   requiresField: true,
   gameColumns: fields,
+  boardColumnKey: runs.key,
   seasonColumns: [
     { ...APPEARANCES, label: 'Games', abbreviation: 'G' },
     battingAverage,

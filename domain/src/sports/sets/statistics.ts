@@ -45,6 +45,7 @@ const VOLLEYBALL_GROUPS: StatGroup[] = [
     fields: [points, ...skillFields],
     gameColumns: [points, ...skillFields.map(markOptional)],
     gameSortKey: points.key,
+    boardColumnKey: points.key,
     seasonColumns: [APPEARANCES, points, pointsPerMatch, ...skillFields.map(markOptional)],
     leaderCategories: [points, pointsPerMatch, ...skillFields],
   },
