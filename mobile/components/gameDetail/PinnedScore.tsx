@@ -10,6 +10,9 @@ import { createStyleHook } from '@/contexts/theme';
 import type { Playback } from '@/hooks/usePlayback';
 import { openTeam } from '@/services/navigation';
 
+/** Holds the space while the detail loads. */
+const BLANK_CAPTIONS = { home: '\u00a0', away: '\u00a0' };
+
 export interface GameLayoutProps {
   game: PartialGameDetail;
   playback: Playback;
@@ -40,7 +43,9 @@ export function PinnedScore({ game, playback, isWide }: GameLayoutProps): ReactN
         <ScoreBlock
           game={game}
           isCompact={isCompact}
-          captions={{ home: formatStanding(game, 'home'), away: formatStanding(game, 'away') }}
+          captions={
+            game.standings ? { home: formatStanding(game, 'home'), away: formatStanding(game, 'away') } : BLANK_CAPTIONS
+          }
           onTeamPress={openTeam}
         />
       </View>
