@@ -25,6 +25,11 @@ export const browserAdapters: PlatformAdapters = {
   notifier: browserNotifier,
   sharing: browserSharing,
   createUploadPart: async ({ uri, name, type }) => new File([await (await fetch(uri)).blob()], name, { type }),
+  createTemporaryFile: (content, { name, type }) => ({
+    name,
+    type,
+    uri: URL.createObjectURL(new Blob([content], { type })),
+  }),
   Pager: BrowserPager,
   VideoEmbed: BrowserVideoEmbed,
   DateTimePicker: BrowserDateTimePicker,

@@ -12,4 +12,8 @@ export const browserSharing: Sharing = {
     });
     return 'presented';
   },
+  shareFile({ uri, name }) {
+    Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+    return Promise.resolve();
+  },
 };

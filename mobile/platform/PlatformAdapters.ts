@@ -31,6 +31,8 @@ export interface PlatformAdapters {
   sharing: Sharing;
   /** Returns the value to pass as an upload endpoint's `file`. */
   createUploadPart: (file: LocalFile) => Promise<Blob>;
+  /** Replaces an earlier temporary file of the same name. A string is written as UTF-8. */
+  createTemporaryFile: (content: string | Uint8Array<ArrayBuffer>, metadata: Omit<LocalFile, 'uri'>) => LocalFile;
   Pager: ComponentType<PagerProps>;
   VideoEmbed: ComponentType<VideoEmbedProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

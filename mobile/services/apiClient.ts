@@ -1,4 +1,4 @@
-import axios, { type AxiosProgressEvent, type AxiosResponse } from 'axios';
+import axios, { type AxiosProgressEvent, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { buildRequest, type Endpoint, type EndpointInput, type EndpointResponse } from '@homestand/domain/api/endpoint';
 import { ApiError, errorResponseSchema } from '@homestand/domain/api/errors';
 import { requireSignIn } from '@/store/accountSheet';
@@ -33,6 +33,18 @@ function isApiResponse({ status, data }: AxiosResponse<unknown>): boolean {
   return status >= 400 ? errorResponseSchema.safeParse(data).success : status === 204 || typeof data === 'object';
 }
 
+/** An error response is JSON for a download too. Any third content type leaves the data undefined. */
+function createDownloadConfig(expectedType: string): AxiosRequestConfig {
+  return {
+    responseType: 'arraybuffer',
+    transformResponse(data: ArrayBuffer, headers): unknown {
+      const contentType = String(headers['content-type']);
+      if (contentType.startsWith(expectedType)) return new Uint8Array(data);
+      return contentType.startsWith('application/json') ? JSON.parse(new TextDecoder().decode(data)) : undefined;
+    },
+  };
+}
+
 export async function callApi<E extends Endpoint>(
   endpoint: E,
   input: EndpointInput<E>,
@@ -42,6 +54,7 @@ export async function callApi<E extends Endpoint>(
   const response = await httpClient
     .request<unknown>({
       ...buildRequest(endpoint, input),
+      ...(endpoint.download && createDownloadConfig(endpoint.download.type)),
       headers: token === null ? {} : { Authorization: `Bearer ${token}` },
       timeout: endpoint.upload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
       onUploadProgress: options.onUploadProgress,

@@ -9,6 +9,8 @@ export interface Endpoint {
   body?: z.ZodType;
   /** Makes the request multipart, with a part named "file" and `body` as its text fields. */
   upload?: { maxBytes: number };
+  /** Makes the response a file of this MIME type. */
+  download?: { type: string };
   /** Omitted for an empty (204) response and for one that is not JSON. */
   response?: z.ZodType;
   /** Success status when it is neither 200 nor 204. */
@@ -28,7 +30,11 @@ type ParamNames<Path extends string> = Path extends `${string}:${infer Name}/${i
 export type EndpointParams<E extends Endpoint> = Record<ParamNames<E['path']>, string>;
 export type EndpointQuery<E extends Endpoint> = E extends { query: z.ZodType } ? z.output<E['query']> : undefined;
 export type EndpointBody<E extends Endpoint> = E extends { body: z.ZodType } ? z.output<E['body']> : undefined;
-export type EndpointResponse<E extends Endpoint> = E extends { response: z.ZodType } ? z.output<E['response']> : void;
+export type EndpointResponse<E extends Endpoint> = E extends { response: z.ZodType }
+  ? z.output<E['response']>
+  : E extends { download: object }
+    ? Uint8Array<ArrayBuffer>
+    : void;
 
 /** What a client passes to call the endpoint. */
 export type EndpointInput<E extends Endpoint> = ([ParamNames<E['path']>] extends [never]

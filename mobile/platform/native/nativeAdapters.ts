@@ -1,4 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { File, Paths } from 'expo-file-system';
 import type { PlatformAdapters } from '../PlatformAdapters';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativePager } from './NativePager';
@@ -12,6 +13,12 @@ export const nativeAdapters: Omit<PlatformAdapters, 'notifier'> = {
   sharing: nativeSharing,
   // React Native's FormData takes { uri, name, type } in place of a Blob and streams the file from disk.
   createUploadPart: (file) => Promise.resolve(file as unknown as Blob),
+  createTemporaryFile(content, metadata) {
+    const file = new File(Paths.cache, metadata.name);
+    file.create({ overwrite: true });
+    file.write(content);
+    return { ...metadata, uri: file.uri };
+  },
   Pager: NativePager,
   VideoEmbed: NativeVideoEmbed,
   DateTimePicker: NativeDateTimePicker,

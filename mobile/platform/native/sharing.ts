@@ -1,3 +1,4 @@
+import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Sharing } from '../Sharing';
 
@@ -7,4 +8,5 @@ export const nativeSharing: Sharing = {
     await Share.share({ message: `${message}\n${url}` });
     return 'presented';
   },
+  shareFile: ({ uri, name, type }) => shareAsync(uri, { mimeType: type, dialogTitle: name }),
 };
