@@ -1,6 +1,5 @@
 import { followingApi } from '@homestand/domain/api/following';
 import { leaguesApi } from '@homestand/domain/api/leagues';
-import { scheduleApi } from '@homestand/domain/api/schedule';
 import { createScorer } from '../server/test/support/events.ts';
 import { createFollower, fetchCalendarText, getFollowedTeamIds } from '../server/test/support/follows.ts';
 import { getOfflineBar, getVisibleText, openTab, submitSignInForm } from './support/actions.ts';
@@ -11,6 +10,7 @@ import {
   stubNotifications,
   tapLastNotification,
 } from './support/notifications.ts';
+import { chooseGameAction } from './support/resultForm.ts';
 
 const getButton = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
 const getAccountSheet = (page) => page.getByRole('dialog', { name: 'Account' });
@@ -113,7 +113,7 @@ test('offline from a cold start, games are one tap away, and changes sync on rec
 test('moving a game changes the tab, the alert, the reminder and the calendar feed', async ({ openApp, backend }) => {
   const { staff, params, teams, addGame } = await createTestLeague(backend);
   const other = await createTestLeague(backend, { sport: 'basketball', teamNames: ['Hawks', 'Owls'] });
-  const venue = await staff.call(leaguesApi.createVenue, { params, body: { name: 'Mill Park', note: 'Use gate 2' } });
+  await staff.call(leaguesApi.createVenue, { params, body: { name: 'Mill Park', note: 'Use gate 2' } });
   const game = await addGame('Alpha', 'Bravo', { startAt: getInstantAt(2, '10:00') });
   await other.addGame('Hawks', 'Owls', { startAt: getInstantAt(2, '16:00') });
   const user = await createFollower(backend, teams.Alpha, other.teams.Hawks);
@@ -123,10 +123,15 @@ test('moving a game changes the tab, the alert, the reminder and the calendar fe
   await expect.poll(getReminder).toMatchObject({ triggerAtMs: Date.parse(getInstantAt(2, '09:00')) });
   await expect(getVisibleText(page, 'Overlaps')).toHaveCount(0);
 
-  await staff.call(scheduleApi.updateGame, {
-    params: { gameId: game.id },
-    body: { startAt: getInstantAt(2, '15:30'), venueId: venue.id },
-  });
+  const staffPage = await openApp({ user: staff, path: `/game/${game.id}` });
+  await chooseGameAction(staffPage, 'Change time or venue');
+  await getButton(staffPage, 'Start time: 10:00').click();
+  await staffPage.getByRole('radio', { name: 'Hour 15' }).click();
+  await staffPage.getByRole('radio', { name: 'Minute 30' }).click();
+  await getButton(staffPage, 'Set 15:30').click();
+  await getButton(staffPage, 'Venue: No venue').click();
+  await staffPage.getByRole('radio', { name: 'Mill Park' }).click();
+  await getButton(staffPage, 'Save changes').click();
   await expect(getButton(page, /^Alpha vs Bravo/)).toContainText(/15:30.*Mill Park.*Use gate 2/);
   await expect(getVisibleText(page, 'Overlaps Hawks vs Owls at 16:00')).toBeVisible();
   await expect.poll(getReminder).toMatchObject({ triggerAtMs: Date.parse(getInstantAt(2, '14:30')) });
@@ -134,6 +139,9 @@ test('moving a game changes the tab, the alert, the reminder and the calendar fe
   await expect
     .poll(() => getShownNotifications(page))
     .toEqual([expect.stringMatching(/^New time and venue: Alpha vs Bravo.*15:30/)]);
+  await expect
+    .poll(() => backend.mailbox.messages.findLast(({ to }) => to === user.email).subject)
+    .toBe('New time and venue: Alpha vs Bravo');
   const requestedUrls = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
   expect(requestedUrls.join()).not.toContain('/leagues/');
 

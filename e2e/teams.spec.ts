@@ -41,8 +41,23 @@ test('a fan finds teams and players, and opens a team offline', async ({ openApp
   await expect(getVisibleText(page, '1st')).toBeVisible({ timeout: 30_000 });
 });
 
+test("a name's suffix follows its last word, and stays visible when the name is truncated", async ({
+  openApp,
+  backend,
+}) => {
+  const wrappedName = 'Royal Oak & Railway Tavern B';
+  const truncatedName = 'Asociación Deportiva y Cultural de Antiguos Alumnos de San Martín U17';
+  const { league, addGame } = await createTestLeague(backend, { teamNames: [wrappedName, truncatedName] });
+  await addGame(wrappedName, truncatedName);
+  const page = await openApp({ leagueId: league.id, viewport: { width: 320, height: 844 } });
+  await expect(getVisibleText(page, 'U17', { exact: true })).toBeInViewport({ ratio: 1 });
+  await expect(getVisibleText(page, wrappedName, { exact: true })).toBeVisible();
+  await page.setViewportSize({ width: 820, height: 844 });
+  await expect(getVisibleText(page, truncatedName, { exact: true })).toBeVisible();
+});
+
 test('staff invite a captain, who signs in and edits the roster until removed', async ({ openApp, backend }) => {
-  const { staff, league, teams } = await createTestLeague(backend);
+  const { staff, league } = await createTestLeague(backend);
   const staffPage = await openApp({
     user: staff,
     path: `/league/${league.id}/members`,
@@ -74,11 +89,12 @@ test('staff invite a captain, who signs in and edits the roster until removed', 
   await getButton(page, 'Save changes').click();
   await expect(getButton(page, /#\d/)).toHaveText([/Ana López#10/]);
 
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Edit team')).toBeVisible();
+  await expect(getButton(page, 'Unfollow Alpha')).toBeVisible();
   await getButton(staffPage, 'Remove Callum Reid').click();
   await confirmDialog(staffPage, 'Remove');
   await expect(getButton(staffPage, 'Remove Callum Reid')).toBeHidden();
-  await page.restartApp(`/team/${teams.Alpha.id}`);
-  await page.getByRole('tab', { name: 'Roster' }).waitFor();
   await expect(getButton(page, 'Edit team')).toBeHidden();
   await page.restartApp(pathname);
   await expect(getVisibleText(page, 'Invitation already used')).toBeVisible();

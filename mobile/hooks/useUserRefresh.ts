@@ -10,7 +10,7 @@ async function refreshCurrentUser(): Promise<User> {
   return user;
 }
 
-/** Keeps the session's profile and roles current: at start, on return to the app and after every write. */
+/** Keeps the session's profile and roles current: at start, on return to the app, after a write and by socket. */
 export function useUserRefresh(): void {
   const isSignedIn = useCurrentUser() !== null;
   useApiQuery(

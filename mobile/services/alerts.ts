@@ -3,6 +3,7 @@ import type { InboxAlert } from '@homestand/domain/alerts/alert';
 import { alertsApi } from '@homestand/domain/api/alerts';
 import { followingApi } from '@homestand/domain/api/following';
 import { parseTopic, type ServerMessage } from '@homestand/domain/api/socketMessages';
+import { usersApi } from '@homestand/domain/api/users';
 import type { Notifier, ScheduledNotification } from '@/platform/Notifier';
 import { useNotificationPermission } from '@/store/notificationPermission';
 import { useSession } from '@/store/session';
@@ -11,7 +12,7 @@ import { socketClient } from './SocketClient';
 import { showToast } from './toasts';
 
 /** The queries that the user's own socket topic keeps current. */
-const USER_ENDPOINTS = [followingApi.listFollows, alertsApi.listAlerts];
+const USER_ENDPOINTS = [usersApi.getCurrentUser, followingApi.listFollows, alertsApi.listAlerts];
 
 async function refreshPermission(notifier: Notifier): Promise<void> {
   useNotificationPermission.setState({ isGranted: await notifier.hasPermission() });

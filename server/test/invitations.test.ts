@@ -46,6 +46,7 @@ test('a captain link admits exactly one of several concurrent users, who can rep
   expect(await acceptInvitation(captain, invitation)).toMatchObject({
     roles: { [league.id]: 'captain' },
     captainTeamIds: [teams.Alpha.id],
+    followedTeamIds: [teams.Alpha.id],
   });
 });
 

@@ -20,6 +20,8 @@ export function isComingGame(game: Game, nowMs: number): boolean {
 
 export interface KeyGames {
   liveGame?: Game;
+  /** The nearest coming game, when it is postponed, cancelled or forfeited. */
+  calledOffGame?: Game;
   nextGame?: Game;
   lastResult?: Game;
 }
@@ -27,9 +29,11 @@ export interface KeyGames {
 /** `games` must be in schedule order. */
 export function findKeyGames(games: readonly Game[], teamId: string, nowMs: number): KeyGames {
   const teamGames = games.filter((game) => getTeamSide(game, teamId) !== null);
+  const comingGames = teamGames.filter((game) => isComingGame(game, nowMs));
   return {
     liveGame: teamGames.find((game) => game.status === 'live'),
-    nextGame: teamGames.find((game) => game.status === 'scheduled' && isComingGame(game, nowMs)),
+    calledOffGame: comingGames[0]?.status === 'scheduled' ? undefined : comingGames[0],
+    nextGame: comingGames.find((game) => game.status === 'scheduled'),
     lastResult: teamGames.filter((game) => game.status === 'final' && !isAdvanceForfeit(game, nowMs)).at(-1),
   };
 }

@@ -25,7 +25,7 @@ describe('follow lists', () => {
   });
 });
 
-test('key games skip unplayed past games, called-off games and advance forfeits', () => {
+test('the next game skips unplayed past games, called-off games and advance forfeits', () => {
   const games = [
     createGame({ startAt: getInstant(-200), status: 'final', outcome: 'away' }),
     createGame({ startAt: getInstant(-100), status: 'final', outcome: 'home' }),
@@ -35,7 +35,11 @@ test('key games skip unplayed past games, called-off games and advance forfeits'
     createGame({ startAt: getInstant(30), homeTeamId: 'C' }),
     createGame({ startAt: getInstant(48) }),
   ];
-  expect(findKeyGames(games, 'A', NOW_MS)).toEqual({ lastResult: games[1], nextGame: games[6] });
+  expect(findKeyGames(games, 'A', NOW_MS)).toEqual({
+    lastResult: games[1],
+    calledOffGame: games[3],
+    nextGame: games[6],
+  });
 });
 
 test('games overlap while one is in play, but not back to back or when called off', () => {

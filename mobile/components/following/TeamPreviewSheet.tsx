@@ -22,7 +22,7 @@ export interface TeamPreview {
 
 export function TeamPreviewSheet({
   team,
-  keyGames: { liveGame, nextGame, lastResult },
+  keyGames: { liveGame, calledOffGame, nextGame, lastResult },
   ...sheetProps
 }: TeamPreview & Pick<SheetProps, 'isOpen' | 'onClose'>): ReactNode {
   const { standing } = team;
@@ -40,6 +40,7 @@ export function TeamPreviewSheet({
         </View>
       )}
       {liveGame && <GameCard game={liveGame} caption="Playing now" />}
+      {calledOffGame && <GameCard game={calledOffGame} caption="Called off" />}
       {nextGame ? <GameCard game={nextGame} caption="Next" /> : <Notice message={emptyMessage} />}
       {lastResult && <GameCard game={lastResult} caption="Last result" />}
       <View style={layout.tightRow}>

@@ -1,35 +1,45 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { splitNameSuffix } from '@homestand/domain/teams/identity';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
 
-/** Names up to this length fit two lines of the narrowest column. */
-const MAX_UNTRUNCATED_LENGTH = 28;
+/** This many characters fit one line of the narrowest column. */
+const MIN_LINE_LENGTH = 13;
+const NO_BREAK_SPACE = '\u00a0';
 
-/** Wraps to two lines and then truncates, keeping a suffix such as "B" or "U17" visible. */
-export function TeamName({ name, style, ...textProps }: TextProps & { name: string }): ReactNode {
+/** Wraps to numberOfLines and then truncates, keeping a suffix such as "B" or "U17" visible after the last word. */
+export function TeamName({ name, numberOfLines = 2, style, ...textProps }: TextProps & { name: string }): ReactNode {
+  const [isTruncated, setIsTruncated] = useState(false);
   const { baseName, suffix } = splitNameSuffix(name);
-  if (suffix === null || name.length <= MAX_UNTRUNCATED_LENGTH) {
+  const fullName = suffix === null ? name : baseName + NO_BREAK_SPACE + suffix;
+
+  function renderText(text: string, lineCount: number): ReactNode {
     return (
-      <Text numberOfLines={2} style={[layout.shrink, style]} {...textProps}>
-        {name}
+      <Text numberOfLines={lineCount} style={[layout.shrink, style]} {...textProps}>
+        {text}
       </Text>
     );
   }
+
+  if (suffix === null || name.length <= MIN_LINE_LENGTH * numberOfLines) return renderText(fullName, numberOfLines);
   return (
     <View style={styles.row}>
-      <Text numberOfLines={2} style={[layout.shrink, style]} {...textProps}>
-        {baseName}
-      </Text>
-      <Text style={[styles.suffix, style]} {...textProps}>
-        {suffix}
-      </Text>
+      {renderText(isTruncated ? baseName : fullName, numberOfLines)}
+      {isTruncated && <View>{renderText(suffix, 1)}</View>}
+      {/* An invisible, bottom-aligned copy with one more line: its y is negative when fullName needs that line. */}
+      <View
+        aria-hidden
+        style={styles.measurement}
+        onLayout={(event) => setIsTruncated(event.nativeEvent.layout.y < -1)}
+      >
+        {renderText(fullName, numberOfLines + 1)}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', flexShrink: 1, maxWidth: '100%', gap: SPACING.tight },
-  suffix: { flexShrink: 0 },
+  measurement: { position: 'absolute', left: 0, right: 0, bottom: 0, opacity: 0, pointerEvents: 'none' },
 });

@@ -1,8 +1,7 @@
 import { alertsApi } from '@homestand/domain/api/alerts';
 import { allowAnyone, allowSignedIn } from '../access/policies.ts';
 import { defineRoute, type Route } from '../http/route.ts';
-import { publishChange } from '../realtime/publish.ts';
-import { userTopic } from '../users/topic.ts';
+import { publishUserChange } from '../realtime/publish.ts';
 import { listInboxAlerts, markInboxAlertsRead } from './inboxQueries.ts';
 import { disableAlertEmails } from './outboxQueries.ts';
 import { UNSUBSCRIBE_PAGES } from './unsubscribePages.ts';
@@ -13,7 +12,7 @@ export const alertRoutes: Route[] = [
   })),
   defineRoute(alertsApi.markAlertsRead, allowSignedIn, async ({ session, body }, { database }) => {
     await markInboxAlertsRead(database, session.userId, body.until);
-    await publishChange(database, userTopic, session.userId, { endpointPath: alertsApi.listAlerts.path });
+    await publishUserChange(database, session.userId, alertsApi.listAlerts);
   }),
   // Mail scanners open every link, so the GET only asks.
   defineRoute(alertsApi.getUnsubscribePage, allowAnyone, () => Promise.resolve(UNSUBSCRIBE_PAGES.confirmation)),

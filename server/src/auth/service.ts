@@ -4,7 +4,7 @@ import { ApiError } from '@homestand/domain/api/errors';
 import type { User } from '@homestand/domain/users/user';
 import type { ServerContext } from '../context.ts';
 import type { RateLimit } from '../http/rateLimiter.ts';
-import { publishAccessChange } from '../realtime/publish.ts';
+import { reauthorizeSockets } from '../realtime/publish.ts';
 import { upsertUser } from '../users/queries.ts';
 import { getUser } from '../users/service.ts';
 import { countCodeAttempt, deleteSession, deleteSignInCode, replaceSignInCode } from './queries.ts';
@@ -75,6 +75,6 @@ export async function verifySignInCode(
 export async function revokeSession({ database }: ServerContext, session: Session): Promise<void> {
   await database.runTransaction(async (transaction) => {
     await deleteSession(transaction, session.id);
-    await publishAccessChange(transaction, session.userId);
+    await reauthorizeSockets(transaction, session.userId);
   });
 }

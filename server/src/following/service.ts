@@ -5,9 +5,8 @@ import { estimateGameMinutes } from '@homestand/domain/games/gameDuration';
 import type { ServerContext } from '../context.ts';
 import type { Database } from '../database/database.ts';
 import { createTooLargeError } from '../http/errors.ts';
-import { publishChange } from '../realtime/publish.ts';
+import { publishUserChange } from '../realtime/publish.ts';
 import { getTeamStandings } from '../standings/service.ts';
-import { userTopic } from '../users/topic.ts';
 import { listNewestVideos } from '../videos/queries.ts';
 import { listFeedGames } from './feedQueries.ts';
 import { insertFollow, listFollows, lockUser } from './followQueries.ts';
@@ -27,7 +26,7 @@ export function writeFollows(
   return database.runTransaction(async (transaction) => {
     await lockUser(transaction, userId);
     await callback(transaction);
-    await publishChange(transaction, userTopic, userId, { endpointPath: followingApi.listFollows.path });
+    await publishUserChange(transaction, userId, followingApi.listFollows);
   });
 }
 
@@ -35,6 +34,13 @@ export async function followTeam(transaction: Database, userId: string, teamId: 
   await insertFollow(transaction, userId, teamId);
   if ((await listFollows(transaction, userId)).length > MAX_FOLLOWED_TEAMS)
     throw createTooLargeError(FOLLOW_LIMIT_MESSAGE);
+}
+
+/** A new team member gets the team's alerts and reminders, unless they are at MAX_FOLLOWED_TEAMS. */
+export async function followJoinedTeam(transaction: Database, userId: string, teamId: string): Promise<void> {
+  if ((await listFollows(transaction, userId)).length >= MAX_FOLLOWED_TEAMS) return;
+  await insertFollow(transaction, userId, teamId);
+  await publishUserChange(transaction, userId, followingApi.listFollows);
 }
 
 /** Runs the same statements for any number of teams. userId is null for a guest. */

@@ -12,6 +12,7 @@ import { hasMemberRole, type MemberRole } from '@homestand/domain/members/member
 import type { User } from '@homestand/domain/users/user';
 import type { LeagueGrant } from '../access/policies.ts';
 import type { ServerContext } from '../context.ts';
+import { followJoinedTeam } from '../following/service.ts';
 import { getLeague } from '../leagues/queries.ts';
 import { writeLeague } from '../leagues/writeLeague.ts';
 import { getMemberScope, listManagedRoles, requireManagedRole } from '../members/permissions.ts';
@@ -111,6 +112,7 @@ export async function acceptInvitation(context: ServerContext, token: string, us
       });
     }
     await upsertMember(transaction, invitation, userId);
+    if (invitation.teamId !== null) await followJoinedTeam(transaction, userId, invitation.teamId);
     if (INVITATION_RULES[invitation.role].isSingleUse) await closeInvitation(write, invitation.id, 'used');
     await publishAccessChange(transaction, userId);
   });

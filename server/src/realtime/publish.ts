@@ -1,5 +1,8 @@
 import sql from 'sql-template-tag';
+import type { Endpoint } from '@homestand/domain/api/endpoint';
+import { usersApi } from '@homestand/domain/api/users';
 import type { Database } from '../database/database.ts';
+import { userTopic } from '../users/topic.ts';
 import type { Topic } from './topic.ts';
 
 export const NOTIFICATION_CHANNEL = 'homestand_changes';
@@ -21,7 +24,18 @@ export function publishChange<Change>(
   return sendNotification(database, { type: 'topic', topicName: `${topic.prefix}:${id}`, change });
 }
 
+/** Makes the user's devices request `endpoint` again. */
+export function publishUserChange(database: Database, userId: string, endpoint: Endpoint): Promise<void> {
+  return publishChange(database, userTopic, userId, { endpointPath: endpoint.path });
+}
+
 /** Makes every process check the user's open sockets and subscriptions again. */
-export function publishAccessChange(database: Database, userId: string): Promise<void> {
+export function reauthorizeSockets(database: Database, userId: string): Promise<void> {
   return sendNotification(database, { type: 'access', userId });
+}
+
+/** Applies a change of the user's roles to their sockets and devices. */
+export async function publishAccessChange(database: Database, userId: string): Promise<void> {
+  await reauthorizeSockets(database, userId);
+  await publishUserChange(database, userId, usersApi.getCurrentUser);
 }
