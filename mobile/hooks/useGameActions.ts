@@ -46,6 +46,9 @@ export function useGameActions(game: Game): GameAction[] {
       status !== 'cancelled' && { label: 'Enter result', icon: 'create-outline', run: () => openTask('result') },
     isStaff && status === 'final' && { label: 'Correct result', icon: 'create-outline', run: () => openTask('result') },
     isStaff &&
+      status === 'final' &&
+      !game.forfeitedBy && { label: 'Edit timeline', icon: 'pencil-outline', run: () => openTask('events') },
+    isStaff &&
       status === 'cancelled' && {
         label: `Reinstate ${term}`,
         icon: 'arrow-undo-outline',

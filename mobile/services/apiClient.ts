@@ -1,8 +1,10 @@
 import axios, { type AxiosProgressEvent, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { buildRequest, type Endpoint, type EndpointInput, type EndpointResponse } from '@homestand/domain/api/endpoint';
 import { ApiError, errorResponseSchema } from '@homestand/domain/api/errors';
+import { SERVER_TIME_HEADER } from '@homestand/domain/api/health';
 import { requireSignIn } from '@/store/accountSheet';
 import { markServerReachable, useConnectivity } from '@/store/connectivity';
+import { recordServerTime } from '@/store/serverTime';
 import { expireSession, useToken } from '@/store/session';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -51,6 +53,7 @@ export async function callApi<E extends Endpoint>(
   options: CallOptions = {},
 ): Promise<EndpointResponse<E>> {
   const { token } = useToken.getState();
+  const sentMs = Date.now();
   const response = await httpClient
     .request<unknown>({
       ...buildRequest(endpoint, input),
@@ -65,6 +68,7 @@ export async function callApi<E extends Endpoint>(
     throw new NetworkError(`${endpoint.method} ${endpoint.path} got no API response`);
   }
   markServerReachable();
+  recordServerTime(Number(response.headers[SERVER_TIME_HEADER]), sentMs, Date.now());
   if (response.status < 400) return response.data as EndpointResponse<E>;
 
   if (response.status === 401) {

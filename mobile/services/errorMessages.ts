@@ -1,5 +1,7 @@
 import { ApiError } from '@homestand/domain/api/errors';
+import { EventRejectionError } from '@homestand/domain/events/eventChecks';
 import { NetworkError } from './apiClient';
+import { StorageWriteError } from './scoring/RecordStorage';
 
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
@@ -8,6 +10,8 @@ export function hasErrorCode(error: unknown, code: string): boolean {
 /** A sentence for users. Codes that are not listed come with a message written for them. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof NetworkError) return "Can't reach Homestand. Check your connection and try again.";
+  if (error instanceof EventRejectionError) return error.message;
+  if (error instanceof StorageWriteError) return "That wasn't saved. Free up storage on this phone and try again.";
   if (!(error instanceof ApiError)) return 'Something went wrong. Try again.';
   switch (error.code) {
     case 'invalid_input':

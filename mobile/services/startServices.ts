@@ -7,16 +7,18 @@ import { markServerReachable, selectIsOffline, useConnectivity } from '@/store/c
 import { useFollows } from '@/store/follows';
 import { useNotificationPermission } from '@/store/notificationPermission';
 import { usePreferences } from '@/store/preferences';
+import { useServerTime } from '@/store/serverTime';
 import { expireSession, useSession, useToken } from '@/store/session';
 import { watchAlerts } from './alerts';
 import { resolveApiUrl, setApiUrl } from './apiClient';
 import { watchFollows } from './followSync';
 import { handleLeagueMessage } from './liveUpdates';
 import { queryStorage } from './queryStorage';
+import { startEventQueue } from './scoring/appQueue';
 import { restoreSession } from './session';
 import { socketClient } from './SocketClient';
 
-const PERSISTED_STORES = [usePreferences, useSession, useFollows, useNotificationPermission];
+const PERSISTED_STORES = [usePreferences, useSession, useServerTime, useFollows, useNotificationPermission];
 
 function watchConnectivity(): (() => void)[] {
   NetInfo.configure({
@@ -52,6 +54,7 @@ export async function startServices(apiUrl: string, adapters: PlatformAdapters):
   const cleanups = [
     await restoreSession(adapters.tokenStorage),
     await queryStorage.start(),
+    ...(await startEventQueue()),
     ...watchConnectivity(),
     watchAppState(),
     ...watchFollows(),

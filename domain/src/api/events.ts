@@ -6,6 +6,7 @@ import { scoringContextSchema } from '../events/scoringContext.ts';
 import { gameSchema } from '../games/game.ts';
 import { playerSchema } from '../teams/team.ts';
 import { defineEndpoint } from './endpoint.ts';
+import { newPlayerSchema } from './rosters.ts';
 
 const deviceIdSchema = z
   .uuid('Give the device a UUID.')
@@ -71,7 +72,16 @@ export const eventsApi = {
     path: '/games/:gameId/events',
     summary: `Append up to ${LIMITS.eventsPerRequest} events. The first makes the game live, and a repeated id changes nothing.`,
     body: z.object({ events: eventListSchema, deviceId: deviceIdSchema }),
-    response: gameSchema.extend({ eventResults: z.array(eventResultSchema).describe("In the request's order") }),
+    response: gameSchema.extend({
+      eventResults: z.array(eventResultSchema).describe("In the request's order"),
+      eventCount: z.number().describe("The log's length, by which a client sees that it has missed events"),
+    }),
+  }),
+  addGamePlayer: defineEndpoint({
+    method: 'POST',
+    path: '/games/:gameId/players',
+    summary: "Add a player to either team's roster while scoring. A repeated id changes nothing.",
+    body: newPlayerSchema.extend({ id: idSchema, teamId: idSchema }),
   }),
   finishGame: defineEndpoint({
     method: 'POST',

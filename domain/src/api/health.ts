@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint.ts';
 
+/** The server's time on every API response, in milliseconds since the epoch. The Date header has only seconds. */
+export const SERVER_TIME_HEADER = 'server-time';
+
 export const healthApi = {
   getHealth: defineEndpoint({
     method: 'GET',

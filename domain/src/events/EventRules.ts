@@ -4,6 +4,7 @@ import type { GameEvent } from './gameEvent.ts';
 import type { GameState } from './gameState.ts';
 import type { LiveStatus } from './liveStatus.ts';
 import type { ScoringContext } from './scoringContext.ts';
+import type { PeriodRules } from './timedPeriods.ts';
 import type { TimelineEntry } from './timelineEntry.ts';
 
 /** One applied event, with the state on both sides of it. */
@@ -27,6 +28,8 @@ export interface EventDescription extends Partial<Omit<TimelineEntry, 'eventId' 
 /** How a sport turns events into a game. Every function is pure, and runs on phone and server alike. */
 export interface EventRules<State extends GameState = GameState> {
   initialState: State;
+  /** Present in sports that play against a clock. */
+  periods?: PeriodRules;
   /** True when the context must carry averagesByPlayerId. */
   requiresAverages?: boolean;
   /** Throws EventRejectionError for an event that cannot happen in `state`. */

@@ -18,12 +18,13 @@ function TeamCode({ name, align }: { name: string; align: 'left' | 'right' }): R
   );
 }
 
-export function GameHeader({ game }: { game: PartialGameDetail }): ReactNode {
+/** `actions` replaces the share button. */
+export function GameHeader({ game, actions }: { game: PartialGameDetail; actions?: ReactNode }): ReactNode {
   const [leftSide, rightSide] = getSportRules(game.sport).sideOrder;
   const [leftName, rightName] = [game[`${leftSide}Team`].name, game[`${rightSide}Team`].name];
   return (
     <Header
-      actions={<ShareButton subject={{ type: 'game', game }} color="white" />}
+      actions={actions ?? <ShareButton subject={{ type: 'game', game }} color="white" />}
       background={
         <Animated.View entering={FadeIn.duration(250)} style={layout.fill}>
           <MatchupBackdrop game={game} logoSize={180} slantPercent={3} />

@@ -29,7 +29,7 @@ const SYMBOLS: Record<TimelineKind, { name: IconName; color?: ColorRole } | { ca
   ending: { name: 'trophy-outline', color: 'gold' },
 };
 
-function KindSymbol({ kind }: { kind: TimelineKind }): ReactNode {
+export function KindSymbol({ kind }: { kind: TimelineKind }): ReactNode {
   const styles = useStyles();
   const symbol = SYMBOLS[kind];
   if (symbol === null) return null;

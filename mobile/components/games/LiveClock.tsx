@@ -3,6 +3,7 @@ import { formatClock, type GameClock } from '@homestand/domain/events/gameClock'
 import { Text } from '@/components/ui/Text';
 import { createTextStyle, FONTS, type ColorRole } from '@/constants/theme';
 import { useNowMs } from '@/hooks/useNowMs';
+import { useServerTime } from '@/store/serverTime';
 
 // Shorter than a second, so that timer drift never skips one.
 const TICK_INTERVAL_MS = 500;
@@ -15,7 +16,8 @@ interface LiveClockProps {
 
 /** Owns its timer, so a tick renders nothing else. Shows nothing for a clock that was left running. */
 export function LiveClock({ clock, fontSize = 16, color = 'red' }: LiveClockProps): ReactNode {
-  const time = formatClock(clock, useNowMs(clock.runningSince === null ? undefined : TICK_INTERVAL_MS));
+  const nowMs = useNowMs(clock.runningSince === null ? undefined : TICK_INTERVAL_MS);
+  const time = formatClock(clock, nowMs + useServerTime((state) => state.offsetMs));
   if (time === null) return null;
   return (
     <Text

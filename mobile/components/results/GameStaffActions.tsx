@@ -4,6 +4,7 @@ import type { Game } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { isLeagueStaff } from '@homestand/domain/users/user';
+import { canScoreLive, ScoringEntry } from '@/components/scoring/ScoringEntry';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -30,15 +31,17 @@ export function GameStaffActions({ game }: { game: Game }): ReactNode {
   const user = useCurrentUser();
   const [mainAction, ...otherActions] = useGameActions(game);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (!mainAction) return null;
+  // A scorer whose sign-in has expired has no actions, and can still have unsent events.
+  if (!mainAction) return <ScoringEntry game={game} />;
 
   const isFinal = game.status === 'final';
   const sheetTitle = `Manage ${getSportRules(game.sport).terms.game}`;
   return (
     <View style={layout.stack}>
+      <ScoringEntry game={game} />
       <View style={layout.row}>
         <Button
-          variant={isFinal ? 'outlined' : 'primary'}
+          variant={isFinal || canScoreLive(user, game) ? 'outlined' : 'primary'}
           label={mainAction.label}
           icon={mainAction.icon}
           onPress={() => void runAction(mainAction)}

@@ -4,6 +4,12 @@ import { BowlingResultFields } from '@/components/results/BowlingResultFields';
 import { FootballResultFields } from '@/components/results/FootballResultFields';
 import { InningsResultFields } from '@/components/results/InningsResultFields';
 import { PeriodResultFields } from '@/components/results/PeriodResultFields';
+import { basketballConsole } from '@/components/scoring/panels/basketball';
+import { bowlingConsole } from '@/components/scoring/panels/bowling';
+import { footballConsole } from '@/components/scoring/panels/football';
+import { inningsConsole } from '@/components/scoring/panels/innings';
+import { padelConsole, volleyballConsole } from '@/components/scoring/panels/sets';
+import type { SportConsole } from '@/components/scoring/SportConsole';
 import type { ResultFieldsProps } from '@/hooks/useResultForm';
 import type { SportArtwork } from './illustrations/artwork';
 import { baseballArtwork } from './illustrations/baseball';
@@ -18,19 +24,20 @@ import { volleyballArtwork } from './illustrations/volleyball';
 
 interface SportComponents {
   artwork: SportArtwork;
+  console?: SportConsole;
   /** The part of the result form below the final score. */
   ResultFields?: ComponentType<ResultFieldsProps>;
 }
 
 /** The app's one list of what is drawn differently for each sport. */
 export const SPORT_COMPONENTS: Record<Sport, SportComponents> = {
-  football: { artwork: footballArtwork, ResultFields: FootballResultFields },
-  basketball: { artwork: basketballArtwork, ResultFields: PeriodResultFields },
-  baseball: { artwork: baseballArtwork, ResultFields: InningsResultFields },
-  softball: { artwork: softballArtwork, ResultFields: InningsResultFields },
-  volleyball: { artwork: volleyballArtwork, ResultFields: PeriodResultFields },
-  padel: { artwork: padelArtwork, ResultFields: PeriodResultFields },
-  bowling: { artwork: bowlingArtwork, ResultFields: BowlingResultFields },
+  football: { artwork: footballArtwork, console: footballConsole, ResultFields: FootballResultFields },
+  basketball: { artwork: basketballArtwork, console: basketballConsole, ResultFields: PeriodResultFields },
+  baseball: { artwork: baseballArtwork, console: inningsConsole, ResultFields: InningsResultFields },
+  softball: { artwork: softballArtwork, console: inningsConsole, ResultFields: InningsResultFields },
+  volleyball: { artwork: volleyballArtwork, console: volleyballConsole, ResultFields: PeriodResultFields },
+  padel: { artwork: padelArtwork, console: padelConsole, ResultFields: PeriodResultFields },
+  bowling: { artwork: bowlingArtwork, console: bowlingConsole, ResultFields: BowlingResultFields },
   mma: { artwork: mmaArtwork },
   jiujitsu: { artwork: jiujitsuArtwork },
 };

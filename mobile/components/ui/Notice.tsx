@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Card } from './Surfaces';
 import { Text } from './Text';
 
-const TONES = {
+export const NOTICE_TONES = {
   info: { icon: 'information-circle-outline', color: 'secondary', fill: 'card' },
   warning: { icon: 'warning-outline', color: 'orange', fill: 'card' },
   error: { icon: 'alert-circle-outline', color: 'red', fill: 'errorFill' },
@@ -13,12 +13,12 @@ const TONES = {
 
 interface NoticeProps {
   message: string;
-  tone?: keyof typeof TONES;
+  tone?: keyof typeof NOTICE_TONES;
   action?: ReactNode;
 }
 
 export function Notice({ message, tone = 'info', action }: NoticeProps): ReactNode {
-  const { icon, color, fill } = TONES[tone];
+  const { icon, color, fill } = NOTICE_TONES[tone];
   return (
     <Card role={tone === 'error' ? 'alert' : undefined} style={[layout.row, { backgroundColor: useColors()[fill] }]}>
       <Icon name={icon} size={20} color={color} />

@@ -39,6 +39,13 @@ export async function upsertSnapshot(
     ON CONFLICT (game_id) DO UPDATE SET context = excluded.context, state = excluded.state, event_count = excluded.event_count`);
 }
 
+/** Read from the snapshot, so that the cost does not depend on the log's length. */
+export async function countAppliedEvents(database: Database, gameId: string): Promise<number> {
+  const snapshot = await database.queryOptionalRow<Pick<GameSnapshot, 'eventCount'>>(sql`
+    SELECT event_count AS "eventCount" FROM game_snapshots WHERE game_id = ${gameId}`);
+  return snapshot?.eventCount ?? 0;
+}
+
 export async function listAppliedEvents(database: Database, gameId: string): Promise<GameEvent[]> {
   const rows = await database.queryRows<{ event: GameEvent }>(sql`
     SELECT event FROM game_events WHERE game_id = ${gameId} AND status = 'applied' ORDER BY sequence`);

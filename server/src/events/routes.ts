@@ -3,6 +3,7 @@ import { allowRoles } from '../access/policies.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { writeLeague } from '../leagues/writeLeague.ts';
 import { correctEvents, reviewHeldEvents } from './corrections.ts';
+import { addGamePlayer } from './gamePlayers.ts';
 import { listGamesWithHeldEvents, listHeldEvents } from './queries.ts';
 import { claimScorer } from './scorers.ts';
 import { addEvents, finishGame, getGameLog } from './service.ts';
@@ -21,6 +22,9 @@ export const eventRoutes: Route[] = [
     writeLeague(context, scope.leagueId, (write) =>
       addEvents(write, params.gameId, { userId, deviceId: body.deviceId }, body.events),
     ),
+  ),
+  defineRoute(eventsApi.addGamePlayer, allowScorers, ({ scope, roles, params, body }, context) =>
+    writeLeague(context, scope.leagueId, (write) => addGamePlayer(write, params.gameId, body, roles)),
   ),
   defineRoute(eventsApi.finishGame, allowScorers, ({ scope, session: { userId }, roles, params, body }, context) =>
     writeLeague(context, scope.leagueId, (write) => finishGame(write, params.gameId, { userId, ...body }, roles)),

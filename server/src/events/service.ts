@@ -11,7 +11,7 @@ import { getLeague } from '../leagues/queries.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { recordFinishedResult } from './logResults.ts';
 import { openLogWriter } from './LogWriter.ts';
-import { findSnapshot, listAppliedEvents, listEventPlayers, listHeldEvents } from './queries.ts';
+import { countAppliedEvents, findSnapshot, listAppliedEvents, listEventPlayers, listHeldEvents } from './queries.ts';
 import { claimScorer, findScorer, type ScoringDevice } from './scorers.ts';
 import { loadScoringContext } from './scoringContext.ts';
 import { submitEvents } from './submitEvents.ts';
@@ -38,7 +38,8 @@ export async function addEvents(
   if (holdReason === null && eventResults.some(({ status }) => status === 'applied')) {
     await claimScorer(write, gameId, device);
   }
-  return { ...(await getGame(write.transaction, gameId)), eventResults };
+  const eventCount = await countAppliedEvents(write.transaction, gameId);
+  return { ...(await getGame(write.transaction, gameId)), eventResults, eventCount };
 }
 
 export function requirePlayableGame({ status }: Game): void {

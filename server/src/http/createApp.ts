@@ -1,6 +1,7 @@
 import cors from 'cors';
 import express, { type Express, type Request } from 'express';
 import helmet from 'helmet';
+import { SERVER_TIME_HEADER } from '@homestand/domain/api/health';
 import { idSchema } from '@homestand/domain/common/schemas';
 import type { ServerContext } from '../context.ts';
 import { createErrorHandler } from './errorHandler.ts';
@@ -22,7 +23,10 @@ export function createApp(routes: Route[], context: ServerContext): Express {
   app.set('trust proxy', context.settings.trustedProxyCount);
   app.set('etag', false);
   // Any origin may call the API: it authenticates with Bearer tokens, never with cookies.
-  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }), cors({ maxAge: 86_400 }));
+  app.use(
+    helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }),
+    cors({ maxAge: 86_400, exposedHeaders: [SERVER_TIME_HEADER] }),
+  );
 
   for (const route of routes) {
     const method = route.endpoint.method.toLowerCase() as Lowercase<Route['endpoint']['method']>;
@@ -31,7 +35,7 @@ export function createApp(routes: Route[], context: ServerContext): Express {
       const { status, headers, body } = await route.handleRequest(request, response, context, cache);
       response
         .status(status)
-        .set({ 'Cache-Control': 'private, no-store', ...headers })
+        .set({ 'Cache-Control': 'private, no-store', [SERVER_TIME_HEADER]: context.clock.now().getTime(), ...headers })
         .send(body);
     });
   }

@@ -95,6 +95,7 @@ function applyBasketballEvent(
 }
 
 export const basketballEventRules: EventRules<BasketballState> = {
+  periods: basketballPeriods,
   initialState: { ...INITIAL_GAME_STATE, periodFouls: [] },
   applyGameEvent: applyBasketballEvent,
   getResult: (state) => createResult(state.score, { periodScores: getCompletePeriodScores(state) }),

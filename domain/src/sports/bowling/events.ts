@@ -30,7 +30,7 @@ function isGameInPlay(balls: number[]): boolean {
 }
 
 /** event.period lets a bowler join in a later game. */
-function getGameNumber(games: number[][], event: GameEvent): number {
+export function getGameNumber(games: number[][], event: Pick<GameEvent, 'period'>): number {
   return event.period ?? (games.findIndex(isGameInPlay) + 1 || games.length + 1);
 }
 

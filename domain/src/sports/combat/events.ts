@@ -140,6 +140,7 @@ function defineCombatEventRules(
 ): EventRules<CombatState> {
   return {
     ...rules,
+    periods: combatPeriods,
     initialState: { ...INITIAL_GAME_STATE, advantages: [0, 0], penalties: [0, 0], ending: null },
     applyGameEvent(previousState, event, context) {
       if (previousState.ending) rejectEvent('type', 'The bout has already ended.');

@@ -63,6 +63,7 @@ function describeFootballEvent(
 }
 
 export const footballEventRules: EventRules<FootballState> = {
+  periods: footballPeriods,
   initialState: { ...INITIAL_GAME_STATE, dismissals: [], kicks: [] },
   applyGameEvent: applyFootballEvent,
   getResult(state, { settings }, isFinal) {

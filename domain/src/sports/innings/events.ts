@@ -9,7 +9,7 @@ import { getLeadingSide } from '../../results/scores.ts';
 import { getBattingPlay } from './plays.ts';
 import { applyInningsEvent, getActiveHalfInning, type HalfInning, type InningsState } from './state.ts';
 
-function formatHalfInning({ period, battingSide }: HalfInning, isOver = false): string {
+export function formatHalfInning({ period, battingSide }: HalfInning, isOver = false): string {
   const [topLabel, bottomLabel] = isOver ? ['Mid', 'End'] : ['Top', 'Bot'];
   return `${battingSide === 'away' ? topLabel : bottomLabel} ${formatOrdinal(period)}`;
 }

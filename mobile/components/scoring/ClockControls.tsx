@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { PeriodRules } from '@homestand/domain/events/timedPeriods';
+import { Button } from '@/components/ui/Button';
+import { layout } from '@/constants/theme';
+import { PadButton, PadRow } from './PadButton';
+import type { PanelProps } from './SportConsole';
+
+interface ClockControlsProps extends PanelProps {
+  periods: PeriodRules;
+  /** Another key while a period is in play. */
+  playControl?: ReactNode;
+  /** Another button between periods. */
+  breakControl?: ReactNode;
+}
+
+/** Starts, pauses, corrects and ends the periods of a timed sport. */
+export function ClockControls({ scoring, periods, playControl, breakControl }: ClockControlsProps): ReactNode {
+  const { state, context, startEvent, composeEvent } = scoring;
+  if (state.period === 0 || state.isPeriodOver) {
+    const period = state.period + 1;
+    const canStart = periods.getStartProblem(period, state, context) === null;
+    if (!canStart && !breakControl) return null;
+    return (
+      <View style={layout.row}>
+        {canStart && (
+          <Button
+            icon="play"
+            label={`Start ${periods.getLabel(period, context.settings)}`}
+            onPress={() => startEvent({ type: 'clockStart', period, elapsedMs: 0 })}
+            style={layout.fill}
+          />
+        )}
+        {Boolean(breakControl) && <View style={!canStart && layout.fill}>{breakControl}</View>}
+      </View>
+    );
+  }
+  const isRunning = Boolean(state.clock?.runningSince);
+  return (
+    <PadRow>
+      <PadButton
+        isControl
+        icon={isRunning ? 'pause' : 'play'}
+        label={isRunning ? 'Pause' : 'Resume'}
+        onPress={() => startEvent({ type: isRunning ? 'clockPause' : 'clockStart' })}
+      />
+      <PadButton isControl icon="time-outline" label="Set clock" onPress={() => composeEvent({ type: 'clockSet' })} />
+      {playControl}
+      <PadButton
+        isControl
+        icon="stop"
+        label="End"
+        aria-label={`End ${periods.getLabel(state.period, context.settings)}`}
+        onPress={() => startEvent({ type: 'periodEnd' })}
+      />
+    </PadRow>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { EventDraft } from '@homestand/domain/events/eventDraft';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { CountInput } from '@/components/forms/CountInput';
+import { Stepper } from '@/components/forms/Stepper';
+import { Chip } from '@/components/ui/Chip';
+import { ListRow } from '@/components/ui/ListRow';
+import type { SelectionProps } from '@/components/ui/options';
+import { PillSwitch } from '@/components/ui/PillSwitch';
+import { SPACING } from '@/constants/theme';
+import { applyOption, applySide, findOption, getEventForm } from './eventForms';
+import type { EventCount, PanelProps } from './SportConsole';
+
+const MAX_SEGMENT_COUNT = 4;
+const MAX_STEPPER_VALUE = 50;
+
+export interface DraftFieldProps extends PanelProps {
+  draft: EventDraft;
+  onChange: (draft: EventDraft) => void;
+}
+
+/** A segmented control, or wrapping chips when there are too many options for one. */
+export function ChoiceGroup<Value>(props: SelectionProps<Value>): ReactNode {
+  if (props.options.length <= MAX_SEGMENT_COUNT) return <PillSwitch {...props} />;
+  return (
+    <View role="group" aria-label={props.label} style={styles.chips}>
+      {props.options.map(({ label, value }) => (
+        <Chip key={label} label={label} isSelected={value === props.value} onPress={() => props.onChange(value)} />
+      ))}
+    </View>
+  );
+}
+
+export function OptionChoice({ scoring, draft, onChange }: DraftFieldProps): ReactNode {
+  const form = getEventForm(scoring.sportConsole, draft);
+  const { options } = form;
+  if (!options) return null;
+
+  function selectOption(label: string | undefined): void {
+    const option = options?.find((candidate) => candidate.label === label);
+    if (option) onChange(applyOption(form, draft, option));
+  }
+
+  return (
+    <ChoiceGroup
+      label={form.title}
+      options={options.map(({ label }) => ({ label, value: label }))}
+      value={findOption(form, draft)?.label}
+      onChange={selectOption}
+    />
+  );
+}
+
+export function SideChoice({ scoring: { game }, draft, onChange }: DraftFieldProps): ReactNode {
+  return (
+    <PillSwitch
+      label="Team"
+      options={getSportRules(game.sport).sideOrder.map((side) => ({ value: side, label: game[`${side}Team`].name }))}
+      value={draft.side}
+      onChange={(side) => onChange(applySide(draft, side))}
+    />
+  );
+}
+
+export function CountRow({
+  draft,
+  onChange,
+  count: { field, ...range },
+}: DraftFieldProps & { count: EventCount }): ReactNode {
+  const changeValue = (value: number | null): void =>
+    onChange({ ...draft, [field]: value && Math.min(value, range.maximum) });
+  const control =
+    range.maximum > MAX_STEPPER_VALUE ? (
+      <View style={styles.count}>
+        <CountInput label={range.label} value={draft[field] ?? null} onChange={changeValue} />
+      </View>
+    ) : (
+      <Stepper {...range} value={draft[field] ?? range.minimum} onChange={changeValue} />
+    );
+  return <ListRow title={range.label} control={control} />;
+}
+
+const styles = StyleSheet.create({
+  count: { width: 72 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.inner },
+});

@@ -1,0 +1,111 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { NewPlayer } from '@homestand/domain/api/rosters';
+import type { Side } from '@homestand/domain/common/sides';
+import { normalizeSearchText } from '@homestand/domain/common/text';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import type { Player } from '@homestand/domain/teams/team';
+import { Button } from '@/components/ui/Button';
+import { TouchableCard } from '@/components/ui/Surfaces';
+import { Text } from '@/components/ui/Text';
+import { layout, SPACING } from '@/constants/theme';
+import type { Scoring } from '@/hooks/useScoring';
+import { NewPlayerForm } from './NewPlayerForm';
+import type { PanelProps, PlayerPrompt } from './SportConsole';
+
+function getPlayerNote({ sportConsole, state, log }: Scoring, playerId: string): string | null {
+  if (log.suspendedPlayerIds.includes(playerId)) return 'Suspended';
+  return sportConsole.getPlayerNote?.(state, playerId) ?? null;
+}
+
+function PlayerTile({
+  player,
+  note,
+  onPress,
+}: {
+  player: Player;
+  note: string | null;
+  onPress: () => void;
+}): ReactNode {
+  const label = [player.name, player.number !== null && `number ${player.number}`, note].filter(Boolean).join(', ');
+  return (
+    <View style={styles.cell}>
+      <TouchableCard aria-label={label} onPress={onPress} style={[layout.row, styles.tile]}>
+        {player.number !== null && (
+          <Text variant="title" align="center" style={styles.number}>
+            {player.number}
+          </Text>
+        )}
+        <View style={layout.fill}>
+          <Text numberOfLines={2}>{player.name}</Text>
+          {note !== null && (
+            <Text variant="captionStrong" color="orange">
+              {note}
+            </Text>
+          )}
+        </View>
+      </TouchableCard>
+    </View>
+  );
+}
+
+interface PlayerPickerProps extends PanelProps {
+  side: Side;
+  prompt: PlayerPrompt;
+  /** The player that the event already names in another field. */
+  excludedPlayerId?: string | null;
+  onPick: (playerId: string | null) => void;
+}
+
+/** One team's roster as large tiles, with a form for a player who is missing from it. */
+export function PlayerPicker({ scoring, side, prompt, excludedPlayerId, onPick }: PlayerPickerProps): ReactNode {
+  const [isAdding, setIsAdding] = useState(false);
+  const roster = scoring.listRoster(side);
+  const { terms } = getSportRules(scoring.game.sport);
+
+  async function pickNewPlayer(player: NewPlayer): Promise<void> {
+    const existingPlayer = roster.find(
+      ({ name, number }) =>
+        normalizeSearchText(name) === normalizeSearchText(player.name) && (player.number ?? number) === number,
+    );
+    onPick(existingPlayer?.id ?? (await scoring.addPlayer(side, player)));
+  }
+
+  if (isAdding) return <NewPlayerForm onSubmit={pickNewPlayer} onCancel={() => setIsAdding(false)} />;
+  return (
+    <View style={layout.stack}>
+      <View style={layout.row}>
+        {prompt.skipLabel !== undefined && (
+          <Button label={prompt.skipLabel} onPress={() => onPick(null)} style={layout.fill} />
+        )}
+        <Button
+          variant="outlined"
+          icon="person-add-outline"
+          label={`Add ${terms.player}`}
+          onPress={() => setIsAdding(true)}
+          style={layout.fill}
+        />
+      </View>
+      {roster.length === 0 && <Text color="secondary">Nobody is on this roster yet.</Text>}
+      <View style={styles.grid}>
+        {roster
+          .filter(({ id }) => id !== excludedPlayerId)
+          .map((player) => (
+            <PlayerTile
+              key={player.id}
+              player={player}
+              note={getPlayerNote(scoring, player.id)}
+              onPress={() => onPick(player.id)}
+            />
+          ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.tight },
+  cell: { width: '50%', padding: SPACING.tight },
+  tile: { flexGrow: 1, minHeight: 52, paddingVertical: SPACING.tight, paddingHorizontal: SPACING.inner },
+  number: { minWidth: 24 },
+});

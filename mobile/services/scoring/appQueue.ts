@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { formatMatchup } from '@homestand/domain/games/gameLabels';
+import { selectIsOffline, useConnectivity } from '@/store/connectivity';
+import { getServerNowMs } from '@/store/serverTime';
+import { useSession } from '@/store/session';
+import { callApi } from '../apiClient';
+import { applyGameUpdate } from '../liveUpdates';
+import { queryStorage } from '../queryStorage';
+import { showToast } from '../toasts';
+import { createUuid } from '../uuid';
+import { EventQueue } from './EventQueue';
+
+const RETRY_INTERVAL_MS = 5_000;
+
+export const eventQueue = new EventQueue({
+  storage: AsyncStorage,
+  freeStorage: () => queryStorage.clear(),
+  callApi: (endpoint, input) => callApi(endpoint, input, { canPromptSignIn: false }),
+  getUserId: () => useSession.getState().user?.id ?? null,
+  getNowMs: getServerNowMs,
+  createUuid,
+  onGameChange: applyGameUpdate,
+  onUnappliedItems: (game) => showToast(`${formatMatchup(game)}: not everything you entered was counted.`, 'error'),
+});
+
+/** Loads the queue and keeps sending it, whichever screen is open. Returns the functions that stop doing so. */
+export async function startEventQueue(): Promise<(() => void)[]> {
+  await eventQueue.load();
+  const flushQueue = (): void => void eventQueue.flush();
+  const timer = setInterval(flushQueue, RETRY_INTERVAL_MS);
+  flushQueue();
+  return [
+    () => clearInterval(timer),
+    useConnectivity.subscribe((state) => {
+      if (!selectIsOffline(state)) flushQueue();
+    }),
+    useSession.subscribe(({ cacheOwnerId }, previousState) => {
+      const hasOwnerLeft = previousState.cacheOwnerId !== null && cacheOwnerId !== previousState.cacheOwnerId;
+      if (hasOwnerLeft) void eventQueue.evictEmptyRecords(0);
+      flushQueue();
+    }),
+  ];
+}
