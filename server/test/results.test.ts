@@ -90,7 +90,7 @@ test('a corrected score keeps events and stat lines, and staff are told that the
 });
 
 test('the history says who changed the result from what to what, and skips a repeated request', async () => {
-  const { staff, staffEmail, addGame, addTeamMember, recordResult } = await createTestLeague(backend);
+  const { staff, addGame, addTeamMember, recordResult } = await createTestLeague(backend);
   const [game, captain] = [await addGame('Alpha', 'Bravo'), await addTeamMember('Bravo')];
   await captain.call(usersApi.updateCurrentUser, { body: { displayName: 'Noor' } });
   await recordResult(game, { homeScore: 1, awayScore: 2 }, captain);
@@ -98,8 +98,8 @@ test('the history says who changed the result from what to what, and skips a rep
   await recordResult(game, { homeScore: 2, awayScore: 2 });
   await callForGame(staff, resultsApi.resetGame, game);
   expect((await callForGame(staff, resultsApi.getResultHistory, game)).entries).toMatchObject([
-    { source: 'reset', userName: staffEmail, previousResult: { homeScore: 2 }, result: null },
-    { source: 'form', userName: staffEmail, previousResult: { homeScore: 1 }, result: { homeScore: 2 } },
+    { source: 'reset', userName: '', previousResult: { homeScore: 2 }, result: null },
+    { source: 'form', userName: '', previousResult: { homeScore: 1 }, result: { homeScore: 2 } },
     { source: 'form', userName: 'Noor', previousResult: null, result: { homeScore: 1 } },
   ]);
 });

@@ -7,6 +7,7 @@ import { createRandom } from '../../dev/demo/random.ts';
 import { getBoxScore } from '../src/statistics/boxScore.ts';
 import { startTestBackend } from './support/backend.ts';
 import { getInstantFromNow } from './support/leagues.ts';
+import { startEmptySeason } from './support/seasons.ts';
 import { createStatisticsLeague } from './support/statistics.ts';
 
 const backend = await startTestBackend();
@@ -140,9 +141,7 @@ describe('leaders', () => {
       { Alpha: ['Ana'] },
     );
     await addResult('Alpha', 'Bravo', 4, 0, { statLines: createLines({ Ana: { goals: 4 } }) });
-    await context.database.execute(sql`
-      WITH season AS (INSERT INTO seasons (league_id, name, created_at) VALUES (${league.id}, 'Next', now()) RETURNING id)
-      UPDATE leagues SET current_season_id = (SELECT id FROM season) WHERE id = ${league.id}`);
+    await startEmptySeason(backend, league);
     expect(await listLeaders('goals')).toEqual([]);
     expect(await listLeaders('goals', { seasonId: league.currentSeasonId })).toEqual(['1 Ana 4']);
     expect(await listLeaders('goals', { divisionId: division.id })).toEqual(['1 Ana 4']);

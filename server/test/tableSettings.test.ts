@@ -135,6 +135,19 @@ describe('withdrawals', () => {
     expect(await listGameStates()).toEqual(['2-1', 'postponed', '4-4']);
   });
 
+  test.each([
+    ['forfeitRemaining', '3-0'],
+    ['voidAll', 'cancelled'],
+  ])('%s applies to a game scheduled after the withdrawal', async (mode, expectedState) => {
+    const { withdrawTeam, reinstateTeam, listGameStates, addGame } = await createFixture();
+    await withdrawTeam('Alpha', mode);
+    await addGame('Charlie', 'Alpha', { startAt: getInstantFromNow(14) });
+    await addGame('Charlie', 'Bravo', { startAt: getInstantFromNow(21) });
+    expect((await listGameStates()).slice(3)).toEqual([expectedState, 'scheduled']);
+    await reinstateTeam('Alpha');
+    expect(await listGameStates()).toEqual([...INITIAL_STATES, 'scheduled', 'scheduled']);
+  });
+
   test('a team with a game in play cannot withdraw', async () => {
     const { staff, withdrawTeam, nextGame } = await createFixture();
     await createScorer(staff, nextGame).addEvents({ type: 'goal', teamId: nextGame.homeTeamId, minute: 3 });

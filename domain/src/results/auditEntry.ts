@@ -8,6 +8,7 @@ export const resultSourceSchema = z.enum([
   'sheet',
   'import',
   'withdrawal',
+  'averageChange',
   'reset',
 ]);
 export type ResultSource = z.infer<typeof resultSourceSchema>;
@@ -16,7 +17,7 @@ export type ResultSource = z.infer<typeof resultSourceSchema>;
 export const auditEntrySchema = z
   .object({
     id: z.string(),
-    userName: z.string().nullable().describe('Display name, else email address; null for a deleted account'),
+    userName: z.string().nullable().describe('Display name, which may be empty; null for a deleted account'),
     createdAt: z.string(),
     source: resultSourceSchema,
     previousResult: gameResultSchema.nullable().describe('Null when the game had no result'),

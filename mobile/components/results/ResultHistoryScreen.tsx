@@ -26,6 +26,7 @@ const SOURCE_LABELS: Record<ResultSource, string> = {
   sheet: 'Score sheet confirmed',
   import: 'Imported',
   withdrawal: 'Withdrawal recorded',
+  averageChange: 'Recalculated after a change to an earlier night',
   reset: 'Reset',
 };
 
@@ -50,11 +51,12 @@ function ResultColumn({ label, result, game }: { label: string; result: GameResu
 
 function AuditEntryCard({ entry, game }: { entry: AuditEntry; game: Game }): ReactNode {
   const action = entry.source === 'form' && entry.previousResult ? 'Corrected' : SOURCE_LABELS[entry.source];
+  const authorName = entry.userName === '' ? 'a member with no name yet' : (entry.userName ?? 'a deleted account');
   return (
     <Card accessible style={layout.stack}>
       <View>
         <Text variant="rowStrong">
-          {action} by {entry.userName ?? 'a deleted account'}
+          {action} by {authorName}
         </Text>
         <Text variant="caption" color="secondary">
           {dayjs(entry.createdAt).format('ddd D MMM YYYY, HH:mm')}

@@ -9,6 +9,7 @@ import type { Database } from '../database/database.ts';
 import { decodeCursor, encodeCursor } from '../http/cursor.ts';
 import { createValidationError } from '../http/errors.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { applyWithdrawalsToNewGames } from '../standings/withdrawals.ts';
 import { listEnteredTeamIds } from '../teams/queries.ts';
 import { findVenue } from '../venues/queries.ts';
 import { getGame, insertGames, listDeletedGameIds, listSeasonGames } from './queries.ts';
@@ -43,7 +44,11 @@ export async function getGamesPage(
   };
 }
 
-export async function createGame(write: LeagueWrite, input: EndpointBody<typeof gamesApi.createGame>): Promise<Game> {
+export async function createGame(
+  write: LeagueWrite,
+  userId: string,
+  input: EndpointBody<typeof gamesApi.createGame>,
+): Promise<Game> {
   const { transaction, league } = write;
   const enteredTeamIds = await listEnteredTeamIds(transaction, league.currentSeasonId, [
     input.homeTeamId,
@@ -59,5 +64,6 @@ export async function createGame(write: LeagueWrite, input: EndpointBody<typeof 
 
   const id = randomUUID();
   await insertGames(write, [{ ...input, id }]);
+  await applyWithdrawalsToNewGames(write, userId, [id]);
   return getGame(transaction, id);
 }

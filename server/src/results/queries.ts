@@ -44,7 +44,7 @@ export async function insertAuditEntries(
 /** Newest first. */
 export function listAuditEntries(database: Database, gameId: string): Promise<AuditEntry[]> {
   return database.queryRows(sql`
-    SELECT audit_entries.id::text, coalesce(nullif(display_name, ''), email) AS "userName", audit_entries.created_at AS "createdAt",
+    SELECT audit_entries.id::text, display_name AS "userName", audit_entries.created_at AS "createdAt",
       source, previous_result AS "previousResult", result
     FROM audit_entries LEFT JOIN users ON users.id = user_id
     WHERE game_id = ${gameId} ORDER BY audit_entries.id DESC`);

@@ -6,6 +6,7 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import { getGame } from '../games/queries.ts';
 import { createValidationError } from '../http/errors.ts';
 import { getGameSettings, type LeagueWrite } from '../leagues/writeLeague.ts';
+import { reviseLaterNights } from './laterNights.ts';
 import { insertAuditEntries, updateGameResults, type ResultAuthor } from './queries.ts';
 import { replaceStatLines } from './statLines.ts';
 
@@ -30,14 +31,16 @@ export async function recordGameResults(
     return { game, previousResult, result, statLines: result.forfeitedBy ? [] : input.statLines };
   });
 
-  await updateGameResults(
-    write,
-    changes.map(({ game, result }) => ({ ...result, gameId: game.id, outcome: rules.getOutcome(result) })),
-  );
-  await replaceStatLines(
-    write,
-    changes.flatMap(({ game, statLines }) => (statLines ? [{ game, statLines }] : [])),
-  );
+  await reviseLaterNights(write, { userId: author.userId, entries: changes }, async () => {
+    await updateGameResults(
+      write,
+      changes.map(({ game, result }) => ({ ...result, gameId: game.id, outcome: rules.getOutcome(result) })),
+    );
+    await replaceStatLines(
+      write,
+      changes.flatMap(({ game, statLines }) => (statLines ? [{ game, statLines }] : [])),
+    );
+  });
   await insertAuditEntries(
     write,
     author,

@@ -3,6 +3,7 @@ import { EMPTY_RESULT, pickGameResult } from '@homestand/domain/results/gameResu
 import { clearEventLog } from '../events/queries.ts';
 import { getGame } from '../games/queries.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { reviseLaterNights } from './laterNights.ts';
 import { insertAuditEntries, updateGameResults } from './queries.ts';
 import { replaceStatLines } from './statLines.ts';
 
@@ -10,8 +11,10 @@ import { replaceStatLines } from './statLines.ts';
 export async function resetGame(write: LeagueWrite, gameId: string, userId: string): Promise<Game> {
   const game = await getGame(write.transaction, gameId);
   if (!hasScore(game)) return game;
-  await updateGameResults(write, [{ ...EMPTY_RESULT, gameId, outcome: null }]);
-  await replaceStatLines(write, [{ game, statLines: [] }]);
+  await reviseLaterNights(write, { userId, entries: [{ game }] }, async () => {
+    await updateGameResults(write, [{ ...EMPTY_RESULT, gameId, outcome: null }]);
+    await replaceStatLines(write, [{ game, statLines: [] }]);
+  });
   await clearEventLog(write.transaction, gameId);
   await insertAuditEntries(write, { userId, source: 'reset' }, [
     { gameId, previousResult: pickGameResult(game), result: null },

@@ -4,7 +4,7 @@ import { EMPTY_RESULT, pickGameResult, type GameResult } from '@homestand/domain
 import type { WithdrawalMode } from '@homestand/domain/standings/standings';
 import { getWithdrawalEffect, type WithdrawalEffect } from '@homestand/domain/standings/withdrawals';
 import { toJsonb } from '../database/fragments.ts';
-import { listSeasonGames } from '../games/queries.ts';
+import { listGamesByIds, listSeasonGames } from '../games/queries.ts';
 import { createConflictError } from '../http/errors.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { insertAuditEntries, updateGameResults, type ResultAuthor } from '../results/queries.ts';
@@ -90,18 +90,12 @@ async function setGameStates(
   );
 }
 
-/** A null mode reinstates the team. Throws RowNotFoundError when the team is not entered in the season. */
-export async function setWithdrawalMode(
+async function applyWithdrawals(
   write: LeagueWrite,
-  { teamId, userId, seasonId = write.league.currentSeasonId }: { teamId: string; userId: string; seasonId?: string },
-  mode: WithdrawalMode | null,
+  { userId, seasonId }: { userId: string; seasonId: string },
+  games: Game[],
 ): Promise<void> {
-  await write.transaction.queryRow(sql`
-    UPDATE division_entries SET withdrawal_mode = ${mode}
-    WHERE team_id = ${teamId} AND season_id = ${seasonId} RETURNING team_id`);
-  const seasonGames = await listSeasonGames(write.transaction, { leagueId: write.league.id, seasonId });
-  const teamGames = seasonGames.filter((game) => !game.isKnockout && getTeamSide(game, teamId));
-  const changes = await listGameChanges(write, seasonId, teamGames);
+  const changes = await listGameChanges(write, seasonId, games);
   if (changes.some(({ game }) => game.status === 'live')) {
     throw createConflictError('game_in_play', 'This team has a game in play. Finish or reset it first.');
   }
@@ -117,4 +111,36 @@ export async function setWithdrawalMode(
   await setGameStates(write, author, states);
   await recordGameResults(write, author, forfeits);
   await saveWithdrawnGames(write, changes);
+}
+
+/** A null mode reinstates the team. Throws RowNotFoundError when the team is not entered in the season. */
+export async function setWithdrawalMode(
+  write: LeagueWrite,
+  { teamId, userId, seasonId = write.league.currentSeasonId }: { teamId: string; userId: string; seasonId?: string },
+  mode: WithdrawalMode | null,
+): Promise<void> {
+  await write.transaction.queryRow(sql`
+    UPDATE division_entries SET withdrawal_mode = ${mode}
+    WHERE team_id = ${teamId} AND season_id = ${seasonId} RETURNING team_id`);
+  const seasonGames = await listSeasonGames(write.transaction, { leagueId: write.league.id, seasonId });
+  const teamGames = seasonGames.filter((game) => !game.isKnockout && getTeamSide(game, teamId));
+  await applyWithdrawals(write, { userId, seasonId }, teamGames);
+}
+
+/** Call it after insertGames: forfeits or cancels those of gameIds that involve a withdrawn team. */
+export async function applyWithdrawalsToNewGames(write: LeagueWrite, userId: string, gameIds: string[]): Promise<void> {
+  const seasonId = write.league.currentSeasonId;
+  const rows = await write.transaction.queryRows<{ id: string }>(sql`
+    SELECT DISTINCT games.id FROM games JOIN division_entries USING (season_id)
+    WHERE games.id = ANY(${gameIds}) AND NOT is_knockout
+      AND team_id IN (home_team_id, away_team_id) AND withdrawal_mode IS NOT NULL`);
+  if (rows.length === 0) return;
+  await applyWithdrawals(
+    write,
+    { userId, seasonId },
+    await listGamesByIds(
+      write.transaction,
+      rows.map(({ id }) => id),
+    ),
+  );
 }

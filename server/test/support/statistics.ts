@@ -2,8 +2,8 @@ import { statisticsApi } from '@homestand/domain/api/statistics';
 import { createTestLeague } from './leagues.ts';
 
 /** A test league with rosters, and helpers that take player names. */
-export async function createStatisticsLeague(backend, sport, playerNamesByTeam) {
-  const testLeague = await createTestLeague(backend, { sport });
+export async function createStatisticsLeague(backend, sport, playerNamesByTeam, leagueFields = {}) {
+  const testLeague = await createTestLeague(backend, { sport, ...leagueFields });
   const players = {};
   for (const [teamName, playerNames] of Object.entries(playerNamesByTeam)) {
     for (const name of playerNames) players[name] = await testLeague.addPlayer(teamName, name);

@@ -36,6 +36,11 @@ export function computeAverage(pins: number, gameCount: number): number | null {
   return gameCount === 0 ? null : Math.floor(pins / gameCount);
 }
 
+export function computeSeasonAverage(nights: readonly BowlerStats[]): number | null {
+  const games = nights.flatMap(getBowledGames);
+  return computeAverage(sumPins(games), games.length);
+}
+
 /** Pins per game. Multiplies before dividing: 0.7 * 90 is below 63 in floating point. */
 export function computeHandicap(average: number | null, { handicapBase, handicapPercent }: GameSettings): number {
   return average === null ? 0 : Math.floor((Math.max(0, handicapBase - average) * handicapPercent) / 100);

@@ -7,6 +7,7 @@ import {
   computeAverage,
   computeHandicap,
   computeNightResult,
+  computeSeasonAverage,
   getBowledGames,
   getGameKey,
   MAX_GAME_PINS,
@@ -18,10 +19,6 @@ function sumBowledPins(counts: StatCounts): number {
 
 function countBowledGames(nights: readonly StatCounts[]): number {
   return sumBy(nights, (counts) => getBowledGames(counts).length);
-}
-
-function getSeasonAverage(nights: readonly StatCounts[]): number | null {
-  return computeAverage(sumBy(nights, sumBowledPins), countBowledGames(nights));
 }
 
 const handicap = defineField('handicap', 'Handicap per game', 'HCP', { maximum: MAX_GAME_PINS, isOptional: true });
@@ -40,13 +37,13 @@ const handicapSeries = defineTotal('handicapSeries', 'Series with handicap', 'TO
     sumPeriodScores(computeNightResult({ home: nights, away: [] }, settings).periodScores)[0],
 });
 
-const average = defineTotal('average', 'Average', 'AVG', { isRate: true, getValue: getSeasonAverage });
+const average = defineTotal('average', 'Average', 'AVG', { isRate: true, getValue: computeSeasonAverage });
 const highGame = defineMaximum('highGame', 'High game', 'HG', (counts) => Math.max(0, ...getBowledGames(counts)));
 const highSeries = defineMaximum('highSeries', 'High series', 'HS', sumBowledPins);
 const totalPins = defineTotal('pins', 'Total pins', 'PINS', { getValue: (nights) => sumBy(nights, sumBowledPins) });
 const currentHandicap = defineTotal('currentHandicap', 'Handicap', 'HCP', {
   isOptional: true,
-  getValue: (nights, settings) => computeHandicap(getSeasonAverage(nights), settings),
+  getValue: (nights, settings) => computeHandicap(computeSeasonAverage(nights), settings),
 });
 const gameCount = defineTotal('gameCount', 'Games', 'G', { getValue: countBowledGames });
 

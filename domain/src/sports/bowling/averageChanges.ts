@@ -1,0 +1,88 @@
+import { groupBy, sumBy } from '../../common/collections.ts';
+import type { Game } from '../../games/game.ts';
+import { pickGameResult, type GameResult, type ScorePair } from '../../results/gameResult.ts';
+import type { StatLine } from '../../statistics/statLine.ts';
+import type { GameSettings } from '../gameSettings.ts';
+import {
+  computeAbsentScore,
+  computeHandicap,
+  computeNightPoints,
+  computeSeasonAverage,
+  getGameKey,
+  listGameKeys,
+  sumTeamPins,
+  type BowlerStats,
+} from './night.ts';
+
+/** A bowler's line in a final game. */
+export interface NightLine extends StatLine {
+  gameId: string;
+  /** YYYY-MM-DD in league time, or "infinity" for a game without a date. */
+  nightDate: string;
+}
+
+export interface RevisedLine extends NightLine {
+  previousStats: BowlerStats;
+}
+
+/** A handicap or absent score that previousAverage does not give was typed by hand, and is kept. */
+function reviseStats(
+  stats: BowlerStats,
+  previousAverage: number | null,
+  average: number | null,
+  settings: GameSettings,
+): BowlerStats {
+  const revisedStats = { ...stats };
+  if (stats.handicap === computeHandicap(previousAverage, settings)) {
+    revisedStats.handicap = computeHandicap(average, settings);
+  }
+  if (stats.isAbsent && previousAverage !== null && average !== null) {
+    for (const key of listGameKeys(settings)) {
+      if (stats[key] === computeAbsentScore(previousAverage)) revisedStats[key] = computeAbsentScore(average);
+    }
+  }
+  return revisedStats;
+}
+
+function createAverageLookup(lines: readonly NightLine[]): (line: NightLine) => number | null {
+  const linesByPlayerId = groupBy(lines, ({ playerId }) => playerId);
+  return ({ playerId, nightDate }) =>
+    computeSeasonAverage(
+      (linesByPlayerId.get(playerId) ?? []).filter((line) => line.nightDate < nightDate).map(({ stats }) => stats),
+    );
+}
+
+/** The lines whose handicap or absent score changes when one season's previousLines are replaced by `lines`. */
+export function listRevisedLines(
+  previousLines: readonly NightLine[],
+  lines: readonly NightLine[],
+  settings: GameSettings,
+): RevisedLine[] {
+  const getPreviousAverage = createAverageLookup(previousLines);
+  const getAverage = createAverageLookup(lines);
+  return lines.flatMap((line) => {
+    const stats = reviseStats(line.stats, getPreviousAverage(line), getAverage(line), settings);
+    const isChanged = Object.keys(stats).some((key) => stats[key] !== line.stats[key]);
+    return isChanged ? { ...line, stats, previousStats: line.stats } : [];
+  });
+}
+
+/** Adds the change in revisedLines to the game's team pins. A result without team pins is returned unchanged. */
+export function reviseNightResult(
+  game: Game,
+  revisedLines: readonly RevisedLine[],
+  settings: GameSettings,
+): GameResult {
+  if (game.periodScores.length === 0) return pickGameResult(game);
+  const sumPinChanges = (teamId: string, gameKey: string): number =>
+    sumBy(
+      revisedLines.filter((line) => line.gameId === game.id && line.teamId === teamId),
+      ({ stats, previousStats }) => (sumTeamPins([stats], gameKey) ?? 0) - (sumTeamPins([previousStats], gameKey) ?? 0),
+    );
+  const periodScores = game.periodScores.map(([homePins, awayPins], gameIndex): ScorePair => [
+    (homePins ?? 0) + sumPinChanges(game.homeTeamId, getGameKey(gameIndex)),
+    (awayPins ?? 0) + sumPinChanges(game.awayTeamId, getGameKey(gameIndex)),
+  ]);
+  const [homeScore, awayScore] = computeNightPoints(periodScores, settings);
+  return { ...pickGameResult(game), homeScore, awayScore, periodScores };
+}
