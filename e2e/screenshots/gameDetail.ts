@@ -96,3 +96,19 @@ test('game detail: long names, loading, error and not found', async ({ openApp, 
   await page.getByText('Game not found').waitFor();
   await captureScreen(page, 'game-not-found');
 });
+
+test("videos: a card's mark and a team's list", async ({ openApp, demo }) => {
+  const page = await openApp({ leagueId: demo.getLeague('football').league.id });
+  await page
+    .getByRole('button', { name: /has video/ })
+    .first()
+    .waitFor();
+  await captureScreen(page, 'videos-cards');
+  await page
+    .getByRole('button', { name: /has video/ })
+    .first()
+    .click();
+  await page.getByRole('link').first().click();
+  await page.getByRole('tab', { name: 'Videos' }).click();
+  await captureScreen(page, 'videos-team');
+});
