@@ -1,5 +1,6 @@
 import { deleteOldAlertsJob, deliverAlertsJob } from './alerts/jobs.ts';
 import { alertRoutes } from './alerts/routes.ts';
+import { appLinkRoutes } from './appLinks/routes.ts';
 import { deleteExpiredCredentialsJob } from './auth/jobs.ts';
 import { authRoutes } from './auth/routes.ts';
 import { disciplineRoutes } from './discipline/routes.ts';
@@ -16,6 +17,7 @@ import type { Job } from './jobs/job.ts';
 import { leagueRoutes } from './leagues/routes.ts';
 import { leagueTopic } from './leagues/topic.ts';
 import { memberRoutes } from './members/routes.ts';
+import { pageRoutes } from './pages/routes.ts';
 import type { Topic } from './realtime/topic.ts';
 import { resultRoutes } from './results/routes.ts';
 import { scheduleRoutes } from './schedule/routes.ts';
@@ -48,6 +50,8 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   Standings: standingsRoutes,
   Following: followingRoutes,
   Alerts: alertRoutes,
+  'Public pages': pageRoutes,
+  'App links': appLinkRoutes,
 };
 
 export const ROUTES: Route[] = Object.values(ROUTES_BY_SECTION).flat();

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { emailSchema } from '@homestand/domain/api/auth';
+import appLinks from '@homestand/domain/links/appLinks.json' with { type: 'json' };
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_SECRET_DISTINCT_CHARACTERS = 8;
@@ -13,6 +14,12 @@ const commaSeparatedSchema = z
       .map((item) => item.trim())
       .filter(Boolean),
   );
+
+const storeUrlSchema = z.url({ protocol: /^https$/, error: 'must be an https URL' }).optional();
+const fingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'must be SHA-256 fingerprints, each 32 colon-separated hex pairs');
 
 const environmentSchema = z
   .object({
@@ -30,6 +37,14 @@ const environmentSchema = z
     MAIL_FROM: z.string('is required'),
     OPERATOR_EMAILS: commaSeparatedSchema.pipe(z.array(emailSchema)),
     TRUST_PROXY: z.coerce.number('must be the number of proxies in front of the server').int().min(0).default(0),
+    APPLICATION_ID: z.string().default(appLinks.defaultApplicationId),
+    APPLE_TEAM_ID: z
+      .string()
+      .regex(/^[A-Z0-9]{10}$/, 'must be 10 capital letters or digits')
+      .optional(),
+    ANDROID_CERT_FINGERPRINTS: commaSeparatedSchema.pipe(z.array(fingerprintSchema)),
+    APP_STORE_URL: storeUrlSchema,
+    PLAY_STORE_URL: storeUrlSchema,
   })
   .transform((environment) => ({
     databaseUrl: environment.DATABASE_URL,
@@ -41,6 +56,11 @@ const environmentSchema = z
     mailFrom: environment.MAIL_FROM,
     operatorEmails: environment.OPERATOR_EMAILS,
     trustedProxyCount: environment.TRUST_PROXY,
+    applicationId: environment.APPLICATION_ID,
+    appleTeamId: environment.APPLE_TEAM_ID,
+    androidCertificateFingerprints: environment.ANDROID_CERT_FINGERPRINTS,
+    appStoreUrl: environment.APP_STORE_URL,
+    playStoreUrl: environment.PLAY_STORE_URL,
   }));
 
 export type Settings = z.output<typeof environmentSchema>;

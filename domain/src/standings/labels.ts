@@ -1,7 +1,9 @@
+import { formatOrdinal } from '../common/text.ts';
 import { getSportRules } from '../sports/registry.ts';
 import type { Sport } from '../sports/sport.ts';
 import { listCriteria, type Criterion } from './criteria.ts';
 import { formatSignedNumber, getMetric } from './metrics.ts';
+import type { TeamStanding } from './standings.ts';
 import type { ColumnKey, ColumnLabel } from './StandingsFormat.ts';
 import type { StandingsConfig, Totals } from './totals.ts';
 
@@ -55,4 +57,15 @@ export function describeRankingOrder(config: StandingsConfig): string {
 /** "−3 points" or "+1 point". */
 export function formatAdjustment(points: number): string {
   return `${formatSignedNumber(points)} ${Math.abs(points) === 1 ? 'point' : 'points'}`;
+}
+
+/** Position, points and record. Empty before the first result, when a position means nothing. */
+export function listStandingFigures(standing: TeamStanding | null): { text: string; label: string }[] {
+  if (!standing?.gamesPlayed) return [];
+  const { rank, teamCount, points, record } = standing;
+  return [
+    { text: formatOrdinal(rank), label: `of ${teamCount}` },
+    ...(points === undefined ? [] : [{ text: String(points), label: points === 1 ? 'pt' : 'pts' }]),
+    { text: record, label: 'record' },
+  ];
 }

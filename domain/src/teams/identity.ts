@@ -23,6 +23,18 @@ export function getDefaultColor(id: string): string {
   return TEAM_COLORS[hash % TEAM_COLORS.length] ?? TEAM_COLORS[0];
 }
 
+/** A team or a league. */
+export interface CrestOwner {
+  id: string;
+  name: string;
+  logoUrl: string | null;
+  color?: string;
+}
+
+export function getCrestColor({ id, color }: CrestOwner): string {
+  return color ?? getDefaultColor(id);
+}
+
 /** Coprime with the palette's length. Neighbours in TEAM_COLORS have similar hues, so new teams skip this many. */
 const COLOR_STRIDE = 5;
 

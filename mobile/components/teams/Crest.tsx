@@ -2,15 +2,14 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectIconSize } from '@homestand/domain/images/image';
-import { getDefaultColor, getInitials } from '@homestand/domain/teams/identity';
+import { getCrestColor, getInitials, type CrestOwner } from '@homestand/domain/teams/identity';
 import { Text } from '@/components/ui/Text';
 import { createTextStyle, FONTS, HAIRLINE, layout, RADII } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import { resolveImageUrl } from '@/services/images';
 
 interface CrestProps {
-  /** A team or a league. */
-  owner: { id: string; name: string; logoUrl: string | null; color?: string };
+  owner: CrestOwner;
   size: number;
 }
 
@@ -19,7 +18,8 @@ export function Crest({ owner, size }: CrestProps): ReactNode {
   const styles = useStyles();
   // The URL, not a flag: list cells are recycled.
   const [loadedUrl, setLoadedUrl] = useState<string>();
-  const { logoUrl, color = getDefaultColor(owner.id) } = owner;
+  const { logoUrl } = owner;
+  const color = getCrestColor(owner);
   const isLogoShown = logoUrl === loadedUrl;
   return (
     <View

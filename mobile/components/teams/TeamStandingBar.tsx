@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatOrdinal } from '@homestand/domain/common/text';
+import { listStandingFigures } from '@homestand/domain/standings/labels';
 import type { TeamStanding } from '@homestand/domain/standings/standings';
 import { FormBadges } from '@/components/standings/FormBadges';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 
-function Figure({ value, label }: { value: string | number; label: string }): ReactNode {
+function Figure({ value, label }: { value: string; label: string }): ReactNode {
   return (
     <View accessible style={useStyles().figure}>
       <Text variant="rowStrong" maxFontSizeMultiplier={1.3}>
@@ -24,13 +24,12 @@ function Figure({ value, label }: { value: string | number; label: string }): Re
 export function TeamStandingBar({ standing }: { standing: TeamStanding | null }): ReactNode {
   const styles = useStyles();
   if (!standing || standing.gamesPlayed === 0) return null;
-  const { rank, teamCount, points, record, form } = standing;
   return (
     <View style={[layout.row, styles.bar]}>
-      <Figure value={formatOrdinal(rank)} label={`of ${teamCount}`} />
-      {points !== undefined && <Figure value={points} label={points === 1 ? 'pt' : 'pts'} />}
-      <Figure value={record} label="record" />
-      <FormBadges form={form} />
+      {listStandingFigures(standing).map(({ text, label }) => (
+        <Figure key={label} value={text} label={label} />
+      ))}
+      <FormBadges form={standing.form} />
     </View>
   );
 }

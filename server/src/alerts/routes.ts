@@ -1,6 +1,7 @@
 import { alertsApi } from '@homestand/domain/api/alerts';
 import { allowAnyone, allowSignedIn } from '../access/policies.ts';
 import { defineRoute, type Route } from '../http/route.ts';
+import { renderPage } from '../pages/shell.ts';
 import { publishUserChange } from '../realtime/publish.ts';
 import { listInboxAlerts, markInboxAlertsRead } from './inboxQueries.ts';
 import { disableAlertEmails } from './outboxQueries.ts';
@@ -15,8 +16,12 @@ export const alertRoutes: Route[] = [
     await publishUserChange(database, session.userId, alertsApi.listAlerts);
   }),
   // Mail scanners open every link, so the GET only asks.
-  defineRoute(alertsApi.getUnsubscribePage, allowAnyone, () => Promise.resolve(UNSUBSCRIBE_PAGES.confirmation)),
-  defineRoute(alertsApi.unsubscribeFromEmail, allowAnyone, async ({ params }, { database }) =>
-    (await disableAlertEmails(database, params.unsubscribeId)) ? UNSUBSCRIBE_PAGES.success : UNSUBSCRIBE_PAGES.notFound,
+  defineRoute(alertsApi.getUnsubscribePage, allowAnyone, (_input, { settings }) =>
+    Promise.resolve(renderPage(UNSUBSCRIBE_PAGES.confirmation, settings)),
+  ),
+  defineRoute(alertsApi.unsubscribeFromEmail, allowAnyone, async ({ params }, { database, settings }) =>
+    (await disableAlertEmails(database, params.unsubscribeId))
+      ? renderPage(UNSUBSCRIBE_PAGES.success, settings)
+      : renderPage(UNSUBSCRIBE_PAGES.notFound, settings, 404),
   ),
 ];

@@ -1,3 +1,4 @@
+import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type Request } from 'express';
 import helmet from 'helmet';
@@ -27,6 +28,7 @@ export function createApp(routes: Route[], context: ServerContext): Express {
     helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }),
     cors({ maxAge: 86_400, exposedHeaders: [SERVER_TIME_HEADER] }),
   );
+  app.use(compression({ filter: (_request, response) => /^text\//.test(response.get('Content-Type') ?? '') }));
 
   for (const route of routes) {
     const method = route.endpoint.method.toLowerCase() as Lowercase<Route['endpoint']['method']>;
@@ -43,6 +45,6 @@ export function createApp(routes: Route[], context: ServerContext): Express {
   app.use(() => {
     throw createNotFoundError('Route');
   });
-  app.use(createErrorHandler(context.logger));
+  app.use(createErrorHandler(context));
   return app;
 }

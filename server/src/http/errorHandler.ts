@@ -1,11 +1,13 @@
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Request } from 'express';
 import pg from 'pg';
-import type { Logger } from 'pino';
 import { ApiError } from '@homestand/domain/api/errors';
 import { formatMegabytes, LIMITS } from '@homestand/domain/common/limits';
+import type { ServerContext } from '../context.ts';
 import { FIELD_ERRORS_BY_CONSTRAINT } from '../database/constraints.ts';
 import { RowNotFoundError } from '../database/database.ts';
+import { findPageResourceName, renderErrorPage } from '../pages/errorPage.ts';
 import { createDuplicateError, createNotFoundError, createTooLargeError, createValidationError } from './errors.ts';
+import { serializeResponse } from './RawResponse.ts';
 
 /** Returns null for an error that the request did not cause. */
 function convertToApiError(error: unknown): ApiError | null {
@@ -24,13 +26,23 @@ function convertToApiError(error: unknown): ApiError | null {
   );
 }
 
-export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+/** A page's URL, or a browser's request for a URL that no route matches. */
+function isPageRequest(request: Request): boolean {
+  return (
+    findPageResourceName(request.url) !== undefined || (!request.route && request.accepts('json', 'html') === 'html')
+  );
+}
+
+export function createErrorHandler({ logger, settings }: ServerContext): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     const apiError = convertToApiError(error);
     // The path is not logged: it can hold an invitation token.
     if (!apiError) logger.error({ err: error, method: request.method }, 'Request failed');
     const { status, code, message, fieldErrors } =
       apiError ?? new ApiError(500, { code: 'internal', message: 'Something went wrong on our side. Try again.' });
-    response.status(status).json({ error: { code, message, fieldErrors } });
+    const { headers, body } = isPageRequest(request)
+      ? renderErrorPage(status, request.url, settings)
+      : serializeResponse({ error: { code, message, fieldErrors } });
+    response.status(status).set(headers).send(body);
   };
 }

@@ -1,5 +1,6 @@
 import { sumBy } from '../../common/collections.ts';
 import { formatOrdinal } from '../../common/text.ts';
+import { formatGameMinute } from '../../events/clockMinute.ts';
 import type { EventDescription } from '../../events/EventRules.ts';
 import { MINUTE_MS } from '../../events/gameClock.ts';
 import type { GameEvent } from '../../events/gameEvent.ts';
@@ -68,8 +69,8 @@ export function getFootballTime(state: GameState, event: GameEvent, context: Sco
 export function describeFootballTime(time: EventTime, settings: GameSettings): Partial<EventDescription> {
   const description = describeTime(time, settings, footballPeriods);
   if (time.period === 0 || time.elapsedMs === null) return description;
-  const { offsetMs, durationMs } = footballPeriods.getTiming(time.period, settings);
-  const minute = Math.floor((offsetMs + time.elapsedMs) / MINUTE_MS) + 1;
-  const lastMinute = (offsetMs + durationMs) / MINUTE_MS;
-  return { ...description, timeLabel: minute > lastMinute ? `${lastMinute}+${minute - lastMinute}'` : `${minute}'` };
+  return {
+    ...description,
+    timeLabel: formatGameMinute(footballPeriods.getTiming(time.period, settings), time.elapsedMs),
+  };
 }

@@ -1,0 +1,35 @@
+import { html } from '@remix-run/html-template';
+import appLinks from '@homestand/domain/links/appLinks.json' with { type: 'json' };
+import type { RawResponse } from '../http/RawResponse.ts';
+import type { Settings } from '../settings.ts';
+import { createMessagePage, renderPage } from './shell.ts';
+
+/** An error under one of these path prefixes is answered with a page. */
+const RESOURCE_NAMES_BY_PREFIX = {
+  '/game/': 'Game',
+  '/team/': 'Team',
+  '/player/': 'Player',
+  '/league/': 'Page',
+  '/invite/': 'Invitation',
+  '/join/': 'Code',
+  '/unsubscribe/': 'Page',
+  '/previews/': 'Image',
+};
+
+/** Returns undefined for a URL of the JSON API. */
+export function findPageResourceName(url: string): string | undefined {
+  return Object.entries(RESOURCE_NAMES_BY_PREFIX).find(([prefix]) => url.startsWith(prefix))?.[1];
+}
+
+/** A private league's page is the same 404 as an unknown one. Its members get there with "Open in the app". */
+export function renderErrorPage(status: number, url: string, settings: Settings): RawResponse {
+  const page =
+    status < 500
+      ? createMessagePage(
+          `${findPageResourceName(url) ?? 'Page'} not found`,
+          html`<p>The link may be incomplete, or what it led to is private or was removed. Ask for it again.</p>`,
+        )
+      : createMessagePage('Something went wrong', html`<p>Reload the page in a moment.</p>`);
+  const isAppPath = appLinks.pathPrefixes.some((prefix) => url.startsWith(prefix));
+  return renderPage({ ...page, appPath: isAppPath ? url : undefined }, settings, status);
+}

@@ -1,0 +1,136 @@
+import { html, type SafeHtml } from '@remix-run/html-template';
+import { pagesApi } from '@homestand/domain/api/pages';
+import type { Side } from '@homestand/domain/common/sides';
+import { joinDetails } from '@homestand/domain/common/text';
+import type { TimelineEntry, TimelineKind } from '@homestand/domain/events/timelineEntry';
+import { hasScore } from '@homestand/domain/games/game';
+import { formatCompetition, formatStanding, type GameDetail } from '@homestand/domain/games/gameDetail';
+import { getResultNote, getStartLabels, getStatusLabel } from '@homestand/domain/games/gameLabels';
+import { getMatchdayName } from '@homestand/domain/games/matchdays';
+import { buildTimelineSections } from '@homestand/domain/games/timelineSections';
+import { formatGameHeadline, formatStartAndVenue } from '@homestand/domain/links/linkTexts';
+import { getLeaguePath, getTeamPath } from '@homestand/domain/links/paths';
+import { buildLineScore } from '@homestand/domain/results/lineScore';
+import { formatScorePair } from '@homestand/domain/results/resultLabels';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { getGameDetail } from '../games/detail.ts';
+import type { Preview } from '../previews/preview.ts';
+import { getRefreshSeconds, renderDetails, renderGameStatus, renderScore } from './components/games.ts';
+import { renderCrest } from './components/identity.ts';
+import { renderPanel, renderSection } from './components/layout.ts';
+import { renderTeamTable } from './components/teamTable.ts';
+import { renderVideoPoster, renderVideoRow } from './components/videos.ts';
+import { defineLeaguePage } from './definePage.ts';
+
+const CARD_KINDS: TimelineKind[] = ['yellowCard', 'secondYellowCard', 'redCard'];
+
+function renderScoreboard(game: GameDetail, nowMs: number): SafeHtml {
+  const [leftSide, rightSide] = getSportRules(game.sport).sideOrder;
+  const renderTeam = (side: Side): SafeHtml =>
+    html`<a class="fill" href="${getTeamPath(game[`${side}TeamId`])}">
+      ${renderCrest(game[`${side}Team`], 64)}<b>${game[`${side}Team`].name}</b>${renderDetails([formatStanding(game, side)])}
+    </a>`;
+  const colors = `--left:${game[`${leftSide}Team`].color};--right:${game[`${rightSide}Team`].color}`;
+  return html`<div id="score" data-region class="hero scoreboard" style="${colors}">
+    <a class="row label" href="${getLeaguePath(game.leagueId)}">${formatCompetition(game)}</a>
+    <div class="row matchup">
+      ${renderTeam(leftSide)}
+      <div class="result">
+        ${hasScore(game) ? html`<p class="score">${renderScore(game, leftSide)} – ${renderScore(game, rightSide)}</p>` : null}
+        ${renderGameStatus(game, nowMs)}
+      </div>
+      ${renderTeam(rightSide)}
+    </div>
+  </div>`;
+}
+
+function renderLineScore(game: GameDetail): SafeHtml | null {
+  const { columns } = buildLineScore(game, game.league.settings);
+  if (!hasScore(game) || columns.length === 0) return null;
+  return renderTeamTable(
+    'Line score',
+    columns.map(({ label, name, isTotal }) => ({ heading: label, name, isEmphasized: isTotal })),
+    getSportRules(game.sport).sideOrder.map((side) => ({
+      team: game[`${side}Team`],
+      values: columns.map(({ values }) => values[side]),
+    })),
+  );
+}
+
+function renderEvent(game: GameDetail, { timeLabel, side, kind, title, detail, score }: TimelineEntry): SafeHtml {
+  const team = side && game[`${side}Team`];
+  return html`<div class="row">
+    ${timeLabel && html`<b class="time">${timeLabel}</b>`}
+    ${team && html`${renderCrest(team, 24)}<span class="hidden-label">${team.name}</span>`}
+    <p class="fill">
+      ${CARD_KINDS.includes(kind) ? html`<i class="booking ${kind}"></i>` : null}${title}${renderDetails([detail])}
+    </p>
+    ${score && html`<b>${formatScorePair(score, game.sport)}</b>`}
+  </div>`;
+}
+
+function renderKeyEvents(game: GameDetail): SafeHtml | null {
+  const rows = buildTimelineSections(game.timeline, game.status === 'live')
+    .filter(({ summaryEntries }) => summaryEntries.length > 0)
+    .map(
+      ({ label, summaryEntries }) =>
+        html`${label && html`<h3 class="label period">${label}</h3>`}${summaryEntries.map((entry) => renderEvent(game, entry))}`,
+    );
+  return renderSection('Key events', renderPanel(rows));
+}
+
+function renderInformation(game: GameDetail, nowMs: number): SafeHtml | null {
+  const start = game.status === 'postponed' ? null : getStartLabels(game, nowMs, null);
+  const rows = [
+    start ? [`${start.date}, ${start.time}`, `Time at the venue (${start.zone})`] : ['No date yet'],
+    ...(game.venue ? [[game.venue.name, game.venue.note]] : []),
+  ].map(([title, detail]) => html`<div class="row"><p>${title}${renderDetails([detail])}</p></div>`);
+  return renderSection('When and where', renderPanel(rows));
+}
+
+function createGamePreview(detail: GameDetail): Preview {
+  // Messengers keep a preview for days, so a game in play is previewed as it was before the start.
+  const game: GameDetail = detail.status === 'live' ? { ...detail, status: 'scheduled' } : detail;
+  const [leftSide, rightSide] = getSportRules(game.sport).sideOrder;
+  const startAndVenue = formatStartAndVenue(game);
+  return {
+    title: formatGameHeadline(game),
+    description: joinDetails([startAndVenue, formatCompetition(game)]),
+    card: {
+      layout: 'matchup',
+      footer: joinDetails([game.league.name, getMatchdayName(game)]),
+      teams: [game[`${leftSide}Team`], game[`${rightSide}Team`]],
+      headline: hasScore(game) ? formatScorePair([game.homeScore, game.awayScore], game.sport) : 'VS',
+      status: game.status === 'scheduled' ? '' : joinDetails([getStatusLabel(game), getResultNote(game)]),
+      overline: startAndVenue,
+    },
+  };
+}
+
+export const gamePageRoutes = defineLeaguePage(
+  pagesApi.getGamePage,
+  async ({ params, nowMs }, { database, settings }) => {
+    const game = await getGameDetail(database, params.gameId);
+    const { origin } = new URL(settings.publicUrl);
+    const title = formatGameHeadline(game);
+    const poster = game.videos[0] && renderVideoPoster(game.videos[0], origin);
+    const videoRows = game.videos.length > 1 ? game.videos.map((video) => renderVideoRow(video, origin)) : [];
+    return {
+      title,
+      preview: createGamePreview(game),
+      refreshSeconds: getRefreshSeconds([game]),
+      content: html`<h1 id="headline" data-region class="hidden-label" aria-live="polite">${title}</h1>
+        <div class="stage">
+          ${renderScoreboard(game, nowMs)}
+          <div id="player" data-region>${poster}</div>
+        </div>
+        <div id="details" data-region class="stack">
+          ${renderLineScore(game)}
+          <div class="columns">
+            ${renderKeyEvents(game)}
+            <div class="stack">${renderSection('Videos', renderPanel(videoRows))}${renderInformation(game, nowMs)}</div>
+          </div>
+        </div>`,
+    };
+  },
+);

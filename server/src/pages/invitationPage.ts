@@ -1,0 +1,50 @@
+import { html, type SafeHtml } from '@remix-run/html-template';
+import { pagesApi } from '@homestand/domain/api/pages';
+import { CLOSED_INVITATION_MESSAGES } from '@homestand/domain/members/invitation';
+import type { MemberRole } from '@homestand/domain/members/member';
+import { describeInvitation, ROLE_TEXTS } from '@homestand/domain/members/roleTexts';
+import { getInvitationPreview } from '../invitations/service.ts';
+import { renderCrest } from './components/identity.ts';
+import { defineSecretPage } from './definePage.ts';
+
+function renderInstructions(role: MemberRole): SafeHtml {
+  return html`<section class="card">
+      <small class="label">You will be able to</small>
+      <ul>
+        ${ROLE_TEXTS[role].permissions.map((permission) => html`<li>${permission}</li>`)}
+      </ul>
+    </section>
+    <small
+      >To accept, tap Open in the app. If you don't have Homestand yet, install it and open this link again.</small
+    >`;
+}
+
+export const invitationPageRoutes = defineSecretPage(pagesApi.getInvitationPage, async ({ params }, context) => {
+  const invitation = await getInvitationPreview(context, params.token);
+  const { league, team, status, role } = invitation;
+  const owner = team ?? league;
+  const title = `Invitation to ${owner.name}`;
+  const description = status === 'open' ? describeInvitation(invitation) : CLOSED_INVITATION_MESSAGES[status];
+  return {
+    title,
+    preview: {
+      title,
+      description,
+      card: {
+        layout: 'profile',
+        footer: league.name,
+        owner,
+        overline: "You're invited",
+        title: owner.name,
+        figures: [],
+      },
+    },
+    content: html`<section class="message">
+      ${renderCrest(owner, 80)}
+      <h1>${owner.name}</h1>
+      ${team && html`<small>${league.name}</small>`}
+      <p>${description}</p>
+      ${status === 'open' ? renderInstructions(role) : null}
+    </section>`,
+  };
+});

@@ -1,0 +1,20 @@
+import type { Route } from '../http/route.ts';
+import { assetRoutes } from './assets.ts';
+import { gamePageRoutes } from './gamePage.ts';
+import { invitationPageRoutes } from './invitationPage.ts';
+import { leadersPageRoutes } from './leadersPage.ts';
+import { leaguePageRoutes } from './leaguePage.ts';
+import { playerPageRoutes } from './playerPage.ts';
+import { standingsPageRoutes } from './standingsPage.ts';
+import { teamPageRoutes } from './teamPage.ts';
+
+export const pageRoutes: Route[] = [
+  ...gamePageRoutes,
+  ...teamPageRoutes,
+  ...playerPageRoutes,
+  ...leaguePageRoutes,
+  ...standingsPageRoutes,
+  ...leadersPageRoutes,
+  ...invitationPageRoutes,
+  ...assetRoutes,
+];
