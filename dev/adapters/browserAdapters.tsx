@@ -30,6 +30,8 @@ export const browserAdapters: PlatformAdapters = {
     type,
     uri: URL.createObjectURL(new Blob([content], { type })),
   }),
+  // A browser window cannot be rotated, so the request is only recorded.
+  lockOrientation: (orientation) => document.documentElement.setAttribute('data-orientation', orientation),
   Pager: BrowserPager,
   VideoEmbed: BrowserVideoEmbed,
   DateTimePicker: BrowserDateTimePicker,

@@ -10,6 +10,7 @@ import { addFollows } from './steps/follows.ts';
 import { addManualStatistics } from './steps/manualStatistics.ts';
 import { addProfiles } from './steps/profiles.ts';
 import { addResults } from './steps/results.ts';
+import { addSanctions } from './steps/sanctions.ts';
 import { addTableSettings } from './steps/tableSettings.ts';
 import { addTeamLogos, addTeamMembers } from './steps/teams.ts';
 import { addVideos } from './steps/videos.ts';
@@ -28,6 +29,7 @@ const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [
   addResults,
   addTableSettings,
   addEvents,
+  addSanctions,
   addTeamLogos,
   addTeamMembers,
   addFollows,

@@ -24,6 +24,8 @@ export interface LocalFile {
   type: string;
 }
 
+export type Orientation = 'portrait' | 'landscape';
+
 /** Everything that exists only on a phone. Each entry point hands in its own implementations. */
 export interface PlatformAdapters {
   tokenStorage: TokenStorage;
@@ -33,6 +35,7 @@ export interface PlatformAdapters {
   createUploadPart: (file: LocalFile) => Promise<Blob>;
   /** Replaces an earlier temporary file of the same name. A string is written as UTF-8. */
   createTemporaryFile: (content: string | Uint8Array<ArrayBuffer>, metadata: Omit<LocalFile, 'uri'>) => LocalFile;
+  lockOrientation: (orientation: Orientation) => void;
   Pager: ComponentType<PagerProps>;
   VideoEmbed: ComponentType<VideoEmbedProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

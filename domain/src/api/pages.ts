@@ -6,6 +6,7 @@ import { statisticsApi } from './statistics.ts';
 /** Shared links. Each path is also a route of the app, and starts with a prefix in links/appLinks.json. */
 export const pagesApi = {
   getGamePage: defineEndpoint({ method: 'GET', path: '/game/:gameId', summary: "A game's HTML page." }),
+  getBoardPage: defineEndpoint({ method: 'GET', path: '/game/:gameId/board', summary: "A game's full-screen board." }),
   getTeamPage: defineEndpoint({ method: 'GET', path: '/team/:teamId', summary: "A team's HTML page." }),
   getPlayerPage: defineEndpoint({ method: 'GET', path: '/player/:playerId', summary: "A player's HTML page." }),
   getLeaguePage: defineEndpoint({

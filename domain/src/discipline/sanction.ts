@@ -26,11 +26,13 @@ export const sanctionSchema = z
   .meta({ id: 'Sanction' });
 export type Sanction = z.infer<typeof sanctionSchema>;
 
+type SanctionLength = Pick<Sanction, 'gameCount' | 'laterGameCount' | 'isLifted'>;
+
 export function computeSanctionProgress({
   gameCount,
   laterGameCount,
   isLifted,
-}: Pick<Sanction, 'gameCount' | 'laterGameCount' | 'isLifted'>): Pick<Sanction, 'gamesRemaining' | 'status'> {
+}: SanctionLength): Pick<Sanction, 'gamesRemaining' | 'status'> {
   const gamesRemaining = isLifted ? 0 : Math.max(0, gameCount - laterGameCount);
   return { gamesRemaining, status: gamesRemaining > 0 ? 'active' : 'served' };
 }
@@ -48,4 +50,13 @@ export function listSuspendedPlayerIds(sanctions: readonly Sanction[]): string[]
 export function formatSanctionStatus({ gamesRemaining, isLifted }: Sanction, terms: SportTerms): string {
   if (gamesRemaining > 0) return `${formatCount(gamesRemaining, terms.game, terms.games)} left`;
   return isLifted ? 'Lifted' : 'Served';
+}
+
+/** What saving a sanction would do, for the form's preview. */
+export function describeSanctionEffect(length: SanctionLength, terms: SportTerms): string {
+  const { gamesRemaining } = computeSanctionProgress(length);
+  const servedCount = Math.min(length.laterGameCount, length.gameCount);
+  const served = servedCount > 0 ? `${formatCount(servedCount, terms.game, terms.games)} already served. ` : '';
+  if (gamesRemaining === 0) return `${served}Free to play in the next ${terms.game}.`;
+  return `${served}Misses the next ${gamesRemaining === 1 ? terms.game : `${gamesRemaining} ${terms.games}`}.`;
 }

@@ -5,6 +5,10 @@ export function getGamePath(gameId: string): string {
   return buildRequest(pagesApi.getGamePage, { params: { gameId } }).url;
 }
 
+export function getBoardPath(gameId: string): string {
+  return buildRequest(pagesApi.getBoardPage, { params: { gameId } }).url;
+}
+
 export function getTeamPath(teamId: string): string {
   return buildRequest(pagesApi.getTeamPage, { params: { teamId } }).url;
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { hasScore } from '@homestand/domain/games/game';
 import { isGameDetail } from '@homestand/domain/games/gameDetail';
 import { canEditVideos } from '@homestand/domain/videos/video';
+import { BoardButton } from '@/components/board/BoardButton';
 import { LineScore } from '@/components/games/LineScore';
 import { GameStaffActions } from '@/components/results/GameStaffActions';
 import { BoxScore } from '@/components/statistics/BoxScore';
@@ -36,6 +37,7 @@ export function GameSections({ game, playback, isWide, fallback }: GameSectionsP
       <Countdown game={game} />
       {isPreview && <GameInformation game={game} />}
       {!isPreview && game.league && <LineScore game={game} settings={game.league.settings} />}
+      {game.status !== 'final' && <BoardButton gameId={game.id} />}
       {isGameDetail(game) ? (
         <>
           {isPreview && <SeasonComparison game={game} />}
@@ -49,6 +51,7 @@ export function GameSections({ game, playback, isWide, fallback }: GameSectionsP
         fallback
       )}
       {!isPreview && <GameInformation game={game} />}
+      {game.status === 'final' && <BoardButton gameId={game.id} />}
     </>
   );
 }

@@ -12,10 +12,11 @@ interface LiveClockProps {
   clock: GameClock;
   fontSize?: number;
   color?: ColorRole;
+  allowFontScaling?: boolean;
 }
 
 /** Owns its timer, so a tick renders nothing else. Shows nothing for a clock that was left running. */
-export function LiveClock({ clock, fontSize = 16, color = 'red' }: LiveClockProps): ReactNode {
+export function LiveClock({ clock, fontSize = 16, color = 'red', allowFontScaling }: LiveClockProps): ReactNode {
   const nowMs = useNowMs(clock.runningSince === null ? undefined : TICK_INTERVAL_MS);
   const time = formatClock(clock, nowMs + useServerTime((state) => state.offsetMs));
   if (time === null) return null;
@@ -24,6 +25,7 @@ export function LiveClock({ clock, fontSize = 16, color = 'red' }: LiveClockProp
       role="timer"
       color={color}
       align="center"
+      allowFontScaling={allowFontScaling}
       style={[createTextStyle(fontSize, FONTS.clock), { fontVariant: ['tabular-nums'] }]}
     >
       {time}

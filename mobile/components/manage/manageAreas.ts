@@ -21,6 +21,13 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       path: 'table-settings',
     },
     {
+      section: 'Competition',
+      icon: 'shield-outline',
+      title: 'Discipline',
+      subtitle: 'Add, adjust and lift sanctions',
+      path: 'discipline',
+    },
+    {
       section: 'People',
       icon: 'people-outline',
       title: 'Staff and captains',

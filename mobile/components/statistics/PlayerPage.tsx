@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { Stage } from '@homestand/domain/statistics/appearances';
+import { PlayerDiscipline } from '@/components/discipline/PlayerDiscipline';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -61,6 +62,7 @@ export function PlayerPage({ playerId }: { playerId: string }): ReactNode {
         {(data) => (
           <ScreenScrollView refresh={refresh}>
             <PlayerHeader player={data.player} team={data.team} />
+            <PlayerDiscipline league={data.league} playerId={playerId} />
             <SeasonStrip seasons={data.seasons} seasonId={data.seasonId} onChange={setSeasonId} />
             <StageSwitch selection={data} onChange={setStage} />
             <PlayerSections data={data} />

@@ -4,16 +4,13 @@ import { z } from 'zod';
 import { tableSettingsApi } from '@homestand/domain/api/tableSettings';
 import { idSchema } from '@homestand/domain/common/schemas';
 import { formatNumber } from '@homestand/domain/standings/metrics';
-import { FormBody } from '@/components/forms/FormBody';
+import { RemovableFormBody } from '@/components/forms/RemovableFormBody';
 import { TextField } from '@/components/forms/TextField';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { useApiForm } from '@/hooks/useApiForm';
-import { useApiMutation } from '@/hooks/useApiMutation';
 import { sendMutation } from '@/services/mutations';
 import { navigateBack } from '@/services/navigation';
-import { requestConfirmation } from '@/store/confirmation';
 import type { TableSettingsProps } from './TableSettingsScreen';
 import { TeamField } from './TeamField';
 
@@ -40,7 +37,6 @@ export function AdjustmentForm({ divisions, adjustmentId }: TableSettingsProps &
     divisions.flatMap(({ adjustments }) => adjustments).find(({ id }) => id === adjustmentId),
   );
   const params = adjustment && { teamId: adjustment.teamId, adjustmentId: adjustment.id };
-  const removal = useApiMutation(tableSettingsApi.deleteAdjustment, navigateBack);
   const form = useApiForm({
     schema: formSchema,
     defaultValues: {
@@ -66,21 +62,18 @@ export function AdjustmentForm({ divisions, adjustmentId }: TableSettingsProps &
   const magnitude = formSchema.shape.points.safeParse(pointsText).data;
   const pointsChange = magnitude === undefined ? 0 : sign * magnitude - (adjustment?.points ?? 0);
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  const removal = params && {
+    label: 'Remove adjustment',
+    confirmation: {
       title: 'Remove this adjustment?',
       message: 'Its points and its footnote leave the table.',
       confirmLabel: 'Remove',
-      isDestructive: true,
-    });
-    if (isConfirmed && params) removal.mutate({ params });
-  }
+    },
+    sendRequest: () => sendMutation(tableSettingsApi.deleteAdjustment, { params }),
+  };
 
   return (
-    <FormBody
-      form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !removal.isPending }}
-      submitLabel="Save adjustment"
-    >
+    <RemovableFormBody form={form} removal={removal} submitLabel="Save adjustment">
       <TeamField control={control} name="teamId" divisions={divisions} isFixed={Boolean(adjustment)} />
       <PillSwitch label="Deduct or add" options={SIGN_OPTIONS} value={sign} onChange={setSign} />
       <TextField control={control} name="points" label="Points" inputMode="decimal" maxLength={5} />
@@ -90,14 +83,6 @@ export function AdjustmentForm({ divisions, adjustmentId }: TableSettingsProps &
           message={`Points for ${row.teamName} go from ${formatNumber(row.points)} to ${formatNumber(row.points + pointsChange)}.`}
         />
       )}
-      {adjustment && (
-        <Button
-          variant="destructiveText"
-          label="Remove adjustment"
-          isLoading={removal.isPending}
-          onPress={() => void confirmRemoval()}
-        />
-      )}
-    </FormBody>
+    </RemovableFormBody>
   );
 }

@@ -4,18 +4,15 @@ import { newPlayerSchema, playerPhotoApi, rostersApi } from '@homestand/domain/a
 import { teamsApi } from '@homestand/domain/api/teams';
 import { describeNumberConflict } from '@homestand/domain/teams/rosterPreview';
 import type { Player } from '@homestand/domain/teams/team';
-import { FormBody } from '@/components/forms/FormBody';
 import { ImageField } from '@/components/forms/ImageField';
+import { RemovableFormBody } from '@/components/forms/RemovableFormBody';
 import { NumberField, TextField } from '@/components/forms/TextField';
 import { Avatar } from '@/components/ui/Avatar';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useApiForm } from '@/hooks/useApiForm';
-import { useApiMutation } from '@/hooks/useApiMutation';
 import { IMAGE_FIELD_SHAPE, useSaveImage } from '@/hooks/useSaveImage';
 import { sendMutation } from '@/services/mutations';
 import { navigateBack } from '@/services/navigation';
-import { requestConfirmation } from '@/store/confirmation';
 import type { TeamEditorProps } from './TeamEditorScreen';
 
 const playerFormSchema = newPlayerSchema.extend(IMAGE_FIELD_SHAPE);
@@ -26,7 +23,6 @@ export function PlayerForm({ team, players, terms, player }: TeamEditorProps & {
   const [playerId, setPlayerId] = useState(player?.id);
   const storedPhotoUrl = player?.photoUrl ?? null;
   const savePhoto = useSaveImage(playerPhotoApi, storedPhotoUrl);
-  const removal = useApiMutation(rostersApi.removePlayer, navigateBack);
   const form = useApiForm({
     schema: playerFormSchema,
     defaultValues: { name: player?.name ?? '', number: player?.number ?? null, file: storedPhotoUrl },
@@ -41,22 +37,19 @@ export function PlayerForm({ team, players, terms, player }: TeamEditorProps & {
   });
   const [name, number] = useWatch({ control: form.control, name: ['name', 'number'] });
 
-  async function confirmRemoval({ id, name: storedName }: Player): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `Remove ${storedName}?`,
+  const removal = player && {
+    label: 'Remove from roster',
+    confirmation: {
+      title: `Remove ${player.name}?`,
       message:
         'They leave the roster and their photo is deleted. Their statistics stay, and adding the same name brings them back.',
       confirmLabel: 'Remove',
-      isDestructive: true,
-    });
-    if (isConfirmed) removal.mutate({ params: { playerId: id } });
-  }
+    },
+    sendRequest: () => sendMutation(rostersApi.removePlayer, { params: { playerId: player.id } }),
+  };
 
   return (
-    <FormBody
-      form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !removal.isPending }}
-      submitLabel={player ? 'Save changes' : `Save ${terms.player}`}
-    >
+    <RemovableFormBody form={form} removal={removal} submitLabel={player ? 'Save changes' : `Save ${terms.player}`}>
       <TextField
         control={form.control}
         name="name"
@@ -87,15 +80,7 @@ export function PlayerForm({ team, players, terms, player }: TeamEditorProps & {
         kind={playerPhotoApi.kind}
         renderPreview={(photoUrl) => <Avatar person={{ name, photoUrl }} size={80} />}
       />
-      {player && (
-        <Button
-          variant="destructiveText"
-          label="Remove from roster"
-          isLoading={removal.isPending}
-          onPress={() => void confirmRemoval(player)}
-        />
-      )}
-    </FormBody>
+    </RemovableFormBody>
   );
 }
 

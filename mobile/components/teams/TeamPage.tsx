@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { capitalizeText } from '@homestand/domain/common/text';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
+import { TeamDiscipline } from '@/components/discipline/TeamDiscipline';
 import { FollowButton } from '@/components/following/FollowButton';
 import { TeamAlertsButton } from '@/components/following/TeamAlertsButton';
 import { TeamCalendarButton } from '@/components/following/TeamCalendarButton';
@@ -27,6 +28,7 @@ function buildPages(team: TeamDetail): TabbedPage[] {
     { key: 'roster', title: 'Roster', content: <TeamRoster team={team} /> },
     { key: 'stats', title: 'Stats', content: <TeamStatistics teamId={team.id} /> },
     { key: 'videos', title: 'Videos', content: <TeamVideos teamId={team.id} /> },
+    { key: 'discipline', title: 'Discipline', content: <TeamDiscipline team={team} /> },
   ];
 }
 

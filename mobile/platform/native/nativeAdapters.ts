@@ -4,6 +4,7 @@ import type { PlatformAdapters } from '../PlatformAdapters';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativePager } from './NativePager';
 import { NativeVideoEmbed } from './NativeVideoEmbed';
+import { lockNativeOrientation } from './orientation';
 import { nativeSharing } from './sharing';
 import { secureTokenStorage } from './tokenStorage';
 
@@ -19,6 +20,7 @@ export const nativeAdapters: Omit<PlatformAdapters, 'notifier'> = {
     file.write(content);
     return { ...metadata, uri: file.uri };
   },
+  lockOrientation: lockNativeOrientation,
   Pager: NativePager,
   VideoEmbed: NativeVideoEmbed,
   DateTimePicker: NativeDateTimePicker,

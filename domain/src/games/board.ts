@@ -1,0 +1,104 @@
+import { groupBy } from '../common/collections.ts';
+import type { Side } from '../common/sides.ts';
+import type { GameClock } from '../events/gameClock.ts';
+import type { TimelineKind } from '../events/timelineEntry.ts';
+import { buildLineScore } from '../results/lineScore.ts';
+import { getSportRules } from '../sports/registry.ts';
+import { sortStatTable } from '../statistics/statTable.ts';
+import type { TeamSummary } from '../teams/team.ts';
+import { hasScore, type Game } from './game.ts';
+import { formatCompetition, type PartialGameDetail } from './gameDetail.ts';
+import { getResultNote, getStatusLabel, type StartLabels } from './gameLabels.ts';
+
+const MAX_SCORER_LINES = 3;
+const MAX_PERIOD_COLUMNS = 10;
+const GOAL_SUFFIXES: Partial<Record<TimelineKind, string>> = { goal: '', penaltyGoal: ' pen', ownGoal: ' og' };
+
+export interface BoardScorer {
+  name: string;
+  /** The minutes of the player's goals, or their total: "12', 67' pen", "21 PTS". */
+  detail: string;
+}
+
+export interface BoardSide {
+  team: TeamSummary;
+  score: string;
+  scorers: BoardScorer[];
+}
+
+export interface BoardStatus {
+  label: string;
+  clock: GameClock | null;
+  detail: string | null;
+}
+
+/** What the app's board and the web page's both show. Sides and period scores are in display order. */
+export interface Board {
+  sides: [BoardSide, BoardSide];
+  /** A score of three or more characters needs a smaller font. */
+  hasLongScore: boolean;
+  status: BoardStatus;
+  periods: { label: string; score: string }[];
+  competition: string;
+}
+
+function listGoalScorers({ timeline = [] }: PartialGameDetail, side: Side): BoardScorer[] {
+  const goals = timeline.filter((entry) => entry.side === side && entry.kind in GOAL_SUFFIXES);
+  const scorers = [...groupBy(goals, ({ title }) => title)].map(([name, entries]) => ({
+    name,
+    detail: entries.every(({ timeLabel }) => timeLabel)
+      ? entries.map(({ timeLabel, kind }) => `${timeLabel}${GOAL_SUFFIXES[kind]}`).join(', ')
+      : `×${entries.length}${entries[0]?.kind === 'ownGoal' ? GOAL_SUFFIXES.ownGoal : ''}`,
+  }));
+  if (scorers.length <= MAX_SCORER_LINES) return scorers;
+  const omittedCount = scorers.length - MAX_SCORER_LINES + 1;
+  return [{ name: `${omittedCount} earlier scorers`, detail: '' }, ...scorers.slice(omittedCount)];
+}
+
+function listLeadingScorers(game: PartialGameDetail, side: Side): BoardScorer[] {
+  const groups = game.league ? getSportRules(game.sport).statistics.getGroups(game.league.settings) : [];
+  const tables = game.boxScore?.teams.find(({ team }) => team.id === game[`${side}TeamId`])?.tables;
+  return groups.flatMap(({ key, boardColumnKey }) => {
+    const table = tables?.find((candidate) => candidate.key === key);
+    const column = table?.columns.find((candidate) => candidate.key === boardColumnKey);
+    if (!table || !column) return [];
+    return sortStatTable(table, column.key)
+      .rows.flatMap(({ player, cells }) => {
+        const cell = cells[table.columns.indexOf(column)];
+        return player && cell?.value ? { name: player.name, detail: `${cell.text} ${column.abbreviation}` } : [];
+      })
+      .slice(0, MAX_SCORER_LINES);
+  });
+}
+
+function buildSide(game: PartialGameDetail, side: Side): BoardSide {
+  return {
+    team: game[`${side}Team`],
+    score: hasScore(game) ? String(game[`${side}Score`]) : '–',
+    scorers: game.forfeitedBy ? [] : [...listGoalScorers(game, side), ...listLeadingScorers(game, side)],
+  };
+}
+
+function buildStatus(game: Game, start: StartLabels | null): BoardStatus {
+  const { liveStatus } = game;
+  if (liveStatus)
+    return { label: liveStatus.periodLabel || 'Live', clock: liveStatus.clock, detail: liveStatus.detail };
+  if (game.status === 'scheduled' && start) return { label: start.date, clock: null, detail: start.time };
+  return { label: getStatusLabel(game), clock: null, detail: getResultNote(game) };
+}
+
+export function buildBoard(game: PartialGameDetail, start: StartLabels | null): Board {
+  const [leftSide, rightSide] = getSportRules(game.sport).sideOrder;
+  const sides: Board['sides'] = [buildSide(game, leftSide), buildSide(game, rightSide)];
+  const columns = game.league && hasScore(game) ? buildLineScore(game, game.league.settings).columns : [];
+  return {
+    sides,
+    hasLongScore: sides.some(({ score }) => score.length > 2),
+    status: buildStatus(game, start),
+    periods: columns
+      .filter(({ isTotal }) => !isTotal)
+      .slice(-MAX_PERIOD_COLUMNS)
+      .map(({ label, values }) => ({ label, score: `${values[leftSide]}–${values[rightSide]}` })),
+    competition: formatCompetition(game),
+  };
+}

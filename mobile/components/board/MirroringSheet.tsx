@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import type { Game } from '@homestand/domain/games/game';
+import { getBoardPath } from '@homestand/domain/links/paths';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { SeparatedRows } from '@/components/ui/SeparatedRows';
+import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useShareLink } from '@/hooks/useShareLink';
+import { createShareUrl } from '@/services/links';
+
+export function MirroringSheet({ game, ...sheet }: Pick<SheetProps, 'isOpen' | 'onClose'> & { game: Game }): ReactNode {
+  const shareLink = useShareLink();
+  const url = createShareUrl(getBoardPath(game.id));
+  return (
+    <Sheet {...sheet} title="Show on a TV">
+      <SeparatedRows>
+        <ListRow
+          icon="logo-apple"
+          title="AirPlay, from an iPhone or iPad"
+          subtitle="Join the TV's Wi-Fi, open Control Centre, tap Screen Mirroring and choose the TV."
+        />
+        <ListRow
+          icon="logo-android"
+          title="Chromecast, from Android"
+          subtitle="Join the TV's Wi-Fi, swipe down from the top, tap Screen Cast or Smart View and choose the TV."
+        />
+        <ListRow
+          icon="laptop-outline"
+          title="Any TV or laptop with a browser"
+          subtitle="Open this address there, and your phone stays free for scoring. An iPhone can't mirror to a Chromecast, so cast this page from a laptop."
+        />
+      </SeparatedRows>
+      <Text selectable color="secondary" align="center">
+        {url}
+      </Text>
+      <Button
+        icon="share-outline"
+        label="Share the address"
+        onPress={() => shareLink(`Live board: ${game.homeTeam.name} vs ${game.awayTeam.name}`, url)}
+      />
+    </Sheet>
+  );
+}
