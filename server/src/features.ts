@@ -16,11 +16,14 @@ import { invitationRoutes } from './invitations/routes.ts';
 import type { Job } from './jobs/job.ts';
 import { leagueRoutes } from './leagues/routes.ts';
 import { leagueTopic } from './leagues/topic.ts';
+import { leagueSetupRoutes } from './leagueSetup/routes.ts';
 import { memberRoutes } from './members/routes.ts';
 import { pageRoutes } from './pages/routes.ts';
 import type { Topic } from './realtime/topic.ts';
 import { resultRoutes } from './results/routes.ts';
 import { scheduleRoutes } from './schedule/routes.ts';
+import { scheduleGeneratorRoutes } from './scheduleGenerator/routes.ts';
+import { seasonRoutes } from './seasons/routes.ts';
 import { rosterRoutes } from './rosters/routes.ts';
 import { statisticsRoutes } from './statistics/routes.ts';
 import { standingsRoutes } from './standings/routes.ts';
@@ -35,6 +38,8 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   'Sign-in': authRoutes,
   Account: userRoutes,
   Leagues: leagueRoutes,
+  'League set-up': leagueSetupRoutes,
+  Seasons: seasonRoutes,
   Teams: teamRoutes,
   Rosters: rosterRoutes,
   Members: memberRoutes,
@@ -42,6 +47,7 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   Images: imageRoutes,
   Games: gameRoutes,
   Schedule: scheduleRoutes,
+  'Schedule generator': scheduleGeneratorRoutes,
   Results: resultRoutes,
   'Live scoring': eventRoutes,
   Discipline: disciplineRoutes,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { z } from 'zod';
 import { ROUTES } from '../src/features.ts';
 import { startTestBackend } from './support/backend.ts';
@@ -7,7 +7,6 @@ import { createTestLeague } from './support/leagues.ts';
 import { createRouteParams } from './support/routeParams.ts';
 
 const backend = await startTestBackend();
-const testLeague = await createTestLeague(backend);
 
 const INVALID_VALUES = [
   null,
@@ -23,17 +22,24 @@ const INVALID_VALUES = [
   '0000-01-01T00:00:00Z',
 ];
 
-const VALID_VALUES_BY_FIELD = {
-  divisionId: testLeague.division.id,
-  teamId: testLeague.teams.Alpha.id,
-  homeTeamId: testLeague.teams.Alpha.id,
-  awayTeamId: testLeague.teams.Bravo.id,
-  timeZone: 'UTC',
-};
+let testLeague;
+let validValuesByField;
+
+// One league per route, because some of the values are valid for some fields and change the league.
+beforeEach(async () => {
+  testLeague = await createTestLeague(backend);
+  validValuesByField = {
+    divisionId: testLeague.division.id,
+    teamId: testLeague.teams.Alpha.id,
+    homeTeamId: testLeague.teams.Alpha.id,
+    awayTeamId: testLeague.teams.Bravo.id,
+    timeZone: 'UTC',
+  };
+});
 
 /** A plausible value for a JSON Schema, so that one invalid field gets past the validation of the others. */
 function createExample(schema, fieldName) {
-  if (fieldName in VALID_VALUES_BY_FIELD) return VALID_VALUES_BY_FIELD[fieldName];
+  if (fieldName in validValuesByField) return validValuesByField[fieldName];
   if (schema.enum) return schema.enum[0];
   if (schema.format === 'date-time') return '2027-01-09T10:00:00Z';
   if (schema.type !== 'object')

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createIntegerSchema, idSchema, instantSchema } from '../common/schemas.ts';
 import { gameSchema } from '../games/game.ts';
 import { gameDetailSchema } from '../games/gameDetail.ts';
+import { localDateTimeSchema } from '../scheduling/scheduleChange.ts';
 import { defineEndpoint } from './endpoint.ts';
 
 export const GAMES_PAGE_SIZE = 500;
@@ -33,10 +34,15 @@ export const gamesApi = {
       .object({
         homeTeamId: idSchema,
         awayTeamId: idSchema,
-        startAt: instantSchema,
+        startAt: instantSchema.optional().describe('Required unless localStartAt is given'),
+        localStartAt: localDateTimeSchema.optional(),
         matchday: createIntegerSchema(1, 9999).nullable().default(null),
         venueId: idSchema.nullable().default(null),
         isKnockout: z.boolean().default(false),
+      })
+      .refine((game) => (game.startAt === undefined) !== (game.localStartAt === undefined), {
+        path: ['startAt'],
+        error: 'Choose a date and time.',
       })
       .refine((game) => game.homeTeamId !== game.awayTeamId, {
         path: ['awayTeamId'],

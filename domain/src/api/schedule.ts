@@ -1,3 +1,5 @@
+import { z } from 'zod';
+import { idSchema } from '../common/schemas.ts';
 import { gameSchema } from '../games/game.ts';
 import { scheduleChangeSchema } from '../scheduling/scheduleChange.ts';
 import { defineEndpoint } from './endpoint.ts';
@@ -9,5 +11,11 @@ export const scheduleApi = {
     summary: "Change a game's time, venue or matchday, or postpone, cancel or reinstate it.",
     body: scheduleChangeSchema,
     response: gameSchema,
+  }),
+  updateGames: defineEndpoint({
+    method: 'PATCH',
+    path: '/leagues/:leagueId/games',
+    summary: 'Move, postpone, cancel or reinstate several games, such as a matchday, all or none.',
+    body: z.object({ changes: z.array(z.object({ gameId: idSchema, change: scheduleChangeSchema })) }),
   }),
 };

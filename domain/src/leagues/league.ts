@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { gameSettingsSchema } from '../sports/gameSettings.ts';
 import { sportSchema } from '../sports/sport.ts';
 import { standingsRulesSchema } from '../standings/standingsRules.ts';
-import { teamSchema } from '../teams/team.ts';
+import { teamSchema, type Team } from '../teams/team.ts';
 
 export const seasonSchema = z.object({ id: z.string(), name: z.string() }).meta({ id: 'Season' });
 export type Season = z.infer<typeof seasonSchema>;
@@ -48,4 +48,15 @@ export type LeagueDetail = z.infer<typeof leagueDetailSchema>;
 export function getDivisionLabel({ id, name, category }: Division, divisions: readonly Division[]): string {
   const isAmbiguous = divisions.some((other) => other.id !== id && other.name === name);
   return isAmbiguous && category ? `${name} (${category})` : name;
+}
+
+/** A null divisionId lists the teams that do not play in the season. */
+export function listDivisionTeams({ teams }: Pick<LeagueDetail, 'teams'>, divisionId: string | null): Team[] {
+  return teams.filter((team) => team.divisionId === divisionId);
+}
+
+export function listDivisionOptions({
+  divisions,
+}: Pick<LeagueDetail, 'divisions'>): { value: string; label: string }[] {
+  return divisions.map((division) => ({ value: division.id, label: getDivisionLabel(division, divisions) }));
 }

@@ -29,3 +29,12 @@ export function insertDivision(
     )
     RETURNING ${DIVISION_COLUMNS}`);
 }
+
+export async function setScheduleComplete(
+  { transaction, league }: LeagueWrite,
+  divisionIds: string[],
+  isComplete: boolean,
+): Promise<void> {
+  await transaction.execute(sql`
+    UPDATE divisions SET is_schedule_complete = ${isComplete} WHERE league_id = ${league.id} AND id = ANY(${divisionIds})`);
+}

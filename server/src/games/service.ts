@@ -8,6 +8,7 @@ import type { LeagueScope } from '../access/queries.ts';
 import type { Database } from '../database/database.ts';
 import { decodeCursor, encodeCursor } from '../http/cursor.ts';
 import { createValidationError } from '../http/errors.ts';
+import { convertLocalStartAt } from '../leagues/timeZones.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { applyWithdrawalsToNewGames } from '../standings/withdrawals.ts';
 import { listEnteredTeamIds } from '../teams/queries.ts';
@@ -63,7 +64,10 @@ export async function createGame(
   }
 
   const id = randomUUID();
-  await insertGames(write, [{ ...input, id }]);
+  const startAt = input.localStartAt
+    ? convertLocalStartAt(input.localStartAt, league.timeZone)
+    : (input.startAt ?? null);
+  await insertGames(write, [{ ...input, id, startAt }]);
   await applyWithdrawalsToNewGames(write, userId, [id]);
   return getGame(transaction, id);
 }

@@ -33,6 +33,12 @@ export function searchLeagues(
     ORDER BY search_name, id LIMIT ${LEAGUE_SEARCH_LIMIT}`);
 }
 
+export function listStaffLeagues(database: Database, userId: string): Promise<LeagueSummary[]> {
+  return database.queryRows(sql`
+    SELECT ${SUMMARY_COLUMNS} FROM leagues JOIN league_members ON league_id = id
+    WHERE user_id = ${userId} AND role = 'staff' AND NOT is_private ORDER BY search_name, id`);
+}
+
 /** The league with the rules of seasonId (default: the current season). Throws RowNotFoundError for a foreign season. */
 export function getLeague(database: Database, leagueId: string, seasonId?: string): Promise<League> {
   return database.queryRow(sql`

@@ -11,7 +11,7 @@ import { listLeagueTeams } from '../teams/queries.ts';
 import { listVenues } from '../venues/queries.ts';
 import { getLeague, insertLeague, insertSeason, insertStaffMember, listSeasons } from './queries.ts';
 import { mergeLeagueRules } from './rules.ts';
-import { isValidTimeZone } from './timeZones.ts';
+import { requireValidTimeZone } from './timeZones.ts';
 
 export async function getLeagueDetail(database: Database, leagueId: string, seasonId: string): Promise<LeagueDetail> {
   const seasons = await listSeasons(database, leagueId);
@@ -30,8 +30,7 @@ export function createLeague(
   userId: string,
   input: EndpointBody<typeof leaguesApi.createLeague>,
 ): Promise<LeagueDetail> {
-  if (!isValidTimeZone(input.timeZone))
-    throw createValidationError({ timeZone: 'Choose a time zone, such as Europe/Madrid.' });
+  requireValidTimeZone(input.timeZone);
   const rules = getSportRules(input.sport);
   const now = context.clock.now();
   const season = {

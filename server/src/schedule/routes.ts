@@ -3,7 +3,7 @@ import { allowRoles } from '../access/policies.ts';
 import { getGame } from '../games/queries.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { writeLeague } from '../leagues/writeLeague.ts';
-import { updateGameSchedules } from './service.ts';
+import { applyGameChanges, updateGameSchedules } from './service.ts';
 
 export const scheduleRoutes: Route[] = [
   defineRoute(scheduleApi.updateGame, allowRoles('staff'), ({ scope, params: { gameId }, body }, context) =>
@@ -11,5 +11,8 @@ export const scheduleRoutes: Route[] = [
       await updateGameSchedules(write, [{ game: await getGame(write.transaction, gameId), change: body }]);
       return getGame(write.transaction, gameId);
     }),
+  ),
+  defineRoute(scheduleApi.updateGames, allowRoles('staff'), ({ scope, body }, context) =>
+    writeLeague(context, scope.leagueId, (write) => applyGameChanges(write, body.changes)),
   ),
 ];

@@ -1,7 +1,9 @@
 import { hasScore, type Game } from '@homestand/domain/games/game';
+import type { GameChange } from '@homestand/domain/scheduling/matchdayChanges';
 import type { ScheduleChange } from '@homestand/domain/scheduling/scheduleChange';
-import { createConflictError, createValidationError } from '../http/errors.ts';
-import { convertLocalDateTime } from '../leagues/timeZones.ts';
+import { listGamesByIds } from '../games/queries.ts';
+import { createConflictError, createNotFoundError, createValidationError } from '../http/errors.ts';
+import { convertLocalStartAt } from '../leagues/timeZones.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { listVenues } from '../venues/queries.ts';
 import { saveGameSchedules, type GameSchedule } from './queries.ts';
@@ -18,11 +20,7 @@ function resolveStartAt(
   { game, change: { startAt = game.startAt, localStartAt } }: ScheduleEntry,
   timeZone: string,
 ): string | null {
-  if (localStartAt === undefined) return startAt;
-  const instant = convertLocalDateTime(localStartAt, timeZone);
-  if (instant === null)
-    throw createValidationError({ localStartAt: 'The clocks skip this time on that day. Choose another.' });
-  return instant;
+  return localStartAt === undefined ? startAt : convertLocalStartAt(localStartAt, timeZone);
 }
 
 function resolveSchedule({ game, change }: ScheduleEntry, timeZone: string): GameSchedule {
@@ -56,4 +54,15 @@ export async function updateGameSchedules(write: LeagueWrite, entries: ScheduleE
     write,
     changes.map(({ schedule }) => schedule),
   );
+}
+
+export async function applyGameChanges(write: LeagueWrite, changes: GameChange[]): Promise<void> {
+  const gameIds = changes.map(({ gameId }) => gameId);
+  const gamesById = new Map((await listGamesByIds(write.transaction, gameIds)).map((game) => [game.id, game]));
+  const entries = changes.map(({ gameId, change }) => {
+    const game = gamesById.get(gameId);
+    if (game?.leagueId !== write.league.id) throw createNotFoundError('Game');
+    return { game, change };
+  });
+  await updateGameSchedules(write, entries);
 }

@@ -1,9 +1,8 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { normalizeSearchText } from '@homestand/domain/common/text';
-import type { Division } from '@homestand/domain/leagues/league';
 import type { Team, TeamSummary } from '@homestand/domain/teams/team';
 import type { Database } from '../database/database.ts';
-import { buildAssignments } from '../database/fragments.ts';
+import { buildAssignments, toJsonb } from '../database/fragments.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 
 /** A TeamSummary built from the teams row that the query calls `tableAlias`. */
@@ -19,23 +18,17 @@ export function listLeagueTeams(database: Database, leagueId: string, seasonId: 
     WHERE league_id = ${leagueId} ORDER BY search_name, id`);
 }
 
-export function findDivisionTeamByName(
-  database: Database,
-  divisionId: string,
-  name: string,
-): Promise<{ id: string } | undefined> {
-  return database.queryOptionalRow(sql`
-    SELECT id FROM teams JOIN division_entries ON team_id = teams.id
-    WHERE division_id = ${divisionId} AND search_name = ${normalizeSearchText(name)}`);
-}
-
-export async function insertTeam(
+/** A team that exists is left as it is. */
+export async function insertTeams(
   { transaction, league, updatedAt }: LeagueWrite,
-  { id, name, color }: TeamSummary,
+  teams: TeamSummary[],
 ): Promise<void> {
+  const rows = teams.map((team) => ({ ...team, searchName: normalizeSearchText(team.name) }));
   await transaction.execute(sql`
     INSERT INTO teams (id, league_id, name, search_name, color, updated_at)
-    VALUES (${id}, ${league.id}, ${name}, ${normalizeSearchText(name)}, ${color}, ${updatedAt})`);
+    SELECT id, ${league.id}, name, "searchName", color, ${updatedAt}
+    FROM jsonb_to_recordset(${toJsonb(rows)}) AS new_teams (id uuid, name text, "searchName" text, color text)
+    ON CONFLICT (id) DO NOTHING`);
 }
 
 export function updateTeam(
@@ -54,18 +47,17 @@ export function updateTeam(
     UPDATE teams SET ${assignments} WHERE id = ${teamId} RETURNING id, name, color, logo_url AS "logoUrl"`);
 }
 
-export async function listTeamColors(database: Database, leagueId: string): Promise<string[]> {
-  const rows = await database.queryRows<{ color: string }>(sql`SELECT color FROM teams WHERE league_id = ${leagueId}`);
-  return rows.map((row) => row.color);
-}
-
-export async function insertDivisionEntry(
-  { transaction }: LeagueWrite,
-  teamId: string,
-  division: Division,
+/** Enters each team into its division, or moves it there. Teams whose divisionId is null are skipped. */
+export async function saveDivisionEntries(
+  transaction: Database,
+  seasonId: string,
+  teams: Pick<Team, 'id' | 'divisionId'>[],
 ): Promise<void> {
   await transaction.execute(sql`
-    INSERT INTO division_entries (season_id, team_id, division_id) VALUES (${division.seasonId}, ${teamId}, ${division.id})`);
+    INSERT INTO division_entries (season_id, team_id, division_id)
+    SELECT ${seasonId}, id, "divisionId" FROM jsonb_to_recordset(${toJsonb(teams)}) AS entries (id uuid, "divisionId" uuid)
+    WHERE "divisionId" IS NOT NULL
+    ON CONFLICT (team_id, season_id) DO UPDATE SET division_id = excluded.division_id`);
 }
 
 /** Returns those of teamIds that play in the season. */

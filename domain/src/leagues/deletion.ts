@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { formatCount } from '../common/text.ts';
+import type { SportTerms } from '../sports/SportRules.ts';
+
+export const deletionImpactSchema = z
+  .object({ teamCount: z.number(), playerCount: z.number(), gameCount: z.number(), resultCount: z.number() })
+  .meta({ id: 'DeletionImpact' });
+export type DeletionImpact = z.infer<typeof deletionImpactSchema>;
+
+export type DeletionKind = 'league' | 'season' | 'division' | 'team' | 'venue';
+
+/** What a confirmation says will go, and what stays. */
+export function describeDeletion(kind: DeletionKind, impact: DeletionImpact, terms: SportTerms): string {
+  const { teamCount, playerCount, gameCount, resultCount } = impact;
+  const games = formatCount(gameCount, terms.game, terms.games);
+  if (kind === 'venue') {
+    return gameCount === 0
+      ? `No ${terms.game} uses it.`
+      : `${games} will be left without a venue. Dates and results stay.`;
+  }
+
+  const deletedParts = [
+    kind === 'league' && teamCount > 0 && formatCount(teamCount, 'team'),
+    playerCount > 0 && formatCount(playerCount, terms.player),
+    gameCount > 0 && games,
+    resultCount > 0 && formatCount(resultCount, 'result'),
+  ].filter(Boolean);
+  const deletedText = deletedParts.join(', ').replace(/, ([^,]+)$/, ' and $1');
+  return [
+    deletedText ? `This also deletes ${deletedText}.` : `It has no ${terms.games}.`,
+    kind === 'division' &&
+      teamCount > 0 &&
+      `${formatCount(teamCount, 'team stays', 'teams stay')} in the league, without a division.`,
+    kind === 'season' && 'Teams and rosters stay.',
+    kind === 'team' && resultCount > 0 && 'To keep the results, withdraw the team in Table settings instead.',
+    "This can't be undone.",
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

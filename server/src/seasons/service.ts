@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import sql from 'sql-template-tag';
+import type { EndpointBody } from '@homestand/domain/api/endpoint';
+import type { seasonsApi } from '@homestand/domain/api/seasons';
+import { normalizeSearchText } from '@homestand/domain/common/text';
+import type { Season } from '@homestand/domain/leagues/league';
+import { listDivisions } from '../divisions/queries.ts';
+import { createConflictError, createDuplicateError } from '../http/errors.ts';
+import { requireKnownIds } from '../http/requireKnownIds.ts';
+import { insertSeason, listSeasons } from '../leagues/queries.ts';
+import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { deleteWithGames } from '../leagueSetup/deletion.ts';
+import { listLeagueTeams, saveDivisionEntries } from '../teams/queries.ts';
+import { requireValidEntries } from '../teams/service.ts';
+
+/** Also makes a repeated request to start a season harmless. */
+async function requireUniqueName({ transaction, league }: LeagueWrite, { id, name }: Season): Promise<void> {
+  const seasons = await listSeasons(transaction, league.id);
+  if (seasons.some((season) => season.id !== id && normalizeSearchText(season.name) === normalizeSearchText(name)))
+    throw createDuplicateError({ name: 'This league already has a season with that name.' });
+}
+
+async function setCurrentSeason({ transaction, league }: LeagueWrite, seasonId: string): Promise<void> {
+  await transaction.execute(sql`UPDATE leagues SET current_season_id = ${seasonId} WHERE id = ${league.id}`);
+}
+
+/** Copies the current season's divisions into seasonId, and returns each copy's id by its original's. */
+async function copyDivisions(
+  { transaction, league }: LeagueWrite,
+  seasonId: string,
+): Promise<Map<string | null, string>> {
+  const divisions = await listDivisions(transaction, league.id, league.currentSeasonId);
+  const copyIds = new Map(divisions.map(({ id }) => [id, randomUUID()]));
+  await transaction.execute(sql`
+    INSERT INTO divisions (id, league_id, season_id, name, search_name, category, sort_index, zones)
+    SELECT copy_id, league_id, ${seasonId}, name, search_name, category, sort_index, zones
+    FROM divisions JOIN unnest(${[...copyIds.keys()]}::uuid[], ${[...copyIds.values()]}::uuid[]) AS copies (id, copy_id) USING (id)`);
+  return copyIds;
+}
+
+export async function startSeason(
+  write: LeagueWrite,
+  { name, moves }: EndpointBody<typeof seasonsApi.startSeason>,
+): Promise<Season> {
+  const { transaction, league } = write;
+  const season = { id: randomUUID(), name };
+  await requireUniqueName(write, season);
+  const currentTeams = await listLeagueTeams(transaction, league.id, league.currentSeasonId);
+  const movesByTeamId = new Map(moves.map((move) => [move.teamId, move]));
+  requireKnownIds([...movesByTeamId.keys()], currentTeams, { moves: "Choose among this league's teams." });
+  const teams = currentTeams.map((team) => ({ ...team, divisionId: (movesByTeamId.get(team.id) ?? team).divisionId }));
+  await requireValidEntries(write, teams, 'moves');
+
+  // Seasons sort by created_at, and updatedAt strictly increases.
+  await insertSeason(transaction, league.id, { ...league, ...season }, new Date(write.updatedAt));
+  const copyIds = await copyDivisions(write, season.id);
+  const entries = teams.map(({ id, divisionId }) => ({ id, divisionId: copyIds.get(divisionId) ?? null }));
+  await saveDivisionEntries(transaction, season.id, entries);
+  await setCurrentSeason(write, season.id);
+  return season;
+}
+
+export async function renameSeason(write: LeagueWrite, season: Season): Promise<Season> {
+  await requireUniqueName(write, season);
+  return write.transaction.queryRow(sql`
+    UPDATE seasons SET name = ${season.name} WHERE id = ${season.id} AND league_id = ${write.league.id} RETURNING id, name`);
+}
+
+export async function deleteSeason(write: LeagueWrite, seasonId: string): Promise<void> {
+  const newestOther = (await listSeasons(write.transaction, write.league.id)).find(({ id }) => id !== seasonId);
+  if (!newestOther) throw createConflictError('last_season', 'A league needs at least one season.');
+  await setCurrentSeason(write, newestOther.id);
+  await deleteWithGames(write, 'season', seasonId);
+}
