@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import type { Game } from '@homestand/domain/games/game';
+import { compareLiveFirst } from '@homestand/domain/games/gameLists';
 import {
   describeMatchday,
   findCurrentMatchdayIndex,
@@ -31,7 +32,7 @@ export function useMatchdayList(games: Game[]): MatchdayList {
     () =>
       matchdays.slice(selectedIndex).flatMap((matchday, index): MatchdayListItem[] => {
         const gameItems = [...matchday.games]
-          .sort((first, second) => Number(second.status === 'live') - Number(first.status === 'live'))
+          .sort(compareLiveFirst)
           .map((game) => ({ type: 'game' as const, key: game.id, game }));
         return index === 0
           ? gameItems

@@ -1,3 +1,7 @@
+.scoreboard,
+.poster {
+  --backdrop: linear-gradient(#0008, #0001), linear-gradient(100deg, var(--left) 49.9%, var(--right) 50.1%);
+}
 .stage {
   display: grid;
   gap: 0 12px;
@@ -9,7 +13,7 @@
   align-content: center;
   margin: 0;
   padding: 0 8px 20px;
-  background: linear-gradient(#0008, #0001), linear-gradient(100deg, var(--left) 49.9%, var(--right) 50.1%);
+  background: var(--backdrop);
   text-align: center;
 }
 .scoreboard .label {
@@ -22,6 +26,7 @@
   display: grid;
   justify-items: center;
   gap: 4px;
+  font-size: min(1rem, 4vw);
   line-height: 1.2;
 }
 .result {
@@ -37,7 +42,8 @@
   width: auto;
   max-width: 120px;
 }
-.score {
+.score,
+.result .scheduled {
   font-size: clamp(1.75rem, 9vw, 2.75rem);
   line-height: 1.15;
   white-space: nowrap;
@@ -119,13 +125,18 @@ iframe,
   }
   .playing .scoreboard {
     padding: 6px;
-    font-size: 0.8125rem;
   }
   .playing .scoreboard :is(.label, a small) {
     display: none;
   }
   .playing .matchup .crest {
     --size: 32px !important;
+  }
+  .playing .matchup .crest + b {
+    max-width: 100%;
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
   }
   .playing .score {
     font-size: 1.5rem;

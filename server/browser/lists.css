@@ -6,7 +6,7 @@ nav {
 }
 nav a {
   flex: none;
-  padding: 0 12px;
+  padding: 0 14px;
   color: var(--secondary);
 }
 .tabs {
@@ -15,6 +15,13 @@ nav a {
 .tabs [aria-current='true'] {
   box-shadow: inset 0 -2px;
   color: var(--primary);
+}
+.shortcuts a {
+  flex: 1;
+  justify-content: center;
+  border-radius: 8px;
+  background: var(--card);
+  color: inherit;
 }
 .pills {
   flex-wrap: wrap;
@@ -102,7 +109,9 @@ tr > :first-child {
   box-shadow: inset 4px 0 var(--zone, #0000);
 }
 th .fill {
-  min-width: 84px;
+  min-width: 96px;
+  padding: 4px 0;
+  line-height: 1.2;
 }
 abbr {
   color: var(--secondary);

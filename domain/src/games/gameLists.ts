@@ -9,6 +9,10 @@ export function compareBySchedule(first: Game, second: Game): number {
   return compareText(first.startAt ?? 'z', second.startAt ?? 'z') || compareText(first.id, second.id);
 }
 
+export function compareLiveFirst(first: Game, second: Game): number {
+  return Number(second.status === 'live') - Number(first.status === 'live');
+}
+
 /** Keeps the newest copy of each game, in schedule order. An unchanged game keeps its identity. */
 export function mergeGames(
   games: readonly Game[],

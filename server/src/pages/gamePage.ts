@@ -30,8 +30,7 @@ function renderScoreboard(game: GameDetail, nowMs: number): SafeHtml {
     html`<a class="fill" href="${getTeamPath(game[`${side}TeamId`])}">
       ${renderCrest(game[`${side}Team`], 64)}<b>${game[`${side}Team`].name}</b>${renderDetails([formatStanding(game, side)])}
     </a>`;
-  const colors = `--left:${game[`${leftSide}Team`].color};--right:${game[`${rightSide}Team`].color}`;
-  return html`<div id="score" data-region class="hero scoreboard" style="${colors}">
+  return html`<div id="score" data-region class="hero scoreboard">
     <a class="row label" href="${getLeaguePath(game.leagueId)}">${formatCompetition(game)}</a>
     <div class="row matchup">
       ${renderTeam(leftSide)}
@@ -63,7 +62,7 @@ function renderEvent(game: GameDetail, { timeLabel, side, kind, title, detail, s
     ${timeLabel && html`<b class="time">${timeLabel}</b>`}
     ${team && html`${renderCrest(team, 24)}<span class="hidden-label">${team.name}</span>`}
     <p class="fill">
-      ${CARD_KINDS.includes(kind) ? html`<i class="booking ${kind}"></i>` : null}${title}${renderDetails([detail])}
+      ${CARD_KINDS.includes(kind) ? html`<i class="booking ${kind}"></i>` : null}${score ? html`<b>${title}</b>` : title}${renderDetails([detail])}
     </p>
     ${score && html`<b>${formatScorePair(score, game.sport)}</b>`}
   </div>`;
@@ -113,6 +112,8 @@ export const gamePageRoutes = defineLeaguePage(
     const game = await getGameDetail(database, params.gameId);
     const { origin } = new URL(settings.publicUrl);
     const title = formatGameHeadline(game);
+    const [leftColor, rightColor] = getSportRules(game.sport).sideOrder.map((side) => game[`${side}Team`].color);
+    const colors = `--left:${leftColor};--right:${rightColor}`;
     const poster = game.videos[0] && renderVideoPoster(game.videos[0], origin);
     const videoRows = game.videos.length > 1 ? game.videos.map((video) => renderVideoRow(video, origin)) : [];
     return {
@@ -120,11 +121,11 @@ export const gamePageRoutes = defineLeaguePage(
       preview: createGamePreview(game),
       refreshSeconds: getRefreshSeconds([game]),
       content: html`<h1 id="headline" data-region class="hidden-label" aria-live="polite">${title}</h1>
-        <div class="stage">
+        <div class="stage" style="${colors}">
           ${renderScoreboard(game, nowMs)}
           <div id="player" data-region>${poster}</div>
         </div>
-        <div id="details" data-region class="stack">
+        <div id="details" data-region class="stack" style="${colors}">
           ${renderLineScore(game)}
           <div class="columns">
             ${renderKeyEvents(game)}

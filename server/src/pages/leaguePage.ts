@@ -1,5 +1,6 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { pagesApi } from '@homestand/domain/api/pages';
+import { compareLiveFirst } from '@homestand/domain/games/gameLists';
 import {
   describeMatchday,
   findCurrentMatchdayIndex,
@@ -42,7 +43,7 @@ export const leaguePageRoutes = defineLeaguePage(
           <h2 class="fill center">${title} ${renderDetails([detail])}</h2>
           ${renderStep('Later ›', matchdays[index + 1])}
         </div>
-        ${renderGameCards(shownMatchday.games, nowMs)}
+        ${renderGameCards([...shownMatchday.games].sort(compareLiveFirst), nowMs)}
         <small class="center">Times are local to the venue.</small>
       </section>`;
     }

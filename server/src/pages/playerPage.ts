@@ -4,7 +4,7 @@ import { joinDetails } from '@homestand/domain/common/text';
 import { getTeamPath } from '@homestand/domain/links/paths';
 import { getPlayerStatistics } from '../statistics/service.ts';
 import { renderCrest, renderFigures, renderHero } from './components/identity.ts';
-import { renderEmptyState, renderLeagueTabs, renderSection } from './components/layout.ts';
+import { renderEmptyState, renderLeagueLinks, renderSection } from './components/layout.ts';
 import { defineLeaguePage } from './definePage.ts';
 
 export const playerPageRoutes = defineLeaguePage(pagesApi.getPlayerPage, async ({ params, scope }, { database }) => {
@@ -35,17 +35,15 @@ export const playerPageRoutes = defineLeaguePage(pagesApi.getPlayerPage, async (
         figures: groups[0]?.figures ?? [],
       },
     },
-    content: html`<section>
-        ${renderHero({ ...player, logoUrl: null, color: team?.color }, description, player.photoUrl)}
-        ${renderLeagueTabs(league)}
-      </section>
-      ${
-        team &&
-        html`<a class="card row" href="${getTeamPath(team.id)}"
-          >${renderCrest(team, 40)}<b class="fill">${team.name}<small>Games, results and roster</small></b></a
-        >`
-      }
-      ${groups.map(({ label, figures }) => renderSection(label, renderFigures(figures)))}
-      ${groups.length === 0 ? renderEmptyState('No statistics yet', "They appear after the player's first game.") : null}`,
+    content: html`${renderHero({ ...player, logoUrl: null, color: team?.color }, description, player.photoUrl)}
+    ${
+      team &&
+      html`<a class="card row" href="${getTeamPath(team.id)}"
+        >${renderCrest(team, 40)}<b class="fill">${team.name}<small>Games, results and roster</small></b></a
+      >`
+    }
+    ${groups.map(({ label, figures }) => renderSection(label, renderFigures(figures)))}
+    ${groups.length === 0 ? renderEmptyState('No statistics yet', "They appear after the player's first game.") : null}
+    ${renderLeagueLinks(league)}`,
   };
 });

@@ -10,10 +10,10 @@ import { listTeamGames } from '../teams/games.ts';
 import { getTeamDetail } from '../teams/service.ts';
 import { getRefreshSeconds, renderGameCards } from './components/games.ts';
 import { renderFigures, renderHero } from './components/identity.ts';
-import { renderEmptyState, renderLeagueTabs, renderPanel, renderSection } from './components/layout.ts';
+import { renderEmptyState, renderLeagueLinks, renderPanel, renderSection } from './components/layout.ts';
 import { defineLeaguePage } from './definePage.ts';
 
-const MAX_GAMES_PER_SECTION = 5;
+const MAX_GAMES_PER_SECTION = 3;
 
 export const teamPageRoutes = defineLeaguePage(
   pagesApi.getTeamPage,
@@ -45,10 +45,7 @@ export const teamPageRoutes = defineLeaguePage(
         },
       },
       refreshSeconds: getRefreshSeconds(nextGames),
-      content: html`<section>
-          ${renderHero(team, joinDetails([team.division?.name, team.league.name]))}
-          ${renderLeagueTabs(team.league, team.division?.id)}
-        </section>
+      content: html`${renderHero(team, joinDetails([team.division?.name, team.league.name]))}
         <div id="games" data-region class="stack">
           ${renderFigures(figures)}
           <div class="columns">
@@ -57,7 +54,7 @@ export const teamPageRoutes = defineLeaguePage(
             ${games.length === 0 ? renderEmptyState('No games scheduled', 'They appear here as soon as the league adds them.') : null}
           </div>
         </div>
-        ${renderSection('Roster', renderPanel(playerRows))}`,
+        ${renderSection('Roster', renderPanel(playerRows))} ${renderLeagueLinks(team.league, team.division?.id)}`,
     };
   },
 );

@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import { html as svg, type SafeHtml } from '@remix-run/html-template';
 import { openSync, type Font } from 'fontkit';
+import { splitNameSuffix } from '@homestand/domain/teams/identity';
 
 // Text is drawn as outlines of the bundled font, so the image needs no system font and holds no markup from a name.
 
@@ -43,9 +44,11 @@ function wrapWords(words: string[], maxLineCount: number, isFitting: (line: stri
 
 function truncateLine(line: string, isFitting: (line: string) => boolean): string {
   if (isFitting(line)) return line;
-  let length = line.length - 1;
-  while (length > 0 && !isFitting(`${line.slice(0, length)}…`)) length--;
-  return `${line.slice(0, length).trimEnd()}…`;
+  const { baseName, suffix } = splitNameSuffix(line);
+  const cutLine = (length: number): string => `${baseName.slice(0, length).trimEnd()}… ${suffix ?? ''}`.trimEnd();
+  let length = baseName.length - 1;
+  while (length > 0 && !isFitting(cutLine(length))) length--;
+  return cutLine(length);
 }
 
 function fitText(font: Font, words: string[], style: TextStyle, factorIndex = 0): { lines: string[]; size: number } {

@@ -35,13 +35,18 @@ function renderNavigationLink(label: string, path: string, isCurrent: boolean): 
   return html`<a class="row" href="${path}" aria-current="${isCurrent}">${label}</a>`;
 }
 
-export function renderLeagueTabs({ id, sport }: LeagueSummary, divisionId?: string, tab?: LeagueTab): SafeHtml {
+function renderLeagueTabs({ id, sport }: LeagueSummary, divisionId?: string, tab?: LeagueTab): SafeHtml {
   const { games } = getSportRules(sport).terms;
-  return html`<nav class="tabs" aria-label="League">
-    ${renderNavigationLink(capitalizeText(tab ? games : `all ${games}`), getLeaguePath(id, { divisionId }), tab === 'games')}
+  return html`<nav class="${tab ? 'tabs' : 'shortcuts'}" aria-label="League">
+    ${renderNavigationLink(capitalizeText(games), getLeaguePath(id, { divisionId }), tab === 'games')}
     ${renderNavigationLink('Standings', getStandingsPath(id, divisionId), tab === 'standings')}
     ${renderNavigationLink('Leaders', getLeadersPath(id, { divisionId }), tab === 'leaders')}
   </nav>`;
+}
+
+/** Leads from a team's or a player's page to its league. */
+export function renderLeagueLinks(league: LeagueSummary, divisionId?: string): SafeHtml | null {
+  return renderSection(league.name, renderLeagueTabs(league, divisionId));
 }
 
 /** The league's name, its tabs and its division filter. */

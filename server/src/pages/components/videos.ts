@@ -23,7 +23,8 @@ function renderPlayLink(video: Video, origin: string, caption: SafeHtml | null):
     href="${buildWatchUrl(video)}"
     aria-label="Play ${getVideoTitle(video)}"
   >
-    <span class="poster" style="background-image:url(${buildThumbnailUrl(video.videoId)})"></span>${caption}
+    <span class="poster" style="background-image:url(${buildThumbnailUrl(video.videoId)}),var(--backdrop)"></span
+    >${caption}
     <template>
       <iframe
         title="YouTube video player"
