@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { usersApi } from '@homestand/domain/api/users';
+import { findSignInCode } from '../dev/backend/mailbox.ts';
 import { getVisibleText, submitSignInForm } from './support/actions.ts';
 import { createEmail, createTestLeague, expect, test } from './support/fixtures.ts';
 
@@ -28,6 +29,22 @@ test('a guest corrects a mistyped address, signs in, sets a name and is still si
   await page.restartApp();
   await openAccountSheet(page);
   await expect(page.getByRole('button', { name: 'Zoë Peña' })).toBeVisible();
+});
+
+test('a code can still be entered after a restart, and signing in ends that step', async ({ openApp, backend }) => {
+  const email = createEmail();
+  const page = await openApp();
+  const codeInput = page.getByRole('textbox', { name: 'Code', exact: true });
+  await openAccountSheet(page);
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await codeInput.waitFor();
+
+  await page.restartApp();
+  await openAccountSheet(page);
+  await codeInput.fill(findSignInCode(backend.mailbox.messages, email));
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue('');
 });
 
 test('signing out revokes the token and leaves the league open', async ({ openApp, backend }) => {

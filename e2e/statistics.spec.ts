@@ -97,3 +97,23 @@ test('batting and pitching typed with a result reach the team page', async ({ op
     page.getByRole('button', { name: /^Ana.*Earned run average 4\.20, Innings pitched 3\.1/ }),
   ).toBeVisible();
 });
+
+test('a playoff leader opens on playoff totals, and a sorted column comes into view', async ({ openApp, backend }) => {
+  const { league, addResult, createLines } = await createStatisticsLeague(backend, 'football', {
+    Alpha: ['Ana', 'Bea'],
+  });
+  await addResult('Alpha', 'Bravo', 1, 0, { statLines: createLines({ Ana: { goals: 1 }, Bea: { yellowCards: 1 } }) });
+  await addResult('Alpha', 'Bravo', 3, 0, { isKnockout: true, statLines: createLines({ Bea: { goals: 3 } }) });
+  const page = await openApp({ leagueId: league.id, path: `/league/${league.id}/leaders` });
+  await page.getByRole('radio', { name: 'Playoffs' }).click();
+  await getButton(page, '1, Bea, Alpha, 3, 1 played').first().click();
+  await expect(page.getByRole('group', { name: 'Goals 3' })).toBeVisible();
+
+  await getButton(page, 'Alpha').click();
+  await page.getByRole('tab', { name: 'Stats' }).click();
+  await getButton(page, 'Sort').click();
+  await page.getByRole('radio', { name: 'Yellow cards' }).click();
+  await expect(page.getByRole('button', { name: /^(Ana|Bea), / }).first()).toHaveAccessibleName(
+    /^Bea, Yellow cards 1,/,
+  );
+});

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { StatScope } from '@/contexts/statScope';
 import { closeAccountSheet } from '@/store/accountSheet';
 import { usePreferences } from '@/store/preferences';
 
@@ -27,8 +28,8 @@ export function openTeam(teamId: string): void {
   router.push(`/team/${teamId}`);
 }
 
-export function openPlayer(playerId: string): void {
-  router.push(`/player/${playerId}`);
+export function openPlayer(playerId: string, { seasonId, stage }: StatScope = {}): void {
+  router.push({ pathname: `/player/${playerId}`, params: { seasonId, stage } });
 }
 
 /** The account sheet is drawn above the navigator, so it would cover the new screen. */

@@ -6,6 +6,7 @@ import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { markServerReachable, selectIsOffline, useConnectivity } from '@/store/connectivity';
 import { useFollows } from '@/store/follows';
 import { useNotificationPermission } from '@/store/notificationPermission';
+import { usePendingSignIn } from '@/store/pendingSignIn';
 import { usePreferences } from '@/store/preferences';
 import { useServerTime } from '@/store/serverTime';
 import { expireSession, useSession, useToken } from '@/store/session';
@@ -18,7 +19,14 @@ import { startEventQueue } from './scoring/appQueue';
 import { restoreSession } from './session';
 import { socketClient } from './SocketClient';
 
-const PERSISTED_STORES = [usePreferences, useSession, useServerTime, useFollows, useNotificationPermission];
+const PERSISTED_STORES = [
+  usePreferences,
+  usePendingSignIn,
+  useSession,
+  useServerTime,
+  useFollows,
+  useNotificationPermission,
+];
 
 function watchConnectivity(): (() => void)[] {
   NetInfo.configure({

@@ -229,6 +229,32 @@ describe('views', () => {
     expect(row.form).toEqual(['win', 'win', 'win', 'draw', 'loss']);
   });
 
+  test("a forfeit joins a team's form once that team has no earlier game to play", () => {
+    const rows = buildRows('ABCD', [
+      ['B', 'D'],
+      ['A', 'B', 3, 0, { forfeitedBy: 'away' }],
+    ]);
+    expect(Object.fromEntries(rows.map(({ teamId, form }) => [teamId, form]))).toEqual({
+      A: ['win'],
+      B: [],
+      C: [],
+      D: [],
+    });
+  });
+
+  test('the live table keeps the official rank ranges, whatever the score in play', () => {
+    const season = createDivisionSeason(
+      'ABC',
+      [...repeatGame(2, ['A', 'B', 1, 0]), ['B', 'C', 5, 0, { status: 'live' }]],
+      { isScheduleComplete: true },
+    );
+    expect(buildDivisionStandings(season, 'live').rows).toMatchObject([
+      { teamId: 'A', rankRange: { best: 1, worst: 1 } },
+      { teamId: 'B', rankRange: { best: 2, worst: 3 } },
+      { teamId: 'C', rankRange: { best: 2, worst: 3 } },
+    ]);
+  });
+
   test('home and away count one side each', () => {
     const findRow = (view) => buildDivisionStandings(division, view).rows.find((row) => row.teamId === 'A');
     expect(findRow('home')).toMatchObject({ gamesPlayed: 1, points: 3, form: ['win'] });

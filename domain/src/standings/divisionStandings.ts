@@ -48,15 +48,16 @@ function selectTableSource(division: DivisionSeason, view: StandingsView, matchd
 
 function getFormByTeamId({ current, side }: TableSource): Map<string, FormResult[]> {
   const formByTeamId = new Map(current.entries.map(({ team }) => [team.id, [] as FormResult[]]));
-  const sides = side ? [side] : SIDES;
-  // A game forfeited in advance joins the form when the schedule reaches it, or it would stay the newest for months.
+  // A game forfeited in advance joins a team's form after its earlier games, or it would stay the newest for months.
   const lastPlayedIndex = current.games.findLastIndex((game) => game.status === 'final' && game.forfeitedBy === null);
+  const pendingTeamIds = new Set<string>();
   for (const [index, game] of current.games.entries()) {
-    if (game.status === 'scheduled' && index > lastPlayedIndex) break;
-    if (game.status !== 'final' || !isCounted(game)) continue;
-    for (const gameSide of sides) {
-      const result = getFormResult(game.outcome, gameSide);
-      if (result) formByTeamId.get(gameSide === 'home' ? game.homeId : game.awayId)?.push(result);
+    for (const gameSide of SIDES) {
+      const teamId = gameSide === 'home' ? game.homeId : game.awayId;
+      if (game.status === 'scheduled' && index > lastPlayedIndex) pendingTeamIds.add(teamId);
+      if (game.status !== 'final' || pendingTeamIds.has(teamId) || (side && side !== gameSide)) continue;
+      const result = game.outcome && getFormResult(game.outcome, gameSide);
+      if (result) formByTeamId.get(teamId)?.push(result);
     }
   }
   return formByTeamId;
@@ -91,12 +92,15 @@ export function buildDivisionStandings(
   // Before the first result every team ranks first, which is no position to move from.
   const previousTeams = previous?.games.some(isCounted) ? rankDivision(previous) : [];
   const previousRanks = new Map(previousTeams.map(({ entrant, rank }) => [entrant.id, rank]));
-  const competingTeams = rankedTeams.filter(({ entrant }) => withdrawalModes.get(entrant.id) !== 'voidAll');
   const remainingGames = division.games.filter((game) => !isCounted(game));
-  const rankRanges =
-    current === division && division.isScheduleComplete
-      ? computeRankRanges(competingTeams, remainingGames, config)
-      : [];
+  // The live table shows the official table's marks: a score in play makes nothing certain.
+  const hasRankRanges = division.isScheduleComplete && (current === division || view === 'live');
+  const competingTeams = hasRankRanges
+    ? (view === 'live' ? rankDivision(division) : rankedTeams).filter(
+        ({ entrant }) => withdrawalModes.get(entrant.id) !== 'voidAll',
+      )
+    : [];
+  const rankRanges = computeRankRanges(competingTeams, remainingGames, config);
   const formByTeamId = getFormByTeamId(source);
   const liveGames = remainingGames.filter((game) => game.status === 'live');
   const lastNightGames = columns.includes('lastNightPoints') ? getLastNightGames(current.games) : [];
@@ -120,7 +124,7 @@ export function buildDivisionStandings(
         : undefined,
       lastNightPoints: lastNightScores.length > 0 ? sumBy(lastNightScores, (score) => score.scoreFor) : undefined,
       tieExplanation: hasTieToExplain ? explainTie(config.sport, row, nextRow) : null,
-      rankRange: rankRanges[index] ?? null,
+      rankRange: rankRanges[competingTeams.findIndex(({ entrant }) => entrant.id === team.id)] ?? null,
       liveScore: (view === 'live' && listTeamScores(liveGames, team.id).at(-1)) || null,
       withdrawalMode: withdrawalModes.get(team.id) ?? null,
     };

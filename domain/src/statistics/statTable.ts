@@ -80,3 +80,14 @@ export function sortStatTable<Table extends StatTable<object>>(table: Table, col
     direction * (cells[columnIndex]?.value ?? direction * Number.MAX_SAFE_INTEGER);
   return { ...table, rows: [...table.rows].sort((first, second) => getSortKey(first) - getSortKey(second)) };
 }
+
+/** An unknown columnKey keeps the order. */
+export function moveColumnFirst<Table extends StatTable<object>>(table: Table, columnKey: string | undefined): Table {
+  const columnIndex = table.columns.findIndex((column) => column.key === columnKey);
+  const reorderItems = <Item>(items: Item[]): Item[] => [
+    ...items.filter((_item, index) => index === columnIndex),
+    ...items.filter((_item, index) => index !== columnIndex),
+  ];
+  const rows = table.rows.map((row) => ({ ...row, cells: reorderItems(row.cells) }));
+  return { ...table, columns: reorderItems(table.columns), rows };
+}

@@ -11,6 +11,7 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { callApi } from '@/services/apiClient';
 import { signIn } from '@/services/session';
 import { showToast } from '@/services/toasts';
+import { clearPendingSignIn, getSignInStep, savePendingSignIn } from '@/store/pendingSignIn';
 
 function EmailStep({
   initialEmail,
@@ -23,7 +24,7 @@ function EmailStep({
     schema: authApi.requestCode.body,
     defaultValues: { email: initialEmail },
     async onSubmit(body) {
-      await callApi(authApi.requestCode, { body });
+      savePendingSignIn(body.email, await callApi(authApi.requestCode, { body }));
       onCodeSent(body.email);
     },
   });
@@ -56,9 +57,10 @@ function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): ReactNod
   const form = useApiForm({
     schema: authApi.verifyCode.body,
     defaultValues: { email, code: '' },
-    onSubmit: ({ code }) => signIn(email, code).then(onSignedIn),
+    onSubmit: ({ code }) => signIn(email, code).then(clearPendingSignIn).then(onSignedIn),
   });
-  const resendCode = useApiMutation(authApi.requestCode, () => {
+  const resendCode = useApiMutation(authApi.requestCode, (response) => {
+    savePendingSignIn(email, response);
     form.reset({ email, code: '' });
     showToast('New code sent');
   });
@@ -102,9 +104,15 @@ function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): ReactNod
 }
 
 export function SignInForm({ onSignedIn }: { onSignedIn?: () => void }): ReactNode {
-  const [{ email, isCodeSent }, setStep] = useState({ email: '', isCodeSent: false });
+  const [{ email, isCodeSent }, setStep] = useState(getSignInStep);
+
+  function changeEmail(): void {
+    clearPendingSignIn();
+    setStep({ email, isCodeSent: false });
+  }
+
   return isCodeSent ? (
-    <CodeStep email={email} onChangeEmail={() => setStep({ email, isCodeSent: false })} onSignedIn={onSignedIn} />
+    <CodeStep email={email} onChangeEmail={changeEmail} onSignedIn={onSignedIn} />
   ) : (
     <EmailStep initialEmail={email} onCodeSent={(sentEmail) => setStep({ email: sentEmail, isCodeSent: true })} />
   );

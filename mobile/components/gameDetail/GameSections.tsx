@@ -7,6 +7,7 @@ import { LineScore } from '@/components/games/LineScore';
 import { GameStaffActions } from '@/components/results/GameStaffActions';
 import { BoxScore } from '@/components/statistics/BoxScore';
 import { GameVideos } from '@/components/videos/GameVideos';
+import { StatScopeContext } from '@/contexts/statScope';
 import { useCurrentUser } from '@/store/session';
 import { GameInformation } from './GameInformation';
 import { Countdown, SeasonComparison } from './GamePreview';
@@ -42,7 +43,9 @@ export function GameSections({ game, playback, isWide, fallback }: GameSectionsP
         <>
           {isPreview && <SeasonComparison game={game} />}
           <Timeline game={game} playback={playback} />
-          <BoxScore boxScore={game.boxScore} />
+          <StatScopeContext value={{ seasonId: game.seasonId }}>
+            <BoxScore boxScore={game.boxScore} />
+          </StatScopeContext>
           <TablePositions game={game} />
           <RecentResults game={game} />
           <HeadToHead game={game} />

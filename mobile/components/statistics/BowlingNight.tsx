@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { LeagueSummary } from '@homestand/domain/leagues/league';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import type { NightWinner } from '@homestand/domain/statistics/nightAward';
 import { TeamName } from '@/components/teams/TeamName';
 import { Avatar } from '@/components/ui/Avatar';
@@ -10,6 +10,7 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
+import { StatScopeContext } from '@/contexts/statScope';
 import { useStartLabels } from '@/hooks/useStartLabels';
 import { useNightSummary } from '@/hooks/useStatistics';
 import { openPlayer } from '@/services/navigation';
@@ -18,10 +19,11 @@ import { SeasonTable } from './SeasonTable';
 const COLLAPSED_AVERAGE_COUNT = 10;
 
 function WinnerCard({ winner: { player, team, value, parts } }: { winner: NightWinner }): ReactNode {
+  const scope = use(StatScopeContext);
   return (
     <TouchableCard
       aria-label={`${player.name}, ${team.name}, series ${value}: ${parts.join(', ')}`}
-      onPress={() => openPlayer(player.id)}
+      onPress={() => openPlayer(player.id, scope)}
       style={[layout.row, styles.card]}
     >
       <Avatar person={player} size={56} />
@@ -57,17 +59,20 @@ function PlayersOfTheNight({ winners }: { winners: NightWinner[] }): ReactNode {
 }
 
 /** The player of the night and the averages list, under a bowling division's table. */
-export function BowlingNight({ league, divisionId }: { league: LeagueSummary; divisionId: string }): ReactNode {
+export function BowlingNight({ league, divisionId }: { league: LeagueDetail; divisionId: string }): ReactNode {
+  const seasonId = league.divisions.find(({ id }) => id === divisionId)?.seasonId;
   return (
     <QueryBoundary query={useNightSummary(league.id, divisionId)} skeleton={<SkeletonRows count={3} />}>
       {({ playersOfTheNight, tables }) =>
         tables.length > 0 && (
-          <View style={layout.sections}>
-            <PlayersOfTheNight winners={playersOfTheNight} />
-            {tables.map((table) => (
-              <SeasonTable key={table.key} title="Averages" table={table} collapsedCount={COLLAPSED_AVERAGE_COUNT} />
-            ))}
-          </View>
+          <StatScopeContext value={{ seasonId }}>
+            <View style={layout.sections}>
+              <PlayersOfTheNight winners={playersOfTheNight} />
+              {tables.map((table) => (
+                <SeasonTable key={table.key} title="Averages" table={table} collapsedCount={COLLAPSED_AVERAGE_COUNT} />
+              ))}
+            </View>
+          </StatScopeContext>
         )
       }
     </QueryBoundary>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LeaderRow } from '@homestand/domain/statistics/leaders';
 import { Crest } from '@/components/teams/Crest';
@@ -7,14 +7,16 @@ import { Avatar } from '@/components/ui/Avatar';
 import { TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
+import { StatScopeContext } from '@/contexts/statScope';
 import { openPlayer } from '@/services/navigation';
 
 export function LeaderCard({ row: { rank, player, team, text, appearanceCount } }: { row: LeaderRow }): ReactNode {
+  const scope = use(StatScopeContext);
   const appearanceText = appearanceCount === null ? null : `${appearanceCount} played`;
   return (
     <TouchableCard
       aria-label={[rank, player.name, team.name, text, appearanceText].filter(Boolean).join(', ')}
-      onPress={() => openPlayer(player.id)}
+      onPress={() => openPlayer(player.id, scope)}
       style={[layout.row, styles.card]}
     >
       <Text variant="rowStrong" color={rank === 1 ? 'gold' : 'secondary'} align="center" style={styles.rank}>

@@ -17,6 +17,7 @@ import { SelectorStrip } from '@/components/ui/SelectorStrip';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
+import { StatScopeContext } from '@/contexts/statScope';
 import { useDefaultLeague } from '@/hooks/useDefaultLeague';
 import { useLeague } from '@/hooks/useLeague';
 import { useRefresh } from '@/hooks/useRefresh';
@@ -149,7 +150,11 @@ export function LeadersScreen({ leagueId, location }: { leagueId: string; locati
   return (
     <Screen header={<Header title={title} actions={actions} />}>
       <QueryBoundary query={leagueQuery} notFound={{ title: 'League not found' }}>
-        {(loadedLeague) => <LeagueLeaders league={loadedLeague} location={location} onEditStatistic={editStatistic} />}
+        {(loadedLeague) => (
+          <StatScopeContext value={location}>
+            <LeagueLeaders league={loadedLeague} location={location} onEditStatistic={editStatistic} />
+          </StatScopeContext>
+        )}
       </QueryBoundary>
     </Screen>
   );

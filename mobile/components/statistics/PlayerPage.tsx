@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import type { Stage } from '@homestand/domain/statistics/appearances';
 import { PlayerDiscipline } from '@/components/discipline/PlayerDiscipline';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
@@ -8,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScrollView } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Section } from '@/components/ui/Section';
+import type { StatScope } from '@/contexts/statScope';
 import { useDefaultLeague } from '@/hooks/useDefaultLeague';
 import { useRefresh } from '@/hooks/useRefresh';
 import { usePlayerStatistics, type PlayerStatisticsData } from '@/hooks/useStatistics';
@@ -50,9 +50,9 @@ function PlayerSections({
   );
 }
 
-export function PlayerPage({ playerId }: { playerId: string }): ReactNode {
-  const [seasonId, setSeasonId] = useState<string>();
-  const [stage, setStage] = useState<Stage>();
+export function PlayerPage({ playerId, initialScope }: { playerId: string; initialScope: StatScope }): ReactNode {
+  const [seasonId, setSeasonId] = useState(initialScope.seasonId);
+  const [stage, setStage] = useState(initialScope.stage);
   const query = usePlayerStatistics(playerId, { seasonId, stage });
   const refresh = useRefresh(query);
   useDefaultLeague(query.data?.leagueId);

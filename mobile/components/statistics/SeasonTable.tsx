@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { sortStatTable, type PlayerTable } from '@homestand/domain/statistics/statTable';
+import { moveColumnFirst, sortStatTable, type PlayerTable } from '@homestand/domain/statistics/statTable';
 import { Chip } from '@/components/ui/Chip';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Section } from '@/components/ui/Section';
@@ -13,17 +13,20 @@ interface SeasonTableProps {
   collapsedCount?: number;
 }
 
-/** Players' season totals, sortable by any column. */
+/** Players' season totals, sortable by any column. The chosen column moves beside the names, into view. */
 export function SeasonTable({ title, table, collapsedCount = Infinity }: SeasonTableProps): ReactNode {
-  const [sortKey, setSortKey] = useState(table.sortKey);
+  const [chosenKey, setChosenKey] = useState<string>();
+  const sortKey = chosenKey ?? table.sortKey;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { columns, rows } = sortStatTable(table, sortKey);
+  const { columns, rows } = moveColumnFirst(sortStatTable(table, sortKey), chosenKey);
   return (
     <Section title={title} action={<Chip icon="swap-vertical" label="Sort" onPress={() => setIsSheetOpen(true)} />}>
       <Panel>
         <ExpandableRows rowCount={rows.length} collapsedCount={collapsedCount}>
           {(visibleCount) => (
             <PlayerStatTable
+              // Resets the horizontal scroll offset.
+              key={sortKey}
               label={title}
               heading="Name"
               columns={columns}
@@ -36,9 +39,9 @@ export function SeasonTable({ title, table, collapsedCount = Infinity }: SeasonT
       <StatLegend columns={columns} />
       <OptionSheet
         label="Sort by"
-        options={columns.map(({ key, label }) => ({ value: key, label }))}
+        options={table.columns.map(({ key, label }) => ({ value: key, label }))}
         value={sortKey}
-        onChange={setSortKey}
+        onChange={setChosenKey}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
       />

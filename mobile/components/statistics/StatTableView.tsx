@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StatCell, StatColumn } from '@homestand/domain/statistics/statTable';
 import type { Player } from '@homestand/domain/teams/team';
 import { DataTable, type DataColumn, type DataTableProps } from '@/components/ui/DataTable';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { StatScopeContext } from '@/contexts/statScope';
 import { openPlayer } from '@/services/navigation';
 
 const MIN_COLUMN_WIDTH = 34;
@@ -59,6 +60,7 @@ type PlayerStatTableProps = { heading: string } & Pick<
 
 /** A row opens its player. */
 export function PlayerStatTable({ heading, ...tableProps }: PlayerStatTableProps): ReactNode {
+  const scope = use(StatScopeContext);
   return (
     <StatTableView
       {...tableProps}
@@ -71,7 +73,7 @@ export function PlayerStatTable({ heading, ...tableProps }: PlayerStatTableProps
       getRowKey={({ player }) => player?.id ?? 'total'}
       isRowEmphasized={({ player }) => player === null}
       isRowPressable={({ player }) => player !== null}
-      onRowPress={({ player }) => player && openPlayer(player.id)}
+      onRowPress={({ player }) => player && openPlayer(player.id, scope)}
     />
   );
 }

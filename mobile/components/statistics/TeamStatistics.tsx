@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Section } from '@/components/ui/Section';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { StatScopeContext } from '@/contexts/statScope';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useTeamStatistics, type TeamStatisticsData } from '@/hooks/useStatistics';
 import { useTeam } from '@/hooks/useTeam';
@@ -55,7 +56,11 @@ export function TeamStatistics({ teamId }: { teamId: string }): ReactNode {
       )}
       <StageSwitch selection={query.data} onChange={setStage} />
       <QueryBoundary query={query} skeleton={<SkeletonRows />}>
-        {(data) => <TeamSections data={data} />}
+        {(data) => (
+          <StatScopeContext value={{ seasonId, stage }}>
+            <TeamSections data={data} />
+          </StatScopeContext>
+        )}
       </QueryBoundary>
     </ScreenScrollView>
   );
