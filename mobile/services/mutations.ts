@@ -1,6 +1,20 @@
-import type { Endpoint, EndpointInput, EndpointResponse } from '@homestand/domain/api/endpoint';
+import type { Endpoint, EndpointInput, EndpointResponse, UntypedEndpointInput } from '@homestand/domain/api/endpoint';
+import { ApiError, CONFIRMATION_REQUIRED } from '@homestand/domain/api/errors';
+import { requestConfirmation } from '@/store/confirmation';
 import { callApi, type CallOptions } from './apiClient';
+import { getErrorMessage, hasErrorCode } from './errorMessages';
 import { refreshQueries } from './queryClient';
+
+async function confirmConflict(error: unknown): Promise<void> {
+  if (!hasErrorCode(error, CONFIRMATION_REQUIRED)) throw error;
+  const isConfirmed = await requestConfirmation({
+    title: 'Change the bracket?',
+    message: getErrorMessage(error),
+    confirmLabel: 'Change bracket',
+    isDestructive: true,
+  });
+  if (!isConfirmed) throw new ApiError(409, { code: CONFIRMATION_REQUIRED, message: 'Nothing was changed.' });
+}
 
 /** Sends a write, then marks every query stale, so each screen shows the change even with the socket down. */
 export async function sendMutation<E extends Endpoint>(
@@ -8,7 +22,14 @@ export async function sendMutation<E extends Endpoint>(
   input: EndpointInput<E>,
   options?: CallOptions,
 ): Promise<EndpointResponse<E>> {
-  const response = await callApi(endpoint, input, options);
+  const response = await callApi(endpoint, input, options).catch(async (error: unknown) => {
+    await confirmConflict(error);
+    return callApi(
+      endpoint,
+      { ...input, query: { ...(input as UntypedEndpointInput).query, confirmed: true } },
+      options,
+    );
+  });
   void refreshQueries();
   return response;
 }

@@ -8,6 +8,9 @@ CREATE TABLE games (
   -- No cascade from teams: deleting a game must also write deleted_games.
   home_team_id uuid NOT NULL REFERENCES teams DEFERRABLE INITIALLY DEFERRED,
   away_team_id uuid NOT NULL REFERENCES teams DEFERRABLE INITIALLY DEFERRED,
+  -- Set in a bout between competitors.
+  home_player_id uuid REFERENCES players ON DELETE SET NULL,
+  away_player_id uuid REFERENCES players ON DELETE SET NULL,
   venue_id uuid REFERENCES venues ON DELETE SET NULL,
   start_at timestamptz(3),
   -- The league's offset at start_at. Stored because reads are frequent and zone lookups are slow.
@@ -28,6 +31,7 @@ CREATE TABLE games (
   is_knockout boolean NOT NULL DEFAULT false,
   round_name text,
   bracket_slot integer,
+  series_game_number integer,
   video_ids jsonb NOT NULL DEFAULT '[]',
   sheet_status text NOT NULL DEFAULT 'none',
   updated_at timestamptz(3) NOT NULL,
@@ -37,6 +41,8 @@ CREATE INDEX ON games (season_id, coalesce(start_at, 'infinity'), id);
 CREATE INDEX ON games (league_id, updated_at);
 CREATE INDEX ON games (home_team_id, start_at);
 CREATE INDEX ON games (away_team_id, start_at);
+CREATE INDEX ON games (home_player_id) WHERE home_player_id IS NOT NULL;
+CREATE INDEX ON games (away_player_id) WHERE away_player_id IS NOT NULL;
 CREATE INDEX ON games (division_id);
 CREATE INDEX ON games (away_division_id);
 CREATE INDEX ON games (venue_id);

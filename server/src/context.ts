@@ -24,4 +24,6 @@ export interface ServerDependencies {
 export interface ServerContext extends Omit<ServerDependencies, 'pool'> {
   database: Database;
   rateLimiter: RateLimiter;
+  /** True in a request that staff repeat after a CONFIRMATION_REQUIRED error. */
+  isConfirmed?: boolean;
 }

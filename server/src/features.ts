@@ -3,8 +3,10 @@ import { alertRoutes } from './alerts/routes.ts';
 import { appLinkRoutes } from './appLinks/routes.ts';
 import { deleteExpiredCredentialsJob } from './auth/jobs.ts';
 import { authRoutes } from './auth/routes.ts';
+import { bracketRoutes } from './brackets/routes.ts';
 import { disciplineRoutes } from './discipline/routes.ts';
 import { eventRoutes } from './events/routes.ts';
+import { flashRoutes } from './flash/routes.ts';
 import { announceGameChangesJob } from './following/jobs.ts';
 import { followingRoutes } from './following/routes.ts';
 import { gameRoutes } from './games/routes.ts';
@@ -54,6 +56,8 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   Videos: videoRoutes,
   Statistics: statisticsRoutes,
   Standings: standingsRoutes,
+  Brackets: bracketRoutes,
+  'Flash tournaments': flashRoutes,
   Following: followingRoutes,
   Alerts: alertRoutes,
   'Public pages': pageRoutes,

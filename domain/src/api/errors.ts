@@ -3,6 +3,9 @@ import { z } from 'zod';
 /** Messages for users, keyed by the dotted path of the request field, such as "periodScores.2". */
 export type FieldErrors = Record<string, string>;
 
+/** The code of a 409 that league staff override by repeating the request with `?confirmed=true`. */
+export const CONFIRMATION_REQUIRED = 'confirmation_required';
+
 export const errorResponseSchema = z.object({
   error: z.object({
     code: z.string(),

@@ -13,7 +13,11 @@ export const leaguesApi = {
     method: 'GET',
     path: '/leagues',
     summary: `Find up to ${LEAGUE_SEARCH_LIMIT} leagues by sport and by words of the name, ignoring case and accents.`,
-    query: z.object({ sport: sportSchema.optional(), query: createTextSchema(LIMITS.nameLength).optional() }),
+    query: z.object({
+      sport: sportSchema.optional(),
+      query: createTextSchema(LIMITS.nameLength).optional(),
+      type: z.literal('flash', 'Choose flash, or leave it out.').optional(),
+    }),
     response: z.object({ leagues: z.array(leagueSummarySchema.extend({ teamCount: z.number() })) }),
   }),
   createLeague: defineEndpoint({

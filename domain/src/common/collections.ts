@@ -13,3 +13,9 @@ export function groupBy<Item, Key>(items: Iterable<Item>, getKey: (item: Item) =
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((total, item) => total + getValue(item), 0);
 }
+
+export function getItemAt<Item>(items: readonly Item[], index: number): Item {
+  const item = items[index];
+  if (item === undefined) throw new RangeError(`index must be in [0, ${items.length}), received ${index}`);
+  return item;
+}

@@ -4,7 +4,7 @@ import { liveStatusSchema } from '../events/liveStatus.ts';
 import { venueSchema } from '../leagues/league.ts';
 import { gameResultSchema, outcomeSchema } from '../results/gameResult.ts';
 import { sportSchema } from '../sports/sport.ts';
-import { teamSummarySchema } from '../teams/team.ts';
+import { playerSummarySchema, teamSummarySchema } from '../teams/team.ts';
 
 export const gameStatusSchema = z.enum(['scheduled', 'live', 'final', 'postponed', 'cancelled']);
 export type GameStatus = z.infer<typeof gameStatusSchema>;
@@ -22,6 +22,13 @@ export const gameSchema = z
     awayTeamId: z.string(),
     homeTeam: teamSummarySchema,
     awayTeam: teamSummarySchema,
+    homePlayerId: z
+      .string()
+      .nullable()
+      .describe('Set in a bout between competitors; the teams are then their academies'),
+    awayPlayerId: z.string().nullable(),
+    homePlayer: playerSummarySchema.nullable(),
+    awayPlayer: playerSummarySchema.nullable(),
     venueId: z.string().nullable(),
     venue: venueSchema.nullable(),
     startAt: z.string().nullable().describe('Null while the game has no date'),
@@ -33,7 +40,9 @@ export const gameSchema = z
     liveStatus: liveStatusSchema.nullable(),
     isKnockout: z.boolean(),
     roundName: z.string().nullable(),
+    bracketId: z.string().nullable(),
     bracketSlot: z.number().nullable(),
+    seriesGameNumber: z.number().nullable().describe('From 1, in a bracket'),
     videoIds: z.array(z.string()),
     sheetStatus: z.enum(['none', 'uploading', 'reading', 'scoring', 'applying', 'done', 'failed']),
     updatedAt: z.string(),

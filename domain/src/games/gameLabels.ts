@@ -41,9 +41,14 @@ export function hasLost({ outcome }: Pick<Game, 'outcome'>, side: Side): boolean
   return outcome === 'doubleLoss' || outcome === (side === 'home' ? 'away' : 'home');
 }
 
+/** The competitor's name in a bout, otherwise the team's. */
+export function getSideName(game: Game, side: Side): string {
+  return (game[`${side}Player`] ?? game[`${side}Team`]).name;
+}
+
 /** "Rovers 2–1 United" or "Rovers vs United", in the sport's side order. */
 export function formatMatchup(game: Game): string {
   const [first, second] = getSportRules(game.sport).sideOrder;
   const separator = hasScore(game) ? `${game[`${first}Score`]}–${game[`${second}Score`]}` : 'vs';
-  return `${game[`${first}Team`].name} ${separator} ${game[`${second}Team`].name}`;
+  return `${getSideName(game, first)} ${separator} ${getSideName(game, second)}`;
 }

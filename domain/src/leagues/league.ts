@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { bracketSummarySchema } from '../brackets/bracketSummary.ts';
 import { gameSettingsSchema } from '../sports/gameSettings.ts';
 import { sportSchema } from '../sports/sport.ts';
 import { standingsRulesSchema } from '../standings/standingsRules.ts';
@@ -40,6 +41,7 @@ export const leagueDetailSchema = leagueSchema
     divisions: z.array(divisionSchema),
     teams: z.array(teamSchema),
     venues: z.array(venueSchema),
+    brackets: z.array(bracketSummarySchema),
   })
   .meta({ id: 'League' });
 export type LeagueDetail = z.infer<typeof leagueDetailSchema>;

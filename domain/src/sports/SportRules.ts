@@ -16,12 +16,16 @@ export interface SportTerms {
   periods: string;
   player: string;
   matchday: string;
+  playingArea: string;
+  playingAreas: string;
 }
 
 /** Everything that differs between sports. Code outside sports/ reads this and never branches on the sport. */
 export interface SportRules {
   name: string;
   terms: SportTerms;
+  /** Contests are between two players, and teams are their academies. */
+  hasCompetitors?: boolean;
   /** Display order of the two sides. */
   sideOrder: readonly [Side, Side];
   results: ResultRules;

@@ -28,3 +28,7 @@ export const playerSchema = z
   })
   .meta({ id: 'Player' });
 export type Player = z.infer<typeof playerSchema>;
+
+export const playerSummarySchema = playerSchema
+  .pick({ id: true, name: true, photoUrl: true })
+  .meta({ id: 'PlayerSummary' });

@@ -4,6 +4,7 @@ import type { Database } from '../database/database.ts';
 import { toJsonb } from '../database/fragments.ts';
 import { getUtcOffsetMinutes } from '../leagues/timeZones.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { buildPlayerSummaryJson } from '../players/queries.ts';
 import { buildTeamSummaryJson } from '../teams/queries.ts';
 
 /** Selects rows of type Game. Append WHERE and ORDER BY; the tables are games, home_team, away_team and venues. */
@@ -12,6 +13,9 @@ export const SELECT_GAMES: Sql = sql`
     games.division_id AS "divisionId", games.away_division_id AS "awayDivisionId",
     games.home_team_id AS "homeTeamId", games.away_team_id AS "awayTeamId",
     ${buildTeamSummaryJson('home_team')} AS "homeTeam", ${buildTeamSummaryJson('away_team')} AS "awayTeam",
+    games.home_player_id AS "homePlayerId", games.away_player_id AS "awayPlayerId",
+    ${buildPlayerSummaryJson(sql`games.home_player_id`)} AS "homePlayer",
+    ${buildPlayerSummaryJson(sql`games.away_player_id`)} AS "awayPlayer",
     games.venue_id AS "venueId",
     CASE WHEN venues.id IS NOT NULL THEN json_build_object('id', venues.id, 'name', venues.name, 'note', venues.note) END AS venue,
     games.start_at AS "startAt", games.utc_offset_minutes AS "utcOffsetMinutes", games.matchday, games.status,
@@ -19,6 +23,7 @@ export const SELECT_GAMES: Sql = sql`
     games.shootout_score AS "shootoutScore", games.forfeited_by AS "forfeitedBy",
     games.result_details AS "resultDetails", games.outcome, games.live_status AS "liveStatus",
     games.is_knockout AS "isKnockout", games.round_name AS "roundName", games.bracket_slot AS "bracketSlot",
+    games.bracket_id AS "bracketId", games.series_game_number AS "seriesGameNumber",
     games.video_ids AS "videoIds", games.sheet_status AS "sheetStatus",
     greatest(games.updated_at, home_team.updated_at, away_team.updated_at, venues.updated_at) AS "updatedAt"
   FROM games
@@ -83,26 +88,47 @@ export function getGameChanges(
 export type NewGame = Pick<
   Game,
   'id' | 'homeTeamId' | 'awayTeamId' | 'venueId' | 'startAt' | 'matchday' | 'isKnockout'
->;
+> &
+  Partial<
+    Pick<
+      Game,
+      | 'seasonId'
+      | 'divisionId'
+      | 'homePlayerId'
+      | 'awayPlayerId'
+      | 'roundName'
+      | 'bracketId'
+      | 'bracketSlot'
+      | 'seriesGameNumber'
+    >
+  >;
 
-/** Inserts into the current season, in one statement. The caller has checked that teams and venues are the league's. */
+/**
+ * One statement. The season defaults to the current one, and each side's division to its team's. The caller has checked
+ * that every id is the league's.
+ */
 export async function insertGames({ transaction, league, updatedAt }: LeagueWrite, games: NewGame[]): Promise<void> {
   const rows = games.map((game) => ({
+    seasonId: league.currentSeasonId,
     ...game,
     utcOffsetMinutes: getUtcOffsetMinutes(game.startAt ?? updatedAt, league.timeZone),
   }));
   await transaction.execute(sql`
     INSERT INTO games (
       id, league_id, season_id, division_id, away_division_id, home_team_id, away_team_id, venue_id,
-      start_at, utc_offset_minutes, matchday, is_knockout, updated_at
+      start_at, utc_offset_minutes, matchday, is_knockout, updated_at,
+      home_player_id, away_player_id, round_name, bracket_id, bracket_slot, series_game_number
     )
-    SELECT id, ${league.id}, ${league.currentSeasonId},
-      (SELECT division_id FROM division_entries WHERE team_id = "homeTeamId" AND season_id = ${league.currentSeasonId}),
-      (SELECT division_id FROM division_entries WHERE team_id = "awayTeamId" AND season_id = ${league.currentSeasonId}),
-      "homeTeamId", "awayTeamId", "venueId", "startAt", "utcOffsetMinutes", matchday, "isKnockout", ${updatedAt}
+    SELECT id, ${league.id}, "seasonId",
+      coalesce("divisionId", (SELECT division_id FROM division_entries WHERE team_id = "homeTeamId" AND season_id = "seasonId")),
+      coalesce("divisionId", (SELECT division_id FROM division_entries WHERE team_id = "awayTeamId" AND season_id = "seasonId")),
+      "homeTeamId", "awayTeamId", "venueId", "startAt", "utcOffsetMinutes", matchday, "isKnockout", ${updatedAt},
+      "homePlayerId", "awayPlayerId", "roundName", "bracketId", "bracketSlot", "seriesGameNumber"
     FROM jsonb_to_recordset(${toJsonb(rows)}) AS new_games (
       id uuid, "homeTeamId" uuid, "awayTeamId" uuid, "venueId" uuid,
-      "startAt" timestamptz, "utcOffsetMinutes" integer, matchday integer, "isKnockout" boolean
+      "startAt" timestamptz, "utcOffsetMinutes" integer, matchday integer, "isKnockout" boolean,
+      "seasonId" uuid, "divisionId" uuid, "homePlayerId" uuid, "awayPlayerId" uuid,
+      "roundName" text, "bracketId" uuid, "bracketSlot" integer, "seriesGameNumber" integer
     )`);
 }
 

@@ -1,10 +1,11 @@
 import { gamesApi } from '@homestand/domain/api/games';
 import { allowRoles } from '../access/policies.ts';
+import { reconcileGameBrackets } from '../brackets/reconcileBrackets.ts';
 import { defineCachedRoute, defineRoute, type Route } from '../http/route.ts';
 import { writeLeague } from '../leagues/writeLeague.ts';
 import { reviseLaterNights } from '../results/laterNights.ts';
 import { getGameDetail } from './detail.ts';
-import { deleteGames } from './queries.ts';
+import { deleteGames, getGame } from './queries.ts';
 import { createGame, getGamesPage } from './service.ts';
 
 export const gameRoutes: Route[] = [
@@ -14,8 +15,10 @@ export const gameRoutes: Route[] = [
   ),
   defineCachedRoute(gamesApi.getGame, ({ params }, { database }) => getGameDetail(database, params.gameId)),
   defineRoute(gamesApi.deleteGame, allowRoles('staff'), ({ scope, session: { userId }, params: { gameId } }, context) =>
-    writeLeague(context, scope.leagueId, (write) =>
-      reviseLaterNights(write, { userId, entries: [{ game: { id: gameId } }] }, () => deleteGames(write, [gameId])),
-    ),
+    writeLeague(context, scope.leagueId, async (write) => {
+      const game = await getGame(write.transaction, gameId);
+      await reviseLaterNights(write, { userId, entries: [{ game }] }, () => deleteGames(write, [gameId]));
+      await reconcileGameBrackets(write, [game]);
+    }),
   ),
 ];

@@ -1,9 +1,10 @@
 import type { Request, Response } from 'express';
 import type { Endpoint, EndpointResponse } from '@homestand/domain/api/endpoint';
 import { allowViewers, type AccessRequest, type Policy } from '../access/policies.ts';
-import type { LeagueScope } from '../access/queries.ts';
+import type { LeagueRole, LeagueScope } from '../access/queries.ts';
 import { readBearerToken } from '../auth/tokens.ts';
 import type { ServerContext } from '../context.ts';
+import { createForbiddenError } from './errors.ts';
 import { serializeResponse, type RawResponse } from './RawResponse.ts';
 import { readInput, type RouteInput } from './readInput.ts';
 import type { ResponseCache } from './responseCache.ts';
@@ -28,6 +29,13 @@ function getAccessRequest(request: Request): AccessRequest {
   return { token: readBearerToken(request), params: request.params as AccessRequest['params'] };
 }
 
+function readConfirmation(request: Request, { roles }: { roles?: LeagueRole[] }): boolean {
+  const isConfirmed = request.query.confirmed === 'true';
+  if (isConfirmed && !roles?.includes('staff'))
+    throw createForbiddenError('Only league staff can confirm this change.');
+  return isConfirmed;
+}
+
 /** The policy runs before the body is read, so a refused upload is never buffered. */
 export function defineRoute<E extends Endpoint, Grant extends object>(
   endpoint: E,
@@ -40,7 +48,8 @@ export function defineRoute<E extends Endpoint, Grant extends object>(
     async handleRequest(request, response, context) {
       const grant = await policy.authorize(getAccessRequest(request), context);
       const input = await readInput(endpoint, request, response);
-      return serializeResponse(await handler({ ...input, ...grant }, context), endpoint.status);
+      const isConfirmed = readConfirmation(request, grant);
+      return serializeResponse(await handler({ ...input, ...grant }, { ...context, isConfirmed }), endpoint.status);
     },
   };
 }

@@ -1,5 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { DeletionImpact } from '@homestand/domain/leagues/deletion';
+import { reconcileBrackets } from '../brackets/reconcileBrackets.ts';
 import type { Database } from '../database/database.ts';
 import { deleteMatchingGames, IS_UNPLAYED } from '../games/deletion.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
@@ -36,6 +37,7 @@ export async function deleteWithGames(
 ): Promise<void> {
   await deleteMatchingGames(write, buildGameCondition(id));
   await deleteRow(write, kind, id);
+  await reconcileBrackets(write);
 }
 
 /** A player with statistics for another team stays, off any roster, so that team's history is unchanged. */

@@ -22,13 +22,14 @@ function buildSeasonRules(seasonId?: string): Sql {
 
 export function searchLeagues(
   database: Database,
-  { sport, query }: EndpointQuery<typeof leaguesApi.searchLeagues>,
+  { sport, query, type }: EndpointQuery<typeof leaguesApi.searchLeagues>,
 ): Promise<(LeagueSummary & { teamCount: number })[]> {
   return database.queryRows(sql`
     SELECT ${SUMMARY_COLUMNS}, (SELECT count(*) FROM division_entries WHERE season_id = current_season_id) AS "teamCount"
     FROM leagues
     WHERE NOT is_private
       ${sport ? sql`AND sport = ${sport}` : empty}
+      ${type === 'flash' ? sql`AND is_flash` : empty}
       ${query ? sql`AND ${buildSearchCondition(sql`search_name`, query)}` : empty}
     ORDER BY search_name, id LIMIT ${LEAGUE_SEARCH_LIMIT}`);
 }

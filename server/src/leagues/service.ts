@@ -3,6 +3,7 @@ import type { EndpointBody } from '@homestand/domain/api/endpoint';
 import type { leaguesApi } from '@homestand/domain/api/leagues';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import { listBracketSummaries } from '../brackets/queries.ts';
 import type { ServerContext } from '../context.ts';
 import type { Database } from '../database/database.ts';
 import { listDivisions } from '../divisions/queries.ts';
@@ -22,6 +23,7 @@ export async function getLeagueDetail(database: Database, leagueId: string, seas
     divisions: await listDivisions(database, leagueId, seasonId),
     teams: await listLeagueTeams(database, leagueId, seasonId),
     venues: await listVenues(database, leagueId),
+    brackets: await listBracketSummaries(database, seasonId),
   };
 }
 

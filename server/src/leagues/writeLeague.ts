@@ -20,6 +20,8 @@ export interface LeagueWrite {
   /** Set this on every game, team and venue row that the write changes: it is the `since` cursor. */
   updatedAt: string;
   now: Date;
+  /** See ServerContext. */
+  isConfirmed?: boolean;
 }
 
 export function getGameSettings(
@@ -41,7 +43,14 @@ export function writeLeague<Result>(
   return context.database.runTransaction(async (transaction) => {
     const now = context.clock.now();
     const { updatedAt, settingsBySeasonId, ...league } = await lockLeague(transaction, leagueId, now);
-    const result = await callback({ transaction, league, settingsBySeasonId, updatedAt, now });
+    const result = await callback({
+      transaction,
+      league,
+      settingsBySeasonId,
+      updatedAt,
+      now,
+      isConfirmed: context.isConfirmed,
+    });
 
     const changes = await getGameChanges(transaction, leagueId, updatedAt, MAX_BROADCAST_GAMES + 1);
     const gameIds = changes.gameIds.length > MAX_BROADCAST_GAMES ? [] : changes.gameIds;

@@ -3,6 +3,7 @@ import type { Game } from '@homestand/domain/games/game';
 import { pickGameResult } from '@homestand/domain/results/gameResult';
 import { resolveResult, type ResultInput } from '@homestand/domain/results/resultInput';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import { reconcileGameBrackets } from '../brackets/reconcileBrackets.ts';
 import { getGame } from '../games/queries.ts';
 import { createValidationError } from '../http/errors.ts';
 import { getGameSettings, type LeagueWrite } from '../leagues/writeLeague.ts';
@@ -47,6 +48,10 @@ export async function recordGameResults(
     changes
       .filter(({ previousResult, result }) => !isDeepStrictEqual(previousResult, result))
       .map(({ game, previousResult, result }) => ({ gameId: game.id, previousResult, result })),
+  );
+  await reconcileGameBrackets(
+    write,
+    entries.map(({ game }) => game),
   );
 }
 

@@ -1,5 +1,6 @@
 import { hasScore, type Game } from '@homestand/domain/games/game';
 import { EMPTY_RESULT, pickGameResult } from '@homestand/domain/results/gameResult';
+import { reconcileGameBrackets } from '../brackets/reconcileBrackets.ts';
 import { clearEventLog } from '../events/queries.ts';
 import { getGame } from '../games/queries.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
@@ -19,5 +20,6 @@ export async function resetGame(write: LeagueWrite, gameId: string, userId: stri
   await insertAuditEntries(write, { userId, source: 'reset' }, [
     { gameId, previousResult: pickGameResult(game), result: null },
   ]);
+  await reconcileGameBrackets(write, [game]);
   return getGame(write.transaction, gameId);
 }

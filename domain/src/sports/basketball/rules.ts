@@ -16,6 +16,8 @@ export const basketballRules: SportRules = {
     periods: 'quarters',
     player: 'player',
     matchday: 'matchday',
+    playingArea: 'court',
+    playingAreas: 'courts',
   },
   sideOrder: ['home', 'away'],
   results: basketballResultRules,

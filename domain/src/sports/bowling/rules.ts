@@ -16,6 +16,8 @@ export const bowlingRules: SportRules = {
     periods: 'games',
     player: 'bowler',
     matchday: 'night',
+    playingArea: 'lane pair',
+    playingAreas: 'lane pairs',
   },
   sideOrder: ['home', 'away'],
   results: bowlingResultRules,

@@ -16,6 +16,8 @@ export const footballRules: SportRules = {
     periods: 'halves',
     player: 'player',
     matchday: 'matchday',
+    playingArea: 'pitch',
+    playingAreas: 'pitches',
   },
   sideOrder: ['home', 'away'],
   results: footballResultRules,

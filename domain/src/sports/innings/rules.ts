@@ -16,6 +16,8 @@ export const baseballRules: SportRules = {
     periods: 'innings',
     player: 'player',
     matchday: 'matchday',
+    playingArea: 'field',
+    playingAreas: 'fields',
   },
   sideOrder: ['away', 'home'],
   results: inningsResultRules,

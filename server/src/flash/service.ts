@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+import { DateTime } from 'luxon';
+import sql from 'sql-template-tag';
+import { DEFAULT_THIRD_PLACE_NAME, roundSchema } from '@homestand/domain/brackets/rounds';
+import { getItemAt, groupBy } from '@homestand/domain/common/collections';
+import { capitalizeText, normalizeSearchText } from '@homestand/domain/common/text';
+import type { FlashEntrant, FlashTournament } from '@homestand/domain/flash/flashTournament';
+import { planFlashTournament, type FlashPlan } from '@homestand/domain/flash/planFlashTournament';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { createBracket, saveBracketSettings } from '../brackets/service.ts';
+import type { ServerContext } from '../context.ts';
+import { toJsonb } from '../database/fragments.ts';
+import { insertGames } from '../games/queries.ts';
+import { createLeague, getLeagueDetail } from '../leagues/service.ts';
+import { writeLeague, type LeagueWrite } from '../leagues/writeLeague.ts';
+import { saveDivisions, saveVenues } from '../leagueSetup/lists.ts';
+import { createTeams } from '../teams/service.ts';
+
+const DEFAULT_ACADEMY_NAME = 'Independent';
+
+type GroupedEntrant = FlashEntrant & { divisionId: string };
+
+interface StoredEntrant {
+  divisionId: string;
+  teamId: string;
+  playerId?: string;
+}
+
+async function createCompetitors(write: LeagueWrite, entrants: GroupedEntrant[]): Promise<StoredEntrant[]> {
+  const competitors = entrants.map(({ academyName = DEFAULT_ACADEMY_NAME, name, divisionId }) => ({
+    name,
+    academyKey: normalizeSearchText(academyName),
+    academy: { name: academyName, divisionId },
+  }));
+  const groups = [...groupBy(competitors, ({ academyKey }) => academyKey).values()];
+  const teams = await createTeams(
+    write,
+    groups.map((group) => getItemAt(group, 0).academy),
+  );
+  const rows = competitors.map((competitor) => ({
+    playerId: randomUUID(),
+    teamId: getItemAt(
+      teams,
+      groups.findIndex((group) => group.includes(competitor)),
+    ).id,
+    divisionId: competitor.academy.divisionId,
+    name: competitor.name,
+    searchName: normalizeSearchText(competitor.name),
+  }));
+  await write.transaction.execute(sql`
+    INSERT INTO players (league_id, id, team_id, name, search_name)
+    SELECT ${write.league.id}, * FROM jsonb_to_recordset(${toJsonb(rows)})
+      AS competitors ("playerId" uuid, "teamId" uuid, name text, "searchName" text)`);
+  return rows;
+}
+
+/** Returns them in the order of tournament.entrants. */
+async function createEntrants(
+  write: LeagueWrite,
+  tournament: FlashTournament,
+  { groups }: FlashPlan,
+): Promise<StoredEntrant[]> {
+  const { divisions } = await saveDivisions(write, {
+    divisions: groups.map((_group, index) => ({
+      name: groups.length === 1 ? 'Open' : `Group ${String.fromCharCode('A'.charCodeAt(0) + index)}`,
+      category: '',
+    })),
+  });
+  const entrants = tournament.entrants.map((entrant, index) => ({
+    ...entrant,
+    divisionId: getItemAt(
+      divisions,
+      groups.findIndex((group) => group.includes(index)),
+    ).id,
+  }));
+  if (getSportRules(tournament.sport).hasCompetitors) return createCompetitors(write, entrants);
+  const teams = await createTeams(write, entrants);
+  return entrants.map(({ divisionId }, index) => ({ divisionId, teamId: getItemAt(teams, index).id }));
+}
+
+async function createVenues(write: LeagueWrite, { sport, venueCount }: FlashTournament): Promise<string[]> {
+  const term = capitalizeText(getSportRules(sport).terms.playingArea);
+  const names = Array.from({ length: venueCount }, (_value, index) => `${term} ${index + 1}`);
+  const { venues } = await saveVenues(write, { venues: names.map((name) => ({ name, note: '' })) });
+  return venues.sort((first, second) => names.indexOf(first.name) - names.indexOf(second.name)).map(({ id }) => id);
+}
+
+async function createSchedule(write: LeagueWrite, tournament: FlashTournament): Promise<void> {
+  const plan = planFlashTournament(tournament.entrants.length, tournament);
+  const entrants = await createEntrants(write, tournament, plan);
+  const venueIds = await createVenues(write, tournament);
+  const start = DateTime.fromISO(tournament.localStartAt, { zone: tournament.timeZone });
+  await insertGames(
+    write,
+    plan.groupGames.map(({ home, away, matchday, venueIndex, offsetMinutes }) => ({
+      id: randomUUID(),
+      divisionId: getItemAt(entrants, home).divisionId,
+      homeTeamId: getItemAt(entrants, home).teamId,
+      awayTeamId: getItemAt(entrants, away).teamId,
+      homePlayerId: getItemAt(entrants, home).playerId,
+      awayPlayerId: getItemAt(entrants, away).playerId,
+      venueId: getItemAt(venueIds, venueIndex),
+      startAt: start.plus({ minutes: offsetMinutes }).toJSDate().toISOString(),
+      matchday,
+      isKnockout: false,
+    })),
+  );
+
+  const bracket = {
+    name: 'Knockout',
+    divisionId: plan.groups.length === 1 ? getItemAt(entrants, 0).divisionId : null,
+    gameMinutes: tournament.gameMinutes,
+    thirdPlaceName: tournament.hasThirdPlace ? DEFAULT_THIRD_PLACE_NAME : null,
+    rounds: plan.knockoutRounds.map(({ name, offsetMinutes }) => {
+      const localStartAt = start.plus({ minutes: offsetMinutes }).toFormat("yyyy-MM-dd'T'HH:mm");
+      return roundSchema.parse({ name, localStartAt, venueIds, daysBetweenGames: 0 });
+    }),
+  };
+  if (tournament.format === 'knockout') {
+    const entrantIds = entrants.map(({ teamId, playerId }) => playerId ?? teamId);
+    await createBracket(write, { ...bracket, entrantIds, separatesTeammates: true });
+  } else if (tournament.format === 'groups') {
+    const seasonId = write.league.currentSeasonId;
+    await saveBracketSettings(write, { id: randomUUID(), seasonId, entrantCount: plan.knockoutEntrantCount }, bracket);
+  }
+}
+
+/** Creates a league with its entrants, venues, games and bracket, all or nothing. */
+export function createFlashTournament(
+  context: ServerContext,
+  userId: string,
+  tournament: FlashTournament,
+): Promise<LeagueDetail> {
+  return context.database.runTransaction(async (database) => {
+    const { name, sport, timeZone } = tournament;
+    const { id, currentSeasonId } = await createLeague({ ...context, database }, userId, { name, sport, timeZone });
+    await database.execute(sql`UPDATE leagues SET is_flash = true WHERE id = ${id}`);
+    await writeLeague({ ...context, database }, id, (write) => createSchedule(write, tournament));
+    return getLeagueDetail(database, id, currentSeasonId);
+  });
+}
