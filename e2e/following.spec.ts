@@ -1,5 +1,6 @@
 import { followingApi } from '@homestand/domain/api/following';
 import { leaguesApi } from '@homestand/domain/api/leagues';
+import { scheduleApi } from '@homestand/domain/api/schedule';
 import { createScorer } from '../server/test/support/events.ts';
 import { createFollower, fetchCalendarText, getFollowedTeamIds } from '../server/test/support/follows.ts';
 import { getOfflineBar, getVisibleText, openTab, submitSignInForm } from './support/actions.ts';
@@ -47,6 +48,18 @@ test('acceptance 3: a starred team is in the followed list and its games are mar
   await expect.poll(() => getFollowedTeamIds(user)).toEqual([teams.Alpha.id]);
 });
 
+test("Standings opens on a followed team's division and highlights its row", async ({ openApp, backend }) => {
+  const { league, addDivision } = await createTestLeague(backend);
+  await addDivision('Under 17', ['Hawks', 'Owls']);
+  const page = await openApp({ leagueId: league.id, path: '/teams' });
+  await getButton(page, 'Follow Owls').click();
+  await openTab(page, 'Standings');
+  await expect(page.getByRole('radio', { name: 'Under 17' })).toBeChecked();
+  const getTableRow = (teamName) => getButton(page, new RegExp(`${teamName}, points`)).locator('..');
+  await expect(getTableRow('Owls')).toHaveCSS('background-color', 'rgb(238, 238, 238)');
+  await expect(getTableRow('Hawks')).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+});
+
 test("a guest's follow merges at sign-in, reaches a second device, and is gone after sign-out", async ({
   openApp,
   backend,
@@ -81,6 +94,8 @@ test('offline from a cold start, games are one tap away, and changes sync on rec
   await addGame('Charlie', 'Delta', { startAt: getInstantFromNow(2) });
   await other.addResult('Hawks', 'Owls', 61, 58, { startAt: getInstantFromNow(-3) });
   await other.addGame('Owls', 'Hawks', { startAt: getInstantFromNow(3) });
+  const { id: gameId } = await other.addGame('Hawks', 'Owls', { startAt: getInstantFromNow(2) });
+  await other.staff.call(scheduleApi.updateGame, { params: { gameId }, body: { status: 'cancelled' } });
   const user = await createFollower(backend, teams.Alpha, other.teams.Hawks, teams.Bravo);
   const page = await openApp({ leagueId: league.id, user, prepare: stubNotifications('granted') });
   await expect(getButton(page, /Alpha vs Bravo/)).toBeVisible();
@@ -93,6 +108,7 @@ test('offline from a cold start, games are one tap away, and changes sync on rec
   await expect(getOfflineBar(page)).toBeVisible();
   await getButton(page, 'Hawks').click();
   const preview = page.getByRole('dialog', { name: 'Hawks' });
+  await expect(preview).toContainText(/Cancelled: .* against Owls/);
   await expect(getButton(preview, /Owls vs Hawks/)).toBeVisible();
   await expect(getButton(preview, /Hawks 61–58 Owls/)).toBeVisible();
   await getButton(preview, 'Unfollow Hawks').click();

@@ -115,9 +115,10 @@ test('moves, cancellations, videos and deletions alert, and only changes in the 
   ]);
 });
 
-test('a bulk change sends one summary and one email', async () => {
+test("a bulk change sends one summary and one email, which name this week's games in date order", async () => {
   const { league, teams, addGame } = await createTestLeague(backend);
-  for (const dayCount of [1, 2, 30]) await addGame('Alpha', 'Bravo', { startAt: getInstantFromNow(dayCount) });
+  for (const [opponentName, dayCount] of Object.entries({ Bravo: 2, Charlie: 1, Delta: 30 }))
+    await addGame('Alpha', opponentName, { startAt: getInstantFromNow(dayCount) });
   const fan = await createFollower(backend, teams.Alpha);
   await writeLeague(backend.context, league.id, ({ transaction, updatedAt }) =>
     transaction.execute(
@@ -125,7 +126,11 @@ test('a bulk change sends one summary and one email', async () => {
     ),
   );
   await drainJobs();
-  expect(getPushLines(fan)).toEqual(['Test League: 3 schedule changes for your teams']);
+  expect(getPushLines(fan)).toEqual([
+    expect.stringMatching(
+      /^Test League: 3 schedule changes for your teams\nPostponed: Alpha vs Charlie.*\nPostponed: Alpha vs Bravo.*$/,
+    ),
+  ]);
   expect(getAlertMails(fan).map(({ text }) => text.match(/^Postponed: /gm).length)).toEqual([2]);
 });
 

@@ -15,6 +15,9 @@ import { ThemeContext } from '@/contexts/theme';
 import { openGame } from '@/services/navigation';
 import { FollowMark } from './FollowMark';
 
+/** Keeps the diagonal in the gap between the two names. */
+const SLANT_PERCENT = 2.5;
+
 /** A live or next game, mirrored on the two teams' colours. */
 export const FeaturedGameCard = memo(function FeaturedGameCard({
   game,
@@ -27,7 +30,7 @@ export const FeaturedGameCard = memo(function FeaturedGameCard({
     <TouchableCard aria-label={useGameLabel(game)} onPress={() => openGame(game.id)} style={styles.card}>
       <ThemeContext value="dark">
         <View style={styles.matchup}>
-          <MatchupBackdrop game={game} />
+          <MatchupBackdrop game={game} slantPercent={SLANT_PERCENT} />
           <View style={styles.marks}>
             {getSportRules(game.sport).sideOrder.map((side) => (
               <View key={side}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Crest } from '@/components/teams/Crest';
+import { TeamRow } from '@/components/teams/TeamRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { useFollowedTeamRows } from '@/hooks/useFollowedTeamRows';
@@ -11,10 +11,10 @@ export function FollowedTeamList({ onNavigate }: { onNavigate: (path: string) =>
   return (
     <SeparatedRows role="group" aria-label="Followed teams">
       {useFollowedTeamRows().map((team) => (
-        <ListRow
+        <TeamRow
           key={team.id}
-          leading={<Crest owner={team} size={28} />}
-          title={team.name}
+          team={team}
+          crestSize={28}
           onPress={() => onNavigate(`/team/${team.id}`)}
           control={
             <>

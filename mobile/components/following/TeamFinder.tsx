@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '@/components/forms/SearchField';
-import { Crest } from '@/components/teams/Crest';
+import { TeamRow } from '@/components/teams/TeamRow';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
 import { ScreenList } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Separator } from '@/components/ui/Surfaces';
@@ -22,9 +21,8 @@ export function TeamFinder({ introduction }: { introduction?: ReactNode }): Reac
       keyExtractor={(team) => team.id}
       ItemSeparatorComponent={Separator}
       renderItem={({ item: team }) => (
-        <ListRow
-          leading={<Crest owner={team} size={40} />}
-          title={team.name}
+        <TeamRow
+          team={team}
           subtitle={[team.division?.name, team.league.name].filter(Boolean).join(' · ')}
           onPress={() => openTeam(team.id)}
           control={<FollowButton team={team} />}

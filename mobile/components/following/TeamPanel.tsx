@@ -7,7 +7,8 @@ import { getTeamSide, type Game } from '@homestand/domain/games/game';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { useGameLabel } from '@/components/games/GameCard';
 import { Crest } from '@/components/teams/Crest';
-import { ListRow } from '@/components/ui/ListRow';
+import { TeamName } from '@/components/teams/TeamName';
+import { TeamRow } from '@/components/teams/TeamRow';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { Panel } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
@@ -34,7 +35,9 @@ function KeyGameRow({ label, game, teamId }: { label: string; game: Game; teamId
         {label}
       </Text>
       <Crest owner={opponent} size={24} />
-      <Text numberOfLines={2} style={layout.fill}>{`${side === 'home' ? 'vs' : 'at'} ${opponent.name}`}</Text>
+      <View style={layout.fill}>
+        <TeamName name={`${side === 'home' ? 'vs' : 'at'} ${opponent.name}`} />
+      </View>
       <View>
         <Text variant="rowStrong" color={result?.color} align="right">
           {result?.label ?? start?.time ?? 'No date yet'}
@@ -61,9 +64,8 @@ export function TeamPanel({
   return (
     <Panel role="group" aria-label={name}>
       <SeparatedRows style={layout.gutter}>
-        <ListRow
-          leading={<Crest owner={team} size={40} />}
-          title={name}
+        <TeamRow
+          team={team}
           subtitle={`${sportRules.name} · ${league.name}`}
           onPress={() => openTeam(id)}
           control={<TeamAlertsButton teamId={id} color="secondary" />}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { KeyGames } from '@homestand/domain/following/agenda';
 import type { FeedTeam } from '@homestand/domain/following/feed';
 import type { TeamSummary } from '@homestand/domain/teams/team';
+import { CalledOffNotice } from '@/components/games/CalledOffNotice';
 import { GameCard } from '@/components/games/GameCard';
 import { Crest } from '@/components/teams/Crest';
 import { Button } from '@/components/ui/Button';
@@ -40,7 +41,7 @@ export function TeamPreviewSheet({
         </View>
       )}
       {liveGame && <GameCard game={liveGame} caption="Playing now" />}
-      {calledOffGame && <GameCard game={calledOffGame} caption="Called off" />}
+      {calledOffGame && <CalledOffNotice game={calledOffGame} teamId={team.id} />}
       {nextGame ? <GameCard game={nextGame} caption="Next" /> : <Notice message={emptyMessage} />}
       {lastResult && <GameCard game={lastResult} caption="Last result" />}
       <View style={layout.tightRow}>

@@ -3,7 +3,8 @@ import { Switch } from 'react-native';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { useColors } from '@/contexts/theme';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'color'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'subtitle' | 'icon' | 'color'> {
+  title: string;
   value: boolean;
   onChange: (value: boolean) => void;
 }

@@ -7,12 +7,11 @@ import { getResultNote, getStatusLabel } from '@homestand/domain/games/gameLabel
 import { getFormResult } from '@homestand/domain/standings/form';
 import { LiveMark } from '@/components/games/GameStatus';
 import { FormBadges } from '@/components/standings/FormBadges';
-import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
 import { useStartLabels } from '@/hooks/useStartLabels';
 import { openGame } from '@/services/navigation';
-import { Crest } from './Crest';
+import { TeamRow } from './TeamRow';
 
 function TeamScore({ game, side }: { game: Game; side: Side }): ReactNode {
   const result = game.outcome && getFormResult(game.outcome, side);
@@ -77,9 +76,9 @@ export const TeamGameRow = memo(function TeamGameRow({ game, teamId, isPast }: T
   }
 
   return (
-    <ListRow
-      leading={<Crest owner={opponent} size={32} />}
-      title={opponent.name}
+    <TeamRow
+      team={opponent}
+      crestSize={32}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={renderStatus()}
       onPress={() => openGame(game.id)}

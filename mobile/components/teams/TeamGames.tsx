@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
 import { splitTeamSchedule } from '@homestand/domain/teams/teamSchedule';
+import { CalledOffNotice } from '@/components/games/CalledOffNotice';
 import { GameCard, GameCardSkeletons } from '@/components/games/GameCard';
 import { SeasonStrip } from '@/components/statistics/StatFilters';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -22,7 +23,11 @@ export function TeamGames({ team }: { team: TeamDetail }): ReactNode {
   const [seasonId, setSeasonId] = useState<string>();
   const [listKey, setListKey] = useState('results');
   const query = useTeamGames(team, seasonId);
-  const { featuredGame, pastGames, upcomingGames } = splitTeamSchedule(query.data?.games ?? [], team.id, useNowMs());
+  const { calledOffGame, featuredGame, pastGames, upcomingGames } = splitTeamSchedule(
+    query.data?.games ?? [],
+    team.id,
+    useNowMs(),
+  );
   const lists = [
     { value: 'results', label: 'Results', games: pastGames },
     { value: 'upcoming', label: 'Upcoming', games: upcomingGames },
@@ -43,6 +48,7 @@ export function TeamGames({ team }: { team: TeamDetail }): ReactNode {
             seasonId={seasonId ?? team.currentSeasonId}
             onChange={(id) => setSeasonId(id === team.currentSeasonId ? undefined : id)}
           />
+          {calledOffGame && <CalledOffNotice game={calledOffGame} teamId={team.id} />}
           {featuredGame && (
             <GameCard
               game={featuredGame}

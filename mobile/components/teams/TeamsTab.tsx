@@ -8,7 +8,6 @@ import { FollowButton } from '@/components/following/FollowButton';
 import { SearchField } from '@/components/forms/SearchField';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
 import { ScreenList } from '@/components/ui/Lists';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeading } from '@/components/ui/Section';
@@ -20,21 +19,14 @@ import { useLeague } from '@/hooks/useLeague';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useTeamSearch, type TeamSearchItem } from '@/hooks/useTeamSearch';
 import { openTeam } from '@/services/navigation';
-import { Crest } from './Crest';
 import { PlayerRow } from './PlayerRow';
+import { TeamRow } from './TeamRow';
 
 function renderItem({ item }: { item: TeamSearchItem }): ReactElement {
   if (item.type === 'player') return <PlayerRow player={item.player} subtitle={item.teamName} />;
   if (item.type === 'team') {
     const { team } = item;
-    return (
-      <ListRow
-        leading={<Crest owner={team} size={40} />}
-        title={team.name}
-        control={<FollowButton team={team} />}
-        onPress={() => openTeam(team.id)}
-      />
-    );
+    return <TeamRow team={team} control={<FollowButton team={team} />} onPress={() => openTeam(team.id)} />;
   }
   return (
     <View style={styles.block}>

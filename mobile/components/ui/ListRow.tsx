@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, SPACING, type ColorRole } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'role' | 'aria-checked'> {
-  title: string;
+  title: string | ReactElement;
   subtitle?: string | null;
   color?: ColorRole;
   icon?: IconName;
@@ -35,9 +35,13 @@ export function ListRow({
       <Container style={[layout.row, styles.content]} {...touchProps}>
         {icon ? <Icon name={icon} color={color} /> : leading}
         <View style={layout.fill}>
-          <Text variant="row" color={color} numberOfLines={2}>
-            {title}
-          </Text>
+          {typeof title === 'string' ? (
+            <Text variant="row" color={color} numberOfLines={2}>
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
           {Boolean(subtitle) && (
             <Text variant="caption" color="secondary">
               {subtitle}

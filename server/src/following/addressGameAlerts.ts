@@ -2,32 +2,39 @@ import { summarizeGameAlerts, type GameAlert } from '@homestand/domain/alerts/ga
 import { groupBy } from '@homestand/domain/common/collections';
 import { getTeamSide } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
+import { compareBySchedule } from '@homestand/domain/games/gameLists';
 import type { NewAlert } from '../alerts/outboxQueries.ts';
 import type { Follower } from './followQueries.ts';
 import type { AnnouncedLeague } from './gameChangeQueries.ts';
 
+/** A summary names this many of its urgent changes. Its email lists them all. */
+const MAX_SUMMARY_LINE_COUNT = 3;
+
 type UnaddressedAlert = Omit<NewAlert, 'userIds'>;
 
-function formatEmailLine({ title, body }: GameAlert): string {
+function formatAlertLine({ title, body }: GameAlert): string {
   return `${title}: ${body}`;
 }
 
 function buildSingleAlert(alert: GameAlert, league: AnnouncedLeague): UnaddressedAlert {
   const { title, body, path, dedupeKey, priority, game } = alert;
-  const text = [league.name, formatEmailLine(alert)].join('\n\n');
+  const text = [league.name, formatAlertLine(alert)].join('\n\n');
   const email = priority === 'urgent' ? { subject: `${title}: ${formatMatchup(game)}`, text } : undefined;
   return { title, body, path, dedupeKey, email };
 }
 
 function buildSummary(alerts: GameAlert[], league: AnnouncedLeague): UnaddressedAlert {
-  const emailLines = alerts.filter(({ priority }) => priority === 'urgent').map(formatEmailLine);
-  const email = { subject: `Schedule changes in ${league.name}`, text: emailLines.join('\n') };
+  const urgentLines = alerts
+    .filter(({ priority }) => priority === 'urgent')
+    .sort((left, right) => compareBySchedule(left.game, right.game))
+    .map(formatAlertLine);
+  const email = { subject: `Schedule changes in ${league.name}`, text: urgentLines.join('\n') };
   return {
     title: league.name,
-    body: summarizeGameAlerts(alerts),
+    body: [summarizeGameAlerts(alerts), ...urgentLines.slice(0, MAX_SUMMARY_LINE_COUNT)].join('\n'),
     path: `/league/${league.id}`,
     dedupeKey: `summary:${league.id}:${league.updatedAt}`,
-    email: emailLines.length > 0 ? email : undefined,
+    email: urgentLines.length > 0 ? email : undefined,
   };
 }
 
