@@ -17,6 +17,7 @@ interface ClockControlsProps extends PanelProps {
 /** Starts, pauses, corrects and ends the periods of a timed sport. */
 export function ClockControls({ scoring, periods, playControl, breakControl }: ClockControlsProps): ReactNode {
   const { state, context, startEvent, composeEvent } = scoring;
+  if (scoring.game.status === 'final') return breakControl;
   if (state.period === 0 || state.isPeriodOver) {
     const period = state.period + 1;
     const canStart = periods.getStartProblem(period, state, context) === null;

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createDraft } from '@homestand/domain/events/eventDraft';
 import type { DescribedEvent } from '@homestand/domain/events/timeline';
@@ -20,10 +21,14 @@ interface ConsoleLogProps extends PanelProps {
 /** Every event that counts, newest first. A tap opens its editor. */
 export function ConsoleLog({ scoring, header, isReadOnly }: ConsoleLogProps): ReactNode {
   const { game, context, describedEvents } = scoring;
+  const listRef = useRef<FlashListRef<DescribedEvent>>(null);
+  const lastEventId = describedEvents.at(-1)?.event.id;
+  useEffect(() => listRef.current?.scrollToTop(), [lastEventId]);
 
   function editEvent({ event, entry }: DescribedEvent): void {
-    // The editor shows a clock time, also for an event that was sent with a minute.
-    const time = event.minute ? { period: entry.period, elapsedMs: (entry.elapsedSeconds ?? 0) * 1000 } : {};
+    // The editor shows a clock time, also for an event that another client sent without one.
+    const { period, elapsedSeconds } = entry;
+    const time = elapsedSeconds === null ? {} : { period, elapsedMs: event.elapsedMs ?? elapsedSeconds * 1000 };
     scoring.openSheet({ kind: 'editor', draft: { ...createDraft(event, context), ...time, targetId: event.id } });
   }
 
@@ -52,6 +57,7 @@ export function ConsoleLog({ scoring, header, isReadOnly }: ConsoleLogProps): Re
 
   return (
     <ScreenList
+      ref={listRef}
       data={[...describedEvents].reverse()}
       keyExtractor={({ event }) => event.id}
       renderItem={renderItem}

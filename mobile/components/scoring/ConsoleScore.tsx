@@ -9,6 +9,8 @@ import { createTextStyle, FONTS, layout } from '@/constants/theme';
 import type { PanelProps } from './SportConsole';
 
 const MIN_FULL_SIZE_HEIGHT = 700;
+/** Any other detail, such as outs or pins, is smaller than the score. */
+const SCORE_PATTERN = /^\d{1,2}–\d{1,2}$/;
 
 function ConsoleStatus({ liveStatus, fontSize }: { liveStatus: LiveStatus; fontSize: number }): ReactNode {
   const { periodLabel, clock, detail } = liveStatus;
@@ -35,7 +37,7 @@ function ConsoleStatus({ liveStatus, fontSize }: { liveStatus: LiveStatus; fontS
           color="red"
           align="center"
           allowFontScaling={false}
-          style={createTextStyle(detail.length > 5 ? 26 : fontSize, FONTS.clock)}
+          style={createTextStyle(SCORE_PATTERN.test(detail) ? fontSize : 26, FONTS.clock)}
         >
           {detail}
         </Text>

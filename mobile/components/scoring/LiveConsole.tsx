@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { isLeagueStaff } from '@homestand/domain/users/user';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
 import { useLiveScoring } from '@/hooks/useLiveScoring';
+import { suppressQueueToasts } from '@/services/scoring/appQueue';
 import { requireSignIn } from '@/store/accountSheet';
 import { useCurrentUser } from '@/store/session';
 import { Console } from './Console';
@@ -37,6 +38,7 @@ export function LiveConsole({ record, sportConsole }: ScoringContentProps): Reac
   const live = useLiveScoring(record, sportConsole);
   const { scoring, lockReason } = live;
   const { log } = record;
+  useFocusEffect(useCallback(() => suppressQueueToasts(log.id), [log.id]));
   const suspendedNames = log.players.filter(({ id }) => log.suspendedPlayerIds.includes(id)).map(({ name }) => name);
   const reviewAction = { label: 'Review', onPress: () => router.push(`/game/${log.id}/held-events`) };
   return (

@@ -56,12 +56,14 @@ export function TeamColumns({ scoring, getRows, renderDetail }: TeamColumnsProps
       {getSportRules(game.sport).sideOrder.map((side) => (
         <View key={side} style={[layout.fill, layout.tightStack]}>
           <View style={[layout.tightRow, styles.heading]}>
-            <TeamName
-              name={game[`${side}Team`].name}
-              variant="captionStrong"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-            />
+            <View style={layout.fill}>
+              <TeamName
+                name={game[`${side}Team`].name}
+                variant="captionStrong"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+              />
+            </View>
             {renderDetail?.(side)}
           </View>
           <TeamPad scoring={scoring} side={side} rows={getRows(side)} />
@@ -73,5 +75,5 @@ export function TeamColumns({ scoring, getRows, renderDetail }: TeamColumnsProps
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: SPACING.inner },
-  heading: { justifyContent: 'space-between', paddingHorizontal: 2 },
+  heading: { paddingHorizontal: 2 },
 });

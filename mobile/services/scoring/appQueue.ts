@@ -12,6 +12,14 @@ import { EventQueue } from './EventQueue';
 
 const RETRY_INTERVAL_MS = 5_000;
 
+const visibleConsoleGameIds = new Set<string>();
+
+/** A visible console shows its rejected and held items itself. Returns the function that allows their toast again. */
+export function suppressQueueToasts(gameId: string): () => void {
+  visibleConsoleGameIds.add(gameId);
+  return () => visibleConsoleGameIds.delete(gameId);
+}
+
 export const eventQueue = new EventQueue({
   storage: AsyncStorage,
   freeStorage: () => queryStorage.clear(),
@@ -20,7 +28,11 @@ export const eventQueue = new EventQueue({
   getNowMs: getServerNowMs,
   createUuid,
   onGameChange: applyGameUpdate,
-  onUnappliedItems: (game) => showToast(`${formatMatchup(game)}: not everything you entered was counted.`, 'error'),
+  onUnappliedItems(game) {
+    if (!visibleConsoleGameIds.has(game.id)) {
+      showToast(`${formatMatchup(game)}: not everything you entered was counted.`, 'error');
+    }
+  },
 });
 
 /** Loads the queue and keeps sending it, whichever screen is open. Returns the functions that stop doing so. */

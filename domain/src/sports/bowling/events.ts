@@ -140,6 +140,10 @@ export const bowlingEventRules: EventRules<BowlingState> = {
       teamId: context[`${bowler.side}TeamId`],
       stats: getBowlerStats(bowler, state, context),
     })),
-  getLiveStatus: (state, context) => ({ ...UNTIMED_LIVE_STATUS, ...describeGame(Math.max(1, state.period), context) }),
+  getLiveStatus: (state, context) => ({
+    ...UNTIMED_LIVE_STATUS,
+    ...describeGame(Math.max(1, state.period), context),
+    detail: bowlingEventRules.getResult(state, context, false).periodScores.at(-1)?.join('–') ?? null,
+  }),
   describeEvent: describeBowlingEvent,
 };

@@ -71,7 +71,7 @@ function FootballPanel({ scoring }: PanelProps<FootballState>): ReactNode {
   // Period 0 with events is a game that is scored without the clock.
   const isAfterPlay =
     period === 0 ? describedEvents.length > 0 : state.isPeriodOver && period >= context.settings.periodCount;
-  const canStartShootout = isAfterPlay && isDrawnKnockout(state, context);
+  const canStartShootout = (isAfterPlay || scoring.game.status === 'final') && isDrawnKnockout(state, context);
   const isShootout = kicks.length > 0 || (isShootoutChosen && canStartShootout);
   const composeAddedTime = (): void =>
     scoring.composeEvent({ type: 'addedTime', value: state.clock?.addedMinutes || 1 });
