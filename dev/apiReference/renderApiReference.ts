@@ -39,11 +39,12 @@ function renderResponse({ response, status, method }: Route['endpoint'], printer
 }
 
 function renderRoute({ endpoint, policy }: Route, printer: SchemaPrinter): string[] {
-  const { method, path, summary, query, body, upload } = endpoint;
+  const { method, path, summary, query, body, upload, download } = endpoint;
   return [
     `### ${method} ${path}`,
     `${summary} Open to ${policy.audience.map((role) => AUDIENCE_LABELS[role]).join(' and ')}.`,
     ...(query ? ['Query:', renderCode(printer.printSchema(query, 'input'))] : []),
+    ...(download ? [`The response is a file of type \`${download.type}\`.`] : []),
     ...(upload
       ? [`The request is multipart, with a \`file\` of at most ${upload.maxBytes.toLocaleString('en')} bytes.`]
       : []),

@@ -7,6 +7,7 @@ import { bracketRoutes } from './brackets/routes.ts';
 import { disciplineRoutes } from './discipline/routes.ts';
 import { eventRoutes } from './events/routes.ts';
 import { flashRoutes } from './flash/routes.ts';
+import { exportRoutes } from './exports/routes.ts';
 import { announceGameChangesJob } from './following/jobs.ts';
 import { followingRoutes } from './following/routes.ts';
 import { gameRoutes } from './games/routes.ts';
@@ -14,6 +15,7 @@ import { healthRoutes } from './health/routes.ts';
 import type { Route } from './http/route.ts';
 import { deleteExpiredImagesJob } from './images/jobs.ts';
 import { imageRoutes } from './images/routes.ts';
+import { importRoutes } from './imports/routes.ts';
 import { invitationRoutes } from './invitations/routes.ts';
 import type { Job } from './jobs/job.ts';
 import { leagueRoutes } from './leagues/routes.ts';
@@ -51,6 +53,7 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   Schedule: scheduleRoutes,
   'Schedule generator': scheduleGeneratorRoutes,
   Results: resultRoutes,
+  'Import and export': [...importRoutes, ...exportRoutes],
   'Live scoring': eventRoutes,
   Discipline: disciplineRoutes,
   Videos: videoRoutes,

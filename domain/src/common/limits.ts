@@ -8,6 +8,7 @@ export const LIMITS = {
   importBytes: 5 * MEGABYTE,
   importUnpackedBytes: 50 * MEGABYTE,
   importRows: 20_000,
+  importNewNames: 1000,
   eventsPerRequest: 500,
   socketMessageBytes: 16 * 1024,
   nameLength: 80,

@@ -12,7 +12,13 @@ interface ResultDefinition
     Partial<
       Pick<
         ResultRules,
-        'computeScore' | 'getPeriodCount' | 'getPeriodLabel' | 'getTotalColumns' | 'hasPeriodWinners' | 'hasHalfPoints'
+        | 'computeScore'
+        | 'getPeriodCount'
+        | 'getPeriodLabel'
+        | 'getTotalColumns'
+        | 'hasPeriodWinners'
+        | 'hasHalfPoints'
+        | 'hasDeclaredWinner'
       >
     > {
   /** Run on played games only. The first message for each field is kept. */
@@ -46,6 +52,7 @@ export function defineResultRules({
     getTotalColumns: (result) => [{ label: 'T', name: 'Total', values: getScorePair(result) }],
     hasPeriodWinners: false,
     hasHalfPoints: false,
+    hasDeclaredWinner: false,
     ...periodRules,
     validateResult(result, context) {
       if (result.forfeitedBy) return {};

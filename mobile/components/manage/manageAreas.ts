@@ -2,7 +2,7 @@ import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import type { IconName } from '@/components/ui/Icon';
 
 export interface ManageArea {
-  section: 'Competition' | 'People' | 'Publishing' | 'League';
+  section: 'Competition' | 'People' | 'Publishing' | 'League' | 'Spreadsheets';
   icon: IconName;
   title: string;
   subtitle: string;
@@ -33,6 +33,27 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       title: 'Staff and captains',
       subtitle: `Invite people to help run ${league.name}`,
       path: 'members',
+    },
+    {
+      section: 'Spreadsheets',
+      icon: 'download-outline',
+      title: 'Import games',
+      subtitle: 'A schedule or results, from a file or pasted cells',
+      path: 'import/games',
+    },
+    {
+      section: 'Spreadsheets',
+      icon: 'person-add-outline',
+      title: 'Import rosters',
+      subtitle: 'Names and numbers for one team or all',
+      path: 'import/rosters',
+    },
+    {
+      section: 'Spreadsheets',
+      icon: 'share-outline',
+      title: 'Export',
+      subtitle: 'Save or share games, standings and rosters',
+      path: 'export',
     },
   ];
 }

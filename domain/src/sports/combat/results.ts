@@ -104,6 +104,7 @@ export const mmaResultRules = defineResultRules({
   ],
   getPlayedOutcome: getMmaOutcome,
   getPeriodName: getRoundName,
+  hasDeclaredWinner: true,
 });
 
 export const jiujitsuResultRules = defineResultRules({
@@ -115,4 +116,5 @@ export const jiujitsuResultRules = defineResultRules({
   ],
   getPlayedOutcome: (result) => result.resultDetails.winner ?? decideByScore(result).winner ?? 'draw',
   getPeriodName: getRoundName,
+  hasDeclaredWinner: true,
 });

@@ -1,0 +1,89 @@
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import type { ImportQuestion } from '@homestand/domain/imports/importReport';
+import { getDivisionLabel, type LeagueDetail } from '@homestand/domain/leagues/league';
+import { Field } from '@/components/forms/Field';
+import { SelectField } from '@/components/forms/SelectField';
+import type { RowOption } from '@/components/ui/OptionSheet';
+import { PillSwitch } from '@/components/ui/PillSwitch';
+import type { StepProps } from './ImportStep';
+
+const DATE_ORDER_OPTIONS = [
+  { value: 'dmy', label: 'Day first' },
+  { value: 'mdy', label: 'Month first' },
+] as const;
+const FUTURE_MONTH_COUNT = 12;
+const MONTH_OPTION_COUNT = 240;
+
+interface Choice {
+  label: string;
+  options: RowOption<string>[];
+}
+
+function listMonthOptions(): RowOption<string>[] {
+  return Array.from({ length: MONTH_OPTION_COUNT }, (_value, index) => {
+    const month = dayjs().add(FUTURE_MONTH_COUNT - index, 'month');
+    return { value: month.format('YYYY-MM'), label: month.format('MMMM YYYY') };
+  });
+}
+
+function getChoice(option: ImportQuestion['option'], { divisions, teams }: LeagueDetail): Choice {
+  if (option === 'firstMonth') return { label: 'First month', options: listMonthOptions() };
+  const divisionOptions = divisions.map((division) => ({
+    value: division.id,
+    label: getDivisionLabel(division, divisions),
+  }));
+  if (option === 'divisionId') return { label: 'Division', options: divisionOptions };
+  return {
+    label: 'Team',
+    options: divisionOptions.flatMap(({ value, label }) =>
+      teams
+        .filter((team) => team.divisionId === value)
+        .map((team) => ({ value: team.id, label: team.name, subtitle: label })),
+    ),
+  };
+}
+
+/** What the file leaves open. Answered questions stay, so that a wrong answer can be changed. */
+export function ImportQuestions({
+  controller: { changeOptions },
+  draft: { questions, options, report },
+  league,
+}: Omit<StepProps, 'profile'> & { league: LeagueDetail }): ReactNode {
+  const sheetQuestion = report.question?.option === 'sheetName' ? report.question : undefined;
+  return (
+    <>
+      {report.sheetNames.length > 1 && (
+        <SelectField
+          label="Sheet"
+          hint={sheetQuestion?.message}
+          options={report.sheetNames.map((name) => ({ value: name, label: name }))}
+          value={sheetQuestion ? undefined : report.sheetName}
+          onChange={(sheetName) => changeOptions({ sheetName, columnMapping: undefined, hasHeaderRow: undefined })}
+        />
+      )}
+      {questions
+        .filter(({ option }) => option !== 'sheetName')
+        .map(({ option, message }) =>
+          option === 'dateOrder' ? (
+            <Field key={option} label={message}>
+              <PillSwitch
+                label="Date order"
+                options={DATE_ORDER_OPTIONS}
+                value={options.dateOrder}
+                onChange={(dateOrder) => changeOptions({ dateOrder })}
+              />
+            </Field>
+          ) : (
+            <SelectField<unknown>
+              key={option}
+              {...getChoice(option, league)}
+              hint={message}
+              value={options[option]}
+              onChange={(value) => changeOptions({ [option]: value })}
+            />
+          ),
+        )}
+    </>
+  );
+}

@@ -1,0 +1,139 @@
+import { groupBy } from '@homestand/domain/common/collections';
+import { capitalizeText } from '@homestand/domain/common/text';
+import { formatVenueTime, getVenueDate } from '@homestand/domain/common/venueTime';
+import type { Game } from '@homestand/domain/games/game';
+import { GAME_FIELDS, listFields, ROSTER_FIELDS, type GameField } from '@homestand/domain/imports/fields';
+import { getDivisionLabel, type LeagueDetail } from '@homestand/domain/leagues/league';
+import type { PeriodScore } from '@homestand/domain/results/gameResult';
+import { BOUT_METHOD_LABELS } from '@homestand/domain/sports/combat/methods';
+import { formatColumnValue, listStandingsColumns } from '@homestand/domain/standings/columns';
+import type { Database } from '../database/database.ts';
+import { listSeasonGames } from '../games/queries.ts';
+import { listRosterPlayers } from '../players/queries.ts';
+import { getLeagueStandings } from '../standings/service.ts';
+import type { CellValue, Worksheet } from './workbook.ts';
+
+export interface ExportSource {
+  database: Database;
+  /** With the divisions of seasonId. */
+  league: LeagueDetail;
+  seasonId: string;
+}
+
+type GameCells = Partial<Record<GameField, CellValue>>;
+
+function getDivisionLabels({ divisions }: LeagueDetail): Map<string | null, string> {
+  return new Map(divisions.map((division) => [division.id, getDivisionLabel(division, divisions)]));
+}
+
+function formatPair(score: PeriodScore): string {
+  return score.map((value) => value ?? 'X').join('-');
+}
+
+function getResultCells({
+  homeScore,
+  awayScore,
+  periodScores,
+  shootoutScore,
+  forfeitedBy,
+  resultDetails: { winner, method },
+}: Game): GameCells {
+  return {
+    homeScore,
+    awayScore,
+    periodScores: periodScores.map(formatPair).join(', '),
+    shootoutScore: shootoutScore && formatPair(shootoutScore),
+    forfeitedBy: forfeitedBy && capitalizeText(forfeitedBy),
+    winner: winner && capitalizeText(winner),
+    method: method && BOUT_METHOD_LABELS[method],
+  };
+}
+
+function getGameCells(game: Game, divisionLabels: Map<string | null, string>): GameCells {
+  const { startAt, utcOffsetMinutes, status } = game;
+  return {
+    date: startAt && new Date(getVenueDate(startAt, utcOffsetMinutes)),
+    time: startAt && formatVenueTime(startAt, utcOffsetMinutes),
+    homeTeam: game.homeTeam.name,
+    awayTeam: game.awayTeam.name,
+    venue: game.venue?.name,
+    division: divisionLabels.get(game.divisionId),
+    awayDivision: game.awayDivisionId === game.divisionId ? null : divisionLabels.get(game.awayDivisionId),
+    matchday: game.matchday,
+    // The other statuses follow from the score, so typing one into the file needs no second edit.
+    status: status === 'postponed' || status === 'cancelled' ? capitalizeText(status) : null,
+    isKnockout: game.isKnockout ? 'Yes' : null,
+    id: game.id,
+    ...(status === 'final' && getResultCells(game)),
+  };
+}
+
+export async function buildGamesWorksheet({ database, league, seasonId }: ExportSource): Promise<Worksheet> {
+  const divisionLabels = getDivisionLabels(league);
+  const games = (await listSeasonGames(database, { leagueId: league.id, seasonId })).map((game) =>
+    getGameCells(game, divisionLabels),
+  );
+  const columns = listFields(GAME_FIELDS).filter(({ field, isRare }) =>
+    isRare ? games.some((cells) => cells[field]) : field !== 'score',
+  );
+  return {
+    name: 'Games',
+    headers: columns.map(({ label }) => label),
+    rows: games.map((cells) => columns.map(({ field }) => cells[field])),
+  };
+}
+
+/** Turns a table's "+3", "−2", ".750" or "1,204" back into a number, so that the spreadsheet can sort it. */
+function parseDisplayValue(text: string): CellValue {
+  const value = Number(text.replace('−', '-').replaceAll(',', ''));
+  return Number.isFinite(value) ? value : text;
+}
+
+export async function buildStandingsWorksheet({ database, league, seasonId }: ExportSource): Promise<Worksheet> {
+  const divisionLabels = getDivisionLabels(league);
+  const { divisions } = await getLeagueStandings(
+    database,
+    { leagueId: league.id, currentSeasonId: league.currentSeasonId },
+    { seasonId },
+  );
+  const columns = listStandingsColumns(
+    league.sport,
+    divisions.flatMap((division) => division.rows),
+  );
+  return {
+    name: 'Standings',
+    headers: ['Division', 'Position', 'Team', ...columns.map(({ name }) => capitalizeText(name))],
+    rows: divisions.flatMap(({ divisionId, rows }) =>
+      rows.map((row) => [
+        divisionLabels.get(divisionId),
+        row.rank,
+        row.teamName,
+        ...columns.map(({ key }) => parseDisplayValue(formatColumnValue(key, row))),
+      ]),
+    ),
+  };
+}
+
+export async function buildRostersWorksheet({ database, league }: ExportSource): Promise<Worksheet> {
+  const divisionLabels = getDivisionLabels(league);
+  const teams = league.teams.filter((team) => team.divisionId !== null);
+  const playersByTeamId = groupBy(
+    await listRosterPlayers(
+      database,
+      teams.map((team) => team.id),
+    ),
+    (player) => player.teamId,
+  );
+  return {
+    name: 'Rosters',
+    headers: (['division', 'team', 'name', 'number'] as const).map((field) => ROSTER_FIELDS[field].label),
+    rows: teams.flatMap((team) =>
+      (playersByTeamId.get(team.id) ?? []).map(({ name, number }) => [
+        divisionLabels.get(team.divisionId),
+        team.name,
+        name,
+        number,
+      ]),
+    ),
+  };
+}

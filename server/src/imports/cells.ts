@@ -1,0 +1,54 @@
+import { nameSchema } from '@homestand/domain/common/schemas';
+import { normalizeSearchText } from '@homestand/domain/common/text';
+import { quoteText, RowError } from './errors.ts';
+
+const PLACEHOLDER_PATTERN = /^(?:[-–—:? ]*|vs?\.?|tb[acd]|(?:a|por) (?:confirmar|definir))$/i;
+
+/** True for text that stands for an empty cell, such as "-", "vs" or "TBC". */
+export function isPlaceholder(text: string): boolean {
+  return PLACEHOLDER_PATTERN.test(text);
+}
+
+/** Names match regardless of case, accents and spaces. */
+export function getNameKey(name: string): string {
+  return normalizeSearchText(name).replaceAll(' ', '');
+}
+
+/** Headers and fixed words also match regardless of punctuation. */
+export function getKeyword(text: string): string {
+  return normalizeSearchText(text).replace(/[^\p{L}\p{N}#]/gu, '');
+}
+
+export function parseOptional<Value>(text: string | undefined, parseText: (text: string) => Value): Value | undefined {
+  return text === undefined ? undefined : parseText(text);
+}
+
+export function parseName(text: string): string {
+  if (/^#(?:N\/[AD]|[¡¿]?[A-Z/0]+[!?])$/.test(text))
+    throw new RowError(`${quoteText(text)} is a spreadsheet error, not a name.`);
+  if (/[\p{Cc}\ufffd]/u.test(text)) throw new RowError(`${quoteText(text)} has unreadable characters. Type it again.`);
+  const issue = nameSchema.safeParse(text).error?.issues[0];
+  if (issue) throw new RowError(`${quoteText(text)}: ${issue.message}`);
+  return text;
+}
+
+/** Accepts "12", "12.0", "2,5" and "1.2E+1". Returns NaN for anything else, the ambiguous "1,000" included. */
+export function parseNumber(text: string): number {
+  const digits = text.normalize('NFKC').replace(',', '.');
+  return /^\d+(?:\.\d{1,2}|(?:\.\d+)?e[+-]?\d+)?$/i.test(digits) ? Number(digits) : NaN;
+}
+
+/** Returns a parser of one value out of several, each with its accepted words. expectedText completes "is not …". */
+export function createKeywordParser<Value>(
+  wordsByValue: [Value, string[]][],
+  expectedText: string,
+): (text: string) => Value {
+  const valuesByKeyword = new Map(
+    wordsByValue.flatMap(([value, words]) => words.map((word) => [getKeyword(word), value] as const)),
+  );
+  return (text) => {
+    const value = valuesByKeyword.get(getKeyword(text));
+    if (value === undefined) throw new RowError(`${quoteText(text)} is not ${expectedText}.`);
+    return value;
+  };
+}

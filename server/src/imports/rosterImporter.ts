@@ -1,0 +1,130 @@
+import type { RosterImportOptions } from '@homestand/domain/api/imports';
+import { newPlayerSchema, type NewPlayer } from '@homestand/domain/api/rosters';
+import { groupBy } from '@homestand/domain/common/collections';
+import { normalizeSearchText } from '@homestand/domain/common/text';
+import { ROSTER_FIELDS, type RosterField } from '@homestand/domain/imports/fields';
+import type { RowReport } from '@homestand/domain/imports/importReport';
+import type { Player } from '@homestand/domain/teams/team';
+import { createValidationError } from '../http/errors.ts';
+import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { listRosterPlayers } from '../players/queries.ts';
+import { upsertPlayers } from '../rosters/queries.ts';
+import { addPlayers } from '../rosters/service.ts';
+import { getNameKey, parseName, parseNumber, parseOptional } from './cells.ts';
+import { mapRows, MissingOptionError, quoteText, RowError, type RowLabel } from './errors.ts';
+import type { Importer, ImportPlan, PlanInput } from './Importer.ts';
+import { matchRows } from './matchRows.ts';
+import type { TeamEntity } from './NameResolver.ts';
+import type { TableRecord } from './spreadsheet/table.ts';
+
+type PlayerIdentity = Pick<Player, 'teamId' | 'name' | 'number'>;
+
+interface PlayerRow extends PlayerIdentity {
+  label: RowLabel;
+  team: TeamEntity;
+}
+
+function getPlayerKey({ teamId, name }: PlayerIdentity): string {
+  return `${teamId} ${getNameKey(name)}`;
+}
+
+function getNumberedPlayerKey(player: PlayerIdentity): string {
+  return `${getPlayerKey(player)} ${player.number}`;
+}
+
+function parseShirtNumber(text: string): number {
+  const number = parseNumber(text.replace(/^# ?/, ''));
+  if (!newPlayerSchema.shape.number.safeParse(number).success)
+    throw new RowError(`${quoteText(text)} is not a shirt number from 0 to 999.`);
+  return number;
+}
+
+function parsePlayer({ name = '', lastName = '', number }: TableRecord<RosterField>['values']): NewPlayer {
+  const includesLastName = normalizeSearchText(name).endsWith(` ${normalizeSearchText(lastName)}`);
+  const fullName = includesLastName ? name : `${name} ${lastName}`.trim();
+  if (!fullName) throw new RowError('The name is missing.', number === undefined ? 'skipped' : 'problem');
+  return { name: parseName(fullName), number: parseOptional(number, parseShirtNumber) ?? null };
+}
+
+function readPlayerRows(
+  { names, table, records, rejectedRows }: PlanInput<RosterField>,
+  teamId: string | undefined,
+): PlayerRow[] {
+  const selectedTeam = names.storedTeams.find((team) => team.id === teamId);
+  if (teamId && !selectedTeam) throw createValidationError({ teamId: 'Choose a team that plays this season.' });
+  if (!selectedTeam && !table.columnsByField.has('team')) {
+    throw names.storedTeams.length > 0
+      ? new MissingOptionError('teamId', 'The file has no team column. Which team is it for?')
+      : new MissingOptionError('columnMapping', 'No column was recognised for: Team.');
+  }
+
+  names.aliasDivision(
+    records.map(({ values }) => values.division),
+    records.flatMap(({ values }) => values.team ?? []),
+  );
+  const rows = mapRows(records, rejectedRows, ({ label, values }) => {
+    const player = parsePlayer(values);
+    const team = values.team
+      ? names.resolveTeam(parseName(values.team), names.resolveDivision(parseOptional(values.division, parseName)))
+      : selectedTeam;
+    if (!team) throw new RowError('The team is missing.');
+    return { ...player, team, teamId: team.id, label: { ...label, title: player.name } };
+  });
+
+  // Two people in one team can share a name only when both have a number and the numbers differ.
+  const numberedPlayerKeys = new Set(rows.filter((row) => row.number !== null).map(getPlayerKey));
+  const seenKeys = new Set<string>();
+  return mapRows(rows, rejectedRows, (row) => {
+    const key = getNumberedPlayerKey(row);
+    if (seenKeys.has(key) || (row.number === null && numberedPlayerKeys.has(getPlayerKey(row))))
+      throw new RowError('Listed twice.', 'skipped');
+    seenKeys.add(key);
+    return row;
+  });
+}
+
+function hasNewNumber(row: PlayerRow, player: Player): boolean {
+  return row.number !== null && row.number !== player.number;
+}
+
+function describeRow(row: PlayerRow, player: Player | undefined): RowReport {
+  const report = { ...row.label, detail: row.team.name, value: row.number?.toString() };
+  if (!player) return { ...report, status: 'created' };
+  if (!hasNewNumber(row, player)) return { ...report, status: 'unchanged' };
+  return {
+    ...report,
+    status: 'updated',
+    note: player.number === null ? 'Adds the number.' : `The number was ${player.number}.`,
+  };
+}
+
+async function saveRows(write: LeagueWrite, rows: PlayerRow[], playersByRow: Map<PlayerRow, Player>): Promise<void> {
+  for (const [team, teamRows] of groupBy(rows, (row) => row.team)) {
+    const newPlayers = teamRows.filter((row) => !playersByRow.has(row)).map(({ name, number }) => ({ name, number }));
+    const changedPlayers = teamRows.flatMap((row) => {
+      const player = playersByRow.get(row);
+      return player && hasNewNumber(row, player) ? [{ ...player, number: row.number }] : [];
+    });
+    if (newPlayers.length > 0) await addPlayers(write, team.id, newPlayers);
+    if (changedPlayers.length > 0) await upsertPlayers(write, team.id, changedPlayers);
+  }
+}
+
+export function createRosterImporter({ teamId }: RosterImportOptions): Importer<RosterField> {
+  return {
+    getFields: () => ROSTER_FIELDS,
+    async createPlan(input): Promise<ImportPlan> {
+      const rows = readPlayerRows(input, teamId);
+      const players = await listRosterPlayers(
+        input.database,
+        input.league.teams.map((team) => team.id),
+      );
+      const playersByRow = matchRows(rows, players, [getNumberedPlayerKey, getPlayerKey]);
+      return {
+        rows: rows.map((row) => describeRow(row, playersByRow.get(row))),
+        notices: [],
+        save: (write) => saveRows(write, rows, playersByRow),
+      };
+    },
+  };
+}

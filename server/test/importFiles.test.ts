@@ -1,0 +1,152 @@
+import { zipSync } from 'fflate';
+import iconv from 'iconv-lite';
+import { expect, test } from 'vitest';
+import { startTestBackend } from './support/backend.ts';
+import { createEmptyLeague, createWorkbook } from './support/imports.ts';
+
+const backend = await startTestBackend();
+
+const CLEAN_FILE = `Date,Time,Home,Away,Score
+2027-03-06,18:30,Atlético Peñón,Río Verde,2-1
+2027-04-17,09:00,Unión Sur,Atlético Peñón,
+`;
+const EXPECTED_GAMES = [
+  '2027-03-06T17:30 Atlético Peñón 2-1 Río Verde',
+  '2027-04-17T07:00 Unión Sur scheduled Atlético Peñón',
+];
+
+const replaceDates = (first, second) => CLEAN_FILE.replace('2027-03-06', first).replace('2027-04-17', second);
+const createTimeCell = (hours) => ({ type: Number, value: hours / 24, format: 'hh:mm' });
+const WORKBOOK_ROWS = [
+  ['Spring season'],
+  ['Date', 'Time', 'Home', 'Away', 'Home score', 'Away score'],
+  [new Date('2027-03-06'), createTimeCell(18.5), 'Atlético Peñón', 'Río Verde', 2, 1],
+  [new Date('2027-04-17'), createTimeCell(9), 'Unión Sur', 'Atlético Peñón'],
+];
+
+test.each([
+  ['the clean file', CLEAN_FILE],
+  ['semicolons and CRLF', CLEAN_FILE.replaceAll(',', ';').replaceAll('\n', '\r\n')],
+  ['tabs in UTF-16', iconv.encode(CLEAN_FILE.replaceAll(',', '\t'), 'utf16')],
+  ['Windows-1252', iconv.encode(CLEAN_FILE, 'windows-1252')],
+  ['a byte order mark and upper-case headers', `\ufeff${CLEAN_FILE.replace(/.*/, (header) => header.toUpperCase())}`],
+  [
+    'a title, empty rows and a section heading',
+    `Spring season\n\n${CLEAN_FILE.replace('2-1\n', '2-1\n,,,,\nApril\n')}`,
+  ],
+  ['day-first dates', replaceDates('6/3/27', '17/4/27')],
+  ['month-first dates and a 12-hour clock', replaceDates('3/6/2027', '4/17/2027').replace('18:30', '6:30 PM')],
+  ['English month names', replaceDates('Sat Mar 6 2027', '"April 17th, 2027"')],
+  ['Spanish month names', replaceDates('sábado 6 de marzo de 2027', '17-abr-27')],
+  ['spreadsheet day numbers', replaceDates('46452', '46494')],
+  [
+    'instants with offsets',
+    replaceDates('2027-03-06T17:30:00Z', '2027-04-17T03:00:00-04:00').replace(/,\d\d:\d\d,/g, ',,'),
+  ],
+  [
+    'Spanish headers where Fecha is the matchday',
+    'Fecha;Día;Hora;Local;Visitante;Resultado\n1ª;06/03/2027;18.30 hs;Atlético Peñón;Río Verde;2 a 1\nFecha 2;17/04/2027;9h;Unión Sur;Atlético Peñón;-',
+  ],
+  [
+    'football-data columns',
+    'Div,Date,Time,HomeTeam,AwayTeam,FTHG,FTAG,FTR,HTHG,HS\nE0,06/03/2027,18:30,Atlético Peñón,Río Verde,2,1,H,0,9\nE0,17/04/2027,09:00,Unión Sur,Atlético Peñón',
+  ],
+  ['a workbook with a notes sheet', await createWorkbook({ Notes: [['Bring bibs']], Games: WORKBOOK_ROWS })],
+])('%s gives the same games', async (_name, content) => {
+  const league = await createEmptyLeague(backend, { timeZone: 'Europe/Madrid' });
+  expect(await league.importGames(content)).toMatchObject({ createdCount: 2, updatedCount: 0 });
+  expect(await league.describeGames()).toEqual(EXPECTED_GAMES);
+  expect(await league.importGames(content)).toMatchObject({ createdCount: 0, updatedCount: 0 });
+});
+
+test.each([
+  ['an ambiguous date', replaceDates('6/3/2027', '7/4/2027'), 400, 'does the day or the month come first'],
+  ['mixed date orders', replaceDates('3/16/2027', '17/4/2027'), 400, '“3/16/2027” has the month first'],
+  ['a date without a year', replaceDates('6/3', '17/4'), 400, '“6/3” has no year'],
+  [
+    'an impossible date',
+    `\n\n${replaceDates('2027-02-30', '2027-04-17')}`,
+    400,
+    'Row 4: The date “2027-02-30” does not exist',
+  ],
+  ['a skipped hour', CLEAN_FILE.replace('2027-03-06,18:30', '2027-03-28,02:30'), 400, 'The clocks skip 02:30'],
+  ['a score turned into a date', CLEAN_FILE.replace('2-1', '02-Jan'), 400, 'turned it into a date'],
+  ['an unquoted comma', CLEAN_FILE.replace('Río Verde', 'Verde, Río'), 400, 'more cells than there are columns'],
+  ['an unclosed quote', CLEAN_FILE.replace('Río', '"Río'), 400, 'Row 2 has a quotation mark'],
+  ['unknown headers', CLEAN_FILE.replace('Home,Away', 'Heim,Gast'), 400, 'Home team, Away team'],
+  ['a repeated header', 'Date,Home,Score,Away,Score\n2027-03-06,A,2,B,1', 400, 'Several columns are called “Score”'],
+  ['two sheets of games', await createWorkbook({ North: WORKBOOK_ROWS, South: WORKBOOK_ROWS }), 400, 'several sheets'],
+  ['an empty file', '\n', 400, 'empty'],
+  ['a header alone', 'Date,Home,Away', 400, 'no rows'],
+  ['an archive that is no workbook', zipSync({ 'notes.txt': Buffer.from('notes') }), 400, 'CSV or .xlsx'],
+  ['too many bytes', 'x'.repeat(5 * 1024 * 1024 + 1), 413, '5 MB'],
+  ['too many rows', `Date,Home,Away\n${'2027-03-06,A,B\n'.repeat(20_001)}`, 413, '20,000 rows'],
+  [
+    'too many unpacked bytes',
+    zipSync({ 'xl/sharedStrings.xml': Buffer.alloc(51 * 1024 * 1024) }, { level: 1 }),
+    413,
+    '50 MB',
+  ],
+  [
+    'a stray cell in the last row',
+    zipSync({ 'xl/worksheets/sheet1.xml': Buffer.from('<c r="A1048576"><v>1</v></c>') }),
+    413,
+    '20,000 rows',
+  ],
+])('%s is refused with its cause, and nothing is written', async (_name, content, status, expectedText) => {
+  const league = await createEmptyLeague(backend, { timeZone: 'Europe/Madrid' });
+  await expect(league.importGames(content)).rejects.toMatchObject({
+    status,
+    message: expect.stringContaining(expectedText),
+  });
+  expect(await league.getLeague()).toMatchObject({ divisions: [], teams: [] });
+});
+
+test('dateOrder answers the day and month question', async () => {
+  const league = await createEmptyLeague(backend);
+  await league.importGames('Date,Home,Away\n3/4/2027,A,B', { dateOrder: 'mdy' });
+  expect(await league.describeGames()).toEqual(['2027-03-04T12:00 A scheduled B']);
+});
+
+test('unknown headers come back with samples, and a mapping imports the file', async () => {
+  const league = await createEmptyLeague(backend, { sport: 'volleyball' });
+  const content = iconv.encode(
+    '"Datum und Uhrzeit";"ST";"Mannschaft 1";"Mannschaft 2";"Ergebnis";"Spieldauer";\r\n"19.09.2026, 14:30:00";"Spieltag 3";"Grün-Weiß Süd";"TV Mühlen";"-";\r\n',
+    'windows-1252',
+  );
+  const preview = await league.importGames(content, { dryRun: true });
+  expect(preview.question.option).toBe('columnMapping');
+  expect(preview.columns).toContainEqual({ name: 'Mannschaft 1', samples: ['Grün-Weiß Süd'] });
+
+  const columnMapping = JSON.stringify({
+    date: 'Datum und Uhrzeit',
+    homeTeam: 'Mannschaft 1',
+    awayTeam: 'Mannschaft 2',
+    score: 'Ergebnis',
+    matchday: 'ST',
+  });
+  await league.importGames(content, { columnMapping });
+  expect(await league.listGames()).toMatchObject([
+    { startAt: '2026-09-19T14:30:00.000Z', matchday: 3, status: 'scheduled', awayTeam: { name: 'TV Mühlen' } },
+  ]);
+});
+
+test('a file without a header keeps its first row', async () => {
+  const league = await createEmptyLeague(backend);
+  const columnMapping = JSON.stringify({ date: 'Column 1', homeTeam: 'Column 2', awayTeam: 'Column 3' });
+  expect(await league.importGames('2027-03-06\tA\tB\n2027-03-13\tB\tA', { columnMapping })).toMatchObject({
+    createdCount: 2,
+  });
+});
+
+test('a commented header, comments and dates without a year import across New Year', async () => {
+  const league = await createEmptyLeague(backend, { sport: 'padel' });
+  const content =
+    '#\n# id,  dia, hora, Zona, Local, Visitante\n# ---\n$fase\n1, 20/12, 19:00, Zona A, Norte, Sur  \n\n2, 9/1, 19:30, Zona B, Este, Oeste\n# 12/1, 19:00, final, Norte, Este\n';
+  const report = await league.importGames(content, { firstMonth: '2026-12' });
+  expect(report.newNames.divisions).toEqual(['Zona A', 'Zona B']);
+  expect(await league.describeGames()).toEqual([
+    '2026-12-20T19:00 Norte scheduled Sur',
+    '2027-01-09T19:30 Este scheduled Oeste',
+  ]);
+});
