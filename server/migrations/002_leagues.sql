@@ -8,6 +8,10 @@ CREATE TABLE leagues (
   logo_url text,
   is_flash boolean NOT NULL DEFAULT false,
   is_private boolean NOT NULL DEFAULT false,
+  own_content_only boolean NOT NULL DEFAULT false,
+  charges_for_app boolean NOT NULL DEFAULT false,
+  payment_due_at date,
+  payment_note text NOT NULL DEFAULT '',
   current_season_id uuid NOT NULL,
   updated_at timestamptz(3) NOT NULL
 );

@@ -23,12 +23,16 @@ import { leagueTopic } from './leagues/topic.ts';
 import { leagueSetupRoutes } from './leagueSetup/routes.ts';
 import { memberRoutes } from './members/routes.ts';
 import { pageRoutes } from './pages/routes.ts';
+import { announcePaymentsJob } from './paymentDue/jobs.ts';
+import { paymentDueRoutes } from './paymentDue/routes.ts';
+import { platformPostRoutes, postRoutes } from './posts/routes.ts';
 import type { Topic } from './realtime/topic.ts';
 import { resultRoutes } from './results/routes.ts';
 import { scheduleRoutes } from './schedule/routes.ts';
 import { scheduleGeneratorRoutes } from './scheduleGenerator/routes.ts';
 import { seasonRoutes } from './seasons/routes.ts';
 import { rosterRoutes } from './rosters/routes.ts';
+import { sponsorRoutes } from './sponsors/routes.ts';
 import { statisticsRoutes } from './statistics/routes.ts';
 import { standingsRoutes } from './standings/routes.ts';
 import { teamRoutes } from './teams/routes.ts';
@@ -63,6 +67,10 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   'Flash tournaments': flashRoutes,
   Following: followingRoutes,
   Alerts: alertRoutes,
+  Posts: postRoutes,
+  'Platform-wide posts': platformPostRoutes,
+  Sponsors: sponsorRoutes,
+  'Payment due': paymentDueRoutes,
   'Public pages': pageRoutes,
   'App links': appLinkRoutes,
 };
@@ -75,6 +83,7 @@ export const JOBS: Job[] = [
   deleteExpiredCredentialsJob,
   deleteExpiredImagesJob,
   announceGameChangesJob,
+  announcePaymentsJob,
   deliverAlertsJob,
   deleteOldAlertsJob,
 ];

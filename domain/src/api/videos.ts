@@ -11,7 +11,7 @@ import {
 import { parseYouTubeLink } from '../videos/youtubeLinks.ts';
 import { defineEndpoint } from './endpoint.ts';
 
-const videoUrlSchema = z
+export const videoUrlSchema = z
   .string('Paste a YouTube link.')
   .trim()
   .min(1, 'Paste a YouTube link.')

@@ -16,6 +16,10 @@ export interface Reminder extends AlertContent {
   triggerAtMs: number;
 }
 
+export function isSchedulable({ triggerAtMs }: Reminder, nowMs: number): boolean {
+  return triggerAtMs > nowMs + SCHEDULING_MARGIN_MS;
+}
+
 /** The nearest reminders, one per game under a stable id. `games` must be in schedule order. */
 export function planGameReminders(games: readonly Game[], follows: readonly Follow[], nowMs: number): Reminder[] {
   const teamIds = follows.filter(({ mutedKinds }) => !mutedKinds.includes('reminder')).map(({ team }) => team.id);
@@ -31,6 +35,6 @@ export function planGameReminders(games: readonly Game[], follows: readonly Foll
         triggerAtMs: Date.parse(game.startAt) - REMINDER_LEAD_MS,
       };
     })
-    .filter(({ triggerAtMs }) => triggerAtMs > nowMs + SCHEDULING_MARGIN_MS)
+    .filter((reminder) => isSchedulable(reminder, nowMs))
     .slice(0, MAX_REMINDER_COUNT);
 }

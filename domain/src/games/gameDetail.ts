@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Side } from '../common/sides.ts';
 import { formatOrdinal, joinDetails } from '../common/text.ts';
+import { sponsorSchema } from '../content/sponsor.ts';
 import { timelineEntrySchema } from '../events/timelineEntry.ts';
 import { leagueSchema } from '../leagues/league.ts';
 import { getSportRules } from '../sports/registry.ts';
@@ -14,6 +15,7 @@ import { headToHeadSchema, pastResultSchema } from './pastResults.ts';
 export const gameDetailSchema = gameSchema
   .extend({
     league: leagueSchema,
+    sponsors: z.array(sponsorSchema),
     videos: z.array(videoSchema),
     timeline: z.array(timelineEntrySchema),
     boxScore: boxScoreSchema,

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { bracketSummarySchema } from '../brackets/bracketSummary.ts';
+import { postSchema } from '../content/post.ts';
+import { sponsorSchema } from '../content/sponsor.ts';
 import { gameSettingsSchema } from '../sports/gameSettings.ts';
 import { sportSchema } from '../sports/sport.ts';
 import { standingsRulesSchema } from '../standings/standingsRules.ts';
@@ -35,8 +37,19 @@ export const leagueSchema = leagueSummarySchema.extend({
 });
 export type League = z.infer<typeof leagueSchema>;
 
+const leaguePublishingSchema = z.object({
+  ownContentOnly: z.boolean(),
+  chargesForApp: z.boolean(),
+  paymentDueAt: z.string().nullable().describe('YYYY-MM-DD'),
+  pinnedNewsId: z.string().nullable(),
+  pinnedPost: postSchema.nullable(),
+  sponsors: z.array(sponsorSchema),
+});
+export type LeaguePublishing = z.infer<typeof leaguePublishingSchema>;
+
 export const leagueDetailSchema = leagueSchema
   .extend({
+    ...leaguePublishingSchema.shape,
     seasons: z.array(seasonSchema),
     divisions: z.array(divisionSchema),
     teams: z.array(teamSchema),

@@ -10,7 +10,7 @@ import { VideoTitleBar, type VideoTitleBarProps } from './VideoTitleBar';
 import { VideoUnavailable } from './VideoUnavailable';
 
 interface VideoPosterProps extends Omit<VideoTitleBarProps, 'onClose'> {
-  game: Matchup;
+  game?: Matchup;
   onPlay: () => void;
 }
 

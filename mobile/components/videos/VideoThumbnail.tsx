@@ -15,7 +15,8 @@ const DIMENSIONS = {
 
 interface VideoThumbnailProps {
   videoId: string;
-  game: Matchup;
+  /** Without one, the poster is black. */
+  game?: Matchup;
   size: keyof typeof DIMENSIONS;
   style: StyleProp<ViewStyle>;
 }
@@ -25,14 +26,18 @@ export function VideoThumbnail({ videoId, game, size, style }: VideoThumbnailPro
   const { crestSize, ringWidth, discSize } = DIMENSIONS[size];
   return (
     <View aria-hidden style={[layout.center, styles.frame, style]}>
-      <MatchupBackdrop game={game} slantPercent={10} />
-      <View style={[StyleSheet.absoluteFill, styles.crests, { gap: discSize }]}>
-        {getSportRules(game.sport).sideOrder.map((side) => (
-          <View key={side} style={[styles.ring, { borderWidth: ringWidth }]}>
-            <Crest owner={game[`${side}Team`]} size={crestSize} />
+      {game && (
+        <>
+          <MatchupBackdrop game={game} slantPercent={10} />
+          <View style={[StyleSheet.absoluteFill, styles.crests, { gap: discSize }]}>
+            {getSportRules(game.sport).sideOrder.map((side) => (
+              <View key={side} style={[styles.ring, { borderWidth: ringWidth }]}>
+                <Crest owner={game[`${side}Team`]} size={crestSize} />
+              </View>
+            ))}
           </View>
-        ))}
-      </View>
+        </>
+      )}
       <Image
         source={buildThumbnailUrl(videoId)}
         alt=""
@@ -51,7 +56,7 @@ export function VideoThumbnail({ videoId, game, size, style }: VideoThumbnailPro
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
+  frame: { overflow: 'hidden', backgroundColor: 'black' },
   crests: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
   ring: { borderRadius: RADII.full, borderColor: COLORS_BY_THEME.dark.white },
   disc: { backgroundColor: COLORS_BY_THEME.dark.page },

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { invitationsApi } from '@homestand/domain/api/invitations';
+import { postsApi } from '@homestand/domain/api/posts';
 import { usersApi } from '@homestand/domain/api/users';
 import { videosApi } from '@homestand/domain/api/videos';
 import { startTemporaryBackend } from '../../../dev/backend/startBackend.ts';
@@ -10,6 +11,10 @@ async function createRouteParams(staff, { league, games, players }) {
   const params = { leagueId: league.id, gameId: games[0].id, teamId: players[0].teamId };
   const video = await staff.call(videosApi.addVideo, { params, body: { url: 'https://youtu.be/aaaaaaaaaaa' } });
   const invitation = await staff.call(invitationsApi.createLeagueInvitation, { params });
+  const post = await staff.call(postsApi.createPost, {
+    params,
+    body: { title: 'Title', body: 'See https://example.com', videoUrl: 'aaaaaaaaaaa' },
+  });
   return {
     leagueId: [league.id],
     // One played game and one that is still scheduled.
@@ -17,6 +22,7 @@ async function createRouteParams(staff, { league, games, players }) {
     teamId: [params.teamId],
     playerId: [players[0].id],
     divisionId: [league.divisions[0].id],
+    postId: [post.id],
     gameVideoId: [video.id],
     token: [invitation.token],
   };

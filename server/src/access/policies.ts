@@ -1,6 +1,7 @@
 import { authenticateToken, type Session } from '../auth/tokens.ts';
 import type { ServerContext } from '../context.ts';
 import { createForbiddenError, createUnauthenticatedError } from '../http/errors.ts';
+import { getUser } from '../users/service.ts';
 import { getLeagueScope, listRoles, type LeagueRole, type LeagueScope } from './queries.ts';
 
 export interface AccessRequest {
@@ -53,6 +54,16 @@ export const allowViewers: Policy<{ scope: LeagueScope }> = {
 export const allowSignedIn: Policy<{ session: Session }> = {
   audience: ['signedIn'],
   authorize: async (request, context) => ({ session: await requireSession(request, context) }),
+};
+
+export const allowOperators: Policy<{ session: Session }> = {
+  audience: ['operator'],
+  async authorize(request, context) {
+    const session = await requireSession(request, context);
+    const { isOperator } = await getUser(context, session.userId);
+    if (!isOperator) throw createForbiddenError('Only the people who run Homestand can do this.');
+    return { session };
+  },
 };
 
 export function allowRoles(...allowedRoles: LeagueRole[]): Policy<LeagueGrant> {

@@ -6,6 +6,7 @@ import { FORM_LENGTH } from '@homestand/domain/standings/form';
 import type { Database } from '../database/database.ts';
 import { getGameTimeline } from '../events/timeline.ts';
 import { getLeague } from '../leagues/queries.ts';
+import { listSponsors } from '../sponsors/queries.ts';
 import { getTeamStandings } from '../standings/service.ts';
 import { getBoxScore } from '../statistics/boxScore.ts';
 import { listGameVideos } from '../videos/queries.ts';
@@ -34,8 +35,9 @@ function listEarlierGames(
 export async function getGameDetail(database: Database, gameId: string): Promise<GameDetail> {
   const game = await getGame(database, gameId);
   const { homeTeamId, awayTeamId } = game;
-  const [league, videos, timeline, boxScore, standings, homeGames, awayGames, meetings] = await Promise.all([
+  const [league, sponsors, videos, timeline, boxScore, standings, homeGames, awayGames, meetings] = await Promise.all([
     getLeague(database, game.leagueId, game.seasonId),
+    listSponsors(database, game.leagueId),
     listGameVideos(database, gameId),
     getGameTimeline(database, gameId),
     getBoxScore(database, game),
@@ -47,6 +49,7 @@ export async function getGameDetail(database: Database, gameId: string): Promise
   return {
     ...game,
     league,
+    sponsors,
     videos,
     timeline,
     boxScore,

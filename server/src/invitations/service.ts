@@ -17,6 +17,7 @@ import { getLeague } from '../leagues/queries.ts';
 import { writeLeague } from '../leagues/writeLeague.ts';
 import { getMemberScope, listManagedRoles, requireManagedRole } from '../members/permissions.ts';
 import { upsertMember } from '../members/queries.ts';
+import { enqueuePaymentAlerts } from '../paymentDue/jobs.ts';
 import { publishAccessChange } from '../realtime/publish.ts';
 import { getUser } from '../users/service.ts';
 import {
@@ -114,6 +115,7 @@ export async function acceptInvitation(context: ServerContext, token: string, us
     await upsertMember(transaction, invitation, userId);
     if (invitation.teamId !== null) await followJoinedTeam(transaction, userId, invitation.teamId);
     if (INVITATION_RULES[invitation.role].isSingleUse) await closeInvitation(write, invitation.id, 'used');
+    await enqueuePaymentAlerts(transaction, now, leagueId);
     await publishAccessChange(transaction, userId);
   });
   return getUser(context, userId);

@@ -10,6 +10,7 @@ import { listDivisions } from '../divisions/queries.ts';
 import { createNotFoundError, createValidationError } from '../http/errors.ts';
 import { listLeagueTeams } from '../teams/queries.ts';
 import { listVenues } from '../venues/queries.ts';
+import { getLeaguePublishing } from './publishing.ts';
 import { getLeague, insertLeague, insertSeason, insertStaffMember, listSeasons } from './queries.ts';
 import { mergeLeagueRules } from './rules.ts';
 import { requireValidTimeZone } from './timeZones.ts';
@@ -19,6 +20,7 @@ export async function getLeagueDetail(database: Database, leagueId: string, seas
   if (!seasons.some((season) => season.id === seasonId)) throw createNotFoundError('Season');
   return {
     ...(await getLeague(database, leagueId, seasonId)),
+    ...(await getLeaguePublishing(database, leagueId)),
     seasons,
     divisions: await listDivisions(database, leagueId, seasonId),
     teams: await listLeagueTeams(database, leagueId, seasonId),

@@ -1,0 +1,60 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useRef } from 'react';
+import {
+  DEFAULT_POST_LIMIT,
+  MAX_POST_LIMIT,
+  platformPostsApi,
+  postsApi,
+  type PostList,
+} from '@homestand/domain/api/posts';
+import type { Post } from '@homestand/domain/content/post';
+import { callApi } from '@/services/apiClient';
+import { findCachedPost } from '@/services/posts';
+import { useApiQuery } from './useApiQuery';
+
+const QUERY_META = { isAffectedByGame: (): boolean => false };
+
+interface PostFeed {
+  query: UseQueryResult<PostList>;
+  loadMore: () => void;
+}
+
+/** A league's Content tab, or with a null leagueId the platform-wide posts. */
+export function usePostFeed(leagueId: string | null): PostFeed {
+  const { listPosts } = leagueId === null ? platformPostsApi : postsApi;
+  const input = { params: { leagueId: leagueId ?? '' } };
+  // Outside the query key, so that a longer list replaces the shorter one in the cache.
+  const limitRef = useRef(DEFAULT_POST_LIMIT);
+  const query = useApiQuery(listPosts, input, {
+    queryFn: () => callApi(listPosts, { ...input, query: { limit: limitRef.current } }),
+    meta: QUERY_META,
+  });
+
+  function loadMore(): void {
+    if (!query.data?.hasMore || query.data.posts.length >= MAX_POST_LIMIT) return;
+    limitRef.current = Math.min(query.data.posts.length * 2, MAX_POST_LIMIT);
+    void query.refetch();
+  }
+
+  return { query, loadMore };
+}
+
+export function usePost(leagueId: string, postId: string): UseQueryResult<Post> {
+  return useApiQuery(
+    postsApi.getPost,
+    { params: { leagueId, postId } },
+    { initialData: () => findCachedPost(postId), initialDataUpdatedAt: 0, meta: QUERY_META },
+  );
+}
+
+/** Never a cached copy: saving a form that began from one would revert a newer edit. */
+export function useEditedPost(leagueId: string | null, postId: string): UseQueryResult<Post> {
+  const { getPost } = leagueId === null ? platformPostsApi : postsApi;
+  return useQuery({
+    queryKey: ['editedPost', postId],
+    queryFn: () => callApi(getPost, { params: { leagueId: leagueId ?? '', postId } }),
+    staleTime: 'static',
+    gcTime: 0,
+    meta: { selectStoredData: () => undefined },
+  });
+}
