@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { getDivisionLabel, type LeagueDetail } from '@homestand/domain/leagues/league';
+import { findPastSeasonId, listDivisionOptions, type LeagueDetail } from '@homestand/domain/leagues/league';
 import type { DivisionStandings } from '@homestand/domain/standings/standings';
 import { useMyTeamIds } from '@/store/follows';
 import { useStandings } from './useStandings';
@@ -20,12 +20,12 @@ export interface DivisionSelection {
 /** The division whose table shows: the chosen one, else that of one of the user's teams, else the first. */
 export function useDivisionSelection(league: LeagueDetail, initialDivisionId?: string): DivisionSelection {
   const [chosenDivisionId, selectDivision] = useState(initialDivisionId);
-  const options = league.divisions.map((item) => ({ value: item.id, label: getDivisionLabel(item, league.divisions) }));
+  const options = listDivisionOptions(league);
   const myDivisionIds = useMyTeamIds().map((teamId) => league.teams.find(({ id }) => id === teamId)?.divisionId);
   const [option = options[0]] = [chosenDivisionId, ...myDivisionIds].flatMap((id) =>
     options.filter(({ value }) => value === id),
   );
-  const officialQuery = useStandings(league.id);
+  const officialQuery = useStandings(league.id, { seasonId: findPastSeasonId(league) });
   const officialDivision = officialQuery.data?.divisions.find(({ divisionId }) => divisionId === option?.value);
   return { options, option, selectDivision, officialQuery, officialDivision };
 }

@@ -4,7 +4,7 @@ import { callApi } from '@/services/apiClient';
 import { useCurrentUser, useSession } from '@/store/session';
 import { useApiQuery } from './useApiQuery';
 
-async function refreshCurrentUser(): Promise<User> {
+export async function refreshCurrentUser(): Promise<User> {
   const user = await callApi(usersApi.getCurrentUser, {});
   if (useSession.getState().user?.id === user.id) useSession.setState({ user });
   return user;

@@ -1,3 +1,4 @@
+import type { EndpointInput } from '@homestand/domain/api/endpoint';
 import { gamesApi } from '@homestand/domain/api/games';
 import type { Game } from '@homestand/domain/games/game';
 import { mergeGames, selectNearestGames } from '@homestand/domain/games/gameLists';
@@ -13,16 +14,21 @@ export interface LeagueGames {
   updatedAt: string | null;
 }
 
-function getCachedGames(leagueId: string): LeagueGames | undefined {
-  return queryClient.getQueryData(getQueryKey(gamesApi.listLeagueGames, { params: { leagueId } }));
+export function getGamesInput(leagueId: string, seasonId?: string): EndpointInput<typeof gamesApi.listLeagueGames> {
+  return { params: { leagueId }, query: seasonId ? { seasonId } : undefined };
 }
 
-/** Downloads the current season once, and afterwards only what changed. */
+function getCachedGames(leagueId: string, seasonId?: string): LeagueGames | undefined {
+  return queryClient.getQueryData(getQueryKey(gamesApi.listLeagueGames, getGamesInput(leagueId, seasonId)));
+}
+
+/** Downloads a season (default: the current one) once, and afterwards only what changed. */
 export async function fetchLeagueGames(
   leagueId: string,
-  since = getCachedGames(leagueId)?.updatedAt ?? null,
+  requestedSeasonId?: string,
+  since = getCachedGames(leagueId, requestedSeasonId)?.updatedAt ?? null,
 ): Promise<LeagueGames> {
-  const input = { params: { leagueId }, query: { since: since ?? undefined } };
+  const input = { params: { leagueId }, query: { seasonId: requestedSeasonId, since: since ?? undefined } };
   const { games, deletedIds, seasonId, updatedAt, nextCursor } = await callApi(gamesApi.listLeagueGames, input);
   for (let cursor = nextCursor; cursor !== null;) {
     const page = await callApi(gamesApi.listLeagueGames, { ...input, query: { ...input.query, seasonId, cursor } });
@@ -31,9 +37,11 @@ export async function fetchLeagueGames(
   }
 
   // Read after the requests, because socket messages may have patched the cache meanwhile.
-  const cached = getCachedGames(leagueId);
+  const cached = getCachedGames(leagueId, requestedSeasonId);
   if (cached?.seasonId !== seasonId)
-    return since ? fetchLeagueGames(leagueId, null) : { games: mergeGames([], games), seasonId, updatedAt };
+    return since
+      ? fetchLeagueGames(leagueId, requestedSeasonId, null)
+      : { games: mergeGames([], games), seasonId, updatedAt };
   const knownGames = since ? cached.games : cached.games.filter((game) => game.updatedAt > updatedAt);
   return { games: mergeGames(knownGames, games, deletedIds), seasonId, updatedAt };
 }

@@ -37,7 +37,10 @@ export const leaguesApi = {
     method: 'GET',
     path: '/leagues/:leagueId',
     summary: 'Get a league with its teams, its venues and the divisions of one season (default: the current one).',
-    query: z.object({ seasonId: idSchema.optional() }),
+    query: z.object({
+      seasonId: idSchema.optional(),
+      divisionId: idSchema.optional().describe("Selects this division's season"),
+    }),
     response: leagueDetailSchema,
   }),
   createDivision: defineEndpoint({

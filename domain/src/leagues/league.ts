@@ -75,3 +75,13 @@ export function listDivisionOptions({
 }: Pick<LeagueDetail, 'divisions'>): { value: string; label: string }[] {
   return divisions.map((division) => ({ value: division.id, label: getDivisionLabel(division, divisions) }));
 }
+
+/** The divisions that a team can be entered into, and null for none. */
+export function listEntryOptions(league: Pick<LeagueDetail, 'divisions'>): { value: string | null; label: string }[] {
+  return [...listDivisionOptions(league), { value: null, label: 'Not playing' }];
+}
+
+/** The season that `divisions` belong to, unless it is the current one. */
+export function findPastSeasonId({ divisions, currentSeasonId }: LeagueDetail): string | undefined {
+  return divisions.find(({ seasonId }) => seasonId !== currentSeasonId)?.seasonId;
+}

@@ -9,6 +9,7 @@ import { changeTheme, signOut } from '@/services/session';
 import { closeAccountSheet, useAccountSheet } from '@/store/accountSheet';
 import { usePreferences } from '@/store/preferences';
 import { useCurrentUser } from '@/store/session';
+import { MyLeagues } from './MyLeagues';
 import { ProfileRow } from './ProfileRow';
 import { SignInForm } from './SignInForm';
 
@@ -28,6 +29,7 @@ function AccountSettings(): ReactNode {
       <Field label="Theme">
         <PillSwitch label="Theme" options={THEME_OPTIONS} value={theme} onChange={changeTheme} />
       </Field>
+      <MyLeagues />
       <FollowSettings />
       {user && <Button variant="outlined" icon="log-out-outline" label="Sign out" onPress={() => void signOut()} />}
     </>

@@ -1,9 +1,14 @@
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatVenueTime, getVenueDate } from '@homestand/domain/common/venueTime';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { usePlatform } from '@/contexts/platform';
 import { useNowMs } from '@/hooks/useNowMs';
 import type { DateTimePickerProps } from '@/platform/DateTimePickerProps';
+import { ChipGroup } from './ChipsField';
 import type { FieldProps } from './Field';
 import { PickerField } from './SelectField';
 
@@ -15,20 +20,38 @@ interface WallClockFieldProps extends FieldProps {
   onChange: (value: string) => void;
 }
 
-type DateTimeFieldProps = FieldProps &
-  Pick<DateTimePickerProps, 'mode' | 'value' | 'onChange'> & { valueLabel: string | undefined };
+type Mode = DateTimePickerProps['mode'];
+type WallClockPickerProps = Pick<WallClockFieldProps, 'value' | 'onChange'> &
+  Omit<DateTimePickerProps, 'value' | 'onChange'>;
 
-function DateTimeField({ mode, value, onChange, ...field }: DateTimeFieldProps): ReactNode {
+function formatValue(mode: Mode, value: string): string {
+  return mode === 'date' ? dayjs(value).format('ddd D MMM YYYY') : value;
+}
+
+function WallClockPicker({ value, onChange, ...picker }: WallClockPickerProps): ReactNode {
   const { DateTimePicker } = usePlatform();
+  const today = dayjs(useNowMs()).format('YYYY-MM-DD');
+  const isDate = picker.mode === 'date';
+  return (
+    <DateTimePicker
+      {...picker}
+      value={new Date(isDate ? `${value ?? today}T12:00:00Z` : `2000-01-01T${value ?? DEFAULT_TIME}:00Z`)}
+      onChange={(date) => onChange(isDate ? getVenueDate(date.getTime(), 0) : formatVenueTime(date.toISOString(), 0))}
+    />
+  );
+}
+
+function DateTimeField({ mode, value, onChange, ...field }: WallClockFieldProps & { mode: Mode }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <PickerField
         {...field}
+        valueLabel={value === null ? undefined : formatValue(mode, value)}
         icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
         onPress={() => setIsOpen(true)}
       />
-      <DateTimePicker
+      <WallClockPicker
         mode={mode}
         title={field.label}
         value={value}
@@ -41,28 +64,52 @@ function DateTimeField({ mode, value, onChange, ...field }: DateTimeFieldProps):
 }
 
 /** The value is YYYY-MM-DD. */
-export function DateField({ value, onChange, ...field }: WallClockFieldProps): ReactNode {
-  const today = dayjs(useNowMs()).format('YYYY-MM-DD');
-  return (
-    <DateTimeField
-      {...field}
-      mode="date"
-      valueLabel={value === null ? undefined : dayjs(value).format('ddd D MMM YYYY')}
-      value={new Date(`${value ?? today}T12:00:00Z`)}
-      onChange={(date) => onChange(getVenueDate(date.getTime(), 0))}
-    />
-  );
+export function DateField(props: WallClockFieldProps): ReactNode {
+  return <DateTimeField {...props} mode="date" />;
 }
 
 /** The value is HH:mm. */
-export function TimeField({ value, onChange, ...field }: WallClockFieldProps): ReactNode {
+export function TimeField(props: WallClockFieldProps): ReactNode {
+  return <DateTimeField {...props} mode="time" />;
+}
+
+interface DateTimeListFieldProps extends FieldProps {
+  mode: Mode;
+  value: string[];
+  onChange: (values: string[]) => void;
+}
+
+/** A sorted set of dates or of times. */
+export function DateTimeListField({ mode, value: values, onChange, ...field }: DateTimeListFieldProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
   return (
-    <DateTimeField
-      {...field}
-      mode="time"
-      valueLabel={value ?? undefined}
-      value={new Date(`2000-01-01T${value ?? DEFAULT_TIME}:00Z`)}
-      onChange={(date) => onChange(formatVenueTime(date.toISOString(), 0))}
-    />
+    <ChipGroup {...field}>
+      {values.map((value) => (
+        <Chip
+          key={value}
+          icon="close"
+          label={formatValue(mode, value)}
+          aria-label={`Remove ${formatValue(mode, value)}`}
+          onPress={() => onChange(values.filter((other) => other !== value))}
+        />
+      ))}
+      <Button
+        variant="text"
+        icon="add"
+        label={`Add a ${mode}`}
+        onPress={() => setIsOpen(true)}
+        style={styles.addButton}
+      />
+      <WallClockPicker
+        mode={mode}
+        title={field.label}
+        value={values.at(-1) ?? null}
+        onChange={(value) => onChange([...new Set([...values, value])].sort())}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
+    </ChipGroup>
   );
 }
+
+const styles = StyleSheet.create({ addButton: { minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.tight } });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { isLeagueStaff } from '@homestand/domain/users/user';
+import { PastSeasonsChip } from '@/components/seasons/PastSeasonsChip';
 import { Chip } from '@/components/ui/Chip';
 import { HorizontalRow } from '@/components/ui/HorizontalRow';
 import { openLeaders } from '@/services/leaders';
@@ -14,6 +15,7 @@ export function GamesShortcuts({ league }: { league: LeagueDetail }): ReactNode 
     <HorizontalRow>
       {isStaff && <Chip icon="settings-outline" label="Manage" onPress={() => openManagePage(league.id)} />}
       <Chip icon="stats-chart-outline" label="Leaders" onPress={() => openLeaders(league.id)} />
+      <PastSeasonsChip league={league} />
       <Chip icon="search-outline" label="Leagues" onPress={() => router.push('/leagues')} />
     </HorizontalRow>
   );

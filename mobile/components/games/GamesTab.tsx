@@ -2,10 +2,9 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { involvesAnyTeam } from '@homestand/domain/following/agenda';
 import { isGameInDivision } from '@homestand/domain/games/gameLists';
-import { getDivisionLabel, type LeagueDetail } from '@homestand/domain/leagues/league';
+import { listDivisionOptions, type LeagueDetail } from '@homestand/domain/leagues/league';
 import { FollowedTeamsRow } from '@/components/following/FollowedTeamsRow';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SectionHeading } from '@/components/ui/Section';
@@ -18,18 +17,25 @@ import { useMyTeamIds } from '@/store/follows';
 import { GameCard, GameCardSkeletons } from './GameCard';
 import { GamesShortcuts } from './GamesShortcuts';
 import { MatchdayNavigator } from './MatchdayNavigator';
+import { NoGames } from './NoGames';
 
 const ALL_DIVISIONS = { value: 'all', label: 'All' };
 const MY_TEAMS = { value: 'myTeams', label: 'My teams' };
 
-export function GamesTab({ league }: { league: LeagueDetail }): ReactNode {
-  const query = useLeagueGames(league.id);
+interface SeasonGamesProps {
+  /** With the divisions of the season shown. */
+  league: LeagueDetail;
+  /** Set for a past season. */
+  seasonId?: string;
+  /** Scrolls with the list, above its filters. */
+  children?: ReactNode;
+}
+
+export function SeasonGames({ league, seasonId, children }: SeasonGamesProps): ReactNode {
+  const query = useLeagueGames(league.id, seasonId);
   const myTeamIds = useMyTeamIds();
   const [pickedFilter, setPickedFilter] = useState(ALL_DIVISIONS.value);
-  const divisionOptions = league.divisions.map((division) => ({
-    value: division.id,
-    label: getDivisionLabel(division, league.divisions),
-  }));
+  const divisionOptions = listDivisionOptions(league);
   const hasSeveralDivisions = divisionOptions.length > 1;
   const filterOptions = [
     ALL_DIVISIONS,
@@ -74,9 +80,7 @@ export function GamesTab({ league }: { league: LeagueDetail }): ReactNode {
       renderItem={renderItem}
       ListHeaderComponent={
         <View style={layout.tightStack}>
-          <LeagueTitle league={league} />
-          <FollowedTeamsRow />
-          <GamesShortcuts league={league} />
+          {children}
           {filterOptions.length > 1 && (
             <SelectorStrip label="Division" options={filterOptions} value={filter} onChange={setPickedFilter} />
           )}
@@ -86,17 +90,21 @@ export function GamesTab({ league }: { league: LeagueDetail }): ReactNode {
       ListEmptyComponent={
         <View style={styles.item}>
           <QueryBoundary query={query} skeleton={<GameCardSkeletons />}>
-            {() => (
-              <EmptyState
-                icon="calendar-outline"
-                title="No games scheduled"
-                message="Games appear here as soon as the league publishes them."
-              />
-            )}
+            {() => <NoGames league={league} isPastSeason={seasonId !== undefined} />}
           </QueryBoundary>
         </View>
       }
     />
+  );
+}
+
+export function GamesTab({ league }: { league: LeagueDetail }): ReactNode {
+  return (
+    <SeasonGames league={league}>
+      <LeagueTitle league={league} />
+      <FollowedTeamsRow />
+      <GamesShortcuts league={league} />
+    </SeasonGames>
   );
 }
 

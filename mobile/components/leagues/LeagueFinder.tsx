@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LEAGUE_SEARCH_LIMIT, leaguesApi } from '@homestand/domain/api/leagues';
@@ -6,6 +7,7 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import { SPORTS, type Sport } from '@homestand/domain/sports/sport';
 import { SearchField } from '@/components/forms/SearchField';
 import { Crest } from '@/components/teams/Crest';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenList } from '@/components/ui/Lists';
@@ -68,7 +70,14 @@ export function LeagueFinder({ initialSport }: { initialSport: Sport | undefined
             ListFooterComponent={
               leagues.length === LEAGUE_SEARCH_LIMIT ? (
                 <Notice message="There are more leagues. Search by name to find yours." />
-              ) : null
+              ) : (
+                <Button
+                  variant={leagues.length === 0 ? 'outlined' : 'text'}
+                  icon="add"
+                  label="Create a league"
+                  onPress={() => router.push({ pathname: '/new-league', params: { sport } })}
+                />
+              )
             }
           />
         )}

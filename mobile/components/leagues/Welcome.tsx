@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { ScreenScrollView } from '@/components/ui/Lists';
 import { Text } from '@/components/ui/Text';
 import { Wordmark } from '@/components/ui/Wordmark';
-import { SPACING } from '@/constants/theme';
+import { layout, SPACING } from '@/constants/theme';
 
 export function Welcome(): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.gutter;
@@ -25,13 +25,22 @@ export function Welcome(): ReactNode {
         <Text color="secondary">Live scores, standings and schedules for your league.</Text>
       </View>
       <SportPicker onSelect={(sport) => router.push(`/leagues?sport=${sport}`)} />
-      <Button icon="search" label="Search all leagues" onPress={() => router.push('/leagues')} />
+      <View style={layout.row}>
+        <Button label="Search all leagues" onPress={() => router.push('/leagues')} style={styles.button} />
+        <Button
+          variant="outlined"
+          label="Create a league"
+          onPress={() => router.push('/new-league')}
+          style={styles.button}
+        />
+      </View>
     </ScreenScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.gutter },
+  button: { flexGrow: 1, flexShrink: 1 },
   titleRow: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -13,12 +13,14 @@ import { useLeague } from '@/hooks/useLeague';
 import { useRefresh } from '@/hooks/useRefresh';
 import { AttentionSection } from './AttentionSection';
 import { listManageAreas } from './manageAreas';
+import { SetupChecklist } from './SetupChecklist';
 
 export function ManageHome({ league }: { league: LeagueDetail }): ReactNode {
   const season = league.seasons.find(({ id }) => id === league.currentSeasonId);
   return (
     <ScreenScrollView refresh={useRefresh(useLeague(league.id))}>
       <OwnerCard owner={league} subtitle={joinDetails([getSportRules(league.sport).name, season?.name])} />
+      <SetupChecklist league={league} />
       <AttentionSection league={league} />
       {[...groupBy(listManageAreas(league), (area) => area.section)].map(([section, areas]) => (
         <Section key={section} title={section}>

@@ -1,4 +1,6 @@
+import { formatCount } from '@homestand/domain/common/text';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import type { IconName } from '@/components/ui/Icon';
 
 export interface ManageArea {
@@ -12,7 +14,36 @@ export interface ManageArea {
 
 /** The rows of the management home. Sections appear in the order of their first row. */
 export function listManageAreas(league: LeagueDetail): ManageArea[] {
+  const { terms } = getSportRules(league.sport);
   return [
+    {
+      section: 'Competition',
+      icon: 'calendar-outline',
+      title: 'Schedule',
+      subtitle: `Generate, add, move or postpone ${terms.games}`,
+      path: 'manage/schedule',
+    },
+    {
+      section: 'Competition',
+      icon: 'shirt-outline',
+      title: 'Teams',
+      subtitle: formatCount(league.teams.length, 'team'),
+      path: 'manage/teams',
+    },
+    {
+      section: 'Competition',
+      icon: 'layers-outline',
+      title: 'Divisions',
+      subtitle: formatCount(league.divisions.length, 'division'),
+      path: 'manage/divisions',
+    },
+    {
+      section: 'Competition',
+      icon: 'location-outline',
+      title: 'Venues',
+      subtitle: formatCount(league.venues.length, 'venue'),
+      path: 'manage/venues',
+    },
     {
       section: 'Competition',
       icon: 'podium-outline',
@@ -31,7 +62,7 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       section: 'People',
       icon: 'people-outline',
       title: 'Staff and captains',
-      subtitle: `Invite people to help run ${league.name}`,
+      subtitle: 'Invite people with a link, or remove them',
       path: 'members',
     },
     {
@@ -54,6 +85,27 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       title: 'Export',
       subtitle: 'Save or share games, standings and rosters',
       path: 'export',
+    },
+    {
+      section: 'People',
+      icon: 'swap-horizontal',
+      title: `Transfer a ${terms.player}`,
+      subtitle: 'From one team to another',
+      path: 'manage/transfer',
+    },
+    {
+      section: 'League',
+      icon: 'flag-outline',
+      title: 'Seasons',
+      subtitle: 'Start the next one, with promotion and relegation',
+      path: 'manage/seasons',
+    },
+    {
+      section: 'League',
+      icon: 'settings-outline',
+      title: 'League details',
+      subtitle: 'Name, logo, sport and time zone',
+      path: 'manage/details',
     },
   ];
 }

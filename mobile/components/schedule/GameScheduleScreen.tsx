@@ -1,27 +1,22 @@
 import type { ReactNode } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { Controller, FormProvider, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { capitalizeText } from '@homestand/domain/common/text';
 import type { Game } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
-import { getSportRules } from '@homestand/domain/sports/registry';
 import { isLeagueStaff } from '@homestand/domain/users/user';
-import { DateField, TimeField } from '@/components/forms/DateTimeFields';
 import { FormBody } from '@/components/forms/FormBody';
-import { SelectField } from '@/components/forms/SelectField';
-import { NumberField } from '@/components/forms/TextField';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { AccessBoundary } from '@/components/ui/AccessBoundary';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Text } from '@/components/ui/Text';
-import { layout } from '@/constants/theme';
 import { useGame } from '@/hooks/useGame';
 import { useGameScheduleForm } from '@/hooks/useGameScheduleForm';
 import { useLeague } from '@/hooks/useLeague';
 import { useStartLabels } from '@/hooks/useStartLabels';
+import { GameTimeFields } from './GameTimeFields';
 
 const DATE_OPTIONS = [
   { value: false, label: 'No date yet' },
@@ -39,10 +34,6 @@ function GameScheduleForm({ game, league, isPostponing }: GameScheduleFormProps)
   const { control } = form;
   const hasDate = useWatch({ control, name: 'hasDate' });
   const start = useStartLabels(game);
-  const venueOptions = [
-    ...league.venues.map((venue) => ({ value: venue.id, label: venue.name, subtitle: venue.note })),
-    { value: null, label: 'No venue' },
-  ];
   return (
     <FormBody form={form} submitLabel={isPostponing ? 'Postpone' : 'Save changes'}>
       <View>
@@ -59,46 +50,9 @@ function GameScheduleForm({ game, league, isPostponing }: GameScheduleFormProps)
         />
       )}
       {hasDate ? (
-        <View style={layout.stack}>
-          <Controller
-            control={control}
-            name="date"
-            render={({ field: { value, onChange }, fieldState }) => (
-              <DateField label="Date" value={value} onChange={onChange} error={fieldState.error?.message} />
-            )}
-          />
-          <Controller
-            control={control}
-            name="time"
-            render={({ field: { value, onChange }, fieldState }) => (
-              <TimeField
-                label="Start time"
-                hint={`At the venue (${league.timeZone.replaceAll('_', ' ')})`}
-                value={value}
-                onChange={onChange}
-                error={fieldState.error?.message}
-              />
-            )}
-          />
-          <Controller
-            control={control}
-            name="venueId"
-            render={({ field: { value, onChange }, fieldState }) => (
-              <SelectField
-                label="Venue"
-                options={venueOptions}
-                value={value}
-                onChange={onChange}
-                error={fieldState.error?.message}
-              />
-            )}
-          />
-          <NumberField
-            control={control}
-            name="matchday"
-            label={capitalizeText(getSportRules(game.sport).terms.matchday)}
-          />
-        </View>
+        <FormProvider {...form}>
+          <GameTimeFields league={league} />
+        </FormProvider>
       ) : (
         <Text color="secondary">It shows as postponed, and keeps its link, until you set a new date.</Text>
       )}

@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
-import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { joinDetails } from '@homestand/domain/common/text';
+import { findPastSeasonId, type LeagueDetail } from '@homestand/domain/leagues/league';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { ShareButton } from '@/components/sharing/ShareButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useDefaultLeague } from '@/hooks/useDefaultLeague';
 import { useDivisionSelection } from '@/hooks/useDivisionSelection';
-import { useLeague } from '@/hooks/useLeague';
+import { useDivisionLeague } from '@/hooks/useLeague';
 import { LeagueStandings } from './StandingsTab';
 
 function LoadedScreen({ league, divisionId }: { league: LeagueDetail; divisionId?: string }): ReactNode {
   const selection = useDivisionSelection(league, divisionId);
   const division = selection.officialDivision;
+  const pastSeason = league.seasons.find(({ id }) => id === findPastSeasonId(league));
   useDefaultLeague(league.id);
   const shareButton = division && <ShareButton subject={{ type: 'standings', league, division }} />;
   return (
-    <Screen header={<Header title={league.name} actions={shareButton} />}>
+    <Screen header={<Header title={joinDetails([pastSeason?.name, league.name])} actions={shareButton} />}>
       <LeagueStandings league={league} selection={selection} />
     </Screen>
   );
@@ -23,7 +25,7 @@ function LoadedScreen({ league, divisionId }: { league: LeagueDetail; divisionId
 
 /** A shared table. It opens above the tabs, so the league that they show stays chosen. */
 export function LinkedStandingsScreen({ leagueId, divisionId }: { leagueId: string; divisionId?: string }): ReactNode {
-  const query = useLeague(leagueId);
+  const query = useDivisionLeague(leagueId, divisionId);
   if (query.data) return <LoadedScreen league={query.data} divisionId={divisionId} />;
   return (
     <Screen header={<Header title="Standings" />}>

@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@homestand/domain/common/text';
-import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { findPastSeasonId, type LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { StandingsView } from '@homestand/domain/standings/standings';
 import { isLeagueStaff } from '@homestand/domain/users/user';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
+import { PastSeasonsChip } from '@/components/seasons/PastSeasonsChip';
 import { ShareButton } from '@/components/sharing/ShareButton';
 import { BowlingNight } from '@/components/statistics/BowlingNight';
 import { Chip } from '@/components/ui/Chip';
@@ -47,14 +48,15 @@ interface LeagueStandingsProps {
 export function LeagueStandings({ league, selection, title }: LeagueStandingsProps): ReactNode {
   const { options, option, selectDivision, officialQuery, officialDivision } = selection;
   const { terms, statistics } = getSportRules(league.sport);
-  const isStaff = isLeagueStaff(useCurrentUser(), league.id);
+  const seasonId = findPastSeasonId(league);
+  const canEditTable = isLeagueStaff(useCurrentUser(), league.id) && !seasonId;
   const [chosenView, setChosenView] = useState<TableMode>('overall');
 
   const isSelected = ({ divisionId }: { divisionId: string }): boolean => divisionId === option?.value;
 
   const liveGameCount = officialDivision?.liveGameIds.length ?? 0;
   const view = chosenView === 'live' && liveGameCount === 0 ? 'overall' : chosenView;
-  const query = useStandings(league.id, { view: view === 'form' ? 'overall' : view });
+  const query = useStandings(league.id, { seasonId, view: view === 'form' ? 'overall' : view });
 
   return (
     <ScreenScrollView refresh={useRefresh(officialQuery)} contentContainerStyle={styles.content}>
@@ -64,16 +66,22 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
           <Chip
             icon="stats-chart-outline"
             label="Leaders"
-            onPress={() => openLeaders(league.id, { divisionId: option?.value })}
+            onPress={() => openLeaders(league.id, { seasonId, divisionId: option?.value })}
           />
           {officialDivision?.rows.some((row) => row.gamesPlayed > 0) && (
             <Chip
               icon="analytics-outline"
               label="Season so far"
-              onPress={() => router.push(`/league/${league.id}/table-history/${officialDivision.divisionId}`)}
+              onPress={() =>
+                router.push({
+                  pathname: `/league/${league.id}/table-history/${officialDivision.divisionId}`,
+                  params: { seasonId },
+                })
+              }
             />
           )}
-          {isStaff && (
+          {!seasonId && <PastSeasonsChip league={league} />}
+          {canEditTable && (
             <Chip
               icon="options-outline"
               label="Table settings"
@@ -117,7 +125,7 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
                 title={options.length === 1 ? option.label : undefined}
                 isFormView={view === 'form'}
                 isPlaceholder={query.isPlaceholderData}
-                canSettleTies={isStaff && view === 'overall'}
+                canSettleTies={canEditTable && view === 'overall'}
               />
             ) : (
               <EmptyState

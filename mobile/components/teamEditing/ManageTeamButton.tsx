@@ -19,6 +19,17 @@ const TASKS = [
   { path: 'members', icon: 'people-outline', title: 'Captains and members', subtitle: 'Invite people with a link' },
 ] as const;
 
+/** onOpen receives a path relative to /team/:teamId/. */
+export function TeamTaskRows({ onOpen }: { onOpen: (path: string) => void }): ReactNode {
+  return (
+    <SeparatedRows>
+      {TASKS.map(({ path, ...row }) => (
+        <ListRow key={path} {...row} onPress={() => onOpen(path)} />
+      ))}
+    </SeparatedRows>
+  );
+}
+
 /** The team header's button for staff and captains. A team member gets the member list only. */
 export function ManageTeamButton({ team }: { team: Team }): ReactNode {
   const user = useCurrentUser();
@@ -40,11 +51,7 @@ export function ManageTeamButton({ team }: { team: Team }): ReactNode {
     <>
       <IconButton icon="create-outline" label="Edit team" color="white" onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Edit team" subtitle={team.name}>
-        <SeparatedRows>
-          {TASKS.map(({ path, ...row }) => (
-            <ListRow key={path} {...row} onPress={() => openTask(path)} />
-          ))}
-        </SeparatedRows>
+        <TeamTaskRows onOpen={openTask} />
       </Sheet>
     </>
   );

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { normalizeSearchText } from '@homestand/domain/common/text';
 import type { Division } from '@homestand/domain/leagues/league';
+import type { LeagueScope } from '../access/queries.ts';
 import type { Database } from '../database/database.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 
@@ -15,6 +16,16 @@ export function listDivisions(database: Database, leagueId: string, seasonId: st
 export function findDivision(database: Database, leagueId: string, divisionId: string): Promise<Division | undefined> {
   return database.queryOptionalRow(sql`
     SELECT ${DIVISION_COLUMNS} FROM divisions WHERE league_id = ${leagueId} AND id = ${divisionId}`);
+}
+
+/** The season that a request names, else its division's, else the current one. A shared link outlives its season. */
+export async function resolveSeasonId(
+  database: Database,
+  { leagueId, currentSeasonId }: Pick<LeagueScope, 'leagueId' | 'currentSeasonId'>,
+  { seasonId, divisionId }: { seasonId?: string; divisionId?: string },
+): Promise<string> {
+  if (seasonId || !divisionId) return seasonId ?? currentSeasonId;
+  return (await findDivision(database, leagueId, divisionId))?.seasonId ?? currentSeasonId;
 }
 
 export function insertDivision(

@@ -1,6 +1,6 @@
 import { leaguesApi } from '@homestand/domain/api/leagues';
 import { allowAnyone, allowRoles, allowSignedIn } from '../access/policies.ts';
-import { insertDivision } from '../divisions/queries.ts';
+import { insertDivision, resolveSeasonId } from '../divisions/queries.ts';
 import { defineCachedRoute, defineRoute, type Route } from '../http/route.ts';
 import { insertVenue } from '../venues/queries.ts';
 import { searchLeagues } from './queries.ts';
@@ -14,8 +14,8 @@ export const leagueRoutes: Route[] = [
   defineRoute(leaguesApi.createLeague, allowSignedIn, ({ session, body }, context) =>
     createLeague(context, session.userId, body),
   ),
-  defineCachedRoute(leaguesApi.getLeague, ({ scope, query }, { database }) =>
-    getLeagueDetail(database, scope.leagueId, query.seasonId ?? scope.currentSeasonId),
+  defineCachedRoute(leaguesApi.getLeague, async ({ scope, query }, { database }) =>
+    getLeagueDetail(database, scope.leagueId, await resolveSeasonId(database, scope, query)),
   ),
   defineRoute(leaguesApi.createDivision, allowRoles('staff'), ({ scope, body }, context) =>
     writeLeague(context, scope.leagueId, (write) => insertDivision(write, body)),

@@ -10,6 +10,7 @@ import { describeRankingOrder } from '@homestand/domain/standings/labels';
 import type { DivisionStandings } from '@homestand/domain/standings/standings';
 import { ZONE_COLORS } from '@homestand/domain/standings/zoneColors';
 import { findZone, formatRankSpan } from '@homestand/domain/standings/zones';
+import { resolveSeasonId } from '../divisions/queries.ts';
 import { getLeagueDetail } from '../leagues/service.ts';
 import { PREVIEW_ROW_COUNT } from '../previews/preview.ts';
 import { getLeagueStandings } from '../standings/service.ts';
@@ -42,9 +43,10 @@ function renderDivision(league: League, division: DivisionStandings): SafeHtml {
 export const standingsPageRoutes = defineLeaguePage(
   pagesApi.getStandingsPage,
   async ({ query, scope }, { database }) => {
+    const seasonId = await resolveSeasonId(database, scope, query);
     const [league, { divisions }] = await Promise.all([
-      getLeagueDetail(database, scope.leagueId, scope.currentSeasonId),
-      getLeagueStandings(database, scope),
+      getLeagueDetail(database, scope.leagueId, seasonId),
+      getLeagueStandings(database, scope, { seasonId }),
     ]);
     const division = divisions.find(({ divisionId }) => divisionId === query.divisionId) ?? divisions[0];
     const rows = division?.rows ?? [];
@@ -62,16 +64,14 @@ export const standingsPageRoutes = defineLeaguePage(
           owner: league,
           overline: 'Standings',
           title: divisionLabel ?? league.name,
-          rows: rows
-            .slice(0, PREVIEW_ROW_COUNT)
-            .map((row) => ({
-              rank: row.rank,
-              team: row.team,
-              name: row.teamName,
-              detail: row.record,
-              value: column ? formatColumnValue(column.key, row) : '',
-              unit: column?.heading,
-            })),
+          rows: rows.slice(0, PREVIEW_ROW_COUNT).map((row) => ({
+            rank: row.rank,
+            team: row.team,
+            name: row.teamName,
+            detail: row.record,
+            value: column ? formatColumnValue(column.key, row) : '',
+            unit: column?.heading,
+          })),
         },
       },
       refreshSeconds: REFRESH_SECONDS,

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { LeagueStaffScreen } from '@/components/leagues/LeagueStaffScreen';
+import { AddTeamsForm } from '@/components/leagueSetup/AddTeamsForm';
+
+export default function AddTeamsRoute(): ReactNode {
+  return <LeagueStaffScreen title="Add teams">{(league) => <AddTeamsForm league={league} />}</LeagueStaffScreen>;
+}

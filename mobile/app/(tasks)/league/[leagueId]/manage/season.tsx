@@ -1,0 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { LeagueStaffScreen } from '@/components/leagues/LeagueStaffScreen';
+import { SeasonForm } from '@/components/seasons/SeasonForm';
+
+export default function SeasonRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return (
+    <LeagueStaffScreen title="Season">{(league) => <SeasonForm league={league} seasonId={id} />}</LeagueStaffScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ComponentType, ReactNode } from 'react';
+import { capitalizeText } from '@homestand/domain/common/text';
+import { StepProgress } from '@/components/forms/StepProgress';
+import { LeagueStaffScreen } from '@/components/leagues/LeagueStaffScreen';
+import { ScheduleGenerator } from '@/components/schedule/ScheduleGenerator';
+import { AddTeamsForm } from './AddTeamsForm';
+import { DivisionsForm } from './DivisionsForm';
+import {
+  CREATION_STEP_COUNT,
+  openSetupStep,
+  SETUP_STEP_COUNT,
+  SETUP_STEPS,
+  type SetupFormProps,
+  type SetupStep,
+} from './setupSteps';
+import { VenuesForm } from './VenuesForm';
+
+const FORMS_BY_STEP: Record<SetupStep, ComponentType<SetupFormProps>> = {
+  divisions: DivisionsForm,
+  teams: AddTeamsForm,
+  venues: VenuesForm,
+  schedule: ScheduleGenerator,
+};
+
+export function SetupScreen({ stepName }: { stepName?: string }): ReactNode {
+  const step = SETUP_STEPS.find((name) => name === stepName) ?? 'divisions';
+  const stepIndex = SETUP_STEPS.indexOf(step);
+  const nextStep = SETUP_STEPS[stepIndex + 1];
+  const Form = FORMS_BY_STEP[step];
+  return (
+    <LeagueStaffScreen title={capitalizeText(step)}>
+      {(league) => (
+        <>
+          <StepProgress stepIndex={CREATION_STEP_COUNT + stepIndex} stepCount={SETUP_STEP_COUNT} />
+          <Form league={league} onContinue={nextStep && (() => openSetupStep(league.id, nextStep))} />
+        </>
+      )}
+    </LeagueStaffScreen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { openManagePage } from '@/services/management';
+
+/** The steps that follow the league's creation, in order. */
+export const SETUP_STEPS = ['divisions', 'teams', 'venues', 'schedule'] as const;
+export type SetupStep = (typeof SETUP_STEPS)[number];
+
+/** Sport, then name, logo and time zone. */
+export const CREATION_STEP_COUNT = 2;
+export const SETUP_STEP_COUNT = CREATION_STEP_COUNT + SETUP_STEPS.length;
+
+export interface SetupFormProps {
+  league: LeagueDetail;
+  /** Set during guided set-up. Without it, a saved form goes back. */
+  onContinue?: () => void;
+}
+
+export function openSetupStep(leagueId: string, step: SetupStep): void {
+  openManagePage(leagueId, `setup?step=${step}`);
+}
+
+/** For a season without games. Venues are optional, so they are asked for only in a league that has none. */
+export function findOpenStep({ divisions, teams, venues }: LeagueDetail): SetupStep {
+  if (divisions.length === 0) return 'divisions';
+  if (teams.filter(({ divisionId }) => divisionId !== null).length < 2) return 'teams';
+  return venues.length === 0 ? 'venues' : 'schedule';
+}

@@ -1,0 +1,54 @@
+import type { Dayjs } from 'dayjs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '@homestand/domain/common/text';
+import type { Game } from '@homestand/domain/games/game';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { findDivisionLabel } from '@homestand/domain/links/linkTexts';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { Crest } from '@/components/teams/Crest';
+import { TeamName } from '@/components/teams/TeamName';
+import { Text } from '@/components/ui/Text';
+import { layout, SPACING } from '@/constants/theme';
+
+interface FixtureRowProps {
+  league: LeagueDetail;
+  game: Pick<Game, 'divisionId' | 'homeTeamId' | 'awayTeamId'> & Partial<Pick<Game, 'venueId'>>;
+  /** The venue's wall-clock time. */
+  start?: Dayjs;
+}
+
+/** A game as a preview shows it, before it is saved. */
+export function FixtureRow({ league, game, start }: FixtureRowProps): ReactNode {
+  const teams = getSportRules(league.sport).sideOrder.flatMap(
+    (side) => league.teams.find(({ id }) => id === game[`${side}TeamId`]) ?? [],
+  );
+  const details = joinDetails([
+    league.divisions.length > 1 && findDivisionLabel(league, game.divisionId ?? undefined),
+    league.venues.find(({ id }) => id === game.venueId)?.name,
+  ]);
+  return (
+    <View accessible style={[layout.row, styles.row]}>
+      <View style={[layout.fill, layout.tightStack]}>
+        {teams.map((team) => (
+          <View key={team.id} style={layout.row}>
+            <Crest owner={team} size={24} />
+            <TeamName name={team.name} />
+          </View>
+        ))}
+      </View>
+      <View style={styles.details}>
+        {start && (
+          <Text variant="bodyStrong" align="right">
+            {start.format('ddd D MMM · HH:mm')}
+          </Text>
+        )}
+        <Text variant="caption" color="secondary" align="right" numberOfLines={2}>
+          {details}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: SPACING.inner }, details: { maxWidth: '45%' } });

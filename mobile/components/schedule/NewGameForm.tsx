@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { gamesApi } from '@homestand/domain/api/games';
+import { estimateGameMinutes } from '@homestand/domain/games/gameDuration';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { describeClash } from '@homestand/domain/scheduling/clashes';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { FormBody } from '@/components/forms/FormBody';
+import { SelectField } from '@/components/forms/SelectField';
+import { SwitchRow } from '@/components/forms/SwitchRow';
+import { listTeamOptions } from '@/components/teams/teamOptions';
+import { Notice } from '@/components/ui/Notice';
+import { layout } from '@/constants/theme';
+import { useApiForm } from '@/hooks/useApiForm';
+import { useField } from '@/hooks/useField';
+import { useLeagueGames } from '@/hooks/useLeague';
+import { sendMutation } from '@/services/mutations';
+import { navigateBack } from '@/services/navigation';
+import { showToast } from '@/services/toasts';
+import { GameTimeFields } from './GameTimeFields';
+
+const formSchema = z.object({
+  ...gamesApi.createGame.body.shape,
+  date: z.string().nullable().refine(Boolean, 'Choose a date.'),
+  time: z.string().nullable().refine(Boolean, 'Choose a time.'),
+});
+
+export function NewGameForm({ league }: { league: LeagueDetail }): ReactNode {
+  const { terms } = getSportRules(league.sport);
+  const form = useApiForm({
+    schema: formSchema,
+    defaultValues: {
+      homeTeamId: '',
+      awayTeamId: '',
+      date: null,
+      time: null,
+      venueId: null,
+      matchday: null,
+      isKnockout: false,
+    },
+    async onSubmit({ date, time, ...game }) {
+      await sendMutation(gamesApi.createGame, {
+        params: { leagueId: league.id },
+        body: { ...game, localStartAt: `${date}T${time}` },
+      });
+      showToast('Added to the schedule');
+      navigateBack();
+    },
+  });
+  const { control } = form;
+  const home = useField(control, 'homeTeamId');
+  const away = useField(control, 'awayTeamId');
+  const knockout = useField(control, 'isKnockout');
+  const [date, time, venueId = null] = useWatch({ control, name: ['date', 'time', 'venueId'] });
+  const proposal = { homeTeamId: home.value, awayTeamId: away.value, venueId, localStartAt: `${date}T${time}` };
+  const seasonGames = useLeagueGames(league.id).data?.games ?? [];
+  const clash =
+    date && time ? describeClash(seasonGames, [proposal], estimateGameMinutes(league.sport, league.settings)) : null;
+  const teamOptions = listTeamOptions(league);
+
+  return (
+    <FormBody form={form} submitLabel={`Add ${terms.game}`}>
+      <View style={layout.stack}>
+        <SelectField label="Home" options={teamOptions} {...home} />
+        <SelectField label="Away" options={teamOptions} {...away} />
+        {clash !== null && <Notice tone="warning" message={clash} />}
+        <FormProvider {...form}>
+          <GameTimeFields league={league} />
+        </FormProvider>
+        <SwitchRow
+          title="Knockout"
+          subtitle="Needs a winner and doesn't count in the table"
+          value={knockout.value ?? false}
+          onChange={knockout.onChange}
+        />
+      </View>
+    </FormBody>
+  );
+}
