@@ -1,12 +1,6 @@
 import { createURL } from 'expo-linking';
 import { createShareUrl, parseSharedLink } from '@/services/links';
 
-// What expo-linking reads in a store build.
-jest.mock('expo-constants', () => ({
-  ...jest.requireActual('expo-constants'),
-  __esModule: true,
-  default: { executionEnvironment: 'bare', expoConfig: { scheme: 'homestand' } },
-}));
 jest.mock('@/services/apiClient', () => ({ resolveApiUrl: (path) => `https://league.example${path}` }));
 
 test.each(['/game/1', '/league/1/leaders?divisionId=2&statistic=goals'])('%s is shared as an https link', (path) => {

@@ -10,6 +10,12 @@ jest.mock('react-native-webview', () => ({ __esModule: true, default: 'WebView',
 // This mock renders a sheet's content whether it is open or not. Opening and closing are tested in e2e/.
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 
+// What expo-linking reads in a store build.
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { executionEnvironment: 'bare', expoConfig: { scheme: 'homestand' } },
+}));
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLinkingURL: jest.fn(() => null) }));
 
 jest.mock('expo-secure-store', () => {

@@ -5,7 +5,7 @@ import { joinDetails } from '@homestand/domain/common/text';
 import type { TimelineEntry, TimelineKind } from '@homestand/domain/events/timelineEntry';
 import { hasScore } from '@homestand/domain/games/game';
 import { formatCompetition, formatStanding, type GameDetail } from '@homestand/domain/games/gameDetail';
-import { getResultNote, getStartLabels, getStatusLabel } from '@homestand/domain/games/gameLabels';
+import { getResultNote, getSideName, getStartLabels, getStatusLabel } from '@homestand/domain/games/gameLabels';
 import { getMatchdayName } from '@homestand/domain/games/matchdays';
 import { buildTimelineSections } from '@homestand/domain/games/timelineSections';
 import { formatGameHeadline, formatStartAndVenue } from '@homestand/domain/links/linkTexts';
@@ -13,6 +13,7 @@ import { getLeaguePath, getTeamPath } from '@homestand/domain/links/paths';
 import { buildLineScore } from '@homestand/domain/results/lineScore';
 import { formatScorePair } from '@homestand/domain/results/resultLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import type { CrestOwner } from '@homestand/domain/teams/identity';
 import { getGameDetail } from '../games/detail.ts';
 import type { Preview } from '../previews/preview.ts';
 import { getRefreshSeconds, renderDetails, renderGameStatus, renderScore } from './components/games.ts';
@@ -28,7 +29,7 @@ function renderScoreboard(game: GameDetail, nowMs: number): SafeHtml {
   const [leftSide, rightSide] = getSportRules(game.sport).sideOrder;
   const renderTeam = (side: Side): SafeHtml =>
     html`<a class="fill" href="${getTeamPath(game[`${side}TeamId`])}">
-      ${renderCrest(game[`${side}Team`], 64)}<b>${game[`${side}Team`].name}</b>${renderDetails([formatStanding(game, side)])}
+      ${renderCrest(game[`${side}Team`], 64)}<b>${getSideName(game, side)}</b>${renderDetails([formatStanding(game, side)])}
     </a>`;
   return html`<div id="score" data-region class="hero scoreboard">
     <a class="row label" href="${getLeaguePath(game.leagueId)}">${formatCompetition(game)}</a>
@@ -91,6 +92,7 @@ function createGamePreview(detail: GameDetail): Preview {
   // Messengers keep a preview for days, so a game in play is previewed as it was before the start.
   const game: GameDetail = detail.status === 'live' ? { ...detail, status: 'scheduled' } : detail;
   const [leftSide, rightSide] = getSportRules(game.sport).sideOrder;
+  const getOwner = (side: Side): CrestOwner => ({ ...game[`${side}Team`], name: getSideName(game, side) });
   const startAndVenue = formatStartAndVenue(game);
   return {
     title: formatGameHeadline(game),
@@ -98,7 +100,7 @@ function createGamePreview(detail: GameDetail): Preview {
     card: {
       layout: 'matchup',
       footer: joinDetails([game.league.name, getMatchdayName(game)]),
-      teams: [game[`${leftSide}Team`], game[`${rightSide}Team`]],
+      teams: [getOwner(leftSide), getOwner(rightSide)],
       headline: hasScore(game) ? formatScorePair([game.homeScore, game.awayScore], game.sport) : 'VS',
       status: game.status === 'scheduled' ? '' : joinDetails([getStatusLabel(game), getResultNote(game)]),
       overline: startAndVenue,

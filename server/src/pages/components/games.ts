@@ -2,7 +2,13 @@ import { html, type SafeHtml } from '@remix-run/html-template';
 import type { Side } from '@homestand/domain/common/sides';
 import { formatClockMinute } from '@homestand/domain/events/clockMinute';
 import { hasScore, type Game } from '@homestand/domain/games/game';
-import { getResultNote, getStartLabels, getStatusLabel, hasLost } from '@homestand/domain/games/gameLabels';
+import {
+  getResultNote,
+  getSideName,
+  getStartLabels,
+  getStatusLabel,
+  hasLost,
+} from '@homestand/domain/games/gameLabels';
 import { getGamePath } from '@homestand/domain/links/paths';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { renderCrest } from './identity.ts';
@@ -48,7 +54,7 @@ function renderGameCard(game: Game, nowMs: number): SafeHtml {
   const teamRows = getSportRules(game.sport).sideOrder.map(
     (side) =>
       html`<p class="row">
-        ${renderCrest(game[`${side}Team`], 28)}<span class="fill">${game[`${side}Team`].name}</span>
+        ${renderCrest(game[`${side}Team`], 28)}<span class="fill">${getSideName(game, side)}</span>
         ${hasScore(game) ? html`<span class="value">${renderScore(game, side)}</span>` : null}
       </p>`,
   );
