@@ -15,6 +15,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { layout } from '@/constants/theme';
 import { useColors, useThemeName } from '@/contexts/theme';
+import { useDismissalSync } from '@/hooks/useDismissalSync';
 import { useUserRefresh } from '@/hooks/useUserRefresh';
 import { clearCachedData } from '@/services/session';
 
@@ -42,6 +43,7 @@ export default function RootLayout(): ReactNode {
   const isDark = useThemeName() === 'dark';
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   useUserRefresh();
+  useDismissalSync();
   useEffect(() => SplashScreen.hide(), []);
   useEffect(() => void SystemUI.setBackgroundColorAsync(page), [page]);
 

@@ -2,6 +2,8 @@ import { focusManager } from '@tanstack/react-query';
 import type { InboxAlert } from '@homestand/domain/alerts/alert';
 import { alertsApi } from '@homestand/domain/api/alerts';
 import { followingApi } from '@homestand/domain/api/following';
+import { paymentDueApi } from '@homestand/domain/api/paymentDue';
+import { postsApi } from '@homestand/domain/api/posts';
 import { parseTopic, type ServerMessage } from '@homestand/domain/api/socketMessages';
 import { usersApi } from '@homestand/domain/api/users';
 import type { Notifier, ScheduledNotification } from '@/platform/Notifier';
@@ -12,7 +14,13 @@ import { socketClient } from './SocketClient';
 import { showToast } from './toasts';
 
 /** The queries that the user's own socket topic keeps current. */
-const USER_ENDPOINTS = [usersApi.getCurrentUser, followingApi.listFollows, alertsApi.listAlerts];
+const USER_ENDPOINTS = [
+  usersApi.getCurrentUser,
+  followingApi.listFollows,
+  alertsApi.listAlerts,
+  postsApi.listDismissals,
+  paymentDueApi.listNotices,
+];
 
 async function refreshPermission(notifier: Notifier): Promise<void> {
   useNotificationPermission.setState({ isGranted: await notifier.hasPermission() });
@@ -49,6 +57,7 @@ function handleUserMessage(notifier: Notifier, message: ServerMessage): void {
   if (message.type === 'alert.created') {
     displayAlert(notifier, message.alert);
     void refreshQueries(alertsApi.listAlerts);
+    void refreshQueries(paymentDueApi.listNotices);
   }
   const isCatchUp = message.type === 'subscribed' && parseTopic(message.topic).prefix === 'user';
   for (const endpoint of USER_ENDPOINTS) {

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { healthApi } from '@homestand/domain/api/health';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
 import { markServerReachable, selectIsOffline, useConnectivity } from '@/store/connectivity';
+import { useDismissals } from '@/store/dismissals';
 import { useFollows } from '@/store/follows';
 import { useNotificationPermission } from '@/store/notificationPermission';
 import { usePendingSignIn } from '@/store/pendingSignIn';
@@ -12,6 +13,7 @@ import { useServerTime } from '@/store/serverTime';
 import { expireSession, useSession, useToken } from '@/store/session';
 import { watchAlerts } from './alerts';
 import { resolveApiUrl, setApiUrl } from './apiClient';
+import { watchDismissals } from './dismissals';
 import { watchFollows } from './followSync';
 import { handleLeagueMessage } from './liveUpdates';
 import { queryStorage } from './queryStorage';
@@ -25,6 +27,7 @@ const PERSISTED_STORES = [
   useSession,
   useServerTime,
   useFollows,
+  useDismissals,
   useNotificationPermission,
 ];
 
@@ -66,6 +69,7 @@ export async function startServices(apiUrl: string, adapters: PlatformAdapters):
     ...watchConnectivity(),
     watchAppState(),
     ...watchFollows(),
+    watchDismissals(),
     ...watchAlerts(adapters.notifier),
     socketClient.addListener(handleLeagueMessage),
     socketClient.start({

@@ -10,6 +10,7 @@ import { closeAccountSheet, useAccountSheet } from '@/store/accountSheet';
 import { usePreferences } from '@/store/preferences';
 import { useCurrentUser } from '@/store/session';
 import { MyLeagues } from './MyLeagues';
+import { OperatorLinks } from './OperatorLinks';
 import { ProfileRow } from './ProfileRow';
 import { SignInForm } from './SignInForm';
 
@@ -31,6 +32,7 @@ function AccountSettings(): ReactNode {
       </Field>
       <MyLeagues />
       <FollowSettings />
+      {user?.isOperator && <OperatorLinks />}
       {user && <Button variant="outlined" icon="log-out-outline" label="Sign out" onPress={() => void signOut()} />}
     </>
   );

@@ -2,9 +2,11 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { followingApi } from '@homestand/domain/api/following';
 import { getUserTopic } from '@homestand/domain/api/socketMessages';
 import { planGameReminders } from '@homestand/domain/following/reminders';
+import { planPaymentReminders } from '@homestand/domain/paymentDue/paymentNotice';
 import { usePlatform } from '@/contexts/platform';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useFollowingFeed } from '@/hooks/useFollowingFeed';
+import { usePaymentNotices } from '@/hooks/usePaymentNotices';
 import { useTopics } from '@/hooks/useTopics';
 import { requestNotificationPermission, scheduleNotifications } from '@/services/alerts';
 import { syncFollows } from '@/services/followSync';
@@ -34,22 +36,26 @@ function useFeedRefresh(): void {
   }, [teamSetKey]);
 }
 
-function useGameReminders(): void {
+function useReminders(): void {
   const { notifier } = usePlatform();
   const { games, query } = useFollowingFeed();
   const follows = useFollows((state) => state.follows);
   const isGranted = useNotificationPermission((state) => state.isGranted);
+  const paymentNotices = usePaymentNotices();
   const hasFollows = follows.length > 0;
+  const requiresPermission = hasFollows || paymentNotices.length > 0;
   // A dropped cache must not cancel the reminders that the system still holds.
   const isFeedMissing = hasFollows && query.data === undefined;
 
   useEffect(() => {
-    if (hasFollows) void requestNotificationPermission(notifier);
-  }, [notifier, hasFollows]);
+    if (requiresPermission) void requestNotificationPermission(notifier);
+  }, [notifier, requiresPermission]);
 
   useEffect(() => {
-    if (!isFeedMissing) scheduleNotifications(notifier, isGranted ? planGameReminders(games, follows, Date.now()) : []);
-  }, [notifier, isGranted, games, follows, isFeedMissing, query.dataUpdatedAt]);
+    const nowMs = Date.now();
+    const reminders = [...planGameReminders(games, follows, nowMs), ...planPaymentReminders(paymentNotices, nowMs)];
+    if (!isFeedMissing) scheduleNotifications(notifier, isGranted ? reminders : []);
+  }, [notifier, isGranted, games, follows, paymentNotices, isFeedMissing, query.dataUpdatedAt]);
 }
 
 /** Mounted once, in the root layout, so follows, the feed and reminders stay current whichever screen is open. */
@@ -57,7 +63,7 @@ export function FollowingServices(): ReactNode {
   const { notifier } = usePlatform();
   useFollowSync();
   useFeedRefresh();
-  useGameReminders();
+  useReminders();
   useEffect(() => notifier.setPressListener(navigateFromAccountSheet), [notifier]);
   return null;
 }

@@ -5,6 +5,7 @@ import { canEditVideos } from '@homestand/domain/videos/video';
 import { BoardButton } from '@/components/board/BoardButton';
 import { LineScore } from '@/components/games/LineScore';
 import { GameStaffActions } from '@/components/results/GameStaffActions';
+import { SponsorBanner } from '@/components/sponsors/SponsorBanner';
 import { BoxScore } from '@/components/statistics/BoxScore';
 import { GameVideos } from '@/components/videos/GameVideos';
 import { StatScopeContext } from '@/contexts/statScope';
@@ -55,6 +56,7 @@ export function GameSections({ game, playback, isWide, fallback }: GameSectionsP
       )}
       {!isPreview && <GameInformation game={game} />}
       {game.status === 'final' && <BoardButton gameId={game.id} />}
+      {game.sponsors && <SponsorBanner sponsors={game.sponsors} placement="gameDetail" />}
     </>
   );
 }

@@ -5,6 +5,8 @@ import { isGameInDivision } from '@homestand/domain/games/gameLists';
 import { listDivisionOptions, type LeagueDetail } from '@homestand/domain/leagues/league';
 import { FollowedTeamsRow } from '@/components/following/FollowedTeamsRow';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
+import { PaymentBanner } from '@/components/paymentDue/PaymentBanner';
+import { SponsorBanner } from '@/components/sponsors/SponsorBanner';
 import { ScreenList } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SectionHeading } from '@/components/ui/Section';
@@ -84,6 +86,7 @@ export function SeasonGames({ league, seasonId, children }: SeasonGamesProps): R
           {filterOptions.length > 1 && (
             <SelectorStrip label="Division" options={filterOptions} value={filter} onChange={setPickedFilter} />
           )}
+          <SponsorBanner sponsors={league.sponsors} placement="games" />
           <MatchdayNavigator matchdays={matchdays} selectedIndex={selectedIndex} onSelect={selectMatchday} />
         </View>
       }
@@ -102,6 +105,7 @@ export function GamesTab({ league }: { league: LeagueDetail }): ReactNode {
   return (
     <SeasonGames league={league}>
       <LeagueTitle league={league} />
+      <PaymentBanner leagueId={league.id} />
       <FollowedTeamsRow />
       <GamesShortcuts league={league} />
     </SeasonGames>

@@ -66,6 +66,27 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       path: 'members',
     },
     {
+      section: 'Publishing',
+      icon: 'newspaper-outline',
+      title: 'News',
+      subtitle: 'Write posts and pin one to the Teams tab',
+      path: 'posts',
+    },
+    {
+      section: 'Publishing',
+      icon: 'ribbon-outline',
+      title: 'Sponsors',
+      subtitle: 'Banners, links and where they show',
+      path: 'sponsors',
+    },
+    {
+      section: 'Publishing',
+      icon: 'card-outline',
+      title: 'Payment due',
+      subtitle: 'Remind captains and staff when to pay',
+      path: 'payment-due',
+    },
+    {
       section: 'Spreadsheets',
       icon: 'download-outline',
       title: 'Import games',

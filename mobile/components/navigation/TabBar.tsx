@@ -16,6 +16,7 @@ const TABS = [
   { name: 'following', label: 'Following', icon: 'star' },
   { name: 'standings', label: 'Standings', icon: 'podium' },
   { name: 'teams', label: 'Teams', icon: 'shirt' },
+  { name: 'content', label: 'Content', icon: 'newspaper' },
 ] as const;
 
 /** Drawn over the stack, so that it stays on the screens of the (browse) group as well as on the tabs. */

@@ -10,6 +10,7 @@ import { SwitchRow } from '@/components/forms/SwitchRow';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
 import { PastSeasonsChip } from '@/components/seasons/PastSeasonsChip';
 import { ShareButton } from '@/components/sharing/ShareButton';
+import { SponsorBanner } from '@/components/sponsors/SponsorBanner';
 import { BowlingNight } from '@/components/statistics/BowlingNight';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -136,6 +137,7 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
             );
           }}
         </QueryBoundary>
+        <SponsorBanner sponsors={league.sponsors} placement="standings" />
         {statistics.nightAward && option && <BowlingNight league={league} divisionId={option.value} />}
       </View>
     </ScreenScrollView>

@@ -7,6 +7,8 @@ import { listCategories } from '@homestand/domain/teams/teamSearch';
 import { FollowButton } from '@/components/following/FollowButton';
 import { SearchField } from '@/components/forms/SearchField';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
+import { PinnedPost } from '@/components/posts/PinnedPost';
+import { SponsorBanner } from '@/components/sponsors/SponsorBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/Lists';
 import { Notice } from '@/components/ui/Notice';
@@ -85,6 +87,7 @@ export function TeamsTab({ league }: { league: LeagueDetail }): ReactNode {
       ListHeaderComponent={
         <View style={layout.tightStack}>
           <LeagueTitle league={league} />
+          {league.pinnedPost && <PinnedPost leagueId={league.id} post={league.pinnedPost} />}
           <SearchField label={`Search teams and ${playersTerm}`} value={searchText} onChangeText={setSearchText} />
           {hasCategoryFilter && (
             <SelectorStrip
@@ -94,6 +97,7 @@ export function TeamsTab({ league }: { league: LeagueDetail }): ReactNode {
               onChange={setCategory}
             />
           )}
+          {searchText === '' && <SponsorBanner sponsors={league.sponsors} placement="teams" style={styles.sponsor} />}
         </View>
       }
       ListFooterComponent={<View style={styles.block}>{renderFooter()}</View>}
@@ -101,4 +105,4 @@ export function TeamsTab({ league }: { league: LeagueDetail }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ block: { paddingTop: SPACING.gutter } });
+const styles = StyleSheet.create({ sponsor: { marginTop: SPACING.tight }, block: { paddingTop: SPACING.gutter } });
