@@ -11,6 +11,7 @@ import { addManualStatistics } from './steps/manualStatistics.ts';
 import { addProfiles } from './steps/profiles.ts';
 import { addResults } from './steps/results.ts';
 import { addSanctions } from './steps/sanctions.ts';
+import { addTwoSeasonLeague } from './steps/seasons.ts';
 import { addTableSettings } from './steps/tableSettings.ts';
 import { addTeamLogos, addTeamMembers } from './steps/teams.ts';
 import { addVideos } from './steps/videos.ts';
@@ -35,6 +36,7 @@ const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [
   addFollows,
   addManualStatistics,
   addVideos,
+  addTwoSeasonLeague,
 ];
 
 /** Fills an empty database through the public API, with dates relative to today. */

@@ -1,0 +1,52 @@
+import { leaguesApi } from '@homestand/domain/api/leagues';
+import { TWO_SEASON_LEAGUE_NAME } from '../../dev/demo/steps/seasons.ts';
+import { completeSetupSteps } from '../support/leagueSetup.ts';
+import { captureScreen, test } from '../support/screenshots.ts';
+
+const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+
+test('manage: guided set-up', async ({ openApp, backend }) => {
+  const page = await openApp({ timezoneId: 'Europe/London' });
+  await page.getByRole('heading', { name: 'Pick your sport' }).waitFor();
+  await captureScreen(page, 'setup-welcome');
+  await completeSetupSteps(page, backend, (step) => captureScreen(page, `setup-${step}`));
+  await pressButton(page, 'Back');
+  for (const name of ['Mill Park 1', 'Mill Park 2']) await page.getByRole('checkbox', { name }).click();
+  for (const time of ['14:00', '16:00', '18:00']) await pressButton(page, `Remove ${time}`);
+  await pressButton(page, 'Preview schedule');
+  await captureScreen(page, 'setup-preview-warnings');
+  await page.restartApp();
+  await page.getByRole('button', { name: 'Generate a schedule' }).waitFor();
+  await captureScreen(page, 'setup-no-games');
+  await pressButton(page, 'Manage');
+  await captureScreen(page, 'setup-checklist');
+});
+
+test('manage: a running league', async ({ openApp, demo }) => {
+  const { leagues } = await demo.staff.call(leaguesApi.searchLeagues, { query: { query: TWO_SEASON_LEAGUE_NAME } });
+  const leagueId = leagues[0].id;
+  const page = await openApp({ leagueId, user: demo.staff });
+  await pressButton(page, 'Past seasons');
+  await captureScreen(page, 'manage-past-seasons');
+
+  const buttonsByScreen = {
+    home: [],
+    attention: [/Results missing/],
+    schedule: [/^Schedule/],
+    matchday: [/^Schedule/, /Matchday 4 /],
+    'add-game': [/^Schedule/, 'Add a game', 'Add game'],
+    teams: [/^Teams/],
+    team: [/^Teams/, 'Foundry Five'],
+    'delete-team': [/^Teams/, 'Foundry Five', 'Delete team'],
+    transfer: [/^Transfer/],
+    seasons: [/^Seasons/],
+    'new-season': [/^Seasons/, 'Start a new season'],
+    'time-zone': [/League details/, 'Time zone:'],
+  };
+  for (const [name, buttonNames] of Object.entries(buttonsByScreen)) {
+    await page.goto(`/league/${leagueId}/manage`);
+    await page.getByRole('heading', { name: 'Needs attention' }).waitFor();
+    for (const buttonName of buttonNames) await pressButton(page, buttonName);
+    await captureScreen(page, `manage-${name}`);
+  }
+});
