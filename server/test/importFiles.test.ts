@@ -28,7 +28,6 @@ test.each([
   ['the clean file', CLEAN_FILE],
   ['semicolons and CRLF', CLEAN_FILE.replaceAll(',', ';').replaceAll('\n', '\r\n')],
   ['tabs in UTF-16', iconv.encode(CLEAN_FILE.replaceAll(',', '\t'), 'utf16')],
-  ['Windows-1252', iconv.encode(CLEAN_FILE, 'windows-1252')],
   ['a byte order mark and upper-case headers', `\ufeff${CLEAN_FILE.replace(/.*/, (header) => header.toUpperCase())}`],
   [
     'a title, empty rows and a section heading',
@@ -76,6 +75,7 @@ test.each([
   ['unknown headers', CLEAN_FILE.replace('Home,Away', 'Heim,Gast'), 400, 'Home team, Away team'],
   ['a repeated header', 'Date,Home,Score,Away,Score\n2027-03-06,A,2,B,1', 400, 'Several columns are called “Score”'],
   ['two sheets of games', await createWorkbook({ North: WORKBOOK_ROWS, South: WORKBOOK_ROWS }), 400, 'several sheets'],
+  ['garbled accents', CLEAN_FILE.replace('Unión', 'UniÃ³n'), 400, 'unreadable characters'],
   ['an empty file', '\n', 400, 'empty'],
   ['a header alone', 'Date,Home,Away', 400, 'no rows'],
   ['an archive that is no workbook', zipSync({ 'notes.txt': Buffer.from('notes') }), 400, 'CSV or .xlsx'],
@@ -100,6 +100,14 @@ test.each([
     message: expect.stringContaining(expectedText),
   });
   expect(await league.getLeague()).toMatchObject({ divisions: [], teams: [] });
+});
+
+test('Windows-1252 text that could be Central European asks for its encoding', async () => {
+  const league = await createEmptyLeague(backend, { timeZone: 'Europe/Madrid' });
+  const content = iconv.encode(CLEAN_FILE, 'windows-1252');
+  await expect(league.importGames(content)).rejects.toThrow('“Atlético Peńón” may be misread');
+  await league.importGames(content, { encoding: 'windows-1252' });
+  expect(await league.describeGames()).toEqual(EXPECTED_GAMES);
 });
 
 test('dateOrder answers the day and month question', async () => {

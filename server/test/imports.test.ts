@@ -111,14 +111,20 @@ describe('games', () => {
     await expect(importRow('Alpha,Bravo')).rejects.toThrow('no division for Alpha');
   });
 
-  test('a bout is read from its winner and method', async () => {
+  test('bouts have competitors, their own division, a winner and a method', async () => {
     const league = await createLeague({ sport: 'mma' });
-    await league.importGames('Date,Home,Away,Winner,Method\n2027-03-06,Alpha,Bravo,bravo,TKO');
+    const ana = await league.addPlayer('Alpha', 'Ana López');
+    const report = await league.importGames(`Date,Division,Fighter 1,Academy 1,Fighter 2,Academy 2,Winner,Method
+2027-03-06,Flyweight,ana lopez,Alpha,Bea Ruiz,Bravo,Bea Ruiz,TKO
+2027-03-06,Flyweight,Cleo Park,Alpha,Ana López,Alpha,,`);
+    expect(report.newNames).toMatchObject({ divisions: ['Flyweight'], teams: [] });
+    const divisionId = (await league.getLeague()).divisions[1].id;
     expect(await league.listGames()).toMatchObject([
-      { outcome: 'away', resultDetails: { method: 'technicalKnockout' } },
+      { divisionId, homePlayerId: ana.id, outcome: 'away', resultDetails: { method: 'technicalKnockout' } },
+      { divisionId, homePlayer: { name: 'Cleo Park' }, awayPlayerId: ana.id },
     ]);
     expect(await league.importGames(await league.downloadExport(exportsApi.exportGames))).toMatchObject({
-      rowCounts: { unchanged: 1 },
+      rowCounts: { unchanged: 2 },
     });
   });
 });

@@ -31,13 +31,25 @@ export const GAME_FIELDS = {
     'Time',
     'start time, kick off, kick off time, ko, ko time, tip off, game time, match time, start, hora, horario, hora de inicio',
   ),
-  homeTeam: defineField('Home team', 'home, team 1, team a, home side, local, equipo local, equipo 1, equipo a, casa', {
-    isRequired: true,
-  }),
+  homeTeam: defineField(
+    'Home team',
+    'home, team 1, team a, home side, local, equipo local, equipo 1, equipo a, casa, home academy, academy 1, academia 1',
+    {
+      isRequired: true,
+    },
+  ),
   awayTeam: defineField(
     'Away team',
-    'away, team 2, team b, away side, visitor, visitors, visiting team, guest, visitante, equipo visitante, visita, equipo 2, equipo b, fuera',
+    'away, team 2, team b, away side, visitor, visitors, visiting team, guest, visitante, equipo visitante, visita, equipo 2, equipo b, fuera, away academy, academy 2, academia 2',
     { isRequired: true },
+  ),
+  homePlayer: defineField(
+    'Home competitor',
+    'home fighter, fighter 1, competitor 1, red corner, luchador 1, peleador 1, competidor 1',
+  ),
+  awayPlayer: defineField(
+    'Away competitor',
+    'away fighter, fighter 2, competitor 2, blue corner, luchador 2, peleador 2, competidor 2',
   ),
   homeScore: defineField(
     'Home score',
@@ -87,11 +99,13 @@ export type RosterField = keyof typeof ROSTER_FIELDS;
 
 export type ImportFields<Field extends string = string> = Partial<Record<Field, ImportField>>;
 
+const BOUT_FIELDS = ['homePlayer', 'awayPlayer', 'winner', 'method'];
+
 /** Where the score decides, a "Winner" column only repeats it and is not read. */
 export function getGameFields(sport: Sport): ImportFields<GameField> {
-  const { hasDeclaredWinner } = getSportRules(sport).results;
+  const { hasCompetitors } = getSportRules(sport);
   return Object.fromEntries(
-    Object.entries(GAME_FIELDS).filter(([field]) => hasDeclaredWinner || !['winner', 'method'].includes(field)),
+    Object.entries(GAME_FIELDS).filter(([field]) => hasCompetitors || !BOUT_FIELDS.includes(field)),
   );
 }
 

@@ -36,6 +36,4 @@ export interface ResultRules {
   hasPeriodWinners: boolean;
   /** True when a score can end in .5. */
   hasHalfPoints: boolean;
-  /** True when a result can name its winner and method, whatever the score. */
-  hasDeclaredWinner: boolean;
 }

@@ -12,13 +12,7 @@ interface ResultDefinition
     Partial<
       Pick<
         ResultRules,
-        | 'computeScore'
-        | 'getPeriodCount'
-        | 'getPeriodLabel'
-        | 'getTotalColumns'
-        | 'hasPeriodWinners'
-        | 'hasHalfPoints'
-        | 'hasDeclaredWinner'
+        'computeScore' | 'getPeriodCount' | 'getPeriodLabel' | 'getTotalColumns' | 'hasPeriodWinners' | 'hasHalfPoints'
       >
     > {
   /** Run on played games only. The first message for each field is kept. */
@@ -52,7 +46,6 @@ export function defineResultRules({
     getTotalColumns: (result) => [{ label: 'T', name: 'Total', values: getScorePair(result) }],
     hasPeriodWinners: false,
     hasHalfPoints: false,
-    hasDeclaredWinner: false,
     ...periodRules,
     validateResult(result, context) {
       if (result.forfeitedBy) return {};

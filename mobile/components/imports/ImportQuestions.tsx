@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
+import { ENCODING_LABELS } from '@homestand/domain/imports/encodings';
 import type { ImportQuestion } from '@homestand/domain/imports/importReport';
-import { getDivisionLabel, type LeagueDetail } from '@homestand/domain/leagues/league';
+import { listDivisionOptions, listDivisionTeams, type LeagueDetail } from '@homestand/domain/leagues/league';
 import { Field } from '@/components/forms/Field';
 import { SelectField } from '@/components/forms/SelectField';
 import type { RowOption } from '@/components/ui/OptionSheet';
@@ -27,19 +28,16 @@ function listMonthOptions(): RowOption<string>[] {
   });
 }
 
-function getChoice(option: ImportQuestion['option'], { divisions, teams }: LeagueDetail): Choice {
+function getChoice(option: ImportQuestion['option'], league: LeagueDetail): Choice {
+  if (option === 'encoding')
+    return { label: 'Language', options: Object.entries(ENCODING_LABELS).map(([value, label]) => ({ value, label })) };
   if (option === 'firstMonth') return { label: 'First month', options: listMonthOptions() };
-  const divisionOptions = divisions.map((division) => ({
-    value: division.id,
-    label: getDivisionLabel(division, divisions),
-  }));
+  const divisionOptions = listDivisionOptions(league);
   if (option === 'divisionId') return { label: 'Division', options: divisionOptions };
   return {
     label: 'Team',
     options: divisionOptions.flatMap(({ value, label }) =>
-      teams
-        .filter((team) => team.divisionId === value)
-        .map((team) => ({ value: team.id, label: team.name, subtitle: label })),
+      listDivisionTeams(league, value).map((team) => ({ value: team.id, label: team.name, subtitle: label })),
     ),
   };
 }

@@ -1,9 +1,10 @@
 import { groupBy } from '@homestand/domain/common/collections';
+import { SIDES } from '@homestand/domain/common/sides';
 import { capitalizeText } from '@homestand/domain/common/text';
 import { formatVenueTime, getVenueDate } from '@homestand/domain/common/venueTime';
 import type { Game } from '@homestand/domain/games/game';
-import { GAME_FIELDS, listFields, ROSTER_FIELDS, type GameField } from '@homestand/domain/imports/fields';
-import { getDivisionLabel, type LeagueDetail } from '@homestand/domain/leagues/league';
+import { getGameFields, listFields, ROSTER_FIELDS, type GameField } from '@homestand/domain/imports/fields';
+import { listDivisionOptions, listDivisionTeams, type LeagueDetail } from '@homestand/domain/leagues/league';
 import type { PeriodScore } from '@homestand/domain/results/gameResult';
 import { BOUT_METHOD_LABELS } from '@homestand/domain/sports/combat/methods';
 import { formatColumnValue, listStandingsColumns } from '@homestand/domain/standings/columns';
@@ -22,8 +23,13 @@ export interface ExportSource {
 
 type GameCells = Partial<Record<GameField, CellValue>>;
 
-function getDivisionLabels({ divisions }: LeagueDetail): Map<string | null, string> {
-  return new Map(divisions.map((division) => [division.id, getDivisionLabel(division, divisions)]));
+/** Keyed by the id of each division and of each of its teams. */
+function getDivisionLabels(league: LeagueDetail): Map<string | null, string> {
+  return new Map(
+    listDivisionOptions(league).flatMap(({ value, label }) =>
+      [value, ...listDivisionTeams(league, value).map(({ id }) => id)].map((id) => [id, label] as const),
+    ),
+  );
 }
 
 function formatPair(score: PeriodScore): string {
@@ -50,6 +56,10 @@ function getResultCells({
 }
 
 function getGameCells(game: Game, divisionLabels: Map<string | null, string>): GameCells {
+  // A bout has its own division. In a team game the columns tell teams of one name apart.
+  const [division, awayDivision] = SIDES.map((side) =>
+    divisionLabels.get(game.homePlayer ? game.divisionId : game[`${side}TeamId`]),
+  );
   const { startAt, utcOffsetMinutes, status } = game;
   return {
     date: startAt && new Date(getVenueDate(startAt, utcOffsetMinutes)),
@@ -57,8 +67,10 @@ function getGameCells(game: Game, divisionLabels: Map<string | null, string>): G
     homeTeam: game.homeTeam.name,
     awayTeam: game.awayTeam.name,
     venue: game.venue?.name,
-    division: divisionLabels.get(game.divisionId),
-    awayDivision: game.awayDivisionId === game.divisionId ? null : divisionLabels.get(game.awayDivisionId),
+    homePlayer: game.homePlayer?.name,
+    awayPlayer: game.awayPlayer?.name,
+    division,
+    awayDivision: awayDivision === division ? null : awayDivision,
     matchday: game.matchday,
     // The other statuses follow from the score, so typing one into the file needs no second edit.
     status: status === 'postponed' || status === 'cancelled' ? capitalizeText(status) : null,
@@ -73,7 +85,7 @@ export async function buildGamesWorksheet({ database, league, seasonId }: Export
   const games = (await listSeasonGames(database, { leagueId: league.id, seasonId })).map((game) =>
     getGameCells(game, divisionLabels),
   );
-  const columns = listFields(GAME_FIELDS).filter(({ field, isRare }) =>
+  const columns = listFields(getGameFields(league.sport)).filter(({ field, isRare }) =>
     isRare ? games.some((cells) => cells[field]) : field !== 'score',
   );
   return {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { groupBy } from '@homestand/domain/common/collections';
 import { LIMITS } from '@homestand/domain/common/limits';
 import { getDivisionLabel, type LeagueDetail } from '@homestand/domain/leagues/league';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import { createTooLargeError, createValidationError } from '../http/errors.ts';
 import { getNameKey } from './cells.ts';
 import { MissingOptionError, quoteText, RowError } from './errors.ts';
@@ -34,7 +35,11 @@ export class NameResolver {
   /** Divisions with a team whose name another division uses too, as clubs with several sides do. */
   private readonly divisionsWithSharedNames = new Set<Entity>();
 
-  constructor({ divisions, teams, venues }: LeagueDetail, divisionId: string | undefined) {
+  /** An academy is one team, whichever divisions its competitors enter. */
+  private readonly hasAcademies: boolean;
+
+  constructor({ sport, divisions, teams, venues }: LeagueDetail, divisionId: string | undefined) {
+    this.hasAcademies = getSportRules(sport).hasCompetitors ?? false;
     this.storedDivisions = divisions.map((division) => ({
       id: division.id,
       name: getDivisionLabel(division, divisions),
@@ -53,6 +58,7 @@ export class NameResolver {
 
   /** A file for one division often calls it by a code, such as "E0". The selection or its teams tell which it is. */
   aliasDivision(divisionNames: (string | undefined)[], teamNames: string[]): void {
+    if (this.hasAcademies) return;
     const [name, ...otherNames] = new Set(divisionNames.filter((candidate) => candidate !== undefined));
     if (
       !name ||
@@ -86,6 +92,7 @@ export class NameResolver {
   /** The team that a row's division belongs to: the home team or a player's team. */
   resolveTeam(name: string, division: Entity | undefined, opponentName?: string): TeamEntity {
     const namesakes = this.findTeams(name);
+    if (this.hasAcademies && namesakes.length === 1) return namesakes[0] as TeamEntity;
     if (!division) return getOnlyItem(namesakes) ?? this.resolveOpponent(name, this.inferDivision(name, opponentName));
     if (
       namesakes.some((team) => team.division === division) ||
@@ -110,7 +117,7 @@ export class NameResolver {
       throw new RowError(
         `Several other divisions have a team called ${name}, but ${division.name} has none. Give its division, or add the team first.`,
       );
-    this.notices.add(`${team.name} is read as the team in ${team.division.name}.`);
+    if (!this.hasAcademies) this.notices.add(`${team.name} is read as the team in ${team.division.name}.`);
     return team;
   }
 

@@ -1,5 +1,6 @@
 import { nameSchema } from '@homestand/domain/common/schemas';
 import { normalizeSearchText } from '@homestand/domain/common/text';
+import type { Player } from '@homestand/domain/teams/team';
 import { quoteText, RowError } from './errors.ts';
 
 const PLACEHOLDER_PATTERN = /^(?:[-–—:? ]*|vs?\.?|tb[acd]|(?:a|por) (?:confirmar|definir))$/i;
@@ -9,9 +10,15 @@ export function isPlaceholder(text: string): boolean {
   return PLACEHOLDER_PATTERN.test(text);
 }
 
-/** Names match regardless of case, accents and spaces. */
+/** Names match regardless of case, accents, spaces and the kind of dash. */
 export function getNameKey(name: string): string {
-  return normalizeSearchText(name).replaceAll(' ', '');
+  return normalizeSearchText(name)
+    .replaceAll(' ', '')
+    .replace(/\p{Dash}/gu, '-');
+}
+
+export function getPlayerKey({ teamId, name }: Pick<Player, 'teamId' | 'name'>): string {
+  return `${teamId} ${getNameKey(name)}`;
 }
 
 /** Headers and fixed words also match regardless of punctuation. */
@@ -26,7 +33,9 @@ export function parseOptional<Value>(text: string | undefined, parseText: (text:
 export function parseName(text: string): string {
   if (/^#(?:N\/[AD]|[¡¿]?[A-Z/0]+[!?])$/.test(text))
     throw new RowError(`${quoteText(text)} is a spreadsheet error, not a name.`);
-  if (/[\p{Cc}\ufffd]/u.test(text)) throw new RowError(`${quoteText(text)} has unreadable characters. Type it again.`);
+  // "Ã±" is what UTF-8 text becomes when it is read as Latin-1.
+  if (/[\p{Cc}\ufffd]|[ÂÃ][\u00a1-\u00bf]/u.test(text))
+    throw new RowError(`${quoteText(text)} has unreadable characters. Check it, and save the file as .xlsx.`);
   const issue = nameSchema.safeParse(text).error?.issues[0];
   if (issue) throw new RowError(`${quoteText(text)}: ${issue.message}`);
   return text;

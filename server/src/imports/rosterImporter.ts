@@ -10,7 +10,7 @@ import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { listRosterPlayers } from '../players/queries.ts';
 import { upsertPlayers } from '../rosters/queries.ts';
 import { addPlayers } from '../rosters/service.ts';
-import { getNameKey, parseName, parseNumber, parseOptional } from './cells.ts';
+import { getPlayerKey, parseName, parseNumber, parseOptional } from './cells.ts';
 import { mapRows, MissingOptionError, quoteText, RowError, type RowLabel } from './errors.ts';
 import type { Importer, ImportPlan, PlanInput } from './Importer.ts';
 import { matchRows } from './matchRows.ts';
@@ -22,10 +22,6 @@ type PlayerIdentity = Pick<Player, 'teamId' | 'name' | 'number'>;
 interface PlayerRow extends PlayerIdentity {
   label: RowLabel;
   team: TeamEntity;
-}
-
-function getPlayerKey({ teamId, name }: PlayerIdentity): string {
-  return `${teamId} ${getNameKey(name)}`;
 }
 
 function getNumberedPlayerKey(player: PlayerIdentity): string {

@@ -40,6 +40,12 @@ async function planImport<Field extends string>(
   let plan: ImportPlan | undefined;
   let question: ImportQuestion | null = null;
   try {
+    if (sheets[0]?.ambiguousText) {
+      throw new MissingOptionError(
+        'encoding',
+        `The file doesn't say how its letters are encoded, so ${quoteText(sheets[0].ambiguousText)} may be misread. Which language is it in?`,
+      );
+    }
     if (otherTable) {
       throw new MissingOptionError(
         'sheetName',
@@ -84,7 +90,7 @@ export async function runImport<Field extends string>(
   }: { scope: LeagueScope; file: Buffer; body: SharedImportOptions & { confirmScoreChanges?: boolean } },
   importer: Importer<Field>,
 ): Promise<ImportReport> {
-  const job = { importer, sheets: await readSheets(file), options };
+  const job = { importer, sheets: await readSheets(file, options.encoding), options };
   if (options.dryRun) {
     const league = await getLeagueDetail(context.database, scope.leagueId, scope.currentSeasonId);
     return (await planImport(context.database, league, job)).report;

@@ -104,7 +104,6 @@ export const mmaResultRules = defineResultRules({
   ],
   getPlayedOutcome: getMmaOutcome,
   getPeriodName: getRoundName,
-  hasDeclaredWinner: true,
 });
 
 export const jiujitsuResultRules = defineResultRules({
@@ -116,5 +115,4 @@ export const jiujitsuResultRules = defineResultRules({
   ],
   getPlayedOutcome: (result) => result.resultDetails.winner ?? decideByScore(result).winner ?? 'draw',
   getPeriodName: getRoundName,
-  hasDeclaredWinner: true,
 });

@@ -9,30 +9,13 @@ import type { LeagueWrite } from '../../leagues/writeLeague.ts';
 import { recordGameResults } from '../../results/recordGameResult.ts';
 import { updateGameSchedules } from '../../schedule/service.ts';
 import { applyWithdrawalsToNewGames } from '../../standings/withdrawals.ts';
-import type { LocalStart } from '../dates.ts';
 import { mapRows, RowError } from '../errors.ts';
-import type { Importer, ImportPlan } from '../Importer.ts';
+import type { Importer, ImportPlan, PlanInput } from '../Importer.ts';
 import { matchRows } from '../matchRows.ts';
-import type { Entity } from '../NameResolver.ts';
-import type { Table } from '../spreadsheet/table.ts';
+import { listNewCompetitors, saveCompetitors } from './competitors.ts';
+import { getDayKey, KEY_FUNCTIONS } from './gameKeys.ts';
 import { DEFAULT_START_TIME, planGame, type GamePlan, type StoredGame } from './planGame.ts';
 import { readGameRows } from './readGameRows.ts';
-
-interface GameIdentity extends Partial<LocalStart> {
-  id: string | undefined;
-  homeTeam: Entity;
-  awayTeam: Entity;
-}
-
-function getDayKey({ homeTeam, awayTeam, date }: GameIdentity): string {
-  return `${homeTeam.id} ${awayTeam.id} ${date}`;
-}
-
-const KEY_FUNCTIONS: ((game: GameIdentity) => string)[] = [
-  ({ id }) => id ?? '',
-  (game) => `${getDayKey(game)} ${game.time}`,
-  getDayKey,
-];
 
 function addLocalStart(game: Game): StoredGame {
   const { startAt, utcOffsetMinutes } = game;
@@ -41,11 +24,16 @@ function addLocalStart(game: Game): StoredGame {
     : { ...game, date: getVenueDate(startAt, utcOffsetMinutes), time: formatVenueTime(startAt, utcOffsetMinutes) };
 }
 
-function listNotices(plans: GamePlan[], { columnsByField }: Table<GameField>): string[] {
+async function listNotices(
+  plans: GamePlan[],
+  { database, table: { columnsByField } }: PlanInput<GameField>,
+): Promise<string[]> {
   const getIndex = (field: GameField): number => columnsByField.get(field)?.index ?? 0;
   const newRows = plans.filter(({ game, row }) => !game && row.date).map(({ row }) => row);
   const repeatedRows = [...groupBy(newRows, getDayKey).values()].find((rows) => rows.length > 1);
+  const competitorNames = (await listNewCompetitors(database, newRows)).map(({ name }) => name);
   return [
+    competitorNames.length > 0 && `Added to their academies' rosters: ${competitorNames.join(', ')}.`,
     newRows.some((row) => !row.time) && `New games without a time start at ${DEFAULT_START_TIME}.`,
     repeatedRows &&
       `The same teams meet twice on one date, as in rows ${repeatedRows
@@ -60,6 +48,10 @@ function listNotices(plans: GamePlan[], { columnsByField }: Table<GameField>): s
 
 async function savePlans(write: LeagueWrite, userId: string, plans: GamePlan[]): Promise<void> {
   const newPlans = plans.filter((plan) => !plan.game);
+  const getPlayerId = await saveCompetitors(
+    write,
+    newPlans.map(({ row }) => row),
+  );
   // Games with one start time sort by id, so ascending ids keep a doubleheader in the file's order.
   const newIds = newPlans.map(() => randomUUID()).sort();
   await insertGames(
@@ -68,6 +60,9 @@ async function savePlans(write: LeagueWrite, userId: string, plans: GamePlan[]):
       id: newIds[index] as string,
       homeTeamId: row.homeTeam.id,
       awayTeamId: row.awayTeam.id,
+      homePlayerId: getPlayerId(row, 'home'),
+      awayPlayerId: getPlayerId(row, 'away'),
+      divisionId: row.homePlayer && row.division?.id,
       venueId: row.venue?.id ?? null,
       startAt,
       matchday: row.matchday ?? null,
@@ -98,7 +93,7 @@ export function createGameImporter(options: GameImportOptions, userId: string): 
   return {
     getFields: getGameFields,
     async createPlan(input): Promise<ImportPlan> {
-      const { database, league, table, rejectedRows } = input;
+      const { database, league, rejectedRows } = input;
       const rows = readGameRows(input, options);
       const games = (await listSeasonGames(database, { leagueId: league.id, seasonId: league.currentSeasonId })).map(
         addLocalStart,
@@ -116,7 +111,7 @@ export function createGameImporter(options: GameImportOptions, userId: string): 
       });
       return {
         rows: plans.map((plan) => plan.report),
-        notices: listNotices(plans, table),
+        notices: await listNotices(plans, input),
         save: (write) => savePlans(write, userId, plans),
       };
     },

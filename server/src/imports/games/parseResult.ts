@@ -18,7 +18,7 @@ const parseSideWord = createKeywordParser<ForfeitedBy>(
     ['away', ['away', 'visitante']],
     ['both', ['both', 'ambos']],
   ],
-  "Home, Away or one of this row's teams",
+  "Home, Away or one of this row's names",
 );
 
 const parseMethod = createKeywordParser(
@@ -27,7 +27,10 @@ const parseMethod = createKeywordParser(
 );
 
 function parseSide(text: string, values: GameValues): ForfeitedBy {
-  return SIDES.find((side) => getNameKey(values[`${side}Team`] ?? '') === getNameKey(text)) ?? parseSideWord(text);
+  return (
+    SIDES.find((side) => getNameKey(values[`${side}Player`] ?? values[`${side}Team`] ?? '') === getNameKey(text)) ??
+    parseSideWord(text)
+  );
 }
 
 function createScoreError(text: string, example: string): RowError {

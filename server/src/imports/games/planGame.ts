@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { capitalizeText, joinDetails } from '@homestand/domain/common/text';
 import { getVenueTime } from '@homestand/domain/common/venueTime';
 import { hasScore, type Game } from '@homestand/domain/games/game';
+import { getSideName } from '@homestand/domain/games/gameLabels';
 import type { RowReport } from '@homestand/domain/imports/importReport';
 import type { League } from '@homestand/domain/leagues/league';
 import { EMPTY_RESULT, type GameResult } from '@homestand/domain/results/gameResult';
@@ -12,6 +13,7 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import { convertLocalDateTime } from '../../leagues/timeZones.ts';
 import type { LocalStart } from '../dates.ts';
 import { RowError } from '../errors.ts';
+import { getSidesKey } from './gameKeys.ts';
 import type { GameRow } from './readGameRows.ts';
 
 export const DEFAULT_START_TIME = '12:00';
@@ -68,9 +70,9 @@ function planResult(
 }
 
 function checkStoredGame(row: GameRow, game: Game): void {
-  if (row.homeTeam.id !== game.homeTeamId || row.awayTeam.id !== game.awayTeamId) {
+  if (getSidesKey(row) !== getSidesKey(game)) {
     throw new RowError(
-      `This Game ID belongs to ${game.homeTeam.name} vs ${game.awayTeam.name}. Clear it to add a new game.`,
+      `This Game ID belongs to ${getSideName(game, 'home')} vs ${getSideName(game, 'away')}. Clear it to add a new game.`,
     );
   }
   if (row.status && hasScore(game))

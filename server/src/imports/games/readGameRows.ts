@@ -3,7 +3,7 @@ import { normalizeSearchText } from '@homestand/domain/common/text';
 import type { GameField } from '@homestand/domain/imports/fields';
 import type { ResultInput } from '@homestand/domain/results/resultInput';
 import { scheduleChangeSchema, type ScheduleChange } from '@homestand/domain/scheduling/scheduleChange';
-import { createKeywordParser, getKeyword, parseName, parseNumber, parseOptional } from '../cells.ts';
+import { createKeywordParser, getKeyword, getNameKey, parseName, parseNumber, parseOptional } from '../cells.ts';
 import { createDateParser, parseTime, type LocalStart } from '../dates.ts';
 import { mapRows, quoteText, RowError, truncateText, type RowLabel } from '../errors.ts';
 import type { PlanInput } from '../Importer.ts';
@@ -23,6 +23,9 @@ interface ParsedGame extends Partial<LocalStart> {
   status: ScheduleChange['status'];
   isKnockout: boolean | undefined;
   result: ResultInput | undefined;
+  /** Both are set in a bout, and neither in a team game. */
+  homePlayer: { name: string } | null;
+  awayPlayer: { name: string } | null;
   names: Record<'homeTeam' | 'awayTeam', string> & Record<'venue' | 'division' | 'awayDivision', string | undefined>;
 }
 
@@ -30,6 +33,7 @@ export interface GameRow extends ParsedGame {
   homeTeam: TeamEntity;
   awayTeam: TeamEntity;
   venue: Entity | undefined;
+  division: Entity | undefined;
 }
 
 const parseStatus = createKeywordParser<NonNullable<ScheduleChange['status']> | 'final'>(
@@ -65,6 +69,8 @@ function parseGame({ label, values }: TableRecord<GameField>, parseDate: (text: 
     throw new RowError('A bye.', 'skipped');
   if (!homeTeam || !awayTeam) throw new RowError(`The ${homeTeam ? 'away' : 'home'} team is missing.`);
 
+  if (!values.homePlayer !== !values.awayPlayer) throw new RowError('One competitor is missing.');
+
   const start = parseOptional(values.date, parseDate);
   const status = parseOptional(values.status, parseStatus);
   const result = parseResult(values);
@@ -80,6 +86,8 @@ function parseGame({ label, values }: TableRecord<GameField>, parseDate: (text: 
     status: status === 'final' ? undefined : status,
     isKnockout: parseOptional(values.isKnockout, parseFlag),
     result,
+    homePlayer: values.homePlayer ? { name: parseName(values.homePlayer) } : null,
+    awayPlayer: values.awayPlayer ? { name: parseName(values.awayPlayer) } : null,
     names: {
       homeTeam: parseName(homeTeam),
       awayTeam: parseName(awayTeam),
@@ -101,7 +109,12 @@ export function readGameRows(
     values,
     label:
       values.homeTeam && values.awayTeam
-        ? { ...label, title: [values.homeTeam, values.awayTeam].map(truncateText).join(' vs ') }
+        ? {
+            ...label,
+            title: [values.homePlayer ?? values.homeTeam, values.awayPlayer ?? values.awayTeam]
+              .map(truncateText)
+              .join(' vs '),
+          }
         : label,
   }));
   const games = mapRows(titledRecords, rejectedRows, (record) => parseGame(record, parseDate));
@@ -115,14 +128,16 @@ export function readGameRows(
     const division = resolver.resolveDivision(game.names.division);
     return { ...game, division, homeTeam: resolver.resolveTeam(game.names.homeTeam, division, game.names.awayTeam) };
   });
-  return mapRows(hostedGames, rejectedRows, ({ division, ...game }) => {
-    const { names, homeTeam } = game;
+  return mapRows(hostedGames, rejectedRows, (game) => {
+    const { names, division, homeTeam, homePlayer, awayPlayer } = game;
     const awayDivision = parseOptional(names.awayDivision, (name) => resolver.resolveDivision(name));
     const awayTeam =
       division && !awayDivision
         ? resolver.resolveOpponent(names.awayTeam, division)
         : resolver.resolveTeam(names.awayTeam, awayDivision, names.homeTeam);
-    if (awayTeam === homeTeam) throw new RowError("A team can't play itself.");
+    if (awayTeam === homeTeam && getNameKey(homePlayer?.name ?? '') === getNameKey(awayPlayer?.name ?? '')) {
+      throw new RowError('Both sides are the same.');
+    }
     return { ...game, awayTeam, venue: parseOptional(names.venue, (name) => resolver.resolveVenue(name)) };
   });
 }

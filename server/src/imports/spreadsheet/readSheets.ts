@@ -3,6 +3,7 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/node';
 import { ApiError } from '@homestand/domain/api/errors';
+import type { SharedImportOptions } from '@homestand/domain/api/imports';
 import { createValidationError } from '../../http/errors.ts';
 import {
   checkWorkbookLimits,
@@ -14,6 +15,8 @@ import {
 
 const ZIP_SIGNATURE = Buffer.from([0x50, 0x4b, 3, 4]);
 const UNREADABLE_FILE_MESSAGE = "This file can't be read. Save it as CSV or .xlsx and try again.";
+/** chardet takes short Spanish text for Central European, which turns ñ into ń, so any other result is a question. */
+const EXPECTED_ENCODING_PATTERN = /^(?:UTF-.+|ISO-8859-1|windows-1252)$/;
 const MINUTE_MS = 60_000;
 /** A cell with only a time is dated at the workbook's epoch, 1899 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
@@ -28,6 +31,8 @@ export interface Sheet {
   name: string;
   /** Without empty rows. */
   rows: SheetRow[];
+  /** A cell whose letters depend on an encoding that the user has to confirm. */
+  ambiguousText?: string;
 }
 
 function formatDateCell(value: Date): string {
@@ -59,8 +64,10 @@ async function readWorkbook(file: Buffer): Promise<Sheet[]> {
   }));
 }
 
-function readDelimitedText(file: Buffer): Sheet {
-  const text = iconv.decode(file, chardet.detect(file) ?? 'utf8').replace(/\r\n?/g, '\n');
+function readDelimitedText(file: Buffer, requestedEncoding: SharedImportOptions['encoding']): Sheet {
+  const encoding =
+    requestedEncoding && requestedEncoding !== 'detected' ? requestedEncoding : (chardet.detect(file) ?? 'UTF-8');
+  const text = iconv.decode(file, encoding).replace(/\r\n?/g, '\n');
   const rows: SheetRow[] = [];
   let rowNumber = 1;
   let offset = 0;
@@ -81,16 +88,17 @@ function readDelimitedText(file: Buffer): Sheet {
       if (rows.push({ rowNumber, cells: data.map(formatCell) }) > MAX_SHEET_ROW_COUNT) throw createRowLimitError();
     },
   });
-  return { name: '', rows };
+  if (requestedEncoding || EXPECTED_ENCODING_PATTERN.test(encoding)) return { name: '', rows };
+  return { name: '', rows, ambiguousText: rows.flatMap(({ cells }) => cells).find((cell) => /\P{ASCII}/u.test(cell)) };
 }
 
 /** Returns at least one sheet, and no empty one. Delimited text is one sheet without a name. */
-export async function readSheets(file: Buffer): Promise<Sheet[]> {
+export async function readSheets(file: Buffer, encoding: SharedImportOptions['encoding']): Promise<Sheet[]> {
   let sheets: Sheet[];
   try {
     sheets = file.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)
       ? await readWorkbook(file)
-      : [readDelimitedText(file)];
+      : [readDelimitedText(file, encoding)];
   } catch (error) {
     throw error instanceof ApiError ? error : createValidationError({ file: UNREADABLE_FILE_MESSAGE });
   }
