@@ -53,7 +53,7 @@ test("staff enter, correct and reset a result, and another device's card follows
   await page.getByRole('alertdialog').getByRole('button', { name: 'Reset' }).click();
   await expect(card).toHaveAccessibleName(/Alpha vs Bravo/);
   await chooseGameAction(page, 'Result history');
-  await expect(getVisibleText(page, / by staff-/)).toHaveText([/^Reset/, /^Corrected/, /^Entered/]);
+  await expect(getVisibleText(page, / by a member with no name yet$/)).toHaveText([/^Reset/, /^Corrected/, /^Entered/]);
 });
 
 test('a captain whose game became final meanwhile sees the permission message and keeps the input', async ({

@@ -59,7 +59,7 @@ export function listPlayedMatchdays({ games }: DivisionSeason): Matchday<SeasonG
 }
 
 /** Replaces the games, and drops the adjustments and tie decisions that were made after nextMatchday began. */
-export function rewindDivision(
+function rewindDivision(
   division: DivisionSeason,
   games: SeasonGame[],
   nextMatchday: Matchday<SeasonGame>,

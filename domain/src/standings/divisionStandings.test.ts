@@ -255,6 +255,20 @@ describe('views', () => {
     ]);
   });
 
+  test('movement agrees with the positions chart when a game is forfeited in advance', () => {
+    const season = createDivisionSeason('ABC', [
+      ['A', 'B', 1, 0],
+      ['A', 'C', 1, 0],
+      ['C', 'B', 3, 0, { matchday: 9, forfeitedBy: 'away' }],
+    ]);
+    expect(buildStandingsHistory(season).teams.map(({ team, ranks }) => `${team.id} ${ranks}`)).toEqual([
+      'A 1,1',
+      'C 2,2',
+      'B 3,3',
+    ]);
+    expect(buildDivisionStandings(season).rows.map(({ movement }) => movement)).toEqual([0, 0, 0]);
+  });
+
   test('home and away count one side each', () => {
     const findRow = (view) => buildDivisionStandings(division, view).rows.find((row) => row.teamId === 'A');
     expect(findRow('home')).toMatchObject({ gamesPlayed: 1, points: 3, form: ['win'] });

@@ -7,7 +7,6 @@ import {
   isCounted,
   listPlayedMatchdays,
   rankDivision,
-  rewindDivision,
   type DivisionSeason,
   type SeasonGame,
 } from './divisionSeason.ts';
@@ -37,13 +36,12 @@ function selectTableSource(division: DivisionSeason, view: StandingsView, matchd
     return { current: { ...division, games: division.games.map(assumeLiveOutcome) }, previous: division };
   }
   const matchdays = listPlayedMatchdays(division);
-  const matchday = matchdays.find(({ key }) => key === matchdayKey) ?? matchdays.at(-1);
-  const current = matchday ? getDivisionAfterMatchday(division, matchdays, matchdays.indexOf(matchday)) : division;
+  const requestedIndex = matchdays.findIndex(({ key }) => key === matchdayKey);
+  const matchdayIndex = requestedIndex >= 0 ? requestedIndex : matchdays.length - 1;
+  const current = getDivisionAfterMatchday(division, matchdays, matchdayIndex);
   if (view !== 'overall') return { current: { ...current, zones: [], adjustments: [], tieDecisions: [] }, side: view };
-  if (!matchday) return { current };
-  const matchdayGames = new Set(matchday.games);
-  const earlierGames = current.games.filter((game) => !matchdayGames.has(game));
-  return { current, previous: rewindDivision(current, earlierGames, matchday) };
+  if (matchdayIndex <= 0) return { current };
+  return { current, previous: getDivisionAfterMatchday(division, matchdays, matchdayIndex - 1) };
 }
 
 function getFormByTeamId({ current, side }: TableSource): Map<string, FormResult[]> {
