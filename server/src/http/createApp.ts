@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type Request } from 'express';
@@ -28,7 +29,12 @@ export function createApp(routes: Route[], context: ServerContext): Express {
     helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }),
     cors({ maxAge: 86_400, exposedHeaders: [SERVER_TIME_HEADER] }),
   );
-  app.use(compression({ filter: (_request, response) => /^text\//.test(response.get('Content-Type') ?? '') }));
+  app.use(
+    compression({
+      brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 6 } },
+      filter: (_request, response) => /^text\//.test(response.get('Content-Type') ?? ''),
+    }),
+  );
 
   for (const route of routes) {
     const method = route.endpoint.method.toLowerCase() as Lowercase<Route['endpoint']['method']>;
