@@ -5,6 +5,7 @@ import { TEST_LOGINS } from '../testLogins.ts';
 import { createDemoLeague, type DemoLeague } from './createDemoLeague.ts';
 import { LEAGUE_DEFINITIONS } from './leagueDefinitions.ts';
 import { createRandom } from './random.ts';
+import { addBrackets } from './steps/brackets.ts';
 import { addEvents } from './steps/events.ts';
 import { addFollows } from './steps/follows.ts';
 import { addManualStatistics } from './steps/manualStatistics.ts';
@@ -37,6 +38,7 @@ const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [
   addManualStatistics,
   addVideos,
   addTwoSeasonLeague,
+  addBrackets,
 ];
 
 /** Fills an empty database through the public API, with dates relative to today. */

@@ -90,16 +90,18 @@ export function useGameActions(game: Game): GameAction[] {
         },
         run: () => resetGame.mutate({ params }),
       },
-    isStaff && {
-      label: `Delete ${term}`,
-      icon: 'trash-outline',
-      confirmation: {
-        title: `Delete this ${term}?`,
-        message: `${formatMatchup(game)} is removed with its result, statistics and videos, and links to it stop working. This can't be undone.`,
-        confirmLabel: 'Delete',
+    // A bracket would create its game again.
+    isStaff &&
+      !game.bracketId && {
+        label: `Delete ${term}`,
+        icon: 'trash-outline',
+        confirmation: {
+          title: `Delete this ${term}?`,
+          message: `${formatMatchup(game)} is removed with its result, statistics and videos, and links to it stop working. This can't be undone.`,
+          confirmLabel: 'Delete',
+        },
+        run: () => deleteGame.mutate({ params }),
       },
-      run: () => deleteGame.mutate({ params }),
-    },
   ];
   return actions.filter((action) => action !== false);
 }

@@ -24,6 +24,15 @@ export const pagesApi = {
     summary: "The HTML page of a division's table.",
     query: z.object({ divisionId: idSchema.optional().describe("Default: the current season's first division") }),
   }),
+  getBracketPage: defineEndpoint({
+    method: 'GET',
+    path: '/league/:leagueId/bracket',
+    summary: "The HTML page of a bracket's games.",
+    query: z.object({
+      bracketId: idSchema.optional().describe("Default: the current season's first bracket"),
+      gameId: idSchema.optional().describe('The app opens on its series'),
+    }),
+  }),
   getLeadersPage: defineEndpoint({
     method: 'GET',
     path: '/league/:leagueId/leaders',

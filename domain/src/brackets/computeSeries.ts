@@ -3,6 +3,7 @@ import { SIDES, type BySide } from '../common/sides.ts';
 import type { Game } from '../games/game.ts';
 import { hasLost } from '../games/gameLabels.ts';
 import { getEntrantId, type Bracket, type SeededEntrant } from './bracket.ts';
+import { MIN_THIRD_PLACE_ENTRANTS } from './rounds.ts';
 import { getSlotSeeds, getSourceSlots, listRoundSlots, THIRD_PLACE_SLOT } from './slots.ts';
 
 /** "pending" waits for an earlier series or for the qualifiers. "bye" is never filled. */
@@ -108,7 +109,8 @@ export function computeSeries(bracket: BracketStructure, games: readonly Game[])
   for (const [roundIndex, { name, bestOf }] of rounds.entries()) {
     for (const slot of listRoundSlots(roundIndex, rounds.length)) addSeries(slot, roundIndex, name, bestOf);
   }
-  if (thirdPlaceName !== null) addSeries(THIRD_PLACE_SLOT, rounds.length - 1, thirdPlaceName, 1);
+  if (thirdPlaceName !== null && entrantCount >= MIN_THIRD_PLACE_ENTRANTS)
+    addSeries(THIRD_PLACE_SLOT, rounds.length - 1, thirdPlaceName, 1);
   return seriesBySlot;
 }
 

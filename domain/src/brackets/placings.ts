@@ -19,3 +19,10 @@ export function listPlacings(seriesBySlot: ReadonlyMap<number, Series>): Placing
     participantsByRank[rank].filter(isEntrant).map((entrant) => ({ rank, entrant })),
   );
 }
+
+export const PLACING_LABELS = { 1: 'Champion', 2: 'Runner-up', 3: 'Third place' } as const;
+
+export function findChampion(seriesBySlot: ReadonlyMap<number, Series>): SeededEntrant | undefined {
+  const winner = seriesBySlot.get(FINAL_SLOT)?.winner;
+  return isEntrant(winner) ? winner : undefined;
+}

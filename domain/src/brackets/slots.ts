@@ -44,3 +44,9 @@ export function listPlayedSlots(roundIndex: number, entrantCount: number, hasThi
   );
   return hasThirdPlace && roundIndex === roundCount - 1 ? [THIRD_PLACE_SLOT, ...slots] : slots;
 }
+
+/** The middle of a series from 0 (top of the bracket) to 1. */
+export function getSlotPosition(slot: number): number {
+  if (slot <= FINAL_SLOT) return 0.5;
+  return (slot + 0.5) / 2 ** (31 - Math.clz32(slot)) - 1;
+}

@@ -24,3 +24,9 @@ export function getLeaguePath(leagueId: string, query: EndpointQuery<typeof page
 export function getStandingsPath(leagueId: string, divisionId?: string): string {
   return buildRequest(pagesApi.getStandingsPage, { params: { leagueId }, query: { divisionId } }).url;
 }
+
+export type BracketLocation = EndpointQuery<typeof pagesApi.getBracketPage>;
+
+export function getBracketPath(leagueId: string, query: BracketLocation = {}): string {
+  return buildRequest(pagesApi.getBracketPage, { params: { leagueId }, query }).url;
+}

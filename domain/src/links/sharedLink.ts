@@ -1,3 +1,4 @@
+import type { BracketSummary } from '../brackets/bracketSummary.ts';
 import { joinDetails } from '../common/text.ts';
 import { hasScore } from '../games/game.ts';
 import { formatCompetition, type PartialGameDetail } from '../games/gameDetail.ts';
@@ -15,13 +16,14 @@ import {
   summarizeLeaders,
   summarizeStandings,
 } from './linkTexts.ts';
-import { getGamePath, getStandingsPath, getTeamPath } from './paths.ts';
+import { getBracketPath, getGamePath, getStandingsPath, getTeamPath } from './paths.ts';
 
 /** What a screen shares, with the data that it shows. */
 export type ShareSubject =
   | { type: 'game'; game: PartialGameDetail }
   | { type: 'team'; team: TeamDetail }
   | { type: 'standings'; league: LeagueDetail; division: DivisionStandings }
+  | { type: 'bracket'; league: LeagueDetail; bracket: BracketSummary }
   | { type: 'leaders'; league: LeagueDetail; location: LeadersLocation; tables: readonly LeaderTable[] };
 
 export interface SharedLink {
@@ -49,6 +51,12 @@ export function buildSharedLink(subject: ShareSubject): SharedLink {
       return createLink(getStandingsPath(league.id, division.divisionId), [
         joinDetails(['Standings', findDivisionLabel(league, division.divisionId), league.name]),
         ...summarizeStandings(league.sport, division.rows),
+      ]);
+    }
+    case 'bracket': {
+      const { league, bracket } = subject;
+      return createLink(getBracketPath(league.id, { bracketId: bracket.id }), [
+        joinDetails([bracket.name, league.name]),
       ]);
     }
     case 'leaders': {

@@ -12,7 +12,7 @@ import { ChipGroup } from './ChipsField';
 import type { FieldProps } from './Field';
 import { PickerField } from './SelectField';
 
-const DEFAULT_TIME = '18:00';
+export const DEFAULT_TIME = '18:00';
 
 /** Values are wall-clock text with no time zone. Null means not chosen. */
 interface WallClockFieldProps extends FieldProps {

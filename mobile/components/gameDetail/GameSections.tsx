@@ -3,6 +3,7 @@ import { hasScore } from '@homestand/domain/games/game';
 import { isGameDetail } from '@homestand/domain/games/gameDetail';
 import { canEditVideos } from '@homestand/domain/videos/video';
 import { BoardButton } from '@/components/board/BoardButton';
+import { GameBracketLink } from '@/components/brackets/BracketLinks';
 import { LineScore } from '@/components/games/LineScore';
 import { GameStaffActions } from '@/components/results/GameStaffActions';
 import { SponsorBanner } from '@/components/sponsors/SponsorBanner';
@@ -37,6 +38,7 @@ export function GameSections({ game, playback, isWide, fallback }: GameSectionsP
       />
       <GameStaffActions game={game} />
       <Countdown game={game} />
+      {game.bracketId ? <GameBracketLink game={game} bracketId={game.bracketId} /> : null}
       {isPreview && <GameInformation game={game} />}
       {!isPreview && game.league && <LineScore game={game} settings={game.league.settings} />}
       {game.status !== 'final' && <BoardButton gameId={game.id} />}

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { isLeagueStaff } from '@homestand/domain/users/user';
+import { BracketChip } from '@/components/brackets/BracketLinks';
+import { QualifiersPrompt } from '@/components/brackets/QualifiersPrompt';
 import { PastSeasonsChip } from '@/components/seasons/PastSeasonsChip';
 import { Chip } from '@/components/ui/Chip';
 import { HorizontalRow } from '@/components/ui/HorizontalRow';
@@ -12,11 +14,15 @@ import { useCurrentUser } from '@/store/session';
 export function GamesShortcuts({ league }: { league: LeagueDetail }): ReactNode {
   const isStaff = isLeagueStaff(useCurrentUser(), league.id);
   return (
-    <HorizontalRow>
-      {isStaff && <Chip icon="settings-outline" label="Manage" onPress={() => openManagePage(league.id)} />}
-      <Chip icon="stats-chart-outline" label="Leaders" onPress={() => openLeaders(league.id)} />
-      <PastSeasonsChip league={league} />
-      <Chip icon="search-outline" label="Leagues" onPress={() => router.push('/leagues')} />
-    </HorizontalRow>
+    <>
+      <HorizontalRow>
+        {isStaff && <Chip icon="settings-outline" label="Manage" onPress={() => openManagePage(league.id)} />}
+        <BracketChip league={league} />
+        <Chip icon="stats-chart-outline" label="Leaders" onPress={() => openLeaders(league.id)} />
+        <PastSeasonsChip league={league} />
+        <Chip icon="search-outline" label="Leagues" onPress={() => router.push('/leagues')} />
+      </HorizontalRow>
+      {isStaff && <QualifiersPrompt league={league} />}
+    </>
   );
 }

@@ -15,7 +15,7 @@ import { IMAGE_FIELD_SHAPE } from '@/hooks/useSaveImage';
 export const leagueFormSchema = leagueDetailsSchema.extend(IMAGE_FIELD_SHAPE);
 type LeagueFormValues = z.infer<typeof leagueFormSchema>;
 
-const SPORT_OPTIONS = SPORTS.map((sport) => ({ value: sport, label: getSportRules(sport).name }));
+export const SPORT_OPTIONS = SPORTS.map((sport) => ({ value: sport, label: getSportRules(sport).name }));
 
 interface LeagueFieldsProps {
   control: Control<LeagueFormValues, unknown, LeagueFormValues>;

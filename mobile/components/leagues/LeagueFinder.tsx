@@ -7,7 +7,9 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import { SPORTS, type Sport } from '@homestand/domain/sports/sport';
 import { SearchField } from '@/components/forms/SearchField';
 import { Crest } from '@/components/teams/Crest';
+import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenList } from '@/components/ui/Lists';
@@ -28,17 +30,23 @@ const SPORT_OPTIONS = [
 export function LeagueFinder({ initialSport }: { initialSport: Sport | undefined }): ReactNode {
   const [sport, setSport] = useState(initialSport);
   const [searchText, setSearchText] = useState('');
+  const [isFlashOnly, setIsFlashOnly] = useState(false);
   const searchQuery = useDebouncedValue(searchText.trim());
   const query = useApiQuery(
     leaguesApi.searchLeagues,
-    { query: { sport, query: searchQuery } },
+    { query: { sport, query: searchQuery, type: isFlashOnly ? 'flash' : undefined } },
     searchQuery ? SEARCH_QUERY_OPTIONS : {},
   );
 
   return (
     <>
       <View style={[layout.gutter, layout.tightStack]}>
-        <SearchField label="Search leagues" value={searchText} onChangeText={setSearchText} />
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <SearchField label="Search leagues" value={searchText} onChangeText={setSearchText} />
+          </View>
+          <Chip icon="flash" label="Flash" isSelected={isFlashOnly} onPress={() => setIsFlashOnly(!isFlashOnly)} />
+        </View>
         <SelectorStrip label="Sport" options={SPORT_OPTIONS} value={sport} onChange={setSport} />
       </View>
       <QueryBoundary query={query}>
@@ -52,17 +60,18 @@ export function LeagueFinder({ initialSport }: { initialSport: Sport | undefined
                 leading={<Crest owner={league} size={40} />}
                 title={league.name}
                 subtitle={`${getSportRules(league.sport).name} · ${formatCount(league.teamCount, 'team')}`}
+                trailing={league.isFlash ? <Badge label="Flash" color="orange" /> : undefined}
                 onPress={() => openLeague(league.id)}
               />
             )}
             ListEmptyComponent={
               <EmptyState
                 icon="search-outline"
-                title="No leagues found"
+                title={isFlashOnly ? 'No flash tournaments found' : 'No leagues found'}
                 message={
                   searchQuery
                     ? 'Check the spelling, or ask your league for its link.'
-                    : 'No league has been set up here yet.'
+                    : `No ${isFlashOnly ? 'one-day tournament' : 'league'} has been set up here yet.`
                 }
                 action={sport && { label: 'Search all sports', onPress: () => setSport(undefined) }}
               />
@@ -71,12 +80,20 @@ export function LeagueFinder({ initialSport }: { initialSport: Sport | undefined
               leagues.length === LEAGUE_SEARCH_LIMIT ? (
                 <Notice message="There are more leagues. Search by name to find yours." />
               ) : (
-                <Button
-                  variant={leagues.length === 0 ? 'outlined' : 'text'}
-                  icon="add"
-                  label="Create a league"
-                  onPress={() => router.push({ pathname: '/new-league', params: { sport } })}
-                />
+                <>
+                  <Button
+                    variant={leagues.length === 0 ? 'outlined' : 'text'}
+                    icon="add"
+                    label="Create a league"
+                    onPress={() => router.push({ pathname: '/new-league', params: { sport } })}
+                  />
+                  <Button
+                    variant="text"
+                    icon="flash-outline"
+                    label="Run a flash tournament"
+                    onPress={() => router.push({ pathname: '/new-tournament', params: { sport } })}
+                  />
+                </>
               )
             }
           />

@@ -4,6 +4,7 @@ import { groupBy } from '@homestand/domain/common/collections';
 import { joinDetails } from '@homestand/domain/common/text';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import { QualifiersPrompt } from '@/components/brackets/QualifiersPrompt';
 import { OwnerCard } from '@/components/teams/OwnerCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenScrollView } from '@/components/ui/Lists';
@@ -21,6 +22,7 @@ export function ManageHome({ league }: { league: LeagueDetail }): ReactNode {
     <ScreenScrollView refresh={useRefresh(useLeague(league.id))}>
       <OwnerCard owner={league} subtitle={joinDetails([getSportRules(league.sport).name, season?.name])} />
       <SetupChecklist league={league} />
+      <QualifiersPrompt league={league} />
       <AttentionSection league={league} />
       {[...groupBy(listManageAreas(league), (area) => area.section)].map(([section, areas]) => (
         <Section key={section} title={section}>

@@ -46,6 +46,13 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
     },
     {
       section: 'Competition',
+      icon: 'trophy-outline',
+      title: 'Brackets',
+      subtitle: 'Playoffs and cups, their seeds and rounds',
+      path: 'manage/brackets',
+    },
+    {
+      section: 'Competition',
       icon: 'podium-outline',
       title: 'Table settings',
       subtitle: 'Points, tiebreaks, zones and withdrawals',

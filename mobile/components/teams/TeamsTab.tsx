@@ -4,6 +4,7 @@ import { PLAYER_SEARCH_LIMIT } from '@homestand/domain/api/rosters';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { listCategories } from '@homestand/domain/teams/teamSearch';
+import { CategoryBracketLink } from '@/components/brackets/BracketLinks';
 import { FollowButton } from '@/components/following/FollowButton';
 import { SearchField } from '@/components/forms/SearchField';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
@@ -97,6 +98,7 @@ export function TeamsTab({ league }: { league: LeagueDetail }): ReactNode {
               onChange={setCategory}
             />
           )}
+          {searchText === '' && <CategoryBracketLink league={league} category={category} />}
           {searchText === '' && <SponsorBanner sponsors={league.sponsors} placement="teams" style={styles.sponsor} />}
         </View>
       }

@@ -1,5 +1,6 @@
 import type { Route } from '../http/route.ts';
 import { assetRoutes } from './assets.ts';
+import { bracketPageRoutes } from './bracketPage.ts';
 import { gamePageRoutes } from './gamePage.ts';
 import { invitationPageRoutes } from './invitationPage.ts';
 import { leadersPageRoutes } from './leadersPage.ts';
@@ -15,6 +16,7 @@ export const pageRoutes: Route[] = [
   ...leaguePageRoutes,
   ...standingsPageRoutes,
   ...leadersPageRoutes,
+  ...bracketPageRoutes,
   ...invitationPageRoutes,
   ...assetRoutes,
 ];

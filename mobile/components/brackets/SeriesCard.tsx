@@ -1,0 +1,161 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { SlotPlan } from '@homestand/domain/brackets/bracket';
+import { isEntrant, type Participant, type Series } from '@homestand/domain/brackets/computeSeries';
+import {
+  describeSeries,
+  findCurrentGame,
+  getParticipantName,
+  getSeriesScore,
+} from '@homestand/domain/brackets/seriesLabels';
+import { FINAL_SLOT, THIRD_PLACE_SLOT } from '@homestand/domain/brackets/slots';
+import { joinDetails } from '@homestand/domain/common/text';
+import type { Game } from '@homestand/domain/games/game';
+import { getResultNote, getStatusLabel } from '@homestand/domain/games/gameLabels';
+import { FollowMark } from '@/components/following/FollowMark';
+import { Crest } from '@/components/teams/Crest';
+import { TeamName } from '@/components/teams/TeamName';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { HAIRLINE, layout, RADII, SPACING } from '@/constants/theme';
+import { createStyleHook } from '@/contexts/theme';
+import { useStartLabels } from '@/hooks/useStartLabels';
+import { useCellHeight } from './dimensions';
+
+/** Below this window width the name needs the crest's space. */
+const MIN_CREST_WINDOW_WIDTH = 360;
+
+function ParticipantLine({ series, participant }: { series: Series; participant: Participant }): ReactNode {
+  const styles = useStyles();
+  const hasCrest = useWindowDimensions().width >= MIN_CREST_WINDOW_WIDTH;
+  const name = getParticipantName(participant);
+  if (!isEntrant(participant)) {
+    return (
+      <View style={[layout.tightRow, layout.fill]}>
+        <Text variant="caption" color="tertiary">
+          {name}
+        </Text>
+      </View>
+    );
+  }
+  const { seed, team, player } = participant;
+  const isWinner = series.winner === participant;
+  const color = isWinner || series.winner === 'pending' ? 'primary' : 'tertiary';
+  return (
+    <View style={[layout.tightRow, layout.fill]}>
+      <Text variant="caption" color="tertiary" align="center" style={styles.seed}>
+        {seed}
+      </Text>
+      {hasCrest && <Crest owner={team} size={24} />}
+      <View style={layout.fill}>
+        <TeamName
+          name={name}
+          variant={isWinner ? 'captionStrong' : 'caption'}
+          color={color}
+          numberOfLines={player ? 1 : 2}
+        />
+        {player && (
+          <Text variant="caption" color="tertiary" numberOfLines={1}>
+            {team.name}
+          </Text>
+        )}
+      </View>
+      <FollowMark teamId={team.id} />
+      <Text variant="rowStrong" color={isWinner ? 'gold' : color}>
+        {getSeriesScore(series, participant)}
+      </Text>
+    </View>
+  );
+}
+
+/** The two lines under a series: its state or start, and its context. */
+function useStatusLines(series: Series, game: Game | undefined, plan: SlotPlan | undefined): [string, string] {
+  const schedule = game ?? plan ?? { startAt: null, utcOffsetMinutes: 0, venue: null };
+  const start = useStartLabels(schedule);
+  const { bestOf, slot, roundName, winner } = series;
+  const title = slot === THIRD_PLACE_SLOT && roundName;
+  if (series.participants.includes('bye')) return ['Goes through', joinDetails([title])];
+
+  const isSeries = bestOf > 1;
+  const progress =
+    game && winner === 'pending'
+      ? `Game ${game.seriesGameNumber} of ${series.seriesGames.length}`
+      : `Best of ${bestOf}`;
+  const context = joinDetails([title, isSeries ? progress : schedule.venue?.name]);
+  if (!game || game.status === 'scheduled') {
+    return [start ? joinDetails([start.date, [start.time, start.zone].join(' ').trim()]) : 'No date yet', context];
+  }
+  if (game.status === 'live') return [joinDetails(['Live', game.liveStatus?.periodLabel]), context];
+  // "Final" would read as the name of a round.
+  const isPlayed = game.status === 'final' && (isSeries || !game.forfeitedBy);
+  return [isPlayed ? joinDetails(['Finished', !isSeries && getResultNote(game)]) : getStatusLabel(game), context];
+}
+
+interface SeriesCardProps {
+  series: Series;
+  plan: SlotPlan | undefined;
+  onPress: (series: Series) => void;
+}
+
+export function SeriesCard({ series, plan, onPress }: SeriesCardProps): ReactNode {
+  const styles = useStyles();
+  const game = findCurrentGame(series);
+  const [status, context] = useStatusLines(series, game, plan);
+  const isLive = game?.status === 'live';
+  const Container = game ? Touchable : View;
+  return (
+    <Container
+      accessible
+      role={game ? 'button' : 'group'}
+      aria-label={[describeSeries(series), status, context].filter(Boolean).join(', ')}
+      {...(game && { onPress: () => onPress(series) })}
+      style={[
+        styles.card,
+        { height: useCellHeight() - SPACING.gutter },
+        !game && styles.withoutGame,
+        series.slot === FINAL_SLOT && styles.final,
+        isLive && styles.live,
+      ]}
+    >
+      {series.participants.map((participant, index) => (
+        <ParticipantLine key={index} series={series} participant={participant} />
+      ))}
+      <View style={styles.footer}>
+        <View style={layout.tightRow}>
+          {isLive && <Icon name="ellipse" size={8} color="red" />}
+          <Text
+            variant={isLive ? 'captionStrong' : 'caption'}
+            color={isLive ? 'red' : 'secondary'}
+            numberOfLines={1}
+            style={layout.shrink}
+          >
+            {status}
+          </Text>
+        </View>
+        {context !== '' && (
+          <Text variant="caption" color="tertiary" numberOfLines={1}>
+            {context}
+          </Text>
+        )}
+      </View>
+    </Container>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  card: {
+    marginVertical: SPACING.gutter / 2,
+    paddingHorizontal: SPACING.inner,
+    paddingVertical: 3,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  withoutGame: { borderColor: colors.separator, backgroundColor: colors.page },
+  final: { borderWidth: 1.5, borderColor: colors.gold },
+  live: { borderColor: colors.red },
+  seed: { minWidth: 12 },
+  footer: { paddingTop: 2, borderTopWidth: HAIRLINE, borderColor: colors.separator },
+}));

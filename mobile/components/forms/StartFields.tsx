@@ -1,0 +1,30 @@
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '@/constants/theme';
+import { useNowMs } from '@/hooks/useNowMs';
+import { DateField, DEFAULT_TIME, TimeField } from './DateTimeFields';
+
+/** A date beside a time, as one YYYY-MM-DDTHH:mm value. Choosing either gives the other a default. */
+export function StartFields({
+  value,
+  onChange,
+}: {
+  value: string | null;
+  onChange: (value: string) => void;
+}): ReactNode {
+  const today = dayjs(useNowMs()).format('YYYY-MM-DD');
+  const [date = null, time = null] = value?.split('T') ?? [];
+  return (
+    <View style={layout.row}>
+      <View style={styles.date}>
+        <DateField label="Date" value={date} onChange={(newDate) => onChange(`${newDate}T${time ?? DEFAULT_TIME}`)} />
+      </View>
+      <View style={styles.time}>
+        <TimeField label="Start time" value={time} onChange={(newTime) => onChange(`${date ?? today}T${newTime}`)} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ date: { flex: 3 }, time: { flex: 2 } });

@@ -1,0 +1,58 @@
+import { html } from '@remix-run/html-template';
+import { pagesApi } from '@homestand/domain/api/pages';
+import { getEntrantName } from '@homestand/domain/brackets/bracket';
+import { computeSeries, listStoredGames } from '@homestand/domain/brackets/computeSeries';
+import { findChampion } from '@homestand/domain/brackets/placings';
+import { groupBy } from '@homestand/domain/common/collections';
+import { joinDetails } from '@homestand/domain/common/text';
+import { getLeaguePath } from '@homestand/domain/links/paths';
+import { getBracketDetail } from '../brackets/service.ts';
+import { getLeagueDetail } from '../leagues/service.ts';
+import { getRefreshSeconds, renderGameCards } from './components/games.ts';
+import { renderHero } from './components/identity.ts';
+import { renderEmptyState, renderSection } from './components/layout.ts';
+import { defineLeaguePage } from './definePage.ts';
+
+export const bracketPageRoutes = defineLeaguePage(
+  pagesApi.getBracketPage,
+  async ({ query, scope, nowMs }, { database }) => {
+    const league = await getLeagueDetail(database, scope.leagueId, scope.currentSeasonId);
+    const bracketId = query.bracketId ?? league.brackets[0]?.id;
+    const bracket = bracketId ? await getBracketDetail(database, league, bracketId) : undefined;
+    const seriesBySlot = bracket && computeSeries(bracket, bracket.games);
+    const champion = seriesBySlot && findChampion(seriesBySlot);
+    const name = bracket?.name ?? 'Bracket';
+    const title = joinDetails([name, league.name]);
+    const description = champion ? `Champion: ${getEntrantName(champion)}` : 'Results round by round';
+    const latestFirst = [...(seriesBySlot?.values() ?? [])].sort(
+      (first, second) => second.roundIndex - first.roundIndex,
+    );
+    const sections = [...groupBy(latestFirst, ({ roundName }) => roundName)].flatMap(
+      ([roundName, roundSeries]) =>
+        renderSection(roundName, renderGameCards(roundSeries.flatMap(listStoredGames), nowMs)) ?? [],
+    );
+    return {
+      title,
+      preview: {
+        title,
+        description,
+        card: {
+          layout: 'profile',
+          footer: description,
+          owner: champion?.team ?? league,
+          overline: league.name,
+          title: name,
+          figures: [],
+        },
+      },
+      refreshSeconds: getRefreshSeconds(bracket?.games ?? []),
+      content: html`<section>
+          ${renderHero(league, name)} <a class="row link" href="${getLeaguePath(league.id)}">Scores and standings</a>
+        </section>
+        <section id="bracket" data-region>
+          ${champion ? html`<h2 class="center">${description}</h2>` : null}
+          ${sections.length > 0 ? sections : renderEmptyState('No bracket yet', 'It appears here as soon as the league draws it.')}
+        </section>`,
+    };
+  },
+);

@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { bracketsApi } from '@homestand/domain/api/brackets';
+import { eventsApi } from '@homestand/domain/api/events';
+import { gamesApi } from '@homestand/domain/api/games';
+import { leaguesApi } from '@homestand/domain/api/leagues';
+import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
+import { resultsApi } from '@homestand/domain/api/results';
+import { scheduleApi } from '@homestand/domain/api/schedule';
+import { startTestBackend } from './support/backend.ts';
+import { createTestBracket } from './support/brackets.ts';
+import { createTestLeague } from './support/leagues.ts';
+
+const backend = await startTestBackend();
+const CONFIRMATION_ERROR = { status: 409, code: 'confirmation_required' };
+
+async function createPlayoffs(bracketFields, leagueFields) {
+  const testLeague = await createTestLeague(backend, leagueFields);
+  return { ...testLeague, ...(await createTestBracket(testLeague, bracketFields)) };
+}
+
+test('winners advance, and a correction replaces them while the next game keeps its time', async () => {
+  const { staff, recordScore, findGame, listMatchups } = await createPlayoffs({ thirdPlaceName: 'Bronze' });
+  await Promise.all([recordScore(2, 1, 0), recordScore(3, 1, 0)]);
+  expect((await listMatchups()).slice(2)).toEqual(['Final: Alpha vs Bravo', 'Bronze: Charlie vs Delta']);
+
+  const startAt = '2031-05-01T18:00:00.000Z';
+  await staff.call(scheduleApi.updateGame, { params: { gameId: (await findGame(1)).id }, body: { startAt } });
+  const semiFinal = await recordScore(2, 0, 1);
+  expect((await listMatchups()).slice(2)).toEqual(['Final: Bravo vs Delta', 'Bronze: Alpha vs Charlie']);
+  expect(await findGame(1)).toMatchObject({ startAt, isKnockout: true });
+
+  await staff.call(resultsApi.resetGame, { params: { gameId: semiFinal.id } });
+  expect(await listMatchups()).toEqual(['Semi-finals: Bravo 1–0 Charlie', 'Semi-finals: Alpha vs Delta']);
+});
+
+test('once the next game has begun, a change of winner changes nothing until staff confirm it', async () => {
+  const { staff, teams, recordScore, findGame, listMatchups, updateBracket, addTeamMember } = await createPlayoffs();
+  const params = { gameId: (await recordScore(2, 1, 0)).id };
+  await recordScore(3, 1, 0);
+  const finalParams = { gameId: (await findGame(1)).id };
+  const events = [{ id: randomUUID(), type: 'goal', teamId: teams.Alpha.id, minute: 3 }];
+  await staff.call(eventsApi.addEvents, { params: finalParams, body: { events } });
+  await recordScore(2, 5, 0);
+  const expectedMatchups = await listMatchups();
+
+  const body = { homeScore: 0, awayScore: 1 };
+  const query = { confirmed: true };
+  await expect(recordScore(2, 0, 1)).rejects.toThrow('Alpha 1–0 Bravo (Final) has already begun');
+  await expect(staff.call(resultsApi.resetGame, { params })).rejects.toMatchObject(CONFIRMATION_ERROR);
+  await expect(staff.call(gamesApi.deleteGame, { params })).rejects.toMatchObject(CONFIRMATION_ERROR);
+  await expect(updateBracket({ entrantIds: [teams.Alpha.id, teams.Delta.id] })).rejects.toMatchObject(
+    CONFIRMATION_ERROR,
+  );
+  const captain = await addTeamMember('Alpha');
+  await expect(captain.call(resultsApi.recordResult, { params: finalParams, query, body })).rejects.toMatchObject({
+    status: 403,
+  });
+  expect(await listMatchups()).toEqual(expectedMatchups);
+
+  await staff.call(resultsApi.recordResult, { params, query, body });
+  expect((await listMatchups()).at(-1)).toBe('Final: Bravo vs Delta');
+});
+
+test("games take their round's name, venues and local time, and follow a change to them", async () => {
+  const { staff, params, updateBracket, listGames } = await createPlayoffs({}, { timeZone: 'Europe/Madrid' });
+  const venue = await staff.call(leaguesApi.createVenue, { params, body: { name: 'Hall' } });
+  const { slotPlans } = await updateBracket({
+    gameMinutes: 90,
+    rounds: [
+      { name: 'Last four', bestOf: 3, localStartAt: '2031-03-22T10:00', venueIds: [venue.id] },
+      { name: 'Gran Final', localStartAt: '2031-04-12T12:00' },
+    ],
+  });
+  const games = await listGames();
+  expect(games.map(({ startAt }) => startAt.slice(5, 16)).sort()).toEqual([
+    '03-22T09:00',
+    '03-22T10:30',
+    '03-29T09:00',
+    '03-29T10:30',
+    '04-05T08:00',
+    '04-05T09:30',
+  ]);
+  expect(new Set(games.map((game) => `${game.roundName} ${game.venue.name}`))).toEqual(new Set(['Last four Hall']));
+  expect(slotPlans).toEqual([{ slot: 1, startAt: '2031-04-12T10:00:00.000Z', utcOffsetMinutes: 120, venue: null }]);
+});
+
+test('competitors enter with their academies, and teammates are kept apart', async () => {
+  const testLeague = await createTestLeague(backend, { sport: 'jiujitsu' });
+  const entrantIds = [];
+  for (const [name, academy] of Object.entries({ Ana: 'Alpha', Bea: 'Bravo', Bia: 'Bravo', Ada: 'Alpha' })) {
+    entrantIds.push((await testLeague.addPlayer(academy, name)).id);
+  }
+  const { recordScore, listMatchups } = await createTestBracket(testLeague, { entrantIds, separatesTeammates: true });
+  await recordScore(2, 2, 0);
+  await recordScore(3, 2, 0);
+  expect(await listMatchups()).toEqual(['Semi-finals: Ada 2–0 Bia', 'Semi-finals: Ana 2–0 Bea', 'Final: Ana vs Ada']);
+  expect(await recordScore(1, 0, 4)).toMatchObject({ outcome: 'away', awayTeamId: testLeague.teams.Alpha.id });
+});
+
+test("another league's entrant, division, venue or bracket is refused", async () => {
+  const { staff, teams, params, updateBracket, addPlayer } = await createPlayoffs();
+  const other = await createPlayoffs();
+  const venue = await other.staff.call(leaguesApi.createVenue, { params: other.params, body: { name: 'Hall' } });
+  for (const changes of [
+    { entrantIds: [teams.Alpha.id, other.teams.Alpha.id] },
+    { entrantIds: [teams.Alpha.id, teams.Alpha.id] },
+    { entrantIds: [teams.Alpha.id, (await addPlayer('Bravo', 'Bea')).id] },
+    { divisionId: other.division.id },
+    { rounds: [{ name: 'Final', venueIds: [venue.id] }] },
+  ]) {
+    await expect(updateBracket(changes)).rejects.toMatchObject({ status: 400 });
+  }
+  const foreignParams = { ...params, bracketId: other.bracket.id };
+  await expect(staff.call(bracketsApi.deleteBracket, { params: foreignParams })).rejects.toMatchObject({ status: 404 });
+});
+
+test('a deleted team leaves a bye, and a deleted bracket takes its games', async () => {
+  const { staff, teams, params, recordScore, listMatchups, listGames } = await createPlayoffs();
+  const { updatedAt: since } = await recordScore(3, 1, 0);
+  await staff.call(leagueSetupApi.deleteTeam, { params: { teamId: teams.Delta.id } });
+  expect(await listMatchups()).toEqual(['Semi-finals: Bravo 1–0 Charlie', 'Final: Alpha vs Bravo']);
+
+  const gameIds = (await listGames()).map(({ id }) => id);
+  await staff.call(bracketsApi.deleteBracket, { params });
+  expect(await staff.call(gamesApi.listLeagueGames, { params, query: { since } })).toMatchObject({
+    games: [],
+    deletedIds: expect.arrayContaining(gameIds),
+  });
+  expect((await staff.call(leaguesApi.getLeague, { params })).brackets).toEqual([]);
+});
+
+test('the public page shows the rounds as text and the champion', async () => {
+  const { league, recordScore } = await createPlayoffs(
+    { rounds: [{ name: '<b>Cup</b>' }] },
+    { teamNames: ['Alpha', 'Bravo'] },
+  );
+  await recordScore(1, 0, 2);
+  const text = await (await fetch(`${backend.url}/league/${league.id}/bracket`)).text();
+  expect(text).toContain('Champion: Bravo');
+  expect(text).toContain('&lt;b&gt;Cup');
+});

@@ -1,0 +1,72 @@
+import { expect, test } from 'vitest';
+import { bracketsApi } from '@homestand/domain/api/brackets';
+import { flashApi } from '@homestand/domain/api/flash';
+import { gamesApi } from '@homestand/domain/api/games';
+import { leaguesApi } from '@homestand/domain/api/leagues';
+import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
+import { resultsApi } from '@homestand/domain/api/results';
+import { selectQualifiers } from '@homestand/domain/brackets/seeding';
+import { formatMatchup } from '@homestand/domain/games/gameLabels';
+import { startTestBackend } from './support/backend.ts';
+import { createEmail, createTestLeague } from './support/leagues.ts';
+
+const backend = await startTestBackend();
+const staff = await backend.signIn(createEmail());
+
+async function createTournament(fields) {
+  const entrants = [...'ABCDEF'].map((name) => ({ name }));
+  const defaults = {
+    name: 'Cup',
+    sport: 'basketball',
+    timeZone: 'Europe/Madrid',
+    localStartAt: '2031-01-11T10:00',
+    gameMinutes: 30,
+    venueCount: 2,
+    entrants,
+  };
+  const league = await staff.call(flashApi.createTournament, { body: { ...defaults, ...fields } });
+  const params = { leagueId: league.id, bracketId: league.brackets[0]?.id };
+  return { league, params, ...(await staff.call(gamesApi.listLeagueGames, { params })) };
+}
+
+function describeGames(games) {
+  return games.map((game) => `${game.startAt.slice(11, 16)} ${game.venue.name} ${formatMatchup(game)}`).sort();
+}
+
+test('the knockout after the groups has no games until its qualifiers are confirmed', async () => {
+  const { league, params, games } = await createTournament({ format: 'groups' });
+  expect(league.divisions.map(({ name }) => name)).toEqual(['Group A', 'Group B']);
+  expect(games).toHaveLength(6);
+  for (const { id, homeTeam, awayTeam } of games) {
+    const body = { homeScore: homeTeam.name > awayTeam.name ? 21 : 9, awayScore: 15 };
+    await staff.call(resultsApi.recordResult, { params: { gameId: id }, body });
+  }
+  const bracket = await staff.call(bracketsApi.getBracket, { params });
+  expect(bracket).toMatchObject({ hasEntrants: false, entrantCount: 4, games: [] });
+
+  const { tables } = await staff.call(bracketsApi.listCandidates, { params });
+  const body = { ...bracket, entrantIds: selectQualifiers(tables, 2) };
+  const confirmedBracket = await staff.call(bracketsApi.updateBracket, { params, body });
+  expect(describeGames(confirmedBracket.games)).toEqual(['10:30 Court 1 E vs C', '10:30 Court 2 F vs D']);
+});
+
+test('a knockout of competitors creates each academy once, uses mats and can be deleted', async () => {
+  const entrants = [{ name: 'Sam' }, { name: 'Ana', academyName: 'Atlas' }, { name: 'Ivo', academyName: 'ATLAS' }];
+  const { league, params, games } = await createTournament({ sport: 'jiujitsu', entrants });
+  expect(league.teams.map(({ name }) => name)).toEqual(['Atlas', 'Independent']);
+  expect(describeGames(games)).toEqual(['09:00 Mat 1 Ana vs Sam']);
+  await staff.call(leagueSetupApi.deleteLeague, { params });
+  await expect(staff.call(leaguesApi.getLeague, { params })).rejects.toMatchObject({ status: 404 });
+});
+
+test('a round robin has no bracket, and the finder marks and filters it', async () => {
+  await createTestLeague(backend, { sport: 'padel' });
+  const { league, games } = await createTournament({ sport: 'padel', format: 'roundRobin' });
+  expect([games.length, league.brackets]).toEqual([15, []]);
+  const listFlags = async (type) =>
+    (await backend.guest.call(leaguesApi.searchLeagues, { query: { sport: 'padel', type } })).leagues.map(
+      ({ isFlash }) => isFlash,
+    );
+  expect(await listFlags()).toEqual([true, false]);
+  expect(await listFlags('flash')).toEqual([true]);
+});
