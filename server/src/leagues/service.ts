@@ -7,7 +7,7 @@ import { listBracketSummaries } from '../brackets/queries.ts';
 import type { ServerContext } from '../context.ts';
 import type { Database } from '../database/database.ts';
 import { listDivisions } from '../divisions/queries.ts';
-import { createNotFoundError, createValidationError } from '../http/errors.ts';
+import { createNotFoundError } from '../http/errors.ts';
 import { listLeagueTeams } from '../teams/queries.ts';
 import { listVenues } from '../venues/queries.ts';
 import { getLeaguePublishing } from './publishing.ts';
