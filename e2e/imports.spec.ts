@@ -11,11 +11,16 @@ test('staff map a file, answer the date question, import it, and export a file t
   const league = await createEmptyLeague(backend);
   const page = await openApp({ path: `/league/${league.params.leagueId}/manage`, user: league.staff });
   await page.getByRole('button', { name: /^Import games/ }).click();
-  await chooseFile(page, 'spielplan.csv', 'Datum;Heim;Gast\n03/04/2027;Nord;Süd\n10/04/2027;Süd;Nord\n');
+  const content = 'Datum;Heim;Gast\n03/04/2027;Nord;Süd\n';
+  await chooseFile(page, 'spielplan.csv', content);
   await chooseOption(page, 'Date', 'Datum 03/04/2027');
   await chooseOption(page, 'Home team', 'Heim');
   await chooseOption(page, 'Away team', 'Gast');
   await page.getByRole('button', { name: 'Preview' }).click();
+  await page.getByRole('radio', { name: 'Day first' }).waitFor();
+  // The mapping carries over to a file with the same columns.
+  await page.getByRole('button', { name: 'Change file' }).click();
+  await chooseFile(page, 'spielplan.csv', `${content}10/04/2027;Süd;Nord\n`);
   await page.getByRole('radio', { name: 'Day first' }).click();
   await expect(getVisibleText(page, 'Sat 3 Apr 2027')).toBeVisible();
   expect(await league.listGames()).toEqual([]);

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { getDocumentAsync } from 'expo-document-picker';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ApiError } from '@homestand/domain/api/errors';
 import { importsApi, type GameImportOptions, type RosterImportOptions } from '@homestand/domain/api/imports';
 import { formatMegabytes, LIMITS } from '@homestand/domain/common/limits';
@@ -54,10 +54,15 @@ function confirmScoreChanges(changeCount: number): Promise<boolean> {
   });
 }
 
+function getColumnsKey({ report }: ImportDraft): string {
+  return report.columns.map(({ name }) => name).join('\n');
+}
+
 /** The server keeps nothing between steps: each one sends the file again as a dry run. */
 export function useImport(kind: ImportKind, leagueId: string): ImportController {
   const { createTemporaryFile, createUploadPart } = usePlatform();
   const [draft, setDraft] = useState<ImportDraft | null>(null);
+  const previousDraftRef = useRef<ImportDraft | null>(null);
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: (getNextDraft: () => Promise<ImportDraft | null>) => getNextDraft(),
     onSuccess: (nextDraft) => setDraft(nextDraft),
@@ -83,6 +88,16 @@ export function useImport(kind: ImportKind, leagueId: string): ImportController 
     return { file, options, report, step, questions: question ? [...answeredQuestions, question] : answeredQuestions };
   }
 
+  /** A corrected file with the same columns keeps the mapping that the user made. */
+  async function previewNewFile({ file }: { file: LocalFile }): Promise<ImportDraft> {
+    const newDraft = await previewFile({ file });
+    const previousDraft = previousDraftRef.current;
+    const columnMapping = previousDraft?.options.columnMapping;
+    return columnMapping && getColumnsKey(previousDraft) === getColumnsKey(newDraft)
+      ? previewFile({ file, options: { columnMapping } })
+      : newDraft;
+  }
+
   async function previewPickedFile(): Promise<ImportDraft | null> {
     // No type filter: file providers label CSV files with many different MIME types.
     const [asset] = (await getDocumentAsync()).assets ?? [];
@@ -93,7 +108,7 @@ export function useImport(kind: ImportKind, leagueId: string): ImportController 
         message: `The file can be at most ${formatMegabytes(LIMITS.importBytes)}.`,
       });
     }
-    return previewFile({
+    return previewNewFile({
       file: { uri: asset.uri, name: asset.name, type: asset.mimeType ?? 'application/octet-stream' },
     });
   }
@@ -129,7 +144,7 @@ export function useImport(kind: ImportKind, leagueId: string): ImportController 
     pickFile: () => runStep(previewPickedFile),
     submitText: (text) =>
       runStep(() =>
-        previewFile({
+        previewNewFile({
           file: createTemporaryFile(BYTE_ORDER_MARK + text, { name: 'Pasted cells', type: 'text/plain' }),
         }),
       ),
@@ -137,7 +152,10 @@ export function useImport(kind: ImportKind, leagueId: string): ImportController 
       if (draft) runStep(() => previewFile({ ...draft, step, options: { ...draft.options, ...changes } }));
     },
     showColumns: () => replaceDraft(draft && { ...draft, step: 'columns' }),
-    clearFile: () => replaceDraft(null),
+    clearFile() {
+      previousDraftRef.current = draft;
+      replaceDraft(null);
+    },
     submitImport: () => runStep(importFile),
   };
 }

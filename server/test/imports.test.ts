@@ -136,7 +136,7 @@ describe('rosters', () => {
   test.each([
     [
       'English headers',
-      'Team,Player,#\nRío Verde,Ana López,7\nRío Verde,Ana López,9\nUnión,Sam Reed,\nUnión,sam reed,',
+      'Team,Player,#\nRío Verde,Ana López,7\nRío Verde,Ana López,9\nUnión,Sam Reed,\nUnión,sam reed,\n,Total,3',
     ],
     [
       'Spanish headers under a title',
@@ -151,6 +151,11 @@ describe('rosters', () => {
       ['Río Verde', 'Ana López', 9],
       ['Unión', 'Sam Reed', null],
     ]);
+  });
+
+  test('a narrow file whose title hides the separator says so', async () => {
+    const league = await createLeague();
+    await expect(league.importRosters('Squad\nTeam;Name\nAlpha;Ana')).rejects.toThrow('Remove any title rows');
   });
 
   test('a file without teams asks for one, changes numbers and clears none', async () => {

@@ -5,6 +5,7 @@ import { rowStatusSchema, type ImportReport } from '@homestand/domain/imports/im
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { SectionHeading } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
@@ -85,6 +86,7 @@ export function PreviewStep({ league, ...props }: StepProps & { league: LeagueDe
   ));
   return (
     <ImportStep controller={controller} action={getAction(props)}>
+      {report.question && <SectionHeading title="One thing to check" />}
       <ImportQuestions controller={controller} draft={draft} league={league} />
       {!report.question && <Totals report={report} />}
       {report.rowCounts.problem > 0 && (

@@ -84,6 +84,11 @@ function readDelimitedText(file: Buffer, requestedEncoding: SharedImportOptions[
         throw createValidationError({
           file: `Row ${rowNumber} has a quotation mark (") that is not closed at the end of its cell.`,
         });
+      if (errors.some((error) => error.type === 'Delimiter') && /[;\t]/.test(text)) {
+        throw createValidationError({
+          file: "The separator between columns can't be told. Remove any title rows, or save the file as .xlsx.",
+        });
+      }
       if (data.length > MAX_COLUMN_COUNT) throw createColumnLimitError();
       if (rows.push({ rowNumber, cells: data.map(formatCell) }) > MAX_SHEET_ROW_COUNT) throw createRowLimitError();
     },

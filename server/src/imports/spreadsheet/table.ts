@@ -15,6 +15,8 @@ const SAMPLE_COUNT = 3;
 /** "# note" and "#---", but neither "# 7" nor "#N/A". */
 const COMMENT_PATTERN = /^#(?:$|-| (?!\d+$))/;
 
+const TOTAL_ROW_PATTERN = /^ *total(?:e?s)?:?[\d., ]*$/i;
+
 type Column = ImportReport['columns'][number] & { index: number; keyword: string };
 
 export interface Table<Field extends string> {
@@ -163,6 +165,7 @@ export function readRecords<Field extends string>(
   const labeledRows = dataRows.map((row) => ({ label: getRowLabel(row), cells: row.cells }));
   return mapRows(labeledRows, rejectedRows, ({ label, cells }) => {
     if (COMMENT_PATTERN.test(cells[0] ?? '')) throw new RowError('A comment.', 'skipped');
+    if (TOTAL_ROW_PATTERN.test(cells.join(' '))) throw new RowError('A total.', 'skipped');
     if (header?.cells.every((heading, index) => heading === (cells[index] ?? '')))
       throw new RowError('Repeats the column names.', 'skipped');
     if (header && cells.slice(header.cells.length).some(Boolean)) {
