@@ -118,6 +118,26 @@ test('staff add, rename, reorder and remove a video, and a viewer sees each chan
   await expect(getPlayer(viewerPage)).toHaveCount(0);
 });
 
+test('"Paste link" takes the link out of a copied message, and an empty clipboard keeps the typed text', async ({
+  openApp,
+  backend,
+}) => {
+  const { staff, options } = await createVideoGame(backend);
+  const page = await openApp({ ...options, user: staff, permissions: ['clipboard-read', 'clipboard-write'] });
+  async function pasteText(text) {
+    await page.evaluate((value) => navigator.clipboard.writeText(value), text);
+    await getButton(page, 'Paste link').click();
+  }
+  await getButton(page, 'Add video').click();
+  const linkInput = page.getByRole('textbox', { name: 'YouTube link' });
+  await linkInput.fill('youtu.be/');
+  await pasteText('');
+  await expect(getVisibleText(page, 'Nothing to paste.')).toBeVisible();
+  await expect(linkInput).toHaveValue('youtu.be/');
+  await pasteText('What a goal (https://youtu.be/eRsGyueVLvQ?t=75)!');
+  await expect(getVisibleText(page, 'Starts at 1:15')).toBeVisible();
+});
+
 test("a team's video opens its game playing, and stops when the user leaves", async ({ openApp, backend }) => {
   const { game, options } = await createVideoGame(backend);
   const page = await openApp({ ...options, path: '/', leagueId: game.leagueId });

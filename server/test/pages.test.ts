@@ -71,6 +71,14 @@ test('the image draws each character of a name with markup as an outline of the 
   expect(svg).not.toMatch(/<(text|b)\b/i);
 });
 
+test.each([
+  ['Ολυμπιακός', 'Olympiakos'],
+  ['Ñandú ⚽️ Київ', 'Ñandú Київ'],
+])('the image draws %j as %j', (text, expectedText) => {
+  const style = { x: 0, y: 0, size: 10, maxWidth: 100 };
+  expect(drawText(text, style).toString()).toBe(drawText(expectedText, style).toString());
+});
+
 test('a live score is on the page and never in its preview, until the game is final', async () => {
   const { staff, addGame } = await createTestLeague(backend);
   const game = await addGame('Alpha', 'Bravo');

@@ -2,7 +2,7 @@ import { formatOrdinal, joinDetails } from '../common/text.ts';
 import { formatVenueTime, getVenueTime } from '../common/venueTime.ts';
 import type { Game } from '../games/game.ts';
 import { formatMatchup, getResultNote, getStatusLabel } from '../games/gameLabels.ts';
-import { getDivisionLabel, type LeagueDetail } from '../leagues/league.ts';
+import { findPastSeasonId, getDivisionLabel, type LeagueDetail } from '../leagues/league.ts';
 import { getSportRules } from '../sports/registry.ts';
 import type { Sport } from '../sports/sport.ts';
 import { formatColumnValue } from '../standings/columns.ts';
@@ -40,6 +40,16 @@ export function formatTeamSummary({ standing, division, league }: TeamDetail): s
 export function findDivisionLabel({ divisions }: LeagueDetail, divisionId: string | undefined): string | undefined {
   const division = divisions.find(({ id }) => id === divisionId);
   return division && getDivisionLabel(division, divisions);
+}
+
+export function findPastSeasonName(league: LeagueDetail): string | undefined {
+  const pastSeasonId = findPastSeasonId(league);
+  return league.seasons.find(({ id }) => id === pastSeasonId)?.name;
+}
+
+/** "Riverside League", or "2025 · Riverside League" when `league` was loaded for a past season. */
+export function formatLeagueSeason(league: LeagueDetail): string {
+  return joinDetails([findPastSeasonName(league), league.name]);
 }
 
 /** "1. Rovers (12 Pts)" for each top row. Empty before the first result. */

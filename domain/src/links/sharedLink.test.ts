@@ -2,7 +2,14 @@ import { expect, test } from 'vitest';
 import { createGame } from '../../test/createGame.ts';
 import { buildSharedLink } from './sharedLink.ts';
 
-const league = { id: 'l1', name: 'Riverside League', sport: 'football', divisions: [{ id: 'd1', name: 'Premier' }] };
+const league = {
+  id: 'l1',
+  name: 'Riverside League',
+  sport: 'football',
+  currentSeasonId: 's1',
+  seasons: [{ id: 's1', name: '2025' }],
+  divisions: [{ id: 'd1', name: 'Premier', seasonId: 's1' }],
+};
 
 test.each([
   [{ utcOffsetMinutes: 60, venue: { name: 'Mill Park' } }, 'A vs B\nSat 9 Jan, 11:00 · Mill Park'],
@@ -39,6 +46,15 @@ test('a table link names its division and lists the first three rows', () => {
     path: '/league/l1/standings?divisionId=d1',
     message: 'Standings · Premier · Riverside League\n1. A (9 Pts)\n2. B (6 Pts)\n3. C (3 Pts)',
   });
+});
+
+test("a past season's table link names the season", () => {
+  const subject = {
+    type: 'standings',
+    league: { ...league, currentSeasonId: 's2' },
+    division: { divisionId: 'd1', rows: [] },
+  };
+  expect(buildSharedLink(subject).message).toBe('Standings · Premier · 2025 · Riverside League');
 });
 
 test('a leader table link keeps its statistic and division', () => {

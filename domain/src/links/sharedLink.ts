@@ -11,6 +11,7 @@ import {
   findDivisionLabel,
   formatGameHeadline,
   formatLeadersTitle,
+  formatLeagueSeason,
   formatStartAndVenue,
   formatTeamSummary,
   summarizeLeaders,
@@ -49,7 +50,7 @@ export function buildSharedLink(subject: ShareSubject): SharedLink {
     case 'standings': {
       const { league, division } = subject;
       return createLink(getStandingsPath(league.id, division.divisionId), [
-        joinDetails(['Standings', findDivisionLabel(league, division.divisionId), league.name]),
+        joinDetails(['Standings', findDivisionLabel(league, division.divisionId), formatLeagueSeason(league)]),
         ...summarizeStandings(league.sport, division.rows),
       ]);
     }
@@ -63,7 +64,11 @@ export function buildSharedLink(subject: ShareSubject): SharedLink {
       const { league, location, tables } = subject;
       const table = tables.find(({ key }) => key === location.statistic);
       return createLink(getLeadersPath(league.id, location), [
-        joinDetails([formatLeadersTitle(table), findDivisionLabel(league, location.divisionId), league.name]),
+        joinDetails([
+          formatLeadersTitle(table),
+          findDivisionLabel(league, location.divisionId),
+          formatLeagueSeason(league),
+        ]),
         ...(table ? summarizeLeaders(table) : []),
       ]);
     }

@@ -23,6 +23,8 @@ test.each([
   `//www.youtube.com/embed/${ID}`,
   `  ${ID}\n`,
   `Watch "Cup final" on YouTube\nhttps://youtu.be/${ID}`,
+  `The final is at https://youtu.be/${ID}.`,
+  `What a goal (https://www.youtube.com/watch?v=${ID})!`,
 ])('%j is a link to the video', (text) => {
   expect(parseYouTubeLink(text).link).toMatchObject({ videoId: ID, startSeconds: 0 });
 });

@@ -25,9 +25,9 @@ function createLinkError(problem: string): YouTubeLinkResult {
   return { error: `${problem} Open the video in YouTube, tap Share and paste that link.` };
 }
 
-/** Accepts a bare video id, a link without a scheme, and a link inside shared text. */
+/** Accepts a bare video id, a link without a scheme, and a link inside a sentence, without its punctuation. */
 function parseUrl(text: string): URL | null {
-  const absoluteUrl = /(?:^|\s)(https?:\/\/\S+)/i.exec(text)?.[1];
+  const absoluteUrl = /(?:^|[\s("“<])(https?:\/\/\S*[\w/=-])/i.exec(text)?.[1];
   try {
     return new URL(absoluteUrl ?? `https://${VIDEO_ID_PATTERN.test(text) ? 'youtu.be/' : ''}${text}`);
   } catch {

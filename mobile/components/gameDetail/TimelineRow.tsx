@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { TimelineEntry, TimelineKind } from '@homestand/domain/events/timelineEntry';
-import { getSportRules } from '@homestand/domain/sports/registry';
+import { formatScorePair } from '@homestand/domain/results/resultLabels';
 import type { Matchup } from '@/components/games/MatchupBackdrop';
 import { Crest } from '@/components/teams/Crest';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -37,13 +37,6 @@ export function KindSymbol({ kind }: { kind: TimelineKind }): ReactNode {
   return symbol.cardColors.map((color) => <View key={color} style={[styles.card, { backgroundColor: color }]} />);
 }
 
-/** "2–1", in the sport's side order. */
-function formatTimelineScore({ sport }: Matchup, [home, away]: [number, number]): string {
-  return getSportRules(sport)
-    .sideOrder.map((side) => ({ home, away })[side])
-    .join('–');
-}
-
 interface TimelineRowProps {
   game: Matchup;
   entry: TimelineEntry;
@@ -55,7 +48,7 @@ export function TimelineRow({ game, entry, control }: TimelineRowProps): ReactNo
   const styles = useStyles();
   const { timeLabel, title, detail, isKeyEvent } = entry;
   const team = entry.side && game[`${entry.side}Team`];
-  const score = entry.score && formatTimelineScore(game, entry.score);
+  const score = entry.score && formatScorePair(entry.score, game.sport);
   if (entry.kind === 'periodEnd') {
     return (
       <Text variant="bodyStrong" color="secondary" align="center" style={styles.divider}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { joinDetails } from '@homestand/domain/common/text';
-import { findPastSeasonId, type LeagueDetail } from '@homestand/domain/leagues/league';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { formatLeagueSeason } from '@homestand/domain/links/linkTexts';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { ShareButton } from '@/components/sharing/ShareButton';
@@ -13,11 +13,10 @@ import { LeagueStandings } from './StandingsTab';
 function LoadedScreen({ league, divisionId }: { league: LeagueDetail; divisionId?: string }): ReactNode {
   const selection = useDivisionSelection(league, divisionId);
   const division = selection.officialDivision;
-  const pastSeason = league.seasons.find(({ id }) => id === findPastSeasonId(league));
   useDefaultLeague(league.id);
   const shareButton = division && <ShareButton subject={{ type: 'standings', league, division }} />;
   return (
-    <Screen header={<Header title={joinDetails([pastSeason?.name, league.name])} actions={shareButton} />}>
+    <Screen header={<Header title={formatLeagueSeason(league)} actions={shareButton} />}>
       <LeagueStandings league={league} selection={selection} />
     </Screen>
   );

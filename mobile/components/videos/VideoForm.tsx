@@ -57,6 +57,13 @@ export function VideoForm({ game, video }: { game: Game; video?: Video }): React
     form.setValue('url', text, { shouldDirty: true, shouldValidate: isPasted || form.getFieldState('url').invalid });
   }
 
+  async function pasteUrl(): Promise<void> {
+    // iOS also returns an empty string when the user denies the paste permission.
+    const text = (await Clipboard.getStringAsync()).trim();
+    if (text) changeUrl(text, true);
+    else form.setError('url', { message: 'Nothing to paste. In YouTube, tap Share and then Copy link.' });
+  }
+
   return (
     <FormBody form={form} submitLabel={video ? 'Save' : 'Add video'}>
       <View style={layout.stack}>
@@ -79,7 +86,7 @@ export function VideoForm({ game, video }: { game: Game; video?: Video }): React
             variant="outlined"
             icon="clipboard-outline"
             label="Paste link"
-            onPress={() => void Clipboard.getStringAsync().then((text) => changeUrl(text, true), showErrorToast)}
+            onPress={() => void pasteUrl().catch(showErrorToast)}
           />
         )}
       </View>

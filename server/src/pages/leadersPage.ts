@@ -1,7 +1,12 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { pagesApi } from '@homestand/domain/api/pages';
 import { joinDetails } from '@homestand/domain/common/text';
-import { findDivisionLabel, formatLeadersTitle, summarizeLeaders } from '@homestand/domain/links/linkTexts';
+import {
+  findDivisionLabel,
+  formatLeadersTitle,
+  formatLeagueSeason,
+  summarizeLeaders,
+} from '@homestand/domain/links/linkTexts';
 import { getPlayerPath } from '@homestand/domain/links/paths';
 import type { LeaderRow, LeaderTable } from '@homestand/domain/statistics/leaders';
 import { getLeadersPath } from '@homestand/domain/statistics/leadersPath';
@@ -40,7 +45,11 @@ export const leadersPageRoutes = defineLeaguePage(pagesApi.getLeadersPage, async
   const tables = leaders.tables.filter(({ rowCount }) => rowCount > 0);
   const [firstTable] = tables;
   const divisionLabel = findDivisionLabel(league, query.divisionId);
-  const title = joinDetails([formatLeadersTitle(query.statistic ? firstTable : undefined), divisionLabel, league.name]);
+  const title = joinDetails([
+    formatLeadersTitle(query.statistic ? firstTable : undefined),
+    divisionLabel,
+    formatLeagueSeason(league),
+  ]);
   const sections = tables.map((table) => {
     const [label, statistic] = query.statistic ? ['All leaders', undefined] : ['See all', table.key];
     return renderLeaderTable(table, { label, path: getLeadersPath(league.id, { ...query, statistic }) });
@@ -58,7 +67,7 @@ export const leadersPageRoutes = defineLeaguePage(pagesApi.getLeadersPage, async
         : 'No leaders yet',
       card: {
         layout: 'ranking',
-        footer: joinDetails([league.name, divisionLabel]),
+        footer: joinDetails([formatLeagueSeason(league), divisionLabel]),
         owner: league,
         overline: 'Leaders',
         title: firstTable?.label ?? league.name,

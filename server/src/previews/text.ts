@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { html as svg, type SafeHtml } from '@remix-run/html-template';
+import anyAscii from 'any-ascii';
 import { openSync, type Font } from 'fontkit';
 import { splitNameSuffix } from '@homestand/domain/teams/identity';
 
@@ -70,14 +71,18 @@ function drawGlyphs(font: Font, line: string): SafeHtml[] {
   });
 }
 
-/** Omits characters that the font lacks, such as emoji. */
+/** Transliterates the letters and digits that `font` lacks, and omits other missing characters, such as emoji. */
+function replaceMissingCharacters(font: Font, text: string): string {
+  return text.normalize().replace(/\S/gu, (character) => {
+    if (font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0)) return character;
+    return /[\p{L}\p{M}\p{N}]/u.test(character) ? anyAscii(character) : '';
+  });
+}
+
 export function drawText(text: string, style: TextStyle): SafeHtml {
   const { x, y, anchor = 'start', weight = 'bold', color = '#fff' } = style;
   const font = FONTS[weight];
-  const drawableText = text
-    .normalize()
-    .replace(/\S/gu, (character) => (font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0) ? character : ''));
-  const { lines, size } = fitText(font, drawableText.match(/\S+/g) ?? [], style);
+  const { lines, size } = fitText(font, replaceMissingCharacters(font, text).match(/\S+/g) ?? [], style);
   const scale = size / font.unitsPerEm;
   const groups = lines.map((line, index) => {
     const left = x - measureWidth(font, line, size) * ANCHOR_OFFSETS[anchor];

@@ -1,6 +1,7 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
-import { capitalizeText } from '@homestand/domain/common/text';
+import { capitalizeText, joinDetails } from '@homestand/domain/common/text';
 import { getDivisionLabel, type LeagueDetail, type LeagueSummary } from '@homestand/domain/leagues/league';
+import { findPastSeasonName } from '@homestand/domain/links/linkTexts';
 import { getLeaguePath, getStandingsPath } from '@homestand/domain/links/paths';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { getLeadersPath } from '@homestand/domain/statistics/leadersPath';
@@ -63,7 +64,8 @@ export function renderLeagueHeader(
   ];
   const links = options.map(({ id, label }) => renderNavigationLink(label, getDivisionPath(id), id === divisionId));
   return html`<section>
-    ${renderHero(league, getSportRules(league.sport).name)} ${renderLeagueTabs(league, divisionId, tab)}
+    ${renderHero(league, joinDetails([getSportRules(league.sport).name, findPastSeasonName(league)]))}
+    ${renderLeagueTabs(league, divisionId, tab)}
     ${divisions.length > 1 ? html`<nav class="pills" aria-label="Division">${links}</nav>` : null}
   </section>`;
 }
