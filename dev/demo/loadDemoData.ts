@@ -6,6 +6,7 @@ import { createDemoLeague, type DemoLeague } from './createDemoLeague.ts';
 import { LEAGUE_DEFINITIONS } from './leagueDefinitions.ts';
 import { createRandom } from './random.ts';
 import { addBrackets } from './steps/brackets.ts';
+import { addPaymentDue, addPosts, addSponsors } from './steps/content.ts';
 import { addEvents } from './steps/events.ts';
 import { addFollows } from './steps/follows.ts';
 import { addManualStatistics } from './steps/manualStatistics.ts';
@@ -37,6 +38,9 @@ const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [
   addFollows,
   addManualStatistics,
   addVideos,
+  addPosts,
+  addSponsors,
+  addPaymentDue,
   addTwoSeasonLeague,
   addBrackets,
 ];

@@ -3,3 +3,4 @@
 @import './shell.css';
 @import './lists.css';
 @import './game.css';
+@import './sponsors.css';

@@ -1,6 +1,7 @@
 const REQUEST_TIMEOUT_MS = 10_000;
 
 let refreshTimer: number | undefined;
+let lastRefresh = Promise.resolve();
 
 /** Replaces only the regions that changed. The video player is outside them, so it keeps playing. */
 function applyPage(page: Document): void {
@@ -26,10 +27,15 @@ async function refreshPage(): Promise<void> {
   scheduleRefresh();
 }
 
+/** Refreshes run in sequence, so an older response never replaces a newer one. */
+function enqueueRefresh(): void {
+  lastRefresh = lastRefresh.then(refreshPage);
+}
+
 function scheduleRefresh(): void {
   clearTimeout(refreshTimer);
   const delaySeconds = Number(document.body.dataset.refreshSeconds);
-  if (delaySeconds > 0) refreshTimer = setTimeout(() => void refreshPage(), delaySeconds * 1000);
+  if (delaySeconds > 0) refreshTimer = setTimeout(enqueueRefresh, delaySeconds * 1000);
 }
 
 /** Without this script, a video's link opens YouTube. */
@@ -44,5 +50,6 @@ function playVideo(event: MouseEvent): void {
 }
 
 document.addEventListener('click', playVideo);
-document.addEventListener('visibilitychange', () => void refreshPage());
+document.addEventListener('visibilitychange', enqueueRefresh);
+document.addEventListener('pagechange', enqueueRefresh);
 scheduleRefresh();

@@ -11,6 +11,7 @@ import { writeLeague } from '../src/leagues/writeLeague.ts';
 import { startTestBackend } from './support/backend.ts';
 import { createScorer } from './support/events.ts';
 import { createFollower } from './support/follows.ts';
+import { drainJobs } from './support/jobs.ts';
 import { createTestLeague, getInstantFromNow } from './support/leagues.ts';
 import { openTestSocket } from './support/sockets.ts';
 
@@ -23,26 +24,13 @@ const getPushLines = ({ userId }) =>
 const getAlertMails = ({ email }) =>
   backend.mailbox.messages.filter(({ to, text }) => to === email && text.includes('/unsubscribe/'));
 
-/** Runs waiting jobs without their debounce or retry delay, until none is left. */
-function drainJobs() {
-  return vi.waitFor(
-    async () => {
-      await database.execute(sql`
-        SELECT pg_notify('jobs:insert', '{"count":1}')
-        FROM graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), run_at => now())`);
-      expect(await database.queryRows(sql`SELECT task_identifier, last_error FROM graphile_worker.jobs`)).toEqual([]);
-    },
-    { timeout: 20_000 },
-  );
-}
-
 async function createFixture() {
   const testLeague = await createTestLeague(backend);
   const game = await testLeague.addGame('Alpha', 'Bravo', { startAt: getInstantFromNow(1) });
   const fan = await createFollower(backend, testLeague.teams.Alpha);
   async function changeGame(endpoint, body) {
     await testLeague.staff.call(endpoint, { params: { gameId: game.id }, body });
-    await drainJobs();
+    await drainJobs(database);
   }
   return { ...testLeague, game, fan, changeGame };
 }
@@ -72,7 +60,7 @@ test('a result reaches the inbox and socket of each follower who has it switched
 
   for (let attempt = 0; attempt < 2; attempt++) {
     await recordResult(game, { homeScore: 2, awayScore: 1 });
-    await drainJobs();
+    await drainJobs(database);
   }
   const expectedLines = ['Final score: Alpha 2–1 Bravo'];
   expect([fan, fanOfBoth, mutedFan, otherFan].map(getPushLines)).toEqual([expectedLines, expectedLines, [], []]);
@@ -91,7 +79,7 @@ test('live scoring alerts at the start and at the finish only', async () => {
   const addGoal = () => addEvents({ type: 'goal', teamId: teams.Alpha.id });
   for (const runStep of [addGoal, addGoal, finishGame, finishGame]) {
     await runStep();
-    await drainJobs();
+    await drainJobs(database);
   }
   expect(getPushLines(fan)).toEqual(['Under way: Alpha vs Bravo', 'Final score: Alpha 2–0 Bravo']);
 });
@@ -125,7 +113,7 @@ test("a bulk change sends one summary and one email, which name this week's game
       sql`UPDATE games SET status = 'postponed', updated_at = ${updatedAt} WHERE league_id = ${league.id}`,
     ),
   );
-  await drainJobs();
+  await drainJobs(database);
   expect(getPushLines(fan)).toEqual([
     expect.stringMatching(
       /^Test League: 3 schedule changes for your teams\nPostponed: Alpha vs Charlie.*\nPostponed: Alpha vs Bravo.*$/,
@@ -142,7 +130,7 @@ test('a run of single requests sends one summary', async () => {
   for (let dayCount = 1; dayCount <= 12; dayCount++)
     await addResult('Alpha', 'Bravo', 1, 0, { startAt: getInstantFromNow(-dayCount) });
   vi.restoreAllMocks();
-  await drainJobs();
+  await drainJobs(database);
   expect(getPushLines(fan)).toEqual(['Test League: 12 results for your teams']);
 });
 
@@ -153,7 +141,7 @@ test('a failed delivery is retried without repeating the others, and a repeated 
   vi.spyOn(backend.context.logger, 'error').mockReturnValue();
   for (let attempt = 0; attempt < 2; attempt++) {
     await enqueueAlerts(database, [createAlert(users)], new Date());
-    await drainJobs();
+    await drainJobs(database);
   }
   expect(users.map(getPushLines)).toEqual([['Title: Body'], ['Title: Body']]);
   expect(users.map((user) => getAlertMails(user).length)).toEqual([1, 1]);
@@ -168,7 +156,7 @@ test('a failed delivery is retried without repeating the others, and a repeated 
 test('the unsubscribe link stops emails on POST only, and leaves other alerts on', async () => {
   const { fan, changeGame } = await createFixture();
   await enqueueAlerts(database, [createAlert([fan])], new Date());
-  await drainJobs();
+  await drainJobs(database);
   const [{ text, headerLines }] = getAlertMails(fan);
   const [unsubscribeUrl] = text.match(/\S+\/unsubscribe\/\S+/);
   expect(headerLines.find(({ key }) => key === 'list-unsubscribe').line).toContain(unsubscribeUrl);

@@ -10,6 +10,7 @@ export const LIMITS = {
   importRows: 20_000,
   importNewNames: 1000,
   eventsPerRequest: 500,
+  addedMinutes: 30,
   socketMessageBytes: 16 * 1024,
   nameLength: 80,
   noteLength: 300,

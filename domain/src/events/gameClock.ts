@@ -1,23 +1,14 @@
-import { z } from 'zod';
-import { MAX_ADDED_MINUTES } from './gameEvent.ts';
+import type { z } from 'zod';
+import { LIMITS } from '../common/limits.ts';
+import type { gameClockSchema } from './liveStatus.ts';
 
 export const MINUTE_MS = 60_000;
 
-/** One period's clock. Every device derives the running time from it, so no ticks are sent. */
-export const gameClockSchema = z
-  .object({
-    elapsedMs: z.number().describe("From the period's start to runningSince, or to the pause"),
-    runningSince: z.string().nullable().describe('Null while paused'),
-    durationMs: z.number(),
-    offsetMs: z.number().describe("What a clock that counts up shows at the period's start"),
-    isCountdown: z.boolean(),
-    addedMinutes: z.number(),
-  })
-  .meta({ id: 'GameClock' });
+// This module imports no zod at run time, because the board page's script bundles it.
 export type GameClock = z.infer<typeof gameClockSchema>;
 
 function getMaxElapsedMs(clock: GameClock): number {
-  return clock.durationMs + MAX_ADDED_MINUTES * MINUTE_MS;
+  return clock.durationMs + LIMITS.addedMinutes * MINUTE_MS;
 }
 
 /** Returns null once a clock has been left running past the longest possible added time. */

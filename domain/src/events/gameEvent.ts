@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { LIMITS } from '../common/limits.ts';
 import { createIntegerSchema, idSchema } from '../common/schemas.ts';
 import { sideSchema } from '../common/sides.ts';
 import { resultDetailsSchema } from '../results/gameResult.ts';
 
 export const MAX_EVENTS_PER_GAME = 5000;
-export const MAX_ADDED_MINUTES = 30;
+export const MAX_ADDED_MINUTES = LIMITS.addedMinutes;
 export const ADDED_TIME_MESSAGE = `Added time can be from 0 to ${MAX_ADDED_MINUTES} minutes.`;
 const MAX_ELAPSED_MS = 3 * 3_600_000;
 const MAX_AGE_MS = 365 * 86_400_000;

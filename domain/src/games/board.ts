@@ -8,7 +8,7 @@ import { sortStatTable } from '../statistics/statTable.ts';
 import type { TeamSummary } from '../teams/team.ts';
 import { hasScore, type Game } from './game.ts';
 import { formatCompetition, type PartialGameDetail } from './gameDetail.ts';
-import { getResultNote, getStatusLabel, type StartLabels } from './gameLabels.ts';
+import { getResultNote, getSideName, getStatusLabel, type StartLabels } from './gameLabels.ts';
 
 const MAX_SCORER_LINES = 3;
 const MAX_PERIOD_COLUMNS = 10;
@@ -22,6 +22,7 @@ export interface BoardScorer {
 
 export interface BoardSide {
   team: TeamSummary;
+  name: string;
   score: string;
   scorers: BoardScorer[];
 }
@@ -30,6 +31,8 @@ export interface BoardStatus {
   label: string;
   clock: GameClock | null;
   detail: string | null;
+  /** A long detail, or one under a clock, needs a smaller font. */
+  isDetailMinor: boolean;
 }
 
 /** What the app's board and the web page's both show. Sides and period scores are in display order. */
@@ -74,12 +77,13 @@ function listLeadingScorers(game: PartialGameDetail, side: Side): BoardScorer[] 
 function buildSide(game: PartialGameDetail, side: Side): BoardSide {
   return {
     team: game[`${side}Team`],
+    name: getSideName(game, side),
     score: hasScore(game) ? String(game[`${side}Score`]) : '–',
     scorers: game.forfeitedBy ? [] : [...listGoalScorers(game, side), ...listLeadingScorers(game, side)],
   };
 }
 
-function buildStatus(game: Game, start: StartLabels | null): BoardStatus {
+function buildStatus(game: Game, start: StartLabels | null): Omit<BoardStatus, 'isDetailMinor'> {
   const { liveStatus } = game;
   if (liveStatus)
     return { label: liveStatus.periodLabel || 'Live', clock: liveStatus.clock, detail: liveStatus.detail };
@@ -91,10 +95,11 @@ export function buildBoard(game: PartialGameDetail, start: StartLabels | null): 
   const [leftSide, rightSide] = getSportRules(game.sport).sideOrder;
   const sides: Board['sides'] = [buildSide(game, leftSide), buildSide(game, rightSide)];
   const columns = game.league && hasScore(game) ? buildLineScore(game, game.league.settings).columns : [];
+  const status = buildStatus(game, start);
   return {
     sides,
     hasLongScore: sides.some(({ score }) => score.length > 2),
-    status: buildStatus(game, start),
+    status: { ...status, isDetailMinor: status.clock !== null || (status.detail?.length ?? 0) > 7 },
     periods: columns
       .filter(({ isTotal }) => !isTotal)
       .slice(-MAX_PERIOD_COLUMNS)

@@ -48,7 +48,7 @@ export function BoardScreen({ gameId }: { gameId: string }): ReactNode {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
   const [areControlsVisible, setAreControlsVisible] = useState(true);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const canHideControls = areControlsVisible && game !== undefined;
+  const canHideControls = areControlsVisible && !isSheetOpen && game !== undefined;
   useDefaultLeague(game?.leagueId);
 
   useEffect(() => {

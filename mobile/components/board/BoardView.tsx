@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { buildBoard, type Board, type BoardSide, type BoardStatus } from '@homestand/domain/games/board';
 import type { PartialGameDetail } from '@homestand/domain/games/gameDetail';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
-import type { TeamSummary } from '@homestand/domain/teams/team';
 import { LiveClock } from '@/components/games/LiveClock';
 import { MatchupBackdrop } from '@/components/games/MatchupBackdrop';
 import { useOfflineBarHeight } from '@/components/navigation/OfflineBar';
@@ -32,17 +31,12 @@ function BoardText({
   return <Text align="center" numberOfLines={1} allowFontScaling={false} style={[textStyle, style]} {...props} />;
 }
 
-function TeamLabel({ team, align }: { team: TeamSummary; align: 'left' | 'right' }): ReactNode {
+function TeamLabel({ side: { team, name }, align }: { side: BoardSide; align: 'left' | 'right' }): ReactNode {
   const unit = useBoardUnit();
   return (
     <View style={[styles.teamLabel, { gap: 3 * unit, flexDirection: align === 'left' ? 'row' : 'row-reverse' }]}>
       <Crest owner={team} size={15 * unit} />
-      <TeamName
-        name={team.name}
-        align={align}
-        allowFontScaling={false}
-        style={createTextStyle(6.6 * unit, FONTS.bold)}
-      />
+      <TeamName name={name} align={align} allowFontScaling={false} style={createTextStyle(6.6 * unit, FONTS.bold)} />
     </View>
   );
 }
@@ -68,7 +62,7 @@ function SideColumn({ side, hasLongScore }: { side: BoardSide; hasLongScore: boo
   );
 }
 
-function StatusColumn({ status: { label, clock, detail } }: { status: BoardStatus }): ReactNode {
+function StatusColumn({ status: { label, clock, detail, isDetailMinor } }: { status: BoardStatus }): ReactNode {
   const unit = useBoardUnit();
   return (
     <View style={[layout.center, { width: 46 * unit, minHeight: 46 * unit }]}>
@@ -77,7 +71,7 @@ function StatusColumn({ status: { label, clock, detail } }: { status: BoardStatu
       </BoardText>
       {clock && <LiveClock clock={clock} fontSize={16 * unit} allowFontScaling={false} />}
       {detail !== null && (
-        <BoardText size={clock || detail.length > 7 ? 8 : 16} font={FONTS.clock} numberOfLines={2}>
+        <BoardText size={isDetailMinor ? 8 : 16} font={FONTS.clock} numberOfLines={2}>
           {detail}
         </BoardText>
       )}
@@ -118,8 +112,8 @@ export function BoardView({ game }: { game: PartialGameDetail }): ReactNode {
     <View role="group" aria-label={`Board: ${formatMatchup(game)}`} style={{ height: 100 * unit }}>
       <View style={[layout.row, { height: 23 * unit, gap: 12 * unit, paddingHorizontal, paddingTop: 2 * unit }]}>
         <MatchupBackdrop game={game} slantPercent={2} />
-        <TeamLabel team={leftSide.team} align="left" />
-        <TeamLabel team={rightSide.team} align="right" />
+        <TeamLabel side={leftSide} align="left" />
+        <TeamLabel side={rightSide} align="right" />
       </View>
       <View style={[layout.fill, { paddingHorizontal, paddingBottom: 4 * unit }]}>
         <View style={styles.scores}>

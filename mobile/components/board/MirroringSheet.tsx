@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Game } from '@homestand/domain/games/game';
+import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import { getBoardPath } from '@homestand/domain/links/paths';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -37,7 +38,7 @@ export function MirroringSheet({ game, ...sheet }: Pick<SheetProps, 'isOpen' | '
       <Button
         icon="share-outline"
         label="Share the address"
-        onPress={() => shareLink(`Live board: ${game.homeTeam.name} vs ${game.awayTeam.name}`, url)}
+        onPress={() => shareLink(`Live board: ${formatMatchup(game)}`, url)}
       />
     </Sheet>
   );

@@ -9,6 +9,10 @@ import { RawResponse } from '../http/RawResponse.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { BROWSER_DIRECTORY } from '../paths.ts';
 
+/** Each is a stylesheet and a script in the browser directory. */
+const BUNDLE_NAMES = ['page', 'board'] as const;
+export type BundleName = (typeof BUNDLE_NAMES)[number];
+
 const CONTENT_TYPES: Record<string, string> = {
   '.css': 'text/css; charset=utf-8',
   '.js': 'text/javascript; charset=utf-8',
@@ -25,7 +29,7 @@ function declareColors(themeName: ThemeName): string {
 // Bundled in memory at start-up. Each file name holds a hash of its content.
 const { outputFiles } = await build({
   absWorkingDir: BROWSER_DIRECTORY,
-  entryPoints: ['page.css', 'page.ts'],
+  entryPoints: BUNDLE_NAMES.flatMap((name) => [`${name}.css`, `${name}.ts`]),
   entryNames: '[name]-[hash]',
   outdir: 'assets',
   write: false,
@@ -37,12 +41,10 @@ const { outputFiles } = await build({
 });
 const contentsByFileName = new Map(outputFiles.map((file) => [path.basename(file.path), Buffer.from(file.contents)]));
 
-function getEntryPath(extension: string): string {
-  return `/assets/${[...contentsByFileName.keys()].find((fileName) => fileName.endsWith(extension))}`;
+export function getBundlePath(name: BundleName, extension: '.css' | '.js'): string {
+  const isEntry = (fileName: string): boolean => fileName.startsWith(`${name}-`) && fileName.endsWith(extension);
+  return `/assets/${[...contentsByFileName.keys()].find(isEntry)}`;
 }
-
-export const STYLESHEET_PATH = getEntryPath('.css');
-export const SCRIPT_PATH = getEntryPath('.js');
 
 const background = COLORS_BY_THEME.dark.page;
 const favicon = await sharp(path.join(BROWSER_DIRECTORY, 'brand/mark.svg'))

@@ -19,6 +19,7 @@ import type { Preview } from '../previews/preview.ts';
 import { getRefreshSeconds, renderDetails, renderGameStatus, renderScore } from './components/games.ts';
 import { renderCrest } from './components/identity.ts';
 import { renderPanel, renderSection } from './components/layout.ts';
+import { renderSponsors } from './components/sponsors.ts';
 import { renderTeamTable } from './components/teamTable.ts';
 import { renderVideoPoster, renderVideoRow } from './components/videos.ts';
 import { defineLeaguePage } from './definePage.ts';
@@ -88,7 +89,7 @@ function renderInformation(game: GameDetail, nowMs: number): SafeHtml | null {
   return renderSection('When and where', renderPanel(rows));
 }
 
-function createGamePreview(detail: GameDetail): Preview {
+export function createGamePreview(detail: GameDetail): Preview {
   // Messengers keep a preview for days, so a game in play is previewed as it was before the start.
   const game: GameDetail = detail.status === 'live' ? { ...detail, status: 'scheduled' } : detail;
   const [leftSide, rightSide] = getSportRules(game.sport).sideOrder;
@@ -133,7 +134,8 @@ export const gamePageRoutes = defineLeaguePage(
             ${renderKeyEvents(game)}
             <div class="stack">${renderSection('Videos', renderPanel(videoRows))}${renderInformation(game, nowMs)}</div>
           </div>
-        </div>`,
+        </div>
+        ${renderSponsors(game.sponsors, 'gameDetail')}`,
     };
   },
 );

@@ -13,6 +13,7 @@ import { listSeasonGames } from '../games/queries.ts';
 import { getLeagueDetail } from '../leagues/service.ts';
 import { getRefreshSeconds, renderDetails, renderGameCards } from './components/games.ts';
 import { renderEmptyState, renderLeagueHeader } from './components/layout.ts';
+import { renderSponsors } from './components/sponsors.ts';
 import { defineLeaguePage } from './definePage.ts';
 
 const DESCRIPTION = 'Scores, schedule, standings and leaders';
@@ -64,7 +65,8 @@ export const leaguePageRoutes = defineLeaguePage(
       },
       refreshSeconds: getRefreshSeconds(matchday?.games ?? []),
       content: html`${renderLeagueHeader(league, 'games', divisionId, (id) => getLeaguePath(leagueId, { divisionId: id }))}
-      ${matchday ? renderMatchday(matchday) : renderEmptyState('No games scheduled', 'They appear here as soon as the league adds them.')}`,
+      ${matchday ? renderMatchday(matchday) : renderEmptyState('No games scheduled', 'They appear here as soon as the league adds them.')}
+      ${renderSponsors(league.sponsors, 'games')}`,
     };
   },
 );

@@ -1,5 +1,6 @@
 import type { Route } from '../http/route.ts';
 import { assetRoutes } from './assets.ts';
+import { boardPageRoutes } from './boardPage.ts';
 import { bracketPageRoutes } from './bracketPage.ts';
 import { gamePageRoutes } from './gamePage.ts';
 import { invitationPageRoutes } from './invitationPage.ts';
@@ -11,6 +12,7 @@ import { teamPageRoutes } from './teamPage.ts';
 
 export const pageRoutes: Route[] = [
   ...gamePageRoutes,
+  ...boardPageRoutes,
   ...teamPageRoutes,
   ...playerPageRoutes,
   ...leaguePageRoutes,

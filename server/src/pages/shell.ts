@@ -3,7 +3,7 @@ import appLinks from '@homestand/domain/links/appLinks.json' with { type: 'json'
 import { RawResponse } from '../http/RawResponse.ts';
 import { getPreviewPath, PREVIEW_HEIGHT, PREVIEW_WIDTH, type Preview } from '../previews/preview.ts';
 import type { Settings } from '../settings.ts';
-import { SCRIPT_PATH, STYLESHEET_PATH } from './assets.ts';
+import { getBundlePath, type BundleName } from './assets.ts';
 
 export interface Page {
   title: string;
@@ -16,6 +16,7 @@ export interface Page {
   isIndexed?: boolean;
   /** How often the browser replaces the elements that have an id and `data-region`. */
   refreshSeconds?: number;
+  extraBundle?: BundleName;
 }
 
 const PAGE_HEADERS = {
@@ -58,9 +59,14 @@ function renderStoreLinks({ appStoreUrl, playStoreUrl }: Settings): SafeHtml {
   </p>`;
 }
 
+function renderBundleTags(name: BundleName): SafeHtml {
+  return html`<link rel="stylesheet" href="${getBundlePath(name, '.css')}" />
+    <script defer src="${getBundlePath(name, '.js')}"></script>`;
+}
+
 /** The frame of every HTML page that the server sends. */
 export function renderPage(page: Page, settings: Settings, status = 200): RawResponse {
-  const { title, content, appPath, preview, isIndexed, refreshSeconds } = page;
+  const { title, content, appPath, preview, isIndexed, refreshSeconds, extraBundle } = page;
   const document = html`<!doctype html>
     <html lang="en">
       <head>
@@ -69,8 +75,7 @@ export function renderPage(page: Page, settings: Settings, status = 200): RawRes
         <title>${title} · Homestand</title>
         ${preview && appPath && renderOpenGraphTags(preview, appPath, settings.publicUrl)}
         ${isIndexed ? null : html`<meta name="robots" content="noindex" />`}
-        <link rel="stylesheet" href="${STYLESHEET_PATH}" />
-        <script defer src="${SCRIPT_PATH}"></script>
+        ${renderBundleTags('page')}${extraBundle && renderBundleTags(extraBundle)}
       </head>
       <body data-refresh-seconds="${refreshSeconds}">
         <header class="row bar">

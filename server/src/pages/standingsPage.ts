@@ -16,6 +16,7 @@ import { PREVIEW_ROW_COUNT } from '../previews/preview.ts';
 import { getLeagueStandings } from '../standings/service.ts';
 import { renderDetails } from './components/games.ts';
 import { renderEmptyState, renderLeagueHeader } from './components/layout.ts';
+import { renderSponsors } from './components/sponsors.ts';
 import { renderTeamTable } from './components/teamTable.ts';
 import { defineLeaguePage } from './definePage.ts';
 
@@ -78,7 +79,8 @@ export const standingsPageRoutes = defineLeaguePage(
       content: html`${renderLeagueHeader(league, 'standings', division?.divisionId, (id) => getStandingsPath(league.id, id))}
         <section id="table" data-region>
           ${division?.rows.length ? renderDivision(league, division) : renderEmptyState('No table yet', 'It appears here as soon as the league adds teams.')}
-        </section>`,
+        </section>
+        ${renderSponsors(league.sponsors, 'standings')}`,
     };
   },
 );

@@ -6,11 +6,13 @@ import { getPlayerPath } from '@homestand/domain/links/paths';
 import { listStandingFigures } from '@homestand/domain/standings/labels';
 import { splitTeamSchedule } from '@homestand/domain/teams/teamSchedule';
 import { listRosterPlayers } from '../players/queries.ts';
+import { listSponsors } from '../sponsors/queries.ts';
 import { listTeamGames } from '../teams/games.ts';
 import { getTeamDetail } from '../teams/service.ts';
 import { getRefreshSeconds, renderGameCards } from './components/games.ts';
 import { renderFigures, renderHero } from './components/identity.ts';
 import { renderEmptyState, renderLeagueLinks, renderPanel, renderSection } from './components/layout.ts';
+import { renderSponsors } from './components/sponsors.ts';
 import { defineLeaguePage } from './definePage.ts';
 
 const MAX_GAMES_PER_SECTION = 3;
@@ -54,7 +56,8 @@ export const teamPageRoutes = defineLeaguePage(
             ${games.length === 0 ? renderEmptyState('No games scheduled', 'They appear here as soon as the league adds them.') : null}
           </div>
         </div>
-        ${renderSection('Roster', renderPanel(playerRows))} ${renderLeagueLinks(team.league, team.division?.id)}`,
+        ${renderSection('Roster', renderPanel(playerRows))} ${renderLeagueLinks(team.league, team.division?.id)}
+        ${renderSponsors(await listSponsors(database, scope.leagueId), 'teams')}`,
     };
   },
 );
