@@ -1,5 +1,15 @@
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { build } from 'esbuild';
+import { buildPageAssets } from './buildPageAssets.ts';
 import manifest from './package.json' with { type: 'json' };
+import { PAGE_ASSETS_DIRECTORY } from './src/paths.ts';
+
+await rm(PAGE_ASSETS_DIRECTORY, { recursive: true, force: true });
+await mkdir(PAGE_ASSETS_DIRECTORY, { recursive: true });
+for (const [fileName, contents] of await buildPageAssets()) {
+  await writeFile(path.join(PAGE_ASSETS_DIRECTORY, fileName), contents);
+}
 
 await build({
   entryPoints: ['src/main.ts'],

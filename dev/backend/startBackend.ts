@@ -1,5 +1,6 @@
 import pino from 'pino';
 import { createInboxPushSender } from '@homestand/server/alerts/PushSender';
+import { buildPageAssets } from '@homestand/server/buildPageAssets';
 import type { ServerContext } from '@homestand/server/context';
 import { createServer } from '@homestand/server/createServer';
 import { createDatabase } from '@homestand/server/database/database';
@@ -56,7 +57,15 @@ export async function startBackend(
   });
 
   const pushSender = new FakePushSender(createInboxPushSender(createDatabase(pool), clock), logPush);
-  const server = await createServer({ settings, pool, logger, clock, pushSender, mailer: createSmtpMailer(settings) });
+  const server = await createServer({
+    settings,
+    pool,
+    logger,
+    clock,
+    pushSender,
+    mailer: createSmtpMailer(settings),
+    pageAssets: await buildPageAssets(),
+  });
   const url = `http://127.0.0.1:${server.port}`;
   // With PORT=0 the address is known only after listening.
   settings.publicUrl = environment.PUBLIC_URL ?? url;

@@ -1,4 +1,4 @@
-/* The colour variables come from the app's palette: see src/pages/assets.ts. */
+/* The colour variables come from the app's palette: see buildPageAssets.ts. */
 * {
   box-sizing: border-box;
   margin: 0;

@@ -4,6 +4,7 @@ import type { PushSender } from './alerts/PushSender.ts';
 import type { Database } from './database/database.ts';
 import type { RateLimiter } from './http/rateLimiter.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { PageAssets } from './pages/assets.ts';
 import type { Settings } from './settings.ts';
 
 export interface Clock {
@@ -18,6 +19,7 @@ export interface ServerDependencies {
   pushSender: PushSender;
   clock: Clock;
   logger: Logger;
+  pageAssets: PageAssets;
 }
 
 /** What routes, services and jobs receive. */

@@ -4,6 +4,8 @@ import { createServer } from './createServer.ts';
 import { createDatabase } from './database/database.ts';
 import { createPool } from './database/pool.ts';
 import { createSmtpMailer } from './mail/mailer.ts';
+import { readPageAssets } from './pages/assets.ts';
+import { PAGE_ASSETS_DIRECTORY } from './paths.ts';
 import { parseSettings } from './settings.ts';
 
 const logger = pino();
@@ -18,6 +20,7 @@ try {
     logger,
     mailer: createSmtpMailer(settings),
     clock,
+    pageAssets: readPageAssets(PAGE_ASSETS_DIRECTORY),
     pushSender: createInboxPushSender(createDatabase(pool), clock),
   });
   logger.info({ host: settings.host, port: server.port }, 'Server is listening');

@@ -4,5 +4,6 @@ import path from 'node:path';
 const PACKAGE_DIRECTORY = path.resolve(import.meta.dirname, '..');
 
 export const MIGRATIONS_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'migrations');
-/** The stylesheet, script and brand images of the public pages. */
+/** The sources of the page assets, and the brand images. */
 export const BROWSER_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'browser');
+export const PAGE_ASSETS_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'dist/assets');

@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { invitationsApi } from '@homestand/domain/api/invitations';
 import { leaguesApi } from '@homestand/domain/api/leagues';
+import { seasonsApi } from '@homestand/domain/api/seasons';
 import { videosApi } from '@homestand/domain/api/videos';
 import { sportSchema } from '@homestand/domain/sports/sport';
 import { drawCard } from '../src/previews/drawCard.ts';
@@ -118,6 +119,16 @@ test('a table link shows its division, and damaged filters fall back to the firs
   const page = await fetchText(`/league/${league.id}/standings?divisionId=${division.id}`);
   expect([page.includes('Echo'), page.includes('Alpha')]).toEqual([true, false]);
   expect(await fetchText(`/league/${league.id}/standings?divisionId=12`)).toContain('Alpha');
+});
+
+test("a past season's table link keeps that table, and names the season", async () => {
+  const { league, staff, params, addResult } = await createTestLeague(backend);
+  const { divisionId } = await addResult('Bravo', 'Alpha', 2, 0);
+  const [season] = (await staff.call(leaguesApi.getLeague, { params })).seasons;
+  await staff.call(seasonsApi.startSeason, { params, body: { name: 'Next' } });
+  const page = await fetchText(`/league/${league.id}/standings?divisionId=${divisionId}`);
+  expect(getTag(page, 'title')).toContain(`${season.name} · ${league.name}`);
+  expect(getTag(page, 'description')).toContain('1. Bravo (3 Pts)');
 });
 
 test.each(sportSchema.options)('a new %s league has all of its pages', async (sport) => {

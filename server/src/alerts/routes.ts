@@ -16,12 +16,12 @@ export const alertRoutes: Route[] = [
     await publishUserChange(database, session.userId, alertsApi.listAlerts);
   }),
   // Mail scanners open every link, so the GET only asks.
-  defineRoute(alertsApi.getUnsubscribePage, allowAnyone, (_input, { settings }) =>
-    Promise.resolve(renderPage(UNSUBSCRIBE_PAGES.confirmation, settings)),
+  defineRoute(alertsApi.getUnsubscribePage, allowAnyone, (_input, context) =>
+    Promise.resolve(renderPage(UNSUBSCRIBE_PAGES.confirmation, context)),
   ),
-  defineRoute(alertsApi.unsubscribeFromEmail, allowAnyone, async ({ params }, { database, settings }) =>
-    (await disableAlertEmails(database, params.unsubscribeId))
-      ? renderPage(UNSUBSCRIBE_PAGES.success, settings)
-      : renderPage(UNSUBSCRIBE_PAGES.notFound, settings, 404),
+  defineRoute(alertsApi.unsubscribeFromEmail, allowAnyone, async ({ params }, context) =>
+    (await disableAlertEmails(context.database, params.unsubscribeId))
+      ? renderPage(UNSUBSCRIBE_PAGES.success, context)
+      : renderPage(UNSUBSCRIBE_PAGES.notFound, context, 404),
   ),
 ];

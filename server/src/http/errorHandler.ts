@@ -33,15 +33,15 @@ function isPageRequest(request: Request): boolean {
   );
 }
 
-export function createErrorHandler({ logger, settings }: ServerContext): ErrorRequestHandler {
+export function createErrorHandler(context: ServerContext): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     const apiError = convertToApiError(error);
     // The path is not logged: it can hold an invitation token.
-    if (!apiError) logger.error({ err: error, method: request.method }, 'Request failed');
+    if (!apiError) context.logger.error({ err: error, method: request.method }, 'Request failed');
     const { status, code, message, fieldErrors } =
       apiError ?? new ApiError(500, { code: 'internal', message: 'Something went wrong on our side. Try again.' });
     const { headers, body } = isPageRequest(request)
-      ? renderErrorPage(status, request.url, settings)
+      ? renderErrorPage(status, request.url, context)
       : serializeResponse({ error: { code, message, fieldErrors } });
     response.status(status).set(headers).send(body);
   };

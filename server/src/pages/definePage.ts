@@ -59,7 +59,7 @@ function defineRoutePair<E extends Endpoint>(
           context,
           cache,
           cacheKey,
-          createResponse: (page) => renderPage({ ...page, appPath }, context.settings),
+          createResponse: (page) => renderPage({ ...page, appPath }, context),
         });
       },
     },

@@ -1,7 +1,7 @@
 import { html } from '@remix-run/html-template';
 import appLinks from '@homestand/domain/links/appLinks.json' with { type: 'json' };
+import type { ServerContext } from '../context.ts';
 import type { RawResponse } from '../http/RawResponse.ts';
-import type { Settings } from '../settings.ts';
 import { createMessagePage, renderPage } from './shell.ts';
 
 /** An error under one of these path prefixes is answered with a page. */
@@ -22,7 +22,7 @@ export function findPageResourceName(url: string): string | undefined {
 }
 
 /** A private league's page is the same 404 as an unknown one. Its members get there with "Open in the app". */
-export function renderErrorPage(status: number, url: string, settings: Settings): RawResponse {
+export function renderErrorPage(status: number, url: string, context: ServerContext): RawResponse {
   const page =
     status < 500
       ? createMessagePage(
@@ -31,5 +31,5 @@ export function renderErrorPage(status: number, url: string, settings: Settings)
         )
       : createMessagePage('Something went wrong', html`<p>Reload the page in a moment.</p>`);
   const isAppPath = appLinks.pathPrefixes.some((prefix) => url.startsWith(prefix));
-  return renderPage({ ...page, appPath: isAppPath ? url : undefined }, settings, status);
+  return renderPage({ ...page, appPath: isAppPath ? url : undefined }, context, status);
 }

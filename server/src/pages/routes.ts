@@ -1,5 +1,5 @@
 import type { Route } from '../http/route.ts';
-import { assetRoutes } from './assets.ts';
+import { assetRoutes } from './assetRoutes.ts';
 import { boardPageRoutes } from './boardPage.ts';
 import { bracketPageRoutes } from './bracketPage.ts';
 import { gamePageRoutes } from './gamePage.ts';

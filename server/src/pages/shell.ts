@@ -1,9 +1,10 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import appLinks from '@homestand/domain/links/appLinks.json' with { type: 'json' };
+import type { ServerContext } from '../context.ts';
 import { RawResponse } from '../http/RawResponse.ts';
 import { getPreviewPath, PREVIEW_HEIGHT, PREVIEW_WIDTH, type Preview } from '../previews/preview.ts';
 import type { Settings } from '../settings.ts';
-import { getBundlePath, type BundleName } from './assets.ts';
+import { getAssetPath, type BundleName, type PageAssets } from './assets.ts';
 
 export interface Page {
   title: string;
@@ -59,13 +60,13 @@ function renderStoreLinks({ appStoreUrl, playStoreUrl }: Settings): SafeHtml {
   </p>`;
 }
 
-function renderBundleTags(name: BundleName): SafeHtml {
-  return html`<link rel="stylesheet" href="${getBundlePath(name, '.css')}" />
-    <script defer src="${getBundlePath(name, '.js')}"></script>`;
+function renderBundleTags(pageAssets: PageAssets, name: BundleName): SafeHtml {
+  return html`<link rel="stylesheet" href="${getAssetPath(pageAssets, name, '.css')}" />
+    <script defer src="${getAssetPath(pageAssets, name, '.js')}"></script>`;
 }
 
 /** The frame of every HTML page that the server sends. */
-export function renderPage(page: Page, settings: Settings, status = 200): RawResponse {
+export function renderPage(page: Page, { settings, pageAssets }: ServerContext, status = 200): RawResponse {
   const { title, content, appPath, preview, isIndexed, refreshSeconds, extraBundle } = page;
   const document = html`<!doctype html>
     <html lang="en">
@@ -75,7 +76,8 @@ export function renderPage(page: Page, settings: Settings, status = 200): RawRes
         <title>${title} · Homestand</title>
         ${preview && appPath && renderOpenGraphTags(preview, appPath, settings.publicUrl)}
         ${isIndexed ? null : html`<meta name="robots" content="noindex" />`}
-        ${renderBundleTags('page')}${extraBundle && renderBundleTags(extraBundle)}
+        <link rel="icon" href="${getAssetPath(pageAssets, 'icon', '.png')}" />
+        ${renderBundleTags(pageAssets, 'page')}${extraBundle && renderBundleTags(pageAssets, extraBundle)}
       </head>
       <body data-refresh-seconds="${refreshSeconds}">
         <header class="row bar">

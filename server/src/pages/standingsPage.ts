@@ -2,7 +2,7 @@ import { html, type SafeHtml } from '@remix-run/html-template';
 import { pagesApi } from '@homestand/domain/api/pages';
 import { joinDetails } from '@homestand/domain/common/text';
 import type { League } from '@homestand/domain/leagues/league';
-import { findDivisionLabel, summarizeStandings } from '@homestand/domain/links/linkTexts';
+import { findDivisionLabel, formatLeagueSeason, summarizeStandings } from '@homestand/domain/links/linkTexts';
 import { getStandingsPath } from '@homestand/domain/links/paths';
 import { formatColumnValue, listStandingsColumns } from '@homestand/domain/standings/columns';
 import { listFootnotes } from '@homestand/domain/standings/footnotes';
@@ -52,7 +52,7 @@ export const standingsPageRoutes = defineLeaguePage(
     const division = divisions.find(({ divisionId }) => divisionId === query.divisionId) ?? divisions[0];
     const rows = division?.rows ?? [];
     const divisionLabel = findDivisionLabel(league, division?.divisionId);
-    const title = joinDetails(['Standings', divisionLabel, league.name]);
+    const title = joinDetails(['Standings', divisionLabel, formatLeagueSeason(league)]);
     const [column] = listStandingsColumns(league.sport, rows);
     return {
       title,
@@ -61,7 +61,7 @@ export const standingsPageRoutes = defineLeaguePage(
         description: joinDetails(summarizeStandings(league.sport, rows)) || 'No results yet',
         card: {
           layout: 'ranking',
-          footer: league.name,
+          footer: formatLeagueSeason(league),
           owner: league,
           overline: 'Standings',
           title: divisionLabel ?? league.name,

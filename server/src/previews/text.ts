@@ -71,12 +71,13 @@ function drawGlyphs(font: Font, line: string): SafeHtml[] {
   });
 }
 
-/** Transliterates the letters and digits that `font` lacks, and omits other missing characters, such as emoji. */
+/** Transliterates each word that has a letter missing from `font`, and omits missing symbols, such as emoji. */
 function replaceMissingCharacters(font: Font, text: string): string {
-  return text.normalize().replace(/\S/gu, (character) => {
-    if (font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0)) return character;
-    return /[\p{L}\p{M}\p{N}]/u.test(character) ? anyAscii(character) : '';
-  });
+  const hasGlyph = (character: string): boolean => font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
+  return text
+    .normalize()
+    .replace(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu, (word) => ([...word].every(hasGlyph) ? word : anyAscii(word)))
+    .replace(/\S/gu, (character) => (hasGlyph(character) ? character : ''));
 }
 
 export function drawText(text: string, style: TextStyle): SafeHtml {
