@@ -17,6 +17,7 @@ const AUDIENCE_LABELS: Record<Policy<object>['audience'][number], string> = {
   viewer: 'anyone who can see the league',
   signedIn: 'any signed-in user',
   operator: 'operators',
+  channelMember: "the channel's members",
   staff: 'league staff',
   leagueMember: 'members of a private league',
   captain: "the team's captain",

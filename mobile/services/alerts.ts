@@ -1,9 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
 import type { InboxAlert } from '@homestand/domain/alerts/alert';
 import { alertsApi } from '@homestand/domain/api/alerts';
+import { chatApi } from '@homestand/domain/api/chat';
 import { followingApi } from '@homestand/domain/api/following';
 import { paymentDueApi } from '@homestand/domain/api/paymentDue';
 import { postsApi } from '@homestand/domain/api/posts';
+import { reportsApi } from '@homestand/domain/api/reports';
 import { parseTopic, type ServerMessage } from '@homestand/domain/api/socketMessages';
 import { usersApi } from '@homestand/domain/api/users';
 import type { Notifier, ScheduledNotification } from '@/platform/Notifier';
@@ -20,6 +22,9 @@ const USER_ENDPOINTS = [
   alertsApi.listAlerts,
   postsApi.listDismissals,
   paymentDueApi.listNotices,
+  chatApi.listChannels,
+  reportsApi.listLeagueReports,
+  reportsApi.listAllReports,
 ];
 
 async function refreshPermission(notifier: Notifier): Promise<void> {

@@ -1,8 +1,9 @@
 import { create } from 'zustand';
-import { useToken } from './session';
+import { findMissingProfileStep, type ProfileLevel } from '@homestand/domain/users/profile';
+import { useSession, useToken } from './session';
 
-/** In "signIn" mode the sheet closes as soon as the user is signed in. */
-export type AccountSheetMode = 'account' | 'signIn';
+/** In every mode but "account" the sheet asks for what is missing, and then closes. */
+export type AccountSheetMode = 'account' | 'signIn' | ProfileLevel;
 
 export const useAccountSheet = create<{ isOpen: boolean; mode: AccountSheetMode }>(() => ({
   isOpen: false,
@@ -29,4 +30,20 @@ export function openAccountSheet(mode: AccountSheetMode): Promise<void> {
 export async function requireSignIn(): Promise<boolean> {
   if (useToken.getState().token === null) await openAccountSheet('signIn');
   return useToken.getState().token !== null;
+}
+
+function hasProfile(level: ProfileLevel): boolean {
+  const { user } = useSession.getState();
+  return user !== null && findMissingProfileStep(user, level) === null;
+}
+
+/** Asks for sign-in, a username and, for "posting", the terms, as far as needed. Resolves to false when declined. */
+export async function requireProfile(level: ProfileLevel): Promise<boolean> {
+  if (hasProfile(level)) return true;
+  const unsubscribe = useSession.subscribe(() => {
+    if (hasProfile(level)) closeAccountSheet();
+  });
+  await openAccountSheet(level);
+  unsubscribe();
+  return hasProfile(level);
 }

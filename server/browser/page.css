@@ -4,3 +4,4 @@
 @import './lists.css';
 @import './game.css';
 @import './sponsors.css';
+@import './document.css';

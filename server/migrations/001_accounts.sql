@@ -3,12 +3,16 @@ CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   email text NOT NULL UNIQUE,
   display_name text NOT NULL DEFAULT '',
+  username text,
+  terms_accepted_at timestamptz,
+  is_suspended boolean NOT NULL DEFAULT false,
   theme text NOT NULL DEFAULT 'system' CHECK (theme IN ('light', 'dark', 'system')),
   accepts_alert_emails boolean NOT NULL DEFAULT true,
   -- The secret in the unsubscribe link of the user's emails.
   unsubscribe_id uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
   created_at timestamptz NOT NULL
 );
+CREATE UNIQUE INDEX users_username_unique ON users (lower(username) text_pattern_ops);
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

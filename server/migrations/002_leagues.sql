@@ -8,6 +8,7 @@ CREATE TABLE leagues (
   logo_url text,
   is_flash boolean NOT NULL DEFAULT false,
   is_private boolean NOT NULL DEFAULT false,
+  is_archived boolean NOT NULL DEFAULT false,
   own_content_only boolean NOT NULL DEFAULT false,
   charges_for_app boolean NOT NULL DEFAULT false,
   payment_due_at date,

@@ -1,9 +1,13 @@
+import { accountDeletionRoutes } from './accountDeletion/routes.ts';
 import { deleteOldAlertsJob, deliverAlertsJob } from './alerts/jobs.ts';
 import { alertRoutes } from './alerts/routes.ts';
 import { appLinkRoutes } from './appLinks/routes.ts';
 import { deleteExpiredCredentialsJob } from './auth/jobs.ts';
 import { authRoutes } from './auth/routes.ts';
 import { bracketRoutes } from './brackets/routes.ts';
+import { announceMessageJob } from './chat/jobs.ts';
+import { chatRoutes } from './chat/routes.ts';
+import { channelTopic } from './chat/topic.ts';
 import { disciplineRoutes } from './discipline/routes.ts';
 import { eventRoutes } from './events/routes.ts';
 import { flashRoutes } from './flash/routes.ts';
@@ -27,7 +31,9 @@ import { announcePaymentsJob } from './paymentDue/jobs.ts';
 import { paymentDueRoutes } from './paymentDue/routes.ts';
 import { platformPostRoutes, postRoutes } from './posts/routes.ts';
 import type { Topic } from './realtime/topic.ts';
+import { reportRoutes } from './reports/routes.ts';
 import { resultRoutes } from './results/routes.ts';
+import { safetyRoutes } from './safety/routes.ts';
 import { scheduleRoutes } from './schedule/routes.ts';
 import { scheduleGeneratorRoutes } from './scheduleGenerator/routes.ts';
 import { seasonRoutes } from './seasons/routes.ts';
@@ -45,6 +51,7 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   Health: healthRoutes,
   'Sign-in': authRoutes,
   Account: userRoutes,
+  'Account deletion': accountDeletionRoutes,
   Leagues: leagueRoutes,
   'League set-up': leagueSetupRoutes,
   Seasons: seasonRoutes,
@@ -71,19 +78,23 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   'Platform-wide posts': platformPostRoutes,
   Sponsors: sponsorRoutes,
   'Payment due': paymentDueRoutes,
+  Chat: chatRoutes,
+  Reports: reportRoutes,
+  'Other users': safetyRoutes,
   'Public pages': pageRoutes,
   'App links': appLinkRoutes,
 };
 
 export const ROUTES: Route[] = Object.values(ROUTES_BY_SECTION).flat();
 
-export const TOPICS: Topic[] = [leagueTopic, userTopic];
+export const TOPICS: Topic[] = [leagueTopic, userTopic, channelTopic];
 
 export const JOBS: Job[] = [
   deleteExpiredCredentialsJob,
   deleteExpiredImagesJob,
   announceGameChangesJob,
   announcePaymentsJob,
+  announceMessageJob,
   deliverAlertsJob,
   deleteOldAlertsJob,
 ];

@@ -1,3 +1,4 @@
+import parseAddresses from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 import { emailSchema } from '@homestand/domain/api/auth';
 import appLinks from '@homestand/domain/links/appLinks.json' with { type: 'json' };
@@ -36,6 +37,9 @@ const environmentSchema = z
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp(s) URL' }),
     MAIL_FROM: z.string('is required'),
     OPERATOR_EMAILS: commaSeparatedSchema.pipe(z.array(emailSchema)),
+    OPERATOR_NAME: z.string().optional(),
+    OPERATOR_ADDRESS: z.string().optional(),
+    CONTACT_EMAIL: emailSchema.optional(),
     TRUST_PROXY: z.coerce.number('must be the number of proxies in front of the server').int().min(0).default(0),
     APPLICATION_ID: z.string().default(appLinks.defaultApplicationId),
     APPLE_TEAM_ID: z
@@ -55,6 +59,9 @@ const environmentSchema = z
     smtpUrl: environment.SMTP_URL,
     mailFrom: environment.MAIL_FROM,
     operatorEmails: environment.OPERATOR_EMAILS,
+    operatorName: environment.OPERATOR_NAME ?? new URL(environment.PUBLIC_URL).hostname,
+    operatorAddress: environment.OPERATOR_ADDRESS,
+    contactEmail: environment.CONTACT_EMAIL ?? parseAddresses(environment.MAIL_FROM, { flatten: true })[0]?.address,
     trustedProxyCount: environment.TRUST_PROXY,
     applicationId: environment.APPLICATION_ID,
     appleTeamId: environment.APPLE_TEAM_ID,

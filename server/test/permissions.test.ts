@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
+import { accountDeletionApi } from '@homestand/domain/api/accountDeletion';
 import { authApi } from '@homestand/domain/api/auth';
 import { TEST_LOGINS } from '../../dev/testLogins.ts';
 import { ROUTES } from '../src/features.ts';
@@ -34,8 +35,8 @@ async function createFixture() {
 }
 
 const sharedFixture = await createFixture();
-// Signing out would revoke the shared tokens; auth.test.ts covers it.
-const routes = ROUTES.filter(({ endpoint }) => endpoint !== authApi.signOut);
+// These would revoke the shared tokens; auth.test.ts and accountDeletion.test.ts cover them.
+const routes = ROUTES.filter(({ endpoint }) => ![authApi.signOut, accountDeletionApi.deleteAccount].includes(endpoint));
 
 test.each(routes.map((route) => [getRouteName(route), route]))(
   '%s admits exactly its declared audience',
@@ -59,6 +60,8 @@ test('guests can call no other write than these', () => {
   expect(publicWrites.map(getRouteName)).toEqual([
     'POST /auth/code',
     'POST /auth/verify',
+    'POST /delete-account',
+    'POST /delete-account/confirm',
     'POST /unsubscribe/:unsubscribeId',
   ]);
 });

@@ -9,6 +9,8 @@ export interface Endpoint {
   body?: z.ZodType;
   /** Makes the request multipart, with a part named "file" and `body` as its text fields. */
   upload?: { maxBytes: number };
+  /** Makes `body` the URL-encoded fields of an HTML form. */
+  isHtmlForm?: boolean;
   /** Makes the response a file of this MIME type. */
   download?: { type: string };
   /** Omitted for an empty (204) response and for one that is not JSON. */

@@ -55,6 +55,12 @@ export const leagueSetupApi = {
     summary: 'List the IANA time zones with their current UTC offsets.',
     response: z.object({ timeZones: z.array(z.object({ name: z.string(), utcOffsetMinutes: z.number() })) }),
   }),
+  setLeagueArchived: defineEndpoint({
+    method: 'PUT',
+    path: '/leagues/:leagueId/archive',
+    summary: 'Archive or restore a league. An archived league stays readable, leaves the finder and needs no staff.',
+    body: z.object({ isArchived: z.boolean() }),
+  }),
   updateLeague: defineEndpoint({
     method: 'PATCH',
     path: '/leagues/:leagueId',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { inboxAlertSchema } from '../alerts/alert.ts';
+import { messageSchema } from '../chat/channel.ts';
 import { gameSchema } from '../games/game.ts';
 
 export const SOCKET_PATH = '/ws';
@@ -26,6 +27,8 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   z
     .object({ type: z.literal('league.updated'), topic, updatedAt: z.string() })
     .describe('Any other change: fetch again'),
+  z.object({ type: z.literal('message.created'), topic, message: messageSchema }),
+  z.object({ type: z.literal('channel.updated'), topic }).describe('Messages were deleted: fetch with `since`'),
   z.object({ type: z.literal('alert.created'), topic, alert: inboxAlertSchema }),
   z.object({ type: z.literal('user.updated'), topic, endpointPath: z.string() }).describe('Fetch that endpoint again'),
 ]);
@@ -37,6 +40,10 @@ export function getLeagueTopic(leagueId: string): string {
 
 export function getUserTopic(userId: string): string {
   return `user:${userId}`;
+}
+
+export function getChannelTopic(channelId: string): string {
+  return `channel:${channelId}`;
 }
 
 export function parseTopic(topicName: string): { prefix: string; id: string } {

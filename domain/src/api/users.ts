@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { nameSchema } from '../common/schemas.ts';
+import { usernameSchema } from '../users/profile.ts';
 import { themePreferenceSchema, userSchema } from '../users/user.ts';
 import { defineEndpoint } from './endpoint.ts';
 
@@ -15,7 +16,13 @@ export const usersApi = {
     path: '/me',
     summary: "Change the signed-in user's profile.",
     body: z
-      .object({ displayName: nameSchema, theme: themePreferenceSchema, acceptsAlertEmails: z.boolean() })
+      .object({
+        displayName: nameSchema,
+        username: usernameSchema,
+        hasAcceptedTerms: z.literal(true),
+        theme: themePreferenceSchema,
+        acceptsAlertEmails: z.boolean(),
+      })
       .partial(),
     response: userSchema,
   }),

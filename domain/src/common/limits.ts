@@ -12,6 +12,7 @@ export const LIMITS = {
   eventsPerRequest: 500,
   addedMinutes: 30,
   socketMessageBytes: 16 * 1024,
+  messageLength: 2000,
   nameLength: 80,
   noteLength: 300,
 } as const;

@@ -31,6 +31,7 @@ export type LeagueSummary = z.infer<typeof leagueSummarySchema>;
 
 export const leagueSchema = leagueSummarySchema.extend({
   timeZone: z.string(),
+  isArchived: z.boolean(),
   currentSeasonId: z.string(),
   settings: gameSettingsSchema,
   standingsRules: standingsRulesSchema,

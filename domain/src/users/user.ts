@@ -8,12 +8,15 @@ export const userSchema = z
     id: z.string(),
     email: z.string(),
     displayName: z.string(),
+    username: z.string().nullable(),
+    hasAcceptedTerms: z.boolean(),
     theme: themePreferenceSchema,
     isOperator: z.boolean(),
     roles: z.record(z.string(), z.enum(['staff', 'captain'])).describe('Highest role by league id'),
     teamIds: z.array(z.string()).describe('Teams that the user is a member or captain of'),
     captainTeamIds: z.array(z.string()),
     followedTeamIds: z.array(z.string()),
+    blockedUserIds: z.array(z.string()),
     acceptsAlertEmails: z.boolean(),
   })
   .meta({ id: 'User' });

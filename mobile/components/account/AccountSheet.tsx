@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { findMissingProfileStep } from '@homestand/domain/users/profile';
+import type { User } from '@homestand/domain/users/user';
 import { NotificationsDeniedBanner } from '@/components/alerts/NotificationsDeniedBanner';
 import { FollowSettings } from '@/components/following/FollowSettings';
 import { Field } from '@/components/forms/Field';
@@ -6,13 +8,17 @@ import { Button } from '@/components/ui/Button';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { Sheet } from '@/components/ui/Sheet';
 import { changeTheme, signOut } from '@/services/session';
-import { closeAccountSheet, useAccountSheet } from '@/store/accountSheet';
+import { closeAccountSheet, useAccountSheet, type AccountSheetMode } from '@/store/accountSheet';
 import { usePreferences } from '@/store/preferences';
 import { useCurrentUser } from '@/store/session';
+import { LegalLinks } from './LegalLinks';
 import { MyLeagues } from './MyLeagues';
 import { OperatorLinks } from './OperatorLinks';
 import { ProfileRow } from './ProfileRow';
 import { SignInForm } from './SignInForm';
+import { TermsForm } from './TermsForm';
+import { UsernameForm } from './UsernameForm';
+import { UsernameRow } from './UsernameRow';
 
 const THEME_OPTIONS = [
   { value: 'light', label: 'Light' },
@@ -26,6 +32,7 @@ function AccountSettings(): ReactNode {
   return (
     <>
       {user ? <ProfileRow user={user} /> : <SignInForm />}
+      {user && <UsernameRow username={user.username} />}
       <NotificationsDeniedBanner />
       <Field label="Theme">
         <PillSwitch label="Theme" options={THEME_OPTIONS} value={theme} onChange={changeTheme} />
@@ -34,16 +41,30 @@ function AccountSettings(): ReactNode {
       <FollowSettings />
       {user?.isOperator && <OperatorLinks />}
       {user && <Button variant="outlined" icon="log-out-outline" label="Sign out" onPress={() => void signOut()} />}
+      <LegalLinks />
     </>
   );
+}
+
+const STEPS = {
+  account: { title: 'Account', children: <AccountSettings /> },
+  signIn: { title: 'Sign in to continue', children: <SignInForm onSignedIn={closeAccountSheet} /> },
+  profileSignIn: { title: 'Sign in to continue', children: <SignInForm /> },
+  username: { title: 'Choose a username', children: <UsernameForm /> },
+  terms: { title: 'Before your first post', children: <TermsForm /> },
+};
+
+function findStepName(mode: AccountSheetMode, user: User | null): keyof typeof STEPS | null {
+  if (mode === 'account' || mode === 'signIn') return mode;
+  return user ? findMissingProfileStep(user, mode) : 'profileSignIn';
 }
 
 /** Mounted once, in the root layout, so that signing in leaves the screen beneath it as it was. */
 export function AccountSheet(): ReactNode {
   const { isOpen, mode } = useAccountSheet();
-  return (
-    <Sheet isOpen={isOpen} onClose={closeAccountSheet} title={mode === 'signIn' ? 'Sign in to continue' : 'Account'}>
-      {mode === 'signIn' ? <SignInForm onSignedIn={closeAccountSheet} /> : <AccountSettings />}
-    </Sheet>
-  );
+  const stepName = findStepName(mode, useCurrentUser());
+  // The last step stays on screen while the sheet closes.
+  const [shownStepName, setShownStepName] = useState(stepName ?? 'account');
+  if (stepName && stepName !== shownStepName) setShownStepName(stepName);
+  return <Sheet isOpen={isOpen} onClose={closeAccountSheet} {...STEPS[shownStepName]} />;
 }

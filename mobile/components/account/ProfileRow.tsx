@@ -10,17 +10,13 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { layout } from '@/constants/theme';
 import { useApiForm } from '@/hooks/useApiForm';
-import { sendMutation } from '@/services/mutations';
-import { useSession } from '@/store/session';
+import { saveProfile } from '@/services/profile';
 
 function DisplayNameForm({ displayName, onDone }: { displayName: string; onDone: () => void }): ReactNode {
   const form = useApiForm({
     schema: usersApi.updateCurrentUser.body,
     defaultValues: { displayName },
-    async onSubmit(body) {
-      useSession.setState({ user: await sendMutation(usersApi.updateCurrentUser, { body }) });
-      onDone();
-    },
+    onSubmit: (body) => saveProfile(body).then(onDone),
   });
   return (
     <View style={layout.stack}>

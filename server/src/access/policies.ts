@@ -12,7 +12,7 @@ export interface AccessRequest {
 /** Decides who may call a route. The grant that it returns is passed to the handler. */
 export interface Policy<Grant> {
   /** Read by the API reference and by the test that calls every route as every role. */
-  audience: readonly ('anyone' | 'viewer' | 'signedIn' | 'operator' | LeagueRole)[];
+  audience: readonly ('anyone' | 'viewer' | 'signedIn' | 'operator' | 'channelMember' | LeagueRole)[];
   authorize(request: AccessRequest, context: ServerContext): Promise<Grant>;
 }
 

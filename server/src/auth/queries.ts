@@ -43,7 +43,7 @@ export async function insertSession(database: Database, userId: string, expiresA
 export function findSession(database: Database, sessionId: string): Promise<Session | undefined> {
   return database.queryOptionalRow(sql`
     SELECT sessions.id, user_id AS "userId", email
-    FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = ${sessionId}`);
+    FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = ${sessionId} AND NOT is_suspended`);
 }
 
 export async function deleteSession(database: Database, sessionId: string): Promise<void> {

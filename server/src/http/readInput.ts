@@ -16,6 +16,7 @@ export interface RouteInput<E extends Endpoint> {
 }
 
 const parseJsonBody = promisify(express.json({ limit: LIMITS.jsonBodyBytes }));
+const parseFormBody = promisify(express.urlencoded({ limit: LIMITS.jsonBodyBytes }));
 
 async function parseMultipartBody(request: Request, response: Response, maxBytes: number): Promise<void> {
   const middleware = multer({ limits: { fileSize: maxBytes, files: 1, fields: 20 } }).single('file');
@@ -47,6 +48,7 @@ export async function readInput<E extends Endpoint>(
   response: Response,
 ): Promise<RouteInput<E>> {
   if (endpoint.upload) await parseMultipartBody(request, response, endpoint.upload.maxBytes);
+  else if (endpoint.isHtmlForm) await parseFormBody(request, response);
   else if (endpoint.body) await parseJsonBody(request, response);
   const body = (request.body ?? {}) as object;
   return {

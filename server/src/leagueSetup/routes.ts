@@ -2,6 +2,7 @@ import { leagueLogoApi, leagueSetupApi } from '@homestand/domain/api/leagueSetup
 import { allowAnyone, allowRoles, allowSignedIn } from '../access/policies.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { defineImageFieldRoutes } from '../images/routes.ts';
+import { setLeagueArchived } from '../leagues/archive.ts';
 import { listStaffLeagues } from '../leagues/queries.ts';
 import { listTimeZones } from '../leagues/timeZones.ts';
 import { writeLeague } from '../leagues/writeLeague.ts';
@@ -22,6 +23,9 @@ export const leagueSetupRoutes: Route[] = [
   ),
   defineRoute(leagueSetupApi.updateLeague, allowStaff, ({ scope, body }, context) =>
     writeLeague(context, scope.leagueId, (write) => updateLeagueDetails(write, body)),
+  ),
+  defineRoute(leagueSetupApi.setLeagueArchived, allowStaff, ({ scope, body }, context) =>
+    setLeagueArchived(context, scope.leagueId, body.isArchived),
   ),
   ...defineImageFieldRoutes(leagueLogoApi, allowStaff, (write, _params, logoUrl) =>
     updateLeagueDetails(write, { logoUrl }),

@@ -10,7 +10,7 @@ import { buildSearchCondition, toJsonb } from '../database/fragments.ts';
 
 const SUMMARY_COLUMNS = sql`id, name, sport, logo_url AS "logoUrl", is_flash AS "isFlash"`;
 const LEAGUE_COLUMNS = sql`
-  ${SUMMARY_COLUMNS}, time_zone AS "timeZone", current_season_id AS "currentSeasonId",
+  ${SUMMARY_COLUMNS}, time_zone AS "timeZone", is_archived AS "isArchived", current_season_id AS "currentSeasonId",
   settings, standings_rules AS "standingsRules"`;
 
 function buildSeasonRules(seasonId?: string): Sql {
@@ -27,7 +27,7 @@ export function searchLeagues(
   return database.queryRows(sql`
     SELECT ${SUMMARY_COLUMNS}, (SELECT count(*) FROM division_entries WHERE season_id = current_season_id) AS "teamCount"
     FROM leagues
-    WHERE NOT is_private
+    WHERE NOT is_private AND NOT is_archived
       ${sport ? sql`AND sport = ${sport}` : empty}
       ${type === 'flash' ? sql`AND is_flash` : empty}
       ${query ? sql`AND ${buildSearchCondition(sql`search_name`, query)}` : empty}
@@ -63,7 +63,7 @@ export async function lockLeague(
 
 export async function insertLeague(
   transaction: Database,
-  league: Omit<League, 'logoUrl' | 'isFlash' | keyof LeagueRules>,
+  league: Omit<League, 'logoUrl' | 'isFlash' | 'isArchived' | keyof LeagueRules>,
   now: Date,
 ): Promise<void> {
   await transaction.execute(sql`

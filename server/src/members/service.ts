@@ -29,10 +29,10 @@ export function removeMember(context: ServerContext, grant: LeagueGrant, userId:
 
     // Links that the user holds are revoked, because they would grant the role again.
     if (member.role === 'staff') {
-      if (members.length === 1) {
+      if (members.length === 1 && !write.league.isArchived) {
         throw createConflictError(
           'last_staff_member',
-          'A league needs at least one staff member. Invite another first.',
+          'A league needs at least one staff member. Invite another first, or archive the league.',
         );
       }
       await revokeInvitationsByInviter(write, userId);

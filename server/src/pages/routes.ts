@@ -6,6 +6,7 @@ import { gamePageRoutes } from './gamePage.ts';
 import { invitationPageRoutes } from './invitationPage.ts';
 import { leadersPageRoutes } from './leadersPage.ts';
 import { leaguePageRoutes } from './leaguePage.ts';
+import { legalPageRoutes } from './legalPages.ts';
 import { playerPageRoutes } from './playerPage.ts';
 import { standingsPageRoutes } from './standingsPage.ts';
 import { teamPageRoutes } from './teamPage.ts';
@@ -20,5 +21,6 @@ export const pageRoutes: Route[] = [
   ...leadersPageRoutes,
   ...bracketPageRoutes,
   ...invitationPageRoutes,
+  ...legalPageRoutes,
   ...assetRoutes,
 ];

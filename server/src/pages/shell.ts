@@ -1,4 +1,5 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
+import { LEGAL_LINKS } from '@homestand/domain/api/legalPages';
 import appLinks from '@homestand/domain/links/appLinks.json' with { type: 'json' };
 import type { ServerContext } from '../context.ts';
 import { RawResponse } from '../http/RawResponse.ts';
@@ -85,7 +86,12 @@ export function renderPage(page: Page, { settings, pageAssets }: ServerContext, 
           ${appPath && html`<a class="button primary" href="${appLinks.scheme}:/${appPath}">Open in the app</a>`}
         </header>
         <main>${content}</main>
-        <footer><small>Live scores, tables and alerts for your league.</small>${renderStoreLinks(settings)}</footer>
+        <footer>
+          <small>Live scores, tables and alerts for your league.</small>${renderStoreLinks(settings)}
+          <nav class="row" aria-label="About">
+            ${LEGAL_LINKS.map(({ label, path }) => html`<a href="${path}">${label}</a>`)}
+          </nav>
+        </footer>
         <p id="offline" role="status" hidden>Offline · scores may be out of date</p>
       </body>
     </html>`;

@@ -52,7 +52,7 @@ export async function listPaymentNotices(
       UNION ALL
       SELECT league_id, user_id FROM team_members JOIN teams ON teams.id = team_id WHERE role = 'captain'
     ) recipients ON league_id = id
-    WHERE charges_for_app AND payment_due_at >= ${now}::timestamptz::date - 2
+    WHERE charges_for_app AND NOT is_archived AND payment_due_at >= ${now}::timestamptz::date - 2
       ${leagueId ? sql`AND id = ${leagueId}` : empty}
       ${userId ? sql`AND user_id = ${userId}` : empty}
     GROUP BY id ORDER BY payment_due_at, id`);

@@ -59,14 +59,18 @@ export class SubscriptionHub {
     const subscribers = this.subscribersByTopic.get(topicName);
     if (!subscribers) return;
     const { topic, id } = this.resolveTopic(topicName);
-    const messages = await topic.loadMessages(id, change, this.context).catch((error: unknown) => {
+    const [messages, excludedUserIds] = await Promise.all([
+      topic.loadMessages(id, change, this.context),
+      topic.listExcludedUserIds?.(change, this.context),
+    ]).catch((error: unknown) => {
       // Subscribers would miss this change; reconnecting makes them catch up.
       for (const { socket } of subscribers) socket.terminate();
       throw error;
     });
     for (const message of messages) {
       const frame = Buffer.from(JSON.stringify(message));
-      for (const { socket } of subscribers) {
+      for (const { socket, userId } of subscribers) {
+        if (userId && excludedUserIds?.includes(userId)) continue;
         if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
         else socket.send(frame, { binary: false });
       }

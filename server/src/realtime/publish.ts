@@ -10,8 +10,13 @@ export const NOTIFICATION_CHANNEL = 'homestand_changes';
 export type ChangeNotification =
   { type: 'topic'; topicName: string; change: unknown } | { type: 'access'; userId: string };
 
-async function sendNotification(database: Database, notification: ChangeNotification): Promise<void> {
-  await database.execute(sql`SELECT pg_notify(${NOTIFICATION_CHANNEL}, ${JSON.stringify(notification)})`);
+async function sendNotifications(database: Database, notifications: ChangeNotification[]): Promise<void> {
+  const payloads = notifications.map((notification) => JSON.stringify(notification));
+  await database.execute(sql`SELECT pg_notify(${NOTIFICATION_CHANNEL}, unnest(${payloads}::text[]))`);
+}
+
+function createTopicNotification<Change>(topic: Topic<Change>, id: string, change: Change): ChangeNotification {
+  return { type: 'topic', topicName: `${topic.prefix}:${id}`, change };
 }
 
 /** Reaches every server process at commit. A payload is limited to 8,000 bytes, so `change` holds ids only. */
@@ -21,17 +26,22 @@ export function publishChange<Change>(
   id: string,
   change: Change,
 ): Promise<void> {
-  return sendNotification(database, { type: 'topic', topicName: `${topic.prefix}:${id}`, change });
+  return sendNotifications(database, [createTopicNotification(topic, id, change)]);
 }
 
 /** Makes the user's devices request `endpoint` again. */
 export function publishUserChange(database: Database, userId: string, endpoint: Endpoint): Promise<void> {
-  return publishChange(database, userTopic, userId, { endpointPath: endpoint.path });
+  return publishUserChanges(database, [userId], endpoint);
+}
+
+export function publishUserChanges(database: Database, userIds: string[], endpoint: Endpoint): Promise<void> {
+  const notifications = userIds.map((id) => createTopicNotification(userTopic, id, { endpointPath: endpoint.path }));
+  return sendNotifications(database, notifications);
 }
 
 /** Makes every process check the user's open sockets and subscriptions again. */
 export function reauthorizeSockets(database: Database, userId: string): Promise<void> {
-  return sendNotification(database, { type: 'access', userId });
+  return sendNotifications(database, [{ type: 'access', userId }]);
 }
 
 /** Applies a change of the user's roles to their sockets and devices. */

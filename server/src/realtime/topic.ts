@@ -8,4 +8,6 @@ export interface Topic<Change = unknown> {
   authorize(id: string, token: string | null, context: ServerContext): Promise<unknown>;
   /** Runs once per published change in each process that has subscribers. */
   loadMessages(id: string, change: Change, context: ServerContext): Promise<ServerMessage[]>;
+  /** Subscribers who do not receive this change. */
+  listExcludedUserIds?(change: Change, context: ServerContext): Promise<string[]>;
 }

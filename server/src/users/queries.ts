@@ -15,6 +15,8 @@ export async function upsertUser(database: Database, email: string, now: Date): 
 export function getUserRow(database: Database, userId: string): Promise<Omit<User, 'isOperator'>> {
   return database.queryRow(sql`
     SELECT id, email, display_name AS "displayName", theme, accepts_alert_emails AS "acceptsAlertEmails",
+      username, terms_accepted_at IS NOT NULL AS "hasAcceptedTerms",
+      ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = users.id ORDER BY 1) AS "blockedUserIds",
       ARRAY(SELECT team_id FROM follows WHERE user_id = users.id ORDER BY sort_index) AS "followedTeamIds",
       ARRAY(SELECT team_id FROM team_members WHERE user_id = users.id) AS "teamIds",
       ARRAY(SELECT team_id FROM team_members WHERE user_id = users.id AND role = 'captain') AS "captainTeamIds",
@@ -29,9 +31,12 @@ export async function updateUser(
   database: Database,
   userId: string,
   changes: EndpointBody<typeof usersApi.updateCurrentUser>,
+  now: Date,
 ): Promise<void> {
   const assignments = buildAssignments({
     display_name: changes.displayName,
+    username: changes.username,
+    terms_accepted_at: changes.hasAcceptedTerms && now,
     theme: changes.theme,
     accepts_alert_emails: changes.acceptsAlertEmails,
   });

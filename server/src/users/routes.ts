@@ -1,14 +1,18 @@
 import { usersApi } from '@homestand/domain/api/users';
 import { allowSignedIn } from '../access/policies.ts';
+import { createValidationError } from '../http/errors.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { publishUserChange } from '../realtime/publish.ts';
+import { hasOffensiveWords } from '../safety/wordFilter.ts';
 import { updateUser } from './queries.ts';
 import { getUser } from './service.ts';
 
 export const userRoutes: Route[] = [
   defineRoute(usersApi.getCurrentUser, allowSignedIn, ({ session }, context) => getUser(context, session.userId)),
   defineRoute(usersApi.updateCurrentUser, allowSignedIn, async ({ session, body }, context) => {
-    await updateUser(context.database, session.userId, body);
+    if (hasOffensiveWords(body.username ?? ''))
+      throw createValidationError({ username: "That username isn't allowed." });
+    await updateUser(context.database, session.userId, body, context.clock.now());
     await publishUserChange(context.database, session.userId, usersApi.getCurrentUser);
     return getUser(context, session.userId);
   }),

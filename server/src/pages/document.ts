@@ -1,0 +1,19 @@
+import { html, type SafeHtml } from '@remix-run/html-template';
+import type { Page } from './shell.ts';
+
+export function renderList(items: readonly string[]): SafeHtml {
+  return html`<ul>
+    ${items.map((item) => html`<li>${item}</li>`)}
+  </ul>`;
+}
+
+/** A page of running text or a form, in one narrow column. */
+export function createDocumentPage(title: string, body: SafeHtml): Page {
+  return {
+    title,
+    content: html`<section class="document">
+      <h1>${title}</h1>
+      ${body}
+    </section>`,
+  };
+}
