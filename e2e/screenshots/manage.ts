@@ -25,9 +25,21 @@ test('manage: guided set-up', async ({ openApp, backend }) => {
 test('manage: a running league', async ({ openApp, demo }) => {
   const { leagues } = await demo.staff.call(leaguesApi.searchLeagues, { query: { query: TWO_SEASON_LEAGUE_NAME } });
   const leagueId = leagues[0].id;
-  const page = await openApp({ leagueId, user: demo.staff });
-  await pressButton(page, 'Past seasons');
-  await captureScreen(page, 'manage-past-seasons');
+  const fanPage = await openApp({ leagueId });
+  await pressButton(fanPage, 'Past seasons');
+  await captureScreen(fanPage, 'manage-past-seasons');
+  await pressButton(fanPage, 'Back');
+  await pressButton(fanPage, 'Leagues');
+  await fanPage.getByRole('searchbox').fill('Nowhere');
+  await fanPage.getByText('No leagues found').waitFor();
+  await captureScreen(fanPage, 'manage-finder');
+
+  const staffPage = await openApp({ leagueId, user: demo.staff });
+  await pressButton(staffPage, 'Account');
+  await captureScreen(staffPage, 'manage-account');
+  await staffPage.route('**/leagues/**', (route) => route.abort());
+  await pressButton(staffPage.getByRole('dialog'), TWO_SEASON_LEAGUE_NAME);
+  await captureScreen(staffPage, 'manage-offline');
 
   const buttonsByScreen = {
     home: [],
@@ -44,9 +56,10 @@ test('manage: a running league', async ({ openApp, demo }) => {
     'time-zone': [/League details/, 'Time zone:'],
   };
   for (const [name, buttonNames] of Object.entries(buttonsByScreen)) {
-    await page.goto(`/league/${leagueId}/manage`);
+    const page = await openApp({ leagueId, user: demo.staff, path: `/league/${leagueId}/manage` });
     await page.getByRole('heading', { name: 'Needs attention' }).waitFor();
     for (const buttonName of buttonNames) await pressButton(page, buttonName);
     await captureScreen(page, `manage-${name}`);
+    await page.close();
   }
 });

@@ -30,7 +30,10 @@ export function DivisionsForm({ league, onContinue }: SetupFormProps): ReactNode
   });
   const { control } = form;
   const { fields, append, remove, swap } = useFieldArray({ control, name: 'divisions', keyName: 'key' });
-  const deletion = useDeletion(league, 'division', (id) => remove(fields.findIndex((field) => field.id === id)));
+  const deletion = useDeletion(league, 'division', (deletedId) => {
+    const divisions = form.getValues('divisions').filter(({ id }) => id !== deletedId);
+    form.reset({ divisions }, { keepDefaultValues: form.hasUnsavedChanges });
+  });
 
   return (
     <FormBody form={form} submitLabel={onContinue ? 'Continue' : 'Save divisions'}>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { leaguesApi } from '@homestand/domain/api/leagues';
 import { leagueLogoApi, leagueSetupApi } from '@homestand/domain/api/leagueSetup';
 import type { Sport } from '@homestand/domain/sports/sport';
@@ -45,13 +46,14 @@ function NewLeagueForm({ sport }: { sport: Sport }): ReactNode {
 }
 
 export function NewLeagueScreen({ sport }: { sport: Sport | undefined }): ReactNode {
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.gutter;
   return (
     <Screen avoidsKeyboard header={<Header title="New league" />}>
       <StepProgress stepIndex={sport ? 1 : 0} stepCount={SETUP_STEP_COUNT} />
       {sport ? (
         <NewLeagueForm sport={sport} />
       ) : (
-        <ScreenScrollView contentContainerStyle={styles.picker}>
+        <ScreenScrollView contentContainerStyle={[styles.picker, { paddingBottom }]}>
           <Text role="heading" variant="heading">
             What does your league play?
           </Text>

@@ -27,7 +27,10 @@ export function VenuesForm({ league, onContinue }: SetupFormProps): ReactNode {
   });
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'venues', keyName: 'key' });
-  const deletion = useDeletion(league, 'venue', (id) => remove(fields.findIndex((field) => field.id === id)));
+  const deletion = useDeletion(league, 'venue', (deletedId) => {
+    const venues = form.getValues('venues').filter(({ id }) => id !== deletedId);
+    form.reset({ venues }, { keepDefaultValues: form.hasUnsavedChanges });
+  });
 
   function submitFilledVenues(): void {
     remove(form.getValues('venues').flatMap(({ id, name, note }, index) => (id || name || note ? [] : index)));

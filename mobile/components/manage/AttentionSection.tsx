@@ -23,18 +23,20 @@ export function AttentionSection({ league }: { league: League }): ReactNode {
 
   return (
     <Section title="Needs attention">
-      <SeparatedRows>
-        {openItems.map(({ icon, title, count, path }) => (
-          <ListRow
-            key={path}
-            icon={icon}
-            title={title}
-            trailing={<Badge label={String(count)} color="orange" />}
-            onPress={() => router.push(path)}
-          />
-        ))}
-        {renderStatus()}
-      </SeparatedRows>
+      {openItems.length > 0 && (
+        <SeparatedRows>
+          {openItems.map(({ icon, title, count, path }) => (
+            <ListRow
+              key={path}
+              icon={icon}
+              title={title}
+              trailing={<Badge label={String(count)} color="orange" />}
+              onPress={() => router.push(path)}
+            />
+          ))}
+        </SeparatedRows>
+      )}
+      {renderStatus()}
     </Section>
   );
 }

@@ -8,6 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { useLeagueGames } from '@/hooks/useLeague';
 import { useLeagueMembers } from '@/hooks/useMembers';
+import { openManagePage } from '@/services/management';
 
 /** Shown until every step is done or the season has a result. */
 export function SetupChecklist({ league }: { league: LeagueDetail }): ReactNode {
@@ -16,10 +17,14 @@ export function SetupChecklist({ league }: { league: LeagueDetail }): ReactNode 
   if (!games || !memberList || games.some(({ status }) => status === 'final')) return null;
 
   const createOpener = (step: SetupStep) => (): void => openSetupStep(league.id, step);
-  const items = [
+  const items: { title: string; isDone: boolean; onPress: () => void }[] = [
     { title: 'Name the divisions', isDone: league.divisions.length > 0, onPress: createOpener('divisions') },
     { title: 'Add the teams', isDone: league.teams.length > 1, onPress: createOpener('teams') },
-    { title: 'Add the venues', isDone: league.venues.length > 0, onPress: createOpener('venues') },
+    {
+      title: 'Add the venues',
+      isDone: league.venues.length > 0,
+      onPress: games.length > 0 ? () => openManagePage(league.id, 'venues') : createOpener('venues'),
+    },
     { title: 'Publish the schedule', isDone: games.length > 0, onPress: createOpener('schedule') },
     {
       title: 'Invite the captains',

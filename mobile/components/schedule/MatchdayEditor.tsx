@@ -59,7 +59,11 @@ function MatchdayForm({ league, matchday, seasonGames }: MatchdayFormProps): Rea
   const { terms } = getSportRules(league.sport);
   const form = useApiForm({
     schema: formSchema,
-    defaultValues: { action: 'move', divisionId: null, date: null },
+    defaultValues: {
+      action: MATCHDAY_ACTIONS.find((value) => selectAffectedGames(matchday.games, value).length > 0),
+      divisionId: null,
+      date: null,
+    },
     onSubmit: saveChanges,
   });
   const action = useField(form.control, 'action');
@@ -72,6 +76,9 @@ function MatchdayForm({ league, matchday, seasonGames }: MatchdayFormProps): Rea
   const movedGames = action.value === 'move' && date.value !== null ? moveGames(games, date.value) : [];
   const submitLabel = `${capitalizeText(action.value)} ${formatCount(games.length, terms.game, terms.games)}`;
   const clash = describeClash(seasonGames, movedGames, estimateGameMinutes(league.sport, league.settings));
+  const divisionOptions = listDivisionOptions(league).filter(({ value }) =>
+    matchday.games.some((game) => isGameInDivision(game, value)),
+  );
   const actionOptions = MATCHDAY_ACTIONS.filter(
     (value) => value === action.value || selectAffectedGames(divisionGames, value).length > 0,
   ).map((value) => ({ value, label: capitalizeText(value) }));
@@ -95,12 +102,8 @@ function MatchdayForm({ league, matchday, seasonGames }: MatchdayFormProps): Rea
     <FormBody form={form} submitLabel={submitLabel}>
       <View style={layout.stack}>
         <SectionHeading {...describeMatchday(matchday, useNowMs())} />
-        {league.divisions.length > 1 && (
-          <SelectorStrip
-            label="Division"
-            options={[{ value: null, label: 'All' }, ...listDivisionOptions(league)]}
-            {...division}
-          />
+        {divisionOptions.length > 1 && (
+          <SelectorStrip label="Division" options={[{ value: null, label: 'All' }, ...divisionOptions]} {...division} />
         )}
         <PillSwitch label="Change" options={actionOptions} {...action} />
         {action.value === 'move' && <DateField label="New date" {...date} />}

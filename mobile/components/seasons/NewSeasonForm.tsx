@@ -25,17 +25,16 @@ import { sendMutation } from '@/services/mutations';
 import { openLeague } from '@/services/navigation';
 import { showToast } from '@/services/toasts';
 
-/** The rank and zone of each team that has played. */
+/** The rank and zone of each team in a division that has results. */
 function useFinalPositions(leagueId: string): Map<string, { rank: number; label: string }> {
-  const divisions = useStandings(leagueId).data?.divisions ?? [];
+  const divisions =
+    useStandings(leagueId).data?.divisions.filter(({ rows }) => rows.some((row) => row.gamesPlayed > 0)) ?? [];
   return new Map(
     divisions.flatMap(({ rows, zones }) =>
-      rows
-        .filter(({ gamesPlayed }) => gamesPlayed > 0)
-        .map(({ teamId, rank }) => [
-          teamId,
-          { rank, label: joinDetails([formatOrdinal(rank), findZone(zones, rank)?.name]) },
-        ]),
+      rows.map(({ teamId, rank }) => [
+        teamId,
+        { rank, label: joinDetails([formatOrdinal(rank), findZone(zones, rank)?.name]) },
+      ]),
     ),
   );
 }
