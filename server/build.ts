@@ -12,7 +12,7 @@ for (const [fileName, contents] of await buildPageAssets()) {
 }
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/sheetReaderMain.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

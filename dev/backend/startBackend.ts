@@ -7,9 +7,11 @@ import { createDatabase } from '@homestand/server/database/database';
 import { createPool } from '@homestand/server/database/pool';
 import { createSmtpMailer } from '@homestand/server/mail/mailer';
 import { parseSettings } from '@homestand/server/settings';
+import type { ReaderProcess } from '@homestand/server/sheetReader/ReaderProcess';
 import { TEST_LOGINS } from '../testLogins.ts';
 import { AdjustableClock } from './AdjustableClock.ts';
 import { ApiClient } from './ApiClient.ts';
+import { createSourceReader } from './createSourceReader.ts';
 import { createTemporaryDatabase } from './databases.ts';
 import { FakePushSender } from './FakePushSender.ts';
 import { findSignInCode, startMailbox, type Mailbox, type ReceivedMail } from './mailbox.ts';
@@ -20,6 +22,7 @@ export interface Backend {
   clock: AdjustableClock;
   mailbox: Mailbox;
   pushSender: FakePushSender;
+  sheetReader: ReaderProcess;
   guest: ApiClient;
   signIn(email: string): Promise<ApiClient>;
   /** Number of statements that routes, services and jobs have run. */
@@ -57,12 +60,14 @@ export async function startBackend(
   });
 
   const pushSender = new FakePushSender(createInboxPushSender(createDatabase(pool), clock), logPush);
+  const sheetReader = createSourceReader();
   const server = await createServer({
     settings,
     pool,
     logger,
     clock,
     pushSender,
+    sheetReader,
     mailer: createSmtpMailer(settings),
     pageAssets: await buildPageAssets(),
   });
@@ -77,11 +82,13 @@ export async function startBackend(
     clock,
     mailbox,
     pushSender,
+    sheetReader,
     guest,
     signIn: (email) => guest.signIn(email, () => findSignInCode(mailbox.messages, email)),
     getQueryCount: () => queryCount,
     async close() {
       await server.close();
+      sheetReader.killProcess();
       logger.level = 'silent';
       await Promise.all([pool.end(), mailbox.close()]);
     },

@@ -6,6 +6,7 @@ import type { RateLimiter } from './http/rateLimiter.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { PageAssets } from './pages/assets.ts';
 import type { Settings } from './settings.ts';
+import type { SheetReader } from './sheetReader/SheetReader.ts';
 
 export interface Clock {
   now(): Date;
@@ -17,6 +18,7 @@ export interface ServerDependencies {
   pool: Pool;
   mailer: Mailer;
   pushSender: PushSender;
+  sheetReader: SheetReader;
   clock: Clock;
   logger: Logger;
   pageAssets: PageAssets;

@@ -38,6 +38,9 @@ import { scheduleRoutes } from './schedule/routes.ts';
 import { scheduleGeneratorRoutes } from './scheduleGenerator/routes.ts';
 import { seasonRoutes } from './seasons/routes.ts';
 import { rosterRoutes } from './rosters/routes.ts';
+import { applySheetJob } from './sheets/applySheetJob.ts';
+import { readSheetJob } from './sheets/readSheetJob.ts';
+import { sheetRoutes } from './sheets/routes.ts';
 import { sponsorRoutes } from './sponsors/routes.ts';
 import { statisticsRoutes } from './statistics/routes.ts';
 import { standingsRoutes } from './standings/routes.ts';
@@ -64,6 +67,7 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   Schedule: scheduleRoutes,
   'Schedule generator': scheduleGeneratorRoutes,
   Results: resultRoutes,
+  'Score sheets': sheetRoutes,
   'Import and export': [...importRoutes, ...exportRoutes],
   'Live scoring': eventRoutes,
   Discipline: disciplineRoutes,
@@ -97,4 +101,6 @@ export const JOBS: Job[] = [
   announceMessageJob,
   deliverAlertsJob,
   deleteOldAlertsJob,
+  readSheetJob,
+  applySheetJob,
 ];

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import pino from 'pino';
 import { createInboxPushSender } from './alerts/PushSender.ts';
 import { createServer } from './createServer.ts';
@@ -7,6 +8,7 @@ import { createSmtpMailer } from './mail/mailer.ts';
 import { readPageAssets } from './pages/assets.ts';
 import { PAGE_ASSETS_DIRECTORY } from './paths.ts';
 import { parseSettings } from './settings.ts';
+import { ReaderProcess } from './sheetReader/ReaderProcess.ts';
 
 const logger = pino();
 
@@ -14,12 +16,14 @@ try {
   const settings = parseSettings(process.env);
   const pool = createPool(settings.databaseUrl, logger);
   const clock = { now: () => new Date() };
+  const sheetReader = new ReaderProcess({ modulePath: path.join(import.meta.dirname, 'sheetReaderMain.js') });
   const server = await createServer({
     settings,
     pool,
     logger,
     mailer: createSmtpMailer(settings),
     clock,
+    sheetReader,
     pageAssets: readPageAssets(PAGE_ASSETS_DIRECTORY),
     pushSender: createInboxPushSender(createDatabase(pool), clock),
   });
@@ -27,6 +31,7 @@ try {
 
   await new Promise((resolve) => process.once('SIGTERM', resolve).once('SIGINT', resolve));
   await server.close();
+  sheetReader.killProcess();
   await pool.end();
 } catch (error) {
   logger.fatal(error);

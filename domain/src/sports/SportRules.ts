@@ -1,6 +1,7 @@
 import type { Side } from '../common/sides.ts';
 import type { EventRules } from '../events/EventRules.ts';
 import type { ResultRules } from '../results/ResultRules.ts';
+import type { SheetFormat } from '../sheets/SheetFormat.ts';
 import type { StandingsFormat } from '../standings/StandingsFormat.ts';
 import type { StandingsRules } from '../standings/standingsRules.ts';
 import type { StatisticsRules } from '../statistics/StatisticsRules.ts';
@@ -31,6 +32,8 @@ export interface SportRules {
   results: ResultRules;
   statistics: StatisticsRules;
   events: EventRules;
+  /** Absent when a score sheet is only attached, and its result is typed. */
+  sheet?: SheetFormat;
   defaultSettings: GameSettings;
   editableSettings: readonly (keyof GameSettings)[];
   /** Present when settings.periodCount is a best-of count, which can take only these values. */

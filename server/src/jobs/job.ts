@@ -7,6 +7,8 @@ export interface Job<Payload = unknown> {
   name: string;
   /** Crontab pattern, in UTC, of a recurring job. */
   schedule?: string;
+  /** Waiting jobs with a lower value run first. Default: 0. */
+  priority?: number;
   run(payload: Payload, context: ServerContext): Promise<void>;
 }
 
@@ -25,6 +27,7 @@ export async function enqueueJob<Payload>(
 ): Promise<void> {
   await database.execute(sql`
     SELECT FROM graphile_worker.add_job(
-      ${job.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt ?? null}, job_key => ${jobKey ?? null}
+      ${job.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt ?? null}, job_key => ${jobKey ?? null},
+      priority => ${job.priority ?? 0}
     )`);
 }

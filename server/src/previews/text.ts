@@ -7,10 +7,11 @@ import { splitNameSuffix } from '@homestand/domain/teams/identity';
 // Text is drawn as outlines of the bundled font, so the image needs no system font and holds no markup from a name.
 
 const { resolve } = createRequire(import.meta.url);
-const FONTS = {
-  regular: openSync(resolve('@expo-google-fonts/oswald/400Regular/Oswald_400Regular.ttf')) as Font,
-  bold: openSync(resolve('@expo-google-fonts/oswald/700Bold/Oswald_700Bold.ttf')) as Font,
+export const FONT_PATHS = {
+  regular: resolve('@expo-google-fonts/oswald/400Regular/Oswald_400Regular.ttf'),
+  bold: resolve('@expo-google-fonts/oswald/700Bold/Oswald_700Bold.ttf'),
 };
+const FONTS = { regular: openSync(FONT_PATHS.regular) as Font, bold: openSync(FONT_PATHS.bold) as Font };
 const LINE_HEIGHT = 1.16;
 /** Text that does not fit is tried at these fractions of its size, and then truncated. */
 const SIZE_FACTORS = [1, 0.9, 0.8, 0.7, 0.6];
@@ -80,15 +81,31 @@ function replaceMissingCharacters(font: Font, text: string): string {
     .replace(/\S/gu, (character) => (hasGlyph(character) ? character : ''));
 }
 
-export function drawText(text: string, style: TextStyle): SafeHtml {
-  const { x, y, anchor = 'start', weight = 'bold', color = '#fff' } = style;
+export function layoutText(
+  text: string,
+  style: TextStyle,
+): { size: number; lines: { text: string; left: number; baseline: number }[] } {
+  const { x, y, anchor = 'start', weight = 'bold' } = style;
   const font = FONTS[weight];
   const { lines, size } = fitText(font, replaceMissingCharacters(font, text).match(/\S+/g) ?? [], style);
+  return {
+    size,
+    lines: lines.map((line, index) => ({
+      text: line,
+      left: x - measureWidth(font, line, size) * ANCHOR_OFFSETS[anchor],
+      baseline: y + (font.capHeight / font.unitsPerEm / 2 + (index - (lines.length - 1) / 2) * LINE_HEIGHT) * size,
+    })),
+  };
+}
+
+export function drawText(text: string, style: TextStyle): SafeHtml {
+  const { weight = 'bold', color = '#fff' } = style;
+  const font = FONTS[weight];
+  const { lines, size } = layoutText(text, style);
   const scale = size / font.unitsPerEm;
-  const groups = lines.map((line, index) => {
-    const left = x - measureWidth(font, line, size) * ANCHOR_OFFSETS[anchor];
-    const baseline = y + (font.capHeight * scale) / 2 + (index - (lines.length - 1) / 2) * size * LINE_HEIGHT;
-    return svg`<g transform="translate(${left} ${baseline}) scale(${scale} ${-scale})">${drawGlyphs(font, line)}</g>`;
-  });
+  const groups = lines.map(
+    (line) =>
+      svg`<g transform="translate(${line.left} ${line.baseline}) scale(${scale} ${-scale})">${drawGlyphs(font, line.text)}</g>`,
+  );
   return svg`<g fill="${color}">${groups}</g>`;
 }

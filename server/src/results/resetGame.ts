@@ -4,6 +4,7 @@ import { reconcileGameBrackets } from '../brackets/reconcileBrackets.ts';
 import { clearEventLog } from '../events/queries.ts';
 import { getGame } from '../games/queries.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { deleteSheet } from '../sheets/queries.ts';
 import { reviseLaterNights } from './laterNights.ts';
 import { insertAuditEntries, updateGameResults } from './queries.ts';
 import { replaceStatLines } from './statLines.ts';
@@ -17,6 +18,7 @@ export async function resetGame(write: LeagueWrite, gameId: string, userId: stri
     await replaceStatLines(write, [{ game, statLines: [] }]);
   });
   await clearEventLog(write.transaction, gameId);
+  await deleteSheet(write, gameId);
   await insertAuditEntries(write, { userId, source: 'reset' }, [
     { gameId, previousResult: pickGameResult(game), result: null },
   ]);

@@ -23,6 +23,7 @@ export const basketballRules: SportRules = {
   results: basketballResultRules,
   statistics: basketballStatistics,
   events: basketballEventRules,
+  sheet: { periodDigitCount: 2, finalDigitCount: 3, finalLabel: 'Final', extraPeriodCount: 2 },
   defaultSettings: {
     ...BASE_GAME_SETTINGS,
     periodCount: 4,

@@ -23,6 +23,7 @@ export const bowlingRules: SportRules = {
   results: bowlingResultRules,
   statistics: bowlingStatistics,
   events: bowlingEventRules,
+  sheet: { periodDigitCount: 4, finalDigitCount: 4, finalLabel: 'Total pins', isFinalPeriodTotal: true },
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3 },
   editableSettings: [
     'periodCount',

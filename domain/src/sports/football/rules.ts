@@ -1,7 +1,7 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
 import { footballEventRules } from './events.ts';
-import { footballResultRules } from './results.ts';
+import { EXTRA_PERIOD_COUNT, footballResultRules } from './results.ts';
 import { footballStatistics } from './statistics.ts';
 import { footballStandings } from './standings.ts';
 
@@ -23,6 +23,13 @@ export const footballRules: SportRules = {
   results: footballResultRules,
   statistics: footballStatistics,
   events: footballEventRules,
+  sheet: {
+    periodDigitCount: 2,
+    finalDigitCount: 2,
+    finalLabel: 'Final',
+    extraPeriodCount: EXTRA_PERIOD_COUNT,
+    hasKnockoutShootout: true,
+  },
   defaultSettings: { ...BASE_GAME_SETTINGS, forfeitScore: 3 },
   editableSettings: ['periodCount', 'periodMinutes', 'extraPeriodMinutes', 'forfeitScore', 'qualifyingPercent'],
   standings: footballStandings,

@@ -23,6 +23,7 @@ export const baseballRules: SportRules = {
   results: inningsResultRules,
   statistics: inningsStatistics,
   events: inningsEventRules,
+  sheet: { periodDigitCount: 2, finalDigitCount: 2, finalLabel: 'Runs', extraPeriodCount: 2 },
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 9, forfeitScore: 9 },
   editableSettings: ['periodCount', 'forfeitScore', 'qualifyingPercent'],
   standings: inningsStandings,

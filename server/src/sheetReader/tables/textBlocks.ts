@@ -1,0 +1,101 @@
+import cv, { type Mat } from '@techstark/opencv-js';
+import { groupBy } from '@homestand/domain/common/collections';
+import type { Rectangle } from '@homestand/domain/sheets/sheet';
+import { containsPoint, getBoundingBox, getCenter, getHorizontalOverlap, getVerticalOverlap } from '../geometry.ts';
+import { findComponents } from '../ink.ts';
+import { applyMorphology, computeMat, createMask, trackAllocation } from '../opencv.ts';
+
+// Lengths are pixels of a straightened page. Ink values are on the scale of computeInk.
+const MIN_RULE_INK = 24;
+const MIN_TEXT_INK = 48;
+const MIN_RULE_LENGTH = 131;
+const MIN_CELL_EDGE = 28;
+const MIN_CELL_AREA = 2_000;
+/** A cell fills its bounding rectangle; the hole of a handwritten 0 fills about 0.79 of it. */
+const MIN_CELL_FILL = 0.88;
+const CELL_BORDER_WIDTH = 11;
+const MIN_TEXT_HEIGHT = 12;
+const MAX_MARK_EXTENT = 220;
+/** A photo with more marks than this is a texture. The largest are kept. */
+const MAX_MARK_COUNT = 4_000;
+
+/** A word, a phrase or a number. */
+export interface TextBlock extends Rectangle {
+  /** Its connected components. */
+  marks: Rectangle[];
+}
+
+export interface SegmentedPage {
+  /** The ink without rules and cell borders. */
+  textInk: Mat;
+  marks: Rectangle[];
+  /** The smallest first. */
+  cells: Rectangle[];
+}
+
+/** Erases the border of each enclosed rectangle of `mask` from textInk, and returns the rectangles. */
+function eraseCellBorders(mask: Mat, textInk: Mat): Rectangle[] {
+  const contours = trackAllocation(new cv.MatVector());
+  const hierarchy = computeMat((output) =>
+    cv.findContours(mask, contours, output, cv.RETR_CCOMP, cv.CHAIN_APPROX_SIMPLE),
+  );
+  const borders = trackAllocation(new cv.MatVector());
+  const cells: Rectangle[] = [];
+  for (let index = 0; index < contours.size(); index++) {
+    const isHole = hierarchy.data32S[index * 4 + 3] !== -1;
+    if (!isHole) continue;
+    const hull = computeMat((output) => cv.convexHull(trackAllocation(contours.get(index)), output));
+    const { width, height } = cv.minAreaRect(hull).size;
+    if (Math.min(width, height) < MIN_CELL_EDGE) continue;
+    if (cv.contourArea(hull) < Math.max(MIN_CELL_AREA, width * height * MIN_CELL_FILL)) continue;
+    borders.push_back(hull);
+    cells.push(cv.boundingRect(hull));
+  }
+  cv.drawContours(textInk, borders, -1, new cv.Scalar(0), CELL_BORDER_WIDTH);
+  return cells.sort((first, second) => first.width * first.height - second.width * second.height);
+}
+
+export function segmentPage(ink: Mat): SegmentedPage {
+  const mask = createMask(ink, MIN_RULE_INK);
+  const textInk = computeMat((output) => ink.copyTo(output));
+  const cells = eraseCellBorders(mask, textInk);
+  for (const rules of [
+    applyMorphology(mask, 'MORPH_OPEN', MIN_RULE_LENGTH, 1),
+    applyMorphology(mask, 'MORPH_OPEN', 1, MIN_RULE_LENGTH),
+  ]) {
+    textInk.setTo(new cv.Scalar(0), applyMorphology(rules, 'MORPH_DILATE', 3));
+  }
+  const marks = findComponents(createMask(textInk, MIN_TEXT_INK))
+    .components.filter(
+      ({ width, height, pixelCount }) => pixelCount >= 16 && Math.max(width, height) <= MAX_MARK_EXTENT,
+    )
+    .sort((first, second) => second.pixelCount - first.pixelCount)
+    .slice(0, MAX_MARK_COUNT);
+  return { textInk, marks, cells };
+}
+
+function areAdjacent(first: Rectangle, second: Rectangle): boolean {
+  const [minHeight, maxHeight] = [Math.min(first.height, second.height), Math.max(first.height, second.height)];
+  return getVerticalOverlap(first, second) > minHeight * 0.3 && -getHorizontalOverlap(first, second) < maxHeight * 0.85;
+}
+
+function mergeAdjacentMarks(marks: Rectangle[]): TextBlock[] {
+  let blocks: TextBlock[] = [];
+  for (const mark of marks.toSorted((first, second) => first.x - second.x)) {
+    const neighbors = blocks.filter((block) => areAdjacent(block, mark));
+    const merged = {
+      ...getBoundingBox([...neighbors, mark]),
+      marks: [...neighbors.flatMap((block) => block.marks), mark],
+    };
+    blocks = [...blocks.filter((block) => !neighbors.includes(block)), merged];
+  }
+  return blocks;
+}
+
+/** Joins the marks that are side by side in the same cell. */
+export function findTextBlocks({ marks, cells }: SegmentedPage): TextBlock[] {
+  const marksByCell = groupBy(marks, (mark) => cells.find((cell) => containsPoint(cell, getCenter(mark))));
+  return [...marksByCell.values()]
+    .flatMap(mergeAdjacentMarks)
+    .filter(({ height }) => height >= MIN_TEXT_HEIGHT && height <= MAX_MARK_EXTENT);
+}

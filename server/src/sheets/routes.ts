@@ -1,0 +1,74 @@
+import { sheetsApi } from '@homestand/domain/api/sheets';
+import { getSourceEdge } from '@homestand/domain/images/image';
+import type { ScoreSheet } from '@homestand/domain/sheets/sheet';
+import { allowRoles, type LeagueGrant } from '../access/policies.ts';
+import type { ServerContext } from '../context.ts';
+import { createNotFoundError } from '../http/errors.ts';
+import { RawResponse } from '../http/RawResponse.ts';
+import { defineRoute, type Route } from '../http/route.ts';
+import { decodeImage, encodeImage } from '../images/encodeImage.ts';
+import { findImage } from '../images/queries.ts';
+import { consumeUploadLimit, createImageResponse } from '../images/service.ts';
+import { writeLeague, type LeagueWrite } from '../leagues/writeLeague.ts';
+import { printSheets } from './printing/printSheets.ts';
+import { deleteSheet, findGameSheet, getSheet, listGamesWithProposals } from './queries.ts';
+import { confirmSheet, rejectProposal, replaceSheet } from './service.ts';
+
+const allowScorers = allowRoles('staff', 'captain');
+
+function createFileResponse(content: Buffer, { download }: { download: { type: string } }): RawResponse {
+  return new RawResponse(content, { 'Content-Type': download.type, 'Cache-Control': 'private, no-store' });
+}
+
+/** Returns the sheet as `callback` leaves it. */
+function changeSheet(
+  context: ServerContext,
+  { scope, params }: LeagueGrant & { params: { gameId: string } },
+  callback: (write: LeagueWrite) => Promise<void>,
+): Promise<ScoreSheet> {
+  return writeLeague(context, scope.leagueId, async (write) => {
+    await callback(write);
+    return getSheet(write.transaction, params.gameId);
+  });
+}
+
+export const sheetRoutes: Route[] = [
+  defineRoute(sheetsApi.previewSheet, allowScorers, async (input, context) => {
+    await consumeUploadLimit(context, input);
+    const photo = await decodeImage(input.file, getSourceEdge('photo'));
+    const page = await context.sheetReader.straightenPhoto(
+      await photo.flatten({ background: '#ffffff' }).jpeg({ quality: 95 }).toBuffer(),
+    );
+    return createFileResponse(page.image, sheetsApi.previewSheet);
+  }),
+  defineRoute(sheetsApi.uploadSheet, allowScorers, async (input, context) => {
+    await consumeUploadLimit(context, input);
+    const image = await encodeImage(input.file, 'photo');
+    return changeSheet(context, input, (write) => replaceSheet(write, input.params.gameId, image));
+  }),
+  defineRoute(sheetsApi.getSheet, allowScorers, ({ params }, { database }) => getSheet(database, params.gameId)),
+  defineRoute(sheetsApi.getSheetPhoto, allowScorers, async ({ params }, { database, clock }) => {
+    const sheet = await findGameSheet(database, params.gameId);
+    const image = sheet && (await findImage(database, sheet.photoUrl, 'large', clock.now()));
+    if (!image) throw createNotFoundError('Score sheet');
+    return createImageResponse(image, clock.now());
+  }),
+  defineRoute(sheetsApi.confirmSheet, allowScorers, (input, context) =>
+    changeSheet(context, input, (write) => confirmSheet(write, input, { ...input.params, ...input.query }, input.body)),
+  ),
+  defineRoute(sheetsApi.rejectProposal, allowRoles('staff'), (input, context) =>
+    changeSheet(context, input, (write) => rejectProposal(write, { ...input.params, ...input.query })),
+  ),
+  defineRoute(sheetsApi.deleteSheet, allowScorers, ({ scope, params }, context) =>
+    writeLeague(context, scope.leagueId, (write) => deleteSheet(write, params.gameId)),
+  ),
+  defineRoute(sheetsApi.listProposals, allowRoles('staff'), async ({ scope }, { database }) => ({
+    games: await listGamesWithProposals(database, scope.leagueId),
+  })),
+  defineRoute(sheetsApi.printSheet, allowScorers, async ({ scope, params }, { database }) =>
+    createFileResponse(await printSheets(database, scope.leagueId, [params.gameId]), sheetsApi.printSheet),
+  ),
+  defineRoute(sheetsApi.printSheets, allowRoles('staff'), async ({ scope, body }, { database }) =>
+    createFileResponse(await printSheets(database, scope.leagueId, body.gameIds), sheetsApi.printSheets),
+  ),
+];

@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import sql from 'sql-template-tag';
+import type { Game } from '@homestand/domain/games/game';
+import { formatMatchup } from '@homestand/domain/games/gameLabels';
+import type { ResultInput } from '@homestand/domain/results/resultInput';
+import { isSheetProcessing } from '@homestand/domain/sheets/sheet';
+import type { LeagueGrant } from '../access/policies.ts';
+import { enqueueAlerts } from '../alerts/enqueueAlerts.ts';
+import { getGame } from '../games/queries.ts';
+import { createConflictError } from '../http/errors.ts';
+import type { EncodedImage } from '../images/encodeImage.ts';
+import { insertImage } from '../images/queries.ts';
+import { enqueueJob } from '../jobs/job.ts';
+import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { recordGameResult } from '../results/recordGameResult.ts';
+import { applySheetJob, getLockedResult } from './applySheetJob.ts';
+import { findGameSheet, listStaffUserIds, saveSheet, type StoredSheet } from './queries.ts';
+import { readSheetJob } from './readSheetJob.ts';
+
+interface SheetReference {
+  gameId: string;
+  /** The upload that the user saw. Default: the current one. */
+  uploadId?: string;
+}
+
+export async function replaceSheet(write: LeagueWrite, gameId: string, image: EncodedImage): Promise<void> {
+  const uploadId = randomUUID();
+  const photoUrl = await insertImage(write.transaction, image, { isPrivate: true });
+  await saveSheet(write, { gameId, uploadId, photoUrl, status: 'uploading' });
+  await enqueueJob(write.transaction, readSheetJob, { uploadId });
+}
+
+async function getReviewedSheet(
+  { transaction }: LeagueWrite,
+  { gameId, uploadId }: SheetReference,
+): Promise<StoredSheet> {
+  const sheet = await findGameSheet(transaction, gameId);
+  if (!sheet) throw createConflictError('no_sheet', 'There is no score sheet to confirm. Upload one first.');
+  if (uploadId && uploadId !== sheet.uploadId) {
+    throw createConflictError('sheet_replaced', 'Someone has uploaded a newer sheet. Check that one instead.');
+  }
+  if (isSheetProcessing(sheet))
+    throw createConflictError('sheet_busy', "The sheet isn't ready yet. Try again in a moment.");
+  return sheet;
+}
+
+/** Returns the game as `input` would leave it, or throws what recording it would throw. It changes nothing. */
+async function simulateResult(write: LeagueWrite, gameId: string, input: ResultInput): Promise<Game> {
+  await write.transaction.execute(sql`SAVEPOINT simulation`);
+  const game = await recordGameResult(write, { gameId, input, userId: null });
+  await write.transaction.execute(sql`ROLLBACK TO SAVEPOINT simulation`);
+  return game;
+}
+
+function enqueueSheetAlert(
+  { transaction, now, updatedAt }: LeagueWrite,
+  gameId: string,
+  alert: { userIds: string[]; title: string; body: string },
+): Promise<void> {
+  return enqueueAlerts(
+    transaction,
+    [{ ...alert, path: `/game/${gameId}/sheet`, dedupeKey: `sheet:${gameId}:${updatedAt}` }],
+    now,
+  );
+}
+
+export async function confirmSheet(
+  write: LeagueWrite,
+  { session, roles }: LeagueGrant,
+  reference: SheetReference,
+  input: ResultInput,
+): Promise<void> {
+  const { transaction, isConfirmed } = write;
+  const sheet = await getReviewedSheet(write, reference);
+  if (sheet.failure?.code === 'other_game') throw createConflictError('other_game', sheet.failure.message);
+  const lockedResult = getLockedResult(await getGame(transaction, sheet.gameId));
+  const canRecord = roles.includes('staff') || lockedResult === null;
+  // A proposal's effect on a bracket is put to the staff member who approves it.
+  const newGame = await simulateResult({ ...write, isConfirmed: isConfirmed || !canRecord }, sheet.gameId, input);
+  const { homeScore, awayScore, periodScores, shootoutScore } = newGame;
+  const confirmedSheet = {
+    ...sheet,
+    parsedResult: { homeScore, awayScore, periodScores, shootoutScore },
+    failure: null,
+    confirmedBy: session.userId,
+  };
+
+  const isChange = input.statLines !== undefined || !isDeepStrictEqual(getLockedResult(newGame), lockedResult);
+  if (canRecord || !isChange) {
+    await saveSheet(write, { ...confirmedSheet, status: 'applying', confirmedInput: isChange ? input : null });
+    return enqueueJob(transaction, applySheetJob, {
+      uploadId: sheet.uploadId,
+      expectedResult: lockedResult,
+      isConfirmed,
+    });
+  }
+  await saveSheet(write, { ...confirmedSheet, status: 'scoring', confirmedInput: input });
+  await enqueueSheetAlert(write, sheet.gameId, {
+    userIds: await listStaffUserIds(transaction, sheet.leagueId),
+    title: 'Score sheet to approve',
+    body: `A captain's sheet says ${formatMatchup(newGame)}.`,
+  });
+}
+
+export async function rejectProposal(write: LeagueWrite, reference: SheetReference): Promise<void> {
+  const sheet = await getReviewedSheet(write, reference);
+  if (sheet.status !== 'scoring' || !sheet.confirmedInput) {
+    throw createConflictError('no_proposal', "This sheet isn't waiting for approval any more.");
+  }
+  const failure = { code: 'rejected', message: 'League staff looked at this sheet and kept the result.' } as const;
+  await saveSheet(write, { ...sheet, status: 'failed', failure, confirmedInput: null });
+  await enqueueSheetAlert(write, sheet.gameId, {
+    userIds: sheet.confirmedBy === null ? [] : [sheet.confirmedBy],
+    title: 'Score sheet declined',
+    body: `League staff kept ${formatMatchup(await getGame(write.transaction, sheet.gameId))}.`,
+  });
+}
