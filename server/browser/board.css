@@ -36,6 +36,7 @@ body > footer {
   padding-inline: 5vw;
 }
 .board-teams {
+  font-size: calc(6.6 * var(--unit));
   gap: calc(12 * var(--unit));
   height: calc(23 * var(--unit));
   padding-top: calc(2 * var(--unit));
@@ -55,9 +56,11 @@ body > footer {
 .board-teams h2 {
   display: -webkit-box;
   overflow: hidden;
-  font-size: calc(6.6 * var(--unit));
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;
+}
+.board-teams strong {
+  flex: none;
 }
 .board-teams .crest {
   width: 2.5em;
@@ -75,7 +78,6 @@ body > footer {
   font:
     800 calc(16 * var(--unit)) / 1 'Barlow Condensed',
     sans-serif;
-  font-variant-numeric: tabular-nums;
 }
 .board-score {
   font-size: calc(44 * var(--unit));
@@ -99,6 +101,7 @@ body > footer {
   font-size: calc(8 * var(--unit));
 }
 [data-clock] {
+  font-variant-numeric: tabular-nums;
   color: var(--red);
 }
 .board-line {
@@ -127,6 +130,9 @@ body > footer {
   background: var(--card);
   color: inherit;
   font-size: 1rem;
+}
+.board:not(:hover) #fullscreen:not(:focus) {
+  opacity: 0;
 }
 :fullscreen #fullscreen {
   display: none;

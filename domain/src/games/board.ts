@@ -1,5 +1,6 @@
 import { groupBy } from '../common/collections.ts';
 import type { Side } from '../common/sides.ts';
+import { formatOrdinal } from '../common/text.ts';
 import type { GameClock } from '../events/gameClock.ts';
 import type { TimelineKind } from '../events/timelineEntry.ts';
 import { buildLineScore } from '../results/lineScore.ts';
@@ -11,7 +12,7 @@ import { formatCompetition, type PartialGameDetail } from './gameDetail.ts';
 import { getResultNote, getSideName, getStatusLabel, type StartLabels } from './gameLabels.ts';
 
 const MAX_SCORER_LINES = 3;
-const MAX_PERIOD_COLUMNS = 10;
+const MAX_PERIOD_COLUMNS = 9;
 const GOAL_SUFFIXES: Partial<Record<TimelineKind, string>> = { goal: '', penaltyGoal: ' pen', ownGoal: ' og' };
 
 export interface BoardScorer {
@@ -78,7 +79,7 @@ function buildSide(game: PartialGameDetail, side: Side): BoardSide {
   return {
     team: game[`${side}Team`],
     name: getSideName(game, side),
-    score: hasScore(game) ? String(game[`${side}Score`]) : '–',
+    score: hasScore(game) || game.status === 'scheduled' ? String(game[`${side}Score`]) : '',
     scorers: game.forfeitedBy ? [] : [...listGoalScorers(game, side), ...listLeadingScorers(game, side)],
   };
 }
@@ -103,7 +104,10 @@ export function buildBoard(game: PartialGameDetail, start: StartLabels | null): 
     periods: columns
       .filter(({ isTotal }) => !isTotal)
       .slice(-MAX_PERIOD_COLUMNS)
-      .map(({ label, values }) => ({ label, score: `${values[leftSide]}–${values[rightSide]}` })),
+      .map(({ label, values }) => ({
+        label: Number(label) ? formatOrdinal(Number(label)) : label,
+        score: `${values[leftSide]}–${values[rightSide]}`,
+      })),
     competition: formatCompetition(game),
   };
 }

@@ -10,8 +10,8 @@ import { SkeletonBlock, SkeletonGroup } from '@/components/ui/Skeleton';
 import { COLORS_BY_THEME, layout, SPACING } from '@/constants/theme';
 import { usePlatform } from '@/contexts/platform';
 import { ThemeContext } from '@/contexts/theme';
+import { useBoardGame } from '@/hooks/useBoardGame';
 import { useDefaultLeague } from '@/hooks/useDefaultLeague';
-import { useGame } from '@/hooks/useGame';
 import { navigateBack } from '@/services/navigation';
 import { BoardView } from './BoardView';
 import { MirroringSheet } from './MirroringSheet';
@@ -42,7 +42,7 @@ function BoardSkeleton(): ReactNode {
 }
 
 export function BoardScreen({ gameId }: { gameId: string }): ReactNode {
-  const query = useGame(gameId);
+  const query = useBoardGame(gameId);
   const game = query.data;
   const isFocused = useIsFocused();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);

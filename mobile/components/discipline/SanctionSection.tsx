@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatCount, joinDetails } from '@homestand/domain/common/text';
 import { formatVenueDate } from '@homestand/domain/common/venueTime';
 import { formatSanctionStatus, isSanctionActive, type Sanction } from '@homestand/domain/discipline/sanction';
@@ -14,6 +14,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
+import { SPACING } from '@/constants/theme';
 import { useNowMs } from '@/hooks/useNowMs';
 import { openGame, openPlayer } from '@/services/navigation';
 import { useCurrentUser } from '@/store/session';
@@ -49,23 +50,24 @@ function SanctionRow({
           leading: <Avatar person={player} size={40} />,
           onPress: () => openPlayer(player.id),
         };
+  const badge = (
+    <Badge label={formatSanctionStatus(sanction, terms)} color={isSanctionActive(sanction) ? 'orange' : 'secondary'} />
+  );
   return (
     <ListRow
       {...row}
-      trailing={
-        <Badge
-          label={formatSanctionStatus(sanction, terms)}
-          color={isSanctionActive(sanction) ? 'orange' : 'secondary'}
-        />
-      }
+      trailing={!isStaff && badge}
       control={
         isStaff && (
-          <IconButton
-            icon="create-outline"
-            size={20}
-            label={`Edit sanction: ${player.name}, ${reason}`}
-            onPress={() => router.push(`/team/${teamId}/sanction?sanctionId=${id}`)}
-          />
+          <View style={styles.staffControls}>
+            {badge}
+            <IconButton
+              icon="create-outline"
+              size={20}
+              label={`Edit sanction: ${player.name}, ${reason}`}
+              onPress={() => router.push(`/team/${teamId}/sanction?sanctionId=${id}`)}
+            />
+          </View>
         )
       }
     />
@@ -90,3 +92,5 @@ export function SanctionSection({ title, sanctions, ...list }: SanctionListProps
     </View>
   );
 }
+
+const styles = StyleSheet.create({ staffControls: { alignItems: 'flex-end', paddingTop: SPACING.inner } });

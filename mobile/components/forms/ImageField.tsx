@@ -79,5 +79,5 @@ const useStyles = createStyleHook((colors) => ({
   invalid: { borderColor: colors.red },
   sources: { flexWrap: 'wrap', justifyContent: 'center' },
   progress: { position: 'absolute', top: SPACING.gutter, left: SPACING.gutter },
-  removeButton: { position: 'absolute', top: 0, right: 0 },
+  removeButton: { position: 'absolute', top: 0, right: 0, borderRadius: RADII.card, backgroundColor: colors.page },
 }));

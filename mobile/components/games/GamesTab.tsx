@@ -86,7 +86,7 @@ export function SeasonGames({ league, seasonId, children }: SeasonGamesProps): R
           {filterOptions.length > 1 && (
             <SelectorStrip label="Division" options={filterOptions} value={filter} onChange={setPickedFilter} />
           )}
-          <SponsorBanner sponsors={league.sponsors} placement="games" />
+          <SponsorBanner sponsors={league.sponsors} placement="games" style={styles.sponsor} />
           <MatchdayNavigator matchdays={matchdays} selectedIndex={selectedIndex} onSelect={selectMatchday} />
         </View>
       }
@@ -112,4 +112,8 @@ export function GamesTab({ league }: { league: LeagueDetail }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ item: { paddingTop: SPACING.gutter }, heading: { paddingTop: SPACING.section } });
+const styles = StyleSheet.create({
+  sponsor: { marginBottom: SPACING.tight },
+  item: { paddingTop: SPACING.gutter },
+  heading: { paddingTop: SPACING.section },
+});

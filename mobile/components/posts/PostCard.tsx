@@ -1,13 +1,12 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getPostExcerpt, type Post } from '@homestand/domain/content/post';
 import { SkeletonBlock, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Card, TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { VideoThumbnail } from '@/components/videos/VideoThumbnail';
 import { layout, SPACING } from '@/constants/theme';
-import { createStyleHook } from '@/contexts/theme';
 import { resolveImageUrl } from '@/services/images';
 import { PostByline } from './PostByline';
 
@@ -20,7 +19,6 @@ export function PostCard({
   leagueName?: string;
   onPress: () => void;
 }): ReactNode {
-  const styles = useStyles();
   const { title, body, imageUrl, video } = post;
   return (
     <TouchableCard onPress={onPress} style={styles.card}>
@@ -57,8 +55,8 @@ export function PostCardSkeletons(): ReactNode {
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
+const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
-  cover: { width: '100%', aspectRatio: 16 / 9, backgroundColor: colors.separator },
+  cover: { width: '100%', aspectRatio: 16 / 9, backgroundColor: 'black' },
   text: { padding: SPACING.gutter },
-}));
+});

@@ -5,6 +5,7 @@ import { getLeagueTopic, SOCKET_PATH } from '@homestand/domain/api/socketMessage
 import { buildBoard, type Board, type BoardSide, type BoardStatus } from '@homestand/domain/games/board';
 import { getStartLabels } from '@homestand/domain/games/gameLabels';
 import { formatGameHeadline } from '@homestand/domain/links/linkTexts';
+import { splitNameSuffix } from '@homestand/domain/teams/identity';
 import { COLORS_BY_THEME } from '@homestand/domain/theme/colors';
 import { getGameDetail } from '../games/detail.ts';
 import { renderCrest } from './components/identity.ts';
@@ -13,6 +14,15 @@ import { createGamePreview } from './gamePage.ts';
 
 const REFRESH_SECONDS = 10;
 const DARK_COLORS = Object.entries(COLORS_BY_THEME.dark).map(([role, color]) => `--${role}:${color};`);
+
+function renderTeam({ team, name }: BoardSide): SafeHtml {
+  const { baseName, suffix } = splitNameSuffix(name);
+  return html`<div class="fill">
+    ${renderCrest(team, 160)}
+    <h2>${baseName}</h2>
+    ${suffix && html`<strong>${suffix}</strong>`}
+  </div>`;
+}
 
 function renderSide({ score, scorers }: BoardSide, hasLongScore: boolean): SafeHtml {
   return html`<div class="fill">
@@ -32,13 +42,7 @@ function renderStatus({ label, clock, detail, isDetailMinor }: BoardStatus): Saf
 function renderBoard({ sides, hasLongScore, status, periods, competition }: Board): SafeHtml {
   const [leftSide, rightSide] = sides;
   return html`<div class="board-teams" style="--left:${leftSide.team.color};--right:${rightSide.team.color}">
-      ${sides.map(
-        ({ team, name }) =>
-          html`<div class="fill">
-            ${renderCrest(team, 160)}
-            <h2>${name}</h2>
-          </div>`,
-      )}
+      ${sides.map(renderTeam)}
     </div>
     <div class="board-scores">
       ${renderSide(leftSide, hasLongScore)}${renderStatus(status)}${renderSide(rightSide, hasLongScore)}

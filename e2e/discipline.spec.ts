@@ -1,0 +1,50 @@
+import { createScorer } from '../server/test/support/events.ts';
+import { getVisibleText } from './support/actions.ts';
+import { createTestLeague, expect, getInstantFromNow, test } from './support/fixtures.ts';
+
+test('a red card shows on the team page, and staff lengthen, lift, add and delete sanctions', async ({
+  openApp,
+  backend,
+}) => {
+  const { staff, teams, addGame, addPlayer, addResult } = await createTestLeague(backend);
+  const teamId = teams.Alpha.id;
+  const { id: playerId } = await addPlayer('Alpha', 'Ana Ruiz');
+  const page = await openApp({ path: `/team/${teamId}`, user: staff });
+  const clickButton = (name) => page.getByRole('button', { name, exact: true }).click();
+  await page.getByRole('tab', { name: 'Discipline' }).click();
+  await expect(page.getByRole('heading', { name: 'Clean record' })).toBeVisible();
+
+  const scorer = createScorer(staff, await addGame('Alpha', 'Bravo'));
+  await scorer.addEvents({ type: 'card', card: 'red', teamId, playerId });
+  await expect(getVisibleText(page, '1 game left')).toBeVisible();
+  await scorer.finishGame();
+
+  await clickButton('Edit sanction: Ana Ruiz, Red card');
+  await clickButton('Increase Games suspended');
+  await expect(getVisibleText(page, 'Misses the next 2 games.')).toBeVisible();
+  await clickButton('Save sanction');
+  await expect(getVisibleText(page, '2 games left')).toBeVisible();
+  await addResult('Alpha', 'Delta', 1, 0, { startAt: getInstantFromNow(7) });
+  await expect(getVisibleText(page, '1 game left')).toBeVisible();
+
+  await clickButton('Edit sanction: Ana Ruiz, Red card');
+  await page.getByRole('switch', { name: 'Lift sanction' }).click();
+  await clickButton('Save sanction');
+  await expect(page.getByRole('group', { name: 'History' })).toContainText('Lifted');
+
+  await clickButton('Add sanction');
+  await clickButton('Player: not chosen');
+  await page.getByRole('radio', { name: 'Ana Ruiz' }).click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Dissent');
+  await clickButton('Save sanction');
+  await page
+    .getByRole('group', { name: 'Suspended' })
+    .getByRole('button', { name: /^Ana Ruiz/ })
+    .click();
+  const playerSanctions = page.getByRole('group', { name: 'Discipline' });
+  await expect(playerSanctions).toContainText('Dissent');
+  await clickButton('Edit sanction: Ana Ruiz, Dissent');
+  await clickButton('Delete sanction');
+  await clickButton('Delete');
+  await expect(playerSanctions).not.toContainText('Dissent');
+});
