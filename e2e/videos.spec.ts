@@ -45,6 +45,8 @@ for (const viewport of [
     await expect(getPlayer(page)).toBeInViewport({ ratio: 1 });
     await expect(page.getByRole('link', { name: 'Open in YouTube' })).toBeInViewport();
     expect((await getPlayer(page).boundingBox()).height).toBeGreaterThanOrEqual(200);
+    const tabBar = page.getByRole('tablist', { name: 'Main' });
+    await expect(tabBar).toBeVisible({ visible: viewport.height === 844 });
 
     await page.emulateMedia({ colorScheme: 'dark' });
     await expect(page.getByRole('heading', { name: 'Timeline' })).toHaveCSS('color', 'rgb(255, 255, 255)');
@@ -53,6 +55,7 @@ for (const viewport of [
       const scoreBox = await getScore(page, 'Alpha 10–0 Bravo').boundingBox();
       expect((await getPlayer(page).boundingBox()).x).toBeGreaterThanOrEqual(scoreBox.x + scoreBox.width);
     }).toPass();
+    await expect(tabBar).toBeVisible();
     await fullScreenButton.click();
     await expect.poll(() => frameElement.evaluate((element) => document.fullscreenElement === element)).toBe(true);
     expect(page.playerUrls.map((url) => url.searchParams.get('start'))).toEqual(['30']);
@@ -88,6 +91,11 @@ test('staff mark the halves and correct an event, and a timeline tap starts just
   await getButton(page, /^Watch 11/).click();
   await expect.poll(() => getLastStart(page)).toBe(String(780 - 15));
   await expect(getPlayer(page)).toHaveCount(1);
+
+  await getButton(page, 'Edit videos').click();
+  await getButton(page, /^Edit Full game/).click();
+  await page.getByRole('textbox', { name: 'YouTube link' }).fill('youtu.be/eRsGyueVLvQ');
+  await expect(getVisibleText(page, 'clears the times you marked')).toBeVisible();
 });
 
 test('staff add, rename, reorder and remove a video, and a viewer sees each change', async ({ openApp, backend }) => {
@@ -98,6 +106,9 @@ test('staff add, rename, reorder and remove a video, and a viewer sees each chan
   const linkInput = page.getByRole('textbox', { name: 'YouTube link' });
   await linkInput.fill('https://www.youtube.com/playlist?list=PL0123456789');
   await expect(getVisibleText(page, 'That link is a playlist.')).toBeVisible();
+  await linkInput.fill('youtube.com/watch?v=aqz-KE-bpKQ&t=30s');
+  await getButton(page, 'Add video').click();
+  await expect(getVisibleText(page, 'That video has already been added.')).toBeVisible();
   await linkInput.fill('youtube.com/shorts/eRsGyueVLvQ?t=75');
   await expect(getVisibleText(page, 'Starts at 1:15')).toBeVisible();
   await expect(getButton(page, 'Play Clip')).toBeVisible();

@@ -13,11 +13,14 @@ import { useGame } from '@/hooks/useGame';
 import { usePlayback } from '@/hooks/usePlayback';
 import { useRefresh } from '@/hooks/useRefresh';
 import { getErrorMessage } from '@/services/errorMessages';
+import { useHiddenTabBar } from '@/store/tabBar';
 import { GameHeader } from './GameHeader';
 import { GameSections } from './GameSections';
 import { PinnedScore } from './PinnedScore';
 
 const MIN_WIDE_LAYOUT_WIDTH = 700;
+/** In a shorter window, the timeline under a playing video needs the tab bar's height. */
+const MIN_HEIGHT_FOR_PLAYER_AND_TAB_BAR = 700;
 
 function GameSkeleton(): ReactNode {
   const team = (
@@ -48,7 +51,9 @@ export function GameDetailScreen({ gameId, initialGameVideoId }: GameDetailScree
   const query = useGame(gameId);
   const refresh = useRefresh(query);
   const playback = usePlayback(query.data, initialGameVideoId);
-  const isWide = useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const isWide = width >= MIN_WIDE_LAYOUT_WIDTH;
+  useHiddenTabBar(playback.playing !== null && height < MIN_HEIGHT_FOR_PLAYER_AND_TAB_BAR);
   useDefaultLeague(query.data?.leagueId);
   const retryButton = <Button variant="text" label="Try again" onPress={() => void query.refetch()} />;
   return (

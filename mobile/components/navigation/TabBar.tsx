@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { HAIRLINE, layout, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { createStyleHook, useThemeName } from '@/contexts/theme';
 import { navigateToTab } from '@/services/navigation';
+import { useIsTabBarHidden } from '@/store/tabBar';
 
 const TABS = [
   { name: 'games', label: 'Games', icon: 'calendar' },
@@ -24,10 +25,11 @@ export function TabBar(): ReactNode {
   const styles = useStyles();
   const themeName = useThemeName();
   const insets = useSafeAreaInsets();
+  const isHidden = useIsTabBarHidden();
   const [group, routeName] = useSegments() as string[];
   const [selectedName, setSelectedName] = useState<string>(TABS[0].name);
   if (group === '(tabs)' && routeName && routeName !== selectedName) setSelectedName(routeName);
-  if (group !== '(tabs)' && group !== '(browse)') return null;
+  if (isHidden || (group !== '(tabs)' && group !== '(browse)')) return null;
 
   return (
     <BlurView tint={themeName} intensity={60} style={styles.blur}>

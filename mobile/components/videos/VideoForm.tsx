@@ -3,8 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import type { EndpointInput } from '@homestand/domain/api/endpoint';
+import { ApiError } from '@homestand/domain/api/errors';
 import { videosApi } from '@homestand/domain/api/videos';
 import type { Game } from '@homestand/domain/games/game';
+import type { GameDetail } from '@homestand/domain/games/gameDetail';
 import { getVideoLabels, VIDEO_KIND_LABELS, VIDEO_KINDS, type Video } from '@homestand/domain/videos/video';
 import { formatVideoTime } from '@homestand/domain/videos/videoTime';
 import { buildWatchUrl, parseYouTubeLink, type YouTubeLink } from '@homestand/domain/videos/youtubeLinks';
@@ -30,8 +32,16 @@ function VideoPreview({ game, draft }: { game: Game; draft: YouTubeLink & { titl
   return <VideoPoster {...titleBar} game={game} onPlay={() => setIsPlaying(true)} />;
 }
 
+function getLinkHint(link: YouTubeLink | undefined, video: Video | undefined): string {
+  if (!link) return 'In YouTube, tap Share and then Copy link.';
+  const hasMarks = video && (video.periodStartSeconds.length > 0 || Object.keys(video.eventSeconds).length > 0);
+  const warning =
+    hasMarks && link.videoId !== video.videoId ? ' Saving a different video clears the times you marked.' : '';
+  return `Starts at ${formatVideoTime(link.startSeconds)}.${warning}`;
+}
+
 /** Adds a video to the game, or edits `video`. */
-export function VideoForm({ game, video }: { game: Game; video?: Video }): ReactNode {
+export function VideoForm({ game, video }: { game: GameDetail; video?: Video }): ReactNode {
   function saveVideo(body: EndpointInput<typeof videosApi.addVideo>['body']): Promise<Video> {
     if (!video) return sendMutation(videosApi.addVideo, { params: { gameId: game.id }, body });
     return sendMutation(videosApi.updateVideo, { params: { gameId: game.id, gameVideoId: video.id }, body });
@@ -41,6 +51,11 @@ export function VideoForm({ game, video }: { game: Game; video?: Video }): React
     schema: videosApi.addVideo.body,
     defaultValues: { url: video ? buildWatchUrl(video) : '', title: video?.title ?? '', kind: video?.kind },
     async onSubmit({ url, ...fields }) {
+      if (game.videos.some((other) => other.id !== video?.id && buildWatchUrl(other) === buildWatchUrl(url))) {
+        // The API treats a repeated link as a retry, and would overwrite that video's kind and title.
+        const message = 'That video has already been added.';
+        throw new ApiError(409, { code: 'duplicate', message, fieldErrors: { url: message } });
+      }
       await saveVideo({ ...fields, url: buildWatchUrl(url), kind: fields.kind ?? url.kind });
       showToast(video ? 'Video saved' : 'Video added');
       navigateBack();
@@ -71,7 +86,7 @@ export function VideoForm({ game, video }: { game: Game; video?: Video }): React
           control={control}
           name="url"
           label="YouTube link"
-          hint={link ? `Starts at ${formatVideoTime(link.startSeconds)}.` : 'In YouTube, tap Share and then Copy link.'}
+          hint={getLinkHint(link, video)}
           placeholder="https://youtu.be/…"
           inputMode="url"
           autoCapitalize="none"
