@@ -218,7 +218,7 @@ describe('other sports', () => {
     await secondNight.addEvents(...balls);
     // A change of settings reaches the game in play, and not the final one.
     await database.execute(sql`
-      UPDATE leagues SET settings = settings || '{"handicapPercent": 90}' WHERE id = ${testLeague.league.id}`);
+      UPDATE seasons SET settings = settings || '{"handicapPercent": 90}' WHERE league_id = ${testLeague.league.id}`);
     expect((await secondNight.finishGame()).periodScores).toEqual([[150 + 63, 300]]);
     expect((await firstNight.getGameLog()).context.settings.handicapPercent).toBe(0);
   });
