@@ -1,4 +1,5 @@
 import { createTestBracket } from '../../server/test/support/brackets.ts';
+import { getVisibleText } from '../support/actions.ts';
 import { createTestLeague } from '../support/fixtures.ts';
 import { captureScreen, test } from '../support/screenshots.ts';
 
@@ -36,7 +37,7 @@ test('flash tournament', async ({ openApp, demo }) => {
   await page.getByRole('textbox', { name: 'Teams' }).fill('Harbour\nIronworks\nKingfisher\nWeavers\nLarkhill\nweavers');
   await captureScreen(page, 'flash-form');
   await page.getByRole('radio', { name: 'Groups' }).click();
-  await page.getByText('Final', { exact: true }).scrollIntoViewIfNeeded();
+  await getVisibleText(page, 'Final', { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'flash-form-timetable');
 });
 

@@ -36,6 +36,7 @@ function describeGames(games) {
 test('the knockout after the groups has no games until its qualifiers are confirmed', async () => {
   const { league, params, games } = await createTournament({ format: 'groups' });
   expect(league.divisions.map(({ name }) => name)).toEqual(['Group A', 'Group B']);
+  expect(league.settings).toMatchObject({ periodCount: 4, periodMinutes: 6 });
   expect(games).toHaveLength(6);
   for (const { id, homeTeam, awayTeam } of games) {
     const body = { homeScore: homeTeam.name > awayTeam.name ? 21 : 9, awayScore: 15 };

@@ -15,7 +15,7 @@ export function separateEntrants<Item>(entrants: readonly Item[], getKey: (entra
       Math.abs(index - seed.index) + (seeds[lastIndex - index] ? 0 : seeds.length);
     const [target] = seeds
       .filter((other) => !hasSameKey(other) && !hasSameKey(seeds[lastIndex - other.index]))
-      .sort((first, second) => getCost(first) - getCost(second));
+      .sort((first, second) => getCost(first) - getCost(second) || second.index - first.index);
     if (target) [seed.entrant, target.entrant] = [target.entrant, seed.entrant];
   }
   return seeds.map(({ entrant }) => entrant);

@@ -1,6 +1,7 @@
 import { SIDES } from '../common/sides.ts';
 import { hasScore, type Game } from '../games/game.ts';
-import { getEntrantName, type SeededEntrant } from './bracket.ts';
+import { getResultNote } from '../games/gameLabels.ts';
+import { getEntrantId, getEntrantName, type SeededEntrant } from './bracket.ts';
 import { countWins, isEntrant, listStoredGames, type Participant, type Series } from './computeSeries.ts';
 
 export function getParticipantName(participant: Participant): string {
@@ -14,6 +15,13 @@ export function getSeriesScore(series: Series, entrant: SeededEntrant): number |
   const entry = series.seriesGames.at(-1);
   const side = SIDES.find((candidate) => entry?.[candidate] === entrant);
   return entry?.game && side && hasScore(entry.game) ? entry.game[`${side}Score`] : null;
+}
+
+/** As getResultNote, with a shootout in the order of the series' lines. */
+export function getSeriesResultNote({ participants: [upper] }: Series, game: Game): string | null {
+  const { shootoutScore } = game;
+  const isReversed = shootoutScore && isEntrant(upper) && upper.id === getEntrantId(game, 'away');
+  return getResultNote(isReversed ? { ...game, shootoutScore: [shootoutScore[1], shootoutScore[0]] } : game);
 }
 
 /** The game in play, else the next one, else the last. */

@@ -3,7 +3,12 @@ import { listPlayedSlots } from '../brackets/slots.ts';
 import { groupBy } from '../common/collections.ts';
 import type { BySide } from '../common/sides.ts';
 import { createRoundRobin } from '../scheduling/roundRobin.ts';
+import type { GameSettings } from '../sports/gameSettings.ts';
+import { getSportRules } from '../sports/registry.ts';
+import type { Sport } from '../sports/sport.ts';
 import type { FlashSettings } from './flashTournament.ts';
+
+const PLAYING_TIME_RATIO = 0.8;
 
 /** The sides are indexes into the list of entrants. */
 interface GroupGame extends BySide<number> {
@@ -55,6 +60,14 @@ function scheduleGroupGames(groups: number[][], { venueCount, gameMinutes }: Fla
       nextBatchByEntrant.set(game.home, batchIndex + 1).set(game.away, batchIndex + 1);
       return { ...game, venueIndex, offsetMinutes: batchIndex * gameMinutes };
     });
+}
+
+/** Shortens a timed sport's periods so that the game clock fits gameMinutes and leaves a changeover. */
+export function fitGameSettings(sport: Sport, gameMinutes: number): Partial<GameSettings> {
+  const { editableSettings, defaultSettings } = getSportRules(sport);
+  if (!editableSettings.includes('periodMinutes')) return {};
+  const periodMinutes = Math.floor((gameMinutes * PLAYING_TIME_RATIO) / defaultSettings.periodCount);
+  return { periodMinutes: Math.max(1, Math.min(periodMinutes, defaultSettings.periodMinutes)) };
 }
 
 /** The day's timetable, in minutes from its start. findFormatProblem must have accepted the arguments. */

@@ -11,8 +11,10 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import { RemovableFormBody } from '@/components/forms/RemovableFormBody';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { NumberField, TextField } from '@/components/forms/TextField';
+import { ScreenScrollView } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Section } from '@/components/ui/Section';
+import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useBracket } from '@/hooks/useBracket';
 import { useBracketForm, type BracketFormSource } from '@/hooks/useBracketForm';
@@ -86,8 +88,16 @@ function BracketFields(source: BracketFormSource): ReactNode {
 }
 
 function StoredBracketFields({ bracketId, ...source }: BracketFormSource & { bracketId: string }): ReactNode {
+  // Saving replaces the whole bracket, so the form must not start from an old copy.
+  const query = useBracket(source.league.id, bracketId, { refetchOnMount: 'always' });
+  if (!query.isFetchedAfterMount)
+    return (
+      <ScreenScrollView>
+        <SkeletonRows />
+      </ScreenScrollView>
+    );
   return (
-    <QueryBoundary query={useBracket(source.league.id, bracketId)} notFound={{ title: 'Bracket not found' }}>
+    <QueryBoundary query={query} notFound={{ title: 'Bracket not found' }}>
       {(bracket) => <BracketFields {...source} bracket={bracket} />}
     </QueryBoundary>
   );

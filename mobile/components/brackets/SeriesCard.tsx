@@ -6,12 +6,13 @@ import {
   describeSeries,
   findCurrentGame,
   getParticipantName,
+  getSeriesResultNote,
   getSeriesScore,
 } from '@homestand/domain/brackets/seriesLabels';
 import { FINAL_SLOT, THIRD_PLACE_SLOT } from '@homestand/domain/brackets/slots';
 import { joinDetails } from '@homestand/domain/common/text';
 import type { Game } from '@homestand/domain/games/game';
-import { getResultNote, getStatusLabel } from '@homestand/domain/games/gameLabels';
+import { getStatusLabel } from '@homestand/domain/games/gameLabels';
 import { FollowMark } from '@/components/following/FollowMark';
 import { Crest } from '@/components/teams/Crest';
 import { TeamName } from '@/components/teams/TeamName';
@@ -89,7 +90,10 @@ function useStatusLines(series: Series, game: Game | undefined, plan: SlotPlan |
   if (game.status === 'live') return [joinDetails(['Live', game.liveStatus?.periodLabel]), context];
   // "Final" would read as the name of a round.
   const isPlayed = game.status === 'final' && (isSeries || !game.forfeitedBy);
-  return [isPlayed ? joinDetails(['Finished', !isSeries && getResultNote(game)]) : getStatusLabel(game), context];
+  return [
+    isPlayed ? joinDetails(['Finished', !isSeries && getSeriesResultNote(series, game)]) : getStatusLabel(game),
+    context,
+  ];
 }
 
 interface SeriesCardProps {
@@ -147,7 +151,7 @@ const useStyles = createStyleHook((colors) => ({
   card: {
     marginVertical: SPACING.gutter / 2,
     paddingHorizontal: SPACING.inner,
-    paddingVertical: 3,
+    paddingVertical: 5,
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.card,

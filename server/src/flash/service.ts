@@ -5,7 +5,7 @@ import { DEFAULT_THIRD_PLACE_NAME, roundSchema } from '@homestand/domain/bracket
 import { getItemAt, groupBy } from '@homestand/domain/common/collections';
 import { capitalizeText, normalizeSearchText } from '@homestand/domain/common/text';
 import type { FlashEntrant, FlashTournament } from '@homestand/domain/flash/flashTournament';
-import { planFlashTournament, type FlashPlan } from '@homestand/domain/flash/planFlashTournament';
+import { fitGameSettings, planFlashTournament, type FlashPlan } from '@homestand/domain/flash/planFlashTournament';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { createBracket, saveBracketSettings } from '../brackets/service.ts';
@@ -133,8 +133,8 @@ export function createFlashTournament(
   tournament: FlashTournament,
 ): Promise<LeagueDetail> {
   return context.database.runTransaction(async (database) => {
-    const { name, sport, timeZone } = tournament;
-    const { id, currentSeasonId } = await createLeague({ ...context, database }, userId, { name, sport, timeZone });
+    const league = { ...tournament, settings: fitGameSettings(tournament.sport, tournament.gameMinutes) };
+    const { id, currentSeasonId } = await createLeague({ ...context, database }, userId, league);
     await database.execute(sql`UPDATE leagues SET is_flash = true WHERE id = ${id}`);
     await writeLeague({ ...context, database }, id, (write) => createSchedule(write, tournament));
     return getLeagueDetail(database, id, currentSeasonId);
