@@ -7,6 +7,7 @@ import { LEAGUE_DEFINITIONS } from './leagueDefinitions.ts';
 import { createRandom } from './random.ts';
 import { addBrackets } from './steps/brackets.ts';
 import { addPaymentDue, addPosts, addSponsors } from './steps/content.ts';
+import { addChats } from './steps/chats.ts';
 import { addEvents } from './steps/events.ts';
 import { addFollows } from './steps/follows.ts';
 import { addManualStatistics } from './steps/manualStatistics.ts';
@@ -35,6 +36,7 @@ const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [
   addSanctions,
   addTeamLogos,
   addTeamMembers,
+  addChats,
   addFollows,
   addManualStatistics,
   addVideos,

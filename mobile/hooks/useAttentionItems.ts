@@ -1,8 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { League } from '@homestand/domain/leagues/league';
+import { getReportsPath } from '@homestand/domain/safety/report';
 import type { IconName } from '@/components/ui/Icon';
 import { getManagePath } from '@/services/management';
 import { useAttentionGames } from './useAttentionGames';
+import { useReportQueue } from './useReports';
 
 export interface AttentionItem {
   icon: IconName;
@@ -16,11 +18,20 @@ export interface AttentionItem {
 
 /** Everything that the management home lists under "Needs attention". */
 export function useAttentionItems(league: League): AttentionItem[] {
-  return useAttentionGames(league).map(({ key, icon, title, games, query }) => ({
+  const reportsQuery = useReportQueue(league.id);
+  const reportsItem: AttentionItem = {
+    icon: 'flag-outline',
+    title: 'Reports to review',
+    count: reportsQuery.data?.items.length ?? 0,
+    path: getReportsPath(league.id),
+    query: reportsQuery,
+  };
+  const gameItems = useAttentionGames(league).map(({ key, icon, title, games, query }) => ({
     icon,
     title,
     count: games.length,
     path: getManagePath(league.id, `attention?list=${key}`),
     query,
   }));
+  return [reportsItem, ...gameItems];
 }

@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { healthApi } from '@homestand/domain/api/health';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
+import { useChatOutbox } from '@/store/chatOutbox';
 import { markServerReachable, selectIsOffline, useConnectivity } from '@/store/connectivity';
 import { useDismissals } from '@/store/dismissals';
 import { useFollows } from '@/store/follows';
@@ -13,6 +14,8 @@ import { useServerTime } from '@/store/serverTime';
 import { expireSession, useSession, useToken } from '@/store/session';
 import { watchAlerts } from './alerts';
 import { resolveApiUrl, setApiUrl } from './apiClient';
+import { watchChatHistories } from './chat/history';
+import { watchChatOutbox } from './chat/outbox';
 import { watchDismissals } from './dismissals';
 import { watchFollows } from './followSync';
 import { handleLeagueMessage } from './liveUpdates';
@@ -28,6 +31,7 @@ const PERSISTED_STORES = [
   useServerTime,
   useFollows,
   useDismissals,
+  useChatOutbox,
   useNotificationPermission,
 ];
 
@@ -70,6 +74,8 @@ export async function startServices(apiUrl: string, adapters: PlatformAdapters):
     watchAppState(),
     ...watchFollows(),
     watchDismissals(),
+    ...watchChatHistories(),
+    ...watchChatOutbox(),
     ...watchAlerts(adapters.notifier),
     socketClient.addListener(handleLeagueMessage),
     socketClient.start({

@@ -9,9 +9,9 @@ import type { Demo } from '../loadDemoData.ts';
 export const CAPTAIN_TEAM_NAME = 'Harbour Rovers';
 
 const TEAM_MEMBERS = [
-  { email: TEST_LOGINS.captain, displayName: 'Callum Reid', role: 'captain' },
-  { email: 'idris@homestand.test', displayName: 'Idris Mensah', role: 'teamMember' },
-  { email: 'tomas@homestand.test', displayName: 'Tomás Quiroga', role: 'teamMember' },
+  { email: TEST_LOGINS.captain, displayName: 'Callum Reid', username: 'callum_reid', role: 'captain' },
+  { email: 'idris@homestand.test', displayName: 'Idris Mensah', username: 'idris_m', role: 'teamMember' },
+  { email: 'tomas@homestand.test', displayName: 'Tomás Quiroga', username: 'tomas_quiroga', role: 'teamMember' },
 ] as const;
 
 /** Every second team gets a logo, so that screens show generated crests too. */
@@ -28,9 +28,9 @@ export async function addTeamLogos({ staff, leagues }: Demo): Promise<void> {
 export async function addTeamMembers({ backend, staff, getLeague }: Demo): Promise<void> {
   const team = getLeague('football').league.teams.find(({ name }) => name === CAPTAIN_TEAM_NAME);
   if (!team) throw new Error(`No demo team has name "${CAPTAIN_TEAM_NAME}"`);
-  for (const { email, displayName, role } of TEAM_MEMBERS) {
+  for (const { email, role, ...profile } of TEAM_MEMBERS) {
     const member = await backend.signIn(email);
-    await member.call(usersApi.updateCurrentUser, { body: { displayName } });
+    await member.call(usersApi.updateCurrentUser, { body: { ...profile, hasAcceptedTerms: true } });
     const { token } = await staff.call(invitationsApi.createTeamInvitation, {
       params: { teamId: team.id },
       body: { role },

@@ -3,6 +3,7 @@ import { profileSchema } from '../users/profile.ts';
 
 /** Counting stops here, so a long unread history costs no more than a short one. */
 export const MAX_UNREAD_COUNT = 100;
+const MAX_EXCERPT_LENGTH = 140;
 
 export const messageSchema = z
   .object({
@@ -32,4 +33,10 @@ export type Channel = z.infer<typeof channelSchema>;
 
 export function getChatPath(channelId: string): string {
   return `/chat/${channelId}`;
+}
+
+export function createExcerpt(text: string): string {
+  // By code point: PostgreSQL refuses half of a surrogate pair in jsonb.
+  const characters = Array.from(text);
+  return characters.length > MAX_EXCERPT_LENGTH ? `${characters.slice(0, MAX_EXCERPT_LENGTH).join('')}…` : text;
 }

@@ -4,18 +4,19 @@ import type { User } from '@homestand/domain/users/user';
 import { NotificationsDeniedBanner } from '@/components/alerts/NotificationsDeniedBanner';
 import { FollowSettings } from '@/components/following/FollowSettings';
 import { Field } from '@/components/forms/Field';
-import { Button } from '@/components/ui/Button';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { Sheet } from '@/components/ui/Sheet';
-import { changeTheme, signOut } from '@/services/session';
+import { changeTheme } from '@/services/session';
 import { closeAccountSheet, useAccountSheet, type AccountSheetMode } from '@/store/accountSheet';
 import { usePreferences } from '@/store/preferences';
 import { useCurrentUser } from '@/store/session';
 import { LegalLinks } from './LegalLinks';
 import { MyLeagues } from './MyLeagues';
 import { OperatorLinks } from './OperatorLinks';
+import { PrivacyLinks } from './PrivacyLinks';
 import { ProfileRow } from './ProfileRow';
 import { SignInForm } from './SignInForm';
+import { SignOutButton } from './SignOutButton';
 import { TermsForm } from './TermsForm';
 import { UsernameForm } from './UsernameForm';
 import { UsernameRow } from './UsernameRow';
@@ -40,7 +41,8 @@ function AccountSettings(): ReactNode {
       <MyLeagues />
       <FollowSettings />
       {user?.isOperator && <OperatorLinks />}
-      {user && <Button variant="outlined" icon="log-out-outline" label="Sign out" onPress={() => void signOut()} />}
+      {user && <PrivacyLinks />}
+      {user && <SignOutButton />}
       <LegalLinks />
     </>
   );

@@ -1,11 +1,20 @@
 import type { ReactNode } from 'react';
+import { getReportsPath } from '@homestand/domain/safety/report';
 import { Field } from '@/components/forms/Field';
 import { ListRow } from '@/components/ui/ListRow';
+import { useReportQueue } from '@/hooks/useReports';
 import { navigateFromAccountSheet } from '@/services/navigation';
 
 export function OperatorLinks(): ReactNode {
+  const reportCount = useReportQueue(null).data?.items.length;
   return (
     <Field label="Operator">
+      <ListRow
+        icon="flag-outline"
+        title="Reports"
+        subtitle={reportCount === undefined ? null : `${reportCount} open`}
+        onPress={() => navigateFromAccountSheet(getReportsPath(null))}
+      />
       <ListRow
         icon="newspaper-outline"
         title="Posts for every league"

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { InboxAlert } from '@homestand/domain/alerts/alert';
-import { formatVenueDate, formatVenueTime } from '@homestand/domain/common/venueTime';
+import { formatDeviceDateTime } from '@homestand/domain/common/deviceTime';
 import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/Lists';
@@ -24,8 +24,7 @@ function AlertRow({
   alert: InboxAlert;
   isNew: boolean;
 }): ReactNode {
-  const offsetMinutes = -new Date(createdAt).getTimezoneOffset();
-  const date = formatVenueDate(createdAt, offsetMinutes, useNowMs());
+  const nowMs = useNowMs();
   return (
     <Touchable onPress={() => router.push(path)} style={styles.row}>
       <View style={layout.row}>
@@ -33,7 +32,9 @@ function AlertRow({
         <Text variant="rowStrong" style={layout.fill}>
           {title}
         </Text>
-        <Text variant="caption" color="tertiary">{`${date}, ${formatVenueTime(createdAt, offsetMinutes)}`}</Text>
+        <Text variant="caption" color="tertiary">
+          {formatDeviceDateTime(createdAt, nowMs)}
+        </Text>
       </View>
       <Text color={isNew ? 'primary' : 'secondary'}>{body}</Text>
     </Touchable>

@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { involvesAnyTeam } from '@homestand/domain/following/agenda';
 import { isGameInDivision } from '@homestand/domain/games/gameLists';
 import { listDivisionOptions, type LeagueDetail } from '@homestand/domain/leagues/league';
+import { ChatsButton } from '@/components/chat/ChatButtons';
 import { FollowedTeamsRow } from '@/components/following/FollowedTeamsRow';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
 import { PaymentBanner } from '@/components/paymentDue/PaymentBanner';
 import { SponsorBanner } from '@/components/sponsors/SponsorBanner';
 import { ScreenList } from '@/components/ui/Lists';
+import { Notice } from '@/components/ui/Notice';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SectionHeading } from '@/components/ui/Section';
 import { SelectorStrip } from '@/components/ui/SelectorStrip';
@@ -104,7 +106,8 @@ export function SeasonGames({ league, seasonId, children }: SeasonGamesProps): R
 export function GamesTab({ league }: { league: LeagueDetail }): ReactNode {
   return (
     <SeasonGames league={league}>
-      <LeagueTitle league={league} />
+      <LeagueTitle league={league} actions={<ChatsButton />} />
+      {league.isArchived && <Notice message="This league is archived. Its results stay here to read." />}
       <PaymentBanner leagueId={league.id} />
       <FollowedTeamsRow />
       <GamesShortcuts league={league} />

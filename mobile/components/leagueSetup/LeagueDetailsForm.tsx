@@ -13,6 +13,7 @@ import { sendMutation } from '@/services/mutations';
 import { navigateBack, navigateToTab } from '@/services/navigation';
 import { showToast } from '@/services/toasts';
 import { usePreferences } from '@/store/preferences';
+import { ArchiveLeagueButton } from './ArchiveLeagueButton';
 import { LeagueFields, leagueFormSchema } from './LeagueFields';
 
 function closeDeletedLeague(leagueId: string): void {
@@ -56,6 +57,7 @@ export function LeagueDetailsForm({ league }: { league: LeagueDetail }): ReactNo
           onChange={keepsLocalTimes.onChange}
         />
       )}
+      <ArchiveLeagueButton league={league} />
       <Button
         variant="destructiveText"
         label="Delete league"

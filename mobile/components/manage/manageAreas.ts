@@ -122,6 +122,13 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       path: 'manage/transfer',
     },
     {
+      section: 'People',
+      icon: 'flag-outline',
+      title: 'Reports',
+      subtitle: 'Review reported messages and stories',
+      path: 'reports',
+    },
+    {
       section: 'League',
       icon: 'flag-outline',
       title: 'Seasons',

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
+import { TeamChatButton } from '@/components/chat/ChatButtons';
 import { Header } from '@/components/navigation/Header';
 import { Text } from '@/components/ui/Text';
 import { layout, MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/theme';
@@ -47,6 +48,7 @@ export function TeamHeader({ team, actions }: { team: TeamDetail; actions: React
               {[team.division?.name, team.league.name].filter(Boolean).join(' · ')}
             </Text>
           </View>
+          <TeamChatButton teamId={team.id} />
         </View>
       </View>
     </View>

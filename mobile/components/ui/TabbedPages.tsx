@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { HAIRLINE, layout, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { IsPageSelectedContext } from '@/contexts/pageSelection';
 import { usePlatform } from '@/contexts/platform';
 import { createStyleHook } from '@/contexts/theme';
 import { useCenteredItem } from '@/hooks/useCenteredItem';
@@ -65,7 +66,9 @@ export function TabbedPages({ pages, initialKey }: { pages: TabbedPage[]; initia
       <Pager selectedIndex={selectedIndex} onSelect={selectPage}>
         {pages.map(({ key, content }, index) => (
           <View key={key} collapsable={false} style={styles.page}>
-            {mountedIndexes.has(index) && content}
+            <IsPageSelectedContext value={index === selectedIndex}>
+              {mountedIndexes.has(index) && content}
+            </IsPageSelectedContext>
           </View>
         ))}
       </Pager>

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { chatApi } from '@homestand/domain/api/chat';
 import { invitationsApi } from '@homestand/domain/api/invitations';
 import { postsApi } from '@homestand/domain/api/posts';
 import { usersApi } from '@homestand/domain/api/users';
@@ -15,6 +16,7 @@ async function createRouteParams(staff, { league, games, players }) {
     params,
     body: { title: 'Title', body: 'See https://example.com', videoUrl: 'aaaaaaaaaaa' },
   });
+  const { channels } = await staff.call(chatApi.listChannels, {});
   return {
     leagueId: [league.id],
     // One played game and one that is still scheduled.
@@ -22,6 +24,7 @@ async function createRouteParams(staff, { league, games, players }) {
     teamId: [params.teamId],
     playerId: [players[0].id],
     divisionId: [league.divisions[0].id],
+    channelId: [channels[0].id],
     postId: [post.id],
     gameVideoId: [video.id],
     token: [invitation.token],

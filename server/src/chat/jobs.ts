@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { getChatPath, type Message } from '@homestand/domain/chat/channel';
+import { createExcerpt, getChatPath, type Message } from '@homestand/domain/chat/channel';
 import { enqueueAlerts } from '../alerts/enqueueAlerts.ts';
 import type { Database } from '../database/database.ts';
 import type { Job } from '../jobs/job.ts';
@@ -11,7 +11,6 @@ import { listMessagesByIds } from './messageQueries.ts';
 export const ALERT_DELAY_MS = 2_000;
 /** The minimum interval between one channel's alerts to a member who has not read the last one's message. */
 const ALERT_INTERVAL = '15 minutes';
-const MAX_EXCERPT_LENGTH = 140;
 
 /** Records the alert in each recipient's state and returns their ids, so a repeated job returns none. */
 async function claimRecipientIds(transaction: Database, { channelId, sender, sentAt }: Message): Promise<string[]> {
@@ -26,12 +25,6 @@ async function claimRecipientIds(transaction: Database, { channelId, sender, sen
       AND state.alerted_until <= greatest(state.read_until, excluded.alerted_until - ${ALERT_INTERVAL}::interval)
     RETURNING user_id AS id`);
   return rows.map(({ id }) => id);
-}
-
-function createExcerpt(text: string): string {
-  // By code point: PostgreSQL refuses half of a surrogate pair in jsonb.
-  const characters = Array.from(text);
-  return characters.length > MAX_EXCERPT_LENGTH ? `${characters.slice(0, MAX_EXCERPT_LENGTH).join('')}…` : text;
 }
 
 export const announceMessageJob: Job<{ messageId: string }> = {

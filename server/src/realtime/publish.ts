@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { chatApi } from '@homestand/domain/api/chat';
 import type { Endpoint } from '@homestand/domain/api/endpoint';
 import { usersApi } from '@homestand/domain/api/users';
 import type { Database } from '../database/database.ts';
@@ -48,4 +49,5 @@ export function reauthorizeSockets(database: Database, userId: string): Promise<
 export async function publishAccessChange(database: Database, userId: string): Promise<void> {
   await reauthorizeSockets(database, userId);
   await publishUserChange(database, userId, usersApi.getCurrentUser);
+  await publishUserChange(database, userId, chatApi.listChannels);
 }

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { ConversationsScreen } from '@/components/chat/ConversationsScreen';
+
+export default function ChatsRoute(): ReactNode {
+  return <ConversationsScreen />;
+}

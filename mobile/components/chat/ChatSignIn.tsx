@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { requireSignIn } from '@/store/accountSheet';
+
+export function ChatSignIn(): ReactNode {
+  return (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title="Talk to your team"
+      message="Sign in to chat with your team, your pickup group or anyone by @username."
+      action={{ label: 'Sign in', onPress: () => void requireSignIn() }}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { groupBy } from '@homestand/domain/common/collections';
+import { formatDeviceDateTime } from '@homestand/domain/common/deviceTime';
+import { formatCount, joinDetails } from '@homestand/domain/common/text';
+import type { ReportedItem } from '@homestand/domain/safety/report';
+import { ProfileAvatar } from '@/components/account/ProfileAvatar';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { FittedImage } from '@/components/ui/FittedImage';
+import { Card, Panel } from '@/components/ui/Surfaces';
+import { Text } from '@/components/ui/Text';
+import { layout, SPACING } from '@/constants/theme';
+import { useNowMs } from '@/hooks/useNowMs';
+import { useReportResolution } from '@/hooks/useReports';
+
+/** A null leagueId is the operators' queue, which can also suspend. */
+export function ReportedItemCard({ item, leagueId }: { item: ReportedItem; leagueId: string | null }): ReactNode {
+  const { kind, author, sourceName, text, imageUrl, reasons, createdAt } = item;
+  const { mutate: resolveReport, isPending } = useReportResolution(leagueId, item);
+  const nowMs = useNowMs();
+  return (
+    <Panel role="group" aria-label={`Report about @${author.username}`} style={[layout.stack, styles.panel]}>
+      <View style={layout.row}>
+        <ProfileAvatar profile={author} size={40} />
+        <View style={layout.fill}>
+          <Text variant="rowStrong">@{author.username}</Text>
+          <Text variant="caption" color="secondary">
+            {sourceName}
+          </Text>
+        </View>
+        <Badge label={kind} />
+      </View>
+      {imageUrl !== null && (
+        <FittedImage
+          url={imageUrl}
+          expectedAspectRatio={9 / 16}
+          maxHeight={320}
+          fallback={<Text color="secondary">The picture is no longer available.</Text>}
+        />
+      )}
+      {text !== '' && (
+        <Card>
+          <Text variant="row">{text}</Text>
+        </Card>
+      )}
+      <View>
+        <Text variant="label" color="orange">
+          {joinDetails([formatCount(reasons.length, 'report'), formatDeviceDateTime(createdAt, nowMs)])}
+        </Text>
+        {[...groupBy(reasons, (reason) => reason)].map(([reason, { length }]) => (
+          <Text key={reason}>{length > 1 ? `${reason} (${length})` : reason}</Text>
+        ))}
+      </View>
+      <View style={[layout.row, styles.actions]}>
+        <Button
+          variant="outlined"
+          label="Dismiss"
+          disabled={isPending}
+          onPress={() => resolveReport('dismiss')}
+          style={styles.action}
+        />
+        {kind !== 'user' && (
+          <Button label="Remove" disabled={isPending} onPress={() => resolveReport('remove')} style={styles.action} />
+        )}
+        {leagueId === null && (
+          <Button
+            variant="destructive"
+            label="Suspend"
+            disabled={isPending}
+            onPress={() => resolveReport('suspend')}
+            style={styles.action}
+          />
+        )}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: SPACING.gutter },
+  actions: { flexWrap: 'wrap' },
+  action: { flexGrow: 1 },
+});
