@@ -36,7 +36,7 @@ export function useDeletion(
       });
       const isConfirmed = await requestConfirmation({
         title: `Delete ${name}?`,
-        message: describeDeletion(kind, impact, getSportRules(league.sport).terms),
+        message: describeDeletion(kind, impact, getSportRules(league.sport)),
         confirmLabel: 'Delete',
         isDestructive: true,
       });

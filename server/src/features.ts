@@ -8,6 +8,7 @@ import { bracketRoutes } from './brackets/routes.ts';
 import { announceMessageJob } from './chat/jobs.ts';
 import { chatRoutes } from './chat/routes.ts';
 import { channelTopic } from './chat/topic.ts';
+import { competitorRoutes } from './competitors/routes.ts';
 import { disciplineRoutes } from './discipline/routes.ts';
 import { eventRoutes } from './events/routes.ts';
 import { flashRoutes } from './flash/routes.ts';
@@ -60,6 +61,7 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   Seasons: seasonRoutes,
   Teams: teamRoutes,
   Rosters: rosterRoutes,
+  Competitors: competitorRoutes,
   Members: memberRoutes,
   Invitations: invitationRoutes,
   Images: imageRoutes,

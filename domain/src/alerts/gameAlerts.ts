@@ -89,7 +89,8 @@ function detectStatusAlert({ previous, current }: GameChange, nowMs: number): Ga
   const isCorrection = previous?.status === 'final';
   if (isCorrection && getResultKey(previous) === getResultKey(current)) return null;
   const note = current.forfeitedBy ? getStatusLabel(current) : getResultNote(current);
-  const alert = createAlert('final', current, isCorrection ? 'Result corrected' : 'Final score', [note]);
+  const title = current.homePlayer ? 'Result' : 'Final score';
+  const alert = createAlert('final', current, isCorrection ? 'Result corrected' : title, [note]);
   return {
     ...alert,
     dedupeKey: `${alert.dedupeKey}:${isCorrection ? current.updatedAt : getResultKey(current)}`,

@@ -7,6 +7,18 @@ import { defineEndpoint } from './endpoint.ts';
 
 export const GAMES_PAGE_SIZE = 500;
 
+export const gameScheduleFieldsSchema = z
+  .object({
+    startAt: instantSchema.optional().describe('Required unless localStartAt is given'),
+    localStartAt: localDateTimeSchema.optional(),
+    matchday: createIntegerSchema(1, 9999).nullable().default(null),
+    venueId: idSchema.nullable().default(null),
+  })
+  .refine((game) => (game.startAt === undefined) !== (game.localStartAt === undefined), {
+    path: ['startAt'],
+    error: 'Choose a date and time.',
+  });
+
 export const gamesApi = {
   listLeagueGames: defineEndpoint({
     method: 'GET',
@@ -30,20 +42,8 @@ export const gamesApi = {
     method: 'POST',
     path: '/leagues/:leagueId/games',
     summary: 'Schedule a game in the current season.',
-    body: z
-      .object({
-        homeTeamId: idSchema,
-        awayTeamId: idSchema,
-        startAt: instantSchema.optional().describe('Required unless localStartAt is given'),
-        localStartAt: localDateTimeSchema.optional(),
-        matchday: createIntegerSchema(1, 9999).nullable().default(null),
-        venueId: idSchema.nullable().default(null),
-        isKnockout: z.boolean().default(false),
-      })
-      .refine((game) => (game.startAt === undefined) !== (game.localStartAt === undefined), {
-        path: ['startAt'],
-        error: 'Choose a date and time.',
-      })
+    body: gameScheduleFieldsSchema
+      .safeExtend({ homeTeamId: idSchema, awayTeamId: idSchema, isKnockout: z.boolean().default(false) })
       .refine((game) => game.homeTeamId !== game.awayTeamId, {
         path: ['awayTeamId'],
         error: 'Choose two different teams.',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema } from '../common/schemas.ts';
+import { medalTableSchema } from '../competitors/medals.ts';
 import { divisionStandingsSchema, standingsHistorySchema, standingsViewSchema } from '../standings/standings.ts';
 import { defineEndpoint } from './endpoint.ts';
 
@@ -14,7 +15,11 @@ export const standingsApi = {
       view: standingsViewSchema.optional().describe('Default: overall. "live" counts games in play at their scores.'),
       matchdayKey: createTextSchema(100).optional().describe("The table after this matchday of the division's history"),
     }),
-    response: z.object({ seasonId: z.string(), divisions: z.array(divisionStandingsSchema) }),
+    response: z.object({
+      seasonId: z.string(),
+      divisions: z.array(divisionStandingsSchema),
+      medalTable: medalTableSchema.optional().describe('In a sport with competitors'),
+    }),
   }),
   getHistory: defineEndpoint({
     method: 'GET',

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { idSchema, nameSchema } from '../common/schemas.ts';
+import { gameSchema } from '../games/game.ts';
 import { leagueSummarySchema, seasonSchema } from '../leagues/league.ts';
+import { standingsRowSchema } from '../standings/standings.ts';
 import { stageSchema, stageSelectionSchema } from '../statistics/appearances.ts';
 import { leaderTableSchema } from '../statistics/leaders.ts';
 import { manualStatisticSchema, manualValueSchema } from '../statistics/manualStatistic.ts';
@@ -81,6 +83,10 @@ export const statisticsApi = {
       totals: z.array(playerTotalsSchema),
       manualFigures: z.array(figureSchema),
       gameLogs: z.array(gameLogSchema).describe('Of both stages'),
+      records: z
+        .array(standingsRowSchema.extend({ divisionId: z.string(), divisionName: z.string() }))
+        .describe("A competitor's row in each division"),
+      games: z.array(gameSchema).describe("A competitor's bouts, newest first"),
     }),
   }),
   createManualStatistic: defineEndpoint({

@@ -18,7 +18,7 @@ export const teamsApi = {
     method: 'POST',
     path: '/leagues/:leagueId/teams',
     summary: 'Add a team and enter it into a division.',
-    body: z.object({ name: nameSchema, divisionId: idSchema }),
+    body: z.object({ name: nameSchema, divisionId: idSchema.nullable().describe('Null for an academy') }),
     response: teamSchema,
     status: 201,
   }),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createIntegerSchema, idSchema, nameSchema } from '../common/schemas.ts';
 import type { Side } from '../common/sides.ts';
 import { gameSchema, type Game } from '../games/game.ts';
-import { playerSummarySchema, teamSummarySchema } from '../teams/team.ts';
+import { playerSummarySchema, teamSummarySchema, type TeamSummary } from '../teams/team.ts';
 import { bracketSummarySchema } from './bracketSummary.ts';
 import { roundSchema } from './rounds.ts';
 import { countRounds } from './slots.ts';
@@ -68,7 +68,19 @@ export const bracketInputSchema = z.object({
 });
 export type BracketInput = z.infer<typeof bracketInputSchema>;
 
-export function getEntrantName({ team, player }: Entrant): string {
+/** An entrant, or a row of a table. */
+export type EntrantIdentity = Pick<Entrant, 'team'> & Partial<Pick<Entrant, 'player'>>;
+
+/** A competitor's crest is their initials on their academy's colour. */
+export function getEntrantCrest({ team, player }: EntrantIdentity): TeamSummary {
+  return player ? { id: player.id, name: player.name, color: team.color, logoUrl: null } : team;
+}
+
+export function getSideEntrant(game: Game, side: Side): Entrant {
+  return { id: getEntrantId(game, side), team: game[`${side}Team`], player: game[`${side}Player`] };
+}
+
+export function getEntrantName({ team, player }: EntrantIdentity): string {
   return (player ?? team).name;
 }
 

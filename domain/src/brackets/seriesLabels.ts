@@ -1,6 +1,6 @@
 import { SIDES } from '../common/sides.ts';
 import { hasScore, type Game } from '../games/game.ts';
-import { getResultNote } from '../games/gameLabels.ts';
+import { formatSideScore, getResultNote } from '../games/gameLabels.ts';
 import { getEntrantId, getEntrantName, type SeededEntrant } from './bracket.ts';
 import { countWins, isEntrant, listStoredGames, type Participant, type Series } from './computeSeries.ts';
 
@@ -10,11 +10,11 @@ export function getParticipantName(participant: Participant): string {
 }
 
 /** Games won in a series, or the score of a single game. Null before play. */
-export function getSeriesScore(series: Series, entrant: SeededEntrant): number | null {
-  if (series.bestOf > 1) return listStoredGames(series).some(hasScore) ? countWins(series, entrant) : null;
+export function getSeriesScore(series: Series, entrant: SeededEntrant): string | null {
+  if (series.bestOf > 1) return listStoredGames(series).some(hasScore) ? String(countWins(series, entrant)) : null;
   const entry = series.seriesGames.at(-1);
   const side = SIDES.find((candidate) => entry?.[candidate] === entrant);
-  return entry?.game && side && hasScore(entry.game) ? entry.game[`${side}Score`] : null;
+  return (entry?.game && side && formatSideScore(entry.game, side)) || null;
 }
 
 /** As getResultNote, with a shootout in the order of the series' lines. */

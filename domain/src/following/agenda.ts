@@ -44,6 +44,8 @@ export function findOverlaps(games: readonly Game[], getGameMinutes: (game: Game
   let runningGames: { game: Game; endMs: number }[] = [];
   for (const game of games) {
     if (game.startAt === null || (game.status !== 'scheduled' && game.status !== 'live')) continue;
+    // An academy's bouts run side by side at one event, which is no conflict.
+    if (game.homePlayer) continue;
     const startMs = Date.parse(game.startAt);
     runningGames = runningGames.filter(({ endMs }) => endMs > startMs);
     for (const { game: other } of runningGames) {

@@ -9,7 +9,7 @@ import { sortStatTable } from '../statistics/statTable.ts';
 import type { TeamSummary } from '../teams/team.ts';
 import { hasScore, type Game } from './game.ts';
 import { formatCompetition, type PartialGameDetail } from './gameDetail.ts';
-import { getResultNote, getSideName, getStatusLabel, type StartLabels } from './gameLabels.ts';
+import { formatSideScore, getResultNote, getSideName, getStatusLabel, type StartLabels } from './gameLabels.ts';
 
 const MAX_SCORER_LINES = 3;
 const MAX_PERIOD_COLUMNS = 9;
@@ -79,7 +79,7 @@ function buildSide(game: PartialGameDetail, side: Side): BoardSide {
   return {
     team: game[`${side}Team`],
     name: getSideName(game, side),
-    score: hasScore(game) || game.status === 'scheduled' ? String(game[`${side}Score`]) : '',
+    score: formatSideScore(game.status === 'scheduled' ? { ...game, status: 'live' } : game, side),
     scorers: game.forfeitedBy ? [] : [...listGoalScorers(game, side), ...listLeadingScorers(game, side)],
   };
 }

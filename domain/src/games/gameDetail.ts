@@ -50,11 +50,13 @@ export function listPeriodNames({ sport, status, league, periodScores, timeline 
 
 /** "Matchday 3 · Riverside League". */
 export function formatCompetition(game: PartialGameDetail): string {
-  return joinDetails([getMatchdayName(game), game.league?.name ?? getSportRules(game.sport).name]);
+  const boutDivisionName = game.homePlayer && game.standings?.home?.divisionName;
+  return joinDetails([getMatchdayName(game), boutDivisionName, game.league?.name ?? getSportRules(game.sport).name]);
 }
 
-/** "2nd · 5-1-2". Undefined before the team's first result. */
+/** "2nd · 5-1-2", or a competitor's record and academy. Undefined before the team's first result. */
 export function formatStanding(game: PartialGameDetail, side: Side): string | undefined {
   const standing = game.standings?.[side];
+  if (game[`${side}Player`]) return joinDetails([standing?.record, game[`${side}Team`].name]);
   return standing?.gamesPlayed ? joinDetails([formatOrdinal(standing.rank), standing.record]) : undefined;
 }

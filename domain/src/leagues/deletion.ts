@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { formatCount } from '../common/text.ts';
-import type { SportTerms } from '../sports/SportRules.ts';
+import { capitalizeText, formatCount } from '../common/text.ts';
+import type { SportRules } from '../sports/SportRules.ts';
 
 export const deletionImpactSchema = z
   .object({ teamCount: z.number(), playerCount: z.number(), gameCount: z.number(), resultCount: z.number() })
@@ -10,7 +10,11 @@ export type DeletionImpact = z.infer<typeof deletionImpactSchema>;
 export type DeletionKind = 'league' | 'season' | 'division' | 'team' | 'venue';
 
 /** What a confirmation says will go, and what stays. */
-export function describeDeletion(kind: DeletionKind, impact: DeletionImpact, terms: SportTerms): string {
+export function describeDeletion(
+  kind: DeletionKind,
+  impact: DeletionImpact,
+  { terms, hasCompetitors }: SportRules,
+): string {
   const { teamCount, playerCount, gameCount, resultCount } = impact;
   const games = formatCount(gameCount, terms.game, terms.games);
   if (kind === 'venue') {
@@ -20,7 +24,7 @@ export function describeDeletion(kind: DeletionKind, impact: DeletionImpact, ter
   }
 
   const deletedParts = [
-    kind === 'league' && teamCount > 0 && formatCount(teamCount, 'team'),
+    kind === 'league' && teamCount > 0 && formatCount(teamCount, terms.team, terms.teams),
     playerCount > 0 && formatCount(playerCount, terms.player),
     gameCount > 0 && games,
     resultCount > 0 && formatCount(resultCount, 'result'),
@@ -31,8 +35,11 @@ export function describeDeletion(kind: DeletionKind, impact: DeletionImpact, ter
     kind === 'division' &&
       teamCount > 0 &&
       `${formatCount(teamCount, 'team stays', 'teams stay')} in the league, without a division.`,
-    kind === 'season' && 'Teams and rosters stay.',
-    kind === 'team' && resultCount > 0 && 'To keep the results, withdraw the team in Table settings instead.',
+    kind === 'season' && `${capitalizeText(terms.teams)} and rosters stay.`,
+    kind === 'team' &&
+      !hasCompetitors &&
+      resultCount > 0 &&
+      'To keep the results, withdraw the team in Table settings instead.',
     "This can't be undone.",
   ]
     .filter(Boolean)

@@ -61,7 +61,7 @@ export function summarizeStandings(sport: Sport, rows: readonly StandingsRow[]):
     .slice(0, SUMMARY_ROW_COUNT)
     .map(
       (row) =>
-        `${row.rank}. ${row.teamName} (${key === 'points' ? `${formatColumnValue(key, row)} ${heading}` : row.record})`,
+        `${row.rank}. ${row.player?.name ?? row.teamName} (${key === 'points' ? `${formatColumnValue(key, row)} ${heading}` : row.record})`,
     );
 }
 

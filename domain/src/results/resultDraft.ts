@@ -2,6 +2,7 @@ import { getFieldErrors, type FieldErrors } from '../api/errors.ts';
 import type { StoredResult } from '../api/results.ts';
 import type { BySide } from '../common/sides.ts';
 import { hasScore } from '../games/game.ts';
+import { buildBoutResult, createBoutDraft, validateBoutDraft, type BoutDraft } from '../sports/combat/boutDraft.ts';
 import { getSportRules } from '../sports/registry.ts';
 import type { StatLine } from '../statistics/statLine.ts';
 import { validateStatLines } from '../statistics/validateStatLines.ts';
@@ -24,6 +25,7 @@ export interface ResultDraft {
   hits: PeriodScore;
   errors: PeriodScore;
   statLines: StatLine[];
+  bout: BoutDraft;
 }
 
 function formatScoreTexts([home, away]: ScorePair): BySide<string> {
@@ -61,6 +63,7 @@ export function createResultDraft({ game, statLines }: StoredResult): ResultDraf
     hits,
     errors,
     statLines,
+    bout: createBoutDraft(game),
   };
 }
 
@@ -88,8 +91,11 @@ export function isDraftLevel(draft: ResultDraft): boolean {
 }
 
 /** Leaves out what the user did not touch, so the server keeps it or, if the new score contradicts it, drops it. */
-function buildRequestBody(draft: ResultDraft, initialDraft: ResultDraft): Partial<Record<keyof ResultInput, unknown>> {
+function buildRequestBody(draft: ResultDraft, storedResult: StoredResult): Partial<Record<keyof ResultInput, unknown>> {
   if (draft.isForfeit) return { forfeitedBy: draft.forfeitedBy ?? '' };
+  const { sport } = storedResult.game;
+  if (getSportRules(sport).hasCompetitors) return buildBoutResult(sport, draft.bout, getDraftScore(draft));
+  const initialDraft = createResultDraft(storedResult);
   const omitBlank = (pair: PeriodScore): PeriodScore | undefined => (isBlank(pair) ? undefined : pair);
   const omitUnchanged = (selectValue: (source: ResultDraft) => unknown): unknown =>
     isSameJson(selectValue(draft), selectValue(initialDraft)) ? undefined : selectValue(draft);
@@ -117,14 +123,18 @@ export interface DraftValidation {
 /** Runs the server's own checks, so that the form can show their errors before it sends anything. */
 export function validateResultDraft(draft: ResultDraft, storedResult: StoredResult): DraftValidation {
   const { game, settings } = storedResult;
-  const { data: input, error } = resultInputSchema.safeParse(buildRequestBody(draft, createResultDraft(storedResult)));
+  const { data: input, error } = resultInputSchema.safeParse(buildRequestBody(draft, storedResult));
   if (error) return { input: null, fieldErrors: getFieldErrors(error), dropsPeriodScores: false };
 
   const resolved = resolveResult(getSportRules(game.sport).results, game, input, {
     settings,
     isKnockout: game.isKnockout,
   });
-  const fieldErrors = { ...resolved.fieldErrors, ...validateStatLines(game.sport, settings, input.statLines ?? []) };
+  const fieldErrors = {
+    ...resolved.fieldErrors,
+    ...validateStatLines(game.sport, settings, input.statLines ?? []),
+    ...(!draft.isForfeit && validateBoutDraft(game.sport, draft.bout)),
+  };
   return {
     input: Object.keys(fieldErrors).length === 0 ? input : null,
     fieldErrors,

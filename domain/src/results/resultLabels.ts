@@ -1,11 +1,12 @@
 import type { Game } from '../games/game.ts';
-import { BOUT_METHOD_LABELS } from '../sports/combat/methods.ts';
+import { getSideName } from '../games/gameLabels.ts';
+import { formatBoutEnding } from '../sports/combat/boutLabels.ts';
 import { getSportRules } from '../sports/registry.ts';
 import type { Sport } from '../sports/sport.ts';
 import type { ForfeitedBy, GameResult, PeriodScore } from './gameResult.ts';
 import { getSideIndex } from './scores.ts';
 
-type Matchup = Pick<Game, 'sport' | 'homeTeam' | 'awayTeam'>;
+type Matchup = Pick<Game, 'sport' | 'homeTeam' | 'awayTeam' | 'homePlayer' | 'awayPlayer'>;
 
 /** "2–1", in the sport's side order. */
 export function formatScorePair(score: PeriodScore, sport: Sport): string {
@@ -14,17 +15,20 @@ export function formatScorePair(score: PeriodScore, sport: Sport): string {
     .join('–');
 }
 
+export function getBothSidesLabel({ sport, homePlayer }: Matchup): string {
+  const { terms } = getSportRules(sport);
+  return `Both ${homePlayer ? `${terms.player}s` : terms.teams}`;
+}
+
 function formatForfeit(forfeitedBy: ForfeitedBy, game: Matchup): string {
-  return `${forfeitedBy === 'both' ? 'Both teams' : game[`${forfeitedBy}Team`].name} forfeited`;
+  return `${forfeitedBy === 'both' ? getBothSidesLabel(game) : getSideName(game, forfeitedBy)} forfeited`;
 }
 
 /** Everything in a result besides its score, on one line. Empty when there is nothing. */
-export function formatResultDetails(
-  { forfeitedBy, periodScores, shootoutScore, resultDetails }: GameResult,
-  game: Matchup,
-): string {
+export function formatResultDetails(result: GameResult, game: Matchup): string {
+  const { forfeitedBy, periodScores, shootoutScore, resultDetails } = result;
   if (forfeitedBy) return formatForfeit(forfeitedBy, game);
-  const { hasExtraTime, hits, errors, winner, method } = resultDetails;
+  const { hasExtraTime, hits, errors, winner, judgeCards } = resultDetails;
   const formatPair = (score: PeriodScore): string => formatScorePair(score, game.sport);
   return [
     periodScores.map(formatPair).join(', '),
@@ -32,8 +36,9 @@ export function formatResultDetails(
     shootoutScore && `${formatPair(shootoutScore)} pens`,
     hits && `Hits ${formatPair(hits)}`,
     errors && `Errors ${formatPair(errors)}`,
-    winner && `${game[`${winner}Team`].name} won`,
-    method && BOUT_METHOD_LABELS[method],
+    winner && `${getSideName(game, winner)} won`,
+    formatBoutEnding(result),
+    judgeCards?.map(formatPair).join(', '),
   ]
     .filter(Boolean)
     .join(' · ');

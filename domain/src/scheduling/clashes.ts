@@ -23,7 +23,8 @@ export function describeClash(
       if (!localStartAt.startsWith(date)) continue;
       const side = getTeamSide(game, homeTeamId) ?? getTeamSide(game, awayTeamId);
       const booking = `${formatMatchup(game)} at ${start.format('HH:mm')}`;
-      if (side) return `A team is already playing that day: ${booking}.`;
+      // An academy has many bouts in a day.
+      if (side && !game.homePlayer) return `A team is already playing that day: ${booking}.`;
       if (game.venue?.id === venueId && Math.abs(start.diff(`${localStartAt}Z`, 'minute')) < gameMinutes)
         return `${game.venue.name} is already booked: ${booking}.`;
     }

@@ -16,6 +16,8 @@ export interface SportTerms {
   period: string;
   periods: string;
   player: string;
+  team: string;
+  teams: string;
   matchday: string;
   playingArea: string;
   playingAreas: string;
@@ -27,6 +29,8 @@ export interface SportRules {
   terms: SportTerms;
   /** Contests are between two players, and teams are their academies. */
   hasCompetitors?: boolean;
+  /** A result is a winner and a method, and no score is shown. */
+  isScoreless?: boolean;
   /** Display order of the two sides. */
   sideOrder: readonly [Side, Side];
   results: ResultRules;

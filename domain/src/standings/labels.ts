@@ -1,4 +1,5 @@
 import { formatOrdinal } from '../common/text.ts';
+import { MEDALS } from '../competitors/medals.ts';
 import { getSportRules } from '../sports/registry.ts';
 import type { Sport } from '../sports/sport.ts';
 import { listCriteria, type Criterion } from './criteria.ts';
@@ -39,13 +40,13 @@ export function getCriterionName(sport: Sport, { metricKey, isHeadToHead }: Crit
   return getMetric(metricKey).isLowerBetter ? `fewer ${name}` : name;
 }
 
-/** Wins, draws and losses in the order of the sport's columns: "5-1-2", "10-4" or "10-4-1". */
-export function formatRecord(sport: Sport, { wins, draws, losses }: Pick<Totals, 'wins' | 'draws' | 'losses'>): string {
+/** Wins, draws and losses in the order of the sport's columns: "5-1-2", "10-4" or "10-4-1 (1 NC)". */
+export function formatRecord(sport: Sport, { wins, draws, losses, noContests }: Totals): string {
   const { columns, hasRegularDraws } = getSportRules(sport).standings;
-  if (draws === 0 && !hasRegularDraws) return `${wins}-${losses}`;
-  return (columns.indexOf('draws') < columns.indexOf('losses') ? [wins, draws, losses] : [wins, losses, draws]).join(
-    '-',
-  );
+  const allCounts =
+    columns.indexOf('draws') < columns.indexOf('losses') ? [wins, draws, losses] : [wins, losses, draws];
+  const record = (draws === 0 && !hasRegularDraws ? [wins, losses] : allCounts).join('-');
+  return noContests > 0 ? `${record} (${noContests} NC)` : record;
 }
 
 /** "Ranked by points, then goal difference, then goals for." */
@@ -59,6 +60,11 @@ export function formatAdjustment(points: number): string {
   return `${formatSignedNumber(points)} ${Math.abs(points) === 1 ? 'point' : 'points'}`;
 }
 
+/** One figure for each kind of medal that an academy has. */
+export function listMedalFigures({ medals }: TeamStanding): { text: string; label: string }[] {
+  return MEDALS.flatMap((medal) => (medals?.[medal] ? { text: String(medals[medal]), label: medal } : []));
+}
+
 /** Position, points and record. Empty before the first result, when a position means nothing. */
 export function listStandingFigures(standing: TeamStanding | null): { text: string; label: string }[] {
   if (!standing?.gamesPlayed) return [];
@@ -66,6 +72,6 @@ export function listStandingFigures(standing: TeamStanding | null): { text: stri
   return [
     { text: formatOrdinal(rank), label: `of ${teamCount}` },
     ...(points === undefined ? [] : [{ text: String(points), label: points === 1 ? 'pt' : 'pts' }]),
-    { text: record, label: 'record' },
+    ...(standing.medals ? listMedalFigures(standing) : [{ text: record, label: 'record' }]),
   ];
 }

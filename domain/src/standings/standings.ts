@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { groupBy } from '../common/collections.ts';
-import { teamSummarySchema } from '../teams/team.ts';
+import { medalCountsSchema, medalSchema } from '../competitors/medals.ts';
+import { playerSummarySchema, teamSummarySchema } from '../teams/team.ts';
 import { formResultSchema } from './form.ts';
 import { rankRangeSchema } from './rankRanges.ts';
 import { totalsSchema } from './totals.ts';
@@ -37,6 +38,8 @@ export const standingsRowSchema = rankedTeamSchema
   .extend({
     teamName: z.string(),
     team: teamSummarySchema,
+    player: playerSummarySchema.nullish().describe('Set in a table of competitors; the team is then the academy'),
+    medal: medalSchema.optional().describe("The competitor's best medal in the division"),
     gamesBehind: z.number().optional(),
     lastNightPoints: z.number().optional().describe("Bowling only, when the team played on the division's last night"),
     tieExplanation: z.string().nullable().describe('What separates the row from the next one, when the two are tied'),
@@ -63,9 +66,24 @@ export type DivisionStandings = z.infer<typeof divisionStandingsSchema>;
 
 /** One team's place in its table, for screens that do not show the table. */
 export const teamStandingSchema = rankedTeamSchema
-  .extend({ divisionId: z.string(), divisionName: z.string(), teamCount: z.number() })
+  .extend({
+    divisionId: z.string().nullable().describe('Null for an academy, whose rank is in the medal table'),
+    divisionName: z.string(),
+    teamCount: z.number(),
+    medals: medalCountsSchema.optional(),
+  })
   .meta({ id: 'TeamStanding' });
 export type TeamStanding = z.infer<typeof teamStandingSchema>;
+
+/** Parsing drops the fields that only a table needs. */
+export function buildTeamStanding({ divisionId, name, rows }: DivisionStandings, row: StandingsRow): TeamStanding {
+  return teamStandingSchema.parse({ ...row, divisionId, divisionName: name, teamCount: rows.length });
+}
+
+/** The competitor's id in a table of competitors, otherwise the team's. */
+export function getRowEntrantId({ player, teamId }: StandingsRow): string {
+  return player?.id ?? teamId;
+}
 
 export const standingsHistorySchema = z.object({
   matchdays: z.array(

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createIntegerSchema } from '../common/schemas.ts';
+import { medalOrderingSchema } from '../competitors/medals.ts';
 
 /** Every sport accepts these. Its StandingsFormat may offer more. */
 export const COMMON_TIEBREAKERS = [
@@ -27,6 +28,7 @@ export const standingsRulesSchema = z
     pointsForDraw: createIntegerSchema(0, MAX_OUTCOME_POINTS),
     pointsForLoss: createIntegerSchema(0, MAX_OUTCOME_POINTS),
     tiebreakers: z.array(tiebreakerSchema).max(12).describe("Applied in order after the sport's primary criterion"),
+    medalOrdering: medalOrderingSchema.optional().describe('Of the academy medal table. Default: medals'),
   })
   .meta({ id: 'StandingsRules' });
 export type StandingsRules = z.infer<typeof standingsRulesSchema>;

@@ -13,7 +13,8 @@ export type StatLeague = Pick<League, 'sport' | 'settings'>;
 /** A final game with its stat lines. Lists of these are in schedule order. */
 export type StatGame = GameResult &
   Pick<Game, 'id' | 'status' | 'outcome' | 'isKnockout' | 'startAt' | 'utcOffsetMinutes'> &
-  Pick<Game, 'homeTeamId' | 'awayTeamId' | 'divisionId' | 'awayDivisionId'> & { statLines: StatLine[] };
+  Pick<Game, 'homeTeamId' | 'awayTeamId' | 'divisionId' | 'awayDivisionId'> &
+  Partial<Pick<Game, 'homePlayerId' | 'awayPlayerId'>> & { statLines: StatLine[] };
 
 export const stageSchema = z.enum(['regular', 'knockout'], 'Choose the regular season or the playoffs.');
 export type Stage = z.infer<typeof stageSchema>;
@@ -24,12 +25,13 @@ export const stageSelectionSchema = z.object({
 });
 export type StageSelection = z.infer<typeof stageSelectionSchema>;
 
-/** Knockout games are counted apart. The default is the regular season, unless every game is a knockout. */
+/** Knockout games are counted apart, except bouts. The default is the regular season, unless every game is a knockout. */
 export function selectStage(
   games: readonly StatGame[],
   requestedStage?: Stage,
 ): StageSelection & { games: StatGame[] } {
-  const listGames = (stage: Stage): StatGame[] => games.filter((game) => game.isKnockout === (stage === 'knockout'));
+  const listGames = (stage: Stage): StatGame[] =>
+    games.filter((game) => (game.isKnockout && !game.homePlayerId) === (stage === 'knockout'));
   const stages = stageSchema.options.filter((stage) => listGames(stage).length > 0);
   const stage = stages.find((candidate) => candidate === requestedStage) ?? stages[0] ?? 'regular';
   return { stage, stages, games: listGames(stage) };
@@ -77,7 +79,11 @@ export function listTeamGames(games: readonly StatGame[], league: StatLeague, di
         (side) => !divisionId || divisionId === (side === 'home' ? game.divisionId : game.awayDivisionId),
       ).map((side) => {
         const teamId = game[`${side}TeamId`];
-        const statLines = game.statLines.filter((line) => line.teamId === teamId && !isAbsentLine(line));
+        const playerId = game[`${side}PlayerId`];
+        // A competitor has no stored line: the result gives all of their counts.
+        const statLines = playerId
+          ? [{ playerId, teamId, stats: {} }]
+          : game.statLines.filter((line) => line.teamId === teamId && !isAbsentLine(line));
         return { game, side, teamId, resultCounts: getResultCounts(game, side, league), statLines };
       }),
     );

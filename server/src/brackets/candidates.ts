@@ -20,9 +20,12 @@ async function listTeamTables(database: Database, { id, currentSeasonId }: Leagu
 function listCompetitorTables(database: Database, { currentSeasonId }: League): Promise<Table[]> {
   return database.queryRows(sql`
     SELECT id AS "divisionId", ARRAY(
-      SELECT player_id FROM games, LATERAL (VALUES ('home', home_player_id), ('away', away_player_id)) sides (side, player_id)
-      WHERE division_id = divisions.id AND NOT is_knockout AND player_id IS NOT NULL
-      GROUP BY player_id ORDER BY count(*) FILTER (WHERE outcome = side) DESC, player_id
+      SELECT player_id FROM competitor_entries JOIN players ON players.id = player_id
+      WHERE division_id = divisions.id AND team_id IS NOT NULL
+      ORDER BY (
+        SELECT count(*) FROM games WHERE games.division_id = divisions.id AND NOT is_knockout
+          AND (outcome = 'home' AND home_player_id = player_id OR outcome = 'away' AND away_player_id = player_id)
+      ) DESC, players.search_name, player_id
     ) AS "entrantIds"
     FROM divisions WHERE season_id = ${currentSeasonId} ORDER BY sort_index`);
 }

@@ -13,7 +13,7 @@ const SUMMARY_COLUMNS = sql`
   id, name, division_id AS "divisionId",
   EXISTS (SELECT FROM bracket_entrants WHERE bracket_id = brackets.id) AS "hasEntrants"`;
 
-const SELECT_BRACKETS: Sql = sql`
+export const SELECT_BRACKETS: Sql = sql`
   SELECT ${SUMMARY_COLUMNS}, league_id AS "leagueId", season_id AS "seasonId", entrant_count AS "entrantCount", rounds,
     third_place_name AS "thirdPlaceName", game_minutes AS "gameMinutes",
     (

@@ -6,6 +6,11 @@ export function toJsonb(value: unknown): Sql {
   return sql`${value === null ? null : JSON.stringify(value)}::jsonb`;
 }
 
+/** The rows of `statement` as one JSON array, in the statement's order. */
+export function buildJsonArray(statement: Sql): Sql {
+  return sql`(SELECT coalesce(json_agg(item), '[]') FROM (${statement}) item)`;
+}
+
 /** A SET list that skips undefined values. Keys are column names and must not come from a request. */
 export function buildAssignments(valuesByColumn: Record<string, unknown>): Sql {
   const assignments = Object.entries(valuesByColumn).map(

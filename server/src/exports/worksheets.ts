@@ -7,7 +7,10 @@ import { getGameFields, listFields, ROSTER_FIELDS, type GameField } from '@homes
 import { listDivisionOptions, listDivisionTeams, type LeagueDetail } from '@homestand/domain/leagues/league';
 import type { PeriodScore } from '@homestand/domain/results/gameResult';
 import { BOUT_METHOD_LABELS } from '@homestand/domain/sports/combat/methods';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import { formatColumnValue, listStandingsColumns } from '@homestand/domain/standings/columns';
+import { listActiveTeams } from '@homestand/domain/teams/teamGroups';
+import { listCompetitors } from '../competitors/queries.ts';
 import type { Database } from '../database/database.ts';
 import { listSeasonGames } from '../games/queries.ts';
 import { listRosterPlayers } from '../players/queries.ts';
@@ -112,13 +115,16 @@ export async function buildStandingsWorksheet({ database, league, seasonId }: Ex
     league.sport,
     divisions.flatMap((division) => division.rows),
   );
+  const { terms, hasCompetitors } = getSportRules(league.sport);
+  const nameHeaders = (hasCompetitors ? [terms.player, terms.team] : [terms.team]).map(capitalizeText);
   return {
     name: 'Standings',
-    headers: ['Division', 'Position', 'Team', ...columns.map(({ name }) => capitalizeText(name))],
+    headers: ['Division', 'Position', ...nameHeaders, ...columns.map(({ name }) => capitalizeText(name))],
     rows: divisions.flatMap(({ divisionId, rows }) =>
       rows.map((row) => [
         divisionLabels.get(divisionId),
         row.rank,
+        ...(hasCompetitors ? [row.player?.name] : []),
         row.teamName,
         ...columns.map(({ key }) => parseDisplayValue(formatColumnValue(key, row))),
       ]),
@@ -126,9 +132,16 @@ export async function buildStandingsWorksheet({ database, league, seasonId }: Ex
   };
 }
 
-export async function buildRostersWorksheet({ database, league }: ExportSource): Promise<Worksheet> {
+/** A competitor has one row per division. */
+export async function buildRostersWorksheet({ database, league, seasonId }: ExportSource): Promise<Worksheet> {
   const divisionLabels = getDivisionLabels(league);
-  const teams = league.teams.filter((team) => team.divisionId !== null);
+  const teams = listActiveTeams(league);
+  const competitors = getSportRules(league.sport).hasCompetitors
+    ? await listCompetitors(database, league.id, seasonId)
+    : [];
+  const divisionIdsByPlayerId = new Map(
+    competitors.flatMap(({ id, divisionIds }) => (divisionIds.length > 0 ? [[id, divisionIds]] : [])),
+  );
   const playersByTeamId = groupBy(
     await listRosterPlayers(
       database,
@@ -140,12 +153,14 @@ export async function buildRostersWorksheet({ database, league }: ExportSource):
     name: 'Rosters',
     headers: (['division', 'team', 'name', 'number'] as const).map((field) => ROSTER_FIELDS[field].label),
     rows: teams.flatMap((team) =>
-      (playersByTeamId.get(team.id) ?? []).map(({ name, number }) => [
-        divisionLabels.get(team.divisionId),
-        team.name,
-        name,
-        number,
-      ]),
+      (playersByTeamId.get(team.id) ?? []).flatMap(({ id, name, number }) =>
+        (divisionIdsByPlayerId.get(id) ?? [team.divisionId]).map((divisionId) => [
+          divisionLabels.get(divisionId),
+          team.name,
+          name,
+          number,
+        ]),
+      ),
     ),
   };
 }

@@ -2,22 +2,21 @@ import { randomUUID } from 'node:crypto';
 import { DateTime } from 'luxon';
 import sql from 'sql-template-tag';
 import { DEFAULT_THIRD_PLACE_NAME, roundSchema } from '@homestand/domain/brackets/rounds';
-import { getItemAt, groupBy } from '@homestand/domain/common/collections';
-import { capitalizeText, normalizeSearchText } from '@homestand/domain/common/text';
+import { getItemAt } from '@homestand/domain/common/collections';
+import { capitalizeText } from '@homestand/domain/common/text';
 import type { FlashEntrant, FlashTournament } from '@homestand/domain/flash/flashTournament';
 import { fitGameSettings, planFlashTournament, type FlashPlan } from '@homestand/domain/flash/planFlashTournament';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { createBracket, saveBracketSettings } from '../brackets/service.ts';
+import { addCompetitors } from '../competitors/service.ts';
 import type { ServerContext } from '../context.ts';
-import { toJsonb } from '../database/fragments.ts';
 import { insertGames } from '../games/queries.ts';
+import { createValidationError } from '../http/errors.ts';
 import { createLeague, getLeagueDetail } from '../leagues/service.ts';
 import { writeLeague, type LeagueWrite } from '../leagues/writeLeague.ts';
 import { saveDivisions, saveVenues } from '../leagueSetup/lists.ts';
 import { createTeams } from '../teams/service.ts';
-
-const DEFAULT_ACADEMY_NAME = 'Independent';
 
 type GroupedEntrant = FlashEntrant & { divisionId: string };
 
@@ -28,31 +27,18 @@ interface StoredEntrant {
 }
 
 async function createCompetitors(write: LeagueWrite, entrants: GroupedEntrant[]): Promise<StoredEntrant[]> {
-  const competitors = entrants.map(({ academyName = DEFAULT_ACADEMY_NAME, name, divisionId }) => ({
-    name,
-    academyKey: normalizeSearchText(academyName),
-    academy: { name: academyName, divisionId },
-  }));
-  const groups = [...groupBy(competitors, ({ academyKey }) => academyKey).values()];
-  const teams = await createTeams(
+  const competitors = await addCompetitors(
     write,
-    groups.map((group) => getItemAt(group, 0).academy),
+    entrants.map((entrant) => ({ ...entrant, divisionIds: [entrant.divisionId] })),
   );
-  const rows = competitors.map((competitor) => ({
-    playerId: randomUUID(),
-    teamId: getItemAt(
-      teams,
-      groups.findIndex((group) => group.includes(competitor)),
-    ).id,
-    divisionId: competitor.academy.divisionId,
-    name: competitor.name,
-    searchName: normalizeSearchText(competitor.name),
+  if (new Set(competitors.map(({ id }) => id)).size < entrants.length) {
+    throw createValidationError({ entrants: 'List each entrant once.' });
+  }
+  return competitors.map(({ id, team, divisionIds }) => ({
+    playerId: id,
+    teamId: team.id,
+    divisionId: getItemAt(divisionIds, 0),
   }));
-  await write.transaction.execute(sql`
-    INSERT INTO players (league_id, id, team_id, name, search_name)
-    SELECT ${write.league.id}, * FROM jsonb_to_recordset(${toJsonb(rows)})
-      AS competitors ("playerId" uuid, "teamId" uuid, name text, "searchName" text)`);
-  return rows;
 }
 
 /** Returns them in the order of tournament.entrants. */

@@ -2,6 +2,7 @@ import { followingApi } from '@homestand/domain/api/following';
 import type { FollowingFeed } from '@homestand/domain/following/feed';
 import { FOLLOW_LIMIT_MESSAGE, MAX_FOLLOWED_TEAMS } from '@homestand/domain/following/follows';
 import { estimateGameMinutes } from '@homestand/domain/games/gameDuration';
+import { getAcademyStandings } from '../competitors/records.ts';
 import type { ServerContext } from '../context.ts';
 import type { Database } from '../database/database.ts';
 import { createTooLargeError } from '../http/errors.ts';
@@ -52,8 +53,9 @@ export async function getFollowingFeed(
   const teams = await listVisibleTeams(database, requestedTeamIds, userId);
   const teamIds = teams.map((team) => team.id);
   const gameLimit = Math.min(MAX_GAMES_PER_TEAM, Math.floor(MAX_SCHEDULED_GAMES / teams.length));
-  const [standingsByTeamId, games, videos] = await Promise.all([
+  const [standingsByTeamId, standingsByAcademyId, games, videos] = await Promise.all([
     getTeamStandings(database, teamIds),
+    getAcademyStandings(database, teams),
     listFeedGames(database, teamIds, gameLimit, clock.now()),
     listNewestVideos(database, teamIds, FEED_VIDEO_COUNT),
   ]);
@@ -61,7 +63,7 @@ export async function getFollowingFeed(
     leagueIds: [...new Set(teams.map((team) => team.leagueId))].sort(),
     teams: teams.map(({ settings, ...team }) => ({
       ...team,
-      standing: standingsByTeamId.get(team.id) ?? null,
+      standing: standingsByAcademyId.get(team.id) ?? standingsByTeamId.get(team.id) ?? null,
       gameMinutes: estimateGameMinutes(team.league.sport, settings),
     })),
     games,

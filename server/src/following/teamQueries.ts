@@ -2,6 +2,8 @@ import sql from 'sql-template-tag';
 import { TEAM_SEARCH_LIMIT } from '@homestand/domain/api/following';
 import type { ListedTeam } from '@homestand/domain/following/feed';
 import type { GameSettings } from '@homestand/domain/sports/gameSettings';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { SPORTS } from '@homestand/domain/sports/sport';
 import type { Database } from '../database/database.ts';
 import { buildSearchCondition } from '../database/fragments.ts';
 import { buildTeamVisibilityCondition } from './followQueries.ts';
@@ -36,12 +38,15 @@ export function listVisibleTeams(
     ORDER BY array_position(${teamIds}::uuid[], teams.id)`);
 }
 
-/** Teams that play this season. Those that match by their own name come first. */
+const ACADEMY_SPORTS = SPORTS.filter((sport) => getSportRules(sport).hasCompetitors);
+
+/** Teams that play this season, and academies. Those that match by their own name come first. */
 export function searchPublicTeams(database: Database, searchText: string): Promise<ListedTeam[]> {
   const names = sql`concat_ws(' ', teams.search_name, divisions.search_name, leagues.search_name)`;
   return database.queryRows(sql`
     SELECT ${TEAM_DETAIL_COLUMNS} FROM ${TEAM_DETAIL_TABLES}
-    WHERE NOT is_private AND divisions.id IS NOT NULL AND ${buildSearchCondition(names, searchText)}
+    WHERE NOT is_private AND (divisions.id IS NOT NULL OR sport = ANY(${ACADEMY_SPORTS}))
+      AND ${buildSearchCondition(names, searchText)}
     ORDER BY ${buildSearchCondition(sql`teams.search_name`, searchText)} DESC, teams.search_name, teams.id
     LIMIT ${TEAM_SEARCH_LIMIT}`);
 }

@@ -1,5 +1,6 @@
 import sql, { empty, type Sql } from 'sql-template-tag';
 import type { Game } from '@homestand/domain/games/game';
+import { enterCompetitors } from '../competitors/queries.ts';
 import type { Database } from '../database/database.ts';
 import { toJsonb } from '../database/fragments.ts';
 import { getUtcOffsetMinutes } from '../leagues/timeZones.ts';
@@ -104,8 +105,8 @@ export type NewGame = Pick<
   >;
 
 /**
- * One statement. The season defaults to the current one, and each side's division to its team's. The caller has checked
- * that every id is the league's.
+ * The season defaults to the current one, and each side's division to its team's. A bout enters its competitors into
+ * its division. The caller has checked that every id is the league's.
  */
 export async function insertGames({ transaction, league, updatedAt }: LeagueWrite, games: NewGame[]): Promise<void> {
   const rows = games.map((game) => ({
@@ -130,6 +131,10 @@ export async function insertGames({ transaction, league, updatedAt }: LeagueWrit
       "seasonId" uuid, "divisionId" uuid, "homePlayerId" uuid, "awayPlayerId" uuid,
       "roundName" text, "bracketId" uuid, "bracketSlot" integer, "seriesGameNumber" integer
     )`);
+  const entries = games.flatMap(({ divisionId, homePlayerId, awayPlayerId }) =>
+    [homePlayerId, awayPlayerId].flatMap((playerId) => (playerId && divisionId ? { playerId, divisionId } : [])),
+  );
+  await enterCompetitors(transaction, entries);
 }
 
 /** Leaves a record of each deletion for `since` requests. */

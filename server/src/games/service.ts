@@ -13,7 +13,7 @@ import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { applyWithdrawalsToNewGames } from '../standings/withdrawals.ts';
 import { listEnteredTeamIds } from '../teams/queries.ts';
 import { findVenue } from '../venues/queries.ts';
-import { getGame, insertGames, listDeletedGameIds, listSeasonGames } from './queries.ts';
+import { getGame, insertGames, listDeletedGameIds, listSeasonGames, type NewGame } from './queries.ts';
 
 // The cursor carries the first page's updatedAt, so a write between two pages is found by the next `since` request.
 const cursorSchema = z.object({ id: idSchema, startAt: instantSchema.nullable(), updatedAt: instantSchema });
@@ -45,6 +45,23 @@ export async function getGamesPage(
   };
 }
 
+/** Returns the new game's id. The caller has checked both sides. */
+export async function scheduleGame(
+  write: LeagueWrite,
+  input: EndpointBody<typeof gamesApi.createGame> & Pick<NewGame, 'divisionId' | 'homePlayerId' | 'awayPlayerId'>,
+): Promise<string> {
+  const { transaction, league } = write;
+  if (input.venueId && !(await findVenue(transaction, league.id, input.venueId))) {
+    throw createValidationError({ venueId: "Choose one of this league's venues." });
+  }
+  const id = randomUUID();
+  const startAt = input.localStartAt
+    ? convertLocalStartAt(input.localStartAt, league.timeZone)
+    : (input.startAt ?? null);
+  await insertGames(write, [{ ...input, id, startAt }]);
+  return id;
+}
+
 export async function createGame(
   write: LeagueWrite,
   userId: string,
@@ -59,15 +76,7 @@ export async function createGame(
     if (!enteredTeamIds.includes(input[field]))
       throw createValidationError({ [field]: 'Choose a team that plays this season.' });
   }
-  if (input.venueId && !(await findVenue(transaction, league.id, input.venueId))) {
-    throw createValidationError({ venueId: "Choose one of this league's venues." });
-  }
-
-  const id = randomUUID();
-  const startAt = input.localStartAt
-    ? convertLocalStartAt(input.localStartAt, league.timeZone)
-    : (input.startAt ?? null);
-  await insertGames(write, [{ ...input, id, startAt }]);
+  const id = await scheduleGame(write, input);
   await applyWithdrawalsToNewGames(write, userId, [id]);
   return getGame(transaction, id);
 }

@@ -16,7 +16,8 @@ export interface Entity {
 }
 
 export interface TeamEntity extends Entity {
-  division: Entity;
+  /** Undefined for an academy. */
+  division?: Entity;
 }
 
 /** Resolves a file's names to a league's divisions, teams and venues, and plans the missing ones without writing. */
@@ -36,7 +37,7 @@ export class NameResolver {
   private readonly divisionsWithSharedNames = new Set<Entity>();
 
   /** An academy is one team, whichever divisions its competitors enter. */
-  private readonly hasAcademies: boolean;
+  readonly hasAcademies: boolean;
 
   constructor({ sport, divisions, teams, venues }: LeagueDetail, divisionId: string | undefined) {
     this.hasAcademies = getSportRules(sport).hasCompetitors ?? false;
@@ -50,6 +51,7 @@ export class NameResolver {
     this.storedTeams = this.storedDivisions.flatMap((division) =>
       teams.filter((team) => team.divisionId === division.id).map(({ id, name }) => ({ id, name, division })),
     );
+    if (this.hasAcademies) this.storedTeams.push(...teams.filter((team) => team.divisionId === null));
     this.divisionsByKey = groupByName(this.storedDivisions);
     this.teamsByKey = groupByName(this.storedTeams);
     this.venuesByKey = groupByName(venues);
@@ -89,6 +91,10 @@ export class NameResolver {
     return this.findOrPlanEntity(name, this.venuesByKey, this.newVenues);
   }
 
+  resolveAcademy(name: string): TeamEntity {
+    return selectByName(this.findTeams(name), name) ?? this.planTeam(name);
+  }
+
   /** The team that a row's division belongs to: the home team or a player's team. */
   resolveTeam(name: string, division: Entity | undefined, opponentName?: string): TeamEntity {
     const namesakes = this.findTeams(name);
@@ -117,7 +123,7 @@ export class NameResolver {
       throw new RowError(
         `Several other divisions have a team called ${name}, but ${division.name} has none. Give its division, or add the team first.`,
       );
-    if (!this.hasAcademies) this.notices.add(`${team.name} is read as the team in ${team.division.name}.`);
+    if (!this.hasAcademies) this.notices.add(`${team.name} is read as the team in ${team.division?.name}.`);
     return team;
   }
 
@@ -132,7 +138,8 @@ export class NameResolver {
     return this.teamsByKey.get(getNameKey(name)) ?? [];
   }
 
-  private inferDivision(teamName: string, opponentName = ''): Entity {
+  /** For a row that names none. */
+  inferDivision(teamName: string, opponentName = ''): Entity {
     if (this.storedDivisions.length === 0 && this.newDivisions.length === 0) this.resolveDivision(FIRST_DIVISION_NAME);
     const division =
       getOnlyItem(this.findTeams(opponentName))?.division ??
@@ -142,10 +149,10 @@ export class NameResolver {
     throw new MissingOptionError('divisionId', `The file gives no division for ${teamName}. Which division is it for?`);
   }
 
-  private planTeam(name: string, division: Entity): TeamEntity {
+  private planTeam(name: string, division?: Entity): TeamEntity {
     const namesakes = this.findTeams(name);
     const storedNamesake = namesakes.find((team) => this.storedTeams.includes(team));
-    if (storedNamesake && this.newDivisions.includes(division)) {
+    if (storedNamesake?.division && division && this.newDivisions.includes(division)) {
       throw new RowError(
         `${name} plays in ${storedNamesake.division.name}, and there is no division called ${quoteText(division.name)}. Correct the name, or add that division first.`,
       );
@@ -157,7 +164,7 @@ export class NameResolver {
   }
 
   private recordSharedName(namesakes: TeamEntity[]): void {
-    const divisions = new Set(namesakes.map((team) => team.division));
+    const divisions = new Set(namesakes.flatMap((team) => team.division ?? []));
     if (divisions.size > 1) for (const division of divisions) this.divisionsWithSharedNames.add(division);
   }
 

@@ -1,10 +1,11 @@
 import type { RosterImportOptions } from '@homestand/domain/api/imports';
 import { newPlayerSchema, type NewPlayer } from '@homestand/domain/api/rosters';
 import { groupBy } from '@homestand/domain/common/collections';
-import { normalizeSearchText } from '@homestand/domain/common/text';
+import { joinDetails, normalizeSearchText } from '@homestand/domain/common/text';
 import { ROSTER_FIELDS, type RosterField } from '@homestand/domain/imports/fields';
 import type { RowReport } from '@homestand/domain/imports/importReport';
 import type { Player } from '@homestand/domain/teams/team';
+import { enterCompetitors, listCompetitors } from '../competitors/queries.ts';
 import { createValidationError } from '../http/errors.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { listRosterPlayers } from '../players/queries.ts';
@@ -14,7 +15,7 @@ import { getPlayerKey, parseName, parseNumber, parseOptional } from './cells.ts'
 import { mapRows, MissingOptionError, quoteText, RowError, type RowLabel } from './errors.ts';
 import type { Importer, ImportPlan, PlanInput } from './Importer.ts';
 import { matchRows } from './matchRows.ts';
-import type { TeamEntity } from './NameResolver.ts';
+import type { Entity, TeamEntity } from './NameResolver.ts';
 import type { TableRecord } from './spreadsheet/table.ts';
 
 type PlayerIdentity = Pick<Player, 'teamId' | 'name' | 'number'>;
@@ -22,11 +23,15 @@ type PlayerIdentity = Pick<Player, 'teamId' | 'name' | 'number'>;
 interface PlayerRow extends PlayerIdentity {
   label: RowLabel;
   team: TeamEntity;
+  /** Those that a competitor enters. */
+  divisions: Entity[];
 }
 
 function getNumberedPlayerKey(player: PlayerIdentity): string {
   return `${getPlayerKey(player)} ${player.number}`;
 }
+
+const PLAYER_KEYS = [getNumberedPlayerKey, getPlayerKey];
 
 function parseShirtNumber(text: string): number {
   const number = parseNumber(text.replace(/^# ?/, ''));
@@ -60,21 +65,35 @@ function readPlayerRows(
   );
   const rows = mapRows(records, rejectedRows, ({ label, values }) => {
     const player = parsePlayer(values);
-    const team = values.team
-      ? names.resolveTeam(parseName(values.team), names.resolveDivision(parseOptional(values.division, parseName)))
-      : selectedTeam;
+    const resolveDivision = (): Entity | undefined => names.resolveDivision(parseOptional(values.division, parseName));
+    const resolveTeam = (name: string): TeamEntity =>
+      names.hasAcademies ? names.resolveAcademy(name) : names.resolveTeam(name, resolveDivision());
+    const team = values.team ? resolveTeam(parseName(values.team)) : selectedTeam;
     if (!team) throw new RowError('The team is missing.');
-    return { ...player, team, teamId: team.id, label: { ...label, title: player.name } };
+    const division = names.hasAcademies && resolveDivision();
+    return {
+      ...player,
+      team,
+      teamId: team.id,
+      divisions: division ? [division] : [],
+      label: { ...label, title: player.name },
+    };
   });
 
   // Two people in one team can share a name only when both have a number and the numbers differ.
   const numberedPlayerKeys = new Set(rows.filter((row) => row.number !== null).map(getPlayerKey));
-  const seenKeys = new Set<string>();
+  const firstRowsByKey = new Map<string, PlayerRow>();
   return mapRows(rows, rejectedRows, (row) => {
     const key = getNumberedPlayerKey(row);
-    if (seenKeys.has(key) || (row.number === null && numberedPlayerKeys.has(getPlayerKey(row))))
+    const firstRow = firstRowsByKey.get(key);
+    const [division] = row.divisions;
+    if (firstRow && division && !firstRow.divisions.includes(division)) {
+      firstRow.divisions.push(division);
+      throw new RowError(`Listed above, and entered in ${division.name} as well.`, 'skipped');
+    }
+    if (firstRow || (row.number === null && numberedPlayerKeys.has(getPlayerKey(row))))
       throw new RowError('Listed twice.', 'skipped');
-    seenKeys.add(key);
+    firstRowsByKey.set(key, row);
     return row;
   });
 }
@@ -83,9 +102,12 @@ function hasNewNumber(row: PlayerRow, player: Player): boolean {
   return row.number !== null && row.number !== player.number;
 }
 
-function describeRow(row: PlayerRow, player: Player | undefined): RowReport {
-  const report = { ...row.label, detail: row.team.name, value: row.number?.toString() };
+function describeRow(row: PlayerRow, player: Player | undefined, storedDivisionIds: string[] = []): RowReport {
+  const detail = joinDetails([row.team, ...row.divisions].map(({ name }) => name));
+  const report = { ...row.label, detail, value: row.number?.toString() };
   if (!player) return { ...report, status: 'created' };
+  if (row.divisions.some(({ id }) => !storedDivisionIds.includes(id)))
+    return { ...report, status: 'updated', note: 'Enters another division.' };
   if (!hasNewNumber(row, player)) return { ...report, status: 'unchanged' };
   return {
     ...report,
@@ -106,6 +128,16 @@ async function saveRows(write: LeagueWrite, rows: PlayerRow[], playersByRow: Map
   }
 }
 
+/** Runs after saveRows, when every row has its player and every team its stored id. */
+async function saveEntries({ transaction }: LeagueWrite, plannedRows: PlayerRow[]): Promise<void> {
+  const rows = plannedRows.map((row) => ({ ...row, teamId: row.team.id }));
+  const players = await listRosterPlayers(transaction, [...new Set(rows.map(({ teamId }) => teamId))]);
+  const entries = [...matchRows(rows, players, PLAYER_KEYS)].flatMap(([{ divisions }, player]) =>
+    divisions.map(({ id }) => ({ playerId: player.id, divisionId: id })),
+  );
+  await enterCompetitors(transaction, entries);
+}
+
 export function createRosterImporter({ teamId }: RosterImportOptions): Importer<RosterField> {
   return {
     getFields: () => ROSTER_FIELDS,
@@ -115,11 +147,20 @@ export function createRosterImporter({ teamId }: RosterImportOptions): Importer<
         input.database,
         input.league.teams.map((team) => team.id),
       );
-      const playersByRow = matchRows(rows, players, [getNumberedPlayerKey, getPlayerKey]);
+      const playersByRow = matchRows(rows, players, PLAYER_KEYS);
+      const { database, league, names } = input;
+      const competitors = names.hasAcademies ? await listCompetitors(database, league.id, league.currentSeasonId) : [];
+      const divisionIdsByPlayerId = new Map(competitors.map(({ id, divisionIds }) => [id, divisionIds]));
       return {
-        rows: rows.map((row) => describeRow(row, playersByRow.get(row))),
+        rows: rows.map((row) => {
+          const player = playersByRow.get(row);
+          return describeRow(row, player, player && divisionIdsByPlayerId.get(player.id));
+        }),
         notices: [],
-        save: (write) => saveRows(write, rows, playersByRow),
+        async save(write) {
+          await saveRows(write, rows, playersByRow);
+          if (names.hasAcademies) await saveEntries(write, rows);
+        },
       };
     },
   };

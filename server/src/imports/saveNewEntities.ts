@@ -12,7 +12,7 @@ export async function saveNewEntities(write: LeagueWrite, names: NameResolver): 
   for (const venue of names.newVenues) venue.id = (await insertVenue(write, { name: venue.name, note: '' })).id;
   const teams = await createTeams(
     write,
-    names.newTeams.map(({ name, division }) => ({ name, divisionId: division.id })),
+    names.newTeams.map(({ name, division }) => ({ name, divisionId: division?.id ?? null })),
   );
   for (const [index, team] of names.newTeams.entries()) team.id = (teams[index] as Team).id;
 }

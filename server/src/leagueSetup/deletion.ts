@@ -50,6 +50,7 @@ export async function deleteTeam(write: LeagueWrite, teamId: string): Promise<vo
   await transaction.execute(sql`
     DELETE FROM players WHERE id = ANY(${players.map(({ id }) => id)})
       AND NOT EXISTS (SELECT FROM stat_lines WHERE player_id = players.id)
+      AND NOT EXISTS (SELECT FROM games WHERE home_player_id = players.id OR away_player_id = players.id)
       AND NOT EXISTS (SELECT FROM manual_values WHERE player_id = players.id)`);
 }
 

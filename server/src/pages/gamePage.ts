@@ -1,15 +1,22 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { pagesApi } from '@homestand/domain/api/pages';
+import { getEntrantCrest, getSideEntrant } from '@homestand/domain/brackets/bracket';
 import type { Side } from '@homestand/domain/common/sides';
 import { joinDetails } from '@homestand/domain/common/text';
 import type { TimelineEntry, TimelineKind } from '@homestand/domain/events/timelineEntry';
 import { hasScore } from '@homestand/domain/games/game';
 import { formatCompetition, formatStanding, type GameDetail } from '@homestand/domain/games/gameDetail';
-import { getResultNote, getSideName, getStartLabels, getStatusLabel } from '@homestand/domain/games/gameLabels';
+import {
+  formatSideScore,
+  getResultNote,
+  getSideName,
+  getStartLabels,
+  getStatusLabel,
+} from '@homestand/domain/games/gameLabels';
 import { getMatchdayName } from '@homestand/domain/games/matchdays';
 import { buildTimelineSections } from '@homestand/domain/games/timelineSections';
 import { formatGameHeadline, formatStartAndVenue } from '@homestand/domain/links/linkTexts';
-import { getLeaguePath, getTeamPath } from '@homestand/domain/links/paths';
+import { getLeaguePath } from '@homestand/domain/links/paths';
 import { buildLineScore } from '@homestand/domain/results/lineScore';
 import { formatScorePair } from '@homestand/domain/results/resultLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
@@ -17,7 +24,7 @@ import type { CrestOwner } from '@homestand/domain/teams/identity';
 import { getGameDetail } from '../games/detail.ts';
 import type { Preview } from '../previews/preview.ts';
 import { getRefreshSeconds, renderDetails, renderGameStatus, renderScore } from './components/games.ts';
-import { renderCrest } from './components/identity.ts';
+import { getEntrantPath, renderCrest, renderEntrantCrest } from './components/identity.ts';
 import { renderPanel, renderSection } from './components/layout.ts';
 import { renderSponsors } from './components/sponsors.ts';
 import { renderTeamTable } from './components/teamTable.ts';
@@ -29,15 +36,15 @@ const CARD_KINDS: TimelineKind[] = ['yellowCard', 'secondYellowCard', 'redCard']
 function renderScoreboard(game: GameDetail, nowMs: number): SafeHtml {
   const [leftSide, rightSide] = getSportRules(game.sport).sideOrder;
   const renderTeam = (side: Side): SafeHtml =>
-    html`<a class="fill" href="${getTeamPath(game[`${side}TeamId`])}">
-      ${renderCrest(game[`${side}Team`], 64)}<b>${getSideName(game, side)}</b>${renderDetails([formatStanding(game, side)])}
+    html`<a class="fill" href="${getEntrantPath(getSideEntrant(game, side))}">
+      ${renderEntrantCrest(getSideEntrant(game, side), 64)}<b>${getSideName(game, side)}</b>${renderDetails([formatStanding(game, side)])}
     </a>`;
   return html`<div id="score" data-region class="hero scoreboard">
     <a class="row label" href="${getLeaguePath(game.leagueId)}">${formatCompetition(game)}</a>
     <div class="row matchup">
       ${renderTeam(leftSide)}
       <div class="result">
-        ${hasScore(game) ? html`<p class="score">${renderScore(game, leftSide)} – ${renderScore(game, rightSide)}</p>` : null}
+        ${formatSideScore(game, leftSide) ? html`<p class="score">${renderScore(game, leftSide)} – ${renderScore(game, rightSide)}</p>` : null}
         ${renderGameStatus(game, nowMs)}
       </div>
       ${renderTeam(rightSide)}
@@ -52,14 +59,14 @@ function renderLineScore(game: GameDetail): SafeHtml | null {
     'Line score',
     columns.map(({ label, name, isTotal }) => ({ heading: label, name, isEmphasized: isTotal })),
     getSportRules(game.sport).sideOrder.map((side) => ({
-      team: game[`${side}Team`],
+      ...getSideEntrant(game, side),
       values: columns.map(({ values }) => values[side]),
     })),
   );
 }
 
 function renderEvent(game: GameDetail, { timeLabel, side, kind, title, detail, score }: TimelineEntry): SafeHtml {
-  const team = side && game[`${side}Team`];
+  const team = side && getEntrantCrest(getSideEntrant(game, side));
   return html`<div class="row">
     ${timeLabel && html`<b class="time">${timeLabel}</b>`}
     ${team && html`${renderCrest(team, 24)}<span class="hidden-label">${team.name}</span>`}
@@ -94,6 +101,7 @@ export function createGamePreview(detail: GameDetail): Preview {
   const game: GameDetail = detail.status === 'live' ? { ...detail, status: 'scheduled' } : detail;
   const [leftSide, rightSide] = getSportRules(game.sport).sideOrder;
   const getOwner = (side: Side): CrestOwner => ({ ...game[`${side}Team`], name: getSideName(game, side) });
+  const scores = [leftSide, rightSide].map((side) => formatSideScore(game, side));
   const startAndVenue = formatStartAndVenue(game);
   return {
     title: formatGameHeadline(game),
@@ -102,7 +110,7 @@ export function createGamePreview(detail: GameDetail): Preview {
       layout: 'matchup',
       footer: joinDetails([game.league.name, getMatchdayName(game)]),
       teams: [getOwner(leftSide), getOwner(rightSide)],
-      headline: hasScore(game) ? formatScorePair([game.homeScore, game.awayScore], game.sport) : 'VS',
+      headline: scores.includes('') ? 'VS' : scores.join('–'),
       status: game.status === 'scheduled' ? '' : joinDetails([getStatusLabel(game), getResultNote(game)]),
       overline: startAndVenue,
     },

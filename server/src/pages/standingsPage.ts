@@ -1,6 +1,8 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { pagesApi } from '@homestand/domain/api/pages';
+import { getEntrantName } from '@homestand/domain/brackets/bracket';
 import { joinDetails } from '@homestand/domain/common/text';
+import { listMedalColumns, MEDAL_ORDERING_NOTES, type MedalTable } from '@homestand/domain/competitors/medals';
 import type { League } from '@homestand/domain/leagues/league';
 import { findDivisionLabel, formatLeagueSeason, summarizeStandings } from '@homestand/domain/links/linkTexts';
 import { getStandingsPath } from '@homestand/domain/links/paths';
@@ -15,7 +17,7 @@ import { getLeagueDetail } from '../leagues/service.ts';
 import { PREVIEW_ROW_COUNT } from '../previews/preview.ts';
 import { getLeagueStandings } from '../standings/service.ts';
 import { renderDetails } from './components/games.ts';
-import { renderEmptyState, renderLeagueHeader } from './components/layout.ts';
+import { renderEmptyState, renderLeagueHeader, renderSection } from './components/layout.ts';
 import { renderSponsors } from './components/sponsors.ts';
 import { renderTeamTable } from './components/teamTable.ts';
 import { defineLeaguePage } from './definePage.ts';
@@ -41,11 +43,21 @@ function renderDivision(league: League, division: DivisionStandings): SafeHtml {
   ${renderDetails([...listFootnotes(division), joinDetails(columns.map(({ heading, name }) => `${heading.toUpperCase()} ${name}`)), describeRankingOrder(league)])}`;
 }
 
+function renderMedalTable(table: MedalTable | undefined): SafeHtml | null {
+  if (!table?.rows.length) return null;
+  const columns = listMedalColumns(table).map((column) => ({ ...column, name: column.key }));
+  const rows = table.rows.map((row) => ({ ...row, values: columns.map(({ key }) => String(row[key])) }));
+  return renderSection(
+    'Medal table',
+    html`${renderTeamTable('Medal table', columns, rows)}${renderDetails([MEDAL_ORDERING_NOTES[table.ordering]])}`,
+  );
+}
+
 export const standingsPageRoutes = defineLeaguePage(
   pagesApi.getStandingsPage,
   async ({ query, scope }, { database }) => {
     const seasonId = await resolveSeasonId(database, scope, query);
-    const [league, { divisions }] = await Promise.all([
+    const [league, { divisions, medalTable }] = await Promise.all([
       getLeagueDetail(database, scope.leagueId, seasonId),
       getLeagueStandings(database, scope, { seasonId }),
     ]);
@@ -68,7 +80,7 @@ export const standingsPageRoutes = defineLeaguePage(
           rows: rows.slice(0, PREVIEW_ROW_COUNT).map((row) => ({
             rank: row.rank,
             team: row.team,
-            name: row.teamName,
+            name: getEntrantName(row),
             detail: row.record,
             value: column ? formatColumnValue(column.key, row) : '',
             unit: column?.heading,
@@ -78,7 +90,8 @@ export const standingsPageRoutes = defineLeaguePage(
       refreshSeconds: REFRESH_SECONDS,
       content: html`${renderLeagueHeader(league, 'standings', division?.divisionId, (id) => getStandingsPath(league.id, id))}
         <section id="table" data-region>
-          ${division?.rows.length ? renderDivision(league, division) : renderEmptyState('No table yet', 'It appears here as soon as the league adds teams.')}
+          ${division?.rows.length ? renderDivision(league, division) : renderEmptyState('No table yet', 'It appears here as soon as the league has entrants.')}
+          ${renderMedalTable(medalTable)}
         </section>
         ${renderSponsors(league.sponsors, 'standings')}`,
     };

@@ -4,6 +4,7 @@ import { PLAYER_SEARCH_LIMIT, type NewPlayer, type rostersApi } from '@homestand
 import { normalizeSearchText } from '@homestand/domain/common/text';
 import type { Player } from '@homestand/domain/teams/team';
 import type { LeagueScope } from '../access/queries.ts';
+import { markBoutsChanged } from '../competitors/queries.ts';
 import type { Database } from '../database/database.ts';
 import { buildAssignments, buildSearchCondition, toJsonb } from '../database/fragments.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
@@ -45,8 +46,8 @@ export function upsertPlayers(
     RETURNING ${PLAYER_COLUMNS}`);
 }
 
-export function updatePlayer(
-  { transaction }: LeagueWrite,
+export async function updatePlayer(
+  write: LeagueWrite,
   playerId: string,
   { name, number, photoUrl }: Partial<Pick<Player, 'name' | 'number' | 'photoUrl'>>,
 ): Promise<Player> {
@@ -56,14 +57,16 @@ export function updatePlayer(
     number,
     photo_url: photoUrl,
   });
-  return transaction.queryRow(
+  await markBoutsChanged(write, playerId);
+  return write.transaction.queryRow(
     sql`UPDATE players SET ${assignments} WHERE id = ${playerId} RETURNING ${PLAYER_COLUMNS}`,
   );
 }
 
 /** The row stays, because events and stat lines refer to it. */
-export async function removePlayer({ transaction }: LeagueWrite, playerId: string): Promise<void> {
-  await transaction.execute(sql`
+export async function removePlayer(write: LeagueWrite, playerId: string): Promise<void> {
+  await markBoutsChanged(write, playerId);
+  await write.transaction.execute(sql`
     UPDATE players SET former_team_id = team_id, team_id = NULL, photo_url = NULL
     WHERE id = ${playerId} AND team_id IS NOT NULL`);
 }

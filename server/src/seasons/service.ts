@@ -4,6 +4,7 @@ import type { EndpointBody } from '@homestand/domain/api/endpoint';
 import type { seasonsApi } from '@homestand/domain/api/seasons';
 import { normalizeSearchText } from '@homestand/domain/common/text';
 import type { Season } from '@homestand/domain/leagues/league';
+import { copyCompetitorEntries } from '../competitors/queries.ts';
 import { listDivisions } from '../divisions/queries.ts';
 import { createConflictError, createDuplicateError } from '../http/errors.ts';
 import { requireKnownIds } from '../http/requireKnownIds.ts';
@@ -56,6 +57,7 @@ export async function startSeason(
   const copyIds = await copyDivisions(write, season.id);
   const entries = teams.map(({ id, divisionId }) => ({ id, divisionId: copyIds.get(divisionId) ?? null }));
   await saveDivisionEntries(transaction, season.id, entries);
+  await copyCompetitorEntries(transaction, copyIds);
   await setCurrentSeason(write, season.id);
   return season;
 }

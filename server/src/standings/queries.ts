@@ -2,18 +2,13 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { DivisionSeason, SeasonGame } from '@homestand/domain/standings/divisionSeason';
 import type { StandingsConfig } from '@homestand/domain/standings/totals';
 import type { Database } from '../database/database.ts';
-import { buildAssignments, toJsonb } from '../database/fragments.ts';
+import { buildAssignments, buildJsonArray, toJsonb } from '../database/fragments.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { buildTeamSummaryJson } from '../teams/queries.ts';
 
 interface SeasonRow extends StandingsConfig {
   divisions: Omit<DivisionSeason, 'config' | 'games'>[];
   games: SeasonGame[];
-}
-
-/** The rows of `statement` as one JSON array, in the statement's order. */
-function buildJsonArray(statement: Sql): Sql {
-  return sql`(SELECT coalesce(json_agg(item), '[]') FROM (${statement}) item)`;
 }
 
 const ENTRIES = buildJsonArray(sql`
@@ -39,7 +34,7 @@ const GAMES = buildJsonArray(sql`
     home_score AS "homeScore", away_score AS "awayScore", period_scores AS "periodScores",
     forfeited_by AS "forfeitedBy", start_at AS "startAt", utc_offset_minutes AS "utcOffsetMinutes",
     matchday, round_name AS "roundName"
-  FROM games WHERE season_id = seasons.id AND NOT is_knockout AND status <> 'cancelled'
+  FROM games WHERE season_id = seasons.id AND NOT is_knockout AND home_player_id IS NULL AND status <> 'cancelled'
   ORDER BY start_at, matchday, id`);
 
 /** A game belongs to the divisions that its teams are in now, so a game across divisions belongs to both. */

@@ -1,9 +1,11 @@
 import type { EndpointQuery, EndpointResponse } from '@homestand/domain/api/endpoint';
 import type { standingsApi } from '@homestand/domain/api/standings';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import type { DivisionSeason } from '@homestand/domain/standings/divisionSeason';
 import { buildDivisionStandings } from '@homestand/domain/standings/divisionStandings';
-import { teamStandingSchema, type TeamStanding } from '@homestand/domain/standings/standings';
+import { buildTeamStanding, type TeamStanding } from '@homestand/domain/standings/standings';
 import type { LeagueScope } from '../access/queries.ts';
+import { getSeasonRecords } from '../competitors/records.ts';
 import type { Database } from '../database/database.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import { listDivisionSeasons, listTeamDivisionSeasons } from './queries.ts';
@@ -25,7 +27,17 @@ export async function getLeagueStandings(
   const divisions = divisionId
     ? [await getDivisionSeason(database, { leagueId, seasonId, divisionId })]
     : await listDivisionSeasons(database, leagueId, seasonId);
-  return { seasonId, divisions: divisions.map((division) => buildDivisionStandings(division, view, matchdayKey)) };
+  const teamTables = divisions.map((division) => buildDivisionStandings(division, view, matchdayKey));
+  if (!divisions.some(({ config }) => getSportRules(config.sport).hasCompetitors))
+    return { seasonId, divisions: teamTables };
+  const records = await getSeasonRecords(database, seasonId);
+  // The API also lets teams meet in these sports, so a division without competitors keeps its table of teams.
+  const tables = teamTables.map(
+    (table) =>
+      records.divisions.find((division) => division.divisionId === table.divisionId && division.rows.length > 0) ??
+      table,
+  );
+  return { seasonId, divisions: tables, medalTable: records.medalTable };
 }
 
 /**
@@ -39,11 +51,9 @@ export async function getTeamStandings(
 ): Promise<Map<string, TeamStanding>> {
   const standingsByTeamId = new Map<string, TeamStanding>();
   for (const division of await listTeamDivisionSeasons(database, teamIds, seasonId)) {
-    const { divisionId, name, rows } = buildDivisionStandings(division);
-    for (const row of rows.filter(({ teamId }) => teamIds.includes(teamId))) {
-      // Parsing drops the fields that only a table needs.
-      const standing = teamStandingSchema.parse({ ...row, divisionId, divisionName: name, teamCount: rows.length });
-      standingsByTeamId.set(row.teamId, standing);
+    const table = buildDivisionStandings(division);
+    for (const row of table.rows.filter(({ teamId }) => teamIds.includes(teamId))) {
+      standingsByTeamId.set(row.teamId, buildTeamStanding(table, row));
     }
   }
   return standingsByTeamId;

@@ -1,4 +1,4 @@
-import sql, { empty } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import type { StatGame } from '@homestand/domain/statistics/appearances';
 import type { Player } from '@homestand/domain/teams/team';
 import type { Database } from '../database/database.ts';
@@ -12,6 +12,12 @@ export interface StatFilter {
   playerId?: string;
 }
 
+function selectPlayerGameIds(playerId: string): Sql {
+  return sql`
+    SELECT game_id FROM stat_lines WHERE player_id = ${playerId}
+    UNION ALL SELECT id FROM games WHERE home_player_id = ${playerId} OR away_player_id = ${playerId}`;
+}
+
 /** Final games in schedule order. teamId and playerId also restrict each game's stat lines. */
 export function listStatGames(
   database: Database,
@@ -23,6 +29,7 @@ export function listStatGames(
       division_id AS "divisionId", away_division_id AS "awayDivisionId", home_score AS "homeScore",
       away_score AS "awayScore", period_scores AS "periodScores", shootout_score AS "shootoutScore",
       forfeited_by AS "forfeitedBy", result_details AS "resultDetails",
+      home_player_id AS "homePlayerId", away_player_id AS "awayPlayerId",
       (
         SELECT coalesce(json_agg(lines), '[]') FROM (
           SELECT player_id AS "playerId", team_id AS "teamId", stats FROM stat_lines
@@ -35,7 +42,7 @@ export function listStatGames(
     WHERE league_id = ${leagueId} AND season_id = ${seasonId} AND status = 'final'
       ${divisionId ? sql`AND ${divisionId} IN (division_id, away_division_id)` : empty}
       ${teamId ? sql`AND ${teamId} IN (home_team_id, away_team_id)` : empty}
-      ${playerId ? sql`AND id IN (SELECT game_id FROM stat_lines WHERE player_id = ${playerId})` : empty}
+      ${playerId ? sql`AND id IN (${selectPlayerGameIds(playerId)})` : empty}
     ORDER BY start_at, id`);
 }
 

@@ -1,6 +1,8 @@
 import type { EndpointBody, EndpointQuery, EndpointResponse } from '@homestand/domain/api/endpoint';
 import { LEADERS_PREVIEW_ROW_COUNT, type statisticsApi } from '@homestand/domain/api/statistics';
+import { SIDES } from '@homestand/domain/common/sides';
 import { leagueSummarySchema, type League } from '@homestand/domain/leagues/league';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import { listTeamGames, selectStage, type StatGame } from '@homestand/domain/statistics/appearances';
 import { computeLeaderTables } from '@homestand/domain/statistics/leaders';
 import type { ManualStatistic, ManualStatisticValues } from '@homestand/domain/statistics/manualStatistic';
@@ -9,6 +11,7 @@ import { buildGameLogs, computePlayerTotals } from '@homestand/domain/statistics
 import { computeSeasonTables, computeTeamFigures } from '@homestand/domain/statistics/teamStatistics';
 import { teamSummarySchema, type Player, type TeamSummary } from '@homestand/domain/teams/team';
 import type { LeagueScope } from '../access/queries.ts';
+import { getCompetitorProfile } from '../competitors/records.ts';
 import type { Database } from '../database/database.ts';
 import { findDivision } from '../divisions/queries.ts';
 import { createNotFoundError, createValidationError } from '../http/errors.ts';
@@ -26,7 +29,7 @@ interface SeasonData {
   games: StatGame[];
   manualStatistics: ManualStatisticValues[];
   teams: TeamSummary[];
-  /** Those in a stat line or a manual value, and the filter's player. */
+  /** Those in a stat line, a bout or a manual value, and the filter's player. */
   players: Player[];
 }
 
@@ -48,6 +51,7 @@ async function loadSeasonData(
   const references = [
     request,
     ...games.flatMap(({ statLines }) => statLines),
+    ...games.flatMap((game) => SIDES.map((side) => ({ playerId: game[`${side}PlayerId`] ?? undefined }))),
     ...manualStatistics.flatMap(({ values }) => values),
   ];
   const players = await listPlayersByIds(
@@ -111,7 +115,7 @@ export async function getTeamStatistics(
     forfeitCount: games.filter(({ forfeitedBy }) => forfeitedBy !== null).length,
     figures: computeTeamFigures(teamGames, league),
     tables: computeSeasonTables(teamGames, league, players, (player) =>
-      player.teamId === teamId ? null : 'Left the team',
+      player.teamId === teamId ? null : `Left the ${getSportRules(league.sport).terms.team}`,
     ),
   };
 }
@@ -130,6 +134,10 @@ export async function getPlayerStatistics(
   const player = data.players.find(({ id }) => id === playerId);
   if (!player) throw createNotFoundError('Player');
   const { games, ...stageSelection } = selectStage(data.games, query.stage);
+  const playerGames = listTeamGames(games, league).filter(({ statLines }) => statLines[0]?.playerId === playerId);
+  const history = getSportRules(league.sport).hasCompetitors
+    ? await getCompetitorProfile(database, playerId, seasonId)
+    : { records: [], games: [], gameLogs: buildGameLogs(listTeamGames(data.games, league), league, teams) };
   return {
     ...stageSelection,
     leagueId: league.id,
@@ -138,11 +146,11 @@ export async function getPlayerStatistics(
     seasons,
     player,
     team: teams.find(({ id }) => id === player.teamId) ?? null,
-    totals: computePlayerTotals(listTeamGames(games, league), league),
+    totals: computePlayerTotals(playerGames, league),
     manualFigures: data.manualStatistics.flatMap(({ id, name, values }) =>
       values.map(({ value }) => ({ key: id, label: name, text: String(value) })),
     ),
-    gameLogs: buildGameLogs(listTeamGames(data.games, league), league, teams),
+    ...history,
   };
 }
 

@@ -3,13 +3,15 @@ import type { EndpointBody } from '@homestand/domain/api/endpoint';
 import type { teamsApi } from '@homestand/domain/api/teams';
 import { groupBy } from '@homestand/domain/common/collections';
 import { normalizeSearchText } from '@homestand/domain/common/text';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import { selectLeastUsedColor } from '@homestand/domain/teams/identity';
 import type { Team, TeamSummary } from '@homestand/domain/teams/team';
 import { findTeamDetail, type TeamDetail } from '@homestand/domain/teams/teamDetail';
 import type { LeagueScope } from '../access/queries.ts';
+import { getAcademyStandings } from '../competitors/records.ts';
 import type { Database } from '../database/database.ts';
 import { listDivisions } from '../divisions/queries.ts';
-import { createDuplicateError, createNotFoundError } from '../http/errors.ts';
+import { createDuplicateError, createNotFoundError, createValidationError } from '../http/errors.ts';
 import { requireKnownIds } from '../http/requireKnownIds.ts';
 import { getLeagueDetail } from '../leagues/service.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
@@ -21,7 +23,8 @@ type NewTeam = EndpointBody<typeof teamsApi.createTeam>;
 export async function getTeamDetail(database: Database, scope: LeagueScope, teamId: string): Promise<TeamDetail> {
   const team = findTeamDetail(await getLeagueDetail(database, scope.leagueId, scope.currentSeasonId), teamId);
   if (!team) throw createNotFoundError('Team');
-  return { ...team, standing: (await getTeamStandings(database, [teamId])).get(teamId) ?? null };
+  const academyStanding = (await getAcademyStandings(database, [team])).get(teamId);
+  return { ...team, standing: academyStanding ?? (await getTeamStandings(database, [teamId])).get(teamId) ?? null };
 }
 
 /**
@@ -46,12 +49,17 @@ export async function requireValidEntries(
       throw createDuplicateError({
         [field ?? 'name']: `${duplicate.name}: that division already has a team with that name.`,
       });
+    if (duplicate && getSportRules(league.sport).hasCompetitors)
+      throw createDuplicateError({ [field ?? 'name']: `${duplicate.name}: this league already has that academy.` });
   }
 }
 
 /** A name that belongs to a team with no division brings that team back, with its roster and followers. */
 export async function createTeams(write: LeagueWrite, inputs: NewTeam[]): Promise<Team[]> {
   const { transaction, league } = write;
+  if (!getSportRules(league.sport).hasCompetitors && inputs.some(({ divisionId }) => divisionId === null)) {
+    throw createValidationError({ divisionId: "Choose one of this league's divisions." });
+  }
   const storedTeams = await listLeagueTeams(transaction, league.id, league.currentSeasonId);
   const inactiveTeamsByName = groupBy(
     storedTeams.filter(({ divisionId }) => divisionId === null),

@@ -15,6 +15,8 @@ export const basketballRules: SportRules = {
     period: 'quarter',
     periods: 'quarters',
     player: 'player',
+    team: 'team',
+    teams: 'teams',
     matchday: 'matchday',
     playingArea: 'court',
     playingAreas: 'courts',

@@ -15,6 +15,8 @@ export const bowlingRules: SportRules = {
     period: 'game',
     periods: 'games',
     player: 'bowler',
+    team: 'team',
+    teams: 'teams',
     matchday: 'night',
     playingArea: 'lane pair',
     playingAreas: 'lane pairs',

@@ -18,7 +18,7 @@ import {
 } from '../../events/timedPeriods.ts';
 import type { GameResult, ResultDetails, ScorePair } from '../../results/gameResult.ts';
 import { decideByJudgeCards, decideByScore, type Decision } from './decisions.ts';
-import { BOUT_METHOD_LABELS, MMA_METHODS, STOPPAGE_METHODS, type BoutMethod } from './methods.ts';
+import { BOUT_METHOD_LABELS, hasWinner, isStoppage, MMA_METHODS, type BoutMethod } from './methods.ts';
 
 type BoutEnding = Pick<ResultDetails, 'winner' | 'round' | 'elapsedSeconds' | 'judgeCards'> & { method: BoutMethod };
 
@@ -61,14 +61,14 @@ function getTechnique(event: GameEvent): Technique {
 /** The event's team or side is the winner's. */
 function readDecision(event: GameEvent, context: ScoringContext, methods: readonly BoutMethod[]): Decision {
   const method = methods.find((option) => option === event.variant) ?? rejectEvent('variant', 'Choose how it ended.');
-  return { method, winner: method === 'draw' || method === 'noContest' ? null : requireTeam(event, context).side };
+  return { method, winner: hasWinner(method) ? requireTeam(event, context).side : null };
 }
 
 function createEnding(state: CombatState, event: GameEvent, context: ScoringContext, decision: Decision): BoutEnding {
   const { method, winner } = decision;
   const { elapsedMs } = getEventTime(state, event);
   const ending: BoutEnding = winner ? { method, winner } : { method };
-  if (elapsedMs === null || !STOPPAGE_METHODS.includes(method)) return ending;
+  if (elapsedMs === null || !isStoppage(decision)) return ending;
   return {
     ...ending,
     elapsedSeconds: Math.floor(Math.min(elapsedMs, getPeriodDurationMs(1, context.settings)) / 1000),
@@ -78,12 +78,12 @@ function createEnding(state: CombatState, event: GameEvent, context: ScoringCont
 function applyMmaEvent(state: CombatState, event: GameEvent, context: ScoringContext): CombatState {
   if (event.type !== 'ending') return applyTimingEvent(state, event, context, combatPeriods);
   // Unless the bout was stopped, the cards decide both winner and method.
-  if (event.judgeCards?.length && !STOPPAGE_METHODS.some((method) => method === event.variant)) {
+  if (event.judgeCards?.length && !isStoppage({ method: event.variant })) {
     const { judgeCards } = event;
     return { ...state, ending: { ...createEnding(state, event, context, decideByJudgeCards(judgeCards)), judgeCards } };
   }
   const ending = createEnding(state, event, context, readDecision(event, context, MMA_METHODS));
-  const hasRound = state.period > 0 && STOPPAGE_METHODS.includes(ending.method);
+  const hasRound = state.period > 0 && isStoppage(ending);
   return { ...state, ending: hasRound ? { ...ending, round: state.period } : ending };
 }
 

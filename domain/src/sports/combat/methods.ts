@@ -41,6 +41,22 @@ export const BOUT_METHOD_LABELS: Record<BoutMethod, string> = {
   refereeDecision: "Referee's decision",
 };
 
+/** What stands for the score in a small space, after a W, L or D. A win on points shows its score. */
+export const BOUT_METHOD_ABBREVIATIONS: Record<Exclude<BoutMethod, 'points'>, string> = {
+  knockout: 'KO',
+  technicalKnockout: 'TKO',
+  submission: 'Sub',
+  unanimousDecision: 'Dec',
+  splitDecision: 'Dec',
+  majorityDecision: 'Dec',
+  disqualification: 'DQ',
+  draw: '',
+  noContest: 'NC',
+  advantages: 'Adv',
+  penalties: 'Pen',
+  refereeDecision: 'Ref',
+};
+
 /** These end a bout before its time, whatever the score or the judges' cards say. */
 export const STOPPAGE_METHODS: readonly BoutMethod[] = [
   'knockout',
@@ -49,3 +65,11 @@ export const STOPPAGE_METHODS: readonly BoutMethod[] = [
   'disqualification',
   'noContest',
 ];
+
+export function isStoppage({ method }: { method?: string | null }): boolean {
+  return STOPPAGE_METHODS.some((stoppageMethod) => stoppageMethod === method);
+}
+
+export function hasWinner(method: string | null | undefined): boolean {
+  return method !== 'draw' && method !== 'noContest';
+}

@@ -10,22 +10,26 @@ import {
   requireWholeScores,
   type ResultCheck,
 } from '../../results/resultChecks.ts';
+import { getScorePair } from '../../results/scores.ts';
 import { decideByJudgeCards, decideByScore } from './decisions.ts';
-import { BOUT_METHOD_LABELS, JIUJITSU_METHODS, MMA_METHODS, STOPPAGE_METHODS, type BoutMethod } from './methods.ts';
+import {
+  BOUT_METHOD_LABELS,
+  hasWinner,
+  isStoppage,
+  JIUJITSU_METHODS,
+  MMA_METHODS,
+  type BoutMethod,
+} from './methods.ts';
 
 function createDetailError(key: keyof ResultDetails, message: string): FieldErrors {
   return { [`resultDetails.${key}`]: message };
-}
-
-function isStoppage({ method }: ResultDetails): boolean {
-  return method !== undefined && STOPPAGE_METHODS.includes(method);
 }
 
 function allowMethods(methods: readonly BoutMethod[]): ResultCheck {
   return ({ resultDetails: { method, winner } }) => {
     if (method === undefined) return winner ? createDetailError('method', 'Choose how it was won.') : null;
     if (!methods.includes(method)) return createDetailError('method', 'Choose how it ended.');
-    if (method === 'draw' || method === 'noContest') {
+    if (!hasWinner(method)) {
       return winner ? createDetailError('winner', 'A draw or a no contest has no winner.') : null;
     }
     return winner ? null : createDetailError('winner', 'Choose the winner.');
@@ -103,6 +107,8 @@ export const mmaResultRules = defineResultRules({
     checkBracketWinner,
   ],
   getPlayedOutcome: getMmaOutcome,
+  getTotalColumns: ({ resultDetails: { judgeCards = [] } }) =>
+    judgeCards.map((values, index) => ({ label: `J${index + 1}`, name: `Judge ${index + 1}`, values })),
   getPeriodName: getRoundName,
 });
 
@@ -114,5 +120,13 @@ export const jiujitsuResultRules = defineResultRules({
     checkScoreDecision,
   ],
   getPlayedOutcome: (result) => result.resultDetails.winner ?? decideByScore(result).winner ?? 'draw',
+  getTotalColumns(result) {
+    const { advantages, penalties } = result.resultDetails;
+    return [
+      { label: 'Pts', name: 'Points', values: getScorePair(result) },
+      ...(advantages ? [{ label: 'Adv', name: 'Advantages', values: advantages }] : []),
+      ...(penalties ? [{ label: 'Pen', name: 'Penalties', values: penalties }] : []),
+    ];
+  },
   getPeriodName: getRoundName,
 });

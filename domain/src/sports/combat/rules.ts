@@ -2,7 +2,7 @@ import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
 import { jiujitsuEventRules, mmaEventRules } from './events.ts';
 import { jiujitsuResultRules, mmaResultRules } from './results.ts';
-import { combatStatistics } from './statistics.ts';
+import { jiujitsuStatistics, mmaStatistics } from './statistics.ts';
 import { combatStandings } from './standings.ts';
 
 export const mmaRules: SportRules = {
@@ -15,18 +15,21 @@ export const mmaRules: SportRules = {
     period: 'round',
     periods: 'rounds',
     player: 'fighter',
+    team: 'academy',
+    teams: 'academies',
     matchday: 'event',
     playingArea: 'cage',
     playingAreas: 'cages',
   },
   hasCompetitors: true,
+  isScoreless: true,
   sideOrder: ['home', 'away'],
   results: mmaResultRules,
-  statistics: combatStatistics,
+  statistics: mmaStatistics,
   events: mmaEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3, periodMinutes: 3 },
   editableSettings: ['periodCount', 'periodMinutes'],
-  standings: combatStandings,
+  standings: { ...combatStandings, hasRegularDraws: true },
   defaultStandingsRules: {
     pointsForWin: 3,
     pointsForDraw: 1,
@@ -45,6 +48,8 @@ export const jiujitsuRules: SportRules = {
     period: 'round',
     periods: 'rounds',
     player: 'competitor',
+    team: 'academy',
+    teams: 'academies',
     matchday: 'event',
     playingArea: 'mat',
     playingAreas: 'mats',
@@ -52,7 +57,7 @@ export const jiujitsuRules: SportRules = {
   hasCompetitors: true,
   sideOrder: ['home', 'away'],
   results: jiujitsuResultRules,
-  statistics: combatStatistics,
+  statistics: jiujitsuStatistics,
   events: jiujitsuEventRules,
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 1, periodMinutes: 5 },
   editableSettings: ['periodMinutes'],

@@ -15,6 +15,8 @@ export const footballRules: SportRules = {
     period: 'half',
     periods: 'halves',
     player: 'player',
+    team: 'team',
+    teams: 'teams',
     matchday: 'matchday',
     playingArea: 'pitch',
     playingAreas: 'pitches',

@@ -15,6 +15,8 @@ export const baseballRules: SportRules = {
     period: 'inning',
     periods: 'innings',
     player: 'player',
+    team: 'team',
+    teams: 'teams',
     matchday: 'matchday',
     playingArea: 'field',
     playingAreas: 'fields',

@@ -126,15 +126,21 @@ export function readGameRows(
   // Home teams come first, because a row's division is its home team's and an away team can be from another.
   const hostedGames = mapRows(games, rejectedRows, (game) => {
     const division = resolver.resolveDivision(game.names.division);
+    if (game.homePlayer) {
+      // A stored bout may have no division, in a bracket that spans them.
+      const boutDivision = division ?? (game.id ? undefined : resolver.inferDivision(game.homePlayer.name));
+      return { ...game, division: boutDivision, homeTeam: resolver.resolveAcademy(game.names.homeTeam) };
+    }
     return { ...game, division, homeTeam: resolver.resolveTeam(game.names.homeTeam, division, game.names.awayTeam) };
   });
   return mapRows(hostedGames, rejectedRows, (game) => {
     const { names, division, homeTeam, homePlayer, awayPlayer } = game;
     const awayDivision = parseOptional(names.awayDivision, (name) => resolver.resolveDivision(name));
-    const awayTeam =
+    const resolveAwayTeam = (): TeamEntity =>
       division && !awayDivision
         ? resolver.resolveOpponent(names.awayTeam, division)
         : resolver.resolveTeam(names.awayTeam, awayDivision, names.homeTeam);
+    const awayTeam = awayPlayer ? resolver.resolveAcademy(names.awayTeam) : resolveAwayTeam();
     if (awayTeam === homeTeam && getNameKey(homePlayer?.name ?? '') === getNameKey(awayPlayer?.name ?? '')) {
       throw new RowError('Both sides are the same.');
     }

@@ -1,17 +1,18 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
+import { getSideEntrant } from '@homestand/domain/brackets/bracket';
 import type { Side } from '@homestand/domain/common/sides';
 import { formatClockMinute } from '@homestand/domain/events/clockMinute';
 import { hasScore, type Game } from '@homestand/domain/games/game';
 import {
+  formatSideScore,
   getResultNote,
-  getSideName,
   getStartLabels,
   getStatusLabel,
   hasLost,
 } from '@homestand/domain/games/gameLabels';
 import { getGamePath } from '@homestand/domain/links/paths';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import { renderCrest } from './identity.ts';
+import { renderEntrantCrest, renderEntrantName } from './identity.ts';
 
 const LIVE_REFRESH_SECONDS = 5;
 const SCHEDULED_REFRESH_SECONDS = 30;
@@ -47,14 +48,14 @@ export function renderGameStatus(game: Game, nowMs: number): SafeHtml {
 }
 
 export function renderScore(game: Game, side: Side): SafeHtml {
-  return html`<b class="${hasLost(game, side) ? 'lost' : ''}">${game[`${side}Score`]}</b>`;
+  return html`<b class="${hasLost(game, side) ? 'lost' : ''}">${formatSideScore(game, side)}</b>`;
 }
 
 function renderGameCard(game: Game, nowMs: number): SafeHtml {
   const teamRows = getSportRules(game.sport).sideOrder.map(
     (side) =>
       html`<p class="row">
-        ${renderCrest(game[`${side}Team`], 28)}<span class="fill">${getSideName(game, side)}</span>
+        ${renderEntrantCrest(getSideEntrant(game, side), 28)}${renderEntrantName(getSideEntrant(game, side))}
         ${hasScore(game) ? html`<span class="value">${renderScore(game, side)}</span>` : null}
       </p>`,
   );

@@ -1,5 +1,7 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
+import { getEntrantCrest, type EntrantIdentity } from '@homestand/domain/brackets/bracket';
 import { selectIconSize } from '@homestand/domain/images/image';
+import { getPlayerPath, getTeamPath } from '@homestand/domain/links/paths';
 import { getCrestColor, getInitials, type CrestOwner } from '@homestand/domain/teams/identity';
 
 /** The logo on a white disc, or initials on the owner's colour. A player's photoUrl takes the place of both. */
@@ -16,6 +18,20 @@ export function renderCrest(owner: CrestOwner, size: number, photoUrl: string | 
     style="--size:${size}px"
     src="${imageUrl}?size=${selectIconSize(size)}"
   />`;
+}
+
+/** A team's crest, or a competitor's photo or initials. */
+export function renderEntrantCrest(entrant: EntrantIdentity, size: number): SafeHtml {
+  return renderCrest(getEntrantCrest(entrant), size, entrant.player?.photoUrl);
+}
+
+/** A competitor's name has the academy's under it. */
+export function renderEntrantName({ team, player }: EntrantIdentity): SafeHtml {
+  return html`<span class="fill">${player ? html`${player.name} <small>${team.name}</small>` : team.name}</span>`;
+}
+
+export function getEntrantPath({ team, player }: EntrantIdentity): string {
+  return player ? getPlayerPath(player.id) : getTeamPath(team.id);
 }
 
 export function renderHero(owner: CrestOwner, subtitle: SafeHtml | string, photoUrl: string | null = null): SafeHtml {

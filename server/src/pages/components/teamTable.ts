@@ -1,8 +1,7 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
-import { getTeamPath } from '@homestand/domain/links/paths';
-import type { TeamSummary } from '@homestand/domain/teams/team';
+import type { EntrantIdentity } from '@homestand/domain/brackets/bracket';
 import type { ColorRole } from '@homestand/domain/theme/colors';
-import { renderCrest } from './identity.ts';
+import { getEntrantPath, renderEntrantCrest, renderEntrantName } from './identity.ts';
 
 interface TeamColumn {
   heading: string;
@@ -10,19 +9,18 @@ interface TeamColumn {
   isEmphasized: boolean;
 }
 
-interface TeamRow {
-  team: TeamSummary;
+interface TeamRow extends EntrantIdentity {
   rank?: number;
   zoneColor?: ColorRole;
   /** One per column. */
   values: string[];
 }
 
-function renderRow({ team, rank, zoneColor, values }: TeamRow, columns: TeamColumn[]): SafeHtml {
+function renderRow({ rank, zoneColor, values, ...entrant }: TeamRow, columns: TeamColumn[]): SafeHtml {
   return html`<tr>
     <th scope="row" style="${zoneColor && `--zone:var(--${zoneColor})`}">
-      <a class="row" href="${getTeamPath(team.id)}"
-        >${rank && html`<b class="rank">${rank}</b>`}${renderCrest(team, 28)}<span class="fill">${team.name}</span></a
+      <a class="row" href="${getEntrantPath(entrant)}"
+        >${rank && html`<b class="rank">${rank}</b>`}${renderEntrantCrest(entrant, 28)}${renderEntrantName(entrant)}</a
       >
     </th>
     ${values.map((value, index) => (columns[index]?.isEmphasized ? html`<td class="strong">${value}</td>` : html`<td>${value}</td>`))}
