@@ -93,8 +93,8 @@ test('competitors enter with their academies, and teammates are kept apart', asy
   }
   const { recordScore, listMatchups } = await createTestBracket(testLeague, { entrantIds, separatesTeammates: true });
   await recordScore(2, 2, 0);
-  await recordScore(3, 2, 0);
-  expect(await listMatchups()).toEqual(['Semi-finals: Ada 2–0 Bia', 'Semi-finals: Ana 2–0 Bea', 'Final: Ana vs Ada']);
+  await recordScore(3, 0, 2);
+  expect(await listMatchups()).toEqual(['Semi-finals: Bea 0–2 Ada', 'Semi-finals: Ana 2–0 Bia', 'Final: Ana vs Ada']);
   expect(await recordScore(1, 0, 4)).toMatchObject({ outcome: 'away', awayTeamId: testLeague.teams.Alpha.id });
 });
 
