@@ -21,7 +21,7 @@ from torch import nn
 from torch.nn import functional
 
 SEED = 20270107
-EPOCH_COUNT = 7
+EPOCH_COUNT = 16
 BATCH_SIZE = 128
 CANVAS_SIZE = 40
 GLYPH_SIZE = 28
@@ -98,7 +98,7 @@ def distort_digits(pixels):
     """Varies rotation, slant, aspect ratio and stroke width, from ballpoint to marker."""
     count = len(pixels)
     angle, shear = sample_uniform(count, -0.2, 0.2), sample_uniform(count, -0.22, 0.22)
-    width_scale, zero = sample_uniform(count, 0.78, 1.4), torch.zeros(count)
+    width_scale, zero = sample_uniform(count, 0.72, 1.4), torch.zeros(count)
     entries = [angle.cos() * width_scale, shear - angle.sin(), zero, angle.sin(), angle.cos(), zero]
     images = resample_images(pixels.float() / 255, entries, CANVAS_SIZE)
     images = functional.avg_pool2d(images, 3, 1, 1)
@@ -110,7 +110,7 @@ def distort_digits(pixels):
 
 
 def normalize_glyphs(images):
-    """Crops each image to its ink, with the reader's error in the bounding box, blur and noise."""
+    """Crops each image to its ink, then adds bounding box error, blur, uneven ink and noise."""
     count = len(images)
     is_ink = images[:, 0] > 0.3
     centers, extents = [], []
@@ -124,6 +124,8 @@ def normalize_glyphs(images):
     zero = torch.zeros(count)
     glyphs = resample_images(images, [scale, zero, centers[0], zero, scale, centers[1]], GLYPH_SIZE)
     glyphs = glyphs.lerp(functional.avg_pool2d(glyphs, 3, 1, 1), sample_uniform(count, 0, 1))
+    pen_pressure = functional.interpolate(torch.rand(count, 1, 7, 7), GLYPH_SIZE, mode="bilinear")
+    glyphs = glyphs * (1 - pen_pressure * sample_uniform(count, 0, 1))
     glyphs = glyphs / glyphs.amax((2, 3), keepdim=True).clamp(min=0.01)
     return (glyphs + torch.randn_like(glyphs) * sample_uniform(count, 0, 0.05)).clamp(0, 1)
 

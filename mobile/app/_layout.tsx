@@ -16,6 +16,7 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { layout } from '@/constants/theme';
 import { useColors, useThemeName } from '@/contexts/theme';
 import { useDismissalSync } from '@/hooks/useDismissalSync';
+import { usePickRecovery } from '@/hooks/useImagePicker';
 import { useUserRefresh } from '@/hooks/useUserRefresh';
 import { clearCachedData } from '@/services/session';
 
@@ -43,6 +44,7 @@ export default function RootLayout(): ReactNode {
   const isDark = useThemeName() === 'dark';
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   useUserRefresh();
+  usePickRecovery();
   useDismissalSync();
   useEffect(() => SplashScreen.hide(), []);
   useEffect(() => void SystemUI.setBackgroundColorAsync(page), [page]);

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { eventsApi } from '@homestand/domain/api/events';
+import { sheetsApi } from '@homestand/domain/api/sheets';
 import type { Game } from '@homestand/domain/games/game';
 import { isResultOverdue } from '@homestand/domain/leagues/attention';
 import type { League } from '@homestand/domain/leagues/league';
@@ -23,6 +24,7 @@ export function useAttentionGames(league: League): [AttentionGames, ...Attention
   const nowMs = useNowMs();
   const gamesQuery = useLeagueGames(league.id);
   const heldEventsQuery = useApiQuery(eventsApi.listGamesWithHeldEvents, { params: { leagueId: league.id } });
+  const proposalsQuery = useApiQuery(sheetsApi.listProposals, { params: { leagueId: league.id } });
   const games = gamesQuery.data?.games ?? [];
   return [
     {
@@ -48,6 +50,14 @@ export function useAttentionGames(league: League): [AttentionGames, ...Attention
       gamePage: 'held-events',
       query: heldEventsQuery,
       games: heldEventsQuery.data?.games ?? [],
+    },
+    {
+      key: 'sheets',
+      icon: 'document-text-outline',
+      title: 'Score sheets to approve',
+      gamePage: 'sheet',
+      query: proposalsQuery,
+      games: proposalsQuery.data?.games ?? [],
     },
   ];
 }

@@ -13,6 +13,7 @@ import { showToast } from '@/services/toasts';
 import type { Confirmation } from '@/store/confirmation';
 import { useCurrentUser } from '@/store/session';
 import { useApiMutation } from './useApiMutation';
+import { usePrintSheet } from './usePrintSheet';
 
 export interface GameAction {
   label: string;
@@ -25,7 +26,9 @@ export interface GameAction {
 /** What the current user may do to the game, the main action first. */
 export function useGameActions(game: Game): GameAction[] {
   const user = useCurrentUser();
-  const term = getSportRules(game.sport).terms.game;
+  const { terms, sheet: sheetFormat } = getSportRules(game.sport);
+  const term = terms.game;
+  const printSheet = usePrintSheet(game);
   const announceChange = (change: string): void => showToast(`${capitalizeText(term)} ${change}`);
   const updateGame = useApiMutation(scheduleApi.updateGame, ({ status }) =>
     announceChange(status === 'cancelled' ? 'cancelled' : 'reinstated'),
@@ -53,6 +56,18 @@ export function useGameActions(game: Game): GameAction[] {
         label: `Reinstate ${term}`,
         icon: 'arrow-undo-outline',
         run: () => updateGame.mutate({ params, body: { status: game.startAt === null ? 'postponed' : 'scheduled' } }),
+      },
+    status !== 'cancelled' &&
+      game.sheetStatus === 'none' && {
+        label: 'Upload score sheet',
+        icon: 'camera-outline',
+        run: () => openTask('sheet'),
+      },
+    sheetFormat !== undefined &&
+      (status === 'scheduled' || status === 'live') && {
+        label: 'Print score sheet',
+        icon: 'print-outline',
+        run: printSheet,
       },
     isStaff &&
       status !== 'cancelled' && {

@@ -1,13 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
+import { router, useLocalSearchParams, usePathname } from 'expo-router';
+import { useEffect } from 'react';
 import type { ImageKind } from '@homestand/domain/images/image';
-import { pickImage, type ImageSource } from '@/services/imagePicker';
+import { pickImage, recoverPickedImage, type ImageSource } from '@/services/imagePicker';
+import { showErrorToast } from '@/services/toasts';
+import { usePendingPick, useRecoveredPick } from '@/store/pendingPick';
+
+export const CAMERA_DENIED_MESSAGE =
+  "Homestand isn't allowed to use the camera. Tap Library to choose a picture, or allow the camera in Settings.";
 
 const FAILURE_MESSAGES: Record<ImageSource, string> = {
   camera: "The camera didn't take a picture. Choose one from your library instead.",
   library: "That file can't be read as a picture. Choose another, such as a JPEG or PNG.",
 };
 
-interface ImagePicker {
+export interface ImagePicker {
   openPicker: (source: ImageSource) => void;
   /** True while the picker is open or its image is being resized. */
   isPending: boolean;
@@ -17,7 +24,18 @@ interface ImagePicker {
 
 /** onPick receives the local URI of the resized image. */
 export function useImagePicker(kind: ImageKind, onPick: (uri: string) => void): ImagePicker {
+  const pathname = usePathname();
+  const params = useLocalSearchParams();
+  const recoveredPick = useRecoveredPick((state) => state.pick);
+  useEffect(() => {
+    if (recoveredPick?.pathname !== pathname || recoveredPick.kind !== kind) return;
+    useRecoveredPick.setState({ pick: null });
+    onPick(recoveredPick.uri);
+  }, [recoveredPick, pathname, kind, onPick]);
+
   const picking = useMutation({
+    onMutate: () => usePendingPick.setState({ origin: { pathname, params, kind } }),
+    onSettled: () => usePendingPick.setState({ origin: null }),
     mutationFn: (source: ImageSource) => pickImage(source, kind),
     onSuccess: (result) => result.status === 'picked' && onPick(result.uri),
   });
@@ -27,4 +45,18 @@ export function useImagePicker(kind: ImageKind, onPick: (uri: string) => void): 
     isCameraDenied: picking.data?.status === 'cameraDenied',
     errorMessage: picking.isError ? FAILURE_MESSAGES[picking.variables] : undefined,
   };
+}
+
+/** At start, reopens the screen that was waiting for the picker when the app ended, and hands it the image. */
+export function usePickRecovery(): void {
+  useEffect(() => {
+    const { origin } = usePendingPick.getState();
+    if (!origin) return;
+    usePendingPick.setState({ origin: null });
+    recoverPickedImage(origin.kind).then((uri) => {
+      if (uri === null) return;
+      useRecoveredPick.setState({ pick: { ...origin, uri } });
+      router.navigate({ pathname: origin.pathname, params: origin.params });
+    }, showErrorToast);
+  }, []);
 }

@@ -4,10 +4,8 @@ import { z } from 'zod';
 import type { FieldErrors } from '@homestand/domain/api/errors';
 import { resultsApi, type StoredResult } from '@homestand/domain/api/results';
 import { createResultDraft, validateResultDraft, type ResultDraft } from '@homestand/domain/results/resultDraft';
+import type { ResultInput } from '@homestand/domain/results/resultInput';
 import type { Bowler } from '@homestand/domain/sports/bowling/bowler';
-import { sendMutation } from '@/services/mutations';
-import { navigateBack } from '@/services/navigation';
-import { showToast } from '@/services/toasts';
 import { useApiForm, type FormStatus } from './useApiForm';
 import { useApiQuery } from './useApiQuery';
 
@@ -35,11 +33,22 @@ export function useBowlers(gameId: string): UseQueryResult<{ bowlers: Bowler[] }
   return useApiQuery(resultsApi.listBowlers, { params: { gameId } }, UNCACHED_QUERY_OPTIONS);
 }
 
-export function useResultForm(storedResult: StoredResult): {
+export interface ResultFormState {
   form: FormStatus;
   fields: ResultFieldsProps;
   dropsPeriodScores: boolean;
-} {
+}
+
+interface ResultFormOptions {
+  /** Default: the stored result. */
+  initialDraft?: ResultDraft;
+  saveResult: (input: ResultInput) => Promise<void>;
+}
+
+export function useResultForm(
+  storedResult: StoredResult,
+  { initialDraft = createResultDraft(storedResult), saveResult }: ResultFormOptions,
+): ResultFormState {
   // The draft is one form value, because its parts are only valid or invalid together.
   const form = useApiForm({
     schema: z.object({ draft: z.custom<ResultDraft>() }).transform(({ draft }, context) => {
@@ -47,12 +56,8 @@ export function useResultForm(storedResult: StoredResult): {
       if (!input) context.addIssue({ code: 'custom', path: ['draft'] });
       return input ?? z.NEVER;
     }),
-    defaultValues: { draft: createResultDraft(storedResult) },
-    async onSubmit(body) {
-      await sendMutation(resultsApi.recordResult, { params: { gameId: storedResult.game.id }, body });
-      showToast('Result saved');
-      navigateBack();
-    },
+    defaultValues: { draft: initialDraft },
+    onSubmit: saveResult,
   });
   const {
     field: { value: draft, onChange },

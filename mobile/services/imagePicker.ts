@@ -19,7 +19,7 @@ export function getImageFile(uri: string, kind: ImageKind): LocalFile {
 }
 
 /** Every image is re-encoded, because iOS returns HEIC files unchanged, with their location data. */
-async function reencodeImage(uri: string, kind: ImageKind): Promise<string> {
+export async function reencodeImage(uri: string, kind: ImageKind, clockwiseDegrees = 0): Promise<string> {
   const maxEdge = getSourceEdge(kind);
   const context = ImageManipulator.manipulate(uri);
   const renderedImages: ImageRef[] = [];
@@ -33,6 +33,7 @@ async function reencodeImage(uri: string, kind: ImageKind): Promise<string> {
     // The picker's own width and height can be 0, or ignore the EXIF orientation.
     const { width, height } = await renderImage();
     if (Math.max(width, height) > maxEdge) context.resize(width > height ? { width: maxEdge } : { height: maxEdge });
+    if (clockwiseDegrees !== 0) context.rotate(clockwiseDegrees);
     const image = await renderImage();
     return (await image.saveAsync({ format: getSaveFormat(kind), compress: JPEG_QUALITY })).uri;
   } finally {
@@ -53,4 +54,11 @@ export async function pickImage(source: ImageSource, kind: ImageKind): Promise<P
   });
   const [asset] = assets ?? [];
   return asset ? { status: 'picked', uri: await reencodeImage(asset.uri, kind) } : { status: 'cancelled' };
+}
+
+/** The image that was picked while Android had destroyed the app's activity, if there is one. */
+export async function recoverPickedImage(kind: ImageKind): Promise<string | null> {
+  const result = await ImagePicker.getPendingResultAsync();
+  const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+  return asset ? reencodeImage(asset.uri, kind) : null;
 }

@@ -8,6 +8,7 @@ import { markServerReachable, selectIsOffline, useConnectivity } from '@/store/c
 import { useDismissals } from '@/store/dismissals';
 import { useFollows } from '@/store/follows';
 import { useNotificationPermission } from '@/store/notificationPermission';
+import { usePendingPick } from '@/store/pendingPick';
 import { usePendingSignIn } from '@/store/pendingSignIn';
 import { usePreferences } from '@/store/preferences';
 import { useServerTime } from '@/store/serverTime';
@@ -27,6 +28,7 @@ import { socketClient } from './SocketClient';
 const PERSISTED_STORES = [
   usePreferences,
   usePendingSignIn,
+  usePendingPick,
   useSession,
   useServerTime,
   useFollows,

@@ -36,6 +36,8 @@ const CONSISTENCY_COSTS: Record<AssembledResult['consistency'], number> = {
   invalid: 6,
   contradictory: 11,
 };
+/** Scorers rarely write one team's final without the other's. */
+const SINGLE_FINAL_COST = 5;
 /** A cell is doubtful when an assignment within this cost of the best one gives it another value. */
 const DOUBT_MARGIN = 4;
 const BEAM_WIDTH = 1500;
@@ -85,8 +87,10 @@ export function decodeColumns(columns: ObservedColumn[], context: SheetContext):
     SIDES.map((side) => ({ ...cellsBySide[side], kind, side, path: getCellPath(kind, columnIndex, context) })),
   );
   const readings = listAssignments(cells).map(({ values, cost }) => {
-    const assembled = assembleResult(groupValues(columns, values), context);
-    return assembled && { ...assembled, values, cost: cost + CONSISTENCY_COSTS[assembled.consistency] };
+    const sheetValues = groupValues(columns, values);
+    const assembled = assembleResult(sheetValues, context);
+    const finalCost = sheetValues.final.filter((value) => value === null).length === 1 ? SINGLE_FINAL_COST : 0;
+    return assembled && { ...assembled, values, cost: cost + finalCost + CONSISTENCY_COSTS[assembled.consistency] };
   });
   const rankedReadings = readings
     .filter((reading) => reading !== null)

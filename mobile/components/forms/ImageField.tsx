@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { layout, RADII, SPACING } from '@/constants/theme';
 import { createStyleHook, useColors } from '@/contexts/theme';
-import { useImagePicker } from '@/hooks/useImagePicker';
+import { CAMERA_DENIED_MESSAGE, useImagePicker } from '@/hooks/useImagePicker';
 import { Field, type FieldProps } from './Field';
 import type { ControlProps } from './TextField';
 
@@ -56,12 +56,7 @@ export function ImageField<Values extends FieldValues, Output>({
           />
         )}
       </View>
-      {isCameraDenied && (
-        <Notice
-          tone="warning"
-          message="Homestand isn't allowed to use the camera. Tap Library to choose a picture, or allow the camera in Settings."
-        />
-      )}
+      {isCameraDenied && <Notice tone="warning" message={CAMERA_DENIED_MESSAGE} />}
     </Field>
   );
 }

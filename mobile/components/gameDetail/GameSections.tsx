@@ -6,6 +6,7 @@ import { BoardButton } from '@/components/board/BoardButton';
 import { GameBracketLink } from '@/components/brackets/BracketLinks';
 import { LineScore } from '@/components/games/LineScore';
 import { GameStaffActions } from '@/components/results/GameStaffActions';
+import { SheetStatusRow } from '@/components/sheets/SheetStatusRow';
 import { SponsorBanner } from '@/components/sponsors/SponsorBanner';
 import { BoxScore } from '@/components/statistics/BoxScore';
 import { GameVideos } from '@/components/videos/GameVideos';
@@ -37,6 +38,7 @@ export function GameSections({ game, playback, isWide, fallback }: GameSectionsP
         canEdit={canEditVideos(user, game)}
       />
       <GameStaffActions game={game} />
+      <SheetStatusRow game={game} />
       <Countdown game={game} />
       {game.bracketId ? <GameBracketLink game={game} bracketId={game.bracketId} /> : null}
       {isPreview && <GameInformation game={game} />}

@@ -14,14 +14,21 @@ export interface ManageArea {
 
 /** The rows of the management home. Sections appear in the order of their first row. */
 export function listManageAreas(league: LeagueDetail): ManageArea[] {
-  const { terms } = getSportRules(league.sport);
-  return [
+  const { terms, sheet } = getSportRules(league.sport);
+  const areas: (ManageArea | undefined)[] = [
     {
       section: 'Competition',
       icon: 'calendar-outline',
       title: 'Schedule',
       subtitle: `Generate, add, move or postpone ${terms.games}`,
       path: 'manage/schedule',
+    },
+    sheet && {
+      section: 'Competition',
+      icon: 'print-outline',
+      title: 'Score sheets',
+      subtitle: `Print a whole ${terms.matchday}, with rosters`,
+      path: 'manage/print-sheets',
     },
     {
       section: 'Competition',
@@ -143,4 +150,5 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       path: 'manage/details',
     },
   ];
+  return areas.filter((area) => area !== undefined);
 }

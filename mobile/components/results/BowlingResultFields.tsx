@@ -54,10 +54,10 @@ function TeamBowlers({
 export function BowlingResultFields(props: ResultFieldsProps): ReactNode {
   const { game, settings } = props.storedResult;
   const { periodScores } = props.draft;
-  const totalsByLabel = {
-    'Total pins': sumPeriodScores(periodScores),
-    Points: computeNightPoints(periodScores, settings),
-  };
+  const totalRows = [
+    { label: 'Total pins', path: 'periodTotal', totals: sumPeriodScores(periodScores) },
+    { label: 'Points', totals: computeNightPoints(periodScores, settings) },
+  ];
   return (
     <>
       <QueryBoundary query={useBowlers(game.id)}>
@@ -65,11 +65,12 @@ export function BowlingResultFields(props: ResultFieldsProps): ReactNode {
       </QueryBoundary>
       <PeriodFields {...props} title={settings.handicapPercent > 0 ? 'Team pins with handicap' : 'Team pins'}>
         {periodScores.length > 0 &&
-          Object.entries(totalsByLabel).map(([label, totals]) => (
+          totalRows.map(({ label, path, totals }) => (
             <MirroredRow
               key={label}
               sport={game.sport}
               label={label}
+              path={path}
               renderSide={(side) => (
                 <Text variant="title" align="center">
                   {totals[getSideIndex(side)]}

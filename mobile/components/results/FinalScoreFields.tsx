@@ -29,6 +29,7 @@ export function FinalScoreFields({
       <MirroredRow
         sport={game.sport}
         label={terms.scores}
+        path="score"
         error={fieldErrors.homeScore ?? fieldErrors.awayScore}
         renderSide={(side) => (
           <Input

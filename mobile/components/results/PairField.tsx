@@ -33,6 +33,7 @@ export function PairField({
     <MirroredRow
       sport={game.sport}
       label={label}
+      path={path}
       error={error}
       renderSide={(side) => (
         <CountInput

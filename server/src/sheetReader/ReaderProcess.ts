@@ -11,6 +11,14 @@ import type {
 const DEFAULT_TIMEOUT_MS = 60_000;
 const IDLE_TIMEOUT_MS = 300_000;
 
+/** The reader handles users' files, so it inherits no secret. */
+const CHILD_ENVIRONMENT = {
+  NODE_ENV: 'production',
+  // Without these, glibc keeps about 200 MB that compiling the WebAssembly modules has freed.
+  MALLOC_ARENA_MAX: '1',
+  MALLOC_MMAP_THRESHOLD_: '65536',
+} as const;
+
 interface ReaderProcessOptions {
   /** sheetReaderMain, in the form that the entry point runs. */
   modulePath: string;
@@ -55,8 +63,7 @@ export class ReaderProcess implements SheetReader {
 
   private startProcess(): ChildProcess {
     const { modulePath, execArgv = [] } = this.options;
-    // The reader handles users' files and needs no setting, so it inherits no secret.
-    const child = fork(modulePath, { execArgv, env: { NODE_ENV: 'production' }, serialization: 'advanced' });
+    const child = fork(modulePath, { execArgv, env: CHILD_ENVIRONMENT, serialization: 'advanced' });
     const releaseChild = (): void => {
       if (this.child === child) this.killProcess();
     };

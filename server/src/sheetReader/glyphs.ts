@@ -12,8 +12,9 @@ import { createMask, cropMat, resizeMat } from './opencv.ts';
 const GLYPH_SIZE = 28;
 const INK_SIZE = 22;
 
-/** On the scale of computeInk. Fainter marks are noise. */
-const MIN_INK = 26;
+/** On the scale of computeInk. A box with nothing darker is empty. */
+const MIN_PEAK_INK = 36;
+const MIN_STROKE_INK = 18;
 /** In pixels. Smaller marks are specks. */
 const MIN_GLYPH_EXTENT = 15;
 /** Above 1 it flattens the probabilities: the classifier is overconfident on unfamiliar handwriting. */
@@ -30,11 +31,13 @@ function isBoxOutline({ x, y, width, height }: Component, { cols, rows }: Mat): 
 
 /** Returns the classifier's input, or null for an empty box. Erases specks from `box`. */
 function normalizeGlyph(box: Mat): Float32Array | null {
-  const threshold = Math.max(MIN_INK, getPeakValue(box) * 0.3);
+  const peakInk = getPeakValue(box);
+  if (peakInk < MIN_PEAK_INK) return null;
+  const threshold = Math.max(MIN_STROKE_INK, peakInk * 0.25);
   const { components, labels } = findComponents(createMask(box, threshold));
   const marks = components.filter((component) => !isBoxOutline(component, box));
   if (!marks.some(({ width, height }) => Math.max(width, height) >= MIN_GLYPH_EXTENT)) return null;
-  const minPixelCount = Math.max(...marks.map(({ pixelCount }) => pixelCount)) * 0.06;
+  const minPixelCount = Math.max(...marks.map(({ pixelCount }) => pixelCount)) * 0.05;
   const strokes = marks.filter(({ pixelCount }) => pixelCount >= minPixelCount);
 
   const keptLabels = new Set([0, ...strokes.map(({ label }) => label)]);

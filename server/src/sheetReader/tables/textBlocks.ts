@@ -9,6 +9,8 @@ import { applyMorphology, computeMat, createMask, trackAllocation } from '../ope
 const MIN_RULE_INK = 24;
 const MIN_TEXT_INK = 48;
 const MIN_RULE_LENGTH = 131;
+const MAX_RULE_THICKNESS = 13;
+const MIN_THIN_RUN_LENGTH = 25;
 const MIN_CELL_EDGE = 28;
 const MIN_CELL_AREA = 2_000;
 /** A cell fills its bounding rectangle; the hole of a handwritten 0 fills about 0.79 of it. */
@@ -55,14 +57,23 @@ function eraseCellBorders(mask: Mat, textInk: Mat): Rectangle[] {
   return cells.sort((first, second) => first.width * first.height - second.width * second.height);
 }
 
+/** Long lines, where they are thin. The letters of a blurred word form a long line too, but not a thin one. */
+function findRules(mask: Mat, direction: 'horizontal' | 'vertical'): Mat {
+  const keepRuns = (source: Mat, length: number, thickness: number): Mat =>
+    direction === 'horizontal'
+      ? applyMorphology(source, 'MORPH_OPEN', length, thickness)
+      : applyMorphology(source, 'MORPH_OPEN', thickness, length);
+  const thinMask = computeMat((output) => cv.subtract(mask, keepRuns(mask, 1, MAX_RULE_THICKNESS), output));
+  return computeMat((output) =>
+    cv.bitwise_and(keepRuns(mask, MIN_RULE_LENGTH, 1), keepRuns(thinMask, MIN_THIN_RUN_LENGTH, 1), output),
+  );
+}
+
 export function segmentPage(ink: Mat): SegmentedPage {
   const mask = createMask(ink, MIN_RULE_INK);
   const textInk = computeMat((output) => ink.copyTo(output));
   const cells = eraseCellBorders(mask, textInk);
-  for (const rules of [
-    applyMorphology(mask, 'MORPH_OPEN', MIN_RULE_LENGTH, 1),
-    applyMorphology(mask, 'MORPH_OPEN', 1, MIN_RULE_LENGTH),
-  ]) {
+  for (const rules of [findRules(mask, 'horizontal'), findRules(mask, 'vertical')]) {
     textInk.setTo(new cv.Scalar(0), applyMorphology(rules, 'MORPH_DILATE', 3));
   }
   const marks = findComponents(createMask(textInk, MIN_TEXT_INK))
@@ -76,7 +87,7 @@ export function segmentPage(ink: Mat): SegmentedPage {
 
 function areAdjacent(first: Rectangle, second: Rectangle): boolean {
   const [minHeight, maxHeight] = [Math.min(first.height, second.height), Math.max(first.height, second.height)];
-  return getVerticalOverlap(first, second) > minHeight * 0.3 && -getHorizontalOverlap(first, second) < maxHeight * 0.85;
+  return getVerticalOverlap(first, second) > minHeight * 0.3 && -getHorizontalOverlap(first, second) < maxHeight;
 }
 
 function mergeAdjacentMarks(marks: Rectangle[]): TextBlock[] {

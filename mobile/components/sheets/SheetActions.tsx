@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { sheetsApi } from '@homestand/domain/api/sheets';
+import type { Game } from '@homestand/domain/games/game';
+import type { ScoreSheet } from '@homestand/domain/sheets/sheet';
+import { ListRow } from '@/components/ui/ListRow';
+import { SeparatedRows } from '@/components/ui/SeparatedRows';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { showToast } from '@/services/toasts';
+import { requestConfirmation } from '@/store/confirmation';
+
+export interface SheetStepProps {
+  game: Game;
+  sheet: ScoreSheet;
+  onReplace: () => void;
+}
+
+export function SheetActions({ game, onReplace }: SheetStepProps): ReactNode {
+  const deleteSheet = useApiMutation(sheetsApi.deleteSheet, () => showToast('Sheet removed'));
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Remove this sheet?',
+      message: "Its photo and anything not yet confirmed are deleted. The saved result doesn't change.",
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteSheet.mutate({ params: { gameId: game.id } });
+  }
+
+  return (
+    <SeparatedRows>
+      <ListRow
+        icon="camera-outline"
+        title="Upload again"
+        subtitle="A new photo replaces this one"
+        onPress={onReplace}
+      />
+      <ListRow
+        icon="trash-outline"
+        title="Remove sheet"
+        color="red"
+        trailing={null}
+        onPress={() => void confirmDeletion()}
+      />
+    </SeparatedRows>
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+import type { Game } from '@homestand/domain/games/game';
+import { formatMatchup } from '@homestand/domain/games/gameLabels';
+import type { ScoreSheet } from '@homestand/domain/sheets/sheet';
+import { StepProgress } from '@/components/forms/StepProgress';
+import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { layout, RADII, SPACING } from '@/constants/theme';
+import { createStyleHook, useColors } from '@/contexts/theme';
+import { navigateBack } from '@/services/navigation';
+
+export const SHEET_STEPS = [
+  { status: 'uploading', label: 'Uploading', icon: 'cloud-upload-outline' },
+  { status: 'reading', label: 'Reading sheet', icon: 'scan-outline' },
+  { status: 'scoring', label: 'Reading score', icon: 'calculator-outline' },
+  { status: 'applying', label: 'Applying', icon: 'podium-outline' },
+] as const;
+
+interface SheetProgressProps {
+  game: Game;
+  status: ScoreSheet['status'];
+  /** From 0 to 1, while the phone is sending the photo. */
+  uploadProgress?: number;
+  isUnreachable?: boolean;
+}
+
+export function SheetProgress({ game, status, uploadProgress, isUnreachable }: SheetProgressProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const activeIndex = SHEET_STEPS.findIndex((step) => step.status === status);
+  return (
+    <Screen>
+      <ScrollView contentContainerStyle={[layout.sections, styles.content]}>
+        <View>
+          <Text role="heading" variant="largeTitle" align="center">
+            {"Don't close the app"}
+          </Text>
+          <Text color="secondary" align="center">
+            {formatMatchup(game)}
+          </Text>
+        </View>
+        <StepProgress stepIndex={activeIndex} stepCount={SHEET_STEPS.length} />
+        <View role="list" aria-live="polite" style={[layout.stack, layout.gutter]}>
+          {SHEET_STEPS.map(({ label, icon }, index) => {
+            const [isDone, isActive] = [index < activeIndex, index === activeIndex];
+            const stateLabel = (isDone && 'done') || (isActive ? 'in progress' : 'waiting');
+            return (
+              <View
+                key={label}
+                accessible
+                role="listitem"
+                aria-label={`${label}, ${stateLabel}`}
+                style={[layout.row, styles.step]}
+              >
+                <View style={[layout.center, styles.disc, isActive && styles.activeDisc, isDone && styles.doneDisc]}>
+                  {isActive ? (
+                    <ActivityIndicator color={colors.primary} />
+                  ) : (
+                    <Icon name={isDone ? 'checkmark' : icon} color={isDone ? 'page' : 'tertiary'} />
+                  )}
+                </View>
+                <Text
+                  variant={isActive ? 'title' : 'heading'}
+                  color={isDone || isActive ? 'primary' : 'tertiary'}
+                  style={layout.fill}
+                >
+                  {label}
+                </Text>
+                {isActive && uploadProgress !== undefined && (
+                  <Text color="secondary">{Math.round(Math.min(1, uploadProgress) * 100)}%</Text>
+                )}
+              </View>
+            );
+          })}
+        </View>
+        {isUnreachable && (
+          <View style={layout.stack}>
+            <Notice tone="warning" message="Can't reach Homestand. It has your sheet and carries on without you." />
+            <Button variant="outlined" label="Check later" onPress={navigateBack} />
+          </View>
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 360,
+    padding: SPACING.section,
+  },
+  step: { gap: 16 },
+  disc: { width: 48, height: 48, borderRadius: RADII.full, borderWidth: 2, borderColor: colors.separator },
+  activeDisc: { borderColor: colors.primary },
+  doneDisc: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { ScoreBlock } from '@/components/games/ScoreBlock';
+import { Text } from '@/components/ui/Text';
+import type { SheetStepProps } from './SheetActions';
+
+/** The score that the sheet gives, which is not yet the game's. */
+export function SheetScore({
+  game,
+  sheet: { parsedResult, proposal, reading },
+}: Pick<SheetStepProps, 'game' | 'sheet'>): ReactNode {
+  if (!parsedResult) return null;
+  const readingLabel = reading?.source === 'otherTable' ? 'Suggested' : 'As read';
+  return (
+    <ScoreBlock
+      game={{ ...game, ...parsedResult, status: 'final', outcome: null }}
+      status={<Text color="secondary">{proposal ? 'Proposed' : readingLabel}</Text>}
+    />
+  );
+}

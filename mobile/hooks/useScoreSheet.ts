@@ -1,0 +1,42 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { sheetsApi } from '@homestand/domain/api/sheets';
+import { isSheetProcessing, type ScoreSheet } from '@homestand/domain/sheets/sheet';
+import { usePlatform } from '@/contexts/platform';
+import { callApi } from '@/services/apiClient';
+import { getQueryKey, queryClient } from '@/services/queryClient';
+import { useApiQuery } from './useApiQuery';
+
+const POLL_INTERVAL_MS = 600;
+const UNSTORED_META = { selectStoredData: (): undefined => undefined };
+
+/** Polls while the server works on the sheet. */
+export function useScoreSheet(gameId: string): UseQueryResult<ScoreSheet> {
+  return useApiQuery(
+    sheetsApi.getSheet,
+    { params: { gameId } },
+    {
+      staleTime: 0,
+      refetchInterval: ({ state }) => (state.data && isSheetProcessing(state.data) ? POLL_INTERVAL_MS : false),
+      meta: { ...UNSTORED_META, isAffectedByGame: (game) => game.id === gameId },
+    },
+  );
+}
+
+export function setCachedSheet(gameId: string, sheet: ScoreSheet): void {
+  queryClient.setQueryData(getQueryKey(sheetsApi.getSheet, { params: { gameId } }), sheet);
+}
+
+/** The local URI of the sheet's photo. It is downloaded, because its URL needs the user's token. */
+export function useSheetPhoto(gameId: string, { photoKey }: ScoreSheet): UseQueryResult<string> {
+  const { createTemporaryFile } = usePlatform();
+  const endpoint = sheetsApi.getSheetPhoto;
+  const input = { params: { gameId } };
+  return useQuery({
+    queryKey: [...getQueryKey(endpoint, input), photoKey],
+    queryFn: async () =>
+      createTemporaryFile(await callApi(endpoint, input), { name: `sheet-${photoKey}.webp`, ...endpoint.download }).uri,
+    staleTime: 'static',
+    gcTime: 60_000,
+    meta: UNSTORED_META,
+  });
+}

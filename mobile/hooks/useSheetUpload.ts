@@ -1,0 +1,84 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { sheetsApi } from '@homestand/domain/api/sheets';
+import { usePlatform } from '@/contexts/platform';
+import { callApi } from '@/services/apiClient';
+import { getErrorMessage } from '@/services/errorMessages';
+import { getImageFile, reencodeImage } from '@/services/imagePicker';
+import { sendMutation } from '@/services/mutations';
+import { setCachedSheet } from './useScoreSheet';
+
+interface PickedPhoto {
+  originalUri: string;
+  quarterTurnCount: number;
+  usesOriginal: boolean;
+}
+
+export interface SheetUpload {
+  /** Null until a photo is picked. `uri` is what is shown, and uploaded. */
+  photo: (PickedPhoto & { uri: string }) | null;
+  straighteningStatus: 'idle' | 'pending' | 'success' | 'error';
+  isUploading: boolean;
+  /** From 0 to 1. */
+  uploadProgress: number;
+  errorMessage: string | null;
+  pickPhoto: (uri: string) => void;
+  changePhoto: (changes: Partial<PickedPhoto>) => void;
+  discardPhoto: () => void;
+  submitPhoto: () => void;
+}
+
+/** A score sheet's photo, from the picker until the server has it. */
+export function useSheetUpload(gameId: string, onUploaded: () => void): SheetUpload {
+  const { createUploadPart, createTemporaryFile } = usePlatform();
+  const [pickedPhoto, setPickedPhoto] = useState<PickedPhoto | null>(null);
+  const [uploadProgress, setUploadProgress] = useState(0);
+  const createInput = async (uri: string): Promise<{ params: { gameId: string }; file: Blob }> => ({
+    params: { gameId },
+    file: await createUploadPart(getImageFile(uri, 'photo')),
+  });
+
+  const straightening = useMutation({
+    async mutationFn(uri: string) {
+      const image = await callApi(sheetsApi.previewSheet, await createInput(uri));
+      return createTemporaryFile(image, {
+        name: `sheet-preview-${Date.now()}.jpeg`,
+        ...sheetsApi.previewSheet.download,
+      }).uri;
+    },
+  });
+  const upload = useMutation({
+    async mutationFn({ uri, quarterTurnCount }: NonNullable<SheetUpload['photo']>) {
+      setUploadProgress(0);
+      const rotatedUri = quarterTurnCount === 0 ? uri : await reencodeImage(uri, 'photo', quarterTurnCount * 90);
+      return sendMutation(sheetsApi.uploadSheet, await createInput(rotatedUri), {
+        onUploadProgress: ({ progress = 0 }) => setUploadProgress(progress),
+      });
+    },
+    onSuccess(sheet) {
+      setCachedSheet(gameId, sheet);
+      setPickedPhoto(null);
+      onUploaded();
+    },
+  });
+
+  const photo = pickedPhoto && {
+    ...pickedPhoto,
+    uri: (!pickedPhoto.usesOriginal && straightening.data) || pickedPhoto.originalUri,
+  };
+  return {
+    photo,
+    straighteningStatus: straightening.status,
+    isUploading: upload.isPending,
+    uploadProgress,
+    errorMessage: upload.error && getErrorMessage(upload.error),
+    pickPhoto(originalUri) {
+      setPickedPhoto({ originalUri, quarterTurnCount: 0, usesOriginal: false });
+      upload.reset();
+      straightening.mutate(originalUri);
+    },
+    changePhoto: (changes) => setPickedPhoto((current) => current && { ...current, ...changes }),
+    discardPhoto: () => setPickedPhoto(null),
+    submitPhoto: () => photo && upload.mutate(photo),
+  };
+}
