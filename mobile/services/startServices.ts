@@ -11,6 +11,7 @@ import { useNotificationPermission } from '@/store/notificationPermission';
 import { usePendingPick } from '@/store/pendingPick';
 import { usePendingSignIn } from '@/store/pendingSignIn';
 import { usePreferences } from '@/store/preferences';
+import { useSeenStories } from '@/store/seenStories';
 import { useServerTime } from '@/store/serverTime';
 import { expireSession, useSession, useToken } from '@/store/session';
 import { watchAlerts } from './alerts';
@@ -24,6 +25,7 @@ import { queryStorage } from './queryStorage';
 import { startEventQueue } from './scoring/appQueue';
 import { restoreSession } from './session';
 import { socketClient } from './SocketClient';
+import { watchStories } from './stories';
 
 const PERSISTED_STORES = [
   usePreferences,
@@ -34,6 +36,7 @@ const PERSISTED_STORES = [
   useFollows,
   useDismissals,
   useChatOutbox,
+  useSeenStories,
   useNotificationPermission,
 ];
 
@@ -78,6 +81,7 @@ export async function startServices(apiUrl: string, adapters: PlatformAdapters):
     watchDismissals(),
     ...watchChatHistories(),
     ...watchChatOutbox(),
+    ...watchStories(),
     ...watchAlerts(adapters.notifier),
     socketClient.addListener(handleLeagueMessage),
     socketClient.start({

@@ -45,6 +45,8 @@ import { sheetRoutes } from './sheets/routes.ts';
 import { sponsorRoutes } from './sponsors/routes.ts';
 import { statisticsRoutes } from './statistics/routes.ts';
 import { standingsRoutes } from './standings/routes.ts';
+import { deleteExpiredStoriesJob } from './stories/jobs.ts';
+import { storyRoutes } from './stories/routes.ts';
 import { teamRoutes } from './teams/routes.ts';
 import { userRoutes } from './users/routes.ts';
 import { userTopic } from './users/topic.ts';
@@ -84,6 +86,7 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   'Platform-wide posts': platformPostRoutes,
   Sponsors: sponsorRoutes,
   'Payment due': paymentDueRoutes,
+  Stories: storyRoutes,
   Chat: chatRoutes,
   Reports: reportRoutes,
   'Other users': safetyRoutes,
@@ -98,6 +101,7 @@ export const TOPICS: Topic[] = [leagueTopic, userTopic, channelTopic];
 export const JOBS: Job[] = [
   deleteExpiredCredentialsJob,
   deleteExpiredImagesJob,
+  deleteExpiredStoriesJob,
   announceGameChangesJob,
   announcePaymentsJob,
   announceMessageJob,

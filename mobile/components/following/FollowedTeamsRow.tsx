@@ -5,8 +5,7 @@ import { findKeyGames } from '@homestand/domain/following/agenda';
 import { splitNameSuffix } from '@homestand/domain/teams/identity';
 import { Crest } from '@/components/teams/Crest';
 import { Badge } from '@/components/ui/Badge';
-import { DISC_SIZE, DiscCell, IconDisc } from '@/components/ui/DiscCell';
-import { HorizontalRow } from '@/components/ui/HorizontalRow';
+import { DISC_SIZE, DiscCell, DiscGroup, DiscRow, IconDisc } from '@/components/ui/DiscCell';
 import { RADII, SPACING } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
 import { useFollowingFeed } from '@/hooks/useFollowingFeed';
@@ -47,8 +46,8 @@ function TeamCell({
   );
 }
 
-/** The followed teams' crests, each with its last result. A tap previews the team's games. */
-export function FollowedTeamsRow(): ReactNode {
+/** The followed teams' crests, each with its last result. A tap previews the team's games. `leading` shares the row. */
+export function FollowedTeamsRow({ leading }: { leading?: ReactNode }): ReactNode {
   const follows = useFollows((state) => state.follows);
   const { teams, games } = useFollowingFeed();
   const nowMs = useNowMs();
@@ -69,20 +68,23 @@ export function FollowedTeamsRow(): ReactNode {
 
   return (
     <>
-      <HorizontalRow role="group" aria-label="Followed teams" contentContainerStyle={styles.row}>
-        {previews.map((preview) => (
-          <TeamCell key={preview.team.id} {...preview} onPress={() => openPreview(preview)} />
-        ))}
-        {follows.length > 0 ? (
-          <DiscCell caption="Edit" aria-label="Edit followed teams" onPress={openFollowedTeams}>
-            <IconDisc icon="pencil" />
-          </DiscCell>
-        ) : (
-          <DiscCell caption="Follow a team" onPress={() => router.push('/find-teams')}>
-            <IconDisc icon="star-outline" />
-          </DiscCell>
-        )}
-      </HorizontalRow>
+      <DiscRow>
+        {leading}
+        <DiscGroup label="Followed teams">
+          {previews.map((preview) => (
+            <TeamCell key={preview.team.id} {...preview} onPress={() => openPreview(preview)} />
+          ))}
+          {follows.length > 0 ? (
+            <DiscCell caption="Edit" aria-label="Edit followed teams" onPress={openFollowedTeams}>
+              <IconDisc icon="pencil" />
+            </DiscCell>
+          ) : (
+            <DiscCell caption="Follow a team" onPress={() => router.push('/find-teams')}>
+              <IconDisc icon="star-outline" />
+            </DiscCell>
+          )}
+        </DiscGroup>
+      </DiscRow>
       {selectedPreview && (
         <TeamPreviewSheet
           {...(previews.find(({ team }) => team.id === selectedPreview.team.id) ?? selectedPreview)}
@@ -95,6 +97,5 @@ export function FollowedTeamsRow(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.tight, paddingHorizontal: SPACING.inner },
   badge: { position: 'absolute', bottom: -SPACING.inner, borderWidth: 2, borderRadius: RADII.badge + 2 },
 });

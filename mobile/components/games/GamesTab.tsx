@@ -4,7 +4,6 @@ import { involvesAnyTeam } from '@homestand/domain/following/agenda';
 import { isGameInDivision } from '@homestand/domain/games/gameLists';
 import { listDivisionOptions, type LeagueDetail } from '@homestand/domain/leagues/league';
 import { ChatsButton } from '@/components/chat/ChatButtons';
-import { FollowedTeamsRow } from '@/components/following/FollowedTeamsRow';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
 import { PaymentBanner } from '@/components/paymentDue/PaymentBanner';
 import { SponsorBanner } from '@/components/sponsors/SponsorBanner';
@@ -19,6 +18,7 @@ import { useMatchdayList, type MatchdayListItem } from '@/hooks/useMatchdayList'
 import { useRefresh } from '@/hooks/useRefresh';
 import { useMyTeamIds } from '@/store/follows';
 import { GameCard, GameCardSkeletons } from './GameCard';
+import { GamesDiscRows } from './GamesDiscRows';
 import { GamesShortcuts } from './GamesShortcuts';
 import { MatchdayNavigator } from './MatchdayNavigator';
 import { NoGames } from './NoGames';
@@ -109,7 +109,7 @@ export function GamesTab({ league }: { league: LeagueDetail }): ReactNode {
       <LeagueTitle league={league} actions={<ChatsButton />} />
       {league.isArchived && <Notice message="This league is archived. Its results stay here to read." />}
       <PaymentBanner leagueId={league.id} />
-      <FollowedTeamsRow />
+      <GamesDiscRows leagueId={league.id} />
       <GamesShortcuts league={league} />
     </SeasonGames>
   );

@@ -1,18 +1,33 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { groupBy } from '@homestand/domain/common/collections';
 import { formatDeviceDateTime } from '@homestand/domain/common/deviceTime';
 import { formatCount, joinDetails } from '@homestand/domain/common/text';
 import type { ReportedItem } from '@homestand/domain/safety/report';
 import { ProfileAvatar } from '@/components/account/ProfileAvatar';
+import { StoryPhoto } from '@/components/stories/StoryPhoto';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { FittedImage } from '@/components/ui/FittedImage';
 import { Card, Panel } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useReportResolution } from '@/hooks/useReports';
+
+function ReportedPhoto({ imageUrl }: { imageUrl: string }): ReactNode {
+  const [hasFailed, setHasFailed] = useState(false);
+  if (hasFailed) return <Text color="secondary">The picture is no longer available.</Text>;
+  return (
+    <StoryPhoto
+      story={{ imageUrl, leagueId: null }}
+      size="large"
+      accessibilityLabel="Reported picture"
+      contentFit="contain"
+      onError={() => setHasFailed(true)}
+      style={styles.photo}
+    />
+  );
+}
 
 /** A null leagueId is the operators' queue, which can also suspend. */
 export function ReportedItemCard({ item, leagueId }: { item: ReportedItem; leagueId: string | null }): ReactNode {
@@ -31,14 +46,7 @@ export function ReportedItemCard({ item, leagueId }: { item: ReportedItem; leagu
         </View>
         <Badge label={kind} />
       </View>
-      {imageUrl !== null && (
-        <FittedImage
-          url={imageUrl}
-          expectedAspectRatio={9 / 16}
-          maxHeight={320}
-          fallback={<Text color="secondary">The picture is no longer available.</Text>}
-        />
-      )}
+      {imageUrl !== null && <ReportedPhoto imageUrl={imageUrl} />}
       {text !== '' && (
         <Card>
           <Text variant="row">{text}</Text>
@@ -79,6 +87,7 @@ export function ReportedItemCard({ item, leagueId }: { item: ReportedItem; leagu
 
 const styles = StyleSheet.create({
   panel: { padding: SPACING.gutter },
+  photo: { height: 320 },
   actions: { flexWrap: 'wrap' },
   action: { flexGrow: 1 },
 });

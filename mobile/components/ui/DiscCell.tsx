@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout, RADII } from '@/constants/theme';
+import { layout, RADII, SPACING } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
+import { HorizontalRow } from './HorizontalRow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -44,7 +45,21 @@ export function IconDisc({ icon }: { icon: IconName }): ReactNode {
   );
 }
 
+export function DiscGroup({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  return (
+    <View role="group" aria-label={label} style={layout.tightRow}>
+      {children}
+    </View>
+  );
+}
+
+/** Scrolls one or more DiscGroups sideways. */
+export function DiscRow({ children }: { children: ReactNode }): ReactNode {
+  return <HorizontalRow contentContainerStyle={styles.row}>{children}</HorizontalRow>;
+}
+
 const styles = StyleSheet.create({
+  row: { gap: SPACING.tight, paddingHorizontal: SPACING.inner },
   cell: { width: 72, gap: 6 },
   caption: { flexDirection: 'row', justifyContent: 'center', gap: 3 },
   suffix: { flexShrink: 0 },

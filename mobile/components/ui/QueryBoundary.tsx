@@ -56,10 +56,13 @@ interface QueryBoundaryProps<Data> extends QueryErrorProps {
   children: (data: Data) => ReactNode;
 }
 
+export function isRefused({ error }: Pick<UseQueryResult<unknown>, 'error'>): boolean {
+  return ['not_found', 'forbidden', 'unauthenticated'].some((code) => hasErrorCode(error, code));
+}
+
 /** Shows data whenever there is some, unless the server says that it is gone or off limits. */
 export function QueryBoundary<Data>({ query, skeleton, notFound, children }: QueryBoundaryProps<Data>): ReactNode {
-  const isRefused = ['not_found', 'forbidden', 'unauthenticated'].some((code) => hasErrorCode(query.error, code));
-  if (query.data !== undefined && !isRefused) return children(query.data);
+  if (query.data !== undefined && !isRefused(query)) return children(query.data);
   if (query.error) return <QueryError query={query} notFound={notFound} />;
   return (
     skeleton ?? (
