@@ -1,6 +1,8 @@
+import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
+import { readSheets } from '../src/imports/spreadsheet/readSheets.ts';
 import { startTestBackend } from './support/backend.ts';
 import { createEmptyLeague, createWorkbook } from './support/imports.ts';
 
@@ -27,6 +29,7 @@ const WORKBOOK_ROWS = [
 test.each([
   ['the clean file', CLEAN_FILE],
   ['semicolons and CRLF', CLEAN_FILE.replaceAll(',', ';').replaceAll('\n', '\r\n')],
+  ['Windows-1252', iconv.encode(CLEAN_FILE, 'windows-1252')],
   ['tabs in UTF-16', iconv.encode(CLEAN_FILE.replaceAll(',', '\t'), 'utf16')],
   ['a byte order mark and upper-case headers', `\ufeff${CLEAN_FILE.replace(/.*/, (header) => header.toUpperCase())}`],
   [
@@ -76,6 +79,13 @@ test.each([
   ['a repeated header', 'Date,Home,Score,Away,Score\n2027-03-06,A,2,B,1', 400, 'Several columns are called “Score”'],
   ['two sheets of games', await createWorkbook({ North: WORKBOOK_ROWS, South: WORKBOOK_ROWS }), 400, 'several sheets'],
   ['garbled accents', CLEAN_FILE.replace('Unión', 'UniÃ³n'), 400, 'unreadable characters'],
+  ['Polish in Windows-1250', iconv.encode('Date,Home,Away\n2027-03-06,Wisła,Łódź', 'windows-1250'), 400, 'unreadable'],
+  [
+    'Cyrillic in Windows-1251',
+    iconv.encode('Date,Home,Away\n2027-03-06,Динамо,Зенит', 'windows-1251'),
+    400,
+    'unreadable',
+  ],
   ['an empty file', '\n', 400, 'empty'],
   ['a header alone', 'Date,Home,Away', 400, 'no rows'],
   ['an archive that is no workbook', zipSync({ 'notes.txt': Buffer.from('notes') }), 400, 'CSV or .xlsx'],
@@ -102,12 +112,22 @@ test.each([
   expect(await league.getLeague()).toMatchObject({ divisions: [], teams: [] });
 });
 
-test('Windows-1252 text that could be Central European asks for its encoding', async () => {
-  const league = await createEmptyLeague(backend, { timeZone: 'Europe/Madrid' });
-  const content = iconv.encode(CLEAN_FILE, 'windows-1252');
-  await expect(league.importGames(content)).rejects.toThrow('“Atlético Peńón” may be misread');
-  await league.importGames(content, { encoding: 'windows-1252' });
-  expect(await league.describeGames()).toEqual(EXPECTED_GAMES);
+test('short Western European text decodes exactly from UTF-8 and Windows-1252', async () => {
+  const name = fc.constantFrom('Atlético Peñón', 'José', 'Müller', 'São João', 'O’Brien', 'Ñandú', 'and the team');
+  const rowsArbitrary = fc.array(fc.tuple(name, name), { minLength: 1, maxLength: 4 });
+  await fc.assert(
+    fc.asyncProperty(rowsArbitrary, fc.constantFrom('utf8', 'windows-1252'), async (rows, encoding) => {
+      const [sheet] = await readSheets(iconv.encode(['Name,Team', ...rows].join('\n'), encoding));
+      expect(sheet.rows.slice(1).map(({ cells }) => cells)).toEqual(rows);
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test('the preview of text that is not Unicode shows a name to check', async () => {
+  const league = await createEmptyLeague(backend);
+  const { notices } = await league.importGames(iconv.encode(CLEAN_FILE, 'windows-1252'), { dryRun: true });
+  expect(notices).toEqual([expect.stringContaining('Western European, as in “Atlético Peñón”')]);
 });
 
 test('dateOrder answers the day and month question', async () => {

@@ -100,6 +100,18 @@ describe('games', () => {
     });
   });
 
+  test("an unknown division name with another division's team names requires divisionId", async () => {
+    const league = await createLeague();
+    const content = 'Division,Date,Home,Away\nWomen,2027-03-06,Alpha,Bravo';
+    await expect(league.importGames(content)).rejects.toThrow('There is no division called “Women”');
+    const preview = await league.importGames(content, { dryRun: true, divisionId: league.division.id });
+    expect(preview).toMatchObject({ createdCount: 1, newNames: { divisions: [], teams: [] } });
+
+    const women = await league.addDivision('Women', []);
+    expect((await league.importGames(content)).newNames.teams).toEqual(['Alpha', 'Bravo']);
+    expect(await league.listGames()).toMatchObject([{ divisionId: women.id }]);
+  });
+
   test('games cross divisions, and clubs keep one team in each of several divisions', async () => {
     const league = await createLeague();
     await league.addDivision('West', ['Echo']);
@@ -153,9 +165,10 @@ describe('rosters', () => {
     ]);
   });
 
-  test('a narrow file whose title hides the separator says so', async () => {
+  test.each([',', ';', '\t'])('two columns under a title are split at %j', async (delimiter) => {
     const league = await createLeague();
-    await expect(league.importRosters('Squad\nTeam;Name\nAlpha;Ana')).rejects.toThrow('Remove any title rows');
+    await league.importRosters('Squad\nTeam;Name\nAlpha;Ana'.replaceAll(';', delimiter));
+    expect(await listPlayers(league)).toEqual([['Alpha', 'Ana', null]]);
   });
 
   test('a file without teams asks for one, changes numbers and clears none', async () => {

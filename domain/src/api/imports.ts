@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../common/limits.ts';
 import { createTextSchema, idSchema } from '../common/schemas.ts';
-import { encodingSchema } from '../imports/encodings.ts';
 import { GAME_FIELDS, ROSTER_FIELDS, type ImportFields } from '../imports/fields.ts';
 import { importReportSchema } from '../imports/importReport.ts';
 import { defineEndpoint } from './endpoint.ts';
@@ -32,9 +31,6 @@ function createMappingSchema(fields: ImportFields): z.ZodType<ColumnMapping, str
 const sharedOptions = {
   dryRun: flagSchema.default(false).describe('Writes nothing, and reports questions and problems with status 200'),
   divisionId: idSchema.optional().describe('For rows that name no division'),
-  encoding: encodingSchema
-    .optional()
-    .describe('Needed when the text is detected as neither Unicode nor Western European'),
   sheetName: createTextSchema(LIMITS.nameLength).optional(),
   hasHeaderRow: flagSchema.optional().describe('When false, the columns are "Column 1", "Column 2" and so on'),
 };

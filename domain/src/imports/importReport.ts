@@ -17,7 +17,7 @@ const rowReportSchema = z.object({
 export type RowReport = z.infer<typeof rowReportSchema>;
 
 const questionSchema = z.object({
-  option: z.enum(['encoding', 'sheetName', 'columnMapping', 'dateOrder', 'firstMonth', 'divisionId', 'teamId']),
+  option: z.enum(['sheetName', 'columnMapping', 'dateOrder', 'firstMonth', 'divisionId', 'teamId']),
   message: z.string(),
 });
 export type ImportQuestion = z.infer<typeof questionSchema>;

@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
-import { ENCODING_LABELS } from '@homestand/domain/imports/encodings';
 import type { ImportQuestion } from '@homestand/domain/imports/importReport';
 import { listDivisionOptions, listDivisionTeams, type LeagueDetail } from '@homestand/domain/leagues/league';
 import { Field } from '@/components/forms/Field';
@@ -29,8 +28,6 @@ function listMonthOptions(): RowOption<string>[] {
 }
 
 function getChoice(option: ImportQuestion['option'], league: LeagueDetail): Choice {
-  if (option === 'encoding')
-    return { label: 'Language', options: Object.entries(ENCODING_LABELS).map(([value, label]) => ({ value, label })) };
   if (option === 'firstMonth') return { label: 'First month', options: listMonthOptions() };
   const divisionOptions = listDivisionOptions(league);
   if (option === 'divisionId') return { label: 'Division', options: divisionOptions };

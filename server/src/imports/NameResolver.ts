@@ -8,6 +8,8 @@ import { getNameKey } from './cells.ts';
 import { MissingOptionError, quoteText, RowError } from './errors.ts';
 
 const FIRST_DIVISION_NAME = 'Division 1';
+/** football-data.co.uk's codes: "E0", "SP1", "EC". */
+const DIVISION_CODE_PATTERN = /^(?:(?:[BDEFGINPT]|S[CP])\d|EC)$/i;
 
 /** A stored or planned division, team or venue. saveNewEntities replaces a planned one's temporary id. */
 export interface Entity {
@@ -58,7 +60,10 @@ export class NameResolver {
     for (const namesakes of this.teamsByKey.values()) this.recordSharedName(namesakes);
   }
 
-  /** A file for one division often calls it by a code, such as "E0". The selection or its teams tell which it is. */
+  /**
+   * Maps a file's only division name, when the league lacks it, to the selected division or to that of its teams.
+   * Clubs reuse team names across divisions, so the teams decide only for a code. Any other name requires divisionId.
+   */
   aliasDivision(divisionNames: (string | undefined)[], teamNames: string[]): void {
     if (this.hasAcademies) return;
     const [name, ...otherNames] = new Set(divisionNames.filter((candidate) => candidate !== undefined));
@@ -74,6 +79,12 @@ export class NameResolver {
     );
     const division = this.selectedDivision ?? getOnlyItem(candidates);
     if (!division) return;
+    if (!this.selectedDivision && this.storedTeams.length > 0 && !DIVISION_CODE_PATTERN.test(name)) {
+      throw new MissingOptionError(
+        'divisionId',
+        `There is no division called ${quoteText(name)}, and ${division.name} has teams with these names. Choose the division that the file is for. If it is a new one, add it in Divisions first.`,
+      );
+    }
     this.divisionsByKey.set(getNameKey(name), [division]);
     this.notices.add(
       `${quoteText(name)} is read as ${division.name}. To keep them apart, add a division with that name first.`,

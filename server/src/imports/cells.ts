@@ -4,6 +4,8 @@ import type { Player } from '@homestand/domain/teams/team';
 import { quoteText, RowError } from './errors.ts';
 
 const PLACEHOLDER_PATTERN = /^(?:[-–—:? ]*|vs?\.?|tb[acd]|(?:a|por) (?:confirmar|definir))$/i;
+/** What Windows-1252 makes of UTF-8 ("Ã±"), Cyrillic or Greek ("Äèíàìî") and Polish ("Wis³a", "£ódŸ"). */
+const MISDECODED_TEXT_PATTERN = /[\p{Cc}\ufffd]|[ÂÃ][\u00a1-\u00bf]|[À-ÿ]{5}|[£³¹¯]\p{L}/u;
 
 /** True for text that stands for an empty cell, such as "-", "vs" or "TBC". */
 export function isPlaceholder(text: string): boolean {
@@ -33,8 +35,7 @@ export function parseOptional<Value>(text: string | undefined, parseText: (text:
 export function parseName(text: string): string {
   if (/^#(?:N\/[AD]|[¡¿]?[A-Z/0]+[!?])$/.test(text))
     throw new RowError(`${quoteText(text)} is a spreadsheet error, not a name.`);
-  // "Ã±" is what UTF-8 text becomes when it is read as Latin-1.
-  if (/[\p{Cc}\ufffd]|[ÂÃ][\u00a1-\u00bf]/u.test(text))
+  if (MISDECODED_TEXT_PATTERN.test(text))
     throw new RowError(`${quoteText(text)} has unreadable characters. Check it, and save the file as .xlsx.`);
   const issue = nameSchema.safeParse(text).error?.issues[0];
   if (issue) throw new RowError(`${quoteText(text)}: ${issue.message}`);

@@ -21,6 +21,13 @@ interface ImportJob<Field extends string> {
   options: SharedImportOptions;
 }
 
+function listEncodingNotices({ legacyTextSample }: Sheet): string[] {
+  if (legacyTextSample === undefined) return [];
+  return [
+    `Accents are read as Western European, as in ${quoteText(legacyTextSample)}. If they look wrong, save the file as .xlsx and choose it again.`,
+  ];
+}
+
 /** Reads only. `plan` is undefined while the report has a question. */
 async function planImport<Field extends string>(
   database: Database,
@@ -40,12 +47,6 @@ async function planImport<Field extends string>(
   let plan: ImportPlan | undefined;
   let question: ImportQuestion | null = null;
   try {
-    if (sheets[0]?.ambiguousText) {
-      throw new MissingOptionError(
-        'encoding',
-        `The file doesn't say how its letters are encoded, so ${quoteText(sheets[0].ambiguousText)} may be misread. Which language is it in?`,
-      );
-    }
     if (otherTable) {
       throw new MissingOptionError(
         'sheetName',
@@ -73,7 +74,7 @@ async function planImport<Field extends string>(
     ...summarizeRows(plan ? [...plan.rows, ...rejectedRows] : []),
     question,
     newNames: listNewNames(names),
-    notices: plan ? [...plan.notices, ...names.notices] : [],
+    notices: plan ? [...plan.notices, ...names.notices, ...sheets.flatMap(listEncodingNotices)] : [],
     sheetNames: sheets.map(({ name }) => name),
     ...describeTable(table, fields),
   };
@@ -90,7 +91,7 @@ export async function runImport<Field extends string>(
   }: { scope: LeagueScope; file: Buffer; body: SharedImportOptions & { confirmScoreChanges?: boolean } },
   importer: Importer<Field>,
 ): Promise<ImportReport> {
-  const job = { importer, sheets: await readSheets(file, options.encoding), options };
+  const job = { importer, sheets: await readSheets(file), options };
   if (options.dryRun) {
     const league = await getLeagueDetail(context.database, scope.leagueId, scope.currentSeasonId);
     return (await planImport(context.database, league, job)).report;

@@ -3,7 +3,6 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/node';
 import { ApiError } from '@homestand/domain/api/errors';
-import type { SharedImportOptions } from '@homestand/domain/api/imports';
 import { createValidationError } from '../../http/errors.ts';
 import {
   checkWorkbookLimits,
@@ -15,8 +14,9 @@ import {
 
 const ZIP_SIGNATURE = Buffer.from([0x50, 0x4b, 3, 4]);
 const UNREADABLE_FILE_MESSAGE = "This file can't be read. Save it as CSV or .xlsx and try again.";
-/** chardet takes short Spanish text for Central European, which turns ñ into ń, so any other result is a question. */
-const EXPECTED_ENCODING_PATTERN = /^(?:UTF-.+|ISO-8859-1|windows-1252)$/;
+/** chardet's confidence in UTF-8 for bytes that contain no complete multi-byte sequence. */
+const NO_EVIDENCE_CONFIDENCE = 10;
+const DELIMITER_PATTERN = /[,;\t|]/;
 const MINUTE_MS = 60_000;
 /** A cell with only a time is dated at the workbook's epoch, 1899 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
@@ -31,8 +31,8 @@ export interface Sheet {
   name: string;
   /** Without empty rows. */
   rows: SheetRow[];
-  /** A cell whose letters depend on an encoding that the user has to confirm. */
-  ambiguousText?: string;
+  /** The first non-ASCII cell of text that is not Unicode, for the user to check. */
+  legacyTextSample?: string;
 }
 
 function formatDateCell(value: Date): string {
@@ -64,14 +64,29 @@ async function readWorkbook(file: Buffer): Promise<Sheet[]> {
   }));
 }
 
-function readDelimitedText(file: Buffer, requestedEncoding: SharedImportOptions['encoding']): Sheet {
+/** Papa Parse averages the field counts of the first lines, so a title line would hide the delimiter of two columns. */
+function detectDelimiter(text: string): string {
+  const delimitedLines = text.split('\n').filter((line) => DELIMITER_PATTERN.test(line));
+  const { errors, meta } = Papa.parse(delimitedLines.join('\n'), { preview: 1 });
+  if (errors.some((error) => error.type === 'Delimiter') && /[;\t]/.test(text)) {
+    throw createValidationError({
+      file: "The separator between columns can't be told. Remove any title rows, or save the file as .xlsx.",
+    });
+  }
+  return meta.delimiter;
+}
+
+function readDelimitedText(file: Buffer): Sheet {
+  // Only chardet's Unicode matches are reliable: in short text it ranks single-byte encodings almost at random.
   const encoding =
-    requestedEncoding && requestedEncoding !== 'detected' ? requestedEncoding : (chardet.detect(file) ?? 'UTF-8');
+    chardet.analyse(file).find(({ name, confidence }) => name.startsWith('UTF') && confidence > NO_EVIDENCE_CONFIDENCE)
+      ?.name ?? 'windows-1252';
   const text = iconv.decode(file, encoding).replace(/\r\n?/g, '\n');
   const rows: SheetRow[] = [];
   let rowNumber = 1;
   let offset = 0;
   Papa.parse<string[]>(text, {
+    delimiter: detectDelimiter(text),
     skipEmptyLines: 'greedy',
     step({ data, errors, meta }) {
       const quoteError = errors.find((error) => error.type === 'Quotes');
@@ -84,26 +99,25 @@ function readDelimitedText(file: Buffer, requestedEncoding: SharedImportOptions[
         throw createValidationError({
           file: `Row ${rowNumber} has a quotation mark (") that is not closed at the end of its cell.`,
         });
-      if (errors.some((error) => error.type === 'Delimiter') && /[;\t]/.test(text)) {
-        throw createValidationError({
-          file: "The separator between columns can't be told. Remove any title rows, or save the file as .xlsx.",
-        });
-      }
       if (data.length > MAX_COLUMN_COUNT) throw createColumnLimitError();
       if (rows.push({ rowNumber, cells: data.map(formatCell) }) > MAX_SHEET_ROW_COUNT) throw createRowLimitError();
     },
   });
-  if (requestedEncoding || EXPECTED_ENCODING_PATTERN.test(encoding)) return { name: '', rows };
-  return { name: '', rows, ambiguousText: rows.flatMap(({ cells }) => cells).find((cell) => /\P{ASCII}/u.test(cell)) };
+  if (encoding !== 'windows-1252') return { name: '', rows };
+  return {
+    name: '',
+    rows,
+    legacyTextSample: rows.flatMap(({ cells }) => cells).find((cell) => /\P{ASCII}/u.test(cell)),
+  };
 }
 
 /** Returns at least one sheet, and no empty one. Delimited text is one sheet without a name. */
-export async function readSheets(file: Buffer, encoding: SharedImportOptions['encoding']): Promise<Sheet[]> {
+export async function readSheets(file: Buffer): Promise<Sheet[]> {
   let sheets: Sheet[];
   try {
     sheets = file.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)
       ? await readWorkbook(file)
-      : [readDelimitedText(file, encoding)];
+      : [readDelimitedText(file)];
   } catch (error) {
     throw error instanceof ApiError ? error : createValidationError({ file: UNREADABLE_FILE_MESSAGE });
   }
