@@ -36,6 +36,8 @@ export const DEVELOPMENT_ENVIRONMENT = {
   JWT_SECRET: 'development-only-secret-0123456789abcdef',
   MAIL_FROM: 'Homestand <mail@homestand.test>',
   OPERATOR_EMAILS: TEST_LOGINS.operator,
+  OPERATOR_NAME: 'Riverside Sports Trust',
+  OPERATOR_ADDRESS: '12 Ferry Lane, Riverside',
 };
 
 /** The server's dev entry point: the production server, handed a local mailbox and an adjustable clock. */

@@ -163,7 +163,7 @@ test('a message has 1 to 2,000 characters, and offensive words are masked', asyn
   await expect(sender.sendMessage(channelId, '  ')).rejects.toMatchObject({ status: 400 });
   await expect(sender.sendMessage(channelId, 'a'.repeat(2001))).rejects.toThrow('at most 2000');
   expect((await sender.sendMessage(channelId, '⚽🎉 What a sh1t call')).text).toBe('⚽🎉 What a **** call');
-  const sportsText = 'Great assist and pass by Scunthorpe, Arsenal lost 4-55. Shuttlecock? Analysis in Essex.';
+  const sportsText = 'Great assist and pass by Scunthorpe, Arsenal lost 4-55. Dickinson and Analía bowled 455.';
   expect((await sender.sendMessage(channelId, sportsText)).text).toBe(sportsText);
 });
 

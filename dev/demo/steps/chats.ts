@@ -11,9 +11,12 @@ type Line = [sender: ApiClient, text: string];
 
 /** Returns the last message. */
 async function sendLines(channelId: string, lines: Line[]): Promise<Message> {
+  const params = { channelId };
   const messages = [];
   for (const [sender, text] of lines) {
-    messages.push(await sender.call(chatApi.sendMessage, { params: { channelId }, body: { text } }));
+    const message = await sender.call(chatApi.sendMessage, { params, body: { text } });
+    await sender.call(chatApi.updateChannelState, { params, body: { readUntil: message.sentAt } });
+    messages.push(message);
   }
   return getItemAt(messages, lines.length - 1);
 }
@@ -40,7 +43,7 @@ export async function addChats({ backend, staff, fan }: Demo): Promise<void> {
     [captain, 'Meet at the clubhouse 45 minutes before kick-off. We are in the blue kit.'],
     [captain, 'Who can drive?'],
     [idris, 'I can take three from the station'],
-    [tomas, 'Save me a seat 🙏'],
+    [tomas, 'Save me a seat'],
     [tomas, "I'll bring the bibs and the spare ball."],
   ]);
   await idris.call(reportsApi.createReport, { body: { messageId: advertisement.id, reason: 'Spam or scam' } });

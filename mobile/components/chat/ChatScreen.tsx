@@ -6,6 +6,7 @@ import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { ReportSheet } from '@/components/safety/ReportSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { Separator } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
 import { useApiMutation } from '@/hooks/useApiMutation';
@@ -66,6 +67,7 @@ export function ChatScreen({ channelId }: { channelId: string }): ReactNode {
   );
   return (
     <Screen avoidsKeyboard header={header}>
+      <Separator />
       <ChatView channelId={channelId} peer={channel?.peer} />
     </Screen>
   );
