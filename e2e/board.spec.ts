@@ -1,4 +1,5 @@
 import { createScorer } from '../server/test/support/events.ts';
+import { createConsoleGame, enterEvent, getButton } from './support/console.ts';
 import { createTestLeague, expect, test } from './support/fixtures.ts';
 
 async function startGame(backend) {
@@ -48,4 +49,14 @@ test("the board's web page shows a goal over the socket, and the right clock on 
   await expect(page.locator('#board')).toContainText("<b>Ana</b> 18'");
   await addGoal();
   await expect(page.locator('.board-score')).toHaveText(['2', '0']);
+});
+
+test("the scorer's board includes a goal that is not sent yet", async ({ openApp, backend }) => {
+  const page = await openApp((await createConsoleGame(backend)).appOptions);
+  await getButton(page, 'Start 1st half').waitFor();
+  page.network.setOffline(true);
+  await enterEvent(page, 'Start 1st half');
+  await enterEvent(page, 'Goal, Alpha', 'Ana');
+  await getButton(page, 'Board').click();
+  await expect(page.getByRole('group', { name: 'Board: Alpha 1–0 Bravo' })).toContainText('Ana');
 });

@@ -3,13 +3,14 @@ import { postsApi } from '@homestand/domain/api/posts';
 import { drawCrest } from '../dev/demo/drawCrest.ts';
 import { TEST_LOGINS } from '../dev/testLogins.ts';
 import { getOfflineBar, getVisibleText, openTab } from './support/actions.ts';
+import { getButton } from './support/console.ts';
 import { createEmail, createTestLeague, expect, test } from './support/fixtures.ts';
 import { chooseImage } from './support/images.ts';
 import { getScheduledNotifications, stubNotifications } from './support/notifications.ts';
 import { routeYouTube, waitForPlayer } from './support/youtube.ts';
 
 const image = await drawCrest({ name: 'Harbour', color: '#0369a1' }, 0);
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const clickButton = (page, name) => getButton(page, name).click();
 
 test('staff write, pin, edit and delete a post, and a fan sees each change', async ({ openApp, backend }) => {
   const { league, staff } = await createTestLeague(backend);

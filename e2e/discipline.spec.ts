@@ -1,5 +1,7 @@
+import { sanctionsApi } from '@homestand/domain/api/sanctions';
 import { createScorer } from '../server/test/support/events.ts';
 import { getVisibleText } from './support/actions.ts';
+import { createConsoleGame, getButton } from './support/console.ts';
 import { createTestLeague, expect, getInstantFromNow, test } from './support/fixtures.ts';
 
 test('a red card shows on the team page, and staff lengthen, lift, add and delete sanctions', async ({
@@ -10,7 +12,7 @@ test('a red card shows on the team page, and staff lengthen, lift, add and delet
   const teamId = teams.Alpha.id;
   const { id: playerId } = await addPlayer('Alpha', 'Ana Ruiz');
   const page = await openApp({ path: `/team/${teamId}`, user: staff });
-  const clickButton = (name) => page.getByRole('button', { name, exact: true }).click();
+  const clickButton = (name) => getButton(page, name).click();
   await page.getByRole('tab', { name: 'Discipline' }).click();
   await expect(page.getByRole('heading', { name: 'Clean record' })).toBeVisible();
 
@@ -47,4 +49,11 @@ test('a red card shows on the team page, and staff lengthen, lift, add and delet
   await clickButton('Delete sanction');
   await clickButton('Delete');
   await expect(playerSanctions).not.toContainText('Dissent');
+});
+
+test('the console names the suspended players', async ({ openApp, backend }) => {
+  const { staff, players, appOptions } = await createConsoleGame(backend);
+  const { id: playerId, teamId } = players.Ana;
+  await staff.call(sanctionsApi.createSanction, { params: { teamId }, body: { playerId, reason: 'Dissent' } });
+  await expect(getVisibleText(await openApp(appOptions), 'Suspended: Ana')).toBeVisible();
 });

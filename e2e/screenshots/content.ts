@@ -1,5 +1,8 @@
+import { postsApi } from '@homestand/domain/api/posts';
+import { sponsorsApi } from '@homestand/domain/api/sponsors';
 import { TEST_LOGINS } from '../../dev/testLogins.ts';
 import { getOfflineBar, openTab } from '../support/actions.ts';
+import { createTestLeague } from '../support/fixtures.ts';
 import { captureScreen, test } from '../support/screenshots.ts';
 import { routeYouTube } from '../support/youtube.ts';
 
@@ -40,4 +43,37 @@ test('content: as staff', async ({ openApp, demo }) => {
   await captureAfterClick(page, /^Edit/, 'sponsor-form');
   await page.goto(`${leaguePath}/manage`);
   await captureAfterClick(page, /^Payment due/, 'payment-form');
+});
+
+test('content: loading, error, empty and long names', async ({ openApp, backend }) => {
+  const { league, staff, params } = await createTestLeague(backend);
+  await staff.call(postsApi.setContentSettings, { params, body: { ownContentOnly: true } });
+  const heldRoutes = [];
+  const prepare = (newPage) => newPage.route('**/posts?*', (route) => void heldRoutes.push(route));
+  const page = await openApp({ path: '/content', leagueId: league.id, prepare });
+  await page.getByRole('button', { name: /change league/ }).waitFor();
+  await captureScreen(page, 'content-loading');
+  const failRoute = (route) =>
+    route.fulfill({ status: 500, json: { error: { code: 'internal', message: 'Failed.' } } });
+  await page.route('**/posts?*', failRoute);
+  await Promise.all(heldRoutes.map(failRoute));
+  await captureScreen(page, 'content-error');
+  await page.unrouteAll();
+  await captureAfterClick(page, 'Try again', 'empty');
+
+  const name = 'Ferretería y Materiales de Construcción Hermanos Villanueva del Río, Sucursal 2';
+  await staff.call(sponsorsApi.createSponsor, { params, body: { name } });
+  await staff.call(postsApi.createPost, {
+    params,
+    body: { title: `Thank you to our new sponsor, ${name}`, pinned: true },
+  });
+  await openTab(page, 'Teams');
+  await page.getByRole('button', { name: /^Pinned/ }).waitFor();
+  await captureScreen(page, 'content-long-names');
+});
+
+test('content: sponsors on a public page', async ({ page, demo, backend }) => {
+  await page.goto(`${backend.url}/league/${demo.getLeague('football').league.id}/standings`);
+  await page.locator('footer').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'content-public-page');
 });

@@ -54,6 +54,7 @@ body > footer {
   text-align: right;
 }
 .board-teams h2 {
+  font-size: inherit;
   display: -webkit-box;
   overflow: hidden;
   -webkit-box-orient: vertical;

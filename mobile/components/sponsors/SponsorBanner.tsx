@@ -14,7 +14,7 @@ const BANNER_HEIGHT = 56;
 export function SponsorArtwork({ name, imageUrl }: Pick<Sponsor, 'name' | 'imageUrl'>): ReactNode {
   const styles = useStyles();
   const nameText = (
-    <Text variant="rowStrong" align="right" numberOfLines={2} style={layout.gutter}>
+    <Text variant="rowStrong" numberOfLines={2} style={layout.gutter}>
       {name}
     </Text>
   );

@@ -13,7 +13,7 @@ import { ImageField } from '@/components/forms/ImageField';
 import { RemovableFormBody } from '@/components/forms/RemovableFormBody';
 import { TextField } from '@/components/forms/TextField';
 import { Chip } from '@/components/ui/Chip';
-import { SPACING } from '@/constants/theme';
+import { SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useApiForm } from '@/hooks/useApiForm';
 import { IMAGE_FIELD_SHAPE, useSaveImage } from '@/hooks/useSaveImage';
 import { sendMutation } from '@/services/mutations';
@@ -106,6 +106,7 @@ export function SponsorForm({ leagueId, sponsor }: { leagueId: string; sponsor: 
 }
 
 const styles = StyleSheet.create({
-  preview: { alignSelf: 'stretch' },
+  // The margin clears the field's remove button.
+  preview: { alignSelf: 'stretch', marginTop: TOUCH_TARGET - SPACING.gutter },
   placements: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.inner },
 });
