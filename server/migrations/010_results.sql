@@ -6,6 +6,7 @@ CREATE TABLE audit_entries (
   source text NOT NULL,
   previous_result jsonb,
   result jsonb,
+  event_changes jsonb NOT NULL DEFAULT '[]',
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON audit_entries (game_id);

@@ -8,6 +8,7 @@ import { rostersApi } from '@homestand/domain/api/rosters';
 import { getScorePair } from '@homestand/domain/results/scores';
 import { StorageWriteError } from '../../mobile/services/scoring/RecordStorage.ts';
 import { startTestBackend } from './support/backend.ts';
+import { createTestBracket } from './support/brackets.ts';
 import { createScorer } from './support/events.ts';
 import { createTestLeague } from './support/leagues.ts';
 import { createScoringPhone } from './support/scoringPhone.ts';
@@ -110,6 +111,52 @@ test('a rejection that leaves the score as confirmed does not stop Finish, and a
   await phone.reconnect();
   expect((await getServerLog()).status).toBe('final');
   expect(listReasons(phone)).toEqual(["Choose one of this team's players."]);
+});
+
+test('a rejected event that was edited, undone and restored is one item with its latest fields', async () => {
+  const { phone } = await startOfflineGame();
+  const goal = { ...HOME_GOAL, playerId: await addRemovedPlayer() };
+  const targetId = await phone.addEvent({ ...goal, minute: 5 });
+  for (const correction of [{ ...goal, minute: 6 }, { type: 'void' }, { ...goal, minute: 7 }]) {
+    await phone.addEvent({ ...correction, targetId });
+  }
+  await phone.reconnect();
+  expect(phone.getRecord().items).toMatchObject([
+    { id: targetId, event: { minute: 7, targetId: null }, rejectionReason: "Choose one of this team's players." },
+  ]);
+});
+
+test('a Finish that is withdrawn while its score is being checked is not published', async () => {
+  const { phone, getServerLog } = await startOfflineGame();
+  await phone.addEvent(HOME_GOAL);
+  await phone.reconnect();
+  phone.client = {
+    userId: staff.userId,
+    async call(endpoint, input) {
+      await phone.queue.discardItem(phone.recordId, phone.getRecord().items[0]?.id);
+      return staff.call(endpoint, input);
+    },
+  };
+  await phone.finishGame();
+  await phone.reconnect();
+  expect((await getServerLog()).status).toBe('live');
+});
+
+test('a Finish that removes a begun game from a series is published only when it is sent again', async () => {
+  const testLeague = await createTestLeague(backend, { teamNames: ['Alpha', 'Bravo'] });
+  const { findGame, recordScore } = await createTestBracket(testLeague, { rounds: [{ name: 'Final', bestOf: 3 }] });
+  await recordScore(1, 0, 1);
+  await createScorer(testLeague.staff, await findGame(1, 3)).addEvents(HOME_GOAL);
+  const phone = await createScoringPhone(testLeague.staff, await findGame(1, 2));
+  await phone.addEvent(HOME_GOAL);
+  await phone.finishGame();
+  await phone.reconnect();
+  const [item] = phone.getRecord().items;
+  expect(item).toMatchObject({ changesBracket: true, rejectionReason: expect.stringContaining('has already begun') });
+
+  await phone.queue.addItem(phone.recordId, { ...item, rejectionReason: undefined }, item.id);
+  await phone.reconnect();
+  expect([(await findGame(1, 2)).status, await findGame(1, 3)]).toEqual(['final', undefined]);
 });
 
 test('events outlive an expired sign-in and a sign-out, and are never sent as another user', async () => {

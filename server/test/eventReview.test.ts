@@ -111,7 +111,12 @@ describe('corrections to a final game', () => {
     await correctEvents(...removals);
     expect(await listGameStatLines(database, game.id)).toEqual([]);
     const { entries } = await staff.call(resultsApi.getResultHistory, { params });
-    expect(entries.filter(({ source }) => source === 'eventCorrection')).toHaveLength(2);
+    const removal = { previousSummary: 'Bea, Goal, Alpha', summary: null };
+    expect(entries.map(({ source, eventChanges }) => [source, eventChanges])).toEqual([
+      ['eventCorrection', [removal, removal]],
+      ['eventCorrection', [{ previousSummary: 'Ana, Goal, Alpha', summary: 'Bea, Goal, Alpha' }]],
+      ['liveScoring', []],
+    ]);
   });
 
   test('they are all or none, and must leave a possible result', async () => {

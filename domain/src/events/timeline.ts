@@ -9,7 +9,7 @@ import { describeAction } from './playerEvents.ts';
 import type { ScoringContext } from './scoringContext.ts';
 import type { TimelineEntry } from './timelineEntry.ts';
 
-type PlayerNames = readonly { id: string; name: string }[];
+export type PlayerNames = readonly { id: string; name: string }[];
 
 export interface DescribedEvent {
   event: GameEvent;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Game } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
-import type { AuditEntry, ResultSource } from '@homestand/domain/results/auditEntry';
+import type { AuditEntry, EventChange, ResultSource } from '@homestand/domain/results/auditEntry';
 import type { GameResult } from '@homestand/domain/results/gameResult';
 import { formatResultDetails, formatScorePair } from '@homestand/domain/results/resultLabels';
 import { getScorePair } from '@homestand/domain/results/scores';
@@ -49,6 +49,19 @@ function ResultColumn({ label, result, game }: { label: string; result: GameResu
   );
 }
 
+function EventChangeRow({ previousSummary, summary }: EventChange): ReactNode {
+  const isReplacement = previousSummary !== null && summary !== null;
+  return (
+    <View>
+      <Text variant="label" color="secondary">
+        {isReplacement ? 'Changed' : summary === null ? 'Removed' : 'Added'}
+      </Text>
+      <Text>{summary ?? previousSummary}</Text>
+      {isReplacement && <Text color="secondary">Was: {previousSummary}</Text>}
+    </View>
+  );
+}
+
 function AuditEntryCard({ entry, game }: { entry: AuditEntry; game: Game }): ReactNode {
   const action = entry.source === 'form' && entry.previousResult ? 'Corrected' : SOURCE_LABELS[entry.source];
   const authorName = entry.userName === '' ? 'a member with no name yet' : (entry.userName ?? 'a deleted account');
@@ -66,6 +79,9 @@ function AuditEntryCard({ entry, game }: { entry: AuditEntry; game: Game }): Rea
         <ResultColumn label="From" result={entry.previousResult} game={game} />
         <ResultColumn label="To" result={entry.result} game={game} />
       </View>
+      {entry.eventChanges.map((change, index) => (
+        <EventChangeRow key={index} {...change} />
+      ))}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@homestand/domain/common/text';
 import { createDraft, createEvent, type EventDraft } from '@homestand/domain/events/eventDraft';
 import type { GameEvent } from '@homestand/domain/events/gameEvent';
+import { isLeagueStaff } from '@homestand/domain/users/user';
 import { TimelineRow } from '@/components/gameDetail/TimelineRow';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
@@ -14,6 +15,7 @@ import { getRecordId, listRejectedItems, type QueueItem, type QueueRecord } from
 import { showErrorToast } from '@/services/toasts';
 import { createUuid } from '@/services/uuid';
 import { requestConfirmation } from '@/store/confirmation';
+import { useCurrentUser } from '@/store/session';
 import { ConsoleNotice } from './ConsoleNotice';
 import { describeUnappliedEvent } from './describeUnappliedEvent';
 import type { PanelProps } from './SportConsole';
@@ -29,11 +31,21 @@ function ItemSummary({ scoring, item }: PanelProps & { item: QueueItem }): React
   );
 }
 
+function changesBracket(item: QueueItem): boolean {
+  return item.kind === 'finish' && item.changesBracket === true;
+}
+
+function getResendLabel(item: QueueItem): string {
+  if (item.kind === 'finish') return 'Change bracket';
+  return item.kind === 'event' && item.event.type !== 'void' ? 'Fix and resend' : 'Send again';
+}
+
 /** What the server refused, each with its reason, until the scorer sends it again or discards it. */
 export function RejectedItems({ scoring, record }: PanelProps & { record: QueueRecord }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const items = listRejectedItems(record);
   const recordId = getRecordId(record);
+  const isStaff = isLeagueStaff(useCurrentUser(), record.log.leagueId);
   if (isOpen && items.length === 0) setIsOpen(false);
 
   /** The server remembers a rejected id, so the event gets a new one. It keeps its time. */
@@ -80,6 +92,7 @@ export function RejectedItems({ scoring, record }: PanelProps & { record: QueueR
             <ItemSummary scoring={scoring} item={item} />
             <Text color="red" style={layout.gutter}>
               {item.rejectionReason}
+              {changesBracket(item) && !isStaff && ' Ask league staff to take over and finish.'}
             </Text>
             <View style={styles.actions}>
               <Button
@@ -87,10 +100,10 @@ export function RejectedItems({ scoring, record }: PanelProps & { record: QueueR
                 label="Discard"
                 onPress={() => void confirmDiscard(item).catch(showErrorToast)}
               />
-              {item.kind !== 'finish' && (
+              {(item.kind !== 'finish' || (changesBracket(item) && isStaff)) && (
                 <Button
                   variant="text"
-                  label={item.kind === 'event' && item.event.type !== 'void' ? 'Fix and resend' : 'Send again'}
+                  label={getResendLabel(item)}
                   onPress={() => void resendItem(item).catch(showErrorToast)}
                 />
               )}

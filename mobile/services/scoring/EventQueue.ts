@@ -154,6 +154,8 @@ export class EventQueue {
       params: { gameId },
       deviceId: this.deviceId,
       nowMs: getNowMs(),
+      isItemQueued: (itemId) =>
+        this.records.findRecord({ userId, gameId })?.items.some(({ id }) => id === itemId) ?? false,
       // Checked at each request, because the account can change between two of them.
       callApi: (endpoint, input) =>
         getUserId() === userId

@@ -1,4 +1,5 @@
 import type { GameLog } from '@homestand/domain/api/events';
+import { resolveEvents } from '@homestand/domain/events/eventLog';
 import type { GameEvent } from '@homestand/domain/events/gameEvent';
 import type { ScorePair } from '@homestand/domain/results/gameResult';
 import type { Player } from '@homestand/domain/teams/team';
@@ -10,7 +11,12 @@ export type QueueItem = {
 } & (
   | { kind: 'event'; event: GameEvent }
   | { kind: 'player'; player: Player & { teamId: string } }
-  | { kind: 'finish'; confirmedScore: ScorePair }
+  | {
+      kind: 'finish';
+      confirmedScore: ScorePair;
+      /** Set by a CONFIRMATION_REQUIRED rejection. Sending the item again confirms the change. */
+      changesBracket?: boolean;
+    }
 );
 
 /** One user's scoring of one game. The log is stored with the items, so one write moves an event between them. */
@@ -64,15 +70,19 @@ export function replaceLog(record: QueueRecord, log: GameLog): QueueRecord {
   return { ...record, log, items };
 }
 
-/** A rejected event that the scorer had already undone needs no attention, so it is removed with its "void". */
+/** A rejected event's rejected corrections are merged into it, so that it is resent once, or not at all after a "void". */
 export function rejectItems(record: QueueRecord, reasonsById: ReadonlyMap<string | null, string>): QueueRecord {
   const items = record.items.map((item) => ({
     ...item,
     rejectionReason: reasonsById.get(item.id) ?? item.rejectionReason,
   }));
   const rejectedEvents = listItemEvents(listRejectedItems({ ...record, items }));
-  const undoneIds = rejectedEvents
-    .filter(({ type, targetId }) => type === 'void' && rejectedEvents.some(({ id }) => id === targetId))
-    .flatMap(({ id, targetId }) => [id, targetId]);
-  return removeItems({ ...record, items }, undoneIds);
+  const rejectedIds = new Set(rejectedEvents.map(({ id }) => id));
+  const resolvedEvents = resolveEvents(rejectedEvents);
+  const mergedItems = items.flatMap((item): QueueItem[] =>
+    item.kind === 'event' && rejectedIds.has(item.id) && rejectedIds.has(item.event.targetId ?? item.id)
+      ? resolvedEvents.filter(({ id }) => id === item.id).map((event) => ({ ...item, event }))
+      : [item],
+  );
+  return { ...record, items: mergedItems };
 }

@@ -1,5 +1,5 @@
 import type { Endpoint, EndpointInput, EndpointResponse } from '@homestand/domain/api/endpoint';
-import { ApiError } from '@homestand/domain/api/errors';
+import { ApiError, CONFIRMATION_REQUIRED } from '@homestand/domain/api/errors';
 import { eventsApi } from '@homestand/domain/api/events';
 import { computeFinalScore } from '@homestand/domain/events/projectGame';
 import type { Game } from '@homestand/domain/games/game';
@@ -18,6 +18,7 @@ export interface Sender {
   params: { gameId: string };
   deviceId: string;
   nowMs: number;
+  isItemQueued: (itemId: string) => boolean;
 }
 
 export interface SendOutcome {
@@ -63,14 +64,20 @@ async function sendPlayer({ callApi, params }: Sender, { player }: ItemOfKind<'p
 }
 
 /** Publishes only the score that the scorer confirmed, because a captain cannot correct a final game. */
-async function sendFinish({ callApi, params, deviceId }: Sender, item: ItemOfKind<'finish'>): Promise<SendOutcome> {
+async function sendFinish(
+  { callApi, params, deviceId, isItemQueued }: Sender,
+  item: ItemOfKind<'finish'>,
+): Promise<SendOutcome> {
   const log = await callApi(eventsApi.getGameLog, { params, query: { deviceId } });
+  // On a weak signal the scorer can withdraw Finish during that request.
+  if (!isItemQueued(item.id)) return { update: (record) => replaceLog(record, log) };
   const hasOtherScorer = log.scorer?.isThisDevice === false;
   if (!hasOtherScorer && !isSameScore(computeFinalScore(log.events, log.context), item.confirmedScore)) {
     const reasonsById = new Map([[item.id, 'The score has changed since you finished. Check it and finish again.']]);
     return { update: (record) => rejectItems(replaceLog(record, log), reasonsById) };
   }
-  const game = await callApi(eventsApi.finishGame, { params, body: { deviceId } });
+  const input = { params, body: { deviceId }, query: { confirmed: item.changesBracket } };
+  const game = await callApi(eventsApi.finishGame, input);
   return { game, update: (record) => replaceLog(record, { ...log, ...game }) };
 }
 
@@ -90,6 +97,11 @@ export async function sendItems(sender: Sender, record: QueueRecord, pendingItem
     return await sendEvents(sender, record, batch);
   } catch (error) {
     if (!(error instanceof ApiError && REJECTION_STATUSES.includes(error.status))) throw error;
+    if (firstItem?.kind === 'finish' && error.code === CONFIRMATION_REQUIRED) {
+      const rejectedItem = { ...firstItem, changesBracket: true, rejectionReason: error.message };
+      const replaceItem = (item: QueueItem): QueueItem => (item.id === rejectedItem.id ? rejectedItem : item);
+      return { update: (current) => ({ ...current, items: current.items.map(replaceItem) }) };
+    }
     const fieldErrors = Object.entries(error.fieldErrors ?? {});
     const defaultReason = error.status === 404 ? 'This game was deleted.' : (fieldErrors[0]?.[1] ?? error.message);
     const getReason = (index: number): string =>

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { listEventChanges } from '@homestand/domain/events/corrections';
 import { rejectEvent, requireTeam } from '@homestand/domain/events/eventChecks';
 import { appendEvent, isCorrection, replayLog, resolveEvents } from '@homestand/domain/events/eventLog';
 import {
@@ -28,7 +29,7 @@ export interface LogWriter {
   saveChanges(userId: string): Promise<void>;
 }
 
-/** pendingEvents are those that the caller may append. The log is read only when they or a new context need a replay. */
+/** pendingEvents are those that the caller may append. A game in play reads its log only when it needs a replay. */
 export async function openLogWriter(write: LeagueWrite, game: Game, pendingEvents: GameEvent[]): Promise<LogWriter> {
   const { transaction } = write;
   const rules = getSportRules(game.sport).events;
@@ -36,7 +37,7 @@ export async function openLogWriter(write: LeagueWrite, game: Game, pendingEvent
   const context = await loadScoringContext(transaction, game, getGameSettings(write, game), snapshot);
   const isSnapshotStale = snapshot !== undefined && !isDeepStrictEqual(snapshot.context, context);
   const requiresReplay = isSnapshotStale || pendingEvents.some(isCorrection);
-  const log = requiresReplay ? await listAppliedEvents(transaction, game.id) : [];
+  const log = requiresReplay || game.status === 'final' ? await listAppliedEvents(transaction, game.id) : [];
   const storedState = snapshot && !isSnapshotStale ? snapshot.state : replayLog(log, context).state;
   const storedEventCount = snapshot?.eventCount ?? 0;
   const playerIds = listEventPlayerIds(pendingEvents);
@@ -46,6 +47,7 @@ export async function openLogWriter(write: LeagueWrite, game: Game, pendingEvent
     ...players.map(({ id, teamId }) => [id, teamId] as const),
     ...rules.deriveStatLines(storedState, context).map(({ playerId, teamId }) => [playerId, teamId] as const),
   ]);
+  const storedLogLength = log.length;
   let state = storedState;
   let eventCount = storedEventCount;
 
@@ -70,8 +72,14 @@ export async function openLogWriter(write: LeagueWrite, game: Game, pendingEvent
       if (eventCount === storedEventCount) return;
       await upsertSnapshot(transaction, game.id, { context, state, eventCount });
       const scoredGame = { game, userId, context, state };
-      if (game.status === 'final') await recordCorrectedResult(write, scoredGame, storedState);
-      else await recordLiveResult(write, scoredGame, storedState, resolveEvents(log).length > 0);
+      if (game.status !== 'final')
+        return recordLiveResult(write, scoredGame, storedState, resolveEvents(log).length > 0);
+      const eventChanges = listEventChanges(log.slice(0, storedLogLength), log.slice(storedLogLength), {
+        game,
+        context,
+        players: await listEventPlayers(transaction, listEventPlayerIds(log)),
+      });
+      await recordCorrectedResult(write, scoredGame, storedState, eventChanges);
     },
   };
 }

@@ -4,6 +4,7 @@ import type { GameState } from '@homestand/domain/events/gameState';
 import { mergeStatLines } from '@homestand/domain/events/mergeStatLines';
 import type { ScoringContext } from '@homestand/domain/events/scoringContext';
 import type { Game } from '@homestand/domain/games/game';
+import type { EventChange } from '@homestand/domain/results/auditEntry';
 import { EMPTY_RESULT, pickGameResult, type GameResult, type ScorePair } from '@homestand/domain/results/gameResult';
 import { getScorePair, isSameScore } from '@homestand/domain/results/scores';
 import { getSportRules } from '@homestand/domain/sports/registry';
@@ -70,6 +71,7 @@ export async function recordCorrectedResult(
   write: LeagueWrite,
   { game, userId, context, state }: ScoredGame,
   previousState: GameState,
+  eventChanges: EventChange[],
 ): Promise<void> {
   const rules = getSportRules(game.sport).events;
   const storedResult = pickGameResult(game);
@@ -86,7 +88,7 @@ export async function recordCorrectedResult(
     rules.deriveStatLines(previousState, context),
     rules.deriveStatLines(state, context),
   );
-  const author = { userId, source: 'eventCorrection' } as const;
+  const author = { userId, source: 'eventCorrection', eventChanges } as const;
   await recordGameResult(write, { ...author, gameId: game.id, input: { ...result, statLines } });
   // recordGameResult audits only a changed result.
   if (isDeepStrictEqual(result, storedResult)) {

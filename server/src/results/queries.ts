@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import type { AuditEntry, ResultSource } from '@homestand/domain/results/auditEntry';
+import type { AuditEntry, EventChange, ResultSource } from '@homestand/domain/results/auditEntry';
 import type { GameResult, Outcome } from '@homestand/domain/results/gameResult';
 import type { Database } from '../database/database.ts';
 import { toJsonb } from '../database/fragments.ts';
@@ -9,6 +9,7 @@ export interface ResultAuthor {
   /** Null when the account was deleted before a job ran. */
   userId: string | null;
   source?: ResultSource;
+  eventChanges?: EventChange[];
 }
 
 /** A null outcome makes the game unplayed. */
@@ -32,12 +33,12 @@ export async function updateGameResults(
 
 export async function insertAuditEntries(
   { transaction, now }: LeagueWrite,
-  { userId, source = 'form' }: ResultAuthor,
+  { userId, source = 'form', eventChanges = [] }: ResultAuthor,
   entries: (Pick<AuditEntry, 'previousResult' | 'result'> & { gameId: string })[],
 ): Promise<void> {
   await transaction.execute(sql`
-    INSERT INTO audit_entries (game_id, user_id, source, previous_result, result, created_at)
-    SELECT "gameId", ${userId}, ${source}, "previousResult", result, ${now}
+    INSERT INTO audit_entries (game_id, user_id, source, previous_result, result, event_changes, created_at)
+    SELECT "gameId", ${userId}, ${source}, "previousResult", result, ${toJsonb(eventChanges)}, ${now}
     FROM jsonb_to_recordset(${toJsonb(entries)}) AS entries ("gameId" uuid, "previousResult" jsonb, result jsonb)`);
 }
 
@@ -45,7 +46,7 @@ export async function insertAuditEntries(
 export function listAuditEntries(database: Database, gameId: string): Promise<AuditEntry[]> {
   return database.queryRows(sql`
     SELECT audit_entries.id::text, display_name AS "userName", audit_entries.created_at AS "createdAt",
-      source, previous_result AS "previousResult", result
+      source, previous_result AS "previousResult", result, event_changes AS "eventChanges"
     FROM audit_entries LEFT JOIN users ON users.id = user_id
     WHERE game_id = ${gameId} ORDER BY audit_entries.id DESC`);
 }
