@@ -1,3 +1,4 @@
+import { isStorySubject } from '@homestand/domain/storyImages/listStoryImages';
 import { videosApi } from '@homestand/domain/api/videos';
 import { createScorer } from '../server/test/support/events.ts';
 import { getVisibleText, openTab } from './support/actions.ts';
@@ -15,6 +16,10 @@ function recordShares(page) {
 /** Taps the share button and returns the message and the link's path. */
 async function shareSubject(page, subjectName) {
   await page.getByRole('button', { name: `Share ${subjectName}` }).click();
+  if (isStorySubject({ type: subjectName })) {
+    await page.getByRole('button', { name: 'Share link' }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
   const { text, url } = await page.evaluate(() => window.lastShare);
   expect(new URL(url).origin).toBe(page.network.url);
   return { text, path: url.slice(page.network.url.length) };

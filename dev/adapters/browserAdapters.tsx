@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 import type { PagerProps, PlatformAdapters } from '@/platform/PlatformAdapters';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserNotifier } from './browserNotifier';
+import { addBrowserScreenshotListener, captureBrowserView } from './browserScreenCapture';
 import { browserSharing } from './browserSharing';
 import { BrowserVideoEmbed } from './BrowserVideoEmbed';
 
@@ -30,6 +31,8 @@ export const browserAdapters: PlatformAdapters = {
     type,
     uri: URL.createObjectURL(new Blob([content], { type })),
   }),
+  captureView: captureBrowserView,
+  addScreenshotListener: addBrowserScreenshotListener,
   // A browser window cannot be rotated, so the request is only recorded.
   lockOrientation: (orientation) => document.documentElement.setAttribute('data-orientation', orientation),
   Pager: BrowserPager,

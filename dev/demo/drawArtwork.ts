@@ -45,3 +45,25 @@ export function drawTrophyScene(): Promise<Blob> {
     <rect x="395" y="395" width="170" height="75" rx="6" fill="#3a2a1d"/><rect x="435" y="418" width="90" height="28" fill="#e3b341"/>`,
   );
 }
+
+/** An upright picture of a playing field at dusk. */
+export function drawFloodlitField(horizonColor: string, fieldColor: string): Promise<Blob> {
+  const floodlights = [90, 450].map(
+    (x) => `<circle cx="${x}" cy="250" r="190" fill="url(#glow)"/><path d="M${x - 4} 270h8l3 300h-14z" fill="#10162a"/>
+    <path d="M${x - 30} 240h64M${x - 30} 260h64" stroke="#fff" stroke-width="15" stroke-linecap="round" stroke-dasharray="0 20"/>`,
+  );
+  const trees = Array.from(
+    { length: 19 },
+    (_value, index) => `<circle cx="${index * 30}" cy="565" r="${24 + ((index * 37) % 26)}" fill="#10162a"/>`,
+  );
+  return renderSvg(
+    540,
+    960,
+    `<linearGradient id="sky" x2="0" y2="1"><stop stop-color="#101b3d"/><stop offset="1" stop-color="${horizonColor}"/></linearGradient>
+    <radialGradient id="glow"><stop stop-color="#fff" stop-opacity=".6"/><stop offset="1" stop-color="#fff" stop-opacity="0"/></radialGradient>
+    <rect width="540" height="580" fill="url(#sky)"/>${floodlights.join('')}${trees.join('')}
+    <rect y="570" width="540" height="390" fill="${fieldColor}"/>
+    <path d="M0 590h540v25H0zM0 650h540v45H0zM0 755h540v85H0z" opacity=".12"/>
+    <path d="M-80 800L120 585H420L620 800M-10 725H550M150 725a120 42 0 1 0 240 0a120 34 0 1 0-240 0" fill="none" stroke="#fff" stroke-width="4" opacity=".85"/>`,
+  );
+}

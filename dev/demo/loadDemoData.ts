@@ -15,6 +15,7 @@ import { addProfiles } from './steps/profiles.ts';
 import { addResults } from './steps/results.ts';
 import { addSanctions } from './steps/sanctions.ts';
 import { addTwoSeasonLeague } from './steps/seasons.ts';
+import { addStories } from './steps/stories.ts';
 import { addTableSettings } from './steps/tableSettings.ts';
 import { addTeamLogos, addTeamMembers } from './steps/teams.ts';
 import { addVideos } from './steps/videos.ts';
@@ -42,6 +43,7 @@ const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [
   addVideos,
   addPosts,
   addSponsors,
+  addStories,
   addPaymentDue,
   addTwoSeasonLeague,
   addBrackets,

@@ -1,5 +1,5 @@
 import type { ComponentType, ReactElement } from 'react';
-import type { TextInputProps } from 'react-native';
+import type { TextInputProps, View } from 'react-native';
 import type { DateTimePickerProps } from './DateTimePickerProps';
 import type { Notifier } from './Notifier';
 import type { Sharing } from './Sharing';
@@ -24,6 +24,11 @@ export interface LocalFile {
   type: string;
 }
 
+export interface PixelSize {
+  width: number;
+  height: number;
+}
+
 export type Orientation = 'portrait' | 'landscape';
 
 /** Everything that exists only on a phone. Each entry point hands in its own implementations. */
@@ -35,6 +40,10 @@ export interface PlatformAdapters {
   createUploadPart: (file: LocalFile) => Promise<Blob>;
   /** Replaces an earlier temporary file of the same name. A string is written as UTF-8. */
   createTemporaryFile: (content: string | Uint8Array<ArrayBuffer>, metadata: Omit<LocalFile, 'uri'>) => LocalFile;
+  /** Draws a mounted view into a temporary PNG file and returns its URI. */
+  captureView: (view: View, size: PixelSize) => Promise<string>;
+  /** Returns the function that removes the listener. */
+  addScreenshotListener: (listener: () => void) => () => void;
   lockOrientation: (orientation: Orientation) => void;
   Pager: ComponentType<PagerProps>;
   VideoEmbed: ComponentType<VideoEmbedProps>;

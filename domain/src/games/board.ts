@@ -46,7 +46,7 @@ export interface Board {
   competition: string;
 }
 
-function listGoalScorers({ timeline = [] }: PartialGameDetail, side: Side): BoardScorer[] {
+function listGoalScorers({ timeline = [] }: PartialGameDetail, side: Side, maxCount: number): BoardScorer[] {
   const goals = timeline.filter((entry) => entry.side === side && entry.kind in GOAL_SUFFIXES);
   const scorers = [...groupBy(goals, ({ title }) => title)].map(([name, entries]) => ({
     name,
@@ -54,12 +54,12 @@ function listGoalScorers({ timeline = [] }: PartialGameDetail, side: Side): Boar
       ? entries.map(({ timeLabel, kind }) => `${timeLabel}${GOAL_SUFFIXES[kind]}`).join(', ')
       : `×${entries.length}${entries[0]?.kind === 'ownGoal' ? GOAL_SUFFIXES.ownGoal : ''}`,
   }));
-  if (scorers.length <= MAX_SCORER_LINES) return scorers;
-  const omittedCount = scorers.length - MAX_SCORER_LINES + 1;
+  if (scorers.length <= maxCount) return scorers;
+  const omittedCount = scorers.length - maxCount + 1;
   return [{ name: `${omittedCount} earlier scorers`, detail: '' }, ...scorers.slice(omittedCount)];
 }
 
-function listLeadingScorers(game: PartialGameDetail, side: Side): BoardScorer[] {
+function listLeadingScorers(game: PartialGameDetail, side: Side, maxCount: number): BoardScorer[] {
   const groups = game.league ? getSportRules(game.sport).statistics.getGroups(game.league.settings) : [];
   const tables = game.boxScore?.teams.find(({ team }) => team.id === game[`${side}TeamId`])?.tables;
   return groups.flatMap(({ key, boardColumnKey }) => {
@@ -71,8 +71,14 @@ function listLeadingScorers(game: PartialGameDetail, side: Side): BoardScorer[] 
         const cell = cells[table.columns.indexOf(column)];
         return player && cell?.value ? { name: player.name, detail: `${cell.text} ${column.abbreviation}` } : [];
       })
-      .slice(0, MAX_SCORER_LINES);
+      .slice(0, maxCount);
   });
+}
+
+export function listScorers(game: PartialGameDetail, side: Side, maxCount: number): BoardScorer[] {
+  return game.forfeitedBy
+    ? []
+    : [...listGoalScorers(game, side, maxCount), ...listLeadingScorers(game, side, maxCount)];
 }
 
 function buildSide(game: PartialGameDetail, side: Side): BoardSide {
@@ -80,7 +86,7 @@ function buildSide(game: PartialGameDetail, side: Side): BoardSide {
     team: game[`${side}Team`],
     name: getSideName(game, side),
     score: formatSideScore(game.status === 'scheduled' ? { ...game, status: 'live' } : game, side),
-    scorers: game.forfeitedBy ? [] : [...listGoalScorers(game, side), ...listLeadingScorers(game, side)],
+    scorers: listScorers(game, side, MAX_SCORER_LINES),
   };
 }
 

@@ -5,6 +5,7 @@ import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativePager } from './NativePager';
 import { NativeVideoEmbed } from './NativeVideoEmbed';
 import { lockNativeOrientation } from './orientation';
+import { addNativeScreenshotListener, captureNativeView } from './screenCapture';
 import { nativeSharing } from './sharing';
 import { secureTokenStorage } from './tokenStorage';
 
@@ -20,6 +21,8 @@ export const nativeAdapters: Omit<PlatformAdapters, 'notifier'> = {
     file.write(content);
     return { ...metadata, uri: file.uri };
   },
+  captureView: captureNativeView,
+  addScreenshotListener: addNativeScreenshotListener,
   lockOrientation: lockNativeOrientation,
   Pager: NativePager,
   VideoEmbed: NativeVideoEmbed,

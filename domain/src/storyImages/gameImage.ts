@@ -1,0 +1,49 @@
+import type { Side } from '../common/sides.ts';
+import { joinDetails } from '../common/text.ts';
+import { listScorers } from '../games/board.ts';
+import { hasScore } from '../games/game.ts';
+import type { GameDetail } from '../games/gameDetail.ts';
+import { formatSideScore, getResultNote, getStatusLabel, hasLost } from '../games/gameLabels.ts';
+import { getMatchdayName } from '../games/matchdays.ts';
+import { formatStartAndVenue } from '../links/linkTexts.ts';
+import { buildLineScore } from '../results/lineScore.ts';
+import { getSportRules } from '../sports/registry.ts';
+import { buildIdentity, type GameImage, type GameImageSide } from './storyImage.ts';
+
+/** Twelve innings with runs, hits and errors. A longer game loses its first periods. */
+const MAX_LINE_SCORE_COLUMNS = 15;
+const MAX_SCORER_COUNT = 5;
+
+export function buildGameImage(game: GameDetail): GameImage {
+  const { league, sponsors } = game;
+  const { name: sportName, sideOrder } = getSportRules(game.sport);
+  const columns = hasScore(game) ? buildLineScore(game, league.settings).columns.slice(-MAX_LINE_SCORE_COLUMNS) : [];
+  const isScheduled = game.status === 'scheduled';
+  // A submission can win a bout from behind on points, so its score would mislead.
+  const { winner } = game.resultDetails;
+
+  function buildSide(side: Side): GameImageSide {
+    const resultLetter = side === winner ? 'W' : 'L';
+    return {
+      ...buildIdentity(game[`${side}Team`], game[`${side}Player`]),
+      score: winner ? resultLetter : formatSideScore(game, side),
+      hasLost: hasLost(game, side),
+      scorers: listScorers(game, side, MAX_SCORER_COUNT),
+      lineScoreValues: columns.map(({ values }) => values[side]),
+    };
+  }
+
+  return {
+    type: 'game',
+    title: isScheduled ? 'Up next' : getStatusLabel(game),
+    subtitle: joinDetails([game.standings.home?.divisionName, getMatchdayName(game)]) || sportName,
+    league,
+    sponsors,
+    sides: [buildSide(sideOrder[0]), buildSide(sideOrder[1])],
+    note:
+      (isScheduled ? formatStartAndVenue({ ...game, venue: null }) : game.liveStatus?.periodLabel) ||
+      getResultNote(game),
+    lineScoreColumns: columns,
+    footnote: formatStartAndVenue(isScheduled ? { ...game, startAt: null } : game),
+  };
+}

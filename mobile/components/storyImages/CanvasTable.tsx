@@ -1,0 +1,135 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { getItemAt } from '@homestand/domain/common/collections';
+import type { TableImageColumn, TableImageRow } from '@homestand/domain/storyImages/storyImage';
+import { splitNameSuffix } from '@homestand/domain/teams/identity';
+import { layout, type ThemeName } from '@/constants/theme';
+import { ThemeContext, useColors, useThemeName } from '@/contexts/theme';
+import { fitFontSize } from './canvas';
+import { CanvasCrest } from './CanvasCrest';
+import { BodyText, DisplayText, LabelText } from './CanvasText';
+import { CELL_GAP, computeTableMetrics, HEADING_HEIGHT, type TableMetrics } from './tableMetrics';
+
+/** A name shrinks to this part of the row's font size, then wraps or is truncated. */
+const MIN_NAME_SCALE = 0.78;
+const CAPTION_HEIGHT = 12;
+
+export interface RowAppearance {
+  style: StyleProp<ViewStyle>;
+  /** Set for a row whose fill inverts the design's. */
+  theme?: ThemeName;
+  primaryColor?: string;
+  primaryFill?: string;
+}
+
+interface CanvasTableProps {
+  rows: readonly TableImageRow[];
+  columns: readonly TableImageColumn[];
+  height: number;
+  /** Rows before this index are drawn elsewhere. */
+  firstRowIndex?: number;
+  hasCrests?: boolean;
+  getRowAppearance: (row: TableImageRow, index: number) => RowAppearance;
+}
+
+function NameCell({ row: { name, caption }, metrics }: { row: TableImageRow; metrics: TableMetrics }): ReactNode {
+  const { fontSize, nameWidth, rowHeight } = metrics;
+  const size = Math.max(Math.round(fontSize * MIN_NAME_SCALE), fitFontSize(name, fontSize, { width: nameWidth * 1.1 }));
+  const lineCount = rowHeight - (caption ? CAPTION_HEIGHT : 0) >= size * 2.4 ? 2 : 1;
+  const { baseName, suffix } = lineCount === 1 ? splitNameSuffix(name) : { baseName: name, suffix: null };
+  return (
+    <View style={styles.nameCell}>
+      <View style={styles.name}>
+        <DisplayText size={size} numberOfLines={lineCount} style={suffix ? layout.shrink : layout.fill}>
+          {baseName}
+        </DisplayText>
+        {suffix !== null && (
+          <DisplayText size={size} style={styles.suffix}>
+            {suffix}
+          </DisplayText>
+        )}
+      </View>
+      {caption !== null && (
+        <BodyText size={9} isMuted>
+          {caption}
+        </BodyText>
+      )}
+    </View>
+  );
+}
+
+/** A ranked table whose rows and text scale to fill `height`. Each design supplies the look of its rows. */
+export function CanvasTable({
+  rows,
+  columns,
+  height,
+  firstRowIndex = 0,
+  hasCrests = true,
+  getRowAppearance,
+}: CanvasTableProps): ReactNode {
+  const colors = useColors();
+  const designTheme = useThemeName();
+  const metrics = computeTableMetrics(rows.length - firstRowIndex, columns, height);
+  const { rowHeight, fontSize, valueSize, crestSize, rankWidth, columnWidths } = metrics;
+
+  function renderRow(row: TableImageRow, rowIndex: number): ReactNode {
+    const { style, theme = designTheme, primaryColor, primaryFill } = getRowAppearance(row, rowIndex);
+    return (
+      <ThemeContext key={row.id} value={theme}>
+        <View style={{ height: rowHeight }}>
+          <View style={[styles.row, style]}>
+            {row.zoneColor && <View style={[styles.zone, { backgroundColor: colors[row.zoneColor] }]} />}
+            <DisplayText size={fontSize} isMuted align="center" style={{ width: rankWidth }}>
+              {row.rank}
+            </DisplayText>
+            {hasCrests && <CanvasCrest owner={row} size={crestSize} />}
+            <NameCell row={row} metrics={metrics} />
+            {columns.map(({ values, isPrimary }, columnIndex) => (
+              <View
+                key={columnIndex}
+                style={[
+                  styles.valueCell,
+                  { width: columnWidths[columnIndex] },
+                  isPrimary && { backgroundColor: primaryFill },
+                ]}
+              >
+                {isPrimary ? (
+                  <DisplayText size={Math.round(fontSize * 1.15)} align="center" color={primaryColor}>
+                    {getItemAt(values, rowIndex)}
+                  </DisplayText>
+                ) : (
+                  <BodyText size={valueSize} align="center" isMuted>
+                    {getItemAt(values, rowIndex)}
+                  </BodyText>
+                )}
+              </View>
+            ))}
+          </View>
+        </View>
+      </ThemeContext>
+    );
+  }
+
+  return (
+    <View>
+      <View style={styles.headings}>
+        {columns.map(({ heading }, columnIndex) => (
+          <LabelText key={columnIndex} size={8} align="center" style={{ width: columnWidths[columnIndex] }}>
+            {heading}
+          </LabelText>
+        ))}
+      </View>
+      {rows.map(renderRow).slice(firstRowIndex)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headings: { height: HEADING_HEIGHT, flexDirection: 'row', justifyContent: 'flex-end' },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  zone: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 2 },
+  nameCell: { flex: 1, marginLeft: CELL_GAP },
+  name: { flexDirection: 'row', gap: 3 },
+  suffix: { flexShrink: 0 },
+  valueCell: { alignSelf: 'stretch', justifyContent: 'center' },
+});
