@@ -10,6 +10,9 @@ export function createGame(overrides = {}) {
   return {
     id: `game-${++gameCount}`,
     leagueId: 'league',
+    pickupGroupId: null,
+    teamId: null,
+    opponentName: null,
     seasonId: 'season',
     sport: 'football',
     divisionId: 'division',

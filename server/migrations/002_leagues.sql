@@ -6,6 +6,7 @@ CREATE TABLE leagues (
   sport text NOT NULL,
   time_zone text NOT NULL,
   logo_url text,
+  kind text NOT NULL DEFAULT 'league' CHECK (kind IN ('league', 'pickup', 'standalone')),
   is_flash boolean NOT NULL DEFAULT false,
   is_private boolean NOT NULL DEFAULT false,
   is_archived boolean NOT NULL DEFAULT false,

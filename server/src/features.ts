@@ -30,6 +30,7 @@ import { memberRoutes } from './members/routes.ts';
 import { pageRoutes } from './pages/routes.ts';
 import { announcePaymentsJob } from './paymentDue/jobs.ts';
 import { paymentDueRoutes } from './paymentDue/routes.ts';
+import { pickupChargeRoutes, pickupGameRoutes, pickupGroupRoutes } from './pickup/routes.ts';
 import { platformPostRoutes, postRoutes } from './posts/routes.ts';
 import type { Topic } from './realtime/topic.ts';
 import { reportRoutes } from './reports/routes.ts';
@@ -43,6 +44,7 @@ import { applySheetJob } from './sheets/applySheetJob.ts';
 import { readSheetJob } from './sheets/readSheetJob.ts';
 import { sheetRoutes } from './sheets/routes.ts';
 import { sponsorRoutes } from './sponsors/routes.ts';
+import { standaloneTeamRoutes } from './standaloneTeams/routes.ts';
 import { statisticsRoutes } from './statistics/routes.ts';
 import { standingsRoutes } from './standings/routes.ts';
 import { deleteExpiredStoriesJob } from './stories/jobs.ts';
@@ -80,6 +82,10 @@ export const ROUTES_BY_SECTION: Record<string, Route[]> = {
   Standings: standingsRoutes,
   Brackets: bracketRoutes,
   'Flash tournaments': flashRoutes,
+  'Pickup groups': pickupGroupRoutes,
+  'Pickup dates': pickupGameRoutes,
+  'Pickup payments': pickupChargeRoutes,
+  'My team': standaloneTeamRoutes,
   Following: followingRoutes,
   Alerts: alertRoutes,
   Posts: postRoutes,

@@ -2,9 +2,7 @@ import { z } from 'zod';
 import { leagueSummarySchema } from '../leagues/league.ts';
 import { defineEndpoint } from './endpoint.ts';
 
-const dependentLeagueSchema = leagueSummarySchema
-  .pick({ id: true, name: true, logoUrl: true })
-  .extend({ isPrivate: z.boolean() });
+const dependentLeagueSchema = leagueSummarySchema.pick({ id: true, name: true, logoUrl: true, kind: true });
 /** An unarchived league whose only staff member is the user. */
 export type DependentLeague = z.infer<typeof dependentLeagueSchema>;
 

@@ -39,5 +39,6 @@ export const pagesApi = {
     summary: 'The HTML page of the leader tables, or of one of them.',
     query: statisticsApi.getLeaders.query,
   }),
+  getJoinPage: defineEndpoint({ method: 'GET', path: '/join/:code', summary: "A pickup group code's HTML page." }),
   getInvitationPage: defineEndpoint({ method: 'GET', path: '/invite/:token', summary: "An invitation's HTML page." }),
 };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Side } from '../common/sides.ts';
 import { liveStatusSchema } from '../events/liveStatus.ts';
 import { venueSchema } from '../leagues/league.ts';
+import type { LeagueKind } from '../leagues/leagueKind.ts';
 import { gameResultSchema, outcomeSchema } from '../results/gameResult.ts';
 import { sportSchema } from '../sports/sport.ts';
 import { playerSummarySchema, teamSummarySchema } from '../teams/team.ts';
@@ -14,6 +15,9 @@ export const gameSchema = z
   .object({
     id: z.string(),
     leagueId: z.string(),
+    pickupGroupId: z.string().nullable().describe('Equals leagueId in a pickup game'),
+    teamId: z.string().nullable().describe('The standalone team whose game this is'),
+    opponentName: z.string().nullable().describe("That team's opponent"),
     seasonId: z.string(),
     sport: sportSchema,
     divisionId: z.string().nullable().describe("The home team's division"),
@@ -58,4 +62,9 @@ export function hasScore(game: Pick<Game, 'status'>): boolean {
 export function getTeamSide(game: Pick<Game, 'homeTeamId' | 'awayTeamId'>, teamId: string): Side | null {
   if (teamId === game.homeTeamId) return 'home';
   return teamId === game.awayTeamId ? 'away' : null;
+}
+
+export function getLeagueKind({ pickupGroupId, teamId }: Pick<Game, 'pickupGroupId' | 'teamId'>): LeagueKind {
+  if (pickupGroupId) return 'pickup';
+  return teamId ? 'standalone' : 'league';
 }

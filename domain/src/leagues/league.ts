@@ -6,6 +6,7 @@ import { gameSettingsSchema } from '../sports/gameSettings.ts';
 import { sportSchema } from '../sports/sport.ts';
 import { standingsRulesSchema } from '../standings/standingsRules.ts';
 import { teamSchema, type Team } from '../teams/team.ts';
+import { leagueKindSchema } from './leagueKind.ts';
 
 export const seasonSchema = z.object({ id: z.string(), name: z.string() }).meta({ id: 'Season' });
 export type Season = z.infer<typeof seasonSchema>;
@@ -25,6 +26,7 @@ export const leagueSummarySchema = z
     sport: sportSchema,
     logoUrl: z.string().nullable(),
     isFlash: z.boolean(),
+    kind: leagueKindSchema,
   })
   .meta({ id: 'LeagueSummary' });
 export type LeagueSummary = z.infer<typeof leagueSummarySchema>;

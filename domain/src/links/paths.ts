@@ -30,3 +30,12 @@ export type BracketLocation = EndpointQuery<typeof pagesApi.getBracketPage>;
 export function getBracketPath(leagueId: string, query: BracketLocation = {}): string {
   return buildRequest(pagesApi.getBracketPage, { params: { leagueId }, query }).url;
 }
+
+export function getJoinPath(code: string): string {
+  return buildRequest(pagesApi.getJoinPage, { params: { code } }).url;
+}
+
+/** A route of the app only: a group has no public page. */
+export function getGroupPath(groupId: string): string {
+  return `/pickup/${groupId}`;
+}

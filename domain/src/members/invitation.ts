@@ -1,12 +1,17 @@
 import { z } from 'zod';
 import { leagueSummarySchema } from '../leagues/league.ts';
 import { teamSummarySchema } from '../teams/team.ts';
-import { memberRoleSchema, type MemberRole } from './member.ts';
+import { memberRoleSchema } from './member.ts';
 
-export const INVITATION_RULES: Record<MemberRole, { isSingleUse: boolean; lifetimeDays: number }> = {
+/** "teamAdmin" comes from an operator, belongs to no league, and lets its holder create a standalone team. */
+export const invitationRoleSchema = z.enum([...memberRoleSchema.options, 'teamAdmin']);
+export type InvitationRole = z.infer<typeof invitationRoleSchema>;
+
+export const INVITATION_RULES: Record<InvitationRole, { isSingleUse: boolean; lifetimeDays: number }> = {
   staff: { isSingleUse: true, lifetimeDays: 7 },
   captain: { isSingleUse: true, lifetimeDays: 7 },
   teamMember: { isSingleUse: false, lifetimeDays: 30 },
+  teamAdmin: { isSingleUse: true, lifetimeDays: 30 },
 };
 
 export const invitationStatusSchema = z.enum(['open', 'used', 'expired', 'revoked']);
@@ -22,7 +27,7 @@ export const CLOSED_INVITATION_MESSAGES: Record<Exclude<InvitationStatus, 'open'
 export const invitationSchema = z
   .object({
     id: z.string(),
-    role: memberRoleSchema,
+    role: invitationRoleSchema,
     teamId: z.string().nullable(),
     expiresAt: z.string(),
     inviterName: z.string(),
@@ -34,11 +39,11 @@ export type Invitation = z.infer<typeof invitationSchema>;
 /** What the holder of a link sees before accepting it. */
 export const invitationPreviewSchema = z
   .object({
-    role: memberRoleSchema,
+    role: invitationRoleSchema,
     status: invitationStatusSchema,
     expiresAt: z.string(),
     inviterName: z.string(),
-    league: leagueSummarySchema,
+    league: leagueSummarySchema.nullable().describe('Null for role teamAdmin'),
     team: teamSummarySchema.nullable(),
   })
   .meta({ id: 'InvitationPreview' });

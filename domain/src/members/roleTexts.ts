@@ -1,5 +1,5 @@
-import type { InvitationPreview } from './invitation.ts';
-import type { MemberRole } from './member.ts';
+import type { CrestOwner } from '../teams/identity.ts';
+import type { InvitationPreview, InvitationRole } from './invitation.ts';
 
 interface RoleTexts {
   sectionTitle: string;
@@ -10,7 +10,7 @@ interface RoleTexts {
   permissions: string[];
 }
 
-export const ROLE_TEXTS: Record<MemberRole, RoleTexts> = {
+export const ROLE_TEXTS: Record<InvitationRole, RoleTexts> = {
   staff: {
     sectionTitle: 'Staff',
     roleName: 'league staff',
@@ -36,7 +36,23 @@ export const ROLE_TEXTS: Record<MemberRole, RoleTexts> = {
     summary: 'Players, coaches and parents all join with the same link.',
     permissions: ["Find the team's games under My teams", 'See who else is in the team'],
   },
+  teamAdmin: {
+    sectionTitle: 'Open invitations',
+    roleName: 'a team administrator',
+    inviteLabel: 'Invite an administrator',
+    summary: 'Each link lets one person create one basketball team that plays outside a league.',
+    permissions: [
+      'Create a basketball team and load its roster',
+      'Schedule opponents and score each game',
+      'Share its results, statistics and videos',
+    ],
+  },
 };
+
+/** Whose name and crest an invitation shows. */
+export function getInvitationOwner({ team, league }: InvitationPreview): CrestOwner {
+  return team ?? league ?? { id: '', name: 'My team', logoUrl: null };
+}
 
 export function describeInvitation({ inviterName, role }: InvitationPreview): string {
   return `${inviterName ? `${inviterName} invites you` : "You're invited"} to join as ${ROLE_TEXTS[role].roleName}.`;

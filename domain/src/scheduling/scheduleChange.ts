@@ -1,11 +1,14 @@
 import { z } from 'zod';
-import { createIntegerSchema, idSchema, instantSchema } from '../common/schemas.ts';
+import { LIMITS } from '../common/limits.ts';
+import { createIntegerSchema, createTextSchema, idSchema, instantSchema } from '../common/schemas.ts';
 
 /** The venue's wall-clock time as YYYY-MM-DDTHH:mm. The server converts it with the league's time zone. */
 export const localDateTimeSchema = z
   .string('Choose a date and time.')
   .refine((text) => instantSchema.safeParse(`${text}:00Z`).success, 'Choose a date and time.')
   .describe("YYYY-MM-DDTHH:mm in the league's time zone");
+
+export const venueNameSchema = createTextSchema(LIMITS.nameLength).default('').describe('A new name creates the venue');
 
 /** An omitted field is kept. */
 export const scheduleChangeSchema = z

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Game } from '../games/game.ts';
 
 export const themePreferenceSchema = z.enum(['light', 'dark', 'system']);
 export type ThemePreference = z.infer<typeof themePreferenceSchema>;
@@ -15,6 +16,7 @@ export const userSchema = z
     roles: z.record(z.string(), z.enum(['staff', 'captain'])).describe('Highest role by league id'),
     teamIds: z.array(z.string()).describe('Teams that the user is a member or captain of'),
     captainTeamIds: z.array(z.string()),
+    pickupGroupIds: z.array(z.string()),
     followedTeamIds: z.array(z.string()),
     blockedUserIds: z.array(z.string()),
     acceptsAlertEmails: z.boolean(),
@@ -30,4 +32,8 @@ export function isLeagueStaff(user: User | null, leagueId: string): boolean {
 
 export function isStaffOrCaptain(user: User | null, leagueId: string, teamIds: readonly string[]): boolean {
   return isLeagueStaff(user, leagueId) || teamIds.some((teamId) => user?.captainTeamIds.includes(teamId));
+}
+
+export function canScoreGame(user: User | null, { leagueId, homeTeamId, awayTeamId }: Game): boolean {
+  return isStaffOrCaptain(user, leagueId, [homeTeamId, awayTeamId]) || Boolean(user?.pickupGroupIds.includes(leagueId));
 }

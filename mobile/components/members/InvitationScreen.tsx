@@ -7,7 +7,7 @@ import { usersApi } from '@homestand/domain/api/users';
 import { nameSchema } from '@homestand/domain/common/schemas';
 import { CLOSED_INVITATION_MESSAGES, type InvitationPreview } from '@homestand/domain/members/invitation';
 import { hasMemberRole } from '@homestand/domain/members/member';
-import { describeInvitation, ROLE_TEXTS } from '@homestand/domain/members/roleTexts';
+import { describeInvitation, getInvitationOwner, ROLE_TEXTS } from '@homestand/domain/members/roleTexts';
 import { FormBody } from '@/components/forms/FormBody';
 import { TextField } from '@/components/forms/TextField';
 import { Header } from '@/components/navigation/Header';
@@ -39,7 +39,8 @@ const NOT_FOUND = { title: 'Invitation not found', message: 'The link may be inc
 
 function openInvitationOwner({ league, team }: InvitationPreview): void {
   if (team) router.replace(`/team/${team.id}`);
-  else openLeague(league.id);
+  else if (league?.kind === 'league') openLeague(league.id);
+  else router.replace('/my-team');
 }
 
 interface InvitationProps {
@@ -69,13 +70,13 @@ function AcceptanceForm({ token, invitation }: InvitationProps): ReactNode {
   return (
     <FormBody form={form} submitLabel={user ? 'Accept invitation' : 'Sign in to accept'}>
       <View style={[layout.center, layout.tightStack]}>
-        <Crest owner={team ?? league} size={80} />
+        <Crest owner={getInvitationOwner(invitation)} size={80} />
         <Text role="heading" variant="largeTitle" align="center" style={styles.spaced}>
-          {(team ?? league).name}
+          {getInvitationOwner(invitation).name}
         </Text>
         {team && (
           <Text color="secondary" align="center">
-            {league.name}
+            {league?.name}
           </Text>
         )}
         <Text variant="row" align="center" style={styles.spaced}>
@@ -115,9 +116,17 @@ function AcceptanceForm({ token, invitation }: InvitationProps): ReactNode {
 function InvitationContent({ token, invitation }: InvitationProps): ReactNode {
   const { role, status, league, team } = invitation;
   const user = useCurrentUser();
-  useDefaultLeague(league.id);
-  const action = { label: team ? 'View the team' : 'View the league', onPress: () => openInvitationOwner(invitation) };
-  if (user && hasMemberRole(user, { role, leagueId: league.id, teamId: team?.id ?? null })) {
+  useDefaultLeague(league?.id);
+  const action = {
+    label: !team && league?.kind === 'league' ? 'View the league' : 'View the team',
+    onPress: () => openInvitationOwner(invitation),
+  };
+  if (
+    user &&
+    league &&
+    role !== 'teamAdmin' &&
+    hasMemberRole(user, { role, leagueId: league.id, teamId: team?.id ?? null })
+  ) {
     const title = `You're ${ROLE_TEXTS[role].roleName}`;
     return (
       <EmptyState

@@ -1,3 +1,4 @@
+import { STAFF_NAMES } from '@homestand/domain/leagues/leagueKind';
 import { authenticateToken, type Session } from '../auth/tokens.ts';
 import type { ServerContext } from '../context.ts';
 import { createForbiddenError, createUnauthenticatedError } from '../http/errors.ts';
@@ -22,12 +23,15 @@ export interface LeagueGrant {
   roles: LeagueRole[];
 }
 
-const ROLE_LABELS: Record<LeagueRole, string> = {
-  staff: 'league staff',
-  leagueMember: 'members',
-  captain: "the team's captain",
-  teamMember: "the team's members",
-};
+function describeRoles(roles: LeagueRole[], { kind, isPrivate }: LeagueScope): string {
+  const labels: Record<LeagueRole, string | false> = {
+    staff: STAFF_NAMES[kind],
+    leagueMember: isPrivate && 'members',
+    captain: kind !== 'pickup' && "the team's captain",
+    teamMember: kind !== 'pickup' && "the team's members",
+  };
+  return roles.flatMap((role) => labels[role] || []).join(' or ');
+}
 
 async function requireSession({ token }: AccessRequest, context: ServerContext): Promise<Session> {
   const session = token === null ? null : await authenticateToken(context, token);
@@ -74,7 +78,7 @@ export function allowRoles(...allowedRoles: LeagueRole[]): Policy<LeagueGrant> {
       const scope = await getLeagueScope(context.database, request.params);
       const roles = await listRoles(context.database, session.userId, scope);
       if (!roles.some((role) => allowedRoles.includes(role))) {
-        throw createForbiddenError(`Only ${allowedRoles.map((role) => ROLE_LABELS[role]).join(' or ')} can do this.`);
+        throw createForbiddenError(`Only ${describeRoles(allowedRoles, scope)} can do this.`);
       }
       return { session, scope, roles };
     },

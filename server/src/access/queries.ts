@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import type { LeagueKind } from '@homestand/domain/leagues/leagueKind';
 import type { Database } from '../database/database.ts';
 import { createNotFoundError } from '../http/errors.ts';
 
@@ -10,13 +11,14 @@ export interface LeagueScope {
   currentSeasonId: string;
   updatedAt: string;
   isPrivate: boolean;
+  kind: LeagueKind;
   /** The path's team, or both teams of its game: "captain" and "teamMember" refer to these. */
   teamIds: string[];
 }
 
 const SCOPE_COLUMNS = sql`
   leagues.id AS "leagueId", leagues.current_season_id AS "currentSeasonId",
-  leagues.updated_at AS "updatedAt", leagues.is_private AS "isPrivate"`;
+  leagues.updated_at AS "updatedAt", leagues.is_private AS "isPrivate", leagues.kind`;
 
 const SCOPE_SOURCES = {
   leagueId: {

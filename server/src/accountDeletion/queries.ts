@@ -8,7 +8,7 @@ export async function findUserId(database: Database, email: string): Promise<str
 
 export function listDependentLeagues(database: Database, userId: string): Promise<DependentLeague[]> {
   return database.queryRows(sql`
-    SELECT id, name, logo_url AS "logoUrl", is_private AS "isPrivate"
+    SELECT id, name, logo_url AS "logoUrl", kind
     FROM leagues JOIN league_members ON league_id = id
     WHERE user_id = ${userId} AND role = 'staff' AND NOT is_archived
       AND NOT EXISTS (SELECT FROM league_members WHERE league_id = leagues.id AND role = 'staff' AND user_id <> ${userId})

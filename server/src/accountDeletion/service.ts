@@ -4,6 +4,7 @@ import type { ServerContext } from '../context.ts';
 import { createConflictError } from '../http/errors.ts';
 import { setLeagueArchived } from '../leagues/archive.ts';
 import { writeLeague } from '../leagues/writeLeague.ts';
+import { anonymizeUserPlayers } from '../pickup/accounts.ts';
 import { reauthorizeSockets } from '../realtime/publish.ts';
 import { deleteUser, listDependentLeagues, listMemberLeagueIds } from './queries.ts';
 
@@ -29,6 +30,7 @@ export function deleteAccount(
     for (const { id } of leagues) await setLeagueArchived(transactionContext, id, true);
     // A cascade would leave no record for `since` requests.
     await deleteMessages(transactionContext, sql`sender_id = ${userId}`);
+    await anonymizeUserPlayers(transactionContext, userId);
     await deleteUser(transaction, userId);
     await reauthorizeSockets(transaction, userId);
   });

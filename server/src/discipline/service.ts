@@ -20,7 +20,7 @@ import {
 /** Runs on every write of stat lines, whether they come from the event log or from a typed result. */
 export async function deriveSanctions(write: LeagueWrite, entries: GameStatLines[]): Promise<void> {
   const { getSanctionReason } = getSportRules(write.league.sport).statistics;
-  if (!getSanctionReason) return;
+  if (!getSanctionReason || write.league.kind !== 'league') return;
   const gameIds = entries.map(({ game }) => game.id);
   const sanctions = entries.flatMap(({ game, statLines }) =>
     statLines.flatMap(({ playerId, teamId, stats }) => {

@@ -12,7 +12,10 @@ import type { GameState } from '@homestand/domain/events/gameState';
 import type { ScoringContext } from '@homestand/domain/events/scoringContext';
 import type { Game } from '@homestand/domain/games/game';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import type { Player } from '@homestand/domain/teams/team';
+import type { Database } from '../database/database.ts';
 import { getGameSettings, type LeagueWrite } from '../leagues/writeLeague.ts';
+import { listPickupGamePlayers } from '../players/queries.ts';
 import { recordCorrectedResult, recordLiveResult } from './logResults.ts';
 import { findSnapshot, listAppliedEvents, listEventPlayers, upsertSnapshot } from './queries.ts';
 import { loadScoringContext } from './scoringContext.ts';
@@ -29,6 +32,10 @@ export interface LogWriter {
   saveChanges(userId: string): Promise<void>;
 }
 
+function listParticipants(database: Database, game: Game, playerIds: string[]): Promise<Player[]> {
+  return game.pickupGroupId ? listPickupGamePlayers(database, game, playerIds) : listEventPlayers(database, playerIds);
+}
+
 /** pendingEvents are those that the caller may append. A game in play reads its log only when it needs a replay. */
 export async function openLogWriter(write: LeagueWrite, game: Game, pendingEvents: GameEvent[]): Promise<LogWriter> {
   const { transaction } = write;
@@ -41,7 +48,7 @@ export async function openLogWriter(write: LeagueWrite, game: Game, pendingEvent
   const storedState = snapshot && !isSnapshotStale ? snapshot.state : replayLog(log, context).state;
   const storedEventCount = snapshot?.eventCount ?? 0;
   const playerIds = listEventPlayerIds(pendingEvents);
-  const players = playerIds.length > 0 ? await listEventPlayers(transaction, playerIds) : [];
+  const players = playerIds.length > 0 ? await listParticipants(transaction, game, playerIds) : [];
   // A player who has appeared in the game keeps that team, so a transfer does not prevent a correction.
   const teamIdsByPlayerId = new Map([
     ...players.map(({ id, teamId }) => [id, teamId] as const),
@@ -51,6 +58,13 @@ export async function openLogWriter(write: LeagueWrite, game: Game, pendingEvent
   let state = storedState;
   let eventCount = storedEventCount;
 
+  /** A pickup player who is in no line-up joins the side of their first event. */
+  function canPlayFor(playerId: string, teamId: string): boolean {
+    const isUnassigned = game.pickupGroupId && players.some((player) => player.id === playerId && !player.teamId);
+    if (!isUnassigned) return teamIdsByPlayerId.get(playerId) === teamId;
+    return rules.deriveStatLines(state, context).every((line) => line.playerId !== playerId || line.teamId === teamId);
+  }
+
   return {
     context,
     storedState,
@@ -58,7 +72,7 @@ export async function openLogWriter(write: LeagueWrite, game: Game, pendingEvent
       const playerFields = PLAYER_FIELDS.filter((field) => event[field]);
       if (!event.teamId && playerFields.length === 0) return;
       const { teamId } = requireTeam(event, context);
-      const invalidField = playerFields.find((field) => teamIdsByPlayerId.get(event[field] ?? '') !== teamId);
+      const invalidField = playerFields.find((field) => !canPlayFor(event[field] ?? '', teamId));
       if (invalidField) rejectEvent(invalidField, "Choose one of this team's players.");
     },
     appendEvent(event) {

@@ -8,7 +8,7 @@ import { listGamesWithHeldEvents, listHeldEvents } from './queries.ts';
 import { claimScorer } from './scorers.ts';
 import { addEvents, finishGame, getGameLog } from './service.ts';
 
-const allowScorers = allowRoles('staff', 'captain');
+const allowScorers = allowRoles('staff', 'captain', 'leagueMember');
 const allowStaff = allowRoles('staff');
 
 export const eventRoutes: Route[] = [

@@ -9,6 +9,7 @@ import { getGame } from '../games/queries.ts';
 import { createConflictError } from '../http/errors.ts';
 import { getLeague } from '../leagues/queries.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { listPickupGamePlayers } from '../players/queries.ts';
 import { recordFinishedResult } from './logResults.ts';
 import { openLogWriter } from './LogWriter.ts';
 import { countAppliedEvents, findSnapshot, listAppliedEvents, listEventPlayers, listHeldEvents } from './queries.ts';
@@ -77,7 +78,9 @@ export async function getGameLog(database: Database, gameId: string, device: Sco
   const events = await listAppliedEvents(database, gameId);
   const heldEvents = (await listHeldEvents(database, gameId)).map(({ event }) => event);
   const playerIds = listEventPlayerIds([...events, ...heldEvents]);
-  const players = await listEventPlayers(database, playerIds, [game.homeTeamId, game.awayTeamId]);
+  const players = game.pickupGroupId
+    ? await listPickupGamePlayers(database, game, playerIds)
+    : await listEventPlayers(database, playerIds, [game.homeTeamId, game.awayTeamId]);
   return {
     ...game,
     events,

@@ -11,7 +11,8 @@ import { buildTeamVisibilityCondition } from './followQueries.ts';
 const TEAM_DETAIL_COLUMNS = sql`
   teams.id, teams.name, teams.color, teams.logo_url AS "logoUrl", leagues.id AS "leagueId", divisions.id AS "divisionId",
   json_build_object(
-    'id', leagues.id, 'name', leagues.name, 'sport', sport, 'logoUrl', leagues.logo_url, 'isFlash', is_flash
+    'id', leagues.id, 'name', leagues.name, 'sport', sport, 'logoUrl', leagues.logo_url, 'isFlash', is_flash,
+    'kind', kind
   ) AS league,
   CASE WHEN divisions.id IS NOT NULL THEN json_build_object(
     'id', divisions.id, 'leagueId', leagues.id, 'seasonId', divisions.season_id, 'name', divisions.name, 'category', category
@@ -45,7 +46,7 @@ export function searchPublicTeams(database: Database, searchText: string): Promi
   const names = sql`concat_ws(' ', teams.search_name, divisions.search_name, leagues.search_name)`;
   return database.queryRows(sql`
     SELECT ${TEAM_DETAIL_COLUMNS} FROM ${TEAM_DETAIL_TABLES}
-    WHERE NOT is_private AND (divisions.id IS NOT NULL OR sport = ANY(${ACADEMY_SPORTS}))
+    WHERE kind = 'league' AND NOT is_private AND (divisions.id IS NOT NULL OR sport = ANY(${ACADEMY_SPORTS}))
       AND ${buildSearchCondition(names, searchText)}
     ORDER BY ${buildSearchCondition(sql`teams.search_name`, searchText)} DESC, teams.search_name, teams.id
     LIMIT ${TEAM_SEARCH_LIMIT}`);

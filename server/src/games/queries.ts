@@ -11,6 +11,9 @@ import { buildTeamSummaryJson } from '../teams/queries.ts';
 /** Selects rows of type Game. Append WHERE and ORDER BY; the tables are games, home_team, away_team and venues. */
 export const SELECT_GAMES: Sql = sql`
   SELECT games.id, games.league_id AS "leagueId", games.season_id AS "seasonId", leagues.sport,
+    CASE WHEN leagues.kind = 'pickup' THEN leagues.id END AS "pickupGroupId", leagues.standalone_team_id AS "teamId",
+    CASE leagues.standalone_team_id WHEN home_team.id THEN away_team.name WHEN away_team.id THEN home_team.name END
+      AS "opponentName",
     games.division_id AS "divisionId", games.away_division_id AS "awayDivisionId",
     games.home_team_id AS "homeTeamId", games.away_team_id AS "awayTeamId",
     ${buildTeamSummaryJson('home_team')} AS "homeTeam", ${buildTeamSummaryJson('away_team')} AS "awayTeam",

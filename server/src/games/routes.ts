@@ -3,6 +3,7 @@ import { allowRoles } from '../access/policies.ts';
 import { reconcileGameBrackets } from '../brackets/reconcileBrackets.ts';
 import { defineCachedRoute, defineRoute, type Route } from '../http/route.ts';
 import { writeLeague } from '../leagues/writeLeague.ts';
+import { announceDeletedDates } from '../pickup/alerts.ts';
 import { reviseLaterNights } from '../results/laterNights.ts';
 import { getGameDetail } from './detail.ts';
 import { deleteGames, getGame } from './queries.ts';
@@ -17,6 +18,7 @@ export const gameRoutes: Route[] = [
   defineRoute(gamesApi.deleteGame, allowRoles('staff'), ({ scope, session: { userId }, params: { gameId } }, context) =>
     writeLeague(context, scope.leagueId, async (write) => {
       const game = await getGame(write.transaction, gameId);
+      if (game.pickupGroupId && game.status === 'scheduled') await announceDeletedDates(write, [gameId]);
       await reviseLaterNights(write, { userId, entries: [{ game }] }, () => deleteGames(write, [gameId]));
       await reconcileGameBrackets(write, [game]);
     }),

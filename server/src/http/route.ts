@@ -1,6 +1,7 @@
 import type { Request, Response } from 'express';
 import type { Endpoint, EndpointResponse } from '@homestand/domain/api/endpoint';
-import { allowViewers, type AccessRequest, type Policy } from '../access/policies.ts';
+import { requireLeagueKind } from '../access/leagueKinds.ts';
+import { allowViewers, type AccessRequest, type LeagueGrant, type Policy } from '../access/policies.ts';
 import type { LeagueRole, LeagueScope } from '../access/queries.ts';
 import { readBearerToken } from '../auth/tokens.ts';
 import type { ServerContext } from '../context.ts';
@@ -47,6 +48,8 @@ export function defineRoute<E extends Endpoint, Grant extends object>(
     policy,
     async handleRequest(request, response, context) {
       const grant = await policy.authorize(getAccessRequest(request), context);
+      const { scope, roles }: Partial<LeagueGrant> = grant;
+      if (scope && roles) requireLeagueKind(endpoint, scope.kind);
       const input = await readInput(endpoint, request, response);
       const isConfirmed = readConfirmation(request, grant);
       return serializeResponse(await handler({ ...input, ...grant }, { ...context, isConfirmed }), endpoint.status);

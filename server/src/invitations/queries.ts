@@ -1,15 +1,21 @@
 import sql, { type Sql } from 'sql-template-tag';
-import type { InvitationStatus } from '@homestand/domain/members/invitation';
+import type { InvitationRole, InvitationStatus } from '@homestand/domain/members/invitation';
 import type { MemberRole, MemberScope } from '@homestand/domain/members/member';
 import type { TeamSummary } from '@homestand/domain/teams/team';
 import type { Database } from '../database/database.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { buildTeamSummaryJson } from '../teams/queries.ts';
 
-interface NewInvitation extends MemberScope {
+/** leagueId is null for role "teamAdmin". */
+export interface InvitationScope {
+  leagueId: string | null;
+  teamId: string | null;
+}
+
+export interface NewInvitation extends InvitationScope {
   id: string;
   tokenHash: Buffer;
-  role: MemberRole;
+  role: InvitationRole;
   inviterId: string;
   expiresAt: string;
 }
@@ -36,13 +42,14 @@ export function getInvitation(database: Database, tokenHash: Buffer, now: Date):
 /** A null teamId lists the whole league's. */
 export function listOpenInvitations(
   database: Database,
-  { leagueId, teamId }: MemberScope,
-  roles: MemberRole[],
+  { leagueId, teamId }: InvitationScope,
+  roles: InvitationRole[],
   now: Date,
 ): Promise<InvitationRow[]> {
   return database.queryRows(sql`
     ${buildInvitationSelect(now)}
-    WHERE invitations.league_id = ${leagueId} AND (${teamId}::uuid IS NULL OR team_id = ${teamId})
+    WHERE invitations.league_id ${leagueId ? sql`= ${leagueId}` : sql`IS NULL`}
+      AND (${teamId}::uuid IS NULL OR team_id = ${teamId})
       AND role = ANY(${roles}) AND invitations.status = 'open' AND expires_at > ${now}
     ORDER BY expires_at`);
 }
@@ -85,4 +92,14 @@ export function revokeTeamLink(write: LeagueWrite, teamId: string | null): Promi
 
 export function revokeInvitationsByInviter(write: LeagueWrite, inviterId: string): Promise<void> {
   return closeInvitations(write, 'revoked', sql`inviter_id = ${inviterId}`);
+}
+
+/** Throws RowNotFoundError unless the invitation is still open. */
+export async function closeTeamAdminInvitation(
+  database: Database,
+  invitationId: string,
+  status: 'used' | 'revoked',
+): Promise<void> {
+  await database.queryRow(sql`
+    UPDATE invitations SET status = ${status} WHERE id = ${invitationId} AND role = 'teamAdmin' AND status = 'open' RETURNING id`);
 }

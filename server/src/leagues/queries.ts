@@ -8,7 +8,7 @@ import type { GameSettings } from '@homestand/domain/sports/gameSettings';
 import type { Database } from '../database/database.ts';
 import { buildSearchCondition, toJsonb } from '../database/fragments.ts';
 
-const SUMMARY_COLUMNS = sql`id, name, sport, logo_url AS "logoUrl", is_flash AS "isFlash"`;
+const SUMMARY_COLUMNS = sql`id, name, sport, logo_url AS "logoUrl", is_flash AS "isFlash", kind`;
 const LEAGUE_COLUMNS = sql`
   ${SUMMARY_COLUMNS}, time_zone AS "timeZone", is_archived AS "isArchived", current_season_id AS "currentSeasonId",
   settings, standings_rules AS "standingsRules"`;
@@ -27,7 +27,7 @@ export function searchLeagues(
   return database.queryRows(sql`
     SELECT ${SUMMARY_COLUMNS}, (SELECT count(*) FROM division_entries WHERE season_id = current_season_id) AS "teamCount"
     FROM leagues
-    WHERE NOT is_private AND NOT is_archived
+    WHERE kind = 'league' AND NOT is_private AND NOT is_archived
       ${sport ? sql`AND sport = ${sport}` : empty}
       ${type === 'flash' ? sql`AND is_flash` : empty}
       ${query ? sql`AND ${buildSearchCondition(sql`search_name`, query)}` : empty}
@@ -37,7 +37,7 @@ export function searchLeagues(
 export function listStaffLeagues(database: Database, userId: string): Promise<LeagueSummary[]> {
   return database.queryRows(sql`
     SELECT ${SUMMARY_COLUMNS} FROM leagues JOIN league_members ON league_id = id
-    WHERE user_id = ${userId} AND role = 'staff' AND NOT is_private ORDER BY search_name, id`);
+    WHERE user_id = ${userId} AND role = 'staff' AND kind = 'league' ORDER BY search_name, id`);
 }
 
 /** The league with the rules of seasonId (default: the current season). Throws RowNotFoundError for a foreign season. */
@@ -67,10 +67,10 @@ export async function insertLeague(
   now: Date,
 ): Promise<void> {
   await transaction.execute(sql`
-    INSERT INTO leagues (id, name, search_name, sport, time_zone, current_season_id, updated_at)
+    INSERT INTO leagues (id, name, search_name, sport, time_zone, current_season_id, updated_at, kind, is_private)
     VALUES (
       ${league.id}, ${league.name}, ${normalizeSearchText(league.name)}, ${league.sport}, ${league.timeZone},
-      ${league.currentSeasonId}, ${now}
+      ${league.currentSeasonId}, ${now}, ${league.kind}, ${league.kind === 'pickup'}
     )`);
 }
 

@@ -25,6 +25,7 @@ export type SharedPage = Omit<Page, 'appPath'> & { preview: Preview };
 interface PageInput<E extends Endpoint> {
   params: EndpointParams<E>;
   query: EndpointQuery<E>;
+  ipAddress: string;
 }
 
 interface PageRequest<E extends Endpoint> {
@@ -39,7 +40,10 @@ interface PageRequest<E extends Endpoint> {
 /** Drops unknown query parameters, such as a messenger's tracking ids. A link with damaged filters still opens. */
 function readLink<E extends Endpoint>(endpoint: E, request: Request): { input: PageInput<E>; appPath: string } {
   const input = { params: request.params, query: endpoint.query?.safeParse(request.query).data ?? {} };
-  return { input: input as PageInput<E>, appPath: buildRequest(endpoint, input as UntypedEndpointInput).url };
+  return {
+    input: { ...input, ipAddress: request.ip ?? '' } as PageInput<E>,
+    appPath: buildRequest(endpoint, input as UntypedEndpointInput).url,
+  };
 }
 
 /** Two routes: the page, and its preview image. */
@@ -101,7 +105,8 @@ export function defineLeaguePage<E extends Endpoint>(
 ): Route[] {
   return defineRoutePair(endpoint, async ({ input, context, cache, cacheKey, createResponse }) => {
     const scope = await getLeagueScope(context.database, input.params);
-    if (scope.isPrivate) throw createNotFoundError('Page');
+    // A standalone team has pages for its team, games and players, and none for its league.
+    if (scope.isPrivate || (scope.kind !== 'league' && 'leagueId' in input.params)) throw createNotFoundError('Page');
     return cache(`${scope.updatedAt} ${cacheKey}`, async () =>
       createResponse({
         isIndexed: true,

@@ -24,7 +24,7 @@ export function findPageResourceName(url: string): string | undefined {
 /** A private league's page is the same 404 as an unknown one. Its members get there with "Open in the app". */
 export function renderErrorPage(status: number, url: string, context: ServerContext): RawResponse {
   const page =
-    status < 500
+    status < 500 && status !== 429
       ? createMessagePage(
           `${findPageResourceName(url) ?? 'Page'} not found`,
           html`<p>The link may be incomplete, or what it led to is private or was removed. Ask for it again.</p>`,

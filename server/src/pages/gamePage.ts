@@ -16,7 +16,7 @@ import {
 import { getMatchdayName } from '@homestand/domain/games/matchdays';
 import { buildTimelineSections } from '@homestand/domain/games/timelineSections';
 import { formatGameHeadline, formatStartAndVenue } from '@homestand/domain/links/linkTexts';
-import { getLeaguePath } from '@homestand/domain/links/paths';
+import { getLeaguePath, getTeamPath } from '@homestand/domain/links/paths';
 import { buildLineScore } from '@homestand/domain/results/lineScore';
 import { formatScorePair } from '@homestand/domain/results/resultLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
@@ -40,7 +40,9 @@ function renderScoreboard(game: GameDetail, nowMs: number): SafeHtml {
       ${renderEntrantCrest(getSideEntrant(game, side), 64)}<b>${getSideName(game, side)}</b>${renderDetails([formatStanding(game, side)])}
     </a>`;
   return html`<div id="score" data-region class="hero scoreboard">
-    <a class="row label" href="${getLeaguePath(game.leagueId)}">${formatCompetition(game)}</a>
+    <a class="row label" href="${game.teamId ? getTeamPath(game.teamId) : getLeaguePath(game.leagueId)}"
+      >${formatCompetition(game)}</a
+    >
     <div class="row matchup">
       ${renderTeam(leftSide)}
       <div class="result">

@@ -1,13 +1,12 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { pagesApi } from '@homestand/domain/api/pages';
-import { CLOSED_INVITATION_MESSAGES } from '@homestand/domain/members/invitation';
-import type { MemberRole } from '@homestand/domain/members/member';
-import { describeInvitation, ROLE_TEXTS } from '@homestand/domain/members/roleTexts';
+import { CLOSED_INVITATION_MESSAGES, type InvitationRole } from '@homestand/domain/members/invitation';
+import { describeInvitation, getInvitationOwner, ROLE_TEXTS } from '@homestand/domain/members/roleTexts';
 import { getInvitationPreview } from '../invitations/service.ts';
 import { renderCrest } from './components/identity.ts';
 import { defineSecretPage } from './definePage.ts';
 
-function renderInstructions(role: MemberRole): SafeHtml {
+function renderInstructions(role: InvitationRole): SafeHtml {
   return html`<section class="card">
       <small class="label">You will be able to</small>
       <ul>
@@ -22,7 +21,7 @@ function renderInstructions(role: MemberRole): SafeHtml {
 export const invitationPageRoutes = defineSecretPage(pagesApi.getInvitationPage, async ({ params }, context) => {
   const invitation = await getInvitationPreview(context, params.token);
   const { league, team, status, role } = invitation;
-  const owner = team ?? league;
+  const owner = getInvitationOwner(invitation);
   const title = `Invitation to ${owner.name}`;
   const description = status === 'open' ? describeInvitation(invitation) : CLOSED_INVITATION_MESSAGES[status];
   return {
@@ -32,7 +31,7 @@ export const invitationPageRoutes = defineSecretPage(pagesApi.getInvitationPage,
       description,
       card: {
         layout: 'profile',
-        footer: league.name,
+        footer: (league ?? owner).name,
         owner,
         overline: "You're invited",
         title: owner.name,
@@ -42,7 +41,7 @@ export const invitationPageRoutes = defineSecretPage(pagesApi.getInvitationPage,
     content: html`<section class="message">
       ${renderCrest(owner, 80)}
       <h1>${owner.name}</h1>
-      ${team && html`<small>${league.name}</small>`}
+      ${team && league && html`<small>${league.name}</small>`}
       <p>${description}</p>
       ${status === 'open' ? renderInstructions(role) : null}
     </section>`,

@@ -4,6 +4,7 @@ import { boardPageRoutes } from './boardPage.ts';
 import { bracketPageRoutes } from './bracketPage.ts';
 import { gamePageRoutes } from './gamePage.ts';
 import { invitationPageRoutes } from './invitationPage.ts';
+import { joinPageRoutes } from './joinPage.ts';
 import { leadersPageRoutes } from './leadersPage.ts';
 import { leaguePageRoutes } from './leaguePage.ts';
 import { legalPageRoutes } from './legalPages.ts';
@@ -21,6 +22,7 @@ export const pageRoutes: Route[] = [
   ...leadersPageRoutes,
   ...bracketPageRoutes,
   ...invitationPageRoutes,
+  ...joinPageRoutes,
   ...legalPageRoutes,
   ...assetRoutes,
 ];

@@ -1,9 +1,24 @@
 import sql, { type Sql } from 'sql-template-tag';
+import type { Game } from '@homestand/domain/games/game';
 import type { Player } from '@homestand/domain/teams/team';
 import type { Database } from '../database/database.ts';
 
-export const PLAYER_COLUMNS = sql`
-  players.id, players.team_id AS "teamId", players.name, players.number, players.photo_url AS "photoUrl"`;
+function buildPlayerColumns(teamId: Sql): Sql {
+  return sql`players.id, ${teamId} AS "teamId", players.name, players.number, players.photo_url AS "photoUrl"`;
+}
+
+export const PLAYER_COLUMNS = buildPlayerColumns(sql`players.team_id`);
+
+/** The team of a `players` row in one game: its roster or, in a pickup game, its line-up. */
+export function buildGameTeamId({ id, pickupGroupId }: Game): Sql {
+  return pickupGroupId
+    ? sql`(SELECT team_id FROM lineups WHERE game_id = ${id} AND player_id = players.id)`
+    : sql`players.team_id`;
+}
+
+export function buildGamePlayerColumns(game: Game): Sql {
+  return buildPlayerColumns(buildGameTeamId(game));
+}
 
 /** The PlayerSummary of the id in idColumn, or NULL. */
 export function buildPlayerSummaryJson(idColumn: Sql): Sql {
@@ -13,4 +28,12 @@ export function buildPlayerSummaryJson(idColumn: Sql): Sql {
 export function listRosterPlayers(database: Database, teamIds: string[]): Promise<Player[]> {
   return database.queryRows(sql`
     SELECT ${PLAYER_COLUMNS} FROM players WHERE team_id = ANY(${teamIds}) ORDER BY number, search_name, id`);
+}
+
+/** The group's current players, the game's line-ups and playerIds. teamId is null outside the line-ups. */
+export function listPickupGamePlayers(database: Database, game: Game, playerIds: string[] = []): Promise<Player[]> {
+  return database.queryRows(sql`
+    SELECT ${buildGamePlayerColumns(game)} FROM players JOIN pickup_players ON player_id = id
+    WHERE players.league_id = ${game.leagueId} AND (is_active OR id = ANY(${playerIds}) OR ${buildGameTeamId(game)} IS NOT NULL)
+    ORDER BY search_name, id`);
 }

@@ -13,7 +13,7 @@ export const resultRoutes: Route[] = [
   defineCachedRoute(resultsApi.getResult, ({ params }, { database }) => getStoredResult(database, params.gameId)),
   defineRoute(
     resultsApi.recordResult,
-    allowRoles('staff', 'captain'),
+    allowRoles('staff', 'captain', 'leagueMember'),
     ({ scope, session, roles, params: { gameId }, body }, context) =>
       writeLeague(context, scope.leagueId, async (write) => {
         await requireResultAccess(write, gameId, roles);

@@ -34,7 +34,7 @@ export function listFormerPlayers(database: Database, teamId: string): Promise<{
 
 export function upsertPlayers(
   { transaction, league }: LeagueWrite,
-  teamId: string,
+  teamId: string | null,
   players: (NewPlayer & { id: string })[],
 ): Promise<Player[]> {
   const rows = players.map((player) => ({ ...player, searchName: normalizeSearchText(player.name) }));
@@ -42,7 +42,8 @@ export function upsertPlayers(
     INSERT INTO players (id, league_id, team_id, name, search_name, number)
     SELECT id, ${league.id}, ${teamId}, name, "searchName", number
     FROM jsonb_to_recordset(${toJsonb(rows)}) AS new_players (id uuid, name text, "searchName" text, number integer)
-    ON CONFLICT (id) DO UPDATE SET team_id = excluded.team_id, name = excluded.name, number = excluded.number
+    ON CONFLICT (id) DO UPDATE SET team_id = excluded.team_id, name = excluded.name,
+      search_name = excluded.search_name, number = excluded.number
     RETURNING ${PLAYER_COLUMNS}`);
 }
 

@@ -5,6 +5,7 @@ import { listGamesByIds } from '../games/queries.ts';
 import { createConflictError, createNotFoundError, createValidationError } from '../http/errors.ts';
 import { convertLocalStartAt } from '../leagues/timeZones.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { announceNewSchedules } from '../pickup/alerts.ts';
 import { listVenues } from '../venues/queries.ts';
 import { saveGameSchedules, type GameSchedule } from './queries.ts';
 
@@ -42,7 +43,8 @@ function resolveSchedule({ game, change }: ScheduleEntry, timeZone: string): Gam
 /** The one path by which games are moved, postponed, cancelled or reinstated. An invalid entry refuses them all. */
 export async function updateGameSchedules(write: LeagueWrite, entries: ScheduleEntry[]): Promise<void> {
   const { transaction, league } = write;
-  const venueIds = new Set((await listVenues(transaction, league.id)).map((venue) => venue.id));
+  const venues = await listVenues(transaction, league.id);
+  const venueIds = new Set(venues.map((venue) => venue.id));
   if (entries.some(({ change }) => change.venueId && !venueIds.has(change.venueId))) {
     throw createValidationError({ venueId: "Choose one of this league's venues." });
   }
@@ -50,10 +52,9 @@ export async function updateGameSchedules(write: LeagueWrite, entries: ScheduleE
   const changes = entries
     .map((entry) => ({ previousGame: entry.game, schedule: resolveSchedule(entry, league.timeZone) }))
     .filter(({ previousGame, schedule }) => SCHEDULE_FIELDS.some((field) => schedule[field] !== previousGame[field]));
-  await saveGameSchedules(
-    write,
-    changes.map(({ schedule }) => schedule),
-  );
+  const schedules = changes.map(({ schedule }) => schedule);
+  if (league.kind === 'pickup') await announceNewSchedules(write, schedules, venues);
+  await saveGameSchedules(write, schedules);
 }
 
 export async function applyGameChanges(write: LeagueWrite, changes: GameChange[]): Promise<void> {

@@ -14,7 +14,7 @@ export interface StatFilter {
 
 function selectPlayerGameIds(playerId: string): Sql {
   return sql`
-    SELECT game_id FROM stat_lines WHERE player_id = ${playerId}
+    SELECT game_id FROM appearances WHERE player_id = ${playerId}
     UNION ALL SELECT id FROM games WHERE home_player_id = ${playerId} OR away_player_id = ${playerId}`;
 }
 
@@ -32,7 +32,7 @@ export function listStatGames(
       home_player_id AS "homePlayerId", away_player_id AS "awayPlayerId",
       (
         SELECT coalesce(json_agg(lines), '[]') FROM (
-          SELECT player_id AS "playerId", team_id AS "teamId", stats FROM stat_lines
+          SELECT player_id AS "playerId", team_id AS "teamId", stats FROM appearances
           WHERE game_id = games.id
             ${teamId ? sql`AND team_id = ${teamId}` : empty}
             ${playerId ? sql`AND player_id = ${playerId}` : empty}

@@ -66,3 +66,13 @@ export async function listEnteredTeamIds(database: Database, seasonId: string, t
     SELECT team_id AS id FROM division_entries WHERE season_id = ${seasonId} AND team_id = ANY(${teamIds})`);
   return rows.map((row) => row.id);
 }
+
+/** A standalone league has its team's name. An opponent's id changes nothing. */
+export async function renameStandaloneLeague(
+  { transaction }: LeagueWrite,
+  teamId: string,
+  name: string,
+): Promise<void> {
+  await transaction.execute(sql`
+    UPDATE leagues SET name = ${name}, search_name = ${normalizeSearchText(name)} WHERE standalone_team_id = ${teamId}`);
+}

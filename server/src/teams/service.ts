@@ -16,7 +16,7 @@ import { requireKnownIds } from '../http/requireKnownIds.ts';
 import { getLeagueDetail } from '../leagues/service.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { getTeamStandings } from '../standings/service.ts';
-import { insertTeams, listLeagueTeams, saveDivisionEntries, updateTeam } from './queries.ts';
+import { insertTeams, listLeagueTeams, renameStandaloneLeague, saveDivisionEntries, updateTeam } from './queries.ts';
 
 type NewTeam = EndpointBody<typeof teamsApi.createTeam>;
 
@@ -95,5 +95,6 @@ export async function editTeam(
   changes: EndpointBody<typeof teamsApi.updateTeam>,
 ): Promise<TeamSummary> {
   await requireValidEntries(write, [{ ...(await getLeagueTeam(write, teamId)), ...changes }]);
+  if (changes.name && write.league.kind === 'standalone') await renameStandaloneLeague(write, teamId, changes.name);
   return updateTeam(write, teamId, changes);
 }

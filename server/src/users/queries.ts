@@ -20,6 +20,7 @@ export function getUserRow(database: Database, userId: string): Promise<Omit<Use
       ARRAY(SELECT team_id FROM follows WHERE user_id = users.id ORDER BY sort_index) AS "followedTeamIds",
       ARRAY(SELECT team_id FROM team_members WHERE user_id = users.id) AS "teamIds",
       ARRAY(SELECT team_id FROM team_members WHERE user_id = users.id AND role = 'captain') AS "captainTeamIds",
+      ARRAY(SELECT league_id FROM pickup_players WHERE user_id = users.id AND is_active ORDER BY 1) AS "pickupGroupIds",
       (SELECT coalesce(jsonb_object_agg(league_id, role), '{}')
         FROM team_members JOIN teams ON teams.id = team_id WHERE user_id = users.id AND role = 'captain')
       || (SELECT coalesce(jsonb_object_agg(league_id, role), '{}')

@@ -2,6 +2,7 @@ import { usersApi } from '@homestand/domain/api/users';
 import { allowSignedIn } from '../access/policies.ts';
 import { createValidationError } from '../http/errors.ts';
 import { defineRoute, type Route } from '../http/route.ts';
+import { renameUserPlayers } from '../pickup/accounts.ts';
 import { publishUserChange } from '../realtime/publish.ts';
 import { hasOffensiveWords } from '../safety/wordFilter.ts';
 import { updateUser } from './queries.ts';
@@ -14,6 +15,8 @@ export const userRoutes: Route[] = [
       throw createValidationError({ username: "That username isn't allowed." });
     await updateUser(context.database, session.userId, body, context.clock.now());
     await publishUserChange(context.database, session.userId, usersApi.getCurrentUser);
-    return getUser(context, session.userId);
+    const user = await getUser(context, session.userId);
+    if (body.displayName || body.username) await renameUserPlayers(context, user);
+    return user;
   }),
 ];

@@ -23,3 +23,11 @@ export function insertVenue(
     VALUES (${league.id}, ${name}, ${normalizeSearchText(name)}, ${note}, ${updatedAt})
     RETURNING id, name, note`);
 }
+
+/** The id of the venue with that name, which is created if necessary. An empty name is no venue. */
+export async function resolveVenueId(write: LeagueWrite, name: string): Promise<string | null> {
+  if (name === '') return null;
+  const venue = await write.transaction.queryOptionalRow<{ id: string }>(sql`
+    SELECT id FROM venues WHERE league_id = ${write.league.id} AND search_name = ${normalizeSearchText(name)}`);
+  return (venue ?? (await insertVenue(write, { name, note: '' }))).id;
+}

@@ -47,7 +47,7 @@ function renderLeagueTabs({ id, sport }: LeagueSummary, divisionId?: string, tab
 
 /** Leads from a team's or a player's page to its league. */
 export function renderLeagueLinks(league: LeagueSummary, divisionId?: string): SafeHtml | null {
-  return renderSection(league.name, renderLeagueTabs(league, divisionId));
+  return league.kind === 'league' ? renderSection(league.name, renderLeagueTabs(league, divisionId)) : null;
 }
 
 /** The league's name, its tabs and its division filter. */

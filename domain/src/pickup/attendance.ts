@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { joinDetails } from '../common/text.ts';
+import { getVenueTime } from '../common/venueTime.ts';
+import type { Game } from '../games/game.ts';
+import { listActivePlayers, type GroupPlayer, type PickupGroup } from './group.ts';
+
+export const rsvpStatusSchema = z.enum(['in', 'waiting', 'out']);
+export type RsvpStatus = z.infer<typeof rsvpStatusSchema>;
+
+export const rsvpAnswerSchema = z.enum(['yes', 'no'], 'Answer yes or no.');
+export type RsvpAnswer = z.infer<typeof rsvpAnswerSchema>;
+
+export const attendanceSchema = z
+  .object({
+    gameId: z.string(),
+    leagueId: z.string(),
+    capacity: z.number().nullable(),
+    requestedAt: z.string().nullable().describe('When an organiser last asked for answers'),
+    laterDateCount: z.number().describe('Scheduled later dates of the same weekly repeat'),
+    rsvps: z
+      .array(z.object({ playerId: z.string(), answer: rsvpAnswerSchema, status: rsvpStatusSchema }))
+      .describe('In answer order, which is the order of the waiting list'),
+    lineups: z.object({ home: z.array(z.string()), away: z.array(z.string()) }).describe('Player ids'),
+  })
+  .meta({ id: 'Attendance' });
+export type Attendance = z.infer<typeof attendanceSchema>;
+
+export type PlayersByStatus = Record<RsvpStatus | 'silent', GroupPlayer[]>;
+
+/** Only members are silent: a guest cannot answer. */
+export function groupPlayersByStatus(group: Pick<PickupGroup, 'players'>, { rsvps }: Attendance): PlayersByStatus {
+  const playersById = new Map(group.players.map((player) => [player.id, player]));
+  const answeredIds = new Set(rsvps.map(({ playerId }) => playerId));
+  const listPlayers = (status: RsvpStatus): GroupPlayer[] =>
+    rsvps.filter((rsvp) => rsvp.status === status).flatMap(({ playerId }) => playersById.get(playerId) ?? []);
+  return {
+    in: listPlayers('in'),
+    waiting: listPlayers('waiting'),
+    out: listPlayers('out'),
+    silent: listActivePlayers(group).filter(({ id, userId }) => userId !== null && !answeredIds.has(id)),
+  };
+}
+
+/** "10 of 10 in · 1 waiting · 2 out · 4 silent". */
+export function summarizeAttendance(players: PlayersByStatus, capacity: number | null): string {
+  return joinDetails([
+    `${players.in.length}${capacity === null ? '' : ` of ${capacity}`} in`,
+    ...(['waiting', 'out', 'silent'] as const).map(
+      (status) => players[status].length > 0 && `${players[status].length} ${status}`,
+    ),
+  ]);
+}
+
+/** "Thu 14 Jan, 19:00". Never relative, because alerts and charges store it. */
+export function formatGameDate({ startAt, utcOffsetMinutes }: Pick<Game, 'startAt' | 'utcOffsetMinutes'>): string {
+  return startAt === null ? 'a date to be set' : getVenueTime(startAt, utcOffsetMinutes).format('ddd D MMM, HH:mm');
+}

@@ -1,0 +1,41 @@
+import { html } from '@remix-run/html-template';
+import { pagesApi } from '@homestand/domain/api/pages';
+import { normalizeJoinCode } from '@homestand/domain/pickup/joinCode';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { getGroupByCode, GUESSES_PER_IP } from '../pickup/joinCodes.ts';
+import { renderCrest, renderFigures } from './components/identity.ts';
+import { defineSecretPage } from './definePage.ts';
+
+/** Shows the holder of a code the group's name and sport, and nothing about its members or games. */
+export const joinPageRoutes = defineSecretPage(pagesApi.getJoinPage, async ({ params, ipAddress }, context) => {
+  await context.rateLimiter.consume(GUESSES_PER_IP, ipAddress);
+  const group = await getGroupByCode(context.database, params.code);
+  const owner = { ...group, logoUrl: null };
+  const title = `Join ${group.name}`;
+  const description = `${getSportRules(group.sport).name} pickup group`;
+  return {
+    title,
+    preview: {
+      title,
+      description,
+      card: {
+        layout: 'profile',
+        footer: description,
+        owner,
+        overline: "You're invited",
+        title: group.name,
+        figures: [],
+      },
+    },
+    content: html`<section class="message">
+      ${renderCrest(owner, 80)}
+      <h1>${group.name}</h1>
+      <small>${description}</small>
+      ${renderFigures([{ label: 'Group code', text: normalizeJoinCode(params.code) }])}
+      <p>
+        Tap Open in the app to join. If you don't have Homestand yet, install it, open Pickup groups and enter this
+        code.
+      </p>
+    </section>`,
+  };
+});

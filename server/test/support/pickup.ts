@@ -1,0 +1,80 @@
+import { invitationsApi } from '@homestand/domain/api/invitations';
+import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
+import { pickupGroupsApi } from '@homestand/domain/api/pickupGroups';
+import { standaloneTeamsApi } from '@homestand/domain/api/standaloneTeams';
+import { usersApi } from '@homestand/domain/api/users';
+import { TEST_LOGINS } from '../../../dev/testLogins.ts';
+import { createEmail, getInstantFromNow } from './leagues.ts';
+
+export function getLocalStartAt(dayCount) {
+  return `${getInstantFromNow(dayCount).slice(0, 10)}T19:00`;
+}
+
+export async function signInNamedUser(backend, displayName) {
+  const email = createEmail();
+  const user = await backend.signIn(email);
+  const username = email.split('@')[0].replace('-', '_');
+  await user.call(usersApi.updateCurrentUser, { body: { displayName, username, hasAcceptedTerms: true } });
+  return user;
+}
+
+/** A football group. Its organiser and each added member are API clients with a playerId. Also used by e2e tests. */
+export async function createTestGroup(backend, fields = {}) {
+  const organiser = await signInNamedUser(backend, 'Olga');
+  const group = await organiser.call(pickupGroupsApi.createGroup, {
+    body: { name: 'Test Group', sport: 'football', timeZone: 'UTC', currency: 'EUR', ...fields },
+  });
+  organiser.playerId = group.players[0].id;
+  const params = { leagueId: group.id };
+  const getGroup = () => organiser.call(pickupGroupsApi.getGroup, { params });
+
+  async function addMember(name) {
+    const member = await signInNamedUser(backend, name);
+    const { players } = await member.call(pickupGroupsApi.joinGroup, { body: { code: (await getGroup()).code } });
+    member.playerId = players.find(({ userId }) => userId === member.userId).id;
+    return member;
+  }
+
+  /** Returns the first date's game id. */
+  async function addDate(dateFields = {}) {
+    const body = { localStartAt: getLocalStartAt(2), ...dateFields };
+    return (await organiser.call(pickupGamesApi.scheduleGames, { params, body })).gameIds[0];
+  }
+
+  function saveLineups(gameId, home, away) {
+    const listIds = (members) => members.map(({ playerId }) => playerId);
+    return organiser.call(pickupGamesApi.saveLineups, {
+      params: { gameId },
+      body: { home: listIds(home), away: listIds(away) },
+    });
+  }
+
+  const addGuest = (name) => organiser.call(pickupGroupsApi.addGuest, { params, body: { name } });
+  return { organiser, group, params, getGroup, addMember, addGuest, addDate, saveLineups };
+}
+
+export function sendRsvp(member, gameId, answer = 'yes') {
+  return member.call(pickupGamesApi.setOwnRsvp, { params: { gameId }, body: { answer } });
+}
+
+// One sign-in per server: an email address gets few codes an hour.
+const operatorsByBackend = new WeakMap();
+
+export function getOperator(backend) {
+  if (!operatorsByBackend.has(backend)) operatorsByBackend.set(backend, backend.signIn(TEST_LOGINS.operator));
+  return operatorsByBackend.get(backend);
+}
+
+export async function createTestStandaloneTeam(backend) {
+  const { token } = await (await getOperator(backend)).call(standaloneTeamsApi.createInvitation, {});
+  const admin = await signInNamedUser(backend, 'Ada');
+  await admin.call(invitationsApi.acceptInvitation, { params: { token } });
+  const team = await admin.call(standaloneTeamsApi.createTeam, { body: { name: 'Lone Herons', timeZone: 'UTC' } });
+  const params = { leagueId: team.leagueId, teamId: team.id };
+  const addGame = (opponentName, fields = {}) =>
+    admin.call(standaloneTeamsApi.scheduleGame, {
+      params,
+      body: { opponentName, localStartAt: getLocalStartAt(2), ...fields },
+    });
+  return { admin, team, params, addGame };
+}
