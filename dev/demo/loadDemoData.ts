@@ -6,6 +6,7 @@ import { createDemoLeague, type DemoLeague } from './createDemoLeague.ts';
 import { LEAGUE_DEFINITIONS } from './leagueDefinitions.ts';
 import { createRandom } from './random.ts';
 import { addBrackets } from './steps/brackets.ts';
+import { addCombatLeagues } from './steps/combat.ts';
 import { addPaymentDue, addPosts, addSponsors } from './steps/content.ts';
 import { addChats } from './steps/chats.ts';
 import { addEvents } from './steps/events.ts';
@@ -47,6 +48,7 @@ const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [
   addPaymentDue,
   addTwoSeasonLeague,
   addBrackets,
+  addCombatLeagues,
 ];
 
 /** Fills an empty database through the public API, with dates relative to today. */

@@ -1,10 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { rostersApi } from '@homestand/domain/api/rosters';
-import { capitalizeText, formatCount } from '@homestand/domain/common/text';
+import { capitalizeText } from '@homestand/domain/common/text';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { Player, Team } from '@homestand/domain/teams/team';
+import { formatTeamCount } from '@homestand/domain/teams/teamGroups';
 import { searchTeams } from '@homestand/domain/teams/teamSearch';
 import { SEARCH_QUERY_OPTIONS, useApiQuery } from './useApiQuery';
 import { useDebouncedValue } from './useDebouncedValue';
@@ -47,7 +48,7 @@ export function useTeamSearch(league: LeagueDetail, searchText: string, category
   const items = useMemo(() => {
     const teamItems = searchTeams(league, trimmedText, category).flatMap(
       ({ divisionId, title, teams }): TeamSearchItem[] => [
-        { type: 'heading', key: `division:${divisionId}`, title, detail: formatCount(teams.length, 'team') },
+        { type: 'heading', key: `division:${divisionId}`, title, detail: formatTeamCount(teams.length, league.sport) },
         ...teams.map((team) => ({ type: 'team' as const, key: team.id, team })),
       ],
     );

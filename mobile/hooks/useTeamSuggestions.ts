@@ -4,6 +4,7 @@ import { followingApi } from '@homestand/domain/api/following';
 import { leaguesApi } from '@homestand/domain/api/leagues';
 import type { ListedTeam } from '@homestand/domain/following/feed';
 import { findTeamDetail } from '@homestand/domain/teams/teamDetail';
+import { listActiveTeams } from '@homestand/domain/teams/teamGroups';
 import { usePreferences } from '@/store/preferences';
 import { SEARCH_QUERY_OPTIONS, useApiQuery } from './useApiQuery';
 import { useDebouncedValue } from './useDebouncedValue';
@@ -21,9 +22,7 @@ export function useTeamSuggestions(searchText: string): { query: UseQueryResult<
   const leagueQuery = useApiQuery(leaguesApi.getLeague, { params: { leagueId } }, { enabled: !isSearch });
   const league = leagueQuery.data;
   const leagueTeams = useMemo(
-    () =>
-      league?.teams.flatMap(({ id, divisionId }) => (divisionId === null ? [] : (findTeamDetail(league, id) ?? []))) ??
-      [],
+    () => (league ? listActiveTeams(league).flatMap(({ id }) => findTeamDetail(league, id) ?? []) : []),
     [league],
   );
   return isSearch

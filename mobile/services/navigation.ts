@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { EntrantIdentity } from '@homestand/domain/brackets/bracket';
 import type { StatScope } from '@/contexts/statScope';
 import { closeAccountSheet } from '@/store/accountSheet';
 import { usePreferences } from '@/store/preferences';
@@ -30,6 +31,11 @@ export function openTeam(teamId: string): void {
 
 export function openPlayer(playerId: string, { seasonId, stage }: StatScope = {}): void {
   router.push({ pathname: `/player/${playerId}`, params: { seasonId, stage } });
+}
+
+export function openEntrant({ team, player }: EntrantIdentity, scope?: StatScope): void {
+  if (player) openPlayer(player.id, scope);
+  else openTeam(team.id);
 }
 
 /** The account sheet is drawn above the navigator, so it would cover the new screen. */

@@ -2,6 +2,7 @@ import { invitationsApi } from '@homestand/domain/api/invitations';
 import { teamLogoApi } from '@homestand/domain/api/teams';
 import { usersApi } from '@homestand/domain/api/users';
 import { TEST_LOGINS } from '../../testLogins.ts';
+import type { DemoLeague } from '../createDemoLeague.ts';
 import { drawCrest } from '../drawCrest.ts';
 import type { Demo } from '../loadDemoData.ts';
 
@@ -15,7 +16,10 @@ const TEAM_MEMBERS = [
 ] as const;
 
 /** Every second team gets a logo, so that screens show generated crests too. */
-export async function addTeamLogos({ staff, leagues }: Demo): Promise<void> {
+export async function addTeamLogos({
+  staff,
+  leagues,
+}: Pick<Demo, 'staff'> & { leagues: Pick<DemoLeague, 'league'>[] }): Promise<void> {
   const teams = leagues.flatMap(({ league }) => league.teams.filter((_team, index) => index % 2 === 0));
   await Promise.all(
     teams.map(async (team, index) => {

@@ -8,7 +8,7 @@ import type { Demo } from '../loadDemoData.ts';
 
 // The Blender Foundation's open films stand in for footage. They are shorter than a game, so late marks pass their end.
 const BIG_BUCK_BUNNY_ID = 'aqz-KE-bpKQ';
-const SINTEL_ID = 'eRsGyueVLvQ';
+export const SINTEL_ID = 'eRsGyueVLvQ';
 const TEARS_OF_STEEL_ID = 'R6MlUcmOul8';
 
 const FILMED_GAME_COUNT = 3;

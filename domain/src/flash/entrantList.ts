@@ -15,6 +15,10 @@ function parseCompetitor(line: string): FlashEntrant {
 /** Reads one team, or one competitor with an optional academy, per line. */
 export function parseEntrantList(text: string, sport: Sport): { entrants: FlashEntrant[]; duplicateNames: string[] } {
   const { hasCompetitors } = getSportRules(sport);
-  const { names, duplicateNames } = parseTeamList(hasCompetitors ? text.replaceAll('\t', ', ') : text, []);
+  const { names, duplicateNames } = parseTeamList(
+    hasCompetitors ? text.replaceAll('\t', ', ') : text,
+    [],
+    hasCompetitors,
+  );
   return { entrants: names.map((name) => (hasCompetitors ? parseCompetitor(name) : { name })), duplicateNames };
 }

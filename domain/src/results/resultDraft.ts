@@ -56,7 +56,8 @@ export function createResultDraft({ game, statLines }: StoredResult): ResultDraf
   return {
     isForfeit: game.forfeitedBy !== null,
     forfeitedBy: game.forfeitedBy,
-    scoreTexts: isPlayed ? formatScoreTexts(getScorePair(game)) : BLANK_SCORE_TEXTS,
+    scoreTexts:
+      isPlayed && !getSportRules(game.sport).isScoreless ? formatScoreTexts(getScorePair(game)) : BLANK_SCORE_TEXTS,
     periodScores: isPlayed ? game.periodScores : [],
     shootoutScore: game.shootoutScore ?? BLANK_PAIR,
     hasExtraTime,

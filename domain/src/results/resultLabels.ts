@@ -1,6 +1,8 @@
 import type { Game } from '../games/game.ts';
 import { getSideName } from '../games/gameLabels.ts';
 import { formatBoutEnding } from '../sports/combat/boutLabels.ts';
+import type { Decision } from '../sports/combat/decisions.ts';
+import { BOUT_METHOD_LABELS } from '../sports/combat/methods.ts';
 import { getSportRules } from '../sports/registry.ts';
 import type { Sport } from '../sports/sport.ts';
 import type { ForfeitedBy, GameResult, PeriodScore } from './gameResult.ts';
@@ -18,6 +20,11 @@ export function formatScorePair(score: PeriodScore, sport: Sport): string {
 export function getBothSidesLabel({ sport, homePlayer }: Matchup): string {
   const { terms } = getSportRules(sport);
   return `Both ${homePlayer ? `${terms.player}s` : terms.teams}`;
+}
+
+/** "Ana wins by split decision." */
+export function formatVerdict(game: Matchup, { winner, method }: Decision): string {
+  return winner ? `${getSideName(game, winner)} wins by ${BOUT_METHOD_LABELS[method].toLowerCase()}.` : "It's a draw.";
 }
 
 function formatForfeit(forfeitedBy: ForfeitedBy, game: Matchup): string {

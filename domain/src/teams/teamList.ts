@@ -16,11 +16,11 @@ function selectNameCell(line: string): string {
   return cells.find((cell) => /\p{L}/u.test(cell)) ?? cells[0] ?? '';
 }
 
-/** Reads one team per line, or one line of names separated by commas or semicolons. */
-export function parseTeamList(text: string, existingNames: readonly string[]): TeamList {
+/** Reads one team per line or, unless keepsCommas is set, one line of names separated by commas or semicolons. */
+export function parseTeamList(text: string, existingNames: readonly string[], keepsCommas = false): TeamList {
   const trimmedText = text.trim();
   const cells = trimmedText
-    .split(/[\r\n]/.test(trimmedText) ? /[\r\n]+/ : /[,;]/)
+    .split(keepsCommas || /[\r\n]/.test(trimmedText) ? /[\r\n]+/ : /[,;]/)
     .map(selectNameCell)
     .filter((cell, index) => cell !== '' && !(index === 0 && HEADER.test(normalizeSearchText(cell))));
   // Only a list that is numbered throughout loses its numbers, so "1. FC Union" keeps its name.

@@ -1,8 +1,14 @@
 import type { ReactNode } from 'react';
-import type { Entrant } from '@homestand/domain/brackets/bracket';
+import { getEntrantCrest, type EntrantIdentity } from '@homestand/domain/brackets/bracket';
 import { Crest } from '@/components/teams/Crest';
 import { Avatar } from '@/components/ui/Avatar';
 
-export function EntrantMark({ entrant: { team, player }, size }: { entrant: Entrant; size: number }): ReactNode {
-  return player ? <Avatar person={player} size={size} /> : <Crest owner={team} size={size} />;
+/** A team's crest, or a competitor's photo or initials. */
+export function EntrantMark({ entrant, size }: { entrant: EntrantIdentity; size: number }): ReactNode {
+  const { player } = entrant;
+  return player?.photoUrl ? (
+    <Avatar person={player} size={size} />
+  ) : (
+    <Crest owner={getEntrantCrest(entrant)} size={size} />
+  );
 }

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getSideEntrant } from '@homestand/domain/brackets/bracket';
 import { getOpposingSide } from '@homestand/domain/common/sides';
 import type { KeyGames } from '@homestand/domain/following/agenda';
 import type { FeedTeam } from '@homestand/domain/following/feed';
 import { getTeamSide, type Game } from '@homestand/domain/games/game';
+import { formatOwnMatchup } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { useGameLabel } from '@/components/games/GameCard';
-import { Crest } from '@/components/teams/Crest';
 import { TeamName } from '@/components/teams/TeamName';
 import { TeamRow } from '@/components/teams/TeamRow';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
@@ -34,9 +36,11 @@ function KeyGameRow({ label, game, teamId }: { label: string; game: Game; teamId
       <Text variant="label" color="secondary" style={styles.label}>
         {label}
       </Text>
-      <Crest owner={opponent} size={24} />
+      <EntrantMark entrant={getSideEntrant(game, game.homePlayer ? side : getOpposingSide(side))} size={24} />
       <View style={layout.fill}>
-        <TeamName name={`${side === 'home' ? 'vs' : 'at'} ${opponent.name}`} />
+        <TeamName
+          name={game.homePlayer ? formatOwnMatchup(game, side) : `${side === 'home' ? 'vs' : 'at'} ${opponent.name}`}
+        />
       </View>
       <View>
         <Text variant="rowStrong" color={result?.color} align="right">

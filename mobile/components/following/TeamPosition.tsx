@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatCount, formatOrdinal } from '@homestand/domain/common/text';
+import { formatCount, formatOrdinal, joinDetails } from '@homestand/domain/common/text';
+import { listMedalFigures } from '@homestand/domain/standings/labels';
 import type { TeamStanding } from '@homestand/domain/standings/standings';
 import { FormBadges } from '@/components/standings/FormBadges';
 import { Text } from '@/components/ui/Text';
@@ -8,13 +9,14 @@ import { layout } from '@/constants/theme';
 
 export function TeamPosition({ standing }: { standing: TeamStanding }): ReactNode {
   const { rank, teamCount, divisionName, record, points, form } = standing;
+  const medalTexts = listMedalFigures(standing).map(({ text, label }) => `${text} ${label}`);
   return (
     <View style={layout.row}>
       <Text variant="title">{formatOrdinal(rank)}</Text>
       <View style={layout.fill}>
         <Text variant="caption" numberOfLines={1}>{`of ${teamCount} in ${divisionName}`}</Text>
         <Text variant="caption" color="secondary">
-          {points === undefined ? record : `${record} · ${formatCount(points, 'pt')}`}
+          {joinDetails(standing.medals ? medalTexts : [record, points !== undefined && formatCount(points, 'pt')])}
         </Text>
       </View>
       <FormBadges form={form} />

@@ -1,5 +1,5 @@
-import { getOpposingSide } from '@homestand/domain/common/sides';
 import { getTeamSide, type Game } from '@homestand/domain/games/game';
+import { formatOwnScore } from '@homestand/domain/games/gameLabels';
 import { getFormResult } from '@homestand/domain/standings/form';
 import { FORM_STYLES } from '@/components/standings/FormBadges';
 import type { ColorRole } from '@/constants/theme';
@@ -8,7 +8,7 @@ import type { ColorRole } from '@/constants/theme';
 export function describeResult(game: Game, teamId: string): { label: string; color: ColorRole } {
   const side = getTeamSide(game, teamId) ?? 'home';
   const result = game.outcome && getFormResult(game.outcome, side);
-  const score = `${game[`${side}Score`]}–${game[`${getOpposingSide(side)}Score`]}`;
+  const score = formatOwnScore(game, side);
   if (!result) return { label: score, color: 'secondary' };
-  return { label: `${FORM_STYLES[result].letter} ${score}`, color: FORM_STYLES[result].color };
+  return { label: `${FORM_STYLES[result].letter} ${score}`.trim(), color: FORM_STYLES[result].color };
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import type { PartialGameDetail } from '@homestand/domain/games/gameDetail';
+import { getSideName } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { getInitials } from '@homestand/domain/teams/identity';
 import { MatchupBackdrop } from '@/components/games/MatchupBackdrop';
@@ -21,7 +22,7 @@ function TeamCode({ name, align }: { name: string; align: 'left' | 'right' }): R
 /** `actions` replaces the share button. */
 export function GameHeader({ game, actions }: { game: PartialGameDetail; actions?: ReactNode }): ReactNode {
   const [leftSide, rightSide] = getSportRules(game.sport).sideOrder;
-  const [leftName, rightName] = [game[`${leftSide}Team`].name, game[`${rightSide}Team`].name];
+  const [leftName, rightName] = [getSideName(game, leftSide), getSideName(game, rightSide)];
   return (
     <Header
       actions={actions ?? <ShareButton subject={{ type: 'game', game }} color="white" />}

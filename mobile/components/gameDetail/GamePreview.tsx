@@ -5,6 +5,7 @@ import { capitalizeText } from '@homestand/domain/common/text';
 import { formatCountdown } from '@homestand/domain/games/countdown';
 import type { Game } from '@homestand/domain/games/game';
 import type { GameDetail } from '@homestand/domain/games/gameDetail';
+import { getSideName } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { Section } from '@/components/ui/Section';
 import { Card } from '@/components/ui/Surfaces';
@@ -38,7 +39,7 @@ interface ComparisonProps {
 
 function Comparison({ game, label, values, formatValue = (value) => value.toFixed(1) }: ComparisonProps): ReactNode {
   const { sideOrder } = getSportRules(game.sport);
-  const descriptions = sideOrder.map((side) => `${game[`${side}Team`].name} ${formatValue(values[side])}`);
+  const descriptions = sideOrder.map((side) => `${getSideName(game, side)} ${formatValue(values[side])}`);
   return (
     <View accessible role="group" aria-label={[label, ...descriptions].join(', ')} style={layout.tightStack}>
       <View style={layout.row}>
@@ -57,7 +58,7 @@ function Comparison({ game, label, values, formatValue = (value) => value.toFixe
 export function SeasonComparison({ game }: { game: GameDetail }): ReactNode {
   const { home, away } = game.standings;
   if (!home?.gamesPlayed || !away?.gamesPlayed) return null;
-  const { terms } = getSportRules(game.sport);
+  const { terms, isScoreless } = getSportRules(game.sport);
   const scores = capitalizeText(terms.scores);
   const getAverages = (field: 'wins' | 'scoreFor' | 'scoreAgainst'): BySide<number> => ({
     home: home[field] / home.gamesPlayed,
@@ -71,8 +72,12 @@ export function SeasonComparison({ game }: { game: GameDetail }): ReactNode {
         values={getAverages('wins')}
         formatValue={(share) => `${Math.round(share * 100)}%`}
       />
-      <Comparison game={game} label={`${scores} per ${terms.game}`} values={getAverages('scoreFor')} />
-      <Comparison game={game} label={`${scores} against per ${terms.game}`} values={getAverages('scoreAgainst')} />
+      {!isScoreless && (
+        <>
+          <Comparison game={game} label={`${scores} per ${terms.game}`} values={getAverages('scoreFor')} />
+          <Comparison game={game} label={`${scores} against per ${terms.game}`} values={getAverages('scoreAgainst')} />
+        </>
+      )}
     </Section>
   );
 }

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getSideEntrant } from '@homestand/domain/brackets/bracket';
 import type { Side } from '@homestand/domain/common/sides';
-import { formatCount } from '@homestand/domain/common/text';
+import { formatCount, joinDetails } from '@homestand/domain/common/text';
 import type { GameDetail } from '@homestand/domain/games/gameDetail';
+import { getSideName } from '@homestand/domain/games/gameLabels';
 import type { PastResult } from '@homestand/domain/games/pastResults';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import { Crest } from '@/components/teams/Crest';
+import { EntrantMark } from '@/components/brackets/EntrantMark';
+import { FORM_STYLES } from '@/components/standings/FormBadges';
 import { Section } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { Panel } from '@/components/ui/Surfaces';
@@ -30,14 +33,14 @@ function TallyRow({ game, label, getValue, losingSide, onPress }: TallyRowProps)
   const { sideOrder } = getSportRules(game.sport);
   const [left, right] = sideOrder.map((side, index) => (
     <View key={side} style={[layout.row, layout.fill, index === 1 && styles.reversed]}>
-      <Crest owner={game[`${side}Team`]} size={28} />
+      <EntrantMark entrant={getSideEntrant(game, side)} size={28} />
       <Text variant="title" color={side === losingSide ? 'tertiary' : 'primary'} style={layout.shrink}>
         {getValue(side)}
       </Text>
     </View>
   ));
   const Container = onPress ? Touchable : View;
-  const description = [...sideOrder.map((side) => `${game[`${side}Team`].name} ${getValue(side)}`), label].join(', ');
+  const description = [...sideOrder.map((side) => `${getSideName(game, side)} ${getValue(side)}`), label].join(', ');
   return (
     <Container
       accessible
@@ -54,12 +57,20 @@ function TallyRow({ game, label, getValue, losingSide, onPress }: TallyRowProps)
 }
 
 function MeetingRow({ game, meeting }: { game: GameDetail; meeting: PastResult }): ReactNode {
+  const losingSide = ({ win: 'away', loss: 'home', draw: undefined } as const)[meeting.result];
+
+  function getValue(side: Side): string {
+    if (!game.homePlayer) return String(side === 'home' ? meeting.scoreFor : meeting.scoreAgainst);
+    if (!losingSide) return FORM_STYLES.draw.letter;
+    return FORM_STYLES[side === losingSide ? 'loss' : 'win'].letter;
+  }
+
   return (
     <TallyRow
       game={game}
-      label={useStartLabels(meeting)?.date ?? ''}
-      getValue={(side) => String(side === 'home' ? meeting.scoreFor : meeting.scoreAgainst)}
-      losingSide={({ win: 'away', loss: 'home', draw: undefined } as const)[meeting.result]}
+      label={joinDetails([useStartLabels(meeting)?.date, game.homePlayer && meeting.scoreText])}
+      getValue={getValue}
+      losingSide={losingSide}
       onPress={() => openGame(meeting.gameId)}
     />
   );

@@ -8,7 +8,7 @@ import { VideoPlayer } from '@/components/videos/VideoPlayer';
 import { layout, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import type { Playback } from '@/hooks/usePlayback';
-import { openTeam } from '@/services/navigation';
+import { openEntrant } from '@/services/navigation';
 
 /** Holds the space while the detail loads. */
 const BLANK_CAPTIONS = { home: '\u00a0', away: '\u00a0' };
@@ -46,7 +46,7 @@ export function PinnedScore({ game, playback, isWide }: GameLayoutProps): ReactN
           captions={
             game.standings ? { home: formatStanding(game, 'home'), away: formatStanding(game, 'away') } : BLANK_CAPTIONS
           }
-          onTeamPress={openTeam}
+          onEntrantPress={(entrant) => openEntrant(entrant, { seasonId: game.seasonId })}
         />
       </View>
       {(playing ?? (isWide && firstVideo)) && (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasScore } from '@homestand/domain/games/game';
 import type { GameDetail } from '@homestand/domain/games/gameDetail';
+import { getSideName } from '@homestand/domain/games/gameLabels';
 import type { PastResult } from '@homestand/domain/games/pastResults';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { FORM_LENGTH } from '@homestand/domain/standings/form';
@@ -17,9 +18,9 @@ import { RADII, SPACING } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
 import { openGame } from '@/services/navigation';
 
-function ResultCell({ gameId, opponent, isHome, result, scoreFor, scoreAgainst }: PastResult): ReactNode {
+function ResultCell({ gameId, opponent, isHome, result, scoreText: score }: PastResult): ReactNode {
   const { letter, color } = FORM_STYLES[result];
-  const score = `${scoreFor}–${scoreAgainst}`;
+
   return (
     <Touchable
       aria-label={`${score} ${isHome ? 'home' : 'away'} ${result} against ${opponent.name}`}
@@ -46,7 +47,7 @@ export function RecentResults({ game }: { game: GameDetail }): ReactNode {
         <SeparatedRows>
           {sides.map((side) => (
             <View key={side} style={styles.team}>
-              <TeamName name={game[`${side}Team`].name} variant="bodyStrong" />
+              <TeamName name={getSideName(game, side)} variant="bodyStrong" />
               <View style={styles.cells}>
                 {game.recentResults[side].map((result) => <ResultCell key={result.gameId} {...result} />).reverse()}
               </View>

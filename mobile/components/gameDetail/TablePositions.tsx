@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getSideEntrant } from '@homestand/domain/brackets/bracket';
 import { formatCount, formatOrdinal } from '@homestand/domain/common/text';
 import type { GameDetail } from '@homestand/domain/games/gameDetail';
+import { getSideName } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { FormBadges } from '@/components/standings/FormBadges';
-import { Crest } from '@/components/teams/Crest';
 import { TeamName } from '@/components/teams/TeamName';
 import { Section } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
@@ -12,14 +14,14 @@ import { Panel } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { layout, SPACING } from '@/constants/theme';
-import { openTeam } from '@/services/navigation';
+import { openEntrant } from '@/services/navigation';
 
 /** Where both teams stand now, with their form. */
 export function TablePositions({ game }: { game: GameDetail }): ReactNode {
   const rows = getSportRules(game.sport)
     .sideOrder.flatMap((side) => {
       const standing = game.standings[side];
-      return standing?.gamesPlayed ? { ...standing, side, team: game[`${side}Team`] } : [];
+      return standing?.gamesPlayed ? { ...standing, side, entrant: getSideEntrant(game, side) } : [];
     })
     .sort((first, second) => first.rank - second.rank);
   if (rows.length === 0) return null;
@@ -28,15 +30,15 @@ export function TablePositions({ game }: { game: GameDetail }): ReactNode {
     <Section title="In the table">
       <Panel>
         <SeparatedRows>
-          {rows.map(({ side, team, rank, teamCount, record, points, form, divisionName }) => (
-            <Touchable key={side} onPress={() => openTeam(team.id)} style={[layout.row, styles.row]}>
+          {rows.map(({ side, entrant, rank, teamCount, record, points, form, divisionName }) => (
+            <Touchable key={side} onPress={() => openEntrant(entrant)} style={[layout.row, styles.row]}>
               <View style={styles.rank}>
                 <Text variant="title">{formatOrdinal(rank)}</Text>
                 <Text variant="caption" color="secondary">{`of ${teamCount}`}</Text>
               </View>
-              <Crest owner={team} size={28} />
+              <EntrantMark entrant={entrant} size={28} />
               <View style={[layout.fill, styles.names]}>
-                <TeamName name={team.name} />
+                <TeamName name={getSideName(game, side)} />
                 <View style={layout.row}>
                   <Text variant="caption" color="secondary" style={layout.fill}>
                     {[points !== undefined && formatCount(points, 'pt'), record, !isOneDivision && divisionName]

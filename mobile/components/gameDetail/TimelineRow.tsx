@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { getEntrantCrest, getSideEntrant } from '@homestand/domain/brackets/bracket';
 import type { TimelineEntry, TimelineKind } from '@homestand/domain/events/timelineEntry';
+import type { Game } from '@homestand/domain/games/game';
 import { formatScorePair } from '@homestand/domain/results/resultLabels';
-import type { Matchup } from '@/components/games/MatchupBackdrop';
 import { Crest } from '@/components/teams/Crest';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -38,7 +39,7 @@ export function KindSymbol({ kind }: { kind: TimelineKind }): ReactNode {
 }
 
 interface TimelineRowProps {
-  game: Matchup;
+  game: Game;
   entry: TimelineEntry;
   /** A button at the right. */
   control?: ReactNode;
@@ -47,7 +48,7 @@ interface TimelineRowProps {
 export function TimelineRow({ game, entry, control }: TimelineRowProps): ReactNode {
   const styles = useStyles();
   const { timeLabel, title, detail, isKeyEvent } = entry;
-  const team = entry.side && game[`${entry.side}Team`];
+  const team = entry.side && getEntrantCrest(getSideEntrant(game, entry.side));
   const score = entry.score && formatScorePair(entry.score, game.sport);
   if (entry.kind === 'periodEnd') {
     return (

@@ -1,12 +1,19 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { getSideEntrant } from '@homestand/domain/brackets/bracket';
 import type { Side } from '@homestand/domain/common/sides';
 import { hasScore, type Game } from '@homestand/domain/games/game';
-import { formatMatchup, getResultNote, getStatusLabel, hasLost } from '@homestand/domain/games/gameLabels';
+import {
+  formatMatchup,
+  formatSideScore,
+  getResultNote,
+  getStatusLabel,
+  hasLost,
+} from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { FollowMark } from '@/components/following/FollowMark';
 import { TeamRecord } from '@/components/standings/TeamRecords';
-import { Crest } from '@/components/teams/Crest';
 import { TeamName } from '@/components/teams/TeamName';
 import { Icon } from '@/components/ui/Icon';
 import { SkeletonBlock, SkeletonGroup } from '@/components/ui/Skeleton';
@@ -22,19 +29,31 @@ import { VenueLine } from './VenueLine';
 
 function SideRow({ game, side }: { game: Game; side: Side }): ReactNode {
   const styles = useStyles();
-  const team = game[`${side}Team`];
+  const entrant = getSideEntrant(game, side);
+  const { team, player } = entrant;
   const color = hasLost(game, side) || game.status === 'cancelled' ? 'tertiary' : 'primary';
   return (
     <View style={[layout.row, styles.side]}>
-      <Crest owner={team} size={24} />
-      <View style={[layout.tightRow, layout.fill]}>
-        <TeamName name={team.name} color={color} />
-        <FollowMark teamId={team.id} />
+      <EntrantMark entrant={entrant} size={player ? 32 : 24} />
+      <View style={layout.fill}>
+        {player && (
+          <Text color={color} numberOfLines={2}>
+            {player.name}
+          </Text>
+        )}
+        <View style={layout.tightRow}>
+          {player ? (
+            <TeamName name={team.name} variant="caption" color="tertiary" numberOfLines={1} />
+          ) : (
+            <TeamName name={team.name} color={color} />
+          )}
+          <FollowMark teamId={team.id} />
+        </View>
       </View>
-      {game.status === 'scheduled' && <TeamRecord teamId={team.id} />}
+      {game.status === 'scheduled' && <TeamRecord entrant={entrant} divisionId={game.divisionId} />}
       {hasScore(game) && (
         <Text variant="title" color={color} align="right">
-          {game[`${side}Score`]}
+          {formatSideScore(game, side)}
         </Text>
       )}
       <View style={styles.winnerMark}>{game.outcome === side && <Icon name="caret-back" size={12} />}</View>

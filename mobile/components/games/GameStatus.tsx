@@ -72,7 +72,7 @@ export function GameStatus({ game }: { game: Game }): ReactNode {
       <Text variant="bodyStrong" color={game.status === 'postponed' ? 'orange' : 'secondary'} align="center">
         {getStatusLabel(game)}
       </Text>
-      {game.status === 'final' && <Detail text={getResultNote(game)} />}
+      {game.status === 'final' && <Detail text={getResultNote(game)?.replace(' · ', '\n')} />}
       {game.status !== 'postponed' && <Detail text={start?.date} />}
     </View>
   );

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { getSideEntrant } from '@homestand/domain/brackets/bracket';
 import { sumBy } from '@homestand/domain/common/collections';
 import type { Side } from '@homestand/domain/common/sides';
 import type { Game } from '@homestand/domain/games/game';
+import { getSideName } from '@homestand/domain/games/gameLabels';
 import { buildLineScore, type LineScoreColumn } from '@homestand/domain/results/lineScore';
 import type { GameSettings } from '@homestand/domain/sports/gameSettings';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import { Crest } from '@/components/teams/Crest';
+import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { TeamName } from '@/components/teams/TeamName';
 import { DataTable, type DataColumn } from '@/components/ui/DataTable';
 import { Panel } from '@/components/ui/Surfaces';
@@ -46,11 +48,10 @@ export function LineScore({ game, settings }: { game: Game; settings: GameSettin
   const hasNames = sumBy(columns, (column) => column.width) + NAME_COLUMN_WIDTH <= availableWidth;
 
   function renderTeam(side: Side): ReactNode {
-    const team = game[`${side}Team`];
     return (
       <View style={[layout.row, layout.fill, { paddingLeft: SPACING.gutter }]}>
-        <Crest owner={team} size={24} />
-        {hasNames && <TeamName name={team.name} variant="caption" />}
+        <EntrantMark entrant={getSideEntrant(game, side)} size={24} />
+        {hasNames && <TeamName name={getSideName(game, side)} variant="caption" />}
       </View>
     );
   }
@@ -64,7 +65,7 @@ export function LineScore({ game, settings }: { game: Game; settings: GameSettin
         leadingColumn={{
           heading: '',
           width: hasNames ? NAME_COLUMN_WIDTH : CREST_COLUMN_WIDTH,
-          getText: (side) => game[`${side}Team`].name,
+          getText: (side) => getSideName(game, side),
           renderCell: renderTeam,
         }}
         columns={columns.filter((column) => !column.isEmphasized)}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import { isLeagueStaff } from '@homestand/domain/users/user';
 import { findOpenStep, openSetupStep } from '@/components/leagueSetup/setupSteps';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,12 +12,14 @@ export function NoGames({ league, isPastSeason }: { league: LeagueDetail; isPast
   if (isPastSeason) return <EmptyState {...state} message="None were published that season." />;
   if (!isStaff) return <EmptyState {...state} message="Games appear here as soon as the league publishes them." />;
   const step = findOpenStep(league);
+  const { terms, hasCompetitors } = getSportRules(league.sport);
+  const scheduleLabel = hasCompetitors ? `Add ${terms.games}` : 'Generate a schedule';
   return (
     <EmptyState
       {...state}
-      message="A few taps give you a whole season."
+      message={`A few taps give you a whole ${hasCompetitors ? terms.matchday : 'season'}.`}
       action={{
-        label: step === 'schedule' ? 'Generate a schedule' : 'Continue set-up',
+        label: step === 'schedule' ? scheduleLabel : 'Continue set-up',
         onPress: () => openSetupStep(league.id, step),
       }}
     />

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getSideEntrant, type EntrantIdentity } from '@homestand/domain/brackets/bracket';
 import type { BySide, Side } from '@homestand/domain/common/sides';
 import { hasScore, type Game } from '@homestand/domain/games/game';
-import { formatMatchup, hasLost } from '@homestand/domain/games/gameLabels';
+import { formatMatchup, formatSideScore, getSideName, hasLost } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import { Crest } from '@/components/teams/Crest';
+import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { TeamName } from '@/components/teams/TeamName';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -22,20 +23,20 @@ interface ScoreBlockProps {
   isCompact?: boolean;
   /** Replaces the game's status between the scores. */
   status?: ReactNode;
-  onTeamPress?: (teamId: string) => void;
+  onEntrantPress?: (entrant: EntrantIdentity) => void;
 }
 
 type SideProps = ScoreBlockProps & { side: Side };
 
-function TeamCrest({ game, side, isCompact, onTeamPress }: SideProps): ReactNode {
-  const team = game[`${side}Team`];
-  const crest = <Crest owner={team} size={isCompact ? 36 : 50} />;
-  if (!onTeamPress) return crest;
+function TeamCrest({ game, side, isCompact, onEntrantPress }: SideProps): ReactNode {
+  const entrant = getSideEntrant(game, side);
+  const crest = <EntrantMark entrant={entrant} size={isCompact ? 36 : 50} />;
+  if (!onEntrantPress) return crest;
   return (
     <Touchable
       role="link"
-      aria-label={team.name}
-      onPress={() => onTeamPress(team.id)}
+      aria-label={getSideName(game, side)}
+      onPress={() => onEntrantPress(entrant)}
       style={[layout.center, styles.crestTarget]}
     >
       {crest}
@@ -49,7 +50,7 @@ function TeamLabels({ game, side, captions, isCompact, align }: SideProps & { al
   return (
     <View style={[layout.fill, { alignItems: align === 'left' ? 'flex-start' : 'flex-end' }]}>
       <TeamName
-        name={game[`${side}Team`].name}
+        name={getSideName(game, side)}
         variant={isCompact ? 'caption' : 'bodyStrong'}
         numberOfLines={isCompact ? 1 : 2}
         {...textProps}
@@ -73,7 +74,7 @@ function Score({ game, side }: SideProps): ReactNode {
           color={hasLost(game, side) ? 'tertiary' : 'primary'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {game[`${side}Score`]}
+          {formatSideScore(game, side)}
         </Text>
       )}
     </View>

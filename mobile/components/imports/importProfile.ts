@@ -13,8 +13,26 @@ export interface ImportProfile {
   formatItemCount: (count: number) => string;
 }
 
+const COMPETITOR_TEXTS: Record<ImportKind, Pick<ImportProfile, 'hint' | 'example'>> = {
+  games: {
+    hint: 'One row for each pairing, with its date, both names and their academies. Time, venue, division, winner and method are optional.',
+    example: [
+      ['Date', 'Fighter 1', 'Academy 1', 'Fighter 2', 'Academy 2'],
+      ['6 Mar 2027', 'Ana López', 'Atlas', 'Yuki Tran', 'Roda'],
+    ],
+  },
+  rosters: {
+    hint: 'One row for each person and each division that they enter. Nobody is removed.',
+    example: [
+      ['Name', 'Academy', 'Division'],
+      ['Ana López', 'Atlas', 'Light'],
+      ['Ana López', 'Atlas', 'Open'],
+    ],
+  },
+};
+
 export function getImportProfile(kind: ImportKind, sport: Sport): ImportProfile {
-  const { terms } = getSportRules(sport);
+  const { terms, hasCompetitors } = getSportRules(sport);
   const profiles: Record<ImportKind, ImportProfile> = {
     games: {
       fields: getGameFields(sport),
@@ -37,5 +55,5 @@ export function getImportProfile(kind: ImportKind, sport: Sport): ImportProfile 
       formatItemCount: (count) => formatCount(count, terms.player),
     },
   };
-  return profiles[kind];
+  return { ...profiles[kind], ...(hasCompetitors && COMPETITOR_TEXTS[kind]) };
 }

@@ -5,19 +5,19 @@ import { z } from 'zod';
 import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
 import { LIMITS } from '@homestand/domain/common/limits';
 import { nameSchema } from '@homestand/domain/common/schemas';
-import { formatCount } from '@homestand/domain/common/text';
-import { listDivisionOptions, listDivisionTeams, type LeagueDetail } from '@homestand/domain/leagues/league';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { formatTeamCount, listTeamGroups } from '@homestand/domain/teams/teamGroups';
 import { parseTeamList, type TeamList } from '@homestand/domain/teams/teamList';
 import { FormBody } from '@/components/forms/FormBody';
 import { TextField } from '@/components/forms/TextField';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
 import { useApiForm } from '@/hooks/useApiForm';
-import { openManagePage } from '@/services/management';
 import { sendMutation } from '@/services/mutations';
 import { navigateBack } from '@/services/navigation';
+import { NoDivisions } from './NoDivisions';
 import type { SetupFormProps } from './setupSteps';
 
 const pastedTextSchema = z
@@ -25,21 +25,25 @@ const pastedTextSchema = z
   .default('')
   .refine(
     (text) => parseTeamList(text, []).names.every((name) => nameSchema.safeParse(name).success),
-    `Put one team on each line, with at most ${LIMITS.nameLength} characters.`,
+    `Put one name on each line, with at most ${LIMITS.nameLength} characters.`,
   );
-/** Pasted text by division id. */
+/** Pasted text by field name. */
 const formSchema = z.record(z.string(), pastedTextSchema);
 
 interface DivisionList extends TeamList {
-  divisionId: string;
+  /** Null for academies. */
+  divisionId: string | null;
+  fieldName: string;
   label: string;
   existingNames: string[];
 }
 
 function parseDivisionLists(league: LeagueDetail, texts: z.input<typeof formSchema>): DivisionList[] {
-  return listDivisionOptions(league).map(({ value: divisionId, label }) => {
-    const existingNames = listDivisionTeams(league, divisionId).map(({ name }) => name);
-    return { divisionId, label, existingNames, ...parseTeamList(texts[divisionId] ?? '', existingNames) };
+  return listTeamGroups(league).map(({ divisionId, title, teams }) => {
+    const existingNames = teams.map(({ name }) => name);
+    const fieldName = divisionId ?? 'academies';
+    const label = divisionId === null ? title : `Teams in ${title}`;
+    return { divisionId, fieldName, label, existingNames, ...parseTeamList(texts[fieldName] ?? '', existingNames) };
   });
 }
 
@@ -62,9 +66,10 @@ function NamesPreview({ names, duplicateNames }: TeamList): ReactNode {
 }
 
 export function AddTeamsForm({ league, onContinue }: SetupFormProps): ReactNode {
+  const { terms } = getSportRules(league.sport);
   const form = useApiForm({
     schema: formSchema,
-    defaultValues: Object.fromEntries(league.divisions.map(({ id }) => [id, ''])),
+    defaultValues: Object.fromEntries(parseDivisionLists(league, {}).map(({ fieldName }) => [fieldName, ''])),
     async onSubmit(texts) {
       const teams = parseDivisionLists(league, texts).flatMap(({ divisionId, names }) =>
         names.map((name) => ({ name, divisionId })),
@@ -77,29 +82,19 @@ export function AddTeamsForm({ league, onContinue }: SetupFormProps): ReactNode 
   const lists = parseDivisionLists(league, useWatch({ control: form.control }));
   const newCount = lists.flatMap(({ names }) => names).length;
 
-  if (lists.length === 0) {
-    const action = { label: 'Add a division', onPress: () => openManagePage(league.id, 'divisions') };
-    return (
-      <EmptyState
-        icon="layers-outline"
-        title="No divisions yet"
-        message="Every team plays in a division."
-        action={action}
-      />
-    );
-  }
+  if (lists.length === 0) return <NoDivisions league={league} />;
   const idleLabel = onContinue ? 'Continue' : 'Done';
   return (
-    <FormBody form={form} submitLabel={newCount > 0 ? `Add ${formatCount(newCount, 'team')}` : idleLabel}>
-      <Text color="secondary">Type the teams, or paste them from a chat, a note or a spreadsheet.</Text>
+    <FormBody form={form} submitLabel={newCount > 0 ? `Add ${formatTeamCount(newCount, league.sport)}` : idleLabel}>
+      <Text color="secondary">Type the {terms.teams}, or paste them from a chat, a note or a spreadsheet.</Text>
       {lists.map((list) => (
-        <View key={list.divisionId} style={layout.tightStack}>
+        <View key={list.fieldName} style={layout.tightStack}>
           <TextField
             control={form.control}
-            name={list.divisionId}
-            label={`Teams in ${list.label}`}
+            name={list.fieldName}
+            label={list.label}
             hint={list.existingNames.length > 0 ? `Already in: ${list.existingNames.join(', ')}` : undefined}
-            placeholder="One team on each line"
+            placeholder={`One ${terms.team} on each line`}
             multiline
             autoCorrect={false}
             autoCapitalize="words"

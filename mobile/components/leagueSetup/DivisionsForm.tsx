@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import { FormBody } from '@/components/forms/FormBody';
 import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
@@ -39,7 +40,10 @@ export function DivisionsForm({ league, onContinue }: SetupFormProps): ReactNode
     <FormBody form={form} submitLabel={onContinue ? 'Continue' : 'Save divisions'}>
       <View style={layout.stack}>
         <Text color="secondary">
-          Each division has its own table. A category, such as Women or U17, groups divisions.
+          {getSportRules(league.sport).hasCompetitors
+            ? 'A division is a weight, belt or age class, with its own records.'
+            : 'Each division has its own table.'}{' '}
+          A category, such as Women or U17, groups divisions.
         </Text>
         {fields.map(({ key, id, name }, index) => (
           <ListItemPanel

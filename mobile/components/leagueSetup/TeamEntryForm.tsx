@@ -23,7 +23,7 @@ import { navigateBack } from '@/services/navigation';
 
 /** A team's division this season, its other editors and its deletion. */
 export function TeamEntryForm({ league, team }: { league: LeagueDetail; team: Team }): ReactNode {
-  const { terms } = getSportRules(league.sport);
+  const { terms, hasCompetitors } = getSportRules(league.sport);
   const games = useTeamGames(team).data?.games.filter((game) => !game.isKnockout) ?? [];
   const deletion = useDeletion(league, 'team', navigateBack);
   const form = useApiForm({
@@ -48,7 +48,7 @@ export function TeamEntryForm({ league, team }: { league: LeagueDetail; team: Te
       submitLabel={isMoving ? 'Move team' : 'Done'}
     >
       <OwnerCard owner={team} />
-      <SelectField label="Division" options={listEntryOptions(league)} {...division} />
+      {!hasCompetitors && <SelectField label="Division" options={listEntryOptions(league)} {...division} />}
       {isMoving && resultCount > 0 && (
         <Notice
           message={`The team takes its ${formatCount(resultCount, 'result')} to the new table. Its opponents keep theirs.`}
@@ -65,7 +65,7 @@ export function TeamEntryForm({ league, team }: { league: LeagueDetail; team: Te
       <TeamTaskRows onOpen={(path) => router.push(`/team/${team.id}/${path}`)} />
       <Button
         variant="destructiveText"
-        label="Delete team"
+        label={`Delete ${terms.team}`}
         isLoading={deletion.isPending}
         onPress={() => deletion.mutate(team)}
       />

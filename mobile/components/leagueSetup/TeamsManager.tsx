@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { formatCount } from '@homestand/domain/common/text';
-import { listDivisionTeams, listEntryOptions, type LeagueDetail } from '@homestand/domain/leagues/league';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { formatTeamCount, listInactiveTeams, listTeamGroups } from '@homestand/domain/teams/teamGroups';
 import { Footer } from '@/components/forms/FormBody';
 import { Crest } from '@/components/teams/Crest';
 import { Button } from '@/components/ui/Button';
@@ -12,17 +13,23 @@ import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { openManagePage } from '@/services/management';
 
 export function TeamsManager({ league }: { league: LeagueDetail }): ReactNode {
-  const groups = listEntryOptions(league)
-    .map((option) => ({ ...option, teams: listDivisionTeams(league, option.value) }))
-    .filter(({ teams }) => teams.length > 0);
+  const { terms } = getSportRules(league.sport);
+  const groups = [
+    ...listTeamGroups(league),
+    { divisionId: null, title: 'Not playing', teams: listInactiveTeams(league) },
+  ].filter(({ teams }) => teams.length > 0);
   return (
     <>
       <ScreenScrollView>
         {groups.length === 0 && (
-          <EmptyState icon="shirt-outline" title="No teams yet" message="Paste a list to add them all at once." />
+          <EmptyState
+            icon="shirt-outline"
+            title={`No ${terms.teams} yet`}
+            message="Paste a list to add them all at once."
+          />
         )}
-        {groups.map(({ value, label, teams }) => (
-          <Section key={value} title={label} detail={formatCount(teams.length, 'team')}>
+        {groups.map(({ divisionId, title, teams }) => (
+          <Section key={divisionId} title={title} detail={formatTeamCount(teams.length, league.sport)}>
             <SeparatedRows>
               {teams.map((team) => (
                 <ListRow
@@ -37,7 +44,7 @@ export function TeamsManager({ league }: { league: LeagueDetail }): ReactNode {
         ))}
       </ScreenScrollView>
       <Footer>
-        <Button icon="add" label="Add teams" onPress={() => openManagePage(league.id, 'add-teams')} />
+        <Button icon="add" label={`Add ${terms.teams}`} onPress={() => openManagePage(league.id, 'add-teams')} />
       </Footer>
     </>
   );

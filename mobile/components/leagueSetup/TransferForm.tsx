@@ -39,7 +39,7 @@ function PlayerField({ control, teamId, label }: RosterFieldProps): ReactNode {
         <SelectField
           {...player}
           label={label}
-          hint={players.length === 0 ? "This team's roster is empty." : undefined}
+          hint={players.length === 0 ? 'Its roster is empty.' : undefined}
           options={players.map((person) => ({
             value: person.id,
             label: person.name,
@@ -64,7 +64,7 @@ function ShirtNumberField({ control, teamId, label }: RosterFieldProps): ReactNo
 }
 
 export function TransferForm({ league }: { league: LeagueDetail }): ReactNode {
-  const { terms } = getSportRules(league.sport);
+  const { terms, hasCompetitors } = getSportRules(league.sport);
   const form = useApiForm({
     schema: formSchema,
     defaultValues: { sourceTeamId: '', playerId: '', teamId: '', number: null },
@@ -90,13 +90,17 @@ export function TransferForm({ league }: { league: LeagueDetail }): ReactNode {
 
   return (
     <FormBody form={form} submitLabel={`Transfer ${terms.player}`}>
-      <Text color="secondary">Past {terms.games} and statistics stay with the team they were played for.</Text>
+      <Text color="secondary">
+        Past {terms.games} and statistics stay with the {terms.team} they were played for.
+      </Text>
       <SelectField label="From" options={teamOptions} {...source} onChange={selectSource} />
       {source.value !== '' && (
         <PlayerField control={control} teamId={source.value} label={capitalizeText(terms.player)} />
       )}
       <SelectField label="To" options={teamOptions.filter(({ value }) => value !== source.value)} {...target} />
-      {target.value !== '' && <ShirtNumberField control={control} teamId={target.value} label="New number" />}
+      {target.value !== '' && !hasCompetitors && (
+        <ShirtNumberField control={control} teamId={target.value} label="New number" />
+      )}
     </FormBody>
   );
 }

@@ -1,4 +1,7 @@
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import type { SportRules } from '@homestand/domain/sports/SportRules';
+import { listActiveTeams } from '@homestand/domain/teams/teamGroups';
 import { openManagePage } from '@/services/management';
 
 /** The steps that follow the league's creation, in order. */
@@ -19,9 +22,20 @@ export function openSetupStep(leagueId: string, step: SetupStep): void {
   openManagePage(leagueId, `setup?step=${step}`);
 }
 
+/** One academy can hold an event of its own. */
+export function hasEnoughTeams(league: LeagueDetail): boolean {
+  return listActiveTeams(league).length >= (getSportRules(league.sport).hasCompetitors ? 1 : 2);
+}
+
+/** Those whom the "teams" step adds, in lower case. */
+export function getEntrantsTerm({ terms, hasCompetitors }: SportRules): string {
+  return hasCompetitors ? `${terms.player}s` : terms.teams;
+}
+
 /** For a season without games. Venues are optional, so they are asked for only in a league that has none. */
-export function findOpenStep({ divisions, teams, venues }: LeagueDetail): SetupStep {
+export function findOpenStep(league: LeagueDetail): SetupStep {
+  const { divisions, venues } = league;
   if (divisions.length === 0) return 'divisions';
-  if (teams.filter(({ divisionId }) => divisionId !== null).length < 2) return 'teams';
+  if (!hasEnoughTeams(league)) return 'teams';
   return venues.length === 0 ? 'venues' : 'schedule';
 }

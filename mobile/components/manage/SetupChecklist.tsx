@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
-import { openSetupStep, type SetupStep } from '@/components/leagueSetup/setupSteps';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { getEntrantsTerm, hasEnoughTeams, openSetupStep, type SetupStep } from '@/components/leagueSetup/setupSteps';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -19,7 +20,11 @@ export function SetupChecklist({ league }: { league: LeagueDetail }): ReactNode 
   const createOpener = (step: SetupStep) => (): void => openSetupStep(league.id, step);
   const items: { title: string; isDone: boolean; onPress: () => void }[] = [
     { title: 'Name the divisions', isDone: league.divisions.length > 0, onPress: createOpener('divisions') },
-    { title: 'Add the teams', isDone: league.teams.length > 1, onPress: createOpener('teams') },
+    {
+      title: `Add the ${getEntrantsTerm(getSportRules(league.sport))}`,
+      isDone: hasEnoughTeams(league),
+      onPress: createOpener('teams'),
+    },
     {
       title: 'Add the venues',
       isDone: league.venues.length > 0,

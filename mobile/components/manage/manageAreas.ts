@@ -1,6 +1,7 @@
-import { formatCount } from '@homestand/domain/common/text';
+import { capitalizeText, formatCount } from '@homestand/domain/common/text';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import { formatTeamCount } from '@homestand/domain/teams/teamGroups';
 import type { IconName } from '@/components/ui/Icon';
 
 export interface ManageArea {
@@ -14,13 +15,20 @@ export interface ManageArea {
 
 /** The rows of the management home. Sections appear in the order of their first row. */
 export function listManageAreas(league: LeagueDetail): ManageArea[] {
-  const { terms, sheet } = getSportRules(league.sport);
+  const { terms, sheet, hasCompetitors } = getSportRules(league.sport);
+  const competitorsArea: ManageArea = {
+    section: 'Competition',
+    icon: 'body-outline',
+    title: `${capitalizeText(terms.player)}s`,
+    subtitle: 'Names, photos and the divisions they enter',
+    path: 'manage/competitors',
+  };
   const areas: (ManageArea | undefined)[] = [
     {
       section: 'Competition',
       icon: 'calendar-outline',
       title: 'Schedule',
-      subtitle: `Generate, add, move or postpone ${terms.games}`,
+      subtitle: `${hasCompetitors ? 'Add' : 'Generate, add'}, move or postpone ${terms.games}`,
       path: 'manage/schedule',
     },
     sheet && {
@@ -30,11 +38,12 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       subtitle: `Print a whole ${terms.matchday}, with rosters`,
       path: 'manage/print-sheets',
     },
+    ...(hasCompetitors ? [competitorsArea] : []),
     {
       section: 'Competition',
       icon: 'shirt-outline',
-      title: 'Teams',
-      subtitle: formatCount(league.teams.length, 'team'),
+      title: capitalizeText(terms.teams),
+      subtitle: formatTeamCount(league.teams.length, league.sport),
       path: 'manage/teams',
     },
     {
@@ -55,14 +64,16 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       section: 'Competition',
       icon: 'trophy-outline',
       title: 'Brackets',
-      subtitle: 'Playoffs and cups, their seeds and rounds',
+      subtitle: hasCompetitors ? "Each division's draw, seeds and rounds" : 'Playoffs and cups, their seeds and rounds',
       path: 'manage/brackets',
     },
     {
       section: 'Competition',
       icon: 'podium-outline',
       title: 'Table settings',
-      subtitle: 'Points, tiebreaks, zones and withdrawals',
+      subtitle: hasCompetitors
+        ? `Medal table, tiebreaks and ${terms.game} format`
+        : 'Points, tiebreaks, zones and withdrawals',
       path: 'table-settings',
     },
     {
@@ -103,7 +114,7 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
     {
       section: 'Spreadsheets',
       icon: 'download-outline',
-      title: 'Import games',
+      title: `Import ${hasCompetitors ? terms.games : 'games'}`,
       subtitle: 'A schedule or results, from a file or pasted cells',
       path: 'import/games',
     },
@@ -111,7 +122,7 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       section: 'Spreadsheets',
       icon: 'person-add-outline',
       title: 'Import rosters',
-      subtitle: 'Names and numbers for one team or all',
+      subtitle: hasCompetitors ? 'Names, academies and divisions' : 'Names and numbers for one team or all',
       path: 'import/rosters',
     },
     {
@@ -125,7 +136,7 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       section: 'People',
       icon: 'swap-horizontal',
       title: `Transfer a ${terms.player}`,
-      subtitle: 'From one team to another',
+      subtitle: `From one ${terms.team} to another`,
       path: 'manage/transfer',
     },
     {
@@ -139,7 +150,7 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       section: 'League',
       icon: 'flag-outline',
       title: 'Seasons',
-      subtitle: 'Start the next one, with promotion and relegation',
+      subtitle: `Start the next one, with ${hasCompetitors ? 'new records and medals' : 'promotion and relegation'}`,
       path: 'manage/seasons',
     },
     {

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { MemberList } from '@homestand/domain/api/members';
-import { formatCount } from '@homestand/domain/common/text';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import type { Team } from '@homestand/domain/teams/team';
+import { formatTeamCount } from '@homestand/domain/teams/teamGroups';
 import { Crest } from '@/components/teams/Crest';
 import { OwnerCard } from '@/components/teams/OwnerCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -20,10 +20,10 @@ function describeCaptains({ members, invitations }: MemberList, team: Team): str
   return invitations.some(({ teamId }) => teamId === team.id) ? 'Invited, not accepted yet' : 'No captain yet';
 }
 
-function TeamCaptains({ list, teams }: { list: MemberList; teams: Team[] }): ReactNode {
+function TeamCaptains({ list, league: { sport, teams } }: { list: MemberList; league: LeagueDetail }): ReactNode {
   const captainedCount = teams.filter((team) => list.members.some(({ teamId }) => teamId === team.id)).length;
   return (
-    <Section title="Captains" detail={`${captainedCount} of ${formatCount(teams.length, 'team')}`}>
+    <Section title="Captains" detail={`${captainedCount} of ${formatTeamCount(teams.length, sport)}`}>
       <SeparatedRows>
         {teams.map((team) => (
           <ListRow
@@ -46,7 +46,7 @@ export function LeagueMembers({ league }: { league: LeagueDetail }): ReactNode {
         <ScreenScrollView>
           <OwnerCard owner={league} />
           <RoleSection role="staff" list={list} owner={league} canManage />
-          {league.teams.length > 0 && <TeamCaptains list={list} teams={league.teams} />}
+          {league.teams.length > 0 && <TeamCaptains list={list} league={league} />}
         </ScreenScrollView>
       )}
     </QueryBoundary>

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getSideEntrant } from '@homestand/domain/brackets/bracket';
+import { getSideName } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { Input } from '@/components/forms/Input';
-import { Crest } from '@/components/teams/Crest';
 import { Text } from '@/components/ui/Text';
 import { FONTS, layout, SPACING, TEXT_VARIANTS } from '@/constants/theme';
 import type { ResultFieldsProps } from '@/hooks/useResultForm';
@@ -14,15 +16,16 @@ export function FinalScoreFields({
   onChange,
   fieldErrors,
 }: ResultFieldsProps): ReactNode {
-  const { terms, results } = getSportRules(game.sport);
+  const { terms, results, isScoreless, hasCompetitors } = getSportRules(game.sport);
+  if (isScoreless) return null;
   return (
     <View style={layout.stack}>
       <MirroredRow
         sport={game.sport}
         renderSide={(side) => (
           <View style={styles.team}>
-            <Crest owner={game[`${side}Team`]} size={40} />
-            <Text align="center">{game[`${side}Team`].name}</Text>
+            <EntrantMark entrant={getSideEntrant(game, side)} size={40} />
+            <Text align="center">{getSideName(game, side)}</Text>
           </View>
         )}
       />
@@ -33,11 +36,11 @@ export function FinalScoreFields({
         error={fieldErrors.homeScore ?? fieldErrors.awayScore}
         renderSide={(side) => (
           <Input
-            label={`Final score, ${game[`${side}Team`].name}`}
+            label={`Final score, ${getSideName(game, side)}`}
             inputMode={results.hasHalfPoints ? 'decimal' : 'numeric'}
             maxLength={4}
             selectTextOnFocus
-            placeholder="–"
+            placeholder={hasCompetitors ? '0' : '–'}
             value={draft.scoreTexts[side]}
             onChangeText={(text) =>
               onChange({ ...draft, scoreTexts: { ...draft.scoreTexts, [side]: text.replace(/[^\d.,]/g, '') } })

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import type { StoredResult } from '@homestand/domain/api/results';
+import { getSideEntrant } from '@homestand/domain/brackets/bracket';
 import { getOpposingSide } from '@homestand/domain/common/sides';
+import { getSideName } from '@homestand/domain/games/gameLabels';
 import type { ForfeitedBy } from '@homestand/domain/results/gameResult';
+import { getBothSidesLabel } from '@homestand/domain/results/resultLabels';
 import { getScorePair, sortScorePair } from '@homestand/domain/results/scores';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { FieldError } from '@/components/forms/Field';
-import { Crest } from '@/components/teams/Crest';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -16,16 +19,16 @@ import type { ResultFieldsProps } from '@/hooks/useResultForm';
 function describeForfeit(forfeitedBy: ForfeitedBy, { game, settings }: StoredResult): ListRowProps {
   if (forfeitedBy === 'both')
     return {
-      title: 'Both teams',
-      subtitle: 'A loss for each, at 0–0',
+      title: getBothSidesLabel(game),
+      subtitle: game.homePlayer ? 'A loss for each' : 'A loss for each, at 0–0',
       leading: <Icon name="people-outline" size={28} />,
     };
   const score = getScorePair(getSportRules(game.sport).results.createForfeitResult(forfeitedBy, settings));
-  const team = game[`${forfeitedBy}Team`];
+  const award = game.homePlayer ? 'Walkover' : sortScorePair(score).join('–');
   return {
-    title: team.name,
-    subtitle: `${sortScorePair(score).join('–')} to ${game[`${getOpposingSide(forfeitedBy)}Team`].name}`,
-    leading: <Crest owner={team} size={28} />,
+    title: getSideName(game, forfeitedBy),
+    subtitle: `${award} to ${getSideName(game, getOpposingSide(forfeitedBy))}`,
+    leading: <EntrantMark entrant={getSideEntrant(game, forfeitedBy)} size={28} />,
   };
 }
 

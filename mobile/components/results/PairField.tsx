@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { FieldErrors } from '@homestand/domain/api/errors';
 import type { BySide } from '@homestand/domain/common/sides';
 import type { Game } from '@homestand/domain/games/game';
+import { getSideName } from '@homestand/domain/games/gameLabels';
 import type { PeriodScore } from '@homestand/domain/results/gameResult';
 import { getSideIndex, setSideValue } from '@homestand/domain/results/scores';
 import { CountInput } from '@/components/forms/CountInput';
@@ -37,7 +38,7 @@ export function PairField({
       error={error}
       renderSide={(side) => (
         <CountInput
-          label={`${label}, ${game[`${side}Team`].name}`}
+          label={`${label}, ${getSideName(game, side)}`}
           placeholder={placeholders?.[side]}
           isInvalid={error !== undefined}
           value={value[getSideIndex(side)]}

@@ -54,7 +54,7 @@ export function ResultForm({
               message={`The ${terms.periods} below no longer match this score. Correct them, or saving removes them.`}
             />
           )}
-          {ResultFields && <ResultFields {...fields} />}
+          <ResultFields {...fields} />
         </>
       )}
       {footer}

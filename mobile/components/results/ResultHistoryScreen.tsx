@@ -2,11 +2,11 @@ import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Game } from '@homestand/domain/games/game';
-import { formatMatchup } from '@homestand/domain/games/gameLabels';
+import { formatMatchup, formatSideScore } from '@homestand/domain/games/gameLabels';
 import type { AuditEntry, EventChange, ResultSource } from '@homestand/domain/results/auditEntry';
 import type { GameResult } from '@homestand/domain/results/gameResult';
-import { formatResultDetails, formatScorePair } from '@homestand/domain/results/resultLabels';
-import { getScorePair } from '@homestand/domain/results/scores';
+import { formatResultDetails } from '@homestand/domain/results/resultLabels';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -30,6 +30,13 @@ const SOURCE_LABELS: Record<ResultSource, string> = {
   reset: 'Reset',
 };
 
+/** "2–1", or "W–L" in a sport without scores. */
+function formatHeadline(result: GameResult, game: Game): string {
+  const { sideOrder, results } = getSportRules(game.sport);
+  const finalGame: Game = { ...game, ...result, status: 'final', outcome: results.getOutcome(result) };
+  return sideOrder.map((side) => formatSideScore(finalGame, side)).join('–');
+}
+
 function ResultColumn({ label, result, game }: { label: string; result: GameResult | null; game: Game }): ReactNode {
   const details = result ? formatResultDetails(result, game) : '';
   return (
@@ -38,7 +45,7 @@ function ResultColumn({ label, result, game }: { label: string; result: GameResu
         {label}
       </Text>
       <Text variant={result ? 'title' : 'heading'} color={result ? 'primary' : 'tertiary'}>
-        {result ? formatScorePair(getScorePair(result), game.sport) : 'No result'}
+        {result ? formatHeadline(result, game) : 'No result'}
       </Text>
       {details !== '' && (
         <Text variant="caption" color="secondary">

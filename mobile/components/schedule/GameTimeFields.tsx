@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
+import { z } from 'zod';
 import { capitalizeText } from '@homestand/domain/common/text';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
@@ -9,6 +10,11 @@ import { SelectField } from '@/components/forms/SelectField';
 import { NumberField } from '@/components/forms/TextField';
 import { layout } from '@/constants/theme';
 import { useField } from '@/hooks/useField';
+
+export const REQUIRED_START_SHAPE = {
+  date: z.string().nullable().refine(Boolean, 'Choose a date.'),
+  time: z.string().nullable().refine(Boolean, 'Choose a time.'),
+};
 
 interface GameTimeValues {
   date: string | null;

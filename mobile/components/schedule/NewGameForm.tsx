@@ -19,13 +19,9 @@ import { useLeagueGames } from '@/hooks/useLeague';
 import { sendMutation } from '@/services/mutations';
 import { navigateBack } from '@/services/navigation';
 import { showToast } from '@/services/toasts';
-import { GameTimeFields } from './GameTimeFields';
+import { GameTimeFields, REQUIRED_START_SHAPE } from './GameTimeFields';
 
-const formSchema = z.object({
-  ...gamesApi.createGame.body.shape,
-  date: z.string().nullable().refine(Boolean, 'Choose a date.'),
-  time: z.string().nullable().refine(Boolean, 'Choose a time.'),
-});
+const formSchema = z.object({ ...gamesApi.createGame.body.shape, ...REQUIRED_START_SHAPE });
 
 export function NewGameForm({ league }: { league: LeagueDetail }): ReactNode {
   const { terms } = getSportRules(league.sport);

@@ -29,7 +29,7 @@ function listStatusCounts(games: Game[]): string[] {
 }
 
 export function ScheduleManager({ league }: { league: LeagueDetail }): ReactNode {
-  const { terms } = getSportRules(league.sport);
+  const { terms, hasCompetitors } = getSportRules(league.sport);
   const nowMs = useNowMs();
   const query = useLeagueGames(league.id);
   const games = query.data?.games;
@@ -57,7 +57,11 @@ export function ScheduleManager({ league }: { league: LeagueDetail }): ReactNode
       ListHeaderComponent={
         <View style={layout.tightStack}>
           <HorizontalRow>
-            <Chip icon="sparkles-outline" label="Generate" onPress={openGenerator} />
+            {hasCompetitors ? (
+              <Chip icon="trophy-outline" label="Draw a bracket" onPress={() => openManagePage(league.id, 'bracket')} />
+            ) : (
+              <Chip icon="sparkles-outline" label="Generate" onPress={openGenerator} />
+            )}
             <Chip icon="add" label={`Add a ${terms.game}`} onPress={() => openManagePage(league.id, 'add-game')} />
             <Chip
               icon="download-outline"
@@ -74,8 +78,12 @@ export function ScheduleManager({ league }: { league: LeagueDetail }): ReactNode
             <EmptyState
               icon="calendar-outline"
               title={`No ${terms.games} scheduled`}
-              message="Pick the days, times and venues, and get a whole season in one go."
-              action={{ label: 'Generate a schedule', onPress: openGenerator }}
+              message={
+                hasCompetitors
+                  ? `Draw a bracket for a division, or add ${terms.games} one by one.`
+                  : 'Pick the days, times and venues, and get a whole season in one go.'
+              }
+              action={hasCompetitors ? undefined : { label: 'Generate a schedule', onPress: openGenerator }}
             />
           )}
         </QueryBoundary>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EventDraft } from '@homestand/domain/events/eventDraft';
+import { getSideName } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { CountInput } from '@/components/forms/CountInput';
 import { Stepper } from '@/components/forms/Stepper';
@@ -55,8 +56,8 @@ export function OptionChoice({ scoring, draft, onChange }: DraftFieldProps): Rea
 export function SideChoice({ scoring: { game }, draft, onChange }: DraftFieldProps): ReactNode {
   return (
     <PillSwitch
-      label="Team"
-      options={getSportRules(game.sport).sideOrder.map((side) => ({ value: side, label: game[`${side}Team`].name }))}
+      label={game.homePlayer ? 'Competitor' : 'Team'}
+      options={getSportRules(game.sport).sideOrder.map((side) => ({ value: side, label: getSideName(game, side) }))}
       value={draft.side}
       onChange={(side) => onChange(applySide(draft, side))}
     />

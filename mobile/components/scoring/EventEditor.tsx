@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { EventDraft } from '@homestand/domain/events/eventDraft';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import { Field } from '@/components/forms/Field';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -25,6 +26,7 @@ export function EventEditor({ scoring, request, onSubmit }: DraftSheetProps): Re
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const form = getEventForm(scoring.sportConsole, draft);
   const { periods } = getSportRules(scoring.game.sport).events;
+  const sideLabel = form.getSideLabel?.(draft);
   const fieldProps = { scoring, draft, onChange: setDraft };
 
   function submitDraft(submittedDraft: EventDraft): void {
@@ -66,7 +68,13 @@ export function EventEditor({ scoring, request, onSubmit }: DraftSheetProps): Re
   return (
     <View style={layout.stack}>
       <OptionChoice {...fieldProps} />
-      {Boolean(draft.side) && <SideChoice {...fieldProps} />}
+      {sideLabel === undefined && Boolean(draft.side) && <SideChoice {...fieldProps} />}
+      {sideLabel ? (
+        <Field label={sideLabel}>
+          <SideChoice {...fieldProps} />
+        </Field>
+      ) : null}
+      {form.Fields && <form.Fields {...fieldProps} />}
       <SeparatedRows>
         {listPrompts(form, draft).map((prompt) => (
           <ListRow

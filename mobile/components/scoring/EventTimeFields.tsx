@@ -1,11 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { createClockInput, parseClockInput, type ClockInput } from '@homestand/domain/events/clockInput';
 import type { PeriodRules } from '@homestand/domain/events/timedPeriods';
-import { CountInput } from '@/components/forms/CountInput';
-import { FieldError } from '@/components/forms/Field';
-import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
+import { ClockField } from '@/components/forms/ClockField';
 import { layout } from '@/constants/theme';
 import { ChoiceGroup, type DraftFieldProps } from './DraftChoices';
 
@@ -32,21 +29,6 @@ export function EventTimeFields(props: EventTimeFieldsProps): ReactNode {
     props.onChange({ ...draft, period: newPeriod, elapsedMs, minute: null, addedMinute: null });
   }
 
-  function renderInput(field: keyof ClockInput, label: string, maxLength: number): ReactNode {
-    return (
-      <View style={styles.input}>
-        <CountInput
-          label={label}
-          placeholder={label.slice(0, 3).toLowerCase()}
-          maxLength={maxLength}
-          isInvalid={error !== undefined}
-          value={input[field]}
-          onChange={(value) => changeTime(period, { ...input, [field]: value })}
-        />
-      </View>
-    );
-  }
-
   return (
     <View style={layout.tightStack}>
       {canChangePeriod && periodCount > 1 && (
@@ -60,19 +42,12 @@ export function EventTimeFields(props: EventTimeFieldsProps): ReactNode {
           onChange={(newPeriod) => changeTime(newPeriod, input)}
         />
       )}
-      <ListRow
+      <ClockField
         title="Time on the clock"
-        control={
-          <View style={layout.tightRow}>
-            {renderInput('minutes', 'Minutes', 3)}
-            <Text variant="title">:</Text>
-            {renderInput('seconds', 'Seconds', 2)}
-          </View>
-        }
+        error={error}
+        value={input}
+        onChange={(newInput) => changeTime(period, newInput)}
       />
-      <FieldError message={error} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ input: { width: 60 } });

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { EventDraft } from '@homestand/domain/events/eventDraft';
 import type { EventType, PLAYER_FIELDS } from '@homestand/domain/events/gameEvent';
 import type { GameState } from '@homestand/domain/events/gameState';
 import type { ScoringContext } from '@homestand/domain/events/scoringContext';
 import type { Scoring } from '@/hooks/useScoring';
+import type { DraftFieldProps } from './DraftChoices';
 
 export interface PlayerPrompt {
   field: (typeof PLAYER_FIELDS)[number];
@@ -39,6 +40,10 @@ export interface EventForm {
   /** Offers the options beside the players, for a type that has one button in the panel. */
   asksOption?: boolean;
   counts?: EventCount[];
+  /** Makes the editor ask for a side under this label. Null hides the question. */
+  getSideLabel?: (draft: EventDraft) => string | null;
+  /** Further fields of the editor. */
+  Fields?: ComponentType<DraftFieldProps>;
   /** In a timed sport: "clock" edits the time within the event's period, "none" hides it. Default: period and time. */
   time?: 'clock' | 'none';
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Side } from '@homestand/domain/common/sides';
 import type { EventDraft } from '@homestand/domain/events/eventDraft';
+import { getSideName } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { TeamName } from '@/components/teams/TeamName';
 import { layout, SPACING } from '@/constants/theme';
@@ -32,7 +33,7 @@ export function TeamPad({ scoring, side, rows }: PanelProps & { side: Side; rows
           <PadButton
             key={button.label}
             {...button}
-            aria-label={draft.side || canChangeSide ? label : `${label}, ${team.name}`}
+            aria-label={draft.side || canChangeSide ? label : `${label}, ${getSideName(scoring.game, side)}`}
             fillColor={rowIndex === 0 ? team.color : undefined}
             onPress={() => scoring.startEvent({ side, ...draft }, { canChangeSide })}
           />
@@ -58,7 +59,7 @@ export function TeamColumns({ scoring, getRows, renderDetail }: TeamColumnsProps
           <View style={[layout.tightRow, styles.heading]}>
             <View style={layout.fill}>
               <TeamName
-                name={game[`${side}Team`].name}
+                name={getSideName(game, side)}
                 variant="captionStrong"
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.3}

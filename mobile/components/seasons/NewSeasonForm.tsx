@@ -40,7 +40,7 @@ function useFinalPositions(leagueId: string): Map<string, { rank: number; label:
 }
 
 export function NewSeasonForm({ league }: { league: LeagueDetail }): ReactNode {
-  const { terms } = getSportRules(league.sport);
+  const { terms, hasCompetitors } = getSportRules(league.sport);
   const currentName = league.seasons.find(({ id }) => id === league.currentSeasonId)?.name ?? '';
   const positions = useFinalPositions(league.id);
   const openGames =
@@ -56,7 +56,7 @@ export function NewSeasonForm({ league }: { league: LeagueDetail }): ReactNode {
     },
   });
   const { value: moves = [], onChange: setMoves, error } = useField(form.control, 'moves');
-  const options = listEntryOptions(league);
+  const options = hasCompetitors ? [] : listEntryOptions(league);
   const getNextDivisionId = (team: Team): string | null =>
     (moves.find(({ teamId }) => teamId === team.id) ?? team).divisionId;
   const getRank = (team: Team): number => positions.get(team.id)?.rank ?? league.teams.length;
@@ -86,7 +86,9 @@ export function NewSeasonForm({ league }: { league: LeagueDetail }): ReactNode {
         />
       )}
       <Text color="secondary">
-        Every team stays in its division. Tap one to promote it, relegate it or leave it out.
+        {hasCompetitors
+          ? `Every ${terms.player} keeps their divisions. Records and medals start again from zero.`
+          : 'Every team stays in its division. Tap one to promote it, relegate it or leave it out.'}
       </Text>
       <FieldError message={error} />
       {options.map(({ value, label }) => {

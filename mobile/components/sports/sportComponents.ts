@@ -1,11 +1,13 @@
 import type { ComponentType } from 'react';
 import type { Sport } from '@homestand/domain/sports/sport';
+import { JiujitsuResultFields, MmaResultFields } from '@/components/results/BoutResultFields';
 import { BowlingResultFields } from '@/components/results/BowlingResultFields';
 import { FootballResultFields } from '@/components/results/FootballResultFields';
 import { InningsResultFields } from '@/components/results/InningsResultFields';
 import { PeriodResultFields } from '@/components/results/PeriodResultFields';
 import { basketballConsole } from '@/components/scoring/panels/basketball';
 import { bowlingConsole } from '@/components/scoring/panels/bowling';
+import { jiujitsuConsole, mmaConsole } from '@/components/scoring/panels/combat';
 import { footballConsole } from '@/components/scoring/panels/football';
 import { inningsConsole } from '@/components/scoring/panels/innings';
 import { padelConsole, volleyballConsole } from '@/components/scoring/panels/sets';
@@ -24,9 +26,9 @@ import { volleyballArtwork } from './illustrations/volleyball';
 
 interface SportComponents {
   artwork: SportArtwork;
-  console?: SportConsole;
+  console: SportConsole;
   /** The part of the result form below the final score. */
-  ResultFields?: ComponentType<ResultFieldsProps>;
+  ResultFields: ComponentType<ResultFieldsProps>;
 }
 
 /** The app's one list of what is drawn differently for each sport. */
@@ -38,6 +40,6 @@ export const SPORT_COMPONENTS: Record<Sport, SportComponents> = {
   volleyball: { artwork: volleyballArtwork, console: volleyballConsole, ResultFields: PeriodResultFields },
   padel: { artwork: padelArtwork, console: padelConsole, ResultFields: PeriodResultFields },
   bowling: { artwork: bowlingArtwork, console: bowlingConsole, ResultFields: BowlingResultFields },
-  mma: { artwork: mmaArtwork },
-  jiujitsu: { artwork: jiujitsuArtwork },
+  mma: { artwork: mmaArtwork, console: mmaConsole, ResultFields: MmaResultFields },
+  jiujitsu: { artwork: jiujitsuArtwork, console: jiujitsuConsole, ResultFields: JiujitsuResultFields },
 };

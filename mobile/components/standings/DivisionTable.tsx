@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
+import { openEntrant } from '@/services/navigation';
 import { useMyTeamIds } from '@/store/follows';
 import { StandingsLegend } from './StandingsLegend';
 import { StandingsTable } from './StandingsTable';
@@ -22,6 +23,8 @@ interface DivisionTableProps {
   /** Dims a table that stands in for one that is loading. */
   isPlaceholder: boolean;
   canSettleTies?: boolean;
+  /** Set for a past season. */
+  seasonId?: string;
 }
 
 /** One table in its panel, with footnotes, legend and tie explanations. */
@@ -32,6 +35,7 @@ export function DivisionTable({
   isFormView,
   isPlaceholder,
   canSettleTies,
+  seasonId,
 }: DivisionTableProps): ReactNode {
   const [tie, setTie] = useState({ teamId: '', isOpen: false });
   const closeTie = (): void => setTie({ ...tie, isOpen: false });
@@ -57,6 +61,7 @@ export function DivisionTable({
           division={division}
           isFormView={isFormView}
           highlightedTeamIds={useMyTeamIds()}
+          onRowPress={(row) => openEntrant(row, { seasonId })}
           onTiePress={(teamId) => setTie({ teamId, isOpen: true })}
         />
       </Panel>

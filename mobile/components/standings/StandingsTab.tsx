@@ -6,6 +6,7 @@ import { findPastSeasonId, type LeagueDetail } from '@homestand/domain/leagues/l
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { StandingsView } from '@homestand/domain/standings/standings';
 import { isLeagueStaff } from '@homestand/domain/users/user';
+import { AcademyMedals } from '@/components/competitors/AcademyMedals';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
 import { PastSeasonsChip } from '@/components/seasons/PastSeasonsChip';
@@ -36,8 +37,13 @@ const VIEW_OPTIONS = [
   { value: 'form', label: 'Form' },
 ] as const;
 
+const COMPETITOR_VIEW_OPTIONS = [
+  { value: 'overall', label: 'Records' },
+  { value: 'medals', label: 'Medal table' },
+] as const;
+
 /** "form" is the overall table with the last five results in place of most columns. */
-type TableMode = StandingsView | 'form';
+type TableMode = StandingsView | 'form' | 'medals';
 
 interface LeagueStandingsProps {
   league: LeagueDetail;
@@ -48,7 +54,7 @@ interface LeagueStandingsProps {
 
 export function LeagueStandings({ league, selection, title }: LeagueStandingsProps): ReactNode {
   const { options, option, selectDivision, officialQuery, officialDivision } = selection;
-  const { terms, statistics } = getSportRules(league.sport);
+  const { terms, statistics, hasCompetitors } = getSportRules(league.sport);
   const seasonId = findPastSeasonId(league);
   const canEditTable = isLeagueStaff(useCurrentUser(), league.id) && !seasonId;
   const [chosenView, setChosenView] = useState<TableMode>('overall');
@@ -57,7 +63,7 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
 
   const liveGameCount = officialDivision?.liveGameIds.length ?? 0;
   const view = chosenView === 'live' && liveGameCount === 0 ? 'overall' : chosenView;
-  const query = useStandings(league.id, { seasonId, view: view === 'form' ? 'overall' : view });
+  const query = useStandings(league.id, { seasonId, view: view === 'form' || view === 'medals' ? 'overall' : view });
 
   return (
     <ScreenScrollView refresh={useRefresh(officialQuery)} contentContainerStyle={styles.content}>
@@ -69,7 +75,7 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
             label="Leaders"
             onPress={() => openLeaders(league.id, { seasonId, divisionId: option?.value })}
           />
-          {officialDivision?.rows.some((row) => row.gamesPlayed > 0) && (
+          {!hasCompetitors && officialDivision?.rows.some((row) => row.gamesPlayed > 0) && (
             <Chip
               icon="analytics-outline"
               label="Season so far"
@@ -90,11 +96,14 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
             />
           )}
         </HorizontalRow>
-        {options.length > 1 && (
+        {hasCompetitors && (
+          <PillSwitch<TableMode> label="View" options={COMPETITOR_VIEW_OPTIONS} value={view} onChange={setChosenView} />
+        )}
+        {options.length > 1 && view !== 'medals' && (
           <SelectorStrip label="Division" options={options} value={option?.value} onChange={selectDivision} />
         )}
       </View>
-      {Boolean(officialDivision?.rows.length) && (
+      {!hasCompetitors && Boolean(officialDivision?.rows.length) && (
         <PillSwitch<TableMode>
           label="View"
           options={VIEW_OPTIONS}
@@ -116,7 +125,8 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
       )}
       <View style={layout.sections}>
         <QueryBoundary query={query} skeleton={<StandingsSkeleton />}>
-          {({ divisions }) => {
+          {({ divisions, medalTable }) => {
+            if (view === 'medals') return <AcademyMedals table={medalTable} />;
             const division = divisions.find(isSelected);
             return option && division?.rows.length ? (
               <DivisionTable
@@ -124,6 +134,7 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
                 league={league}
                 division={division}
                 title={options.length === 1 ? option.label : undefined}
+                seasonId={seasonId}
                 isFormView={view === 'form'}
                 isPlaceholder={query.isPlaceholderData}
                 canSettleTies={canEditTable && view === 'overall'}
@@ -132,7 +143,7 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
               <EmptyState
                 icon="podium-outline"
                 title="No table yet"
-                message="It appears here as soon as the league adds teams."
+                message={`It appears here as soon as the league adds ${hasCompetitors ? `${terms.player}s` : terms.teams}.`}
               />
             );
           }}

@@ -1,18 +1,25 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatOrdinal } from '@homestand/domain/common/text';
-import { findTiedRows, type DivisionStandings, type StandingsRow } from '@homestand/domain/standings/standings';
+import { getEntrantName } from '@homestand/domain/brackets/bracket';
+import { capitalizeText, formatOrdinal } from '@homestand/domain/common/text';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import {
+  findTiedRows,
+  getRowEntrantId,
+  type DivisionStandings,
+  type StandingsRow,
+} from '@homestand/domain/standings/standings';
 import type { StandingsConfig } from '@homestand/domain/standings/totals';
 import { describeZoneMark, findZone, getZoneMark, type Zone, type ZoneMark } from '@homestand/domain/standings/zones';
+import { EntrantMark } from '@/components/brackets/EntrantMark';
+import { MedalMark } from '@/components/competitors/MedalMark';
 import { FollowMark } from '@/components/following/FollowMark';
-import { Crest } from '@/components/teams/Crest';
 import { TeamName } from '@/components/teams/TeamName';
 import { DataTable, type DataColumn } from '@/components/ui/DataTable';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { layout, RADII, TOUCH_TARGET } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
-import { openTeam } from '@/services/navigation';
 import { FormBadges } from './FormBadges';
 import { RankCell } from './RankCell';
 import { useStandingsColumns } from './useStandingsColumns';
@@ -28,6 +35,9 @@ interface TableRow extends StandingsRow {
 /** Leaves room for a win percentage and five badges at 320 wide. */
 const FORM_VIEW_LEADING_WIDTH = 136;
 
+/** For a full name and a medal. */
+const COMPETITOR_EXTRA_WIDTH = 44;
+
 const FORM_COLUMN: DataColumn<TableRow> = {
   key: 'form',
   heading: 'Form',
@@ -37,16 +47,19 @@ const FORM_COLUMN: DataColumn<TableRow> = {
   renderCell: (row) => (row.form.length > 0 ? <FormBadges form={row.form} /> : <Text color="tertiary">–</Text>),
 };
 
-function getStatusText({ liveScore, withdrawalMode }: TableRow): string | null {
+function getStatusText({ liveScore, withdrawalMode, player, teamName }: TableRow): string | null {
+  if (player) return teamName;
   if (liveScore) return `Live ${liveScore.scoreFor}–${liveScore.scoreAgainst}`;
   return withdrawalMode && 'Withdrawn';
 }
 
 function describeTeam(row: TableRow): string {
-  const { rank, teamName, movement, zone, mark } = row;
+  const { rank, medal, movement, zone, mark } = row;
   const movementText = movement !== 0 && `${movement > 0 ? 'up' : 'down'} ${Math.abs(movement)}`;
   const zoneText = mark ? describeZoneMark(mark).description : zone?.name;
-  return [formatOrdinal(rank), teamName, getStatusText(row), movementText, zoneText].filter(Boolean).join(', ');
+  return [formatOrdinal(rank), getEntrantName(row), getStatusText(row), medal, movementText, zoneText]
+    .filter(Boolean)
+    .join(', ');
 }
 
 function TeamCell({ row }: { row: TableRow }): ReactNode {
@@ -57,22 +70,27 @@ function TeamCell({ row }: { row: TableRow }): ReactNode {
       {row.zone && <ZoneSwatch kind={row.zone.kind} style={styles.zone} />}
       <RankCell rank={row.rank} movement={row.movement} mark={row.mark} isTied={row.isTied} />
       <View>
-        <Crest owner={row.team} size={28} />
+        <EntrantMark entrant={row} size={28} />
         <View style={styles.followMark}>
           <FollowMark teamId={row.teamId} />
         </View>
       </View>
       <View style={[layout.fill, styles.name]}>
         <View style={styles.nameLine}>
-          <TeamName name={row.teamName} color={row.withdrawalMode ? 'tertiary' : 'primary'} />
+          <TeamName name={getEntrantName(row)} color={row.withdrawalMode ? 'tertiary' : 'primary'} />
           {row.hasAdjustment && <Text color="orange">*</Text>}
         </View>
         {statusText !== null && (
-          <Text variant="captionStrong" color={row.liveScore ? 'red' : 'tertiary'} numberOfLines={1}>
+          <Text
+            variant={row.player ? 'caption' : 'captionStrong'}
+            color={row.liveScore ? 'red' : 'tertiary'}
+            numberOfLines={1}
+          >
             {statusText}
           </Text>
         )}
       </View>
+      {row.medal && <MedalMark medal={row.medal} />}
     </>
   );
 }
@@ -84,6 +102,7 @@ interface StandingsTableProps {
   isFormView?: boolean;
   highlightedTeamIds: readonly string[];
   onTiePress: (teamId: string) => void;
+  onRowPress: (row: StandingsRow) => void;
 }
 
 export function StandingsTable({
@@ -92,6 +111,7 @@ export function StandingsTable({
   isFormView,
   highlightedTeamIds,
   onTiePress,
+  onRowPress,
 }: StandingsTableProps): ReactNode {
   const styles = useStyles();
   const rows = division.rows.map((row, index): TableRow => ({
@@ -101,22 +121,25 @@ export function StandingsTable({
     isTied: findTiedRows(division.rows, row.teamId).length > 0,
     hasAdjustment: division.adjustments.some(({ teamId }) => teamId === row.teamId),
   }));
+  const { terms } = getSportRules(config.sport);
   const { columns, leadingWidth } = useStandingsColumns(config, rows);
   return (
     <DataTable
       label={`${division.name} table`}
       rows={rows}
-      getRowKey={(row) => row.teamId}
+      getRowKey={getRowEntrantId}
       leadingColumn={{
-        heading: 'Team',
-        width: isFormView ? FORM_VIEW_LEADING_WIDTH : leadingWidth,
+        heading: capitalizeText(rows[0]?.player ? terms.player : terms.team),
+        width: isFormView
+          ? FORM_VIEW_LEADING_WIDTH
+          : leadingWidth + (rows.some((row) => row.player) ? COMPETITOR_EXTRA_WIDTH : 0),
         getText: describeTeam,
         renderCell: (row) => <TeamCell row={row} />,
       }}
       columns={[...(isFormView ? columns.slice(0, 1) : columns), FORM_COLUMN]}
       rowHeight={rows.some(getStatusText) ? 64 : 56}
       animatesOrder={rows.some((row) => row.liveScore)}
-      onRowPress={(row) => openTeam(row.teamId)}
+      onRowPress={onRowPress}
       isRowHighlighted={(row) => highlightedTeamIds.includes(row.teamId)}
       renderRowControl={(row) =>
         row.isTied && (

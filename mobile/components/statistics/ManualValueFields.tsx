@@ -1,13 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { Platform, StyleSheet, View } from 'react-native';
-import { getDivisionLabel, type LeagueDetail } from '@homestand/domain/leagues/league';
+import { capitalizeText } from '@homestand/domain/common/text';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import type { LeaderRow } from '@homestand/domain/statistics/leaders';
 import type { Player } from '@homestand/domain/teams/team';
 import { FieldError } from '@/components/forms/Field';
 import { Input } from '@/components/forms/Input';
 import { SelectField } from '@/components/forms/SelectField';
-import { Crest } from '@/components/teams/Crest';
+import { listTeamOptions } from '@/components/teams/teamOptions';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
@@ -78,16 +80,8 @@ export function ManualValueFields({
   form,
   rows,
 }: ManualValueFieldsProps & { league: LeagueDetail }): ReactNode {
-  const teamOptions = league.divisions.flatMap((division) =>
-    league.teams
-      .filter(({ divisionId }) => divisionId === division.id)
-      .map((team) => ({
-        value: team.id,
-        label: team.name,
-        subtitle: getDivisionLabel(division, league.divisions),
-        leading: <Crest owner={team} size={28} />,
-      })),
-  );
+  const { terms } = getSportRules(league.sport);
+  const teamOptions = listTeamOptions(league);
   const [teamId, setTeamId] = useState(teamOptions[0]?.value);
   const hasErrors = useFormState({ control: form.control }).errors.valuesByPlayerId !== undefined;
   if (teamId === undefined) return <Notice message="You can enter values once the league has teams." />;
@@ -100,8 +94,8 @@ export function ManualValueFields({
   return (
     <Section title="Values">
       <SelectField
-        label="Team"
-        hint="Fill in one team after another, then save. An empty box keeps a player out of the table."
+        label={capitalizeText(terms.team)}
+        hint={`Fill in one ${terms.team} after another, then save. An empty box keeps a ${terms.player} out of the table.`}
         error={hasErrors ? 'Correct the value marked below first.' : undefined}
         options={teamOptions}
         value={teamId}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import { CompetitorBouts, CompetitorRecords } from '@/components/competitors/CompetitorRecords';
 import { PlayerDiscipline } from '@/components/discipline/PlayerDiscipline';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
@@ -17,18 +18,17 @@ import { PlayerHeader, PlayerHeaderSkeleton } from './PlayerHeader';
 import { SeasonStrip, StageSwitch } from './StatFilters';
 import { StatLegend } from './StatTableView';
 
-function PlayerSections({
-  data: { league, totals, manualFigures, gameLogs },
-}: {
-  data: PlayerStatisticsData;
-}): ReactNode {
+function PlayerSections({ data }: { data: PlayerStatisticsData }): ReactNode {
+  const { league, totals, manualFigures, gameLogs, records, games } = data;
   const { terms } = getSportRules(league.sport);
-  if (gameLogs.length + manualFigures.length === 0) {
+  if (gameLogs.length + manualFigures.length + records.length + games.length === 0) {
     const message = `They appear here once this ${terms.player} is entered in a result.`;
     return <EmptyState icon="stats-chart-outline" title="No statistics this season" message={message} />;
   }
   return (
     <>
+      <CompetitorRecords data={data} />
+      <CompetitorBouts data={data} />
       {totals.map(({ key, label, figures }) => (
         <Section key={key} title={label}>
           <FigureCard figures={figures.slice(0, FIGURES_PER_ROW)} />

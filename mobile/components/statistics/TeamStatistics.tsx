@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { formatCount } from '@homestand/domain/common/text';
+import { capitalizeText, formatCount } from '@homestand/domain/common/text';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { SportTerms } from '@homestand/domain/sports/SportRules';
 import type { Stage } from '@homestand/domain/statistics/appearances';
@@ -25,12 +25,12 @@ function formatGameCount({ gameCount, forfeitCount }: TeamStatisticsData, terms:
 function TeamSections({ data }: { data: TeamStatisticsData }): ReactNode {
   const { terms } = getSportRules(data.sport);
   if (data.gameCount === 0) {
-    const message = `They appear here after the team's first ${terms.game}.`;
+    const message = `They appear here after the ${terms.team}'s first ${terms.game}.`;
     return <EmptyState icon="stats-chart-outline" title="No statistics yet" message={message} />;
   }
   return (
     <>
-      <Section title="Team" detail={formatGameCount(data, terms)}>
+      <Section title={capitalizeText(terms.team)} detail={formatGameCount(data, terms)}>
         <FigureCard figures={data.figures} />
       </Section>
       {data.tables.map((table) => (

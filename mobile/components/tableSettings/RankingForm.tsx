@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { capitalizeText } from '@homestand/domain/common/text';
+import { DEFAULT_MEDAL_ORDERING, MEDAL_ORDERING_NOTES } from '@homestand/domain/competitors/medals';
 import type { League } from '@homestand/domain/leagues/league';
 import { listAllowedTiebreakers } from '@homestand/domain/leagues/leagueRules';
 import { getSportRules } from '@homestand/domain/sports/registry';
@@ -11,12 +12,20 @@ import { FieldError } from '@/components/forms/Field';
 import { FormBody } from '@/components/forms/FormBody';
 import { OrderedList } from '@/components/forms/OrderedList';
 import { StepperField } from '@/components/forms/StepperField';
+import { getEntrantsTerm } from '@/components/leagueSetup/setupSteps';
 import { Button } from '@/components/ui/Button';
 import { OptionSheet } from '@/components/ui/OptionSheet';
+import { PillSwitch } from '@/components/ui/PillSwitch';
 import { Section } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { Text } from '@/components/ui/Text';
+import { useField } from '@/hooks/useField';
 import { useLeagueRulesForm } from '@/hooks/useLeagueRulesForm';
+
+const MEDAL_ORDERING_OPTIONS = [
+  { value: 'medals', label: 'Gold first' },
+  { value: 'points', label: '9-3-1 points' },
+] as const;
 
 export function RankingForm({ league }: { league: League }): ReactNode {
   const { sport } = league;
@@ -25,6 +34,11 @@ export function RankingForm({ league }: { league: League }): ReactNode {
     field: { value: tiebreakers, onChange },
     fieldState,
   } = useController({ control: form.control, name: 'standingsRules.tiebreakers' });
+  const { value: medalOrdering = DEFAULT_MEDAL_ORDERING, onChange: setMedalOrdering } = useField(
+    form.control,
+    'standingsRules.medalOrdering',
+  );
+  const entrants = capitalizeText(getEntrantsTerm(getSportRules(sport)));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const getLabel = (tiebreaker: Tiebreaker): string =>
     capitalizeText(getCriterionName(sport, getTiebreakerCriterion(sport, tiebreaker)));
@@ -49,9 +63,21 @@ export function RankingForm({ league }: { league: League }): ReactNode {
           </SeparatedRows>
         </Section>
       )}
+      {getSportRules(sport).hasCompetitors && (
+        <Section title="Medal table">
+          <PillSwitch
+            label="Medal table order"
+            options={MEDAL_ORDERING_OPTIONS}
+            value={medalOrdering}
+            onChange={setMedalOrdering}
+          />
+          <Text color="secondary">{MEDAL_ORDERING_NOTES[medalOrdering]}</Text>
+        </Section>
+      )}
       <Section title="Tiebreakers">
         <Text color="secondary">
-          Teams level on {primaryName} are separated in this order. Teams level on everything share a position.
+          {entrants} level on {primaryName} are separated in this order. {entrants} level on everything share a
+          position.
         </Text>
         <OrderedList values={tiebreakers} getLabel={getLabel} onChange={onChange} isRemovable />
         <FieldError message={fieldState.error?.message} />

@@ -11,7 +11,7 @@ import { DivisionSettings } from './DivisionSettings';
 import type { TableSettingsProps } from './TableSettingsScreen';
 
 export function TableSettings({ league, divisions }: TableSettingsProps): ReactNode {
-  const { terms } = getSportRules(league.sport);
+  const { terms, hasCompetitors } = getSportRules(league.sport);
   const openForm = (path: string): void => router.push(`/league/${league.id}/table-settings/${path}`);
   return (
     <ScreenScrollView>
@@ -19,7 +19,7 @@ export function TableSettings({ league, divisions }: TableSettingsProps): ReactN
         <ListRow
           icon="podium-outline"
           title="Ranking rules"
-          subtitle={describeRankingOrder(league)}
+          subtitle={hasCompetitors ? 'The order of the medal table and of the records' : describeRankingOrder(league)}
           onPress={() => openForm('ranking')}
         />
         <ListRow
@@ -31,11 +31,14 @@ export function TableSettings({ league, divisions }: TableSettingsProps): ReactN
         {hasStandingsPoints(league.sport) && (
           <ListRow icon="swap-vertical-outline" title="Adjust a team's points" onPress={() => openForm('adjustment')} />
         )}
-        <ListRow icon="exit-outline" title="Withdraw a team" onPress={() => openForm('withdrawal')} />
+        {!hasCompetitors && (
+          <ListRow icon="exit-outline" title="Withdraw a team" onPress={() => openForm('withdrawal')} />
+        )}
       </SeparatedRows>
-      {divisions.map((division) => (
-        <DivisionSettings key={division.divisionId} leagueId={league.id} division={division} onOpenForm={openForm} />
-      ))}
+      {!hasCompetitors &&
+        divisions.map((division) => (
+          <DivisionSettings key={division.divisionId} leagueId={league.id} division={division} onOpenForm={openForm} />
+        ))}
     </ScreenScrollView>
   );
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import type { Team } from '@homestand/domain/teams/team';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
 import { isStaffOrCaptain } from '@homestand/domain/users/user';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,7 +14,7 @@ const TASKS = [
     path: 'edit',
     icon: 'color-palette-outline',
     title: 'Name, colour and logo',
-    subtitle: 'How the team looks everywhere',
+    subtitle: 'How it looks everywhere',
   },
   { path: 'roster', icon: 'shirt-outline', title: 'Roster', subtitle: 'Names, numbers and photos' },
   { path: 'members', icon: 'people-outline', title: 'Captains and members', subtitle: 'Invite people with a link' },
@@ -31,7 +32,8 @@ export function TeamTaskRows({ onOpen }: { onOpen: (path: string) => void }): Re
 }
 
 /** The team header's button for staff and captains. A team member gets the member list only. */
-export function ManageTeamButton({ team }: { team: Team }): ReactNode {
+export function ManageTeamButton({ team }: { team: TeamDetail }): ReactNode {
+  const title = `Edit ${getSportRules(team.league.sport).terms.team}`;
   const user = useCurrentUser();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -49,8 +51,8 @@ export function ManageTeamButton({ team }: { team: Team }): ReactNode {
   }
   return (
     <>
-      <IconButton icon="create-outline" label="Edit team" color="white" onPress={() => setIsOpen(true)} />
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Edit team" subtitle={team.name}>
+      <IconButton icon="create-outline" label={title} color="white" onPress={() => setIsOpen(true)} />
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title} subtitle={team.name}>
         <TeamTaskRows onOpen={openTask} />
       </Sheet>
     </>

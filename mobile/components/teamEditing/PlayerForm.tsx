@@ -1,42 +1,60 @@
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { competitorsApi } from '@homestand/domain/api/competitors';
 import { newPlayerSchema, playerPhotoApi, rostersApi } from '@homestand/domain/api/rosters';
 import { teamsApi } from '@homestand/domain/api/teams';
+import { divisionIdsSchema } from '@homestand/domain/competitors/competitor';
 import { describeNumberConflict } from '@homestand/domain/teams/rosterPreview';
 import type { Player } from '@homestand/domain/teams/team';
+import { DivisionsField } from '@/components/competitors/DivisionsField';
 import { ImageField } from '@/components/forms/ImageField';
 import { RemovableFormBody } from '@/components/forms/RemovableFormBody';
 import { NumberField, TextField } from '@/components/forms/TextField';
 import { Avatar } from '@/components/ui/Avatar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useApiForm } from '@/hooks/useApiForm';
+import { useField } from '@/hooks/useField';
 import { IMAGE_FIELD_SHAPE, useSaveImage } from '@/hooks/useSaveImage';
 import { sendMutation } from '@/services/mutations';
 import { navigateBack } from '@/services/navigation';
 import type { TeamEditorProps } from './TeamEditorScreen';
 
-const playerFormSchema = newPlayerSchema.extend(IMAGE_FIELD_SHAPE);
+const playerFormSchema = newPlayerSchema.extend({ ...IMAGE_FIELD_SHAPE, divisionIds: divisionIdsSchema });
 
 /** Edits `player`, or adds a new one. */
-export function PlayerForm({ team, players, terms, player }: TeamEditorProps & { player?: Player }): ReactNode {
+export function PlayerForm({
+  team,
+  players,
+  terms,
+  competitors,
+  player,
+}: TeamEditorProps & { player?: Player }): ReactNode {
   // Set once a new player is created, so that retrying a failed photo upload does not add a second one.
   const [playerId, setPlayerId] = useState(player?.id);
   const storedPhotoUrl = player?.photoUrl ?? null;
   const savePhoto = useSaveImage(playerPhotoApi, storedPhotoUrl);
   const form = useApiForm({
     schema: playerFormSchema,
-    defaultValues: { name: player?.name ?? '', number: player?.number ?? null, file: storedPhotoUrl },
-    async onSubmit({ file, ...body }) {
+    defaultValues: {
+      name: player?.name ?? '',
+      number: player?.number ?? null,
+      file: storedPhotoUrl,
+      divisionIds: competitors?.find(({ id }) => id === player?.id)?.divisionIds ?? [],
+    },
+    async onSubmit({ file, divisionIds, ...body }) {
       const { id } = playerId
         ? await sendMutation(rostersApi.updatePlayer, { params: { playerId }, body })
         : await sendMutation(teamsApi.createPlayer, { params: { teamId: team.id }, body });
       setPlayerId(id);
+      if (competitors)
+        await sendMutation(competitorsApi.setDivisions, { params: { playerId: id }, body: { divisionIds } });
       await savePhoto({ playerId: id }, file);
       navigateBack();
     },
   });
   const [name, number] = useWatch({ control: form.control, name: ['name', 'number'] });
 
+  const divisions = useField(form.control, 'divisionIds');
   const removal = player && {
     label: 'Remove from roster',
     confirmation: {
@@ -57,21 +75,25 @@ export function PlayerForm({ team, players, terms, player }: TeamEditorProps & {
         autoFocus={!player}
         autoCapitalize="words"
         autoCorrect={false}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('number')}
+        enterKeyHint={competitors ? 'done' : 'next'}
+        onSubmitEditing={competitors ? undefined : () => form.setFocus('number')}
       />
-      <NumberField
-        control={form.control}
-        name="number"
-        label="Number"
-        maxLength={3}
-        hint={
-          describeNumberConflict(
-            number,
-            players.filter(({ id }) => id !== playerId),
-          ) ?? 'Optional'
-        }
-      />
+      {competitors ? (
+        <DivisionsField leagueId={team.leagueId} {...divisions} />
+      ) : (
+        <NumberField
+          control={form.control}
+          name="number"
+          label="Number"
+          maxLength={3}
+          hint={
+            describeNumberConflict(
+              number,
+              players.filter(({ id }) => id !== playerId),
+            ) ?? 'Optional'
+          }
+        />
+      )}
       <ImageField
         control={form.control}
         name="file"

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import type { Competitor } from '@homestand/domain/competitors/competitor';
 import type { SportTerms } from '@homestand/domain/sports/SportRules';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { Player } from '@homestand/domain/teams/team';
@@ -9,17 +10,33 @@ import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { AccessBoundary } from '@/components/ui/AccessBoundary';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { useCompetitors } from '@/hooks/useCompetitors';
 import { useRoster, useTeam } from '@/hooks/useTeam';
 
 export interface TeamEditorProps {
   team: TeamDetail;
   players: Player[];
   terms: SportTerms;
+  /** The whole league's. Undefined in a sport that is played by teams. */
+  competitors?: Competitor[];
 }
 
 interface TeamEditorScreenProps {
   title: string;
   children: (props: TeamEditorProps) => ReactNode;
+}
+
+function EditorContent({
+  team,
+  players,
+  children,
+}: Pick<TeamEditorProps, 'team' | 'players'> & Pick<TeamEditorScreenProps, 'children'>): ReactNode {
+  const { terms, hasCompetitors } = getSportRules(team.league.sport);
+  const query = useCompetitors(team.league);
+  if (!hasCompetitors) return children({ team, players, terms });
+  return (
+    <QueryBoundary query={query}>{({ competitors }) => children({ team, players, terms, competitors })}</QueryBoundary>
+  );
 }
 
 /** The frame of a route under /team/:teamId that only staff and that team's captains can use. */
@@ -37,7 +54,11 @@ export function TeamEditorScreen({ title, children }: TeamEditorScreenProps): Re
             message="Only league staff or the team's captain can edit this team."
           >
             <QueryBoundary query={rosterQuery}>
-              {({ players }) => children({ team, players, terms: getSportRules(team.league.sport).terms })}
+              {({ players }) => (
+                <EditorContent team={team} players={players}>
+                  {children}
+                </EditorContent>
+              )}
             </QueryBoundary>
           </AccessBoundary>
         )}

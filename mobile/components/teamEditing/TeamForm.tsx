@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { teamIdentitySchema, teamLogoApi, teamsApi } from '@homestand/domain/api/teams';
-import type { Team } from '@homestand/domain/teams/team';
+import { capitalizeText } from '@homestand/domain/common/text';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
 import { FormBody } from '@/components/forms/FormBody';
 import { ImageField } from '@/components/forms/ImageField';
 import { TextField } from '@/components/forms/TextField';
@@ -15,7 +17,8 @@ import { ColorField } from './ColorField';
 
 const teamFormSchema = teamIdentitySchema.extend(IMAGE_FIELD_SHAPE);
 
-export function TeamForm({ team }: { team: Team }): ReactNode {
+export function TeamForm({ team }: { team: TeamDetail }): ReactNode {
+  const { terms } = getSportRules(team.league.sport);
   const params = { teamId: team.id };
   const saveLogo = useSaveImage(teamLogoApi, team.logoUrl);
   const form = useApiForm({
@@ -24,14 +27,14 @@ export function TeamForm({ team }: { team: Team }): ReactNode {
     async onSubmit({ file, ...body }) {
       await sendMutation(teamsApi.updateTeam, { params, body });
       await saveLogo(params, file);
-      showToast('Team saved');
+      showToast(`${capitalizeText(terms.team)} saved`);
       navigateBack();
     },
   });
   const [name, color] = useWatch({ control: form.control, name: ['name', 'color'] });
 
   return (
-    <FormBody form={form} submitLabel="Save team">
+    <FormBody form={form} submitLabel={`Save ${terms.team}`}>
       <ImageField
         control={form.control}
         name="file"
@@ -39,7 +42,13 @@ export function TeamForm({ team }: { team: Team }): ReactNode {
         kind={teamLogoApi.kind}
         renderPreview={(logoUrl) => <Crest owner={{ id: team.id, name, color, logoUrl }} size={80} />}
       />
-      <TextField control={form.control} name="name" label="Team name" autoCapitalize="words" autoCorrect={false} />
+      <TextField
+        control={form.control}
+        name="name"
+        label={`${capitalizeText(terms.team)} name`}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       <ColorField value={color} onChange={(value) => form.setValue('color', value, { shouldDirty: true })} />
     </FormBody>
   );

@@ -1,21 +1,30 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getSideEntrant } from '@homestand/domain/brackets/bracket';
 import { getOpposingSide, type Side } from '@homestand/domain/common/sides';
 import { capitalizeText } from '@homestand/domain/common/text';
 import { hasScore, type Game } from '@homestand/domain/games/game';
-import { getResultNote, getStatusLabel } from '@homestand/domain/games/gameLabels';
+import {
+  formatOwnMatchup,
+  formatOwnScore,
+  getResultNote,
+  getSideName,
+  getStatusLabel,
+} from '@homestand/domain/games/gameLabels';
 import { getFormResult } from '@homestand/domain/standings/form';
+import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { LiveMark } from '@/components/games/GameStatus';
 import { FormBadges } from '@/components/standings/FormBadges';
+import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
 import { useStartLabels } from '@/hooks/useStartLabels';
 import { openGame } from '@/services/navigation';
-import { TeamRow } from './TeamRow';
+import { TeamName } from './TeamName';
 
 function TeamScore({ game, side }: { game: Game; side: Side }): ReactNode {
   const result = game.outcome && getFormResult(game.outcome, side);
-  const score = `${game[`${side}Score`]}–${game[`${getOpposingSide(side)}Score`]}`;
+  const score = formatOwnScore(game, side);
   return (
     <View accessible role="img" aria-label={`${capitalizeText(result ?? game.status)} ${score}`} style={layout.row}>
       {game.status === 'live' && <LiveMark />}
@@ -41,15 +50,15 @@ interface TeamGameRowProps {
   isPast: boolean;
 }
 
-/** A game as one team sees it: the opponent, and that team's own score first. */
+/** A game as one team sees it: the opponent, and that team's own score first. A bout names its own competitor too. */
 export const TeamGameRow = memo(function TeamGameRow({ game, teamId, isPast }: TeamGameRowProps): ReactNode {
   const start = useStartLabels(game);
   const side = game.homeTeamId === teamId ? 'home' : 'away';
-  const opponent = game[`${getOpposingSide(side)}Team`];
+  const isBout = game.homePlayer !== null;
   const isUpcoming = game.status === 'scheduled' && !isPast;
   const details = [
     start?.date ?? 'No date yet',
-    capitalizeText(side),
+    !isBout && capitalizeText(side),
     game.roundName,
     isUpcoming ? game.venue?.name : getTeamResultNote(game, side),
   ];
@@ -76,9 +85,14 @@ export const TeamGameRow = memo(function TeamGameRow({ game, teamId, isPast }: T
   }
 
   return (
-    <TeamRow
-      team={opponent}
-      crestSize={32}
+    <ListRow
+      leading={<EntrantMark entrant={getSideEntrant(game, isBout ? side : getOpposingSide(side))} size={32} />}
+      title={
+        <TeamName
+          name={isBout ? formatOwnMatchup(game, side) : getSideName(game, getOpposingSide(side))}
+          variant="row"
+        />
+      }
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={renderStatus()}
       onPress={() => openGame(game.id)}

@@ -46,16 +46,18 @@ function RowSeparator({
 }
 
 export function TeamsTab({ league }: { league: LeagueDetail }): ReactNode {
-  const playersTerm = `${getSportRules(league.sport).terms.player}s`;
+  const { terms, hasCompetitors } = getSportRules(league.sport);
+  const playersTerm = `${terms.player}s`;
   const [searchText, setSearchText] = useState('');
   const [category, setCategory] = useState<string>();
   const { items, playerCount, playerStatus } = useTeamSearch(league, searchText, category);
   const categoryOptions = listCategories(league).map((name) => ({ value: name, label: name }));
-  const hasCategoryFilter = league.divisions.some((division) => division.category !== league.divisions[0]?.category);
+  const hasCategoryFilter =
+    !hasCompetitors && league.divisions.some((division) => division.category !== league.divisions[0]?.category);
 
   function renderFooter(): ReactNode {
     if (playerStatus === 'error') {
-      return <Notice message={`Only teams were searched. Finding ${playersTerm} needs a connection.`} />;
+      return <Notice message={`Only ${terms.teams} were searched. Finding ${playersTerm} needs a connection.`} />;
     }
     if (playerCount === PLAYER_SEARCH_LIMIT)
       return <Notice message={`There are more ${playersTerm}. Type more of the name.`} />;
@@ -64,8 +66,8 @@ export function TeamsTab({ league }: { league: LeagueDetail }): ReactNode {
     return playerStatus === 'idle' ? (
       <EmptyState
         icon="shirt-outline"
-        title="No teams yet"
-        message="Teams appear here as soon as the league adds them."
+        title={`No ${terms.teams} yet`}
+        message="They appear here as soon as the league adds them."
       />
     ) : (
       <EmptyState
@@ -89,7 +91,11 @@ export function TeamsTab({ league }: { league: LeagueDetail }): ReactNode {
         <View style={layout.tightStack}>
           <LeagueTitle league={league} />
           {league.pinnedPost && <PinnedPost leagueId={league.id} post={league.pinnedPost} />}
-          <SearchField label={`Search teams and ${playersTerm}`} value={searchText} onChangeText={setSearchText} />
+          <SearchField
+            label={`Search ${terms.teams} and ${playersTerm}`}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
           {hasCategoryFilter && (
             <SelectorStrip
               label="Category"

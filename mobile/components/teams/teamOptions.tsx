@@ -1,14 +1,15 @@
-import { listDivisionOptions, listDivisionTeams, type LeagueDetail } from '@homestand/domain/leagues/league';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { listTeamGroups } from '@homestand/domain/teams/teamGroups';
 import type { RowOption } from '@/components/ui/OptionSheet';
 import { Crest } from './Crest';
 
 /** The teams that play in the season, by division. */
 export function listTeamOptions(league: LeagueDetail): RowOption<string>[] {
-  return listDivisionOptions(league).flatMap((division) =>
-    listDivisionTeams(league, division.value).map((team) => ({
+  return listTeamGroups(league).flatMap(({ divisionId, title, teams }) =>
+    teams.map((team) => ({
       value: team.id,
       label: team.name,
-      subtitle: division.label,
+      subtitle: divisionId && title,
       leading: <Crest owner={team} size={28} />,
     })),
   );

@@ -1,4 +1,4 @@
-import { rejectEvent, requireTeam, requireVariant } from '../../events/eventChecks.ts';
+import { findEventSide, rejectEvent, requireTeam, requireVariant } from '../../events/eventChecks.ts';
 import type { EventDescription, EventRules, EventTransition } from '../../events/EventRules.ts';
 import { formatClockSeconds } from '../../events/gameClock.ts';
 import type { GameEvent } from '../../events/gameEvent.ts';
@@ -61,7 +61,8 @@ function getTechnique(event: GameEvent): Technique {
 /** The event's team or side is the winner's. */
 function readDecision(event: GameEvent, context: ScoringContext, methods: readonly BoutMethod[]): Decision {
   const method = methods.find((option) => option === event.variant) ?? rejectEvent('variant', 'Choose how it ended.');
-  return { method, winner: hasWinner(method) ? requireTeam(event, context).side : null };
+  if (!hasWinner(method)) return { method, winner: null };
+  return { method, winner: findEventSide(event, context) ?? rejectEvent('teamId', 'Choose the winner.') };
 }
 
 function createEnding(state: CombatState, event: GameEvent, context: ScoringContext, decision: Decision): BoutEnding {

@@ -3,5 +3,9 @@ import { LeagueStaffScreen } from '@/components/leagues/LeagueStaffScreen';
 import { AddTeamsForm } from '@/components/leagueSetup/AddTeamsForm';
 
 export default function AddTeamsRoute(): ReactNode {
-  return <LeagueStaffScreen title="Add teams">{(league) => <AddTeamsForm league={league} />}</LeagueStaffScreen>;
+  return (
+    <LeagueStaffScreen title={({ terms }) => `Add ${terms.teams}`}>
+      {(league) => <AddTeamsForm league={league} />}
+    </LeagueStaffScreen>
+  );
 }

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
+import { capitalizeText } from '@homestand/domain/common/text';
 import { LeagueStaffScreen } from '@/components/leagues/LeagueStaffScreen';
 import { TeamsManager } from '@/components/leagueSetup/TeamsManager';
 
 export default function TeamsRoute(): ReactNode {
-  return <LeagueStaffScreen title="Teams">{(league) => <TeamsManager league={league} />}</LeagueStaffScreen>;
+  return (
+    <LeagueStaffScreen title={({ terms }) => capitalizeText(terms.teams)}>
+      {(league) => <TeamsManager league={league} />}
+    </LeagueStaffScreen>
+  );
 }
