@@ -11,7 +11,10 @@ export function listDependentLeagues(database: Database, userId: string): Promis
     SELECT id, name, logo_url AS "logoUrl", kind
     FROM leagues JOIN league_members ON league_id = id
     WHERE user_id = ${userId} AND role = 'staff' AND NOT is_archived
-      AND NOT EXISTS (SELECT FROM league_members WHERE league_id = leagues.id AND role = 'staff' AND user_id <> ${userId})
+      AND NOT EXISTS (
+        SELECT FROM league_members JOIN users ON users.id = user_id
+        WHERE league_id = leagues.id AND role = 'staff' AND user_id <> ${userId} AND NOT is_suspended
+      )
     ORDER BY search_name, id`);
 }
 
