@@ -1,6 +1,6 @@
 import type { Sponsor } from '../content/sponsor.ts';
 import type { BoardScorer } from '../games/board.ts';
-import type { LeagueSummary } from '../leagues/league.ts';
+import type { League } from '../leagues/league.ts';
 import type { CrestOwner } from '../teams/identity.ts';
 import type { TeamSummary } from '../teams/team.ts';
 import type { ColorRole } from '../theme/colors.ts';
@@ -23,7 +23,7 @@ interface ImageFrame {
   /** Names the image among the others of its subject. */
   title: string;
   subtitle: string;
-  league: LeagueSummary;
+  league: League;
   sponsors: readonly Sponsor[];
 }
 

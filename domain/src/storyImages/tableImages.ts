@@ -15,6 +15,7 @@ const MAX_TEAM_ROWS = 20;
 /** A player's row has a second line for the team. */
 const MAX_PLAYER_ROWS = 10;
 const MAX_LEADER_ROWS = 8;
+/** Besides losses, without which wins and draws would mislead. */
 const MAX_COLUMN_COUNT = 6;
 
 function formatOmission(shownCount: number, totalCount: number): string | null {
@@ -50,7 +51,7 @@ export function buildStandingsImage(league: LeagueDetail, division: DivisionStan
       const zone = findZone(division.zones, index + 1);
       return { ...buildIdentity(team, player), rank, zoneColor: zone && ZONE_COLORS[zone.kind] };
     }),
-    columns: columns.slice(0, MAX_COLUMN_COUNT),
+    columns: columns.filter(({ key }, index) => index < MAX_COLUMN_COUNT || key === 'losses'),
     keyColumns: hasCompetitors
       ? [recordColumn]
       : [recordColumn, tiebreakColumn, primaryColumn].filter((column) => column !== undefined),

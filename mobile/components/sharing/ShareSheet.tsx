@@ -12,10 +12,12 @@ interface ShareSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title
 
 export function ShareSheet({ subject, onShareLink, ...sheetProps }: ShareSheetProps): ReactNode {
   const images = listStoryImages(subject);
+  // Pickup groups and standalone teams have no public pages.
+  const hasLink = ((subject.type === 'game' ? subject.game : subject).league?.kind ?? 'league') === 'league';
   const missingData = subject.type === 'game' ? 'the game has loaded' : 'the table has something to show';
   return (
     <Sheet {...sheetProps}>
-      <Button variant="outlined" icon="link-outline" label="Share link" onPress={onShareLink} />
+      {hasLink && <Button variant="outlined" icon="link-outline" label="Share link" onPress={onShareLink} />}
       {images.length > 0 ? (
         <StoryImageOptions images={images} onPosted={sheetProps.onClose} />
       ) : (

@@ -54,14 +54,16 @@ export function StoryImageOptions({ images, onPosted }: { images: StoryImage[]; 
       </PendingImageCountContext>
       <PillSwitch label="Design" options={DESIGN_OPTIONS} value={design} onChange={setDesign} />
       <View style={layout.row}>
-        <Button
-          variant="outlined"
-          label="Post as story"
-          disabled={isBusy}
-          isLoading={posting.isPending}
-          onPress={() => posting.mutate()}
-          style={layout.fill}
-        />
+        {image.league.kind !== 'standalone' && (
+          <Button
+            variant="outlined"
+            label="Post as story"
+            disabled={isBusy}
+            isLoading={posting.isPending}
+            onPress={() => posting.mutate()}
+            style={layout.fill}
+          />
+        )}
         <Button
           label="Share image"
           disabled={isBusy}

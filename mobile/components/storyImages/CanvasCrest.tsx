@@ -24,7 +24,7 @@ export function CanvasCrest({ owner, size }: CanvasCrestProps): ReactNode {
   const isRoundel = size >= MIN_ROUNDEL_SIZE;
   const discStyle = isRoundel
     ? { margin: size * 0.05, borderWidth: size * 0.03, borderColor: color }
-    : { backgroundColor: color };
+    : { margin: size * 0.05, backgroundColor: color };
   return (
     <View style={[styles.disc, styles.base, { width: size, height: size }]}>
       {url !== loadedUrl && (

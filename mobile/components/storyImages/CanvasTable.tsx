@@ -10,9 +10,9 @@ import { CanvasCrest } from './CanvasCrest';
 import { BodyText, DisplayText, LabelText } from './CanvasText';
 import { CELL_GAP, computeTableMetrics, HEADING_HEIGHT, type TableMetrics } from './tableMetrics';
 
-/** A name shrinks to this part of the row's font size, then wraps or is truncated. */
-const MIN_NAME_SCALE = 0.78;
-const CAPTION_HEIGHT = 12;
+const TWO_LINE_HEIGHT_RATIO = 2.4;
+const ROW_PADDING = 6;
+const CAPTION_HEIGHT = 14;
 
 export interface RowAppearance {
   style: StyleProp<ViewStyle>;
@@ -34,8 +34,13 @@ interface CanvasTableProps {
 
 function NameCell({ row: { name, caption }, metrics }: { row: TableImageRow; metrics: TableMetrics }): ReactNode {
   const { fontSize, nameWidth, rowHeight } = metrics;
-  const size = Math.max(Math.round(fontSize * MIN_NAME_SCALE), fitFontSize(name, fontSize, { width: nameWidth * 1.1 }));
-  const lineCount = rowHeight - (caption ? CAPTION_HEIGHT : 0) >= size * 2.4 ? 2 : 1;
+  const nameHeight = rowHeight - ROW_PADDING - (caption ? CAPTION_HEIGHT : 0);
+  const wrappedSize = Math.min(
+    Math.floor(nameHeight / TWO_LINE_HEIGHT_RATIO),
+    fitFontSize(name, fontSize, { width: nameWidth, lineCount: 2 }),
+  );
+  const size = Math.max(wrappedSize, fitFontSize(name, fontSize, { width: nameWidth }));
+  const lineCount = size * TWO_LINE_HEIGHT_RATIO <= nameHeight ? 2 : 1;
   const { baseName, suffix } = lineCount === 1 ? splitNameSuffix(name) : { baseName: name, suffix: null };
   return (
     <View style={styles.nameCell}>
@@ -50,7 +55,7 @@ function NameCell({ row: { name, caption }, metrics }: { row: TableImageRow; met
         )}
       </View>
       {caption !== null && (
-        <BodyText size={9} isMuted>
+        <BodyText size={Math.max(9, fontSize * 0.42)} isMuted>
           {caption}
         </BodyText>
       )}
@@ -69,6 +74,7 @@ export function CanvasTable({
 }: CanvasTableProps): ReactNode {
   const colors = useColors();
   const designTheme = useThemeName();
+  if (firstRowIndex === rows.length) return null;
   const metrics = computeTableMetrics(rows.length - firstRowIndex, columns, height);
   const { rowHeight, fontSize, valueSize, crestSize, rankWidth, columnWidths } = metrics;
 

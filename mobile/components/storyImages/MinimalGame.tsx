@@ -6,7 +6,7 @@ import { layout } from '@/constants/theme';
 import { CONTENT_WIDTH, fitCommonFontSize, PALETTE } from './canvas';
 import { DisplayText, LabelText } from './CanvasText';
 
-const SCORE_WIDTH = 130;
+const SCORE_WIDTH = 120;
 const NAME_LINE_COUNT = 3;
 
 export function MinimalGame({ image: { title, sides, note, footnote } }: { image: GameImage }): ReactNode {

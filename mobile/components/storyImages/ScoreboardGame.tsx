@@ -20,7 +20,7 @@ export function ScoreboardGame({ image: { title, sides, note, footnote } }: { im
   );
   const scoreSize = fitCommonFontSize(
     sides.map(({ score }) => score),
-    150,
+    sides[0].caption === null ? 150 : 116,
     { width: COLUMN_WIDTH - 10 },
   );
   return (

@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { GameImage, GameImageSide } from '@homestand/domain/storyImages/storyImage';
 import { layout } from '@/constants/theme';
-import { fitCommonFontSize, PALETTE } from './canvas';
+import { fitFontSize, PALETTE } from './canvas';
 import { CanvasCrest } from './CanvasCrest';
 import { BodyText, DisplayText, LabelText } from './CanvasText';
 import { Headline, NoteTag } from './Headline';
 
-const NAME_BOX = { width: 150, lineCount: 2 };
+const NAME_BOX = { width: 170, lineCount: 2 };
 const LINE_CREST_SIZE = 22;
 
-function SideBanner({ side, nameSize }: { side: GameImageSide; nameSize: number }): ReactNode {
+function SideBanner({ side }: { side: GameImageSide }): ReactNode {
   return (
     <LinearGradient
       colors={[side.color, `${side.color}${side.hasLost ? '26' : '99'}`]}
@@ -21,7 +21,7 @@ function SideBanner({ side, nameSize }: { side: GameImageSide; nameSize: number 
     >
       <CanvasCrest owner={side} size={50} />
       <View style={layout.fill}>
-        <DisplayText size={nameSize} numberOfLines={3}>
+        <DisplayText size={Math.max(14, fitFontSize(side.name, 24, NAME_BOX))} numberOfLines={3}>
           {side.name}
         </DisplayText>
         {side.caption !== null && <LabelText numberOfLines={2}>{side.caption}</LabelText>}
@@ -80,14 +80,6 @@ function Scorers({ side }: { side: GameImageSide }): ReactNode {
 
 export function SummaryGame({ image }: { image: GameImage }): ReactNode {
   const { title, sides, note, lineScoreColumns, footnote } = image;
-  const nameSize = Math.max(
-    14,
-    fitCommonFontSize(
-      sides.map(({ name }) => name),
-      26,
-      NAME_BOX,
-    ),
-  );
   const scoringSides = sides.filter(({ scorers }) => scorers.length > 0);
   const hasDetails = lineScoreColumns.length > 0 || scoringSides.length > 0;
   return (
@@ -97,7 +89,7 @@ export function SummaryGame({ image }: { image: GameImage }): ReactNode {
         {note !== null && <NoteTag text={note} />}
       </View>
       {sides.map((side, index) => (
-        <SideBanner key={index} side={side} nameSize={nameSize} />
+        <SideBanner key={index} side={side} />
       ))}
       {lineScoreColumns.length > 0 && <LineScore image={image} />}
       {scoringSides.length > 0 && (
@@ -119,7 +111,7 @@ const styles = StyleSheet.create({
   banner: {
     flexGrow: 1,
     flexBasis: 68,
-    maxHeight: 104,
+    maxHeight: 124,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -1,19 +1,23 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { getItemAt } from '@homestand/domain/common/collections';
 import { joinDetails } from '@homestand/domain/common/text';
 import type { TableImage } from '@homestand/domain/storyImages/storyImage';
 import { layout } from '@/constants/theme';
-import { CONTENT_HEIGHT, fitFontSize, PALETTE } from './canvas';
+import { CONTENT_HEIGHT, CONTENT_WIDTH, fitFontSize, PALETTE } from './canvas';
 import { CanvasCrest } from './CanvasCrest';
 import { CanvasTable } from './CanvasTable';
 import { DisplayText, LabelText } from './CanvasText';
 import { Headline } from './Headline';
 
-/** A longer table needs the height of the large headline and of the featured leader. */
-const MAX_SHORT_TABLE_ROWS = 8;
 const FOOTNOTE_HEIGHT = 16;
-const FEATURED_LEADER_HEIGHT = 146;
+
+/** The more rows, the less height is left for the headline and for a featured leader. */
+function getProportions({ rows }: TableImage): { headlineSize: number; leaderHeight: number; rowGap: number } {
+  if (rows.length <= 3) return { headlineSize: 84, leaderHeight: 210, rowGap: 4 };
+  if (rows.length <= 8) return { headlineSize: 60, leaderHeight: 146, rowGap: 3 };
+  return { headlineSize: 40, leaderHeight: 0, rowGap: 1 };
+}
 
 interface TableLayoutProps {
   image: TableImage;
@@ -21,8 +25,9 @@ interface TableLayoutProps {
   children: (height: number) => ReactNode;
 }
 
-function TableLayout({ image: { title, rows, footnote }, children }: TableLayoutProps): ReactNode {
-  const headlineSize = rows.length > MAX_SHORT_TABLE_ROWS ? 40 : 60;
+function TableLayout({ image, children }: TableLayoutProps): ReactNode {
+  const { title, footnote } = image;
+  const { headlineSize } = getProportions(image);
   return (
     <View style={styles.content}>
       <Headline text={title} maxSize={headlineSize} />
@@ -36,31 +41,24 @@ function TableLayout({ image: { title, rows, footnote }, children }: TableLayout
   );
 }
 
-function FeaturedLeader({ image: { rows, keyColumns } }: { image: TableImage }): ReactNode {
+function FeaturedLeader({ image: { rows, keyColumns }, height }: { image: TableImage; height: number }): ReactNode {
   const leader = getItemAt(rows, 0);
   const figures = keyColumns.map(({ heading, values }) => ({ heading, value: getItemAt(values, 0) }));
   const { heading, value } = getItemAt(figures, figures.length - 1);
   const details = figures.slice(0, -1).map((figure) => `${figure.heading} ${figure.value}`);
+  const crestSize = height * 0.56;
+  const valueSize = fitFontSize(value, crestSize * 1.36, { width: CONTENT_WIDTH - crestSize - (heading ? 56 : 24) });
   return (
-    <View style={styles.leader}>
-      <View style={styles.leaderFigures}>
-        <CanvasCrest owner={leader} size={84} />
-        <DisplayText
-          size={fitFontSize(value, 112, { width: 170 })}
-          color={PALETTE.gold}
-          align="right"
-          style={styles.leaderValue}
-        >
+    <View style={[styles.leader, { height }]}>
+      <View style={[styles.leaderFigures, { height: crestSize }]}>
+        <CanvasCrest owner={leader} size={crestSize} />
+        <DisplayText size={valueSize} color={PALETTE.gold} style={[layout.fill, { marginTop: -valueSize * 0.1 }]}>
           {value}
+          <Text style={styles.leaderUnit}>{` ${heading}`}</Text>
         </DisplayText>
-        {heading !== '' && (
-          <DisplayText size={16} color={PALETTE.gold} style={styles.leaderUnit}>
-            {heading}
-          </DisplayText>
-        )}
       </View>
       <View style={[layout.fill, styles.leaderName]}>
-        <Headline text={leader.name} maxSize={32} />
+        <Headline text={leader.name} maxSize={height * 0.21} />
         <LabelText color={PALETTE.white}>{joinDetails([leader.caption, ...details])}</LabelText>
       </View>
     </View>
@@ -69,22 +67,22 @@ function FeaturedLeader({ image: { rows, keyColumns } }: { image: TableImage }):
 
 export function ScoreboardTable({ image }: { image: TableImage }): ReactNode {
   const { rows, keyColumns, hasSoleLeader } = image;
-  const isShort = rows.length <= MAX_SHORT_TABLE_ROWS;
-  const isLeaderFeatured = hasSoleLeader && isShort && rows.length > 1;
+  const { leaderHeight, rowGap } = getProportions(image);
+  const isLeaderFeatured = hasSoleLeader && leaderHeight > 0;
   return (
     <TableLayout image={image}>
       {(height) => (
         <>
-          {isLeaderFeatured && <FeaturedLeader image={image} />}
+          {isLeaderFeatured && <FeaturedLeader image={image} height={leaderHeight} />}
           <CanvasTable
             rows={rows}
             columns={keyColumns}
-            height={height - (isLeaderFeatured ? FEATURED_LEADER_HEIGHT : 0)}
+            height={height - (isLeaderFeatured ? leaderHeight : 0)}
             firstRowIndex={isLeaderFeatured ? 1 : 0}
             getRowAppearance={(_row, index) => {
               const isLeader = hasSoleLeader && index === 0;
               return {
-                style: { marginBottom: isShort ? 3 : 1, backgroundColor: isLeader ? PALETTE.white : PALETTE.shade },
+                style: { marginBottom: rowGap, backgroundColor: isLeader ? PALETTE.white : PALETTE.shade },
                 theme: isLeader ? 'light' : 'dark',
                 primaryColor: PALETTE.black,
                 primaryFill: isLeader ? PALETTE.gold : PALETTE.white,
@@ -122,7 +120,7 @@ export function MinimalTable({ image }: { image: TableImage }): ReactNode {
       {(height) => (
         <CanvasTable
           rows={image.rows}
-          columns={image.keyColumns.slice(-2)}
+          columns={image.keyColumns}
           height={height}
           hasCrests={false}
           getRowAppearance={({ color }, index) => ({
@@ -138,10 +136,9 @@ export function MinimalTable({ image }: { image: TableImage }): ReactNode {
 const styles = StyleSheet.create({
   content: { flex: 1, justifyContent: 'center' },
   footnote: { marginTop: 6 },
-  leader: { height: FEATURED_LEADER_HEIGHT, paddingTop: 4 },
-  leaderFigures: { height: 84, flexDirection: 'row', alignItems: 'center', gap: 4 },
-  leaderValue: { flex: 1, marginTop: -10 },
-  leaderUnit: { alignSelf: 'flex-end' },
+  leader: { paddingTop: 4 },
+  leaderFigures: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  leaderUnit: { fontSize: 18 },
   leaderName: { justifyContent: 'center' },
   stripedRow: { backgroundColor: PALETTE.panel },
   firstRuledRow: { borderTopWidth: 2, borderColor: PALETTE.black },

@@ -1,7 +1,7 @@
 import { STORY_IMAGE_SIZE } from '@homestand/domain/storyImages/storyImage';
 
 // Designs are laid out in points and captured at three pixels a point.
-const PIXELS_PER_POINT = 3;
+export const PIXELS_PER_POINT = 3;
 export const CANVAS_WIDTH = STORY_IMAGE_SIZE.width / PIXELS_PER_POINT;
 export const CANVAS_HEIGHT = STORY_IMAGE_SIZE.height / PIXELS_PER_POINT;
 export const CANVAS_MARGIN = 20;
