@@ -1,5 +1,11 @@
 import { authApi } from '@homestand/domain/api/auth';
-import { buildRequest, type Endpoint, type EndpointInput, type EndpointResponse } from '@homestand/domain/api/endpoint';
+import {
+  buildRequest,
+  IDEMPOTENCY_KEY_HEADER,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+} from '@homestand/domain/api/endpoint';
 import { ApiError, errorResponseSchema } from '@homestand/domain/api/errors';
 
 /** Calls the API from Node, for demo data, tests and benchmarks. */
@@ -15,16 +21,21 @@ export class ApiClient {
   }
 
   /** Returns the response whatever its status. */
-  sendRequest<E extends Endpoint>(endpoint: E, input: EndpointInput<E>): Promise<Response> {
+  sendRequest<E extends Endpoint>(endpoint: E, input: EndpointInput<E>, idempotencyKey?: string): Promise<Response> {
     const { method, url, data } = buildRequest(endpoint, input);
     const headers = new Headers(this.token === null ? {} : { Authorization: `Bearer ${this.token}` });
     if (!(data instanceof FormData)) headers.set('Content-Type', 'application/json');
+    if (idempotencyKey) headers.set(IDEMPOTENCY_KEY_HEADER, idempotencyKey);
     return fetch(this.baseUrl + url, { method, headers, body: data instanceof FormData ? data : JSON.stringify(data) });
   }
 
   /** Throws an ApiError for an error status, and a ZodError when the body does not match the endpoint's schema. */
-  async call<E extends Endpoint>(endpoint: E, input: EndpointInput<E>): Promise<EndpointResponse<E>> {
-    const response = await this.sendRequest(endpoint, input);
+  async call<E extends Endpoint>(
+    endpoint: E,
+    input: EndpointInput<E>,
+    idempotencyKey?: string,
+  ): Promise<EndpointResponse<E>> {
+    const response = await this.sendRequest(endpoint, input, idempotencyKey);
     if (!response.ok) throw new ApiError(response.status, errorResponseSchema.parse(await response.json()).error);
     return endpoint.response?.parse(await response.json()) as EndpointResponse<E>;
   }

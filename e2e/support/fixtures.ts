@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { usersApi } from '@homestand/domain/api/users';
 import { startTemporaryBackend } from '../../dev/backend/startBackend.ts';
 import { serveWebBuild } from '../../dev/web/serveWebBuild.ts';
-import { startNetworkProxy } from './networkProxy.ts';
+import { startNetworkProxy } from '../../server/test/support/networkProxy.ts';
 
 export { expect };
 export { createEmail, createTestLeague, getInstantFromNow } from '../../server/test/support/leagues.ts';

@@ -1,5 +1,11 @@
 import axios, { type AxiosProgressEvent, type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import { buildRequest, type Endpoint, type EndpointInput, type EndpointResponse } from '@homestand/domain/api/endpoint';
+import {
+  buildRequest,
+  IDEMPOTENCY_KEY_HEADER,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+} from '@homestand/domain/api/endpoint';
 import { ApiError, errorResponseSchema } from '@homestand/domain/api/errors';
 import { SERVER_TIME_HEADER } from '@homestand/domain/api/health';
 import { requireSignIn } from '@/store/accountSheet';
@@ -16,6 +22,7 @@ export class NetworkError extends Error {}
 export interface CallOptions {
   /** By default a 401 opens sign-in and then repeats the call. Background work passes false. */
   canPromptSignIn?: boolean;
+  idempotencyKey?: string;
   onUploadProgress?: (event: AxiosProgressEvent) => void;
 }
 
@@ -58,7 +65,7 @@ export async function callApi<E extends Endpoint>(
     .request<unknown>({
       ...buildRequest(endpoint, input),
       ...(endpoint.download && createDownloadConfig(endpoint.download.type)),
-      headers: token === null ? {} : { Authorization: `Bearer ${token}` },
+      headers: { Authorization: token && `Bearer ${token}`, [IDEMPOTENCY_KEY_HEADER]: options.idempotencyKey },
       timeout: endpoint.upload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
       onUploadProgress: options.onUploadProgress,
     })

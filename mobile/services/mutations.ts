@@ -1,9 +1,19 @@
-import type { Endpoint, EndpointInput, EndpointResponse, UntypedEndpointInput } from '@homestand/domain/api/endpoint';
+import {
+  acceptsIdempotencyKey,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+  type UntypedEndpointInput,
+} from '@homestand/domain/api/endpoint';
 import { ApiError, CONFIRMATION_REQUIRED } from '@homestand/domain/api/errors';
 import { requestConfirmation } from '@/store/confirmation';
 import { callApi, type CallOptions } from './apiClient';
 import { getErrorMessage, hasErrorCode } from './errorMessages';
 import { refreshQueries } from './queryClient';
+import { createUuid } from './uuid';
+
+/** Kept until a write succeeds, so that saving again after a lost response does not create a second copy. */
+let idempotencyKey: string | undefined;
 
 async function confirmConflict(error: unknown): Promise<void> {
   if (!hasErrorCode(error, CONFIRMATION_REQUIRED)) throw error;
@@ -20,8 +30,11 @@ async function confirmConflict(error: unknown): Promise<void> {
 export async function sendMutation<E extends Endpoint>(
   endpoint: E,
   input: EndpointInput<E>,
-  options?: CallOptions,
+  callOptions?: CallOptions,
 ): Promise<EndpointResponse<E>> {
+  const options = acceptsIdempotencyKey(endpoint)
+    ? { ...callOptions, idempotencyKey: (idempotencyKey ??= createUuid()) }
+    : callOptions;
   const response = await callApi(endpoint, input, options).catch(async (error: unknown) => {
     await confirmConflict(error);
     return callApi(
@@ -30,6 +43,7 @@ export async function sendMutation<E extends Endpoint>(
       options,
     );
   });
+  idempotencyKey = undefined;
   void refreshQueries();
   return response;
 }

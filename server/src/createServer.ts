@@ -6,6 +6,7 @@ import { createDatabase } from './database/database.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import { JOBS, ROUTES, TOPICS } from './features.ts';
 import { createApp } from './http/createApp.ts';
+import { prepareDrain } from './http/drain.ts';
 import { createRateLimiter } from './http/rateLimiter.ts';
 import { startWorker } from './jobs/worker.ts';
 import { startSocketServer } from './realtime/socketServer.ts';
@@ -24,10 +25,11 @@ export async function createServer({ pool, ...dependencies }: ServerDependencies
     database: createDatabase(pool),
     rateLimiter: createRateLimiter(pool),
   };
-  await migrateDatabase(pool, context.logger);
+  await migrateDatabase(context.settings.databaseUrl, context.logger);
 
   const worker = await startWorker(pool, JOBS, context);
   const httpServer = http.createServer(createApp(ROUTES, context));
+  const drainRequests = prepareDrain(httpServer);
   const socketServer = await startSocketServer(httpServer, pool, TOPICS, context);
   await once(httpServer.listen(context.settings.port, context.settings.host), 'listening');
 
@@ -36,7 +38,7 @@ export async function createServer({ pool, ...dependencies }: ServerDependencies
     context,
     async close() {
       socketServer.close();
-      await Promise.all([once(httpServer.close(), 'close'), worker.stop()]);
+      await Promise.all([drainRequests(), worker.stop()]);
     },
   };
 }

@@ -18,6 +18,7 @@ import { followingRoutes } from './following/routes.ts';
 import { gameRoutes } from './games/routes.ts';
 import { healthRoutes } from './health/routes.ts';
 import type { Route } from './http/route.ts';
+import { deleteIdempotentRequestsJob } from './idempotency/jobs.ts';
 import { deleteExpiredImagesJob } from './images/jobs.ts';
 import { imageRoutes } from './images/routes.ts';
 import { importRoutes } from './imports/routes.ts';
@@ -107,6 +108,7 @@ export const TOPICS: Topic[] = [leagueTopic, userTopic, channelTopic];
 export const JOBS: Job[] = [
   deleteExpiredCredentialsJob,
   deleteExpiredImagesJob,
+  deleteIdempotentRequestsJob,
   deleteExpiredStoriesJob,
   announceGameChangesJob,
   announcePaymentsJob,

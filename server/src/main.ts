@@ -10,11 +10,13 @@ import { PAGE_ASSETS_DIRECTORY } from './paths.ts';
 import { parseSettings } from './settings.ts';
 import { ReaderProcess } from './sheetReader/ReaderProcess.ts';
 
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
 const logger = pino();
 
 try {
   const settings = parseSettings(process.env);
-  const pool = createPool(settings.databaseUrl, logger);
+  const pool = createPool(settings.databaseUrl, logger, settings.queryTimeoutMs);
   const clock = { now: () => new Date() };
   const sheetReader = new ReaderProcess({ modulePath: path.join(import.meta.dirname, 'sheetReaderMain.js') });
   const server = await createServer({
@@ -27,9 +29,15 @@ try {
     pageAssets: readPageAssets(PAGE_ASSETS_DIRECTORY),
     pushSender: createInboxPushSender(createDatabase(pool), clock),
   });
+  // The listeners stay, because npm forwards a signal that the process group has already received.
+  const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   logger.info({ host: settings.host, port: server.port }, 'Server is listening');
 
-  await new Promise((resolve) => process.once('SIGTERM', resolve).once('SIGINT', resolve));
+  await stopSignal;
+  setTimeout(() => {
+    logger.fatal(`Requests or jobs were still running ${SHUTDOWN_TIMEOUT_MS} ms after the stop signal`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
   await server.close();
   sheetReader.killProcess();
   await pool.end();

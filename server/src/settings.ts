@@ -25,6 +25,7 @@ const fingerprintSchema = z
 const environmentSchema = z
   .object({
     DATABASE_URL: z.string('is required'),
+    QUERY_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(3600).default(30),
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
     HOST: z.string().default('127.0.0.1'),
     PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) URL' }),
@@ -52,6 +53,7 @@ const environmentSchema = z
   })
   .transform((environment) => ({
     databaseUrl: environment.DATABASE_URL,
+    queryTimeoutMs: environment.QUERY_TIMEOUT_SECONDS * 1000,
     port: environment.PORT,
     host: environment.HOST,
     publicUrl: environment.PUBLIC_URL.replace(/\/+$/, ''),

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { z } from 'zod';
 import { ROUTES } from '../src/features.ts';
-import { startTestBackend } from './support/backend.ts';
+import { startProductionBackend } from './support/backend.ts';
 import { createTestLeague } from './support/leagues.ts';
 import { createRouteParams } from './support/routeParams.ts';
 
-const backend = await startTestBackend();
+const backend = await startProductionBackend();
 
 const INVALID_VALUES = [
   null,

@@ -4,11 +4,11 @@ import { accountDeletionApi } from '@homestand/domain/api/accountDeletion';
 import { authApi } from '@homestand/domain/api/auth';
 import { TEST_LOGINS } from '../../dev/testLogins.ts';
 import { ROUTES } from '../src/features.ts';
-import { startTestBackend } from './support/backend.ts';
+import { startProductionBackend } from './support/backend.ts';
 import { createEmail, createTestLeague } from './support/leagues.ts';
 import { createRouteParams } from './support/routeParams.ts';
 
-const backend = await startTestBackend();
+const backend = await startProductionBackend();
 const getRouteName = ({ endpoint }) => `${endpoint.method} ${endpoint.path}`;
 
 const outsiders = [

@@ -51,6 +51,7 @@ export const chatApi = {
     }),
     response: messageSchema,
     status: 201,
+    ignoresIdempotencyKey: true,
   }),
   deleteMessage: defineEndpoint({
     method: 'DELETE',

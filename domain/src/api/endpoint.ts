@@ -17,6 +17,14 @@ export interface Endpoint {
   response?: z.ZodType;
   /** Success status when it is neither 200 nor 204. */
   status?: number;
+  /** For a create that recognises a repeat by itself, or whose response holds a secret that must not be stored. */
+  ignoresIdempotencyKey?: boolean;
+}
+
+export const IDEMPOTENCY_KEY_HEADER = 'Idempotency-Key';
+
+export function acceptsIdempotencyKey({ status, upload, ignoresIdempotencyKey }: Endpoint): boolean {
+  return status === 201 && !upload && !ignoresIdempotencyKey;
 }
 
 export function defineEndpoint<const Definition extends Endpoint>(definition: Definition): Definition {

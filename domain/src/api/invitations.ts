@@ -14,6 +14,7 @@ export const invitationsApi = {
     summary: 'Create a single-use link that makes its holder league staff.',
     response: createdInvitationSchema,
     status: 201,
+    ignoresIdempotencyKey: true,
   }),
   revokeLeagueInvitation: defineEndpoint({
     method: 'DELETE',
@@ -27,6 +28,7 @@ export const invitationsApi = {
     body: z.object({ role: memberRoleSchema.exclude(['staff']) }),
     response: createdInvitationSchema,
     status: 201,
+    ignoresIdempotencyKey: true,
   }),
   revokeTeamInvitation: defineEndpoint({
     method: 'DELETE',

@@ -20,6 +20,7 @@ export const reportsApi = {
     }),
     response: reportSchema,
     status: 201,
+    ignoresIdempotencyKey: true,
   }),
   listLeagueReports: defineEndpoint({
     method: 'GET',

@@ -3,6 +3,7 @@ const MEGABYTE = 1024 * 1024;
 /** Input limits. The server enforces them and docs/architecture.md lists them. */
 export const LIMITS = {
   jsonBodyBytes: MEGABYTE,
+  jsonValues: 50_000,
   imageBytes: 20 * MEGABYTE,
   imagePixels: 110_000_000,
   importBytes: 5 * MEGABYTE,

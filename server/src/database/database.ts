@@ -1,5 +1,8 @@
 import type { Pool, PoolClient, QueryResult, QueryResultRow } from 'pg';
 import type { Sql } from 'sql-template-tag';
+import { DatabaseUnavailableError, DEADLOCK_DETECTED, hasSqlState, rethrowDriverError } from './errors.ts';
+
+const MAX_TRANSACTION_ATTEMPTS = 3;
 
 /** Runs SQL on the pool or inside one transaction. */
 export interface Database {
@@ -9,7 +12,7 @@ export interface Database {
   queryRow<Row extends QueryResultRow>(statement: Sql): Promise<Row>;
   /** Returns the number of affected rows. */
   execute(statement: Sql): Promise<number>;
-  /** Joins the current transaction when there is one. */
+  /** Joins the current transaction when there is one. After a deadlock, `callback` runs again. */
   runTransaction<Result>(callback: (transaction: Database) => Promise<Result>): Promise<Result>;
 }
 
@@ -21,7 +24,7 @@ const statementNames = new Map<string, string>();
 function wrapClient(client: Pool | PoolClient, runTransaction: Database['runTransaction']): Database {
   function runQuery<Row extends QueryResultRow>({ text, values }: Sql): Promise<QueryResult<Row>> {
     if (!statementNames.has(text)) statementNames.set(text, `statement_${statementNames.size}`);
-    return client.query<Row>({ name: statementNames.get(text), text, values });
+    return client.query<Row>({ name: statementNames.get(text), text, values }).catch(rethrowDriverError);
   }
   return {
     queryRows: async <Row extends QueryResultRow>(statement: Sql) => (await runQuery<Row>(statement)).rows,
@@ -36,21 +39,36 @@ function wrapClient(client: Pool | PoolClient, runTransaction: Database['runTran
   };
 }
 
+async function attemptTransaction<Result>(
+  pool: Pool,
+  callback: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect().catch(rethrowDriverError);
+  const transaction: Database = wrapClient(client, (nestedCallback) => nestedCallback(transaction));
+  let isConnectionBroken = false;
+  try {
+    await client.query('BEGIN').catch(rethrowDriverError);
+    const result = await callback(transaction);
+    await client.query('COMMIT').catch(rethrowDriverError);
+    return result;
+  } catch (error) {
+    // A ROLLBACK would wait behind a statement that timed out. Closing the connection rolls back too.
+    isConnectionBroken = error instanceof DatabaseUnavailableError;
+    if (!isConnectionBroken) await client.query('ROLLBACK').catch(() => (isConnectionBroken = true));
+    throw error;
+  } finally {
+    client.release(isConnectionBroken);
+  }
+}
+
 export function createDatabase(pool: Pool): Database {
   return wrapClient(pool, async (callback) => {
-    const client = await pool.connect();
-    const transaction: Database = wrapClient(client, (nestedCallback) => nestedCallback(transaction));
-    let isConnectionBroken = false;
-    try {
-      await client.query('BEGIN');
-      const result = await callback(transaction);
-      await client.query('COMMIT');
-      return result;
-    } catch (error) {
-      await client.query('ROLLBACK').catch(() => (isConnectionBroken = true));
-      throw error;
-    } finally {
-      client.release(isConnectionBroken);
+    for (let attemptCount = 1; ; attemptCount++) {
+      try {
+        return await attemptTransaction(pool, callback);
+      } catch (error) {
+        if (!hasSqlState(error, DEADLOCK_DETECTED) || attemptCount === MAX_TRANSACTION_ATTEMPTS) throw error;
+      }
     }
   });
 }

@@ -4,14 +4,23 @@ import type { Logger } from 'pino';
 const { TIMESTAMPTZ, DATE, INT8 } = pg.types.builtins;
 
 /** Rows carry instants as ISO 8601 strings, dates as YYYY-MM-DD and counts as numbers, as responses do. */
-export function createPool(connectionString: string, logger: Logger): pg.Pool {
+export function createPool(connectionString: string, logger: Logger, queryTimeoutMs?: number): pg.Pool {
   const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
   const types = new pg.TypeOverrides();
   types.setTypeParser(TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
   types.setTypeParser(DATE, String);
   types.setTypeParser(INT8, Number);
 
-  const pool = new pg.Pool({ connectionString, types, max: 12, connectionTimeoutMillis: 10_000, keepAlive: true });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: 12,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    query_timeout: queryTimeoutMs,
+    // Releases the locks of a process that has lost its network.
+    idle_in_transaction_session_timeout: queryTimeoutMs,
+  });
   // An unhandled "error" event ends the process, and the pool's listener covers idle clients only.
   const logConnectionError = (error: Error): void => logger.warn(`PostgreSQL connection failed: ${error.message}`);
   pool.on('error', logConnectionError);

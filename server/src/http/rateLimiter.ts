@@ -2,6 +2,7 @@ import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from '@homestand/domain/api/errors';
 import { formatCount } from '@homestand/domain/common/text';
+import { rethrowDriverError } from '../database/errors.ts';
 
 export interface RateLimit {
   /** Plural noun phrase for the 429 message, unique among limits, such as "codes for one email address". */
@@ -34,7 +35,7 @@ export function createRateLimiter(pool: Pool): RateLimiter {
       try {
         await limiter.consume(key);
       } catch (rejection) {
-        if (!(rejection instanceof RateLimiterRes)) throw rejection;
+        if (!(rejection instanceof RateLimiterRes)) rethrowDriverError(rejection);
         const window = formatCount(limit.windowMinutes, 'minute');
         const delay = formatCount(Math.ceil(rejection.msBeforeNext / 60_000), 'minute');
         const message = `The limit is ${limit.maxCount} ${limit.name} in ${window}. Try again in ${delay}.`;

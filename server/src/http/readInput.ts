@@ -30,6 +30,19 @@ async function parseMultipartBody(request: Request, response: Response, maxBytes
   if (!request.file) throw createValidationError({ file: 'Choose a file.' });
 }
 
+/** Validation allocates an issue per invalid value, so one megabyte of "{}," would take hundreds of megabytes. */
+function checkValueCount(body: object): void {
+  const values: unknown[] = [body];
+  for (const value of values) {
+    if (typeof value !== 'object' || value === null) continue;
+    for (const childValue of Object.values(value)) {
+      if (values.push(childValue) > LIMITS.jsonValues) {
+        throw createTooLargeError(`A request can have at most ${LIMITS.jsonValues.toLocaleString('en')} values.`);
+      }
+    }
+  }
+}
+
 /** Throws a 400 that names each invalid field. */
 export function parseInput<Output>(schema: z.ZodType<Output>, value: unknown): Output {
   const result = schema.safeParse(value);
@@ -51,6 +64,7 @@ export async function readInput<E extends Endpoint>(
   else if (endpoint.isHtmlForm) await parseFormBody(request, response);
   else if (endpoint.body) await parseJsonBody(request, response);
   const body = (request.body ?? {}) as object;
+  checkValueCount(body);
   return {
     params: request.params,
     query: endpoint.query && parseInput(endpoint.query, omitEmptyFields(request.query)),

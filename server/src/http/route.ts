@@ -5,6 +5,7 @@ import { allowViewers, type AccessRequest, type LeagueGrant, type Policy } from 
 import type { LeagueRole, LeagueScope } from '../access/queries.ts';
 import { readBearerToken } from '../auth/tokens.ts';
 import type { ServerContext } from '../context.ts';
+import { runIdempotently } from '../idempotency/runIdempotently.ts';
 import { createForbiddenError } from './errors.ts';
 import { serializeResponse, type RawResponse } from './RawResponse.ts';
 import { readInput, type RouteInput } from './readInput.ts';
@@ -52,7 +53,12 @@ export function defineRoute<E extends Endpoint, Grant extends object>(
       if (scope && roles) requireLeagueKind(endpoint, scope.kind);
       const input = await readInput(endpoint, request, response);
       const isConfirmed = readConfirmation(request, grant);
-      return serializeResponse(await handler({ ...input, ...grant }, { ...context, isConfirmed }), endpoint.status);
+      const result = await runIdempotently(
+        { ...context, isConfirmed },
+        { ...grant, endpoint, request },
+        (handlerContext) => handler({ ...input, ...grant }, handlerContext),
+      );
+      return serializeResponse(result, endpoint.status);
     },
   };
 }

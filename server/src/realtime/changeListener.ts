@@ -2,6 +2,7 @@ import type { Pool, PoolClient } from 'pg';
 import { NOTIFICATION_CHANNEL, type ChangeNotification } from './publish.ts';
 
 const RECONNECT_DELAY_MS = 500;
+const PROBE_INTERVAL_MS = 10_000;
 
 interface ChangeHandlers {
   onNotification(notification: ChangeNotification): void;
@@ -38,9 +39,17 @@ export async function startChangeListener(pool: Pool, handlers: ChangeHandlers):
     client.once('end', scheduleReconnect);
   }
 
+  // A connection that only listens would never notice that its peer has gone silent.
+  function probeClient(): void {
+    const client = activeClient;
+    client?.query('SELECT 1').catch(() => client === activeClient && releaseClient());
+  }
+
   await connectClient();
+  const probeTimer = setInterval(probeClient, PROBE_INTERVAL_MS);
   return () => {
     isStopped = true;
+    clearInterval(probeTimer);
     clearTimeout(reconnectTimer);
     releaseClient();
   };

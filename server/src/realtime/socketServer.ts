@@ -11,6 +11,8 @@ import { sendMessage, SubscriptionHub, type Connection } from './SubscriptionHub
 import type { Topic } from './topic.ts';
 
 const PING_INTERVAL_MS = 30_000;
+const CLOSE_TIMEOUT_MS = 1_000;
+const GOING_AWAY_CLOSE_CODE = 1001;
 
 export async function startSocketServer(
   httpServer: Server,
@@ -76,7 +78,8 @@ export async function startSocketServer(
       clearInterval(pingTimer);
       stopListening();
       server.close();
-      for (const { socket } of connections) socket.terminate();
+      for (const { socket } of connections) socket.close(GOING_AWAY_CLOSE_CODE);
+      setTimeout(() => connections.forEach(({ socket }) => socket.terminate()), CLOSE_TIMEOUT_MS).unref();
     },
   };
 }
