@@ -54,3 +54,22 @@ test("staff postpone, cancel, reinstate and delete a game, and another device's 
   await expect(card).toBeHidden();
   await expect(page).toHaveURL(/\/games$/);
 });
+
+test('staff move one game from the schedule manager and are warned of a clash', async ({ openApp, backend }) => {
+  const { league, staff, addGame } = await createTestLeague(backend);
+  await addGame('Alpha', 'Bravo', { startAt: '2031-03-22T10:00:00Z', matchday: 1 });
+  await addGame('Charlie', 'Alpha', { startAt: '2031-03-29T15:00:00Z', matchday: 2 });
+  const page = await openApp({ path: `/league/${league.id}/manage/schedule`, leagueId: league.id, user: staff });
+  await page.getByRole('button', { name: /Matchday 1 / }).click();
+  await page.getByRole('button', { name: /Alpha.*Bravo/ }).click();
+  await chooseGameAction(page, 'Change time or venue');
+  const warning = page.getByText('A team is already playing that day: Charlie vs Alpha at 15:00.');
+  await page.getByRole('button', { name: 'Date: Sat 22 Mar 2031' }).click();
+  await expect(warning).toBeHidden();
+  await page.getByRole('radio', { name: '29 March 2031' }).click();
+  await expect(warning).toBeVisible();
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await page.getByRole('button', { name: 'Enter result' }).waitFor();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: /Alpha.*Bravo/ })).toContainText('Sat 29 Mar');
+});

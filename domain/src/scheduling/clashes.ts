@@ -2,7 +2,7 @@ import { getVenueTime } from '../common/venueTime.ts';
 import { getTeamSide, type Game } from '../games/game.ts';
 import { formatMatchup } from '../games/gameLabels.ts';
 
-interface ProposedGame extends Pick<Game, 'homeTeamId' | 'awayTeamId' | 'venueId'> {
+export interface ProposedGame extends Pick<Game, 'homeTeamId' | 'awayTeamId' | 'venueId'> {
   /** Set when the game exists, so that it does not clash with itself. */
   id?: string;
   localStartAt: string;

@@ -8,7 +8,9 @@ import { findDivisionLabel } from '@homestand/domain/links/linkTexts';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { Crest } from '@/components/teams/Crest';
 import { TeamName } from '@/components/teams/TeamName';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { layout, SPACING } from '@/constants/theme';
 
 interface FixtureRowProps {
@@ -16,10 +18,11 @@ interface FixtureRowProps {
   game: Pick<Game, 'divisionId' | 'homeTeamId' | 'awayTeamId'> & Partial<Pick<Game, 'venueId'>>;
   /** The venue's wall-clock time. */
   start?: Dayjs;
+  onPress?: () => void;
 }
 
 /** A game as a preview shows it, before it is saved. */
-export function FixtureRow({ league, game, start }: FixtureRowProps): ReactNode {
+export function FixtureRow({ league, game, start, onPress }: FixtureRowProps): ReactNode {
   const teams = getSportRules(league.sport).sideOrder.flatMap(
     (side) => league.teams.find(({ id }) => id === game[`${side}TeamId`]) ?? [],
   );
@@ -27,8 +30,9 @@ export function FixtureRow({ league, game, start }: FixtureRowProps): ReactNode 
     league.divisions.length > 1 && findDivisionLabel(league, game.divisionId ?? undefined),
     league.venues.find(({ id }) => id === game.venueId)?.name,
   ]);
+  const Container = onPress ? Touchable : View;
   return (
-    <View accessible style={[layout.row, styles.row]}>
+    <Container accessible onPress={onPress} style={[layout.row, styles.row]}>
       <View style={[layout.fill, layout.tightStack]}>
         {teams.map((team) => (
           <View key={team.id} style={layout.row}>
@@ -47,7 +51,8 @@ export function FixtureRow({ league, game, start }: FixtureRowProps): ReactNode 
           {details}
         </Text>
       </View>
-    </View>
+      {onPress && <Icon name="chevron-forward" size={18} color="tertiary" />}
+    </Container>
   );
 }
 

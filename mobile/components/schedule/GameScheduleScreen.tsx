@@ -51,7 +51,7 @@ function GameScheduleForm({ game, league, isPostponing }: GameScheduleFormProps)
       )}
       {hasDate ? (
         <FormProvider {...form}>
-          <GameTimeFields league={league} />
+          <GameTimeFields league={league} game={game} />
         </FormProvider>
       ) : (
         <Text color="secondary">It shows as postponed, and keeps its link, until you set a new date.</Text>

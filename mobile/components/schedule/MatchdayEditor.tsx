@@ -5,11 +5,9 @@ import { scheduleApi } from '@homestand/domain/api/schedule';
 import { capitalizeText, formatCount } from '@homestand/domain/common/text';
 import { getVenueTime } from '@homestand/domain/common/venueTime';
 import { hasScore, type Game } from '@homestand/domain/games/game';
-import { estimateGameMinutes } from '@homestand/domain/games/gameDuration';
 import { isGameInDivision } from '@homestand/domain/games/gameLists';
 import { describeMatchday, groupByMatchday, type Matchday } from '@homestand/domain/games/matchdays';
 import { listDivisionOptions, type LeagueDetail } from '@homestand/domain/leagues/league';
-import { describeClash } from '@homestand/domain/scheduling/clashes';
 import {
   buildGameChanges,
   MATCHDAY_ACTIONS,
@@ -20,7 +18,6 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import { DateField } from '@/components/forms/DateTimeFields';
 import { FormBody } from '@/components/forms/FormBody';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SectionHeading } from '@/components/ui/Section';
@@ -33,9 +30,10 @@ import { useField } from '@/hooks/useField';
 import { useLeagueGames } from '@/hooks/useLeague';
 import { useNowMs } from '@/hooks/useNowMs';
 import { sendMutation } from '@/services/mutations';
-import { navigateBack } from '@/services/navigation';
+import { navigateBack, openGame } from '@/services/navigation';
 import { showToast } from '@/services/toasts';
 import { requestConfirmation } from '@/store/confirmation';
+import { ClashNotice } from './ClashNotice';
 import { FixtureRow } from './FixtureRow';
 
 const ACTION_HINTS = {
@@ -49,13 +47,7 @@ const formSchema = z
   .object({ action: z.enum(MATCHDAY_ACTIONS), divisionId: z.string().nullable(), date: z.string().nullable() })
   .refine(({ action, date }) => action !== 'move' || date !== null, { path: ['date'], error: 'Choose a date.' });
 
-interface MatchdayFormProps {
-  league: LeagueDetail;
-  matchday: Matchday;
-  seasonGames: Game[];
-}
-
-function MatchdayForm({ league, matchday, seasonGames }: MatchdayFormProps): ReactNode {
+function MatchdayForm({ league, matchday }: { league: LeagueDetail; matchday: Matchday }): ReactNode {
   const { terms } = getSportRules(league.sport);
   const form = useApiForm({
     schema: formSchema,
@@ -75,7 +67,6 @@ function MatchdayForm({ league, matchday, seasonGames }: MatchdayFormProps): Rea
   const games = selectAffectedGames(divisionGames, action.value);
   const movedGames = action.value === 'move' && date.value !== null ? moveGames(games, date.value) : [];
   const submitLabel = `${capitalizeText(action.value)} ${formatCount(games.length, terms.game, terms.games)}`;
-  const clash = describeClash(seasonGames, movedGames, estimateGameMinutes(league.sport, league.settings));
   const divisionOptions = listDivisionOptions(league).filter(({ value }) =>
     matchday.games.some((game) => isGameInDivision(game, value)),
   );
@@ -107,13 +98,23 @@ function MatchdayForm({ league, matchday, seasonGames }: MatchdayFormProps): Rea
         )}
         <PillSwitch label="Change" options={actionOptions} {...action} />
         {action.value === 'move' && <DateField label="New date" {...date} />}
-        <Text color="secondary">{ACTION_HINTS[action.value]}</Text>
-        {clash !== null && <Notice tone="warning" message={clash} />}
+        <Text color="secondary">
+          {ACTION_HINTS[action.value]} To change only one {terms.game}, tap it.
+        </Text>
+        <ClashNotice league={league} proposals={movedGames} />
         <SeparatedRows>
           {games.map((game, index) => {
             const movedStart = movedGames[index] && getVenueTime(movedGames[index].localStartAt, 0);
             const start = game.startAt === null ? undefined : getVenueTime(game.startAt, game.utcOffsetMinutes);
-            return <FixtureRow key={game.id} league={league} game={game} start={movedStart ?? start} />;
+            return (
+              <FixtureRow
+                key={game.id}
+                league={league}
+                game={game}
+                start={movedStart ?? start}
+                onPress={() => openGame(game.id)}
+              />
+            );
           })}
         </SeparatedRows>
       </View>
@@ -133,7 +134,7 @@ export function MatchdayEditor({
       {({ games }) => {
         const matchday = groupByMatchday(games).find(({ key }) => key === matchdayKey);
         return matchday && !matchday.games.every(hasScore) ? (
-          <MatchdayForm league={league} matchday={matchday} seasonGames={games} />
+          <MatchdayForm league={league} matchday={matchday} />
         ) : (
           <EmptyState
             icon="checkmark"

@@ -1,21 +1,17 @@
 import type { ReactNode } from 'react';
-import { FormProvider, useWatch } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { gamesApi } from '@homestand/domain/api/games';
-import { estimateGameMinutes } from '@homestand/domain/games/gameDuration';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
-import { describeClash } from '@homestand/domain/scheduling/clashes';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { FormBody } from '@/components/forms/FormBody';
 import { SelectField } from '@/components/forms/SelectField';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { listTeamOptions } from '@/components/teams/teamOptions';
-import { Notice } from '@/components/ui/Notice';
 import { layout } from '@/constants/theme';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useField } from '@/hooks/useField';
-import { useLeagueGames } from '@/hooks/useLeague';
 import { sendMutation } from '@/services/mutations';
 import { navigateBack } from '@/services/navigation';
 import { showToast } from '@/services/toasts';
@@ -49,11 +45,6 @@ export function NewGameForm({ league }: { league: LeagueDetail }): ReactNode {
   const home = useField(control, 'homeTeamId');
   const away = useField(control, 'awayTeamId');
   const knockout = useField(control, 'isKnockout');
-  const [date, time, venueId = null] = useWatch({ control, name: ['date', 'time', 'venueId'] });
-  const proposal = { homeTeamId: home.value, awayTeamId: away.value, venueId, localStartAt: `${date}T${time}` };
-  const seasonGames = useLeagueGames(league.id).data?.games ?? [];
-  const clash =
-    date && time ? describeClash(seasonGames, [proposal], estimateGameMinutes(league.sport, league.settings)) : null;
   const teamOptions = listTeamOptions(league);
 
   return (
@@ -61,9 +52,8 @@ export function NewGameForm({ league }: { league: LeagueDetail }): ReactNode {
       <View style={layout.stack}>
         <SelectField label="Home" options={teamOptions} {...home} />
         <SelectField label="Away" options={teamOptions} {...away} />
-        {clash !== null && <Notice tone="warning" message={clash} />}
         <FormProvider {...form}>
-          <GameTimeFields league={league} />
+          <GameTimeFields league={league} game={{ homeTeamId: home.value, awayTeamId: away.value }} />
         </FormProvider>
         <SwitchRow
           title="Knockout"

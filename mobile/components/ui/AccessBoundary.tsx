@@ -13,9 +13,9 @@ interface AccessBoundaryProps {
 
 export function AccessBoundary({ isAllowed, message, children }: AccessBoundaryProps): ReactNode {
   const user = useCurrentUser();
-  // Access is remembered, so that a session that expires does not unmount a half-filled form.
+  // Access is kept while user is null, so that an expired session does not unmount a half-filled form.
   const [hasAccess, setHasAccess] = useState(false);
-  if (!hasAccess && isAllowed(user)) setHasAccess(true);
+  if (user !== null && isAllowed(user) !== hasAccess) setHasAccess(!hasAccess);
   if (hasAccess) return children;
   const action = user ? undefined : { label: 'Sign in', onPress: () => void requireSignIn() };
   return <EmptyState icon="lock-closed-outline" title="No access" message={message} action={action} />;
