@@ -2,6 +2,7 @@ import { gamesApi } from '@homestand/domain/api/games';
 import { leaguesApi } from '@homestand/domain/api/leagues';
 import { openTab } from '../support/actions.ts';
 import { confirmDialog, getButton } from '../support/console.ts';
+import { expect } from '../support/fixtures.ts';
 import { captureScreen, test } from '../support/screenshots.ts';
 
 for (const sport of ['mma', 'jiujitsu']) {
@@ -12,6 +13,7 @@ for (const sport of ['mma', 'jiujitsu']) {
 
     async function capturePath(name, path) {
       await page.goto(path, { waitUntil: 'networkidle' });
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
       await captureScreen(page, `${sport}-${name}`);
     }
 

@@ -119,10 +119,10 @@ test('a bye is not a win, both losing semi-finalists take bronze, and the medal 
   const { staff, params, competitors } = await playBracket(null);
   expect((await listRecords(params))[0]).toEqual([
     'Ana 2-0 gold',
-    'Ada 1-1 bronze',
     'Bea 1-1 silver',
-    'Bia 0-1',
+    'Ada 1-1 bronze',
     'Cleo 0-1 bronze',
+    'Bia 0-1',
   ]);
   expect((await guest.call(standingsApi.getStandings, { params })).medalTable).toMatchObject({
     ordering: 'medals',

@@ -52,7 +52,7 @@ const MMA_DEFINITION: CombatDefinition = {
 };
 
 const JIUJITSU_DEFINITION: CombatDefinition = {
-  name: 'Copa Atlântico de Jiu-Jitsu',
+  name: 'Copa Atlântico',
   sport: 'jiujitsu',
   timeZone: 'Europe/Lisbon',
   academyNames: ['Maré Alta BJJ', 'Roda Viva', 'Farol Grappling', 'Associação Arte Suave do Tejo', 'Lobo Ibérico'],
@@ -170,10 +170,8 @@ async function startBout(staff: ApiClient, gameId: string, plays: Omit<GameEvent
 async function addMmaLeague(staff: ApiClient): Promise<void> {
   const { league, competitorLists } = await createCombatLeague(staff, MMA_DEFINITION);
   const bodies = MMA_PAIRINGS.flatMap((pairings, eventIndex) => {
-    const eventStart = DateTime.local({ zone: league.timeZone })
-      .plus({ weeks: 5 * (eventIndex - LIVE_EVENT_INDEX) })
-      .set({ hour: 19 })
-      .startOf('hour');
+    const day = DateTime.local({ zone: league.timeZone }).plus({ weeks: 5 * (eventIndex - LIVE_EVENT_INDEX) });
+    const eventStart = (eventIndex === LIVE_EVENT_INDEX ? day : day.set({ hour: 19 })).startOf('hour');
     return competitorLists.flatMap((competitors, divisionIndex) =>
       pairings.map(([homeIndex, awayIndex], pairingIndex) => ({
         divisionId: getItemAt(league.divisions, divisionIndex).id,

@@ -60,6 +60,11 @@ function rankByBouts<Item extends { id: string; name: string }>(
   }));
 }
 
+/** Lists medallists first among competitors who share a rank. */
+function getMedalIndex({ medal }: StandingsRow): number {
+  return medal ? MEDALS.indexOf(medal) : MEDALS.length;
+}
+
 /** One table per division, of the competitors who are entered in it or have a result in it. */
 export function buildDivisionRecords(season: CompetitorSeason): DivisionStandings[] {
   const gamesByDivisionId = groupBy(season.games, ({ divisionId }) => divisionId);
@@ -88,6 +93,7 @@ export function buildDivisionRecords(season: CompetitorSeason): DivisionStanding
         withdrawalMode: null,
       }),
     );
+    rows.sort((first, second) => first.rank - second.rank || getMedalIndex(first) - getMedalIndex(second));
     return {
       divisionId,
       name,

@@ -26,6 +26,11 @@ export function getMatchdayName(game: MatchdayGame): string | null {
   return game.matchday === null ? null : `${capitalizeText(getSportRules(game.sport).terms.matchday)} ${game.matchday}`;
 }
 
+/** Each division's bracket has its own day and pace, so bouts are not grouped by round. */
+function getGroupName(game: MatchdayGame): string | null {
+  return getMatchdayName(getSportRules(game.sport).hasCompetitors ? { ...game, roundName: null } : game);
+}
+
 function isDated<Item extends MatchdayGame>(game: Item): game is Item & DatedGame {
   return game.startAt !== null;
 }
@@ -38,10 +43,10 @@ function getGameDate(game: DatedGame): string {
 export function groupByMatchday<Item extends MatchdayGame>(games: readonly Item[]): Matchday<Item>[] {
   const getStartMs = ({ medianGame }: MatchdaySummary): number =>
     medianGame ? Date.parse(medianGame.startAt) : Number.MAX_SAFE_INTEGER;
-  return [...groupBy(games, (game) => getMatchdayName(game) ?? (isDated(game) ? getGameDate(game) : ''))]
+  return [...groupBy(games, (game) => getGroupName(game) ?? (isDated(game) ? getGameDate(game) : ''))]
     .map(([key, matchdayGames]) => {
       const datedGames = matchdayGames.filter(isDated);
-      const name = matchdayGames[0] ? getMatchdayName(matchdayGames[0]) : null;
+      const name = matchdayGames[0] ? getGroupName(matchdayGames[0]) : null;
       return { key, name, games: matchdayGames, medianGame: datedGames[Math.floor((datedGames.length - 1) / 2)] };
     })
     .sort((first, second) => getStartMs(first) - getStartMs(second));

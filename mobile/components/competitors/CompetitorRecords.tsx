@@ -5,7 +5,7 @@ import { getMatchdayName } from '@homestand/domain/games/matchdays';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { formatColumnValue, listStandingsColumns } from '@homestand/domain/standings/columns';
 import { GameCard } from '@/components/games/GameCard';
-import { FigureCard, FIGURES_PER_ROW } from '@/components/statistics/Figures';
+import { FigureCard } from '@/components/statistics/Figures';
 import { Section, SectionHeading } from '@/components/ui/Section';
 import { layout } from '@/constants/theme';
 import type { PlayerStatisticsData } from '@/hooks/useStatistics';
@@ -16,7 +16,7 @@ export function CompetitorRecords({ data: { league, records } }: { data: PlayerS
   return records.map((record) => {
     const figures = listStandingsColumns(league.sport, [record])
       .filter(({ key }) => key !== 'noContests')
-      .slice(0, FIGURES_PER_ROW)
+
       .map(({ key, name }) => ({ key, label: capitalizeText(name), text: formatColumnValue(key, record) }));
     return (
       <View key={record.divisionId} role="group" aria-label={`Record in ${record.divisionName}`} style={layout.stack}>

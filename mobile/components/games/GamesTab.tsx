@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '@homestand/domain/common/text';
 import { involvesAnyTeam } from '@homestand/domain/following/agenda';
 import { isGameInDivision } from '@homestand/domain/games/gameLists';
 import { listDivisionOptions, type LeagueDetail } from '@homestand/domain/leagues/league';
@@ -70,7 +71,10 @@ export function SeasonGames({ league, seasonId, children }: SeasonGamesProps): R
         : undefined;
     return (
       <View style={styles.item}>
-        <GameCard game={item.game} caption={division?.label} />
+        <GameCard
+          game={item.game}
+          caption={joinDetails([division?.label, item.game.homePlayer && item.game.roundName])}
+        />
       </View>
     );
   }

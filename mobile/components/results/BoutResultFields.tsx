@@ -8,6 +8,7 @@ import { formatVerdict } from '@homestand/domain/results/resultLabels';
 import { buildBoutResult, setJudgeCards, type BoutDraft } from '@homestand/domain/sports/combat/boutDraft';
 import { decideByScore } from '@homestand/domain/sports/combat/decisions';
 import {
+  BOUT_METHOD_ABBREVIATIONS,
   BOUT_METHOD_LABELS,
   hasWinner,
   isStoppage,
@@ -27,14 +28,11 @@ import { PairField } from './PairField';
 
 const ZERO_PLACEHOLDERS = { home: '0', away: '0' };
 
-function listMethodOptions(methods: readonly BoutMethod[]): Option<BoutMethod | null>[] {
-  return methods.map((value) => ({ value, label: BOUT_METHOD_LABELS[value] }));
-}
-
-const MMA_OPTIONS = listMethodOptions(MMA_METHODS);
-const JIUJITSU_OPTIONS = [
+const MMA_OPTIONS = MMA_METHODS.map((value) => ({ value, label: BOUT_METHOD_LABELS[value] }));
+const JIUJITSU_OPTIONS: Option<BoutMethod | null>[] = [
   { value: null, label: 'Full time' },
-  ...listMethodOptions(['submission', 'disqualification']),
+  { value: 'submission', label: BOUT_METHOD_LABELS.submission },
+  { value: 'disqualification', label: BOUT_METHOD_ABBREVIATIONS.disqualification },
 ];
 
 function changeBout({ draft, onChange }: ResultFieldsProps, changes: Partial<BoutDraft>): void {

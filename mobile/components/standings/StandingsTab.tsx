@@ -97,7 +97,14 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
           )}
         </HorizontalRow>
         {hasCompetitors && (
-          <PillSwitch<TableMode> label="View" options={COMPETITOR_VIEW_OPTIONS} value={view} onChange={setChosenView} />
+          <View style={styles.viewSwitch}>
+            <PillSwitch<TableMode>
+              label="View"
+              options={COMPETITOR_VIEW_OPTIONS}
+              value={view}
+              onChange={setChosenView}
+            />
+          </View>
         )}
         {options.length > 1 && view !== 'medals' && (
           <SelectorStrip label="Division" options={options} value={option?.value} onChange={selectDivision} />
@@ -168,4 +175,8 @@ export function StandingsTab({ league }: { league: LeagueDetail }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.inner, paddingTop: 0 }, liveCard: { paddingVertical: 0 } });
+const styles = StyleSheet.create({
+  content: { gap: SPACING.inner, paddingTop: 0 },
+  viewSwitch: { paddingVertical: SPACING.inner },
+  liveCard: { paddingVertical: 0 },
+});

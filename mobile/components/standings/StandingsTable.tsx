@@ -36,7 +36,7 @@ interface TableRow extends StandingsRow {
 const FORM_VIEW_LEADING_WIDTH = 136;
 
 /** For a full name and a medal. */
-const COMPETITOR_EXTRA_WIDTH = 44;
+const COMPETITOR_EXTRA_WIDTH = 24;
 
 const FORM_COLUMN: DataColumn<TableRow> = {
   key: 'form',

@@ -26,6 +26,17 @@ const STATUS_STYLES = {
   invalid: { icon: 'alert-circle', iconColor: 'red', textColor: 'red' },
 } as const;
 
+const PLAYER_TEXTS = {
+  label: 'Names and numbers',
+  hint: 'One on each line, from a chat, a note or a spreadsheet. Numbers are optional.',
+  placeholder: '7 Ana López\nSam Whitlock #10\nPriya Patel',
+};
+const COMPETITOR_TEXTS = {
+  label: 'Names',
+  hint: 'One on each line. Afterwards, tap a name in the roster to choose its divisions.',
+  placeholder: 'Ana López\nSam Whitlock',
+};
+
 const pastedListSchema = z.object({ text: z.string(), areOrdinalsShirtNumbers: z.boolean() });
 type PastedList = z.infer<typeof pastedListSchema>;
 
@@ -63,7 +74,7 @@ function PreviewRow({ row }: { row: RosterPreviewRow }): ReactNode {
   );
 }
 
-export function RosterPasteForm({ team, players, terms }: TeamEditorProps): ReactNode {
+export function RosterPasteForm({ team, players, terms, competitors }: TeamEditorProps): ReactNode {
   const form = useApiForm({
     schema: createFormSchema(players),
     defaultValues: { text: '', areOrdinalsShirtNumbers: false },
@@ -90,16 +101,14 @@ export function RosterPasteForm({ team, players, terms }: TeamEditorProps): Reac
       <TextField
         control={form.control}
         name="text"
-        label="Names and numbers"
-        hint="One on each line, from a chat, a note or a spreadsheet. Numbers are optional."
-        placeholder={'7 Ana López\nSam Whitlock #10\nPriya Patel'}
+        {...(competitors ? COMPETITOR_TEXTS : PLAYER_TEXTS)}
         multiline
         autoFocus
         autoCorrect={false}
         autoCapitalize="words"
         style={styles.input}
       />
-      {isNumberedList(text) && (
+      {!competitors && isNumberedList(text) && (
         <SwitchRow
           title="1, 2, 3 are shirt numbers"
           subtitle="Leave off if they only count the list"

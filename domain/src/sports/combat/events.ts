@@ -133,7 +133,8 @@ function describeCombatEvent(transition: EventTransition<CombatState>, { setting
   }
   if (event.type === 'advantage') return { ...time, kind: 'play', isKeyEvent: true, title: 'Advantage' };
   if (event.type === 'penalty') return { ...time, kind: 'foul', isKeyEvent: true, title: 'Penalty' };
-  return describeTimingEvent(transition, settings, combatPeriods);
+  const description = describeTimingEvent(transition, settings, combatPeriods);
+  return description.timeLabel ? { ...description, timeLabel: time.timeLabel } : description;
 }
 
 function defineCombatEventRules(

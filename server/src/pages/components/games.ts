@@ -64,7 +64,7 @@ function renderGameCard(game: Game, nowMs: number): SafeHtml {
       <div class="fill">${teamRows}</div>
       ${renderGameStatus(game, nowMs)}
     </div>
-    ${renderDetails([game.venue?.name, game.venue?.note])}
+    ${renderDetails([game.homePlayer && game.roundName, game.venue?.name, game.venue?.note])}
   </a>`;
 }
 
