@@ -62,8 +62,13 @@ test('a 401 opens sign-in and then completes the interrupted save', async ({ ope
   const { league, staff, staffEmail } = await createTestLeague(backend);
   const page = await openApp({ leagueId: league.id, user: staff });
   await openAccountSheet(page);
-  await page.waitForLoadState('networkidle');
-  await backend.context.database.execute(sql`DELETE FROM sessions WHERE user_id = ${staff.userId}`);
+  // The token is revoked only as the save leaves, so no background request gets the 401 first.
+  await page.route('**/me', async (route, request) => {
+    if (request.method() === 'PATCH' && request.headers().authorization === `Bearer ${staff.token}`) {
+      await backend.context.database.execute(sql`DELETE FROM sessions WHERE user_id = ${staff.userId}`);
+    }
+    await route.continue();
+  });
 
   await submitDisplayName(page, 'Marta');
   await expect(page.getByRole('heading', { name: 'Sign in to continue' })).toBeVisible();
