@@ -27,27 +27,24 @@ function rotatePage(page: SegmentedPage, quarterTurnCount: number): SegmentedPag
 /** The blocks that look like a line of text, the longest first. */
 function listTextLines(page: SegmentedPage): TextBlock[] {
   return findTextBlocks(page)
-    .filter(({ width, height, marks }) => marks.length >= 3 && width > height * 3)
+    .filter(({ width, height }) => width > height * 3.5)
     .sort((first, second) => second.width - first.width);
 }
 
-/** Turns the page so that its text is upright. */
-export async function orientPage(page: SegmentedPage): Promise<{ page: SegmentedPage; quarterTurnCount: number }> {
-  const { levelPage, lines, turnCount } = [0, 1]
-    .map((count) => {
-      const turnedPage = rotatePage(page, count);
-      const textLines = listTextLines(turnedPage);
-      return {
-        levelPage: turnedPage,
-        lines: textLines,
-        turnCount: count,
-        markCount: sumBy(textLines, ({ marks }) => marks.length),
-      };
-    })
-    .reduce((best, candidate) => (candidate.markCount > best.markCount ? candidate : best));
-  const votes = await mapInSequence(lines.slice(0, SAMPLE_LINE_COUNT), (line) =>
+/** The two orientations in which the page's text is horizontal. The one that is more probably upright comes first. */
+export async function listOrientations(
+  page: SegmentedPage,
+): Promise<{ page: SegmentedPage; quarterTurnCount: number }[]> {
+  const measureTextLength = (turnCount: number): number =>
+    sumBy(listTextLines(rotatePage(page, turnCount)), ({ width }) => width);
+  const turnCount = measureTextLength(1) > measureTextLength(0) ? 1 : 0;
+  const levelPage = rotatePage(page, turnCount);
+  const votes = await mapInSequence(listTextLines(levelPage).slice(0, SAMPLE_LINE_COUNT), (line) =>
     getUpsideDownProbability(levelPage.textInk, line),
   );
-  const extraTurnCount = sumBy(votes, (vote) => vote) > votes.length / 2 ? 2 : 0;
-  return { page: rotatePage(levelPage, extraTurnCount), quarterTurnCount: turnCount + extraTurnCount };
+  const isUpsideDown = sumBy(votes, (vote) => vote) > votes.length / 2;
+  return (isUpsideDown ? [2, 0] : [0, 2]).map((extraTurnCount) => ({
+    page: rotatePage(levelPage, extraTurnCount),
+    quarterTurnCount: turnCount + extraTurnCount,
+  }));
 }

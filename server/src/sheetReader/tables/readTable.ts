@@ -1,18 +1,18 @@
 import type { Mat } from '@techstark/opencv-js';
-import { getOpposingSide, type BySide, type Side } from '@homestand/domain/common/sides';
+import { getOpposingSide, SIDES, type BySide, type Side } from '@homestand/domain/common/sides';
 import type { SheetContext } from '@homestand/domain/sheets/assembleResult';
 import { decodeColumns, type DecodedSheet, type ObservedCell } from '@homestand/domain/sheets/decodeColumns';
 import { getBoundingBox, padRectangle } from '../geometry.ts';
 import { mapInSequence } from '../mapInSequence.ts';
 import { readNumber } from './numbers.ts';
 import { recognizeLine } from './ocr.ts';
-import { orientPage } from './orientation.ts';
+import { listOrientations } from './orientation.ts';
 import { listTableLayouts, type TableColumn } from './tableLayout.ts';
 import { matchTeamName, rankNameBlocks } from './teamNames.ts';
-import { findTextBlocks, segmentPage, type TextBlock } from './textBlocks.ts';
+import { findTextBlocks, segmentPage, type SegmentedPage, type TextBlock } from './textBlocks.ts';
 
 /** Bounds the time spent on a page that does not have the teams' names. */
-const MAX_NAME_BLOCK_COUNT = 28;
+const MAX_NAME_BLOCK_COUNT = 24;
 const MAX_MATCH_COUNT_PER_TEAM = 3;
 const FINAL_LABEL_PATTERN = /f[il1]na[l1i]|tota[l1i]|score|result|full|^(t|r|ft|tot|runs|sets|pts|points|goals|pins)$/i;
 
@@ -46,6 +46,7 @@ async function observeCell(ink: Mat, { label, numbers }: TableColumn, side: Side
 }
 
 async function readLayout(ink: Mat, columns: TableColumn[], context: SheetContext): Promise<TableReading | null> {
+  if (!SIDES.every((side) => columns.some(({ numbers }) => numbers[side]))) return null;
   const labelledFinal = await findLabelledFinal(ink, columns);
   const final = labelledFinal ?? columns.findLast(hasNumbers);
   if (!final) return null;
@@ -83,15 +84,13 @@ async function* findNamePairs(
   }
 }
 
-/** Reads any table that has the two teams' names. Returns null when it finds none with a score. */
-export async function readTable(
-  ink: Mat,
+async function readUprightPage(
+  page: SegmentedPage,
   teamNames: BySide<string>,
   context: SheetContext,
-): Promise<{ decoded: DecodedSheet; quarterTurnCount: number } | null> {
-  const { page, quarterTurnCount } = await orientPage(segmentPage(ink));
+): Promise<DecodedSheet | undefined> {
   const blocks = findTextBlocks(page);
-  let best: TableReading | null = null;
+  let best: TableReading | undefined;
   for await (const names of findNamePairs(page.textInk, blocks, teamNames)) {
     for (const columns of listTableLayouts(names, blocks)) {
       const reading = await readLayout(page.textInk, columns, context);
@@ -99,5 +98,18 @@ export async function readTable(
     }
     if (best && best.evidenceCount > 0) break;
   }
-  return best && { decoded: best.decoded, quarterTurnCount };
+  return best?.decoded;
+}
+
+/** Reads any table that has the two teams' names. Returns null when it finds none with a score. */
+export async function readTable(
+  ink: Mat,
+  teamNames: BySide<string>,
+  context: SheetContext,
+): Promise<{ decoded: DecodedSheet; quarterTurnCount: number } | null> {
+  for (const { page, quarterTurnCount } of await listOrientations(segmentPage(ink))) {
+    const decoded = await readUprightPage(page, teamNames, context);
+    if (decoded) return { decoded, quarterTurnCount };
+  }
+  return null;
 }

@@ -7,7 +7,7 @@ import { applyMorphology, computeMat, createMask, trackAllocation } from '../ope
 
 // Lengths are pixels of a straightened page. Ink values are on the scale of computeInk.
 const MIN_RULE_INK = 24;
-const MIN_TEXT_INK = 48;
+const MIN_TEXT_INK = 38;
 const MIN_RULE_LENGTH = 131;
 const MAX_RULE_THICKNESS = 13;
 const MIN_THIN_RUN_LENGTH = 25;
@@ -17,7 +17,9 @@ const MIN_CELL_AREA = 2_000;
 const MIN_CELL_FILL = 0.88;
 const CELL_BORDER_WIDTH = 11;
 const MIN_TEXT_HEIGHT = 12;
-const MAX_MARK_EXTENT = 220;
+const MAX_TEXT_HEIGHT = 180;
+/** Blur joins the letters of a word into one mark. */
+const MAX_MARK_LENGTH = 450;
 /** A photo with more marks than this is a texture. The largest are kept. */
 const MAX_MARK_COUNT = 4_000;
 
@@ -78,7 +80,8 @@ export function segmentPage(ink: Mat): SegmentedPage {
   }
   const marks = findComponents(createMask(textInk, MIN_TEXT_INK))
     .components.filter(
-      ({ width, height, pixelCount }) => pixelCount >= 16 && Math.max(width, height) <= MAX_MARK_EXTENT,
+      ({ width, height, pixelCount }) =>
+        pixelCount >= 16 && Math.max(width, height) <= MAX_MARK_LENGTH && Math.min(width, height) <= MAX_TEXT_HEIGHT,
     )
     .sort((first, second) => second.pixelCount - first.pixelCount)
     .slice(0, MAX_MARK_COUNT);
@@ -108,5 +111,5 @@ export function findTextBlocks({ marks, cells }: SegmentedPage): TextBlock[] {
   const marksByCell = groupBy(marks, (mark) => cells.find((cell) => containsPoint(cell, getCenter(mark))));
   return [...marksByCell.values()]
     .flatMap(mergeAdjacentMarks)
-    .filter(({ height }) => height >= MIN_TEXT_HEIGHT && height <= MAX_MARK_EXTENT);
+    .filter(({ height }) => height >= MIN_TEXT_HEIGHT && height <= MAX_TEXT_HEIGHT);
 }

@@ -1,0 +1,95 @@
+import { expect, test } from 'vitest';
+import { getSportRules } from '../sports/registry.ts';
+import { decodeColumns } from './decodeColumns.ts';
+
+/** A cell is a certain value, or a list of [value, probability]. The last pair is the final. */
+function decodePairs(sport, pairs) {
+  const { results: rules, sheet: format, defaultSettings: settings } = getSportRules(sport);
+  const createCell = (cell) => ({
+    region: { x: 0, y: 0, width: 1, height: 1 },
+    candidates: (Array.isArray(cell) ? cell : [[cell, 1]]).map(([value, probability]) => ({ value, probability })),
+  });
+  const columns = pairs.map(([home, away], index) => ({
+    kind: index === pairs.length - 1 ? 'final' : 'period',
+    cells: { home: createCell(home), away: createCell(away) },
+  }));
+  const decoded = decodeColumns(columns, { rules, format, settings, isKnockout: false });
+  return (
+    decoded && {
+      ...decoded.result,
+      doubtful: decoded.cells.filter((cell) => cell.isDoubtful).map(({ path, side }) => `${path} ${side}`),
+    }
+  );
+}
+
+const createUncertainCell = (likelyValue, otherValue) => [
+  [likelyValue, 0.9],
+  [otherValue, 0.1],
+];
+const EMPTY = [null, null];
+
+test('an uncertain digit that the sum confirms is not doubtful', () => {
+  expect(
+    decodePairs('football', [
+      [createUncertainCell(1, 7), 0],
+      [2, 1],
+      [3, 1],
+    ]),
+  ).toMatchObject({ homeScore: 3, doubtful: [] });
+});
+
+test('a misread digit is repaired from the sum, and marked with the finals', () => {
+  expect(
+    decodePairs('football', [
+      [createUncertainCell(7, 1), 0],
+      [2, 1],
+      [3, 1],
+    ]),
+  ).toMatchObject({
+    homeScore: 3,
+    periodScores: [
+      [1, 0],
+      [2, 1],
+    ],
+    doubtful: ['periodScores.0 home', 'score home', 'score away'],
+  });
+});
+
+test("an uncertain digit that no rule checks, such as a set loser's games, is doubtful", () => {
+  expect(decodePairs('padel', [[6, createUncertainCell(4, 1)], [6, 2], EMPTY, [2, 0]]).doubtful).toEqual([
+    'periodScores.0 away',
+  ]);
+});
+
+test("a scorer's wrong sum is kept as written, with every number doubtful", () => {
+  const { homeScore, doubtful } = decodePairs('football', [
+    [1, 0],
+    [2, 1],
+    [4, 1],
+  ]);
+  expect([homeScore, doubtful.length]).toEqual([4, 6]);
+});
+
+test('a final without periods is doubtful', () => {
+  expect(decodePairs('football', [EMPTY, EMPTY, [2, 0]])).toMatchObject({
+    homeScore: 2,
+    periodScores: [],
+    doubtful: ['score home', 'score away'],
+  });
+});
+
+test('empty cells are zeros, except a last half-inning', () => {
+  const pairs = [[3, null], EMPTY, [null, 1], [3, 1]];
+  expect(decodePairs('baseball', pairs).periodScores).toEqual([
+    [3, 0],
+    [0, 0],
+    [null, 1],
+  ]);
+  expect(decodePairs('basketball', pairs).periodScores.at(-1)).toEqual([0, 1]);
+});
+
+test('an empty sheet, one final alone and total pins alone give no result', () => {
+  expect(decodePairs('football', [EMPTY, [createUncertainCell(null, 1), createUncertainCell(null, 1)]])).toBeNull();
+  expect(decodePairs('football', [EMPTY, [2, null]])).toBeNull();
+  expect(decodePairs('bowling', [EMPTY, [2400, 2300]])).toBeNull();
+});
