@@ -11,6 +11,7 @@ import { BodyText, DisplayText, LabelText } from './CanvasText';
 import { CELL_GAP, computeTableMetrics, HEADING_HEIGHT, type TableMetrics } from './tableMetrics';
 
 const TWO_LINE_HEIGHT_RATIO = 2.4;
+const MIN_COMMON_NAME_SIZE = 14;
 const ROW_PADDING = 6;
 const CAPTION_HEIGHT = 14;
 
@@ -32,8 +33,21 @@ interface CanvasTableProps {
   getRowAppearance: (row: TableImageRow, index: number) => RowAppearance;
 }
 
-function NameCell({ row: { name, caption }, metrics }: { row: TableImageRow; metrics: TableMetrics }): ReactNode {
-  const { fontSize, nameWidth, rowHeight } = metrics;
+/** The size at which most names fit on one line, so that only the longest ones differ. */
+function getCommonNameSize(rows: readonly TableImageRow[], { fontSize, nameWidth }: TableMetrics): number {
+  const sizes = rows
+    .map(({ name }) => fitFontSize(name, fontSize, { width: nameWidth }))
+    .sort((first, second) => first - second);
+  return Math.max(Math.min(fontSize, MIN_COMMON_NAME_SIZE), getItemAt(sizes, Math.floor(sizes.length / 3)));
+}
+
+interface NameCellProps {
+  row: TableImageRow;
+  fontSize: number;
+  metrics: TableMetrics;
+}
+
+function NameCell({ row: { name, caption }, fontSize, metrics: { nameWidth, rowHeight } }: NameCellProps): ReactNode {
   const nameHeight = rowHeight - ROW_PADDING - (caption ? CAPTION_HEIGHT : 0);
   const wrappedSize = Math.min(
     Math.floor(nameHeight / TWO_LINE_HEIGHT_RATIO),
@@ -77,6 +91,7 @@ export function CanvasTable({
   if (firstRowIndex === rows.length) return null;
   const metrics = computeTableMetrics(rows.length - firstRowIndex, columns, height);
   const { rowHeight, fontSize, valueSize, crestSize, rankWidth, columnWidths } = metrics;
+  const nameSize = getCommonNameSize(rows, metrics);
 
   function renderRow(row: TableImageRow, rowIndex: number): ReactNode {
     const { style, theme = designTheme, primaryColor, primaryFill } = getRowAppearance(row, rowIndex);
@@ -89,7 +104,7 @@ export function CanvasTable({
               {row.rank}
             </DisplayText>
             {hasCrests && <CanvasCrest owner={row} size={crestSize} />}
-            <NameCell row={row} metrics={metrics} />
+            <NameCell row={row} fontSize={nameSize} metrics={metrics} />
             {columns.map(({ values, isPrimary }, columnIndex) => (
               <View
                 key={columnIndex}

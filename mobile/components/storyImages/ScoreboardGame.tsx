@@ -8,14 +8,14 @@ import { DisplayText, LabelText } from './CanvasText';
 import { Headline, NoteTag } from './Headline';
 
 const COLUMN_WIDTH = 142;
-const NAME_BOX = { width: COLUMN_WIDTH, lineCount: 3 };
+const NAME_BOX = { width: COLUMN_WIDTH, lineCount: 4 };
 
 export function ScoreboardGame({ image: { title, sides, note, footnote } }: { image: GameImage }): ReactNode {
   const hasScore = sides[0].score !== '';
   const crestSize = hasScore ? 92 : 116;
   const nameSize = fitCommonFontSize(
     sides.map(({ name }) => name),
-    hasScore ? 23 : 28,
+    hasScore ? 22 : 28,
     NAME_BOX,
   );
   const scoreSize = fitCommonFontSize(

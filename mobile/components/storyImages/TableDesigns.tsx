@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getItemAt } from '@homestand/domain/common/collections';
 import { joinDetails } from '@homestand/domain/common/text';
 import type { TableImage } from '@homestand/domain/storyImages/storyImage';
@@ -47,15 +47,26 @@ function FeaturedLeader({ image: { rows, keyColumns }, height }: { image: TableI
   const { heading, value } = getItemAt(figures, figures.length - 1);
   const details = figures.slice(0, -1).map((figure) => `${figure.heading} ${figure.value}`);
   const crestSize = height * 0.56;
-  const valueSize = fitFontSize(value, crestSize * 1.36, { width: CONTENT_WIDTH - crestSize - (heading ? 56 : 24) });
+  const valueSize = fitFontSize(value, crestSize * 1.36, {
+    width: CONTENT_WIDTH - crestSize - 24 - heading.length * 8,
+  });
   return (
     <View style={[styles.leader, { height }]}>
-      <View style={[styles.leaderFigures, { height: crestSize }]}>
+      <View style={styles.leaderFigures}>
         <CanvasCrest owner={leader} size={crestSize} />
-        <DisplayText size={valueSize} color={PALETTE.gold} style={[layout.fill, { marginTop: -valueSize * 0.1 }]}>
-          {value}
-          <Text style={styles.leaderUnit}>{` ${heading}`}</Text>
-        </DisplayText>
+        <View style={styles.leaderValue}>
+          {/* The margins trim the line to the height of its digits. */}
+          <DisplayText
+            size={valueSize}
+            color={PALETTE.gold}
+            style={{ marginTop: -valueSize * 0.24, marginBottom: -valueSize * 0.14 }}
+          >
+            {value}
+          </DisplayText>
+          <DisplayText size={16} color={PALETTE.gold}>
+            {heading}
+          </DisplayText>
+        </View>
       </View>
       <View style={[layout.fill, styles.leaderName]}>
         <Headline text={leader.name} maxSize={height * 0.21} />
@@ -138,7 +149,7 @@ const styles = StyleSheet.create({
   footnote: { marginTop: 6 },
   leader: { paddingTop: 4 },
   leaderFigures: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  leaderUnit: { fontSize: 18 },
+  leaderValue: { flexDirection: 'row', alignItems: 'flex-end', gap: 4 },
   leaderName: { justifyContent: 'center' },
   stripedRow: { backgroundColor: PALETTE.panel },
   firstRuledRow: { borderTopWidth: 2, borderColor: PALETTE.black },

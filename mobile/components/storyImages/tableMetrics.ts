@@ -5,7 +5,7 @@ import { CONTENT_WIDTH, PIXELS_PER_POINT } from './canvas';
 const MAX_ROW_HEIGHT = 84;
 const MAX_FONT_SIZE = 26;
 const MIN_FONT_SIZE = 11;
-const MIN_NAME_WIDTH = 118;
+const MIN_NAME_WIDTH = 104;
 const COLUMN_PADDING = 7;
 const HEADING_CHARACTER_WIDTH = 5;
 export const HEADING_HEIGHT = 14;
