@@ -4,10 +4,16 @@ import { rostersApi } from '@homestand/domain/api/rosters';
 import { usersApi } from '@homestand/domain/api/users';
 import { createScorer } from '../server/test/support/events.ts';
 import { getVisibleText, submitSignInForm } from './support/actions.ts';
-import { confirmDialog, createConsoleGame, enterEvent, finishGame, getButton, pickPlayers } from './support/console.ts';
+import {
+  confirmDialog,
+  createConsoleGame,
+  enterEvent,
+  expectScore,
+  finishGame,
+  getButton,
+  pickPlayers,
+} from './support/console.ts';
 import { expect, test } from './support/fixtures.ts';
-
-const expectScore = (page, score) => expect(page.getByRole('group', { name: `Alpha ${score} Bravo` })).toBeVisible();
 
 test('acceptance 5: staff start the clock, add a goal with an assist and finish; a second device shows final', async ({
   openApp,
@@ -142,7 +148,7 @@ test("after a take-over, the first phone's offline goals are held, and staff kee
   await expectScore(captainPage, '1–1');
 });
 
-test("staff change a final game's events, and the history says so", async ({ openApp, backend }) => {
+test("staff change a final game's events, and the history says who changed what", async ({ openApp, backend }) => {
   const { game, staff } = await createConsoleGame(backend);
   const scorer = createScorer(staff, game);
   await scorer.addEvents({ type: 'goal', teamId: game.homeTeamId, minute: 50 });
@@ -157,6 +163,8 @@ test("staff change a final game's events, and the history says so", async ({ ope
   await expect(page.getByRole('group', { name: "50', Bea, Goal, Bravo, 0–1" })).toBeVisible();
   await enterEvent(page, 'Manage game', 'Result history');
   await expect(page.getByText(/^Timeline edited by/)).toBeVisible();
+  await expect(page.getByText("2nd half, 50', Bea, Goal, Bravo")).toBeVisible();
+  await expect(page.getByText("Was: 2nd half, 50', Goal, Alpha")).toBeVisible();
 });
 
 test('a live clock is right on a phone whose own time is wrong', async ({ openApp, backend }) => {

@@ -55,5 +55,8 @@ test('the console names the suspended players', async ({ openApp, backend }) => 
   const { staff, players, appOptions } = await createConsoleGame(backend);
   const { id: playerId, teamId } = players.Ana;
   await staff.call(sanctionsApi.createSanction, { params: { teamId }, body: { playerId, reason: 'Dissent' } });
-  await expect(getVisibleText(await openApp(appOptions), 'Suspended: Ana')).toBeVisible();
+  const page = await openApp(appOptions);
+  await expect(getVisibleText(page, 'Suspended: Ana')).toBeVisible();
+  await getButton(page, 'Goal, Alpha').click();
+  await expect(getButton(page, 'Ana, number 7, Suspended')).toBeVisible();
 });

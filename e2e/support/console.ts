@@ -34,6 +34,10 @@ export async function pickPlayers(page, ...playerNames) {
   await expect(sheet).toBeHidden();
 }
 
+export function expectScore(page, score) {
+  return expect(page.getByRole('group', { name: `Alpha ${score} Bravo` })).toBeVisible();
+}
+
 export async function confirmDialog(page, label) {
   await getButton(page.getByRole('alertdialog'), label).click();
 }

@@ -8,6 +8,7 @@ import { TextField } from '@/components/forms/TextField';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
+import { useSheetDiscardGuard } from '@/components/ui/Sheet';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useField } from '@/hooks/useField';
 import { callApi } from '@/services/apiClient';
@@ -36,6 +37,7 @@ export function ReportForm({ subject, onSent }: { subject: ReportSubject; onSent
       onSent();
     },
   });
+  useSheetDiscardGuard(Boolean(form.formState.dirtyFields.details));
   const reasonField = useField(form.control, 'reason');
   return (
     <>

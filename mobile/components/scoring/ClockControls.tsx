@@ -3,8 +3,11 @@ import { View } from 'react-native';
 import type { PeriodRules } from '@homestand/domain/events/timedPeriods';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/constants/theme';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { PadButton, PadRow } from './PadButton';
 import type { PanelProps } from './SportConsole';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface ClockControlsProps extends PanelProps {
   periods: PeriodRules;
@@ -17,13 +20,17 @@ interface ClockControlsProps extends PanelProps {
 /** Starts, pauses, corrects and ends the periods of a timed sport. */
 export function ClockControls({ scoring, periods, playControl, breakControl }: ClockControlsProps): ReactNode {
   const { state, context, startEvent, composeEvent } = scoring;
+  const isRunning = Boolean(state.clock?.runningSince);
+  // Each key is replaced by its opposite, so the second tap of a double tap on End would start the next period.
+  const phase = [state.period, state.isPeriodOver, isRunning].join();
+  const pointerEvents = useDebouncedValue(phase, DOUBLE_TAP_INTERVAL_MS) === phase ? 'auto' : 'none';
   if (scoring.game.status === 'final') return breakControl;
   if (state.period === 0 || state.isPeriodOver) {
     const period = state.period + 1;
     const canStart = periods.getStartProblem(period, state, context) === null;
     if (!canStart && !breakControl) return null;
     return (
-      <View style={layout.row}>
+      <View style={[layout.row, { pointerEvents }]}>
         {canStart && (
           <Button
             icon="play"
@@ -36,24 +43,25 @@ export function ClockControls({ scoring, periods, playControl, breakControl }: C
       </View>
     );
   }
-  const isRunning = Boolean(state.clock?.runningSince);
   return (
-    <PadRow>
-      <PadButton
-        isControl
-        icon={isRunning ? 'pause' : 'play'}
-        label={isRunning ? 'Pause' : 'Resume'}
-        onPress={() => startEvent({ type: isRunning ? 'clockPause' : 'clockStart' })}
-      />
-      <PadButton isControl icon="time-outline" label="Set clock" onPress={() => composeEvent({ type: 'clockSet' })} />
-      {playControl}
-      <PadButton
-        isControl
-        icon="stop"
-        label="End"
-        aria-label={`End ${periods.getLabel(state.period, context.settings)}`}
-        onPress={() => startEvent({ type: 'periodEnd' })}
-      />
-    </PadRow>
+    <View style={{ pointerEvents }}>
+      <PadRow>
+        <PadButton
+          isControl
+          icon={isRunning ? 'pause' : 'play'}
+          label={isRunning ? 'Pause' : 'Resume'}
+          onPress={() => startEvent({ type: isRunning ? 'clockPause' : 'clockStart' })}
+        />
+        <PadButton isControl icon="time-outline" label="Set clock" onPress={() => composeEvent({ type: 'clockSet' })} />
+        {playControl}
+        <PadButton
+          isControl
+          icon="stop"
+          label="End"
+          aria-label={`End ${periods.getLabel(state.period, context.settings)}`}
+          onPress={() => startEvent({ type: 'periodEnd' })}
+        />
+      </PadRow>
+    </View>
   );
 }

@@ -8,6 +8,7 @@ import { showErrorToast } from '@/services/toasts';
 import { ConsoleLog } from './ConsoleLog';
 import { ConsoleScore } from './ConsoleScore';
 import { ConsoleSheet } from './ConsoleSheet';
+import { RestoreNotice } from './RestoreNotice';
 import type { PanelProps } from './SportConsole';
 
 interface ConsoleProps extends PanelProps {
@@ -26,11 +27,17 @@ export function Console({ scoring, notices, status, submitButton, lock }: Consol
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.inner;
   const { Panel } = scoring.sportConsole;
   const targetId = scoring.describedEvents.at(-1)?.event.id;
+  const header = (
+    <>
+      {notices}
+      {!lock && <RestoreNotice scoring={scoring} />}
+    </>
+  );
   return (
     <>
       <ConsoleScore scoring={scoring} />
       <View style={styles.log}>
-        <ConsoleLog scoring={scoring} header={notices} isReadOnly={Boolean(lock)} />
+        <ConsoleLog scoring={scoring} header={header} isReadOnly={Boolean(lock)} />
       </View>
       <ScrollView
         alwaysBounceVertical={false}

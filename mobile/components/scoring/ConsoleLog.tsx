@@ -1,9 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatEventSummary } from '@homestand/domain/events/corrections';
 import { createDraft } from '@homestand/domain/events/eventDraft';
 import type { DescribedEvent } from '@homestand/domain/events/timeline';
-import { getSideName } from '@homestand/domain/games/gameLabels';
 import { TimelineRow } from '@/components/gameDetail/TimelineRow';
 import { Icon } from '@/components/ui/Icon';
 import { ScreenList } from '@/components/ui/Lists';
@@ -36,7 +36,6 @@ export function ConsoleLog({ scoring, header, isReadOnly }: ConsoleLogProps): Re
   function renderItem({ item, index }: { item: DescribedEvent; index: number }): ReactElement {
     const { entry, event } = item;
     if (isReadOnly) return <TimelineRow game={game} entry={entry} />;
-    const labels = [entry.timeLabel, entry.title, entry.detail, entry.side && getSideName(game, entry.side)];
     const editIcon = (
       <View style={styles.editIcon}>
         <Icon name="pencil" size={16} color="tertiary" />
@@ -45,7 +44,7 @@ export function ConsoleLog({ scoring, header, isReadOnly }: ConsoleLogProps): Re
     return (
       <View>
         <Touchable
-          aria-label={`Edit ${labels.filter(Boolean).join(', ')}`}
+          aria-label={`Edit ${formatEventSummary(entry, game)}`}
           onPress={() => editEvent(item)}
           style={styles.row}
         >

@@ -1,13 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { EventDraft } from '@homestand/domain/events/eventDraft';
+import { findEventShift } from '@homestand/domain/events/corrections';
+import { createEvent, type EventDraft } from '@homestand/domain/events/eventDraft';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { Field } from '@/components/forms/Field';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
+import { useSheetDiscardGuard } from '@/components/ui/Sheet';
 import { layout } from '@/constants/theme';
+import type { Scoring } from '@/hooks/useScoring';
 import { getErrorMessage } from '@/services/errorMessages';
 import { requestConfirmation } from '@/store/confirmation';
 import { CountRow, OptionChoice, SideChoice } from './DraftChoices';
@@ -16,6 +19,12 @@ import type { DraftSheetProps } from './EventPrompt';
 import { EventTimeFields } from './EventTimeFields';
 import { PlayerPicker } from './PlayerPicker';
 import type { PlayerPrompt } from './SportConsole';
+
+/** Null when saving `draft` moves no later event into another set, frame or half-inning. */
+function getShiftWarning({ events, context }: Scoring, draft: EventDraft): string | null {
+  const shift = findEventShift(events, createEvent(draft, context, 'preview', 0), context);
+  return shift ? `Later events move too, starting with one from ${shift.previousLabel} to ${shift.label}.` : null;
+}
 
 /** Every field of one event. A draft with a targetId replaces that event, and can remove it. */
 export function EventEditor({ scoring, request, onSubmit }: DraftSheetProps): ReactNode {
@@ -28,24 +37,34 @@ export function EventEditor({ scoring, request, onSubmit }: DraftSheetProps): Re
   const { periods } = getSportRules(scoring.game.sport).events;
   const sideLabel = form.getSideLabel?.(draft);
   const fieldProps = { scoring, draft, onChange: setDraft };
+  useSheetDiscardGuard(draft !== request.draft);
 
   function submitDraft(submittedDraft: EventDraft): void {
     onSubmit(submittedDraft).catch((error: unknown) => setErrorMessage(getErrorMessage(error)));
   }
 
-  function saveDraft(): void {
+  async function saveDraft(): Promise<void> {
     setIsSubmitted(true);
-    if (timeProblem === null) submitDraft(draft);
+    if (timeProblem !== null) return;
+    const message = getShiftWarning(scoring, draft);
+    if (
+      message === null ||
+      (await requestConfirmation({ title: 'Save this change?', message, confirmLabel: 'Save' }))
+    ) {
+      submitDraft(draft);
+    }
   }
 
   async function confirmRemoval(): Promise<void> {
+    const removal: EventDraft = { type: 'void', targetId: draft.targetId };
     const isConfirmed = await requestConfirmation({
       title: 'Remove this event?',
-      message: 'It leaves the timeline, and no longer counts in the score or statistics.',
+      message:
+        getShiftWarning(scoring, removal) ?? 'It leaves the timeline, and no longer counts in the score or statistics.',
       confirmLabel: 'Remove',
       isDestructive: true,
     });
-    if (isConfirmed) submitDraft({ type: 'void', targetId: draft.targetId });
+    if (isConfirmed) submitDraft(removal);
   }
 
   if (openPrompt && draft.side) {
@@ -103,7 +122,7 @@ export function EventEditor({ scoring, request, onSubmit }: DraftSheetProps): Re
         {Boolean(draft.targetId) && (
           <Button variant="destructiveText" icon="trash-outline" label="Remove" onPress={() => void confirmRemoval()} />
         )}
-        <Button label="Save" onPress={saveDraft} style={layout.fill} />
+        <Button label="Save" onPress={() => void saveDraft()} style={layout.fill} />
       </View>
     </View>
   );

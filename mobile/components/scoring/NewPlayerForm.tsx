@@ -4,8 +4,10 @@ import { newPlayerSchema, type NewPlayer } from '@homestand/domain/api/rosters';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { NumberField, TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
+import { useSheetDiscardGuard } from '@/components/ui/Sheet';
 import { layout, SPACING } from '@/constants/theme';
 import { useApiForm } from '@/hooks/useApiForm';
+import { confirmDiscard } from '@/hooks/useDiscardGuard';
 
 interface NewPlayerFormProps {
   onSubmit: (player: NewPlayer) => Promise<void>;
@@ -14,6 +16,12 @@ interface NewPlayerFormProps {
 
 export function NewPlayerForm({ onSubmit, onCancel }: NewPlayerFormProps): ReactNode {
   const form = useApiForm({ schema: newPlayerSchema, defaultValues: { name: '', number: null }, onSubmit });
+  useSheetDiscardGuard(form.hasUnsavedChanges);
+
+  async function confirmCancel(): Promise<void> {
+    if (!form.hasUnsavedChanges || (await confirmDiscard())) onCancel();
+  }
+
   return (
     <View style={layout.stack}>
       <View style={styles.fields}>
@@ -34,7 +42,7 @@ export function NewPlayerForm({ onSubmit, onCancel }: NewPlayerFormProps): React
         </View>
       </View>
       <SubmitButton form={form} label="Add and choose" />
-      <Button variant="text" label="Back to the roster" onPress={onCancel} />
+      <Button variant="text" label="Back to the roster" onPress={() => void confirmCancel()} />
     </View>
   );
 }

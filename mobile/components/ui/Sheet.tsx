@@ -4,15 +4,37 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, RADII, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
+import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 export const IsInsideSheetContext = createContext(false);
+
+const GuardCountContext = createContext<(update: (guardCount: number) => number) => void>(() => undefined);
+
+/** With hasUnsavedChanges, the enclosing Sheet ignores swipes and backdrop taps, and its Close button asks first. */
+export function useSheetDiscardGuard(hasUnsavedChanges: boolean): void {
+  const setGuardCount = use(GuardCountContext);
+  useEffect(() => {
+    if (!hasUnsavedChanges) return;
+    setGuardCount((guardCount) => guardCount + 1);
+    return () => setGuardCount((guardCount) => guardCount - 1);
+  }, [hasUnsavedChanges, setGuardCount]);
+}
 
 export interface SheetProps {
   isOpen: boolean;
@@ -23,8 +45,12 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactNode {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} />;
+}
+
+function InertBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <Backdrop {...props} pressBehavior="none" />;
 }
 
 /** A bottom sheet as tall as its content, which scrolls when it does not fit. */
@@ -34,6 +60,14 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
   const modalRef = useRef<BottomSheetModal>(null);
   // Dismissing a modal that is not presented stops it from opening again.
   const phaseRef = useRef<'closed' | 'open' | 'closing'>('closed');
+
+  const [guardCount, setGuardCount] = useState(0);
+  const isGuarded = isOpen && guardCount > 0;
+
+  const requestClose = useCallback(
+    () => (isGuarded ? void confirmDiscard().then((isConfirmed) => isConfirmed && onClose()) : onClose()),
+    [isGuarded, onClose],
+  );
 
   function presentModal(): void {
     phaseRef.current = 'open';
@@ -53,11 +87,11 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
   useEffect(() => {
     if (!isOpen || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      requestClose();
       return true;
     });
     return () => subscription.remove();
-  }, [isOpen, onClose]);
+  }, [isOpen, requestClose]);
 
   // The library calls the handler from the render that started the animation, so current props come from a ref.
   const propsRef = useRef({ isOpen, onClose });
@@ -83,7 +117,8 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
       enableOverDrag={false}
       overDragResistanceFactor={0}
       topInset={insets.top + SPACING.section}
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!isGuarded}
+      backdropComponent={isGuarded ? InertBackdrop : Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       accessible={false}
@@ -94,7 +129,7 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
           role="dialog"
           aria-modal
           aria-label={title}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={requestClose}
           style={[layout.stack, styles.content, { paddingBottom: insets.bottom + SPACING.section }]}
         >
           <View style={layout.row}>
@@ -104,9 +139,11 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
               </Text>
               {Boolean(subtitle) && <Text color="secondary">{subtitle}</Text>}
             </View>
-            <IconButton icon="close" label="Close" onPress={onClose} style={styles.closeButton} />
+            <IconButton icon="close" label="Close" onPress={requestClose} style={styles.closeButton} />
           </View>
-          <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+          <IsInsideSheetContext value>
+            <GuardCountContext value={setGuardCount}>{children}</GuardCountContext>
+          </IsInsideSheetContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
