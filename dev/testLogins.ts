@@ -3,5 +3,7 @@ export const TEST_LOGINS = {
   staff: 'staff@homestand.test',
   captain: 'captain@homestand.test',
   fan: 'fan@homestand.test',
+  organiser: 'organiser@homestand.test',
+  teamAdmin: 'myteam@homestand.test',
   operator: 'operator@homestand.test',
 } as const;

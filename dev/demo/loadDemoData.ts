@@ -12,10 +12,12 @@ import { addChats } from './steps/chats.ts';
 import { addEvents } from './steps/events.ts';
 import { addFollows } from './steps/follows.ts';
 import { addManualStatistics } from './steps/manualStatistics.ts';
+import { addPickupGroup } from './steps/pickup.ts';
 import { addProfiles } from './steps/profiles.ts';
 import { addResults } from './steps/results.ts';
 import { addSanctions } from './steps/sanctions.ts';
 import { addTwoSeasonLeague } from './steps/seasons.ts';
+import { addStandaloneTeam } from './steps/standaloneTeam.ts';
 import { addStories } from './steps/stories.ts';
 import { addTableSettings } from './steps/tableSettings.ts';
 import { addTeamLogos, addTeamMembers } from './steps/teams.ts';
@@ -48,6 +50,8 @@ const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [
   addPaymentDue,
   addTwoSeasonLeague,
   addBrackets,
+  addPickupGroup,
+  addStandaloneTeam,
   addCombatLeagues,
 ];
 

@@ -3,10 +3,10 @@ import { gamesApi } from '@homestand/domain/api/games';
 import { resultsApi } from '@homestand/domain/api/results';
 import { scheduleApi } from '@homestand/domain/api/schedule';
 import { capitalizeText } from '@homestand/domain/common/text';
-import { hasScore, type Game } from '@homestand/domain/games/game';
+import { getLeagueKind, hasScore, type Game } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import { isLeagueStaff, isStaffOrCaptain } from '@homestand/domain/users/user';
+import { canScoreGame, isLeagueStaff } from '@homestand/domain/users/user';
 import type { IconName } from '@/components/ui/Icon';
 import { navigateBack } from '@/services/navigation';
 import { showToast } from '@/services/toasts';
@@ -14,6 +14,12 @@ import type { Confirmation } from '@/store/confirmation';
 import { useCurrentUser } from '@/store/session';
 import { useApiMutation } from './useApiMutation';
 import { usePrintSheet } from './usePrintSheet';
+
+const EDIT_LABELS = {
+  league: 'Change time or venue',
+  pickup: 'Change time, place or limit',
+  standalone: 'Change opponent, time or place',
+};
 
 export interface GameAction {
   label: string;
@@ -38,12 +44,13 @@ export function useGameActions(game: Game): GameAction[] {
     announceChange('deleted');
     navigateBack();
   });
-  if (!isStaffOrCaptain(user, game.leagueId, [game.homeTeamId, game.awayTeamId])) return [];
+  if (!canScoreGame(user, game)) return [];
 
   const params = { gameId: game.id };
   const openTask = (path: string): void => router.push(`/game/${game.id}/${path}`);
   const isStaff = isLeagueStaff(user, game.leagueId);
   const { status } = game;
+  const hasSheets = !game.pickupGroupId;
   const actions: (GameAction | false)[] = [
     status !== 'final' &&
       status !== 'cancelled' && { label: 'Enter result', icon: 'create-outline', run: () => openTask('result') },
@@ -57,13 +64,15 @@ export function useGameActions(game: Game): GameAction[] {
         icon: 'arrow-undo-outline',
         run: () => updateGame.mutate({ params, body: { status: game.startAt === null ? 'postponed' : 'scheduled' } }),
       },
-    status !== 'cancelled' &&
+    hasSheets &&
+      status !== 'cancelled' &&
       game.sheetStatus === 'none' && {
         label: 'Upload score sheet',
         icon: 'camera-outline',
         run: () => openTask('sheet'),
       },
-    sheetFormat !== undefined &&
+    hasSheets &&
+      sheetFormat !== undefined &&
       (status === 'scheduled' || status === 'live') && {
         label: 'Print score sheet',
         icon: 'print-outline',
@@ -71,7 +80,7 @@ export function useGameActions(game: Game): GameAction[] {
       },
     isStaff &&
       status !== 'cancelled' && {
-        label: status === 'postponed' ? 'Set a new date' : 'Change time or venue',
+        label: status === 'postponed' ? 'Set a new date' : EDIT_LABELS[getLeagueKind(game)],
         icon: 'calendar-outline',
         run: () => openTask('schedule'),
       },

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { invitationsApi } from '@homestand/domain/api/invitations';
 import { membersApi, type MemberList } from '@homestand/domain/api/members';
+import { standaloneTeamsApi } from '@homestand/domain/api/standaloneTeams';
 import type { InvitationPreview } from '@homestand/domain/members/invitation';
 import { useApiQuery } from './useApiQuery';
 
@@ -20,4 +21,8 @@ export function useTeamMembers(teamId: string): UseQueryResult<MemberList> {
 
 export function useInvitation(token: string): UseQueryResult<InvitationPreview> {
   return useApiQuery(invitationsApi.getInvitation, { params: { token } }, QUERY_OPTIONS);
+}
+
+export function useTeamAdminInvitations(): UseQueryResult<Pick<MemberList, 'invitations'>> {
+  return useApiQuery(standaloneTeamsApi.listInvitations, {}, QUERY_OPTIONS);
 }

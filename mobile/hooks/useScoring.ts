@@ -7,6 +7,7 @@ import type { GameEvent } from '@homestand/domain/events/gameEvent';
 import type { GameState } from '@homestand/domain/events/gameState';
 import { projectGame, type GameProjection } from '@homestand/domain/events/projectGame';
 import { describeLog, type DescribedEvent } from '@homestand/domain/events/timeline';
+import { assignEventSides } from '@homestand/domain/pickup/eventSides';
 import type { Player } from '@homestand/domain/teams/team';
 import { getEventForm, listEntryPrompts } from '@/components/scoring/eventForms';
 import type { SportConsole } from '@/components/scoring/SportConsole';
@@ -38,6 +39,8 @@ export interface Scoring<State extends GameState = GameState> extends GameProjec
   players: Player[];
   describedEvents: DescribedEvent[];
   listRoster: (side: Side) => Player[];
+  /** In a pickup game, those whom either side can still pick. */
+  unassignedPlayers: Player[];
   /** Records a new event at the game's current time, after asking for the players that its form names. */
   startEvent: (draft: EventDraft, options?: Omit<DraftRequest, 'draft'>) => void;
   /** Opens the editor for a new event at the game's current time. */
@@ -71,7 +74,9 @@ export function useScoring({ record, sportConsole, pendingEvents, storeEvent }: 
     [projection, context, players],
   );
 
-  const listRoster = (side: Side): Player[] => players.filter(({ teamId }) => teamId === context[`${side}TeamId`]);
+  const sidePlayers = log.pickupGroupId ? assignEventSides(players, projection.state, context) : players;
+  const unassignedPlayers = log.pickupGroupId ? sidePlayers.filter(({ teamId }) => teamId === null) : [];
+  const listRoster = (side: Side): Player[] => sidePlayers.filter(({ teamId }) => teamId === context[`${side}TeamId`]);
   const addCurrentTime = (draft: EventDraft): EventDraft =>
     addGameTime(draft, projection.state, context, getServerNowMs());
 
@@ -86,7 +91,7 @@ export function useScoring({ record, sportConsole, pendingEvents, storeEvent }: 
 
   function requiresPrompt(draft: EventDraft): boolean {
     const form = getEventForm(sportConsole, draft);
-    const hasChoice = form.asksOption || listRoster(draft.side ?? 'home').length > 0;
+    const hasChoice = form.asksOption || listRoster(draft.side ?? 'home').length + unassignedPlayers.length > 0;
     return listEntryPrompts(form, draft).some(({ field, skipLabel }) => !draft[field] && (hasChoice || !skipLabel));
   }
 
@@ -98,6 +103,7 @@ export function useScoring({ record, sportConsole, pendingEvents, storeEvent }: 
     players,
     describedEvents,
     listRoster,
+    unassignedPlayers,
     saveEvent,
     sheet,
     openSheet,

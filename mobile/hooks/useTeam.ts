@@ -31,6 +31,13 @@ export function useTeamGames(
   );
 }
 
-export function useRoster(teamId: string): UseQueryResult<EndpointResponse<typeof teamsApi.listPlayers>> {
-  return useApiQuery(teamsApi.listPlayers, { params: { teamId } }, { meta: { isAffectedByGame: () => false } });
+export function useRoster(
+  teamId: string,
+  pickupGameId?: string,
+): UseQueryResult<EndpointResponse<typeof teamsApi.listPlayers>> {
+  return useApiQuery(
+    teamsApi.listPlayers,
+    { params: { teamId }, query: pickupGameId ? { pickupGameId } : undefined },
+    { meta: { isAffectedByGame: () => false } },
+  );
 }

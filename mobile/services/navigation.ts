@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import type { EntrantIdentity } from '@homestand/domain/brackets/bracket';
+import type { LeagueSummary } from '@homestand/domain/leagues/league';
+import { getGroupPath } from '@homestand/domain/links/paths';
 import type { StatScope } from '@/contexts/statScope';
 import { closeAccountSheet } from '@/store/accountSheet';
 import { usePreferences } from '@/store/preferences';
@@ -19,6 +21,12 @@ export function navigateToTab(path: string): void {
 export function openLeague(leagueId: string, tabPath = '/games'): void {
   usePreferences.setState({ leagueId });
   navigateToTab(tabPath);
+}
+
+/** Only an ordinary league becomes the chosen one. */
+export function openLeagueHome({ id, kind }: Pick<LeagueSummary, 'id' | 'kind'>): void {
+  if (kind === 'league') openLeague(id);
+  else router.replace(kind === 'pickup' ? getGroupPath(id) : '/my-team');
 }
 
 export function openGame(gameId: string): void {

@@ -55,6 +55,14 @@ export class QueryStorage {
     await AsyncStorage.multiRemove(await this.listKeys());
   }
 
+  async removeQueries(queries: Query[]): Promise<void> {
+    for (const query of queries) {
+      this.changedQueries.delete(query);
+      this.sizesByHash.delete(query.queryHash);
+    }
+    await AsyncStorage.multiRemove(queries.map(({ queryHash }) => KEY_PREFIX + queryHash));
+  }
+
   private async listKeys(): Promise<string[]> {
     return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   }

@@ -21,6 +21,7 @@ import { watchChatOutbox } from './chat/outbox';
 import { watchDismissals } from './dismissals';
 import { watchFollows } from './followSync';
 import { handleLeagueMessage } from './liveUpdates';
+import { watchGroupMemberships } from './pickup';
 import { queryStorage } from './queryStorage';
 import { startEventQueue } from './scoring/appQueue';
 import { restoreSession } from './session';
@@ -79,6 +80,7 @@ export async function startServices(apiUrl: string, adapters: PlatformAdapters):
     watchAppState(),
     ...watchFollows(),
     watchDismissals(),
+    watchGroupMemberships(),
     ...watchChatHistories(),
     ...watchChatOutbox(),
     ...watchStories(),

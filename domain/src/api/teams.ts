@@ -45,6 +45,7 @@ export const teamsApi = {
   listPlayers: defineEndpoint({
     method: 'GET',
     path: '/teams/:teamId/players',
+    query: z.object({ pickupGameId: idSchema.optional().describe('Lists who can play for the side in that game') }),
     summary: 'List the roster by shirt number.',
     response: z.object({ leagueId: z.string(), players: z.array(playerSchema) }),
   }),

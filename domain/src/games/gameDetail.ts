@@ -58,5 +58,7 @@ export function formatCompetition(game: PartialGameDetail): string {
 export function formatStanding(game: PartialGameDetail, side: Side): string | undefined {
   const standing = game.standings?.[side];
   if (game[`${side}Player`]) return joinDetails([standing?.record, game[`${side}Team`].name]);
-  return standing?.gamesPlayed ? joinDetails([formatOrdinal(standing.rank), standing.record]) : undefined;
+  return standing?.gamesPlayed
+    ? joinDetails([standing.teamCount > 1 && formatOrdinal(standing.rank), standing.record])
+    : undefined;
 }

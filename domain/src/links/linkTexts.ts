@@ -9,7 +9,7 @@ import { formatColumnValue } from '../standings/columns.ts';
 import { getColumnLabel } from '../standings/labels.ts';
 import type { StandingsRow } from '../standings/standings.ts';
 import type { LeaderTable } from '../statistics/leaders.ts';
-import type { TeamDetail } from '../teams/teamDetail.ts';
+import { formatTeamCompetition, type TeamDetail } from '../teams/teamDetail.ts';
 
 // Texts for share messages and link previews. Both are read days later, so dates are never relative.
 
@@ -33,6 +33,7 @@ export function formatStartAndVenue({ status, startAt, utcOffsetMinutes, venue }
 
 /** "2nd in First Division · Riverside League". */
 export function formatTeamSummary({ standing, division, league }: TeamDetail): string {
+  if (league.kind === 'standalone') return joinDetails([formatTeamCompetition({ league, division }), standing?.record]);
   const position = standing?.gamesPlayed ? `${formatOrdinal(standing.rank)} in ${standing.divisionName}` : null;
   return joinDetails([position ?? division?.name, league.name]);
 }

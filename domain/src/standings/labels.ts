@@ -70,7 +70,7 @@ export function listStandingFigures(standing: TeamStanding | null): { text: stri
   if (!standing?.gamesPlayed) return [];
   const { rank, teamCount, points, record } = standing;
   return [
-    { text: formatOrdinal(rank), label: `of ${teamCount}` },
+    ...(teamCount > 1 ? [{ text: formatOrdinal(rank), label: `of ${teamCount}` }] : []),
     ...(points === undefined ? [] : [{ text: String(points), label: points === 1 ? 'pt' : 'pts' }]),
     ...(standing.medals ? listMedalFigures(standing) : [{ text: record, label: 'record' }]),
   ];

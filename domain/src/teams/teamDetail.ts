@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { joinDetails } from '../common/text.ts';
 import { divisionSchema, leagueSummarySchema, seasonSchema, type LeagueDetail } from '../leagues/league.ts';
 import { teamStandingSchema } from '../standings/standings.ts';
 import { teamSchema } from './team.ts';
@@ -27,4 +28,15 @@ export function findTeamDetail(league: LeagueDetail, teamId: string): TeamDetail
       seasons: league.seasons,
     }
   );
+}
+
+/** False for a standalone team's opponents, which are in no division. */
+export function isStandaloneTeam({ league, division }: TeamDetail): boolean {
+  return league.kind === 'standalone' && division !== null;
+}
+
+/** "First Division · Riverside League". A standalone league has its team's name, which is not repeated. */
+export function formatTeamCompetition({ league, division }: Pick<TeamDetail, 'league' | 'division'>): string {
+  if (league.kind === 'standalone') return division?.name ?? `Opponent of ${league.name}`;
+  return joinDetails([division?.name, league.name]);
 }

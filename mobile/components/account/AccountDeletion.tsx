@@ -32,7 +32,7 @@ function DependentLeagueCard({ league }: { league: DependentLeague }): ReactNode
             variant="outlined"
             icon="people-outline"
             label="Hand over"
-            onPress={() => router.push(`/league/${league.id}/members`)}
+            onPress={() => router.push(`/${league.kind === 'pickup' ? 'pickup' : 'league'}/${league.id}/members`)}
           />
         </View>
         <View style={layout.fill}>

@@ -20,6 +20,11 @@ export function OperatorLinks(): ReactNode {
         title="Posts for every league"
         onPress={() => navigateFromAccountSheet('/platform-posts')}
       />
+      <ListRow
+        icon="basketball-outline"
+        title="My team invitations"
+        onPress={() => navigateFromAccountSheet('/my-team/invitations')}
+      />
     </Field>
   );
 }

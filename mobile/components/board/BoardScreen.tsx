@@ -49,7 +49,7 @@ export function BoardScreen({ gameId }: { gameId: string }): ReactNode {
   const [areControlsVisible, setAreControlsVisible] = useState(true);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const canHideControls = areControlsVisible && !isSheetOpen && game !== undefined;
-  useDefaultLeague(game?.leagueId);
+  useDefaultLeague(game?.league);
 
   useEffect(() => {
     if (!canHideControls) return;

@@ -12,6 +12,7 @@ import { createShareUrl } from '@/services/links';
 
 export function MirroringSheet({ game, ...sheet }: Pick<SheetProps, 'isOpen' | 'onClose'> & { game: Game }): ReactNode {
   const shareLink = useShareLink();
+  const hasPublicPage = !game.pickupGroupId;
   const url = createShareUrl(getBoardPath(game.id));
   return (
     <Sheet {...sheet} title="Show on a TV">
@@ -26,20 +27,26 @@ export function MirroringSheet({ game, ...sheet }: Pick<SheetProps, 'isOpen' | '
           title="Chromecast, from Android"
           subtitle="Join the TV's Wi-Fi, swipe down from the top, tap Screen Cast or Smart View and choose the TV."
         />
-        <ListRow
-          icon="laptop-outline"
-          title="Any TV or laptop with a browser"
-          subtitle="Open this address there, and your phone stays free for scoring. An iPhone can't mirror to a Chromecast, so cast this page from a laptop."
-        />
+        {hasPublicPage && (
+          <ListRow
+            icon="laptop-outline"
+            title="Any TV or laptop with a browser"
+            subtitle="Open this address there, and your phone stays free for scoring. An iPhone can't mirror to a Chromecast, so cast this page from a laptop."
+          />
+        )}
       </SeparatedRows>
-      <Text selectable color="secondary" align="center">
-        {url}
-      </Text>
-      <Button
-        icon="share-outline"
-        label="Share the address"
-        onPress={() => shareLink(`Live board: ${formatMatchup(game)}`, url)}
-      />
+      {hasPublicPage && (
+        <>
+          <Text selectable color="secondary" align="center">
+            {url}
+          </Text>
+          <Button
+            icon="share-outline"
+            label="Share the address"
+            onPress={() => shareLink(`Live board: ${formatMatchup(game)}`, url)}
+          />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -95,7 +95,7 @@ export function BracketScreen({ leagueId, location }: { leagueId: string; locati
   const isStaff = isLeagueStaff(useCurrentUser(), leagueId);
   const [selectedId, setSelectedId] = useState(location.bracketId);
   const bracketId = selectedId ?? query.data?.brackets[0]?.id;
-  useDefaultLeague(query.data?.id);
+  useDefaultLeague(query.data);
   if (query.data && bracketId) {
     return (
       <SelectedBracket

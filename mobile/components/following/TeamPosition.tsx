@@ -12,9 +12,11 @@ export function TeamPosition({ standing }: { standing: TeamStanding }): ReactNod
   const medalTexts = listMedalFigures(standing).map(({ text, label }) => `${text} ${label}`);
   return (
     <View style={layout.row}>
-      <Text variant="title">{formatOrdinal(rank)}</Text>
+      {teamCount > 1 && <Text variant="title">{formatOrdinal(rank)}</Text>}
       <View style={layout.fill}>
-        <Text variant="caption" numberOfLines={1}>{`of ${teamCount} in ${divisionName}`}</Text>
+        <Text variant="caption" numberOfLines={1}>
+          {teamCount > 1 ? `of ${teamCount} in ${divisionName}` : divisionName}
+        </Text>
         <Text variant="caption" color="secondary">
           {joinDetails(standing.medals ? medalTexts : [record, points !== undefined && formatCount(points, 'pt')])}
         </Text>

@@ -54,7 +54,7 @@ export function GameDetailScreen({ gameId, initialGameVideoId }: GameDetailScree
   const { width, height } = useWindowDimensions();
   const isWide = width >= MIN_WIDE_LAYOUT_WIDTH;
   useHiddenTabBar(playback.playing !== null && height < MIN_HEIGHT_FOR_PLAYER_AND_TAB_BAR);
-  useDefaultLeague(query.data?.leagueId);
+  useDefaultLeague(query.data?.league);
   const retryButton = <Button variant="text" label="Try again" onPress={() => void query.refetch()} />;
   return (
     <Screen header={query.data ? <GameHeader game={query.data} /> : <Header title="Game" />}>

@@ -5,6 +5,7 @@ import { canEditVideos } from '@homestand/domain/videos/video';
 import { BoardButton } from '@/components/board/BoardButton';
 import { GameBracketLink } from '@/components/brackets/BracketLinks';
 import { LineScore } from '@/components/games/LineScore';
+import { PickupPlayers, PickupRsvp } from '@/components/pickup/PickupGameSections';
 import { GameStaffActions } from '@/components/results/GameStaffActions';
 import { SheetStatusRow } from '@/components/sheets/SheetStatusRow';
 import { SponsorBanner } from '@/components/sponsors/SponsorBanner';
@@ -29,6 +30,7 @@ interface GameSectionsProps extends GameLayoutProps {
 export function GameSections({ game, playback, isWide, fallback }: GameSectionsProps): ReactNode {
   const user = useCurrentUser();
   const isPreview = !hasScore(game);
+  const isPickup = Boolean(game.pickupGroupId);
   return (
     <>
       <GameVideos
@@ -37,8 +39,10 @@ export function GameSections({ game, playback, isWide, fallback }: GameSectionsP
         hasPoster={!isWide && !playback.playing}
         canEdit={canEditVideos(user, game)}
       />
+      {isPickup && game.status === 'scheduled' && <PickupRsvp game={game} />}
       <GameStaffActions game={game} />
       <SheetStatusRow game={game} />
+      {isPickup && isPreview && <PickupPlayers game={game} />}
       <Countdown game={game} />
       {game.bracketId ? <GameBracketLink game={game} bracketId={game.bracketId} /> : null}
       {isPreview && <GameInformation game={game} />}
@@ -52,12 +56,13 @@ export function GameSections({ game, playback, isWide, fallback }: GameSectionsP
             <BoxScore boxScore={game.boxScore} />
           </StatScopeContext>
           <TablePositions game={game} />
-          <RecentResults game={game} />
-          <HeadToHead game={game} />
+          {!isPickup && <RecentResults game={game} />}
+          {!isPickup && <HeadToHead game={game} />}
         </>
       ) : (
         fallback
       )}
+      {isPickup && !isPreview && <PickupPlayers game={game} />}
       {!isPreview && <GameInformation game={game} />}
       {game.status === 'final' && <BoardButton gameId={game.id} />}
       {game.sponsors && <SponsorBanner sponsors={game.sponsors} placement="gameDetail" />}

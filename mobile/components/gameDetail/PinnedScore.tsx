@@ -46,7 +46,9 @@ export function PinnedScore({ game, playback, isWide }: GameLayoutProps): ReactN
           captions={
             game.standings ? { home: formatStanding(game, 'home'), away: formatStanding(game, 'away') } : BLANK_CAPTIONS
           }
-          onEntrantPress={(entrant) => openEntrant(entrant, { seasonId: game.seasonId })}
+          onEntrantPress={
+            game.pickupGroupId ? undefined : (entrant) => openEntrant(entrant, { seasonId: game.seasonId })
+          }
         />
       </View>
       {(playing ?? (isWide && firstVideo)) && (

@@ -21,7 +21,9 @@ export function TablePositions({ game }: { game: GameDetail }): ReactNode {
   const rows = getSportRules(game.sport)
     .sideOrder.flatMap((side) => {
       const standing = game.standings[side];
-      return standing?.gamesPlayed ? { ...standing, side, entrant: getSideEntrant(game, side) } : [];
+      return standing?.gamesPlayed && standing.teamCount > 1
+        ? { ...standing, side, entrant: getSideEntrant(game, side) }
+        : [];
     })
     .sort((first, second) => first.rank - second.rank);
   if (rows.length === 0) return null;

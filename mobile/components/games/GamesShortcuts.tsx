@@ -19,8 +19,10 @@ export function GamesShortcuts({ league }: { league: LeagueDetail }): ReactNode 
         {isStaff && <Chip icon="settings-outline" label="Manage" onPress={() => openManagePage(league.id)} />}
         <BracketChip league={league} />
         <Chip icon="stats-chart-outline" label="Leaders" onPress={() => openLeaders(league.id)} />
+        <Chip icon="people-outline" label="Pickup" onPress={() => router.push('/pickup')} />
         <PastSeasonsChip league={league} />
         <Chip icon="search-outline" label="Leagues" onPress={() => router.push('/leagues')} />
+        <Chip icon="basketball-outline" label="My team" onPress={() => router.push('/my-team')} />
       </HorizontalRow>
       {isStaff && <QualifiersPrompt league={league} />}
     </>

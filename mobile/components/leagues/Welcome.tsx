@@ -34,6 +34,22 @@ export function Welcome(): ReactNode {
           style={styles.button}
         />
       </View>
+      <View style={layout.row}>
+        <Button
+          variant="text"
+          icon="people-outline"
+          label="Pickup groups"
+          onPress={() => router.push('/pickup')}
+          style={styles.button}
+        />
+        <Button
+          variant="text"
+          icon="shirt-outline"
+          label="My team"
+          onPress={() => router.push('/my-team')}
+          style={styles.button}
+        />
+      </View>
     </ScreenScrollView>
   );
 }

@@ -23,7 +23,7 @@ import { useApiForm } from '@/hooks/useApiForm';
 import { useDefaultLeague } from '@/hooks/useDefaultLeague';
 import { useInvitation } from '@/hooks/useMembers';
 import { sendMutation } from '@/services/mutations';
-import { openLeague } from '@/services/navigation';
+import { openLeagueHome } from '@/services/navigation';
 import { showToast } from '@/services/toasts';
 import { requireSignIn } from '@/store/accountSheet';
 import { useCurrentUser, useSession } from '@/store/session';
@@ -39,7 +39,7 @@ const NOT_FOUND = { title: 'Invitation not found', message: 'The link may be inc
 
 function openInvitationOwner({ league, team }: InvitationPreview): void {
   if (team) router.replace(`/team/${team.id}`);
-  else if (league?.kind === 'league') openLeague(league.id);
+  else if (league) openLeagueHome(league);
   else router.replace('/my-team');
 }
 
@@ -116,7 +116,7 @@ function AcceptanceForm({ token, invitation }: InvitationProps): ReactNode {
 function InvitationContent({ token, invitation }: InvitationProps): ReactNode {
   const { role, status, league, team } = invitation;
   const user = useCurrentUser();
-  useDefaultLeague(league?.id);
+  useDefaultLeague(league);
   const action = {
     label: !team && league?.kind === 'league' ? 'View the league' : 'View the team',
     onPress: () => openInvitationOwner(invitation),

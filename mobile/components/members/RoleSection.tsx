@@ -1,7 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { MemberList } from '@homestand/domain/api/members';
-import { INVITATION_RULES, type Invitation } from '@homestand/domain/members/invitation';
 import type { Member, MemberRole } from '@homestand/domain/members/member';
 import { ROLE_TEXTS } from '@homestand/domain/members/roleTexts';
 import { Avatar } from '@/components/ui/Avatar';
@@ -11,13 +9,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { Text } from '@/components/ui/Text';
-import { useShareLink } from '@/hooks/useShareLink';
 import { createInvitation, removeMember, revokeInvitation } from '@/services/members';
 import { navigateBack } from '@/services/navigation';
 import { showErrorToast } from '@/services/toasts';
 import { requestConfirmation } from '@/store/confirmation';
 import { useCurrentUser } from '@/store/session';
-import { InvitationCard } from './InvitationCard';
+import { InvitationLinks } from './InvitationLinks';
 
 export function getMemberName(member: Member): string {
   return member.displayName || 'No name yet';
@@ -33,30 +30,11 @@ interface RoleSectionProps {
 
 /** The holders of one role and its open links, with the controls to invite, revoke, remove and leave. */
 export function RoleSection({ role, list, owner, canManage }: RoleSectionProps): ReactNode {
-  const { sectionTitle, roleName, inviteLabel, summary } = ROLE_TEXTS[role];
+  const { sectionTitle, roleName, summary } = ROLE_TEXTS[role];
   const scope = { leagueId: list.leagueId, teamId: role === 'staff' ? null : owner.id };
   const members = list.members.filter((member) => member.role === role);
   const invitations = list.invitations.filter((invitation) => invitation.role === role);
   const userId = useCurrentUser()?.id;
-  const shareLink = useShareLink();
-  const creation = useMutation({
-    mutationFn: () => createInvitation(scope, role),
-    onSuccess: shareInvitation,
-    onError: showErrorToast,
-  });
-
-  function shareInvitation({ url }: Invitation): void {
-    if (url !== null) shareLink(`Join ${owner.name} on Homestand as ${roleName}.`, url);
-  }
-
-  async function confirmRevocation(invitation: Invitation): Promise<void> {
-    const message = 'Nobody can join with it any more. You can make a new one.';
-    if (
-      await requestConfirmation({ title: 'Revoke this link?', message, confirmLabel: 'Revoke', isDestructive: true })
-    ) {
-      await revokeInvitation(scope, invitation.id).catch(showErrorToast);
-    }
-  }
 
   async function confirmRemoval(member: Member): Promise<void> {
     const title = `Remove ${getMemberName(member)}?`;
@@ -109,23 +87,14 @@ export function RoleSection({ role, list, owner, canManage }: RoleSectionProps):
           ))}
         </SeparatedRows>
       )}
-      {invitations.map((invitation) => (
-        <InvitationCard
-          key={invitation.id}
-          invitation={invitation}
-          onShare={() => shareInvitation(invitation)}
-          onRevoke={() => void confirmRevocation(invitation)}
-        />
-      ))}
-      {canManage && (INVITATION_RULES[role].isSingleUse || invitations.length === 0) && (
-        <Button
-          variant="outlined"
-          icon="person-add-outline"
-          label={inviteLabel}
-          isLoading={creation.isPending}
-          onPress={() => creation.mutate()}
-        />
-      )}
+      <InvitationLinks
+        role={role}
+        invitations={invitations}
+        canInvite={canManage}
+        message={`Join ${owner.name} on Homestand as ${roleName}.`}
+        createLink={() => createInvitation(scope, role)}
+        revokeLink={(invitationId) => revokeInvitation(scope, invitationId)}
+      />
     </Section>
   );
 }

@@ -64,7 +64,7 @@ function PostBody({ body }: { body: string }): ReactNode {
 export function PostReader({ leagueId, postId }: { leagueId: string; postId: string }): ReactNode {
   const league = useLeague(leagueId).data;
   const user = useCurrentUser();
-  useDefaultLeague(league?.id);
+  useDefaultLeague(league);
   return (
     <Screen header={<Header title="News" />}>
       <QueryBoundary query={usePost(leagueId, postId)} notFound={{ title: 'Post not found' }}>

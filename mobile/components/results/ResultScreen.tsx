@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { resultsApi, type StoredResult } from '@homestand/domain/api/results';
-import { isStaffOrCaptain } from '@homestand/domain/users/user';
+import { canScoreGame } from '@homestand/domain/users/user';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { AccessBoundary } from '@/components/ui/AccessBoundary';
@@ -30,17 +30,14 @@ export function ResultScreen({ gameId }: { gameId: string }): ReactNode {
       header={<Header title={query.data?.game.status === 'final' ? 'Correct result' : 'Enter result'} />}
     >
       <QueryBoundary query={query} notFound={{ title: 'Game not found' }}>
-        {(storedResult) => {
-          const { leagueId, homeTeamId, awayTeamId } = storedResult.game;
-          return (
-            <AccessBoundary
-              isAllowed={(user) => isStaffOrCaptain(user, leagueId, [homeTeamId, awayTeamId])}
-              message="Only league staff and the two captains can enter a result."
-            >
-              <ResultEditor storedResult={storedResult} />
-            </AccessBoundary>
-          );
-        }}
+        {(storedResult) => (
+          <AccessBoundary
+            isAllowed={(user) => canScoreGame(user, storedResult.game)}
+            message="Only league staff and the two captains can enter a result."
+          >
+            <ResultEditor storedResult={storedResult} />
+          </AccessBoundary>
+        )}
       </QueryBoundary>
     </Screen>
   );

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { Controller, FormProvider, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import type { Game } from '@homestand/domain/games/game';
+import { getLeagueKind, type Game } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { isLeagueStaff } from '@homestand/domain/users/user';
 import { FormBody } from '@/components/forms/FormBody';
+import { OpponentGameForm } from '@/components/myTeam/OpponentGameForm';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
+import { DateEditor } from '@/components/pickup/DateForm';
 import { AccessBoundary } from '@/components/ui/AccessBoundary';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
@@ -60,10 +62,13 @@ function GameScheduleForm({ game, league, isPostponing }: GameScheduleFormProps)
   );
 }
 
+const FORMS_BY_KIND = { league: GameScheduleForm, pickup: DateEditor, standalone: OpponentGameForm };
+
 function LeagueBoundary(props: Omit<GameScheduleFormProps, 'league'>): ReactNode {
+  const Form = props.isPostponing ? GameScheduleForm : FORMS_BY_KIND[getLeagueKind(props.game)];
   return (
     <QueryBoundary query={useLeague(props.game.leagueId)}>
-      {(league) => <GameScheduleForm {...props} league={league} />}
+      {(league) => <Form {...props} league={league} />}
     </QueryBoundary>
   );
 }

@@ -51,12 +51,14 @@ export function GameTimeFields({ league, game }: GameTimeFieldsProps): ReactNode
       {game && date !== null && time !== null && (
         <ClashNotice league={league} proposals={[{ ...game, venueId, localStartAt: `${date}T${time}` }]} />
       )}
-      <NumberField
-        control={control}
-        name="matchday"
-        label={capitalizeText(getSportRules(league.sport).terms.matchday)}
-        hint="Optional"
-      />
+      {league.kind === 'league' && (
+        <NumberField
+          control={control}
+          name="matchday"
+          label={capitalizeText(getSportRules(league.sport).terms.matchday)}
+          hint="Optional"
+        />
+      )}
     </View>
   );
 }

@@ -1,6 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getLeagueKind } from '@homestand/domain/games/game';
 import { getStatusLabel } from '@homestand/domain/games/gameLabels';
+import { STAFF_NAMES } from '@homestand/domain/leagues/leagueKind';
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -19,13 +21,14 @@ interface LockContent {
 
 function getLockContent(reason: LockReason, live: LiveScoring, userId: string | undefined): LockContent {
   const { log } = live.scoring;
+  const staffName = STAFF_NAMES[getLeagueKind(log)];
   switch (reason) {
     case 'final':
       return {
         icon: 'checkmark-circle',
         color: 'green',
         title: 'Result published',
-        message: 'Everyone can see it now. Only league staff can change it.',
+        message: `Everyone${log.pickupGroupId ? ' in the group' : ''} can see it now. Only ${staffName} can change it.`,
         button: { label: 'Done', onPress: navigateBack },
       };
     case 'finishPending':
@@ -41,7 +44,7 @@ function getLockContent(reason: LockReason, live: LiveScoring, userId: string | 
         icon: 'calendar-outline',
         color: 'orange',
         title: getStatusLabel(log),
-        message: 'League staff must schedule it again before it can be scored.',
+        message: `Before it can be scored, ${staffName} must schedule it again.`,
         button: { variant: 'outlined', label: 'Go back', onPress: navigateBack },
       };
     case 'otherScorer':

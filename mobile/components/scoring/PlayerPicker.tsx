@@ -60,15 +60,36 @@ interface PlayerPickerProps extends PanelProps {
 /** One team's roster as large tiles, with a form for a player who is missing from it. */
 export function PlayerPicker({ scoring, side, prompt, excludedPlayerId, onPick }: PlayerPickerProps): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
+  const { unassignedPlayers } = scoring;
   const roster = scoring.listRoster(side);
+  const candidates = [...roster, ...unassignedPlayers];
   const { terms } = getSportRules(scoring.game.sport);
 
   async function pickNewPlayer(player: NewPlayer): Promise<void> {
-    const existingPlayer = roster.find(
+    const existingPlayer = candidates.find(
       ({ name, number }) =>
         normalizeSearchText(name) === normalizeSearchText(player.name) && (player.number ?? number) === number,
     );
     onPick(existingPlayer?.id ?? (await scoring.addPlayer(side, player)));
+  }
+
+  function renderTiles(players: Player[]): ReactNode {
+    return (
+      players.length > 0 && (
+        <View style={styles.grid}>
+          {players
+            .filter(({ id }) => id !== excludedPlayerId)
+            .map((player) => (
+              <PlayerTile
+                key={player.id}
+                player={player}
+                note={getPlayerNote(scoring, player.id)}
+                onPress={() => onPick(player.id)}
+              />
+            ))}
+        </View>
+      )
+    );
   }
 
   if (isAdding) return <NewPlayerForm onSubmit={pickNewPlayer} onCancel={() => setIsAdding(false)} />;
@@ -86,19 +107,14 @@ export function PlayerPicker({ scoring, side, prompt, excludedPlayerId, onPick }
           style={layout.fill}
         />
       </View>
-      {roster.length === 0 && <Text color="secondary">Nobody is on this roster yet.</Text>}
-      <View style={styles.grid}>
-        {roster
-          .filter(({ id }) => id !== excludedPlayerId)
-          .map((player) => (
-            <PlayerTile
-              key={player.id}
-              player={player}
-              note={getPlayerNote(scoring, player.id)}
-              onPress={() => onPick(player.id)}
-            />
-          ))}
-      </View>
+      {candidates.length === 0 && <Text color="secondary">Nobody is on this roster yet.</Text>}
+      {renderTiles(roster)}
+      {unassignedPlayers.length > 0 && (
+        <Text variant="label" color="secondary">
+          Not on a team yet
+        </Text>
+      )}
+      {renderTiles(unassignedPlayers)}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { formatCount } from '@homestand/domain/common/text';
 import type { Game } from '@homestand/domain/games/game';
-import { isLeagueStaff, isStaffOrCaptain, type User } from '@homestand/domain/users/user';
+import { canScoreGame, isLeagueStaff, type User } from '@homestand/domain/users/user';
 import { SPORT_COMPONENTS } from '@/components/sports/sportComponents';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -13,7 +13,7 @@ export function canScoreLive(user: User | null, game: Game): boolean {
   return (
     (game.status === 'scheduled' || game.status === 'live') &&
     SPORT_COMPONENTS[game.sport].console !== undefined &&
-    isStaffOrCaptain(user, game.leagueId, [game.homeTeamId, game.awayTeamId])
+    canScoreGame(user, game)
   );
 }
 

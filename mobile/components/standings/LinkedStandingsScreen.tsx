@@ -13,7 +13,7 @@ import { LeagueStandings } from './StandingsTab';
 function LoadedScreen({ league, divisionId }: { league: LeagueDetail; divisionId?: string }): ReactNode {
   const selection = useDivisionSelection(league, divisionId);
   const division = selection.officialDivision;
-  useDefaultLeague(league.id);
+  useDefaultLeague(league);
   const shareButton = division && <ShareButton subject={{ type: 'standings', league, division }} />;
   return (
     <Screen header={<Header title={formatLeagueSeason(league)} actions={shareButton} />}>

@@ -38,7 +38,7 @@ const FORM_VIEW_LEADING_WIDTH = 136;
 /** For a full name and a medal. */
 const COMPETITOR_EXTRA_WIDTH = 24;
 
-const FORM_COLUMN: DataColumn<TableRow> = {
+export const FORM_COLUMN: DataColumn<Pick<StandingsRow, 'form'>> = {
   key: 'form',
   heading: 'Form',
   title: 'form',

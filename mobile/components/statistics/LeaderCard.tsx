@@ -10,24 +10,25 @@ import { layout, SPACING } from '@/constants/theme';
 import { StatScopeContext } from '@/contexts/statScope';
 import { openPlayer } from '@/services/navigation';
 
-export function LeaderCard({ row: { rank, player, team, text, appearanceCount } }: { row: LeaderRow }): ReactNode {
+export function LeaderCard({ row, showsTeam }: { row: LeaderRow; showsTeam: boolean }): ReactNode {
+  const { rank, player, team, text, appearanceCount } = row;
   const scope = use(StatScopeContext);
   const appearanceText = appearanceCount === null ? null : `${appearanceCount} played`;
   return (
     <TouchableCard
-      aria-label={[rank, player.name, team.name, text, appearanceText].filter(Boolean).join(', ')}
+      aria-label={[rank, player.name, showsTeam && team.name, text, appearanceText].filter(Boolean).join(', ')}
       onPress={() => openPlayer(player.id, scope)}
       style={[layout.row, styles.card]}
     >
       <Text variant="rowStrong" color={rank === 1 ? 'gold' : 'secondary'} align="center" style={styles.rank}>
         {rank}
       </Text>
-      {player.photoUrl === null ? <Crest owner={team} size={40} /> : <Avatar person={player} size={40} />}
+      {showsTeam && player.photoUrl === null ? <Crest owner={team} size={40} /> : <Avatar person={player} size={40} />}
       <View style={layout.fill}>
         <Text variant={rank === 1 ? 'rowStrong' : 'row'} numberOfLines={2}>
           {player.name}
         </Text>
-        <TeamName name={team.name} variant="caption" color="secondary" />
+        {showsTeam && <TeamName name={team.name} variant="caption" color="secondary" />}
       </View>
       <View>
         <Text variant="title" color={rank === 1 ? 'gold' : 'primary'} align="right">

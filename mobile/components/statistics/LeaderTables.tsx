@@ -19,12 +19,20 @@ interface LeaderTablesProps {
   tables: LeaderTable[];
   /** The button in a table's heading. */
   getAction: (table: LeaderTable) => { label: string; onPress: () => void } | null;
+  showsTeams: boolean;
   header: ReactElement;
   emptyState: ReactElement;
   refresh: Refresh;
 }
 
-export function LeaderTables({ tables, getAction, header, emptyState, refresh }: LeaderTablesProps): ReactNode {
+export function LeaderTables({
+  tables,
+  getAction,
+  showsTeams,
+  header,
+  emptyState,
+  refresh,
+}: LeaderTablesProps): ReactNode {
   function renderHeading(table: LeaderTable): ReactNode {
     const action = getAction(table);
     const note = table.rowCount === 0 ? 'Nobody is in this table yet.' : table.note;
@@ -54,7 +62,9 @@ export function LeaderTables({ tables, getAction, header, emptyState, refresh }:
       keyExtractor={({ table, row }) => `${table.key} ${row?.player.id}`}
       getItemType={({ row }) => (row ? 'row' : 'heading')}
       renderItem={({ item: { table, row } }) => (
-        <View style={row ? styles.row : styles.heading}>{row ? <LeaderCard row={row} /> : renderHeading(table)}</View>
+        <View style={row ? styles.row : styles.heading}>
+          {row ? <LeaderCard row={row} showsTeam={showsTeams} /> : renderHeading(table)}
+        </View>
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}

@@ -48,7 +48,7 @@ interface LeagueLeadersProps {
   onEditStatistic: ((statisticId?: string) => void) | undefined;
 }
 
-function LeagueLeaders({ league, location, onEditStatistic }: LeagueLeadersProps): ReactNode {
+export function LeagueLeaders({ league, location, onEditStatistic }: LeagueLeadersProps): ReactNode {
   const query = useLeaders(league.id, location);
   const shownSeasonId = location.seasonId ?? league.currentSeasonId;
   const loadedSeasonId = query.data?.seasonId ?? shownSeasonId;
@@ -85,6 +85,7 @@ function LeagueLeaders({ league, location, onEditStatistic }: LeagueLeadersProps
       refresh={useRefresh(query)}
       tables={tables}
       getAction={getAction}
+      showsTeams={league.kind !== 'pickup'}
       header={
         <View style={layout.tightStack}>
           <SeasonStrip
@@ -121,20 +122,21 @@ function LeagueLeaders({ league, location, onEditStatistic }: LeagueLeadersProps
 
 export function LeadersScreen({ leagueId, location }: { leagueId: string; location: LeadersLocation }): ReactNode {
   const { seasonId } = location;
-  const editStatistic = isLeagueStaff(useCurrentUser(), leagueId)
-    ? (statisticId?: string): void => openStatisticForm(leagueId, { statisticId, seasonId })
-    : undefined;
+  const leagueQuery = useLeague(leagueId, seasonId);
+  const league = leagueQuery.data;
+  const editStatistic =
+    isLeagueStaff(useCurrentUser(), leagueId) && league?.kind === 'league'
+      ? (statisticId?: string): void => openStatisticForm(leagueId, { statisticId, seasonId })
+      : undefined;
   const createButton = editStatistic && !location.statistic && (
     <IconButton icon="add" label="New statistic" onPress={() => editStatistic()} />
   );
-  const leagueQuery = useLeague(leagueId, seasonId);
-  const league = leagueQuery.data;
   const tables = useLeaders(leagueId, location).data?.tables;
-  useDefaultLeague(league?.id);
+  useDefaultLeague(league);
   const actions = (
     <>
       {createButton}
-      {league && tables && <ShareButton subject={{ type: 'leaders', league, location, tables }} />}
+      {league?.kind === 'league' && tables && <ShareButton subject={{ type: 'leaders', league, location, tables }} />}
     </>
   );
   const title = (

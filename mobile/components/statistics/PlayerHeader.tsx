@@ -27,7 +27,13 @@ export function PlayerHeaderSkeleton(): ReactNode {
   );
 }
 
-export function PlayerHeader({ player, team }: { player: Player; team: TeamSummary | null }): ReactNode {
+interface PlayerHeaderProps {
+  player: Player;
+  team: TeamSummary | null;
+  isPickup?: boolean;
+}
+
+export function PlayerHeader({ player, team, isPickup }: PlayerHeaderProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={layout.center}>
@@ -53,7 +59,7 @@ export function PlayerHeader({ player, team }: { player: Player; team: TeamSumma
           <Icon name="chevron-forward" size={16} color="tertiary" />
         </Touchable>
       ) : (
-        <Text color="secondary">Not on a team</Text>
+        <Text color="secondary">{isPickup ? 'Pickup player' : 'Not on a team'}</Text>
       )}
     </View>
   );

@@ -55,13 +55,13 @@ export function PlayerPage({ playerId, initialScope }: { playerId: string; initi
   const [stage, setStage] = useState(initialScope.stage);
   const query = usePlayerStatistics(playerId, { seasonId, stage });
   const refresh = useRefresh(query);
-  useDefaultLeague(query.data?.leagueId);
+  useDefaultLeague(query.data?.league);
   return (
     <Screen header={<Header title={query.data?.league.name ?? 'Player'} />}>
       <QueryBoundary query={query} skeleton={<PlayerHeaderSkeleton />} notFound={{ title: 'Player not found' }}>
         {(data) => (
           <ScreenScrollView refresh={refresh}>
-            <PlayerHeader player={data.player} team={data.team} />
+            <PlayerHeader player={data.player} team={data.team} isPickup={data.league.kind === 'pickup'} />
             <PlayerDiscipline league={data.league} playerId={playerId} />
             <SeasonStrip seasons={data.seasons} seasonId={data.seasonId} onChange={setSeasonId} />
             <StageSwitch selection={data} onChange={setStage} />

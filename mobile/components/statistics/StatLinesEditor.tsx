@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { FieldErrors } from '@homestand/domain/api/errors';
+import type { Game } from '@homestand/domain/games/game';
 import type { GameSettings } from '@homestand/domain/sports/gameSettings';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { isLineInGroup } from '@homestand/domain/statistics/definitions';
@@ -100,7 +101,7 @@ function TeamLines({ teamId, roster, group, fieldErrors, value, onChange }: Team
 
 interface StatLinesEditorProps extends LinesProps {
   /** With the result as typed so far, which the lines are compared with. */
-  game: ScoredGame;
+  game: ScoredGame & Pick<Game, 'id' | 'teamId' | 'pickupGroupId'>;
   settings: GameSettings;
 }
 
@@ -109,10 +110,10 @@ export function StatLinesEditor({ game, settings, ...lines }: StatLinesEditorPro
   const { sideOrder, statistics } = getSportRules(game.sport);
   const groups = statistics.getGroups(settings);
   const teamOptions = sideOrder.map((side) => ({ value: game[`${side}Team`].id, label: game[`${side}Team`].name }));
-  const [page, setPage] = useState({ teamId: game[`${sideOrder[0]}Team`].id, groupIndex: 0 });
+  const [page, setPage] = useState({ teamId: game.teamId ?? game[`${sideOrder[0]}Team`].id, groupIndex: 0 });
   const { teamId, groupIndex } = page;
   const group = groups[groupIndex];
-  const rosterQuery = useRoster(teamId);
+  const rosterQuery = useRoster(teamId, game.pickupGroupId ? game.id : undefined);
 
   const fieldErrors = validateStatLines(game.sport, settings, lines.value);
   const mismatches = findStatMismatches(game, lines.value);

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
-import { isStaffOrCaptain } from '@homestand/domain/users/user';
+import { isStandaloneTeam, type TeamDetail } from '@homestand/domain/teams/teamDetail';
+import { isLeagueStaff, isStaffOrCaptain } from '@homestand/domain/users/user';
+import { OwnTeamSettingsRows } from '@/components/myTeam/OwnTeamActions';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
@@ -54,6 +55,9 @@ export function ManageTeamButton({ team }: { team: TeamDetail }): ReactNode {
       <IconButton icon="create-outline" label={title} color="white" onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title} subtitle={team.name}>
         <TeamTaskRows onOpen={openTask} />
+        {isStandaloneTeam(team) && isLeagueStaff(user, team.leagueId) && (
+          <OwnTeamSettingsRows leagueId={team.leagueId} onOpen={() => setIsOpen(false)} />
+        )}
       </Sheet>
     </>
   );

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
+import { isStandaloneTeam, type TeamDetail } from '@homestand/domain/teams/teamDetail';
 import { splitTeamSchedule } from '@homestand/domain/teams/teamSchedule';
 import { CalledOffNotice } from '@/components/games/CalledOffNotice';
 import { GameCard, GameCardSkeletons } from '@/components/games/GameCard';
+import { OwnTeamActions } from '@/components/myTeam/OwnTeamActions';
 import { SeasonStrip } from '@/components/statistics/StatFilters';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/Lists';
@@ -55,6 +56,7 @@ export function TeamGames({ team }: { team: TeamDetail }): ReactNode {
               caption={featuredGame.status === 'live' ? 'Playing now' : `Next ${terms.game}`}
             />
           )}
+          {isStandaloneTeam(team) && <OwnTeamActions team={team} nextGame={featuredGame} />}
           {lists.length > 1 ? (
             <PillSwitch label="Show" options={lists} value={listKey} onChange={setListKey} />
           ) : (
@@ -69,7 +71,7 @@ export function TeamGames({ team }: { team: TeamDetail }): ReactNode {
               <EmptyState
                 icon="calendar-outline"
                 title={`No ${terms.games} scheduled`}
-                message="They appear here as soon as the league publishes them."
+                message={`They appear here as soon as the ${team.league.kind === 'league' ? 'league' : 'team'} publishes them.`}
               />
             )
           }

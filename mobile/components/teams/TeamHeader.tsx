@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
+import { formatTeamCompetition, type TeamDetail } from '@homestand/domain/teams/teamDetail';
 import { TeamChatButton } from '@/components/chat/ChatButtons';
 import { Header } from '@/components/navigation/Header';
 import { Text } from '@/components/ui/Text';
@@ -45,7 +45,7 @@ export function TeamHeader({ team, actions }: { team: TeamDetail; actions: React
               {team.name}
             </Text>
             <Text variant={isCompact ? 'caption' : 'body'} color="white" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {[team.division?.name, team.league.name].filter(Boolean).join(' · ')}
+              {formatTeamCompetition(team)}
             </Text>
           </View>
           <TeamChatButton teamId={team.id} />

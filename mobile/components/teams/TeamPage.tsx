@@ -1,5 +1,7 @@
+import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { capitalizeText } from '@homestand/domain/common/text';
+import { getGroupPath } from '@homestand/domain/links/paths';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
 import { TeamDiscipline } from '@/components/discipline/TeamDiscipline';
@@ -23,13 +25,14 @@ import { TeamStandingBar } from './TeamStandingBar';
 
 function buildPages(team: TeamDetail): TabbedPage[] {
   const { terms } = getSportRules(team.league.sport);
-  return [
+  const pages = [
     { key: 'games', title: capitalizeText(terms.games), content: <TeamGames team={team} /> },
     { key: 'roster', title: 'Roster', content: <TeamRoster team={team} /> },
     { key: 'stats', title: 'Stats', content: <TeamStatistics teamId={team.id} /> },
     { key: 'videos', title: 'Videos', content: <TeamVideos teamId={team.id} /> },
-    { key: 'discipline', title: 'Discipline', content: <TeamDiscipline team={team} /> },
   ];
+  if (team.league.kind !== 'league') return pages;
+  return [...pages, { key: 'discipline', title: 'Discipline', content: <TeamDiscipline team={team} /> }];
 }
 
 function TeamActions({ team }: { team: TeamDetail }): ReactNode {
@@ -46,7 +49,9 @@ function TeamActions({ team }: { team: TeamDetail }): ReactNode {
 
 export function TeamPage({ teamId, initialTab }: { teamId: string; initialTab?: string }): ReactNode {
   const query = useTeam(teamId);
-  useDefaultLeague(query.data?.leagueId);
+  useDefaultLeague(query.data?.league);
+  // A pickup group's two sides have no page of their own.
+  if (query.data?.league.kind === 'pickup') return <Redirect href={getGroupPath(query.data.leagueId)} />;
   const header = query.data ? (
     <TeamHeader team={query.data} actions={<TeamActions team={query.data} />} />
   ) : (

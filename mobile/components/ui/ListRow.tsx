@@ -5,7 +5,10 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface ListRowProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'role' | 'aria-checked'> {
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'onPress' | 'onLongPress' | 'role' | 'aria-checked' | 'aria-expanded'
+> {
   title: string | ReactElement;
   subtitle?: string | null;
   color?: ColorRole;

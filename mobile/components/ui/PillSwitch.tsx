@@ -7,10 +7,16 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A segmented control for two to four short options. */
-export function PillSwitch<Value>({ label, options, value, onChange }: SelectionProps<Value>): ReactNode {
+export function PillSwitch<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  isOnCard,
+}: SelectionProps<Value> & { isOnCard?: boolean }): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isOnCard && styles.cardTrack]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -33,6 +39,7 @@ export function PillSwitch<Value>({ label, options, value, onChange }: Selection
 
 const useStyles = createStyleHook((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADII.full, backgroundColor: colors.card },
+  cardTrack: { backgroundColor: colors.page },
   segment: { flex: 1, minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.inner, borderRadius: RADII.full },
   selected: { backgroundColor: colors.primary },
 }));

@@ -95,10 +95,13 @@ export class EventQueue {
   }
 
   /** Deletes all but the newest keptCount of the records that have no items. */
-  async evictEmptyRecords(keptCount = MAX_EMPTY_RECORDS): Promise<void> {
+  async evictEmptyRecords(
+    keptCount = MAX_EMPTY_RECORDS,
+    isCandidate: (record: QueueRecord) => boolean = () => true,
+  ): Promise<void> {
     const evictedRecords = this.records
       .listRecords()
-      .filter(({ items }) => items.length === 0)
+      .filter((record) => record.items.length === 0 && isCandidate(record))
       .sort((first, second) => second.fetchedAtMs - first.fetchedAtMs)
       .slice(keptCount);
     for (const recordId of evictedRecords.map(getRecordId)) {

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { chatApi } from '@homestand/domain/api/chat';
 import { invitationsApi } from '@homestand/domain/api/invitations';
+import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
+import { pickupGroupsApi } from '@homestand/domain/api/pickupGroups';
 import { postsApi } from '@homestand/domain/api/posts';
 import { usersApi } from '@homestand/domain/api/users';
 import { videosApi } from '@homestand/domain/api/videos';
@@ -17,6 +19,8 @@ async function createRouteParams(staff, { league, games, players }) {
     body: { title: 'Title', body: 'See https://example.com', videoUrl: 'aaaaaaaaaaa' },
   });
   const { channels } = await staff.call(chatApi.listChannels, {});
+  const [groupId] = (await staff.call(pickupGroupsApi.listGroups, {})).leagueIds;
+  const { attendances } = await staff.call(pickupGamesApi.listAttendances, { params: { leagueId: groupId } });
   return {
     leagueId: [league.id],
     // One played game and one that is still scheduled.
@@ -28,6 +32,9 @@ async function createRouteParams(staff, { league, games, players }) {
     postId: [post.id],
     gameVideoId: [video.id],
     token: [invitation.token],
+    groupId: [groupId],
+    pickupGameId: [attendances[0].gameId],
+    code: ['AC3K9X'],
   };
 }
 

@@ -27,7 +27,7 @@ const ENDPOINT_GROUPS: { kinds: LeagueKind[]; endpoints: Endpoint[] }[] = [
   {
     kinds: ['league', 'pickup', 'standalone'],
     endpoints: [
-      ...listEndpoints(eventsApi, resultsApi, sheetsApi, videosApi, reportsApi),
+      ...listEndpoints(eventsApi, resultsApi, videosApi, reportsApi),
       gamesApi.deleteGame,
       scheduleApi.updateGame,
       teamsApi.updateTeam,
@@ -37,10 +37,10 @@ const ENDPOINT_GROUPS: { kinds: LeagueKind[]; endpoints: Endpoint[] }[] = [
     ],
   },
   {
-    // Not for a pickup group: logos and photos have public URLs, and invitations would bypass its membership.
+    // Not for a pickup group: it has no rosters, logos and photos have public URLs, and its members join by code.
     kinds: ['league', 'standalone'],
     endpoints: [
-      ...listEndpoints(rostersApi, membersApi, invitationsApi),
+      ...listEndpoints(rostersApi, membersApi, invitationsApi, sheetsApi),
       ...[teamLogoApi, playerPhotoApi].flatMap(({ uploadImage, deleteImage }) => [uploadImage, deleteImage]),
       teamsApi.createPlayer,
     ],

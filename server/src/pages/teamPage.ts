@@ -1,9 +1,9 @@
 import { html } from '@remix-run/html-template';
 import { pagesApi } from '@homestand/domain/api/pages';
-import { joinDetails } from '@homestand/domain/common/text';
 import { formatTeamSummary } from '@homestand/domain/links/linkTexts';
 import { getPlayerPath } from '@homestand/domain/links/paths';
 import { listStandingFigures } from '@homestand/domain/standings/labels';
+import { formatTeamCompetition } from '@homestand/domain/teams/teamDetail';
 import { splitTeamSchedule } from '@homestand/domain/teams/teamSchedule';
 import { listRosterPlayers } from '../players/queries.ts';
 import { listSponsors } from '../sponsors/queries.ts';
@@ -47,7 +47,7 @@ export const teamPageRoutes = defineLeaguePage(
         },
       },
       refreshSeconds: getRefreshSeconds(nextGames),
-      content: html`${renderHero(team, joinDetails([team.division?.name, team.league.name]))}
+      content: html`${renderHero(team, formatTeamCompetition(team))}
         <div id="games" data-region class="stack">
           ${renderFigures(figures)}
           <div class="columns">

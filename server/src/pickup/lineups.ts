@@ -1,13 +1,17 @@
 import sql from 'sql-template-tag';
-import { SIDES } from '@homestand/domain/common/sides';
+import { getOpposingSide, SIDES } from '@homestand/domain/common/sides';
+import { getTeamSide } from '@homestand/domain/games/game';
 import type { Lineups } from '@homestand/domain/pickup/buildTeams';
 import type { Player } from '@homestand/domain/teams/team';
+import type { Database } from '../database/database.ts';
 import { toJsonb } from '../database/fragments.ts';
 import { getGame } from '../games/queries.ts';
-import { createConflictError } from '../http/errors.ts';
+import { createConflictError, createNotFoundError } from '../http/errors.ts';
 import { requireKnownIds } from '../http/requireKnownIds.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { listPickupGamePlayers } from '../players/queries.ts';
 import { listGameStatLines } from '../results/statLines.ts';
+import { getAttendance } from './attendanceQueries.ts';
 import { getGroup } from './groupQueries.ts';
 import { activatePlayer } from './players.ts';
 
@@ -53,4 +57,17 @@ export async function addLineupGuest(
 ): Promise<void> {
   await activatePlayer(write, player);
   await insertLineupEntries(write, gameId, [{ playerId: player.id, teamId }]);
+}
+
+/** The side's line-up or, while it has none, everyone who is not on the other side. */
+export async function listSidePlayers(database: Database, gameId: string, teamId: string): Promise<Player[]> {
+  const game = await getGame(database, gameId);
+  const side = getTeamSide(game, teamId);
+  if (!side) throw createNotFoundError('Game');
+  const { lineups } = await getAttendance(database, gameId);
+  const players = await listPickupGamePlayers(database, game, lineups[side]);
+  const hasLineup = players.some((player) => player.teamId === teamId);
+  return players.filter(({ id }) =>
+    hasLineup ? lineups[side].includes(id) : !lineups[getOpposingSide(side)].includes(id),
+  );
 }

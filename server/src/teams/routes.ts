@@ -3,6 +3,7 @@ import { allowRoles } from '../access/policies.ts';
 import { defineCachedRoute, defineRoute, type Route } from '../http/route.ts';
 import { defineImageFieldRoutes } from '../images/routes.ts';
 import { writeLeague } from '../leagues/writeLeague.ts';
+import { listSidePlayers } from '../pickup/lineups.ts';
 import { listRosterPlayers } from '../players/queries.ts';
 import { addPlayer } from '../rosters/service.ts';
 import { listTeamGames } from './games.ts';
@@ -26,9 +27,11 @@ export const teamRoutes: Route[] = [
     leagueId: scope.leagueId,
     games: await listTeamGames(database, params.teamId, query.seasonId ?? scope.currentSeasonId),
   })),
-  defineCachedRoute(teamsApi.listPlayers, async ({ scope, params }, { database }) => ({
+  defineCachedRoute(teamsApi.listPlayers, async ({ scope, params, query }, { database }) => ({
     leagueId: scope.leagueId,
-    players: await listRosterPlayers(database, [params.teamId]),
+    players: query.pickupGameId
+      ? await listSidePlayers(database, query.pickupGameId, params.teamId)
+      : await listRosterPlayers(database, [params.teamId]),
   })),
   defineRoute(teamsApi.createPlayer, allowRoles('staff', 'captain'), ({ scope, params, body }, context) =>
     writeLeague(context, scope.leagueId, (write) => addPlayer(write, params.teamId, body)),

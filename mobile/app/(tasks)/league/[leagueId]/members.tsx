@@ -4,6 +4,8 @@ import { LeagueMembers } from '@/components/members/LeagueMembers';
 
 export default function LeagueMembersRoute(): ReactNode {
   return (
-    <LeagueStaffScreen title="Staff and captains">{(league) => <LeagueMembers league={league} />}</LeagueStaffScreen>
+    <LeagueStaffScreen title="Staff and captains" kinds={['league', 'standalone']}>
+      {(league) => <LeagueMembers league={league} />}
+    </LeagueStaffScreen>
   );
 }

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { MyTeamScreen } from '@/components/myTeam/MyTeamScreen';
+
+export default function MyTeamRoute(): ReactNode {
+  return <MyTeamScreen />;
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { usersApi } from '@homestand/domain/api/users';
+import { nameSchema } from '@homestand/domain/common/schemas';
+import { formatCount } from '@homestand/domain/common/text';
+import type { PickupGroup } from '@homestand/domain/pickup/group';
+import { getReportsPath } from '@homestand/domain/safety/report';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { TextField } from '@/components/forms/TextField';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Separator } from '@/components/ui/Surfaces';
+import { layout } from '@/constants/theme';
+import { useApiForm } from '@/hooks/useApiForm';
+import { useIsOrganiser } from '@/hooks/usePickup';
+import { useReportQueue } from '@/hooks/useReports';
+import { sendMutation } from '@/services/mutations';
+import { useCurrentUser } from '@/store/session';
+import { JoinCodeCard } from './JoinCodeCard';
+
+function DisplayNamePrompt(): ReactNode {
+  const form = useApiForm({
+    schema: z.object({ displayName: nameSchema }),
+    defaultValues: { displayName: '' },
+    onSubmit: (body) => sendMutation(usersApi.updateCurrentUser, { body }),
+  });
+  return (
+    <View style={layout.stack}>
+      <TextField
+        control={form.control}
+        name="displayName"
+        label="Your name"
+        hint="So the group knows who's coming."
+        autoComplete="name"
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton form={form} label="Save name" />
+      <Separator />
+    </View>
+  );
+}
+
+function ReportsNotice({ groupId }: { groupId: string }): ReactNode {
+  const reportCount = useReportQueue(groupId).data?.items.length ?? 0;
+  if (reportCount === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={`${formatCount(reportCount, 'report')} to look at.`}
+      action={<Button variant="text" label="Review" onPress={() => router.push(getReportsPath(groupId))} />}
+    />
+  );
+}
+
+/** What a member should deal with before the schedule. */
+export function GroupNotices({ group }: { group: PickupGroup }): ReactNode {
+  const user = useCurrentUser();
+  const isOrganiser = useIsOrganiser(group);
+  return (
+    <>
+      {group.isArchived && <Notice message="This group is archived, so nobody new can join." />}
+      {isOrganiser && <ReportsNotice groupId={group.id} />}
+      {user?.displayName === '' && <DisplayNamePrompt />}
+      {group.memberIds.length === 1 && !group.isArchived && <JoinCodeCard group={group} />}
+    </>
+  );
+}

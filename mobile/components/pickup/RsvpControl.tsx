@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
+import { formatOrdinal } from '@homestand/domain/common/text';
+import { groupPlayersByStatus, type Attendance, type RsvpAnswer } from '@homestand/domain/pickup/attendance';
+import type { PickupGroup } from '@homestand/domain/pickup/group';
+import { PillSwitch } from '@/components/ui/PillSwitch';
+import { Text } from '@/components/ui/Text';
+import { layout } from '@/constants/theme';
+import { usePendingMutation } from '@/hooks/usePendingMutation';
+import { useOwnPlayer } from '@/hooks/usePickup';
+
+/** The user's own answer. It is drawn for a card's fill. */
+export function RsvpControl({ group, attendance }: { group: PickupGroup; attendance: Attendance }): ReactNode {
+  const { gameId, rsvps, capacity } = attendance;
+  const playerId = useOwnPlayer(group)?.id;
+  const { send, pendingInput } = usePendingMutation(pickupGamesApi.setOwnRsvp);
+  const players = groupPlayersByStatus(group, attendance);
+  const ownRsvp = rsvps.find((rsvp) => rsvp.playerId === playerId);
+  const waitingPosition = players.waiting.findIndex(({ id }) => id === playerId) + 1;
+  const isFull = players.in.length === capacity && ownRsvp?.status !== 'in';
+  const fullLabel = waitingPosition > 0 ? 'Waiting' : 'Join waiting list';
+  return (
+    <View style={layout.tightStack}>
+      <PillSwitch<RsvpAnswer | undefined>
+        isOnCard
+        label="Are you playing?"
+        options={[
+          { value: 'yes', label: isFull ? fullLabel : "Yes, I'm in" },
+          { value: 'no', label: "No, I'm out" },
+        ]}
+        value={pendingInput?.body.answer ?? ownRsvp?.answer}
+        onChange={(answer) => answer && send({ params: { gameId }, body: { answer } })}
+      />
+      {waitingPosition > 0 && (
+        <Text aria-live="polite" variant="caption" color="orange" align="center">
+          {`You're ${formatOrdinal(waitingPosition)} on the waiting list. You get an alert if a spot opens.`}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { EndpointResponse } from '@homestand/domain/api/endpoint';
+import { pickupChargesApi } from '@homestand/domain/api/pickupCharges';
+import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
+import { pickupGroupsApi } from '@homestand/domain/api/pickupGroups';
+import type { Attendance } from '@homestand/domain/pickup/attendance';
+import type { Charge } from '@homestand/domain/pickup/charge';
+import type { GroupPlayer, PickupGroup } from '@homestand/domain/pickup/group';
+import type { PlayerStanding } from '@homestand/domain/pickup/playerStandings';
+import { useCurrentUser, useSession } from '@/store/session';
+import { useApiQuery } from './useApiQuery';
+
+const IGNORE_GAMES = { meta: { isAffectedByGame: (): boolean => false } };
+
+export function usePickupGroups(): UseQueryResult<EndpointResponse<typeof pickupGroupsApi.listGroups>> {
+  return useApiQuery(pickupGroupsApi.listGroups, {}, { enabled: useCurrentUser() !== null });
+}
+
+export function usePickupGroup(leagueId: string): UseQueryResult<PickupGroup> {
+  return useApiQuery(pickupGroupsApi.getGroup, { params: { leagueId } }, IGNORE_GAMES);
+}
+
+export function useOwnPlayer(group: PickupGroup): GroupPlayer | undefined {
+  const userId = useSession((state) => state.user?.id ?? state.cacheOwnerId ?? '');
+  return group.players.find((player) => player.userId === userId);
+}
+
+export function useIsOrganiser(group: PickupGroup): boolean {
+  return useOwnPlayer(group)?.role === 'organiser';
+}
+
+export function usePlayerStandings(leagueId: string): UseQueryResult<{ rows: PlayerStanding[] }> {
+  return useApiQuery(pickupGroupsApi.getStandings, { params: { leagueId } });
+}
+
+export function useAttendances(leagueId: string): UseQueryResult<{ attendances: Attendance[] }> {
+  return useApiQuery(pickupGamesApi.listAttendances, { params: { leagueId } });
+}
+
+export function useAttendance(gameId: string): UseQueryResult<Attendance> {
+  return useApiQuery(pickupGamesApi.getAttendance, { params: { gameId } });
+}
+
+export function useCharges(leagueId: string): UseQueryResult<{ charges: Charge[] }> {
+  return useApiQuery(pickupChargesApi.listCharges, { params: { leagueId } }, IGNORE_GAMES);
+}
