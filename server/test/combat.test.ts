@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { bracketsApi } from '@homestand/domain/api/brackets';
 import { competitorsApi } from '@homestand/domain/api/competitors';
+import { eventsApi } from '@homestand/domain/api/events';
 import { exportsApi } from '@homestand/domain/api/exports';
 import { followingApi } from '@homestand/domain/api/following';
 import { gamesApi } from '@homestand/domain/api/games';
@@ -85,6 +87,18 @@ test("a bout's detail, page and calendar entry are about its fighters, not their
   expect(await fetchText(`/teams/${bout.homeTeamId}/calendar.ics`)).toContain('SUMMARY:Ana beat Bea');
   expect(await fetchText(`/league/${params.leagueId}/standings`)).toContain(`/player/${competitors.Ana.id}`);
   expect(await fetchText(`/player/${competitors.Ana.id}`)).toContain('1-0-0');
+});
+
+test('a live MMA bout shows no score', async () => {
+  const { staff, addBout } = await createCombatLeague(backend, 'mma', ACADEMIES);
+  const params = { gameId: (await addBout('Ana', 'Bea')).id };
+  const events = ['clockStart', 'periodEnd'].map((type) => ({ id: randomUUID(), type, period: 1 }));
+  await staff.call(eventsApi.addEvents, { params, body: { events } });
+  expect((await guest.call(gamesApi.getGame, { params })).timeline.at(-1)).toMatchObject({
+    kind: 'periodEnd',
+    score: null,
+  });
+  expect(await fetchText(`/game/${params.gameId}`)).toContain('Live: Ana vs Bea (End of round 1)');
 });
 
 test('a competitor behind 0-8 wins by submission', async () => {

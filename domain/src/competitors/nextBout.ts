@@ -4,6 +4,8 @@ import type { Game } from '../games/game.ts';
 import { estimateGameMinutes } from '../games/gameDuration.ts';
 import type { League } from '../leagues/league.ts';
 
+const TIME_STEP_MINUTES = 5;
+
 interface BoutSchedule extends Pick<Game, 'venueId' | 'matchday'> {
   date: string | null;
   time: string | null;
@@ -16,6 +18,7 @@ export function suggestNextBout({ sport, settings }: League, games: readonly Gam
     .at(-1);
   if (!lastBout?.startAt) return { date: null, time: null, venueId: null, matchday: null };
   const { startAt, utcOffsetMinutes, venueId, matchday } = lastBout;
-  const start = getVenueTime(startAt, utcOffsetMinutes).add(estimateGameMinutes(sport, settings), 'minute');
+  const boutMinutes = Math.ceil(estimateGameMinutes(sport, settings) / TIME_STEP_MINUTES) * TIME_STEP_MINUTES;
+  const start = getVenueTime(startAt, utcOffsetMinutes).add(boutMinutes, 'minute');
   return { date: start.format('YYYY-MM-DD'), time: start.format('HH:mm'), venueId, matchday };
 }

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import type { EndpointResponse } from '@homestand/domain/api/endpoint';
 import { statisticsApi } from '@homestand/domain/api/statistics';
 import { getItemAt } from '@homestand/domain/common/collections';
@@ -30,22 +30,29 @@ const ENTRANTS = buildJsonArray(sql`
   FROM competitor_entries JOIN players ON players.id = player_id JOIN teams ON teams.id = players.team_id
   WHERE division_id = divisions.id`);
 
-const DIVISIONS = buildJsonArray(sql`
-  SELECT id, name, ${ENTRANTS} AS entrants FROM divisions WHERE season_id = seasons.id ORDER BY sort_index`);
-
-/** One statement, so that records and medals never mix data from before and after a write. */
+/**
+ * One statement, so that records and medals never mix data from before and after a write. divisionIds is a SQL list or
+ * subquery that restricts what is loaded.
+ */
 function listCompetitorSeasons(
   database: Database,
   seasonIds: string[],
-  gameCondition = sql`true`,
+  divisionIds?: Sql,
 ): Promise<CompetitorSeason[]> {
+  const restrictDivisions = (column: Sql): Sql => (divisionIds ? sql`AND ${column} IN (${divisionIds})` : empty);
+  const divisions = buildJsonArray(sql`
+    SELECT id, name, ${ENTRANTS} AS entrants FROM divisions
+    WHERE season_id = seasons.id ${restrictDivisions(sql`id`)} ORDER BY sort_index`);
+  const brackets = buildJsonArray(
+    sql`${SELECT_BRACKETS} WHERE season_id = seasons.id ${restrictDivisions(sql`division_id`)}`,
+  );
   const games = buildJsonArray(sql`
     ${SELECT_GAMES}
-    WHERE games.season_id = seasons.id AND games.status = 'final' AND games.home_player_id IS NOT NULL AND ${gameCondition}
+    WHERE games.season_id = seasons.id AND games.status = 'final' AND games.home_player_id IS NOT NULL ${restrictDivisions(sql`games.division_id`)}
     ORDER BY games.start_at, games.bracket_slot DESC, games.id`);
   return database.queryRows(sql`
-    SELECT sport, settings, standings_rules AS "standingsRules", ${DIVISIONS} AS divisions, ${games} AS games,
-      ${buildJsonArray(sql`${SELECT_BRACKETS} WHERE season_id = seasons.id`)} AS brackets
+    SELECT sport, settings, standings_rules AS "standingsRules", ${divisions} AS divisions, ${games} AS games,
+      ${brackets} AS brackets
     FROM seasons JOIN leagues ON leagues.id = seasons.league_id WHERE seasons.id = ANY(${seasonIds})`);
 }
 
@@ -75,8 +82,8 @@ export async function getBoutStandings(
   database: Database,
   { seasonId, divisionId }: Game,
 ): Promise<Map<string, TeamStanding>> {
-  const seasons = await listCompetitorSeasons(database, [seasonId], sql`games.division_id = ${divisionId}`);
-  const division = seasons.flatMap(buildDivisionRecords).find((candidate) => candidate.divisionId === divisionId);
+  const seasons = await listCompetitorSeasons(database, [seasonId], sql`${divisionId}`);
+  const [division] = seasons.flatMap(buildDivisionRecords);
   return new Map(division?.rows.map((row) => [getRowEntrantId(row), buildTeamStanding(division, row)]));
 }
 
@@ -90,7 +97,8 @@ export async function getCompetitorProfile(
     listCompetitorSeasons(
       database,
       [seasonId],
-      sql`games.division_id IN (SELECT division_id FROM games WHERE ${isOwnBout})`,
+      sql`SELECT division_id FROM games WHERE ${isOwnBout}
+        UNION SELECT division_id FROM competitor_entries WHERE player_id = ${playerId}`,
     ),
     database.queryRows<Game>(sql`
       ${SELECT_GAMES} WHERE ${isOwnBout} AND games.season_id = ${seasonId}

@@ -138,7 +138,7 @@ function describeCombatEvent(transition: EventTransition<CombatState>, { setting
 }
 
 function defineCombatEventRules(
-  rules: Pick<EventRules<CombatState>, 'applyGameEvent' | 'getResult' | 'getFinishProblem'>,
+  rules: Pick<EventRules<CombatState>, 'applyGameEvent' | 'getResult' | 'getFinishProblem' | 'describeEvent'>,
 ): EventRules<CombatState> {
   return {
     ...rules,
@@ -156,12 +156,12 @@ function defineCombatEventRules(
       state.ending
         ? { ...UNTIMED_LIVE_STATUS, periodLabel: BOUT_METHOD_LABELS[state.ending.method] }
         : getTimedLiveStatus(state, settings, combatPeriods),
-    describeEvent: (transition, _names, context) => describeCombatEvent(transition, context),
   };
 }
 
 export const mmaEventRules = defineCombatEventRules({
   applyGameEvent: applyMmaEvent,
+  describeEvent: (transition, _names, context) => ({ ...describeCombatEvent(transition, context), score: null }),
   getResult: ({ score, ending }, _context, isFinal) =>
     createResult(score, { resultDetails: (isFinal && ending) || {} }),
   getFinishProblem: ({ ending }) => (ending ? null : 'Choose how the bout ended.'),
@@ -169,6 +169,7 @@ export const mmaEventRules = defineCombatEventRules({
 
 export const jiujitsuEventRules = defineCombatEventRules({
   applyGameEvent: applyJiujitsuEvent,
+  describeEvent: (transition, _names, context) => describeCombatEvent(transition, context),
   getResult: (state, _context, isFinal) => getJiujitsuResult(state, isFinal),
   getFinishProblem: (state) =>
     !state.ending && isLevel(state) ? "The match is level. Enter the referee's decision." : null,

@@ -13,6 +13,7 @@ import {
   type CombatState,
 } from '@homestand/domain/sports/combat/events';
 import {
+  BOUT_METHOD_ABBREVIATIONS,
   BOUT_METHOD_LABELS,
   hasWinner,
   isStoppage,
@@ -37,6 +38,9 @@ const MMA_ROWS: TeamAction[][] = [
   ],
 ];
 
+/** "Disqualification" does not fit a segment on a small phone. */
+const ENDING_LABELS = { ...BOUT_METHOD_LABELS, disqualification: BOUT_METHOD_ABBREVIATIONS.disqualification };
+
 const POINT_VALUES = [2, 3, 4];
 
 const JIUJITSU_ROWS: TeamAction[][] = [
@@ -60,7 +64,7 @@ function createEndingForm(methods: readonly BoutMethod[]): EventForm {
   return {
     title: 'How it ended',
     getSideLabel: ({ variant }) => (hasWinner(variant) ? 'Winner' : null),
-    options: methods.map((variant) => ({ label: BOUT_METHOD_LABELS[variant], fields: { variant } })),
+    options: methods.map((variant) => ({ label: ENDING_LABELS[variant], fields: { variant } })),
   };
 }
 
