@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { scheduleApi } from '@homestand/domain/api/schedule';
 import { capitalizeText, formatCount } from '@homestand/domain/common/text';
 import { getVenueTime } from '@homestand/domain/common/venueTime';
-import { hasScore, type Game } from '@homestand/domain/games/game';
+import { hasScore } from '@homestand/domain/games/game';
 import { isGameInDivision } from '@homestand/domain/games/gameLists';
 import { describeMatchday, groupByMatchday, type Matchday } from '@homestand/domain/games/matchdays';
 import { listDivisionOptions, type LeagueDetail } from '@homestand/domain/leagues/league';
