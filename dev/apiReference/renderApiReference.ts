@@ -1,3 +1,4 @@
+import { acceptsIdempotencyKey, IDEMPOTENCY_KEY_HEADER } from '@homestand/domain/api/endpoint';
 import { errorResponseSchema } from '@homestand/domain/api/errors';
 import {
   clientMessageSchema,
@@ -44,6 +45,7 @@ function renderRoute({ endpoint, policy }: Route, printer: SchemaPrinter): strin
   return [
     `### ${method} ${path}`,
     `${summary} Open to ${policy.audience.map((role) => AUDIENCE_LABELS[role]).join(' and ')}.`,
+    ...(acceptsIdempotencyKey(endpoint) ? [`Accepts an \`${IDEMPOTENCY_KEY_HEADER}\`.`] : []),
     ...(query ? ['Query:', renderCode(printer.printSchema(query, 'input'))] : []),
     ...(download ? [`The response is a file of type \`${download.type}\`.`] : []),
     ...(upload
@@ -82,8 +84,9 @@ export function renderApiReference(): string {
     [...Object.keys(ROUTES_BY_SECTION), 'WebSocket', 'Types'].map(renderLink).join(' · '),
     '## Conventions',
     'Bodies are JSON, and `?` marks an optional field. An `instant` is an ISO 8601 date and time with an offset. Send the token from `POST /auth/verify` as `Authorization: Bearer <token>`. [Architecture](architecture.md) describes the roles and limits.',
-    'A call answers 400 for invalid input, 401 without a valid token, 403 without the role, 404 for an unknown id, and 413 or 429 past a limit. `fieldErrors` is keyed by the dotted path of each invalid field:',
+    'A call answers 400 for invalid input, 401 without a valid token, 403 without the role, 404 for an unknown id, 413 or 429 past a limit, and 503 while the database is unavailable. `fieldErrors` is keyed by the dotted path of each invalid field:',
     renderCode(printer.printSchema(errorResponseSchema, 'output')),
+    `Where a call accepts the \`${IDEMPOTENCY_KEY_HEADER}\` header, a repeat with the same key and body within a day returns the first response and creates nothing.`,
     ...Object.entries(ROUTES_BY_SECTION).flatMap(([title, routes]) => [
       `## ${title}`,
       ...routes.flatMap((route) => renderRoute(route, printer)),

@@ -28,7 +28,7 @@ import { restoreSession } from './session';
 import { socketClient } from './SocketClient';
 import { watchStories } from './stories';
 
-const PERSISTED_STORES = [
+export const PERSISTED_STORES = [
   usePreferences,
   usePendingSignIn,
   usePendingPick,

@@ -4,8 +4,6 @@ import { teamsApi } from '@homestand/domain/api/teams';
 import { setApiUrl } from '@/services/apiClient';
 import { sendMutation } from '@/services/mutations';
 
-jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
-
 test('a create keeps its Idempotency-Key until it succeeds', async () => {
   const keys = [];
   const server = http.createServer((request, response) => {

@@ -17,7 +17,8 @@ const adjustmentInputSchema = z.object({
     .min(-MAX_ADJUSTMENT_POINTS, POINTS_MESSAGE)
     .max(MAX_ADJUSTMENT_POINTS, POINTS_MESSAGE)
     .multipleOf(0.5, POINTS_MESSAGE)
-    .refine((points) => points !== 0, 'Add or deduct some points.'),
+    // multipleOf has a tolerance, so it accepts a value that is nearly 0.
+    .refine((points) => Math.abs(points) >= 0.5, 'Add or deduct some points.'),
   reason: reasonSchema,
 });
 

@@ -10,7 +10,6 @@ import { createUuid } from '@/services/uuid';
 import { waitUntil } from '../support/waitUntil';
 import { DEMO, renderApp, waitUntilLoaded } from './renderApp';
 
-jest.mock('expo-crypto', () => ({ getRandomBytes: (byteCount) => require('node:crypto').randomBytes(byteCount) }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 // Every render of a card renders its GameStatus, so the mock's calls count the cards' renders.
 jest.mock('@/components/games/GameStatus', () => ({

@@ -8,8 +8,7 @@ import { listItemEvents, listPendingItems } from '../../../mobile/services/scori
  * The app's event queue on in-memory storage, scoring `game` as `client` against the real server.
  * Each request takes the next of `faults`: "dropRequest", "dropResponse" or "none".
  */
-export async function createScoringPhone(client, game) {
-  const entries = new Map();
+export async function createScoringPhone(client, game, entries = new Map()) {
   const recordId = { userId: client.userId, gameId: game.id };
   const phone = { client, recordId, isOffline: false, faults: [], failingWriteCount: 0, freeStorageCount: 0 };
 

@@ -16,6 +16,8 @@ const ZIP_SIGNATURE = Buffer.from([0x50, 0x4b, 3, 4]);
 const UNREADABLE_FILE_MESSAGE = "This file can't be read. Save it as CSV or .xlsx and try again.";
 /** chardet's confidence in UTF-8 for bytes that contain no complete multi-byte sequence. */
 const NO_EVIDENCE_CONFIDENCE = 10;
+/** Detection on a whole file of the maximum size would block the process for seconds. */
+const DETECTION_SAMPLE_LENGTH = 64 * 1024;
 const DELIMITER_PATTERN = /[,;\t|]/;
 const MINUTE_MS = 60_000;
 /** A cell with only a time is dated at the workbook's epoch, 1899 or 1904. */
@@ -66,7 +68,10 @@ async function readWorkbook(file: Buffer): Promise<Sheet[]> {
 
 /** Papa Parse averages the field counts of the first lines, so a title line would hide the delimiter of two columns. */
 function detectDelimiter(text: string): string {
-  const delimitedLines = text.split('\n').filter((line) => DELIMITER_PATTERN.test(line));
+  const delimitedLines = text
+    .slice(0, DETECTION_SAMPLE_LENGTH)
+    .split('\n')
+    .filter((line) => DELIMITER_PATTERN.test(line));
   const { errors, meta } = Papa.parse(delimitedLines.join('\n'), { preview: 1 });
   if (errors.some((error) => error.type === 'Delimiter') && /[;\t]/.test(text)) {
     throw createValidationError({
@@ -76,11 +81,21 @@ function detectDelimiter(text: string): string {
   return meta.delimiter;
 }
 
-function readDelimitedText(file: Buffer): Sheet {
+function detectEncoding(file: Buffer): string {
+  // The sample starts at the first non-ASCII byte, aligned to a UTF-32 code unit.
+  const evidenceOffset = Math.max(0, file.toString('latin1').search(/[\x80-\xff]/));
+  const sample = file.subarray(evidenceOffset - (evidenceOffset % 4), evidenceOffset + DETECTION_SAMPLE_LENGTH);
   // Only chardet's Unicode matches are reliable: in short text it ranks single-byte encodings almost at random.
-  const encoding =
-    chardet.analyse(file).find(({ name, confidence }) => name.startsWith('UTF') && confidence > NO_EVIDENCE_CONFIDENCE)
-      ?.name ?? 'windows-1252';
+  return (
+    chardet
+      .analyse(sample)
+      .find(({ name, confidence }) => name.startsWith('UTF') && confidence > NO_EVIDENCE_CONFIDENCE)?.name ??
+    'windows-1252'
+  );
+}
+
+function readDelimitedText(file: Buffer): Sheet {
+  const encoding = detectEncoding(file);
   const text = iconv.decode(file, encoding).replace(/\r\n?/g, '\n');
   const rows: SheetRow[] = [];
   let rowNumber = 1;
