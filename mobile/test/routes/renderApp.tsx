@@ -20,10 +20,13 @@ const REQUIRED_IDLE_POLL_COUNT = 3;
 export const DEMO = JSON.parse(process.env.DEMO_BACKEND);
 export const APP_FILES = readdirSync(APP_DIRECTORY, { recursive: true }).filter((file) => file.endsWith('.tsx'));
 
+// Loaded before any test: with a cold cache, compiling them takes longer than LOAD_TIMEOUT_MS.
+const routeModules = Object.fromEntries(
+  APP_FILES.map((file) => [`./${file}`, require(path.join(APP_DIRECTORY, file))]),
+);
+
 /** What Metro's require.context gives AppRoot. */
-const routeContext = Object.assign((file) => require(path.join(APP_DIRECTORY, file)), {
-  keys: () => APP_FILES.map((file) => `./${file}`),
-});
+const routeContext = Object.assign((file) => routeModules[file], { keys: () => Object.keys(routeModules) });
 
 function PathnameProbe() {
   return <View testID="pathname" id={usePathname()} />;
