@@ -47,7 +47,6 @@ export function GameSections({ game, playback, isWide, fallback }: GameSectionsP
       {game.bracketId ? <GameBracketLink game={game} bracketId={game.bracketId} /> : null}
       {isPreview && <GameInformation game={game} />}
       {!isPreview && game.league && <LineScore game={game} settings={game.league.settings} />}
-      {game.status !== 'final' && <BoardButton gameId={game.id} />}
       {isGameDetail(game) ? (
         <>
           {isPreview && <SeasonComparison game={game} />}
@@ -64,7 +63,7 @@ export function GameSections({ game, playback, isWide, fallback }: GameSectionsP
       )}
       {isPickup && !isPreview && <PickupPlayers game={game} />}
       {!isPreview && <GameInformation game={game} />}
-      {game.status === 'final' && <BoardButton gameId={game.id} />}
+      <BoardButton gameId={game.id} />
       {game.sponsors && <SponsorBanner sponsors={game.sponsors} placement="gameDetail" />}
     </>
   );
