@@ -1,4 +1,6 @@
+import { storiesApi } from '@homestand/domain/api/stories';
 import { drawFloodlitField } from '../../dev/demo/drawArtwork.ts';
+import { createTestGroup } from '../../server/test/support/pickup.ts';
 import { chooseImage } from '../support/images.ts';
 import { captureScreen, test } from '../support/screenshots.ts';
 
@@ -36,4 +38,20 @@ test('share sheet', async ({ openApp, demo }) => {
   await page.goto(`/league/${league.id}/leaders`);
   await page.getByRole('button', { name: 'Share leaders' }).click();
   await captureScreen(page, 'stories-share-leaders');
+});
+
+test("a pickup group's stories", async ({ openApp, backend }) => {
+  const { group, params, organiser, addMember } = await createTestGroup(backend);
+  for (const horizonColor of ['#f08a4b', '#7b5fc0', '#58a4d6']) {
+    const member = await addMember(`Member ${horizonColor}`);
+    await member.call(storiesApi.createStory, {
+      params,
+      body: {},
+      file: await drawFloodlitField(horizonColor, '#2e7d32'),
+    });
+  }
+  const page = await openApp({ path: `/pickup/${group.id}`, user: organiser });
+  await page.getByRole('tab', { name: 'Stories' }).click();
+  await page.getByRole('button', { name: 'Stories by' }).first().waitFor();
+  await captureScreen(page, 'stories-group');
 });
