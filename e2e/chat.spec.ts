@@ -43,6 +43,18 @@ test('a first direct message asks for a username and the terms, then is sent', a
   await expect.poll(recipient.listChannels).toMatchObject([{ lastMessage: { text: 'Good game' } }]);
 });
 
+test('a link in a message opens from a tap', async ({ backend, openApp }) => {
+  const { sender, recipient, channelId } = await createDirectChat(backend);
+  const url = 'https://maps.example/pitch?gate=2';
+  const { text } = await sender.sendMessage(channelId, `Meet here: ${url}.`);
+  const page = await openApp({ path: `/chat/${channelId}`, user: recipient });
+  await page.context().route('https://maps.example/**', (route) => route.fulfill({ body: '' }));
+  await getBubble(page, text).click();
+  const openedPage = page.context().waitForEvent('page');
+  await page.getByRole('button', { name: 'Open link' }).click();
+  await expect(await openedPage).toHaveURL(url);
+});
+
 test('team chat counts unread messages, pages, delivers live and closes on removal', async ({ backend, openApp }) => {
   const { sender, recipient, channelId, league } = await createTeamChat(backend);
   const page = await openApp({ leagueId: league.id, user: recipient });
@@ -64,6 +76,7 @@ test('team chat counts unread messages, pages, delivers live and closes on remov
 
   await sender.call(membersApi.removeTeamMember, { params: { teamId: channelId, userId: recipient.userId } });
   await expect(page.getByRole('heading', { name: 'No access' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Mute chat' })).toBeHidden();
   await expect.poll(() => readStorage(page)).not.toContain('"text\\":\\"Drill 30');
 });
 

@@ -28,7 +28,7 @@ test('a report reaches the management home, where staff remove the message', asy
 test('an operator suspends a reported user and lifts the suspension', async ({ backend, openApp }) => {
   const { sender, recipient } = await createDirectChat(backend);
   await recipient.call(reportsApi.createReport, { body: { userId: sender.userId, reason: 'Hate speech' } });
-  const page = await openApp({ path: '/reports', user: await backend.signIn(TEST_LOGINS.operator) });
+  const page = await openApp({ path: '/moderation', user: await backend.signIn(TEST_LOGINS.operator) });
   const card = page.getByRole('group', { name: `Report about @${sender.username}`, exact: true });
   await card.getByRole('button', { name: 'Suspend' }).click();
   await confirmDialog(page, 'Suspend');

@@ -55,7 +55,7 @@ test('first message', async ({ openApp, backend }) => {
 
 test('safety', async ({ openApp, backend, demo, page: webPage }) => {
   const leagueId = demo.getLeague('football').league.id;
-  const operatorPage = await openApp({ path: '/reports', user: await backend.signIn(TEST_LOGINS.operator) });
+  const operatorPage = await openApp({ path: '/moderation', user: await backend.signIn(TEST_LOGINS.operator) });
   await operatorPage.getByText('Direct chat').waitFor();
   await captureScreen(operatorPage, 'safety-reports');
   await operatorPage.goto('/new-chat');

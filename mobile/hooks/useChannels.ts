@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { chatApi } from '@homestand/domain/api/chat';
 import { getChatPath, type Channel } from '@homestand/domain/chat/channel';
+import { hasErrorCode } from '@/services/errorMessages';
 import { requireProfile } from '@/store/accountSheet';
 import { useCurrentUser } from '@/store/session';
 import { useApiMutation } from './useApiMutation';
@@ -13,12 +14,12 @@ export function useChannels(): UseQueryResult<{ channels: Channel[] }> {
 /** Shows the conversation list's copy until its own response arrives. */
 export function useChannel(channelId: string): Channel | undefined {
   const listedChannel = useChannels().data?.channels.find(({ id }) => id === channelId);
-  const { data } = useApiQuery(
+  const { data, error } = useApiQuery(
     chatApi.getChannel,
     { params: { channelId } },
     { enabled: useCurrentUser() !== null, staleTime: 0, meta: { selectStoredData: () => undefined } },
   );
-  return data ?? listedChannel;
+  return hasErrorCode(error, 'forbidden') ? undefined : (data ?? listedChannel);
 }
 
 /** Returns the function that passes the path of the direct chat with a username to `navigate`. */

@@ -1,6 +1,5 @@
-import { focusManager, useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { use, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { use, useEffect, useMemo } from 'react';
 import { chatApi } from '@homestand/domain/api/chat';
 import { getChannelTopic } from '@homestand/domain/api/socketMessages';
 import type { Message } from '@homestand/domain/chat/channel';
@@ -12,6 +11,7 @@ import { refreshQueries } from '@/services/queryClient';
 import { useChatOutbox } from '@/store/chatOutbox';
 import { useIsOffline } from '@/store/connectivity';
 import { useApiQuery } from './useApiQuery';
+import { useIsScreenActive } from './useIsScreenActive';
 import { useTopics } from './useTopics';
 
 export interface Chat {
@@ -21,16 +21,11 @@ export interface Chat {
   olderPageRequest: UseMutationResult<void, Error, void>;
 }
 
-function subscribeToAppFocus(listener: () => void): () => void {
-  return focusManager.subscribe(listener);
-}
-
 /** Marks the channel as read up to readUntil while the user can see it. */
 function useMarkChannelRead(channelId: string, readUntil: string | undefined): void {
-  const isAppActive = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
-  const isScreenFocused = useIsFocused();
+  const isScreenActive = useIsScreenActive();
   const isOffline = useIsOffline();
-  const canMarkRead = use(IsPageSelectedContext) && isAppActive && isScreenFocused && !isOffline;
+  const canMarkRead = use(IsPageSelectedContext) && isScreenActive && !isOffline;
   useEffect(() => {
     if (!canMarkRead || readUntil === undefined) return;
     callApi(

@@ -27,3 +27,10 @@ CREATE UNIQUE INDEX ON reports (kind, target_id, reporter_id) WHERE resolution I
 CREATE INDEX ON reports (author_id);
 CREATE INDEX ON reports (league_id);
 CREATE INDEX ON reports (reporter_id);
+
+-- Keeps a suspension in force after its account is deleted.
+CREATE TABLE retained_suspensions (
+  id uuid PRIMARY KEY,
+  username text NOT NULL,
+  email_hash bytea NOT NULL UNIQUE
+);

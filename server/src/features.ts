@@ -34,6 +34,7 @@ import { paymentDueRoutes } from './paymentDue/routes.ts';
 import { pickupChargeRoutes, pickupGameRoutes, pickupGroupRoutes } from './pickup/routes.ts';
 import { platformPostRoutes, postRoutes } from './posts/routes.ts';
 import type { Topic } from './realtime/topic.ts';
+import { escalateReportsJob } from './reports/jobs.ts';
 import { reportRoutes } from './reports/routes.ts';
 import { resultRoutes } from './results/routes.ts';
 import { safetyRoutes } from './safety/routes.ts';
@@ -113,6 +114,7 @@ export const JOBS: Job[] = [
   announceGameChangesJob,
   announcePaymentsJob,
   announceMessageJob,
+  escalateReportsJob,
   deliverAlertsJob,
   deleteOldAlertsJob,
   readSheetJob,

@@ -18,6 +18,7 @@ import { insertStaffMember } from '../src/leagues/queries.ts';
 import { startTestBackend } from './support/backend.ts';
 import { createPoster, createTeamChat } from './support/chat.ts';
 import { createEmail, createTestLeague } from './support/leagues.ts';
+import { getOperator } from './support/pickup.ts';
 
 const backend = await startTestBackend();
 const { database } = backend.context;
@@ -156,6 +157,20 @@ describe('the web page', () => {
     expect(await hasAccount(user)).toBe(true);
     expect((await submitCode(code)).text).toContain('Account deleted');
     expect(await hasAccount(user)).toBe(false);
+  });
+
+  test("a suspended user's address stays refused after deletion, until the suspension is lifted", async () => {
+    const { userId, email, username } = await createPoster(backend);
+    const operator = await getOperator(backend);
+    const { id: reportId } = await operator.call(reportsApi.createReport, { body: { userId, reason: 'Spam' } });
+    await operator.call(reportsApi.resolveReport, { params: { reportId }, body: { action: 'suspend' } });
+    await submitForm(accountDeletionApi.submitCodeForm, { email, code: await requestCode(email) });
+    expect(await listTablesContaining(email)).toEqual([]);
+    await expect(backend.signIn(email)).rejects.toMatchObject({ code: 'account_suspended' });
+    expect((await operator.call(safetyApi.listSuspendedUsers, {})).users).toEqual([{ id: userId, username }]);
+
+    await operator.call(safetyApi.liftSuspension, { params: { userId } });
+    expect((await backend.signIn(email)).userId).not.toBe(userId);
   });
 
   test('asks a last staff member before it archives their league', async () => {

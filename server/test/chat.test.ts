@@ -185,6 +185,7 @@ test('a member gets one alert per unread run, none when muted or already read, a
   expect(await countAlerts(await sender.sendMessage(channelId, 'Same run'))).toBe(0);
   const read = await sender.sendMessage(channelId, 'Read in time');
   await updateState({ readUntil: read.sentAt });
+  expect(await listInbox()).toMatchObject([{ isRead: true }]);
   expect(await countAlerts(read)).toBe(0);
   await updateState({ isMuted: true });
   expect(await countAlerts(await sender.sendMessage(channelId, 'Muted'))).toBe(0);

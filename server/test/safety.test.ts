@@ -1,4 +1,5 @@
-import { describe, expect, test, vi } from 'vitest';
+import sql from 'sql-template-tag';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { alertsApi } from '@homestand/domain/api/alerts';
 import { chatApi } from '@homestand/domain/api/chat';
 import { reportsApi } from '@homestand/domain/api/reports';
@@ -7,10 +8,13 @@ import { INVALID_TOKEN_CLOSE_CODE } from '@homestand/domain/api/socketMessages';
 import { usersApi } from '@homestand/domain/api/users';
 import { TEST_LOGINS } from '../../dev/testLogins.ts';
 import { insertStaffMember } from '../src/leagues/queries.ts';
+import { escalateReportsJob } from '../src/reports/jobs.ts';
 import { startTestBackend } from './support/backend.ts';
 import { createDirectChat, createPoster, createTeamChat } from './support/chat.ts';
 import { createTestLeague } from './support/leagues.ts';
+import { createTestGroup } from './support/pickup.ts';
 import { openTestSocket } from './support/sockets.ts';
+import { HOUR_MS } from './support/stories.ts';
 
 const backend = await startTestBackend({
   OPERATOR_NAME: 'Parks & <Rec>',
@@ -31,6 +35,15 @@ function resolveAsStaff({ staff, params }, reportId, action) {
   return staff.call(reportsApi.resolveLeagueReport, { params: { ...params, reportId }, body: { action } });
 }
 
+/** Waits for the email, and returns the HTML of the page that it links to. */
+async function fetchEmailedPage(email, expectedSubject) {
+  const { text } = await vi.waitUntil(
+    () => backend.mailbox.messages.find(({ to, subject }) => to === email && subject === expectedSubject),
+    { timeout: 15_000 },
+  );
+  return (await fetch(backend.url + new URL(/Open in Homestand: (\S+)/.exec(text)[1]).pathname)).text();
+}
+
 describe('usernames', () => {
   const saveUsername = (client, username) => client.call(usersApi.updateCurrentUser, { body: { username } });
 
@@ -39,6 +52,13 @@ describe('usernames', () => {
     for (const username of ['', 'ab', 'a'.repeat(21), 'two words', 'josé', 'a-b-c', 'fuck_you']) {
       await expect(saveUsername(client, username), username).rejects.toHaveProperty('fieldErrors.username');
     }
+  });
+
+  test('the word filter also covers the display name', async () => {
+    const client = await createPoster(backend);
+    const saveName = (displayName) => client.call(usersApi.updateCurrentUser, { body: { displayName } });
+    await expect(saveName('Hijo de puta')).rejects.toHaveProperty('fieldErrors.displayName');
+    expect((await saveName('Kike Fagundes')).displayName).toBe('Kike Fagundes');
   });
 
   test('are unique regardless of case, and keep the case typed', async () => {
@@ -78,6 +98,41 @@ describe('reports', () => {
     await resolveAsStaff(chat, report.id, 'remove');
     expect((await recipient.listMessages(channelId)).messages).toEqual([]);
     expect(await listOperatorItems(sender)).toEqual([]);
+  });
+
+  test("a group's organiser is emailed a link to the queue, which members cannot read", async () => {
+    const { organiser, group, params, addMember } = await createTestGroup(backend);
+    const [author, reporter] = [await addMember('Ana'), await addMember('Ben')];
+    const channelParams = { channelId: group.id };
+    const message = await author.call(chatApi.sendMessage, { params: channelParams, body: { text: 'Buy my boots' } });
+    const report = await sendReport(reporter, { messageId: message.id });
+
+    const { email } = await organiser.call(usersApi.getCurrentUser, {});
+    expect(await fetchEmailedPage(email, 'A message was reported')).toContain(`homestand://league/${group.id}/reports`);
+    await expect(listStaffItems({ staff: reporter, params })).rejects.toMatchObject({ status: 403 });
+    await resolveAsStaff({ staff: organiser, params }, report.id, 'remove');
+    expect((await reporter.call(chatApi.listMessages, { params: channelParams })).messages).toEqual([]);
+  });
+
+  test('operators are alerted once to a report that staff leave open for 12 hours', async () => {
+    const { sender, recipient, channelId } = await createTeamChat(backend);
+    await sendReport(recipient, { messageId: (await sender.sendMessage(channelId, 'Ignored')).id });
+    onTestFinished(() => {
+      backend.clock.offsetMs = 0;
+    });
+    for (const [hourCount, expectedCount] of [
+      [11, 0],
+      [13, 1],
+      [14, 1],
+    ]) {
+      backend.clock.offsetMs = hourCount * HOUR_MS;
+      await escalateReportsJob.run({}, backend.context);
+      const alerts = await backend.context.database.queryRows(sql`SELECT FROM outgoing_alerts WHERE title ~ 'waited'`);
+      expect(alerts, `after ${hourCount} hours`).toHaveLength(expectedCount);
+    }
+    expect(await fetchEmailedPage(TEST_LOGINS.operator, 'A report has waited 12 hours')).toContain(
+      'homestand://moderation',
+    );
   });
 
   test('dismissing keeps the message', async () => {

@@ -39,6 +39,16 @@ export const pagesApi = {
     summary: 'The HTML page of the leader tables, or of one of them.',
     query: statisticsApi.getLeaders.query,
   }),
+  getLeagueReportsPage: defineEndpoint({
+    method: 'GET',
+    path: '/league/:leagueId/reports',
+    summary: "An HTML page that opens a league's reports in the app.",
+  }),
+  getOperatorReportsPage: defineEndpoint({
+    method: 'GET',
+    path: '/moderation',
+    summary: "An HTML page that opens the operators' reports in the app.",
+  }),
   getJoinPage: defineEndpoint({ method: 'GET', path: '/join/:code', summary: "A pickup group code's HTML page." }),
   getInvitationPage: defineEndpoint({ method: 'GET', path: '/invite/:token', summary: "An invitation's HTML page." }),
 };

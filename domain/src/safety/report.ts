@@ -46,5 +46,5 @@ export type ReportAction = z.infer<typeof reportActionSchema>;
 
 /** The app's moderation screen for a league or, for null, for operators. */
 export function getReportsPath(leagueId: string | null): string {
-  return leagueId === null ? '/reports' : `/league/${leagueId}/reports`;
+  return leagueId === null ? '/moderation' : `/league/${leagueId}/reports`;
 }

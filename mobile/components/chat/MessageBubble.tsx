@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Message } from '@homestand/domain/chat/channel';
 import { formatDeviceTime } from '@homestand/domain/common/deviceTime';
+import { splitLinks } from '@homestand/domain/content/post';
 import { ProfileAvatar } from '@/components/account/ProfileAvatar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -33,6 +34,9 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
   const senderName = `@${message.sender.username}`;
   const status = formatStatus(message);
   const errorMessage = isUnsent(message) ? message.errorMessage : null;
+  const color = isOwn ? 'page' : 'primary';
+  const textParts = splitLinks(message.text);
+  const opensOnTap = errorMessage !== null || textParts.some(({ isLink }) => isLink);
   const selectMessage = (): void => onSelect(message);
   return (
     <View style={isFirstInRun ? styles.firstInRun : styles.laterInRun}>
@@ -54,13 +58,21 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
           onAccessibilityAction={selectMessage}
           delayLongPress={300}
           onLongPress={selectMessage}
-          onPress={errorMessage === null ? undefined : selectMessage}
+          onPress={opensOnTap ? selectMessage : undefined}
           style={[styles.bubble, isOwn && styles.ownBubble, isLastInRun && (isOwn ? styles.ownTail : styles.tail)]}
         >
-          <Text variant="row" color={isOwn ? 'page' : 'primary'} style={styles.text}>
-            {message.text}
+          <Text variant="row" color={color} style={styles.text}>
+            {textParts.map(({ text, isLink }, index) =>
+              isLink ? (
+                <Text key={index} variant="row" color={color} style={styles.link}>
+                  {text}
+                </Text>
+              ) : (
+                text
+              ),
+            )}
           </Text>
-          <Text color={isOwn ? 'page' : 'primary'} style={styles.status}>
+          <Text color={color} style={styles.status}>
             {status}
           </Text>
         </Touchable>
@@ -99,5 +111,6 @@ const useStyles = createStyleHook((colors) => ({
   tail: { borderBottomLeftRadius: 6 },
   ownTail: { borderBottomRightRadius: 6 },
   text: { maxWidth: '100%' },
+  link: { textDecorationLine: 'underline' },
   status: { ...createTextStyle(11, FONTS.regular), marginLeft: 'auto', opacity: 0.75 },
 }));

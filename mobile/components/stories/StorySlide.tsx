@@ -1,11 +1,10 @@
-import { focusManager } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProfileAvatar } from '@/components/account/ProfileAvatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
+import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useStoryDeletion } from '@/hooks/useStories';
 import type { StoryPlaylist } from '@/hooks/useStoryPlaylist';
 import { navigateBack } from '@/services/navigation';
@@ -20,13 +19,9 @@ import { StoryStage, type PhotoStatus } from './StoryStage';
 
 /** False in the background, and under another screen, the account sheet or a dialog. */
 function useIsUncovered(): boolean {
-  const isAppActive = useSyncExternalStore(
-    (onChange) => focusManager.subscribe(onChange),
-    () => focusManager.isFocused(),
-  );
   const isAccountSheetOpen = useAccountSheet((state) => state.isOpen);
   const isDialogOpen = useConfirmation((state) => state.pending !== null);
-  return useIsFocused() && isAppActive && !isAccountSheetOpen && !isDialogOpen;
+  return useIsScreenActive() && !isAccountSheetOpen && !isDialogOpen;
 }
 
 interface StorySlideProps {

@@ -82,6 +82,7 @@ function handleSocketMessage(socketMessage: ServerMessage): void {
   // A new subscription, a deletion and a revoked subscription all need the server's current answer.
   if ('topic' in socketMessage && parseTopic(socketMessage.topic ?? '').prefix === 'channel') {
     void refreshQueries(chatApi.listMessages);
+    void refreshQueries(chatApi.getChannel);
   }
 }
 

@@ -6,6 +6,7 @@ import { setLeagueArchived } from '../leagues/archive.ts';
 import { writeLeague } from '../leagues/writeLeague.ts';
 import { anonymizeUserPlayers } from '../pickup/accounts.ts';
 import { reauthorizeSockets } from '../realtime/publish.ts';
+import { retainSuspension } from '../safety/suspensions.ts';
 import { deleteUser, listDependentLeagues, listMemberLeagueIds } from './queries.ts';
 
 export const LAST_STAFF_MEMBER = 'last_staff_member';
@@ -31,6 +32,7 @@ export function deleteAccount(
     // A cascade would leave no record for `since` requests.
     await deleteMessages(transactionContext, sql`sender_id = ${userId}`);
     await anonymizeUserPlayers(transactionContext, userId);
+    await retainSuspension(transaction, userId);
     await deleteUser(transaction, userId);
     await reauthorizeSockets(transaction, userId);
   });

@@ -28,6 +28,13 @@ export async function markInboxAlertsRead(database: Database, userId: string, un
     UPDATE inbox_alerts SET is_read = true WHERE user_id = ${userId} AND created_at <= ${until} AND NOT is_read`);
 }
 
+/** Marks the alerts that lead to `path` as read. Returns false when none was unread. */
+export async function markPathAlertsRead(database: Database, userId: string, path: string): Promise<boolean> {
+  const rowCount = await database.execute(sql`
+    UPDATE inbox_alerts SET is_read = true WHERE user_id = ${userId} AND path = ${path} AND NOT is_read`);
+  return rowCount > 0;
+}
+
 export async function deleteInboxAlerts(database: Database, createdBefore: Date): Promise<void> {
   await database.execute(sql`DELETE FROM inbox_alerts WHERE created_at < ${createdBefore}`);
 }

@@ -1,6 +1,9 @@
 import sql from 'sql-template-tag';
+import { alertsApi } from '@homestand/domain/api/alerts';
 import { chatApi } from '@homestand/domain/api/chat';
+import { getChatPath } from '@homestand/domain/chat/channel';
 import { allowSignedIn } from '../access/policies.ts';
+import { markPathAlertsRead } from '../alerts/inboxQueries.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import type { RateLimit } from '../http/rateLimiter.ts';
 import { defineRoute, type Route } from '../http/route.ts';
@@ -26,6 +29,9 @@ export const chatRoutes: Route[] = [
   defineRoute(chatApi.updateChannelState, allowChannelMembers, async ({ session, params, body }, { database }) => {
     await upsertChannelState(database, params.channelId, session.userId, body);
     await publishUserChange(database, session.userId, chatApi.listChannels);
+    if (body.readUntil && (await markPathAlertsRead(database, session.userId, getChatPath(params.channelId)))) {
+      await publishUserChange(database, session.userId, alertsApi.listAlerts);
+    }
   }),
   defineRoute(chatApi.listMessages, allowChannelMembers, ({ session, params, query }, { database }) =>
     getMessagePage(database, params.channelId, session.userId, query),

@@ -70,6 +70,9 @@ function renderPrivacyPolicy(settings: Settings): SafeHtml {
     </p>
     <h2>Deleting your account</h2>
     ${DELETION_PARAGRAPH} ${renderList(DELETION_EFFECTS)}
+    <p>
+      If your account is suspended, we keep its username and a hash of its email address until the suspension is lifted.
+    </p>
     <h2>Questions and requests</h2>
     <p>To get a copy of your data or have it corrected, write to ${renderEmailLink(settings)}.</p>`;
 }

@@ -9,6 +9,7 @@ import { leadersPageRoutes } from './leadersPage.ts';
 import { leaguePageRoutes } from './leaguePage.ts';
 import { legalPageRoutes } from './legalPages.ts';
 import { playerPageRoutes } from './playerPage.ts';
+import { reportsPageRoutes } from './reportsPage.ts';
 import { standingsPageRoutes } from './standingsPage.ts';
 import { teamPageRoutes } from './teamPage.ts';
 
@@ -23,6 +24,7 @@ export const pageRoutes: Route[] = [
   ...bracketPageRoutes,
   ...invitationPageRoutes,
   ...joinPageRoutes,
+  ...reportsPageRoutes,
   ...legalPageRoutes,
   ...assetRoutes,
 ];

@@ -42,6 +42,15 @@ export function listReportedItems(database: Database, moderator: Moderator): Pro
     ) items ORDER BY "createdAt" LIMIT ${REPORT_QUEUE_SIZE}`);
 }
 
+export function findNewestOpenReport(
+  database: Database,
+  createdBefore: Date,
+): Promise<({ id: string } & Pick<ReportSnapshot, 'authorId' | 'leagueId'>) | undefined> {
+  return database.queryOptionalRow(sql`
+    SELECT id, author_id AS "authorId", league_id AS "leagueId" FROM reports
+    WHERE resolution IS NULL AND created_at < ${createdBefore} ORDER BY created_at DESC LIMIT 1`);
+}
+
 /** Resolves every open report of reportId's target. Returns undefined unless reportId is in the moderator's queue. */
 export function saveResolution(
   transaction: Database,

@@ -1,11 +1,11 @@
 import type { EndpointBody } from '@homestand/domain/api/endpoint';
 import { reportsApi } from '@homestand/domain/api/reports';
 import { getReportsPath, type Report, type ReportAction } from '@homestand/domain/safety/report';
-import { enqueueAlerts } from '../alerts/enqueueAlerts.ts';
 import type { ServerContext } from '../context.ts';
 import { createConflictError, createNotFoundError, createValidationError } from '../http/errors.ts';
 import { publishUserChanges } from '../realtime/publish.ts';
 import { suspendUser } from '../safety/suspensions.ts';
+import { alertModerators } from './jobs.ts';
 import { getModeratorIds, saveResolution, upsertReport, type Moderator } from './queries.ts';
 import type { ReportSnapshot } from './ReportTarget.ts';
 import { REPORT_TARGETS } from './targets.ts';
@@ -39,19 +39,18 @@ export async function createReport(
   if (snapshot.authorId === reporterId) throw createConflictError('own_content', "You can't report yourself.");
 
   return context.database.runTransaction(async (transaction) => {
-    const now = context.clock.now();
+    const transactionContext = { ...context, database: transaction };
     const report = await upsertReport(
       transaction,
       { ...snapshot, kind: target.kind, targetId, reporterId, reason },
-      now,
+      context.clock.now(),
     );
-    const alert = {
-      ...(await publishQueueChange({ ...context, database: transaction }, snapshot)),
+    await alertModerators(transactionContext, {
+      ...(await publishQueueChange(transactionContext, snapshot)),
       dedupeKey: `report:${report.id}`,
       title: `A ${target.kind} was reported`,
       body: 'Please review it within 24 hours.',
-    };
-    await enqueueAlerts(transaction, [alert], now);
+    });
     return report;
   });
 }

@@ -11,8 +11,8 @@ import { getUser } from './service.ts';
 export const userRoutes: Route[] = [
   defineRoute(usersApi.getCurrentUser, allowSignedIn, ({ session }, context) => getUser(context, session.userId)),
   defineRoute(usersApi.updateCurrentUser, allowSignedIn, async ({ session, body }, context) => {
-    if (hasOffensiveWords(body.username ?? ''))
-      throw createValidationError({ username: "That username isn't allowed." });
+    const refusedField = (['username', 'displayName'] as const).find((field) => hasOffensiveWords(body[field] ?? ''));
+    if (refusedField) throw createValidationError({ [refusedField]: "That name isn't allowed." });
     await updateUser(context.database, session.userId, body, context.clock.now());
     await publishUserChange(context.database, session.userId, usersApi.getCurrentUser);
     const user = await getUser(context, session.userId);
