@@ -8,6 +8,7 @@ import {
   SOCKET_PROTOCOL,
   TOKEN_PROTOCOL_PREFIX,
 } from '@homestand/domain/api/socketMessages';
+import { listLeagueKinds } from '@homestand/server/access/leagueKinds';
 import type { Policy } from '@homestand/server/access/policies';
 import { ROUTES_BY_SECTION, TOPICS } from '@homestand/server/features';
 import type { Route } from '@homestand/server/http/route';
@@ -42,9 +43,11 @@ function renderResponse({ response, status, method }: Route['endpoint'], printer
 
 function renderRoute({ endpoint, policy }: Route, printer: SchemaPrinter): string[] {
   const { method, path, summary, query, body, upload, download } = endpoint;
+  const kinds = listLeagueKinds(endpoint).join(', ');
   return [
     `### ${method} ${path}`,
     `${summary} Open to ${policy.audience.map((role) => AUDIENCE_LABELS[role]).join(' and ')}.`,
+    ...(policy.audience.includes('staff') && kinds !== 'league' ? [`League kinds: ${kinds}.`] : []),
     ...(acceptsIdempotencyKey(endpoint) ? [`Accepts an \`${IDEMPOTENCY_KEY_HEADER}\`.`] : []),
     ...(query ? ['Query:', renderCode(printer.printSchema(query, 'input'))] : []),
     ...(download ? [`The response is a file of type \`${download.type}\`.`] : []),

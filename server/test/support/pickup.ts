@@ -1,7 +1,9 @@
 import { invitationsApi } from '@homestand/domain/api/invitations';
+import { leaguesApi } from '@homestand/domain/api/leagues';
 import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
 import { pickupGroupsApi } from '@homestand/domain/api/pickupGroups';
 import { standaloneTeamsApi } from '@homestand/domain/api/standaloneTeams';
+import { teamsApi } from '@homestand/domain/api/teams';
 import { usersApi } from '@homestand/domain/api/users';
 import { TEST_LOGINS } from '../../../dev/testLogins.ts';
 import { createEmail, getInstantFromNow } from './leagues.ts';
@@ -77,4 +79,29 @@ export async function createTestStandaloneTeam(backend) {
       body: { opponentName, localStartAt: getLocalStartAt(2), ...fields },
     });
   return { admin, team, params, addGame };
+}
+
+/** A league of `kind` in the shape that createRouteParams takes, with one client per role. */
+export async function createTestLeagueOfKind(backend, kind) {
+  if (kind === 'standalone') {
+    const { admin, team, params, addGame } = await createTestStandaloneTeam(backend);
+    const addPlayer = (_teamName, name) => admin.call(teamsApi.createPlayer, { params, body: { name } });
+    return {
+      staff: admin,
+      league: { id: team.leagueId },
+      teams: { Alpha: team },
+      addGame: () => addGame('Bravo'),
+      addPlayer,
+    };
+  }
+  const { organiser, params, addMember, addGuest, addDate } = await createTestGroup(backend);
+  const league = await organiser.call(leaguesApi.getLeague, { params });
+  return {
+    staff: organiser,
+    leagueMember: await addMember('Ana'),
+    league,
+    teams: { Alpha: league.teams[0] },
+    addGame: async () => ({ id: await addDate() }),
+    addPlayer: (_teamName, name) => addGuest(name),
+  };
 }
