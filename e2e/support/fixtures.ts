@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
-import { usersApi } from '@homestand/domain/api/users';
 import { startTemporaryBackend } from '../../dev/backend/startBackend.ts';
+import { createStoredItems } from '../../dev/web/createStoredItems.ts';
 import { serveWebBuild } from '../../dev/web/serveWebBuild.ts';
 import { startNetworkProxy } from '../../server/test/support/networkProxy.ts';
 
@@ -9,19 +9,6 @@ export { createEmail, createTestLeague, getInstantFromNow } from '../../server/t
 
 /** Chromium logs every 4xx response and dropped connection; the app handles those. */
 const NETWORK_LOG_PATTERN = /Failed to load resource|WebSocket connection to/;
-
-async function createStoredItems({ leagueId, user }) {
-  const serializeStore = (state) => JSON.stringify({ state, version: 1 });
-  const items = leagueId ? { 'store:preferences': serializeStore({ leagueId }) } : {};
-  if (user) {
-    items.token = user.token;
-    items['store:session'] = serializeStore({
-      user: await user.call(usersApi.getCurrentUser, {}),
-      cacheOwnerId: user.userId,
-    });
-  }
-  return Object.entries(items).map(([name, value]) => ({ name, value }));
-}
 
 export const test = base.extend({
   backend: [

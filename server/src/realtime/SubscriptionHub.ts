@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { WebSocket } from 'ws';
 import { ApiError } from '@homestand/domain/api/errors';
 import { INVALID_TOKEN_CLOSE_CODE, parseTopic, type ServerMessage } from '@homestand/domain/api/socketMessages';
@@ -9,6 +10,8 @@ import type { Topic } from './topic.ts';
 
 const MAX_TOPICS_PER_CONNECTION = 200;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
+/** A broadcast yields to the event loop after this many sockets, so HTTP requests are answered meanwhile. */
+const BROADCAST_BATCH_SIZE = 250;
 
 export interface Connection {
   socket: WebSocket;
@@ -67,12 +70,14 @@ export class SubscriptionHub {
       for (const { socket } of subscribers) socket.terminate();
       throw error;
     });
+    let sentCount = 0;
     for (const message of messages) {
       const frame = Buffer.from(JSON.stringify(message));
       for (const { socket, userId } of subscribers) {
         if (userId && excludedUserIds?.includes(userId)) continue;
         if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
         else socket.send(frame, { binary: false });
+        if (++sentCount % BROADCAST_BATCH_SIZE === 0) await setImmediate();
       }
     }
   }
