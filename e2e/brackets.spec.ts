@@ -1,7 +1,8 @@
 import { createTestBracket } from '../server/test/support/brackets.ts';
+import { createScorer } from '../server/test/support/events.ts';
 import { getVisibleText, openTab } from './support/actions.ts';
 import { createEmail, createTestLeague, expect, test } from './support/fixtures.ts';
-import { getScoreInput, submitResult } from './support/resultForm.ts';
+import { chooseGameAction, getScoreInput, submitResult } from './support/resultForm.ts';
 
 const TEAM_NAMES = ['Alpha', 'Bravo', 'Charlie', 'Delta', 'Echo', 'Foxtrot', 'Golf', 'Hotel'];
 
@@ -74,6 +75,39 @@ test('staff run a 6-team playoff with a best-of-3 final and a corrected semi-fin
   await expect(sheetGames).toHaveCount(2);
 });
 
+test('a timeline edit, a forfeit and a reset each ask before removing a played final', async ({ openApp, backend }) => {
+  const testLeague = await createTestLeague(backend, { teamNames: TEAM_NAMES.slice(0, 4) });
+  const { findGame, recordScore, listMatchups } = await createTestBracket(testLeague);
+  const semiFinal = await findGame(2);
+  const scorer = createScorer(testLeague.staff, semiFinal);
+  await scorer.addEvents({ type: 'goal', teamId: semiFinal.homeTeamId });
+  await scorer.finishGame();
+  for (const slot of [3, 1]) await recordScore(slot, 1, 0);
+  const page = await openApp({ path: `/game/${semiFinal.id}`, user: testLeague.staff });
+
+  await chooseGameAction(page, 'Edit timeline');
+  await getButton(page, /^Edit .*Goal, Alpha/).click();
+  await page.getByRole('radio', { name: 'Delta' }).click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Save changes').click();
+  await getButton(page, 'Change bracket').click();
+  await expect.poll(listMatchups).toContain('Final: Bravo vs Delta');
+
+  await recordScore(1, 1, 0);
+  await getButton(page, 'Correct result').click();
+  await page.getByRole('radio', { name: 'Forfeit' }).click();
+  await page.getByRole('radio', { name: /^Delta/ }).click();
+  await submitResult(page);
+  await getButton(page, 'Change bracket').click();
+  await expect.poll(listMatchups).toContain('Final: Alpha vs Bravo');
+
+  await recordScore(1, 1, 0);
+  await chooseGameAction(page, 'Reset to not played');
+  await getButton(page, 'Reset').click();
+  await getButton(page, 'Change bracket').click();
+  await expect.poll(listMatchups).toEqual(['Semi-finals: Bravo 1–0 Charlie', 'Semi-finals: Alpha vs Delta']);
+});
+
 async function createTournament(openApp, backend, { name, teamCount, format }) {
   const page = await openApp({ path: '/leagues', user: await backend.signIn(createEmail()) });
   await getButton(page, /flash tournament/i).click();
@@ -93,6 +127,8 @@ test('an 8-team flash tournament runs from a pasted list to its champion, and th
   test.slow();
   await createTestLeague(backend, { name: 'Solstice League' });
   const page = await createTournament(openApp, backend, { name: 'Solstice Cup', teamCount: 8, format: 'Knockout' });
+  await openTab(page, 'Standings');
+  await expect(getVisibleText(page, 'A straight knockout')).toBeVisible();
   await openTab(page, 'Teams');
   await getButton(page, /^View bracket/).click();
   await expect(getButton(page, /^Quarter-finals: Delta.*Echo.*Pitch 2/)).toBeVisible();
@@ -122,6 +158,7 @@ test('staff confirm the qualifiers of the groups before the knockout has games',
   await recordWinner(page, /Alpha vs Delta/, 'Delta', 'Alpha');
   await recordWinner(page, /Bravo vs Charlie/, 'Bravo', 'Charlie');
   await getButton(page, 'Confirm qualifiers').click();
+  await expect(getVisibleText(page, '2nd in Group B')).toBeVisible();
   await getButton(page, 'Start the knockout').click();
   await getButton(page, 'Bracket').click();
   await expect(getButton(page, /^Semi-finals: Delta \(seed 1\), Charlie \(seed 4\).*Pitch 1/)).toBeVisible();

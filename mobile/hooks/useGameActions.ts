@@ -97,7 +97,9 @@ export function useGameActions(game: Game): GameAction[] {
         icon: 'close-circle-outline',
         confirmation: {
           title: `Cancel this ${term}?`,
-          message: "It stays on the schedule as cancelled and doesn't count in the table. You can reinstate it later.",
+          message: game.bracketId
+            ? "Nobody goes through to the next round until you reinstate it. If one side didn't turn up, enter a forfeit as the result instead."
+            : "It stays on the schedule as cancelled and doesn't count in the table. You can reinstate it later.",
           confirmLabel: `Cancel ${term}`,
         },
         run: () => updateGame.mutate({ params, body: { status: 'cancelled' } }),

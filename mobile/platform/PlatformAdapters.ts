@@ -14,6 +14,8 @@ export interface TokenStorage {
 export interface PagerProps {
   selectedIndex: number;
   onSelect: (index: number) => void;
+  /** Called when a swipe begins to reveal an adjacent page. */
+  onDragStart?: () => void;
   children: ReactElement[];
 }
 

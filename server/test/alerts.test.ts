@@ -9,6 +9,7 @@ import { videosApi } from '@homestand/domain/api/videos';
 import { enqueueAlerts } from '../src/alerts/enqueueAlerts.ts';
 import { writeLeague } from '../src/leagues/writeLeague.ts';
 import { startTestBackend } from './support/backend.ts';
+import { createTestBracket } from './support/brackets.ts';
 import { createScorer } from './support/events.ts';
 import { createFollower } from './support/follows.ts';
 import { drainJobs } from './support/jobs.ts';
@@ -175,4 +176,21 @@ test('the unsubscribe link stops emails on POST only, and leaves other alerts on
 test('a league with followed games can be deleted', async () => {
   const { league } = await createFixture();
   expect(await database.execute(sql`DELETE FROM leagues WHERE id = ${league.id}`)).toBe(1);
+});
+
+test('a corrected semi-final sends the new pairing to followers of the remaining, removed and added team', async () => {
+  const testLeague = await createTestLeague(backend, { teamNames: ['Alpha', 'Bravo', 'Charlie', 'Delta'] });
+  const { recordScore } = await createTestBracket(testLeague);
+  for (const slot of [2, 3]) await recordScore(slot, 1, 0);
+  const fans = [];
+  for (const teamName of ['Bravo', 'Alpha', 'Delta']) {
+    const team = testLeague.teams[teamName];
+    const fan = await createFollower(backend, team);
+    await fan.call(followingApi.setMutedKinds, { params: { teamId: team.id }, body: { mutedKinds: ['final'] } });
+    fans.push(fan);
+  }
+  await recordScore(2, 0, 1);
+  await drainJobs(database);
+  const expectedLines = ['Bracket changed: Bravo vs Delta · Date to be confirmed · Was Alpha vs Bravo'];
+  expect(fans.map(getPushLines)).toEqual([expectedLines, expectedLines, expectedLines]);
 });

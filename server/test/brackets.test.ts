@@ -9,6 +9,7 @@ import { resultsApi } from '@homestand/domain/api/results';
 import { scheduleApi } from '@homestand/domain/api/schedule';
 import { startTestBackend } from './support/backend.ts';
 import { createTestBracket } from './support/brackets.ts';
+import { createCombatLeague } from './support/combat.ts';
 import { createTestLeague } from './support/leagues.ts';
 
 const backend = await startTestBackend();
@@ -139,4 +140,13 @@ test('the public page shows the rounds as text and the champion', async () => {
   const text = await (await fetch(`${backend.url}/league/${league.id}/bracket`)).text();
   expect(text).toContain('Champion: Bravo');
   expect(text).toContain('&lt;b&gt;Cup');
+});
+
+test('independent competitors keep their seeds when teammates are separated', async () => {
+  const academiesByName = { Ana: undefined, Bea: 'Bravo', Cleo: 'Cobra', Dana: undefined };
+  const { staff, params, competitors } = await createCombatLeague(backend, 'jiujitsu', academiesByName);
+  const entrantIds = Object.keys(academiesByName).map((name) => competitors[name].id);
+  const body = { name: 'Light', entrantIds, separatesTeammates: true };
+  const { entrants } = await staff.call(bracketsApi.createBracket, { params, body });
+  expect(entrants.map(({ id }) => id)).toEqual(entrantIds);
 });

@@ -7,6 +7,7 @@ import { exportsApi } from '@homestand/domain/api/exports';
 import { followingApi } from '@homestand/domain/api/following';
 import { gamesApi } from '@homestand/domain/api/games';
 import { importsApi } from '@homestand/domain/api/imports';
+import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
 import { rostersApi } from '@homestand/domain/api/rosters';
 import { seasonsApi } from '@homestand/domain/api/seasons';
 import { standingsApi } from '@homestand/domain/api/standings';
@@ -151,6 +152,34 @@ test('a bye is not a win, both losing semi-finalists take bronze, and the medal 
 
   await staff.call(tableSettingsApi.updateRules, { params, body: { standingsRules: { medalOrdering: 'points' } } });
   expect(await fetchText(`/league/${params.leagueId}/standings`)).toContain('9 for gold');
+});
+
+test('a transfer moves unplayed bouts and undecided brackets, and leaves results and medals', async () => {
+  const { staff, params, light, competitors, addBout, recordEnding } = await createCombatLeague(
+    backend,
+    'mma',
+    ACADEMIES,
+  );
+  const { Ana, Bea, Cleo } = competitors;
+  const transferBea = ({ teamId }) =>
+    staff.call(leagueSetupApi.transferPlayer, { params: { playerId: Bea.id }, body: { teamId, number: null } });
+  const getAwayAcademyName = async ({ id }) =>
+    (await guest.call(gamesApi.getGame, { params: { gameId: id } })).awayTeam.name;
+  const playedBout = await addBout('Ada', 'Bea');
+  await recordEnding(playedBout, KNOCKOUT);
+  const {
+    games: [final],
+  } = await staff.call(bracketsApi.createBracket, {
+    params,
+    body: { name: 'Light', divisionId: light.id, entrantIds: [Ana.id, Bea.id] },
+  });
+
+  await transferBea(Cleo);
+  expect([await getAwayAcademyName(playedBout), await getAwayAcademyName(final)]).toEqual(['Bravo', 'Cobra']);
+  await recordEnding(final, KNOCKOUT);
+  await transferBea(Bea);
+  const { medalTable } = await guest.call(standingsApi.getStandings, { params });
+  expect(medalTable.rows.map(({ team }) => team.name)).toEqual(['Cobra', 'Atlas']);
 });
 
 test('a third-place bout leaves one bronze', async () => {

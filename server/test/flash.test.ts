@@ -5,6 +5,7 @@ import { gamesApi } from '@homestand/domain/api/games';
 import { leaguesApi } from '@homestand/domain/api/leagues';
 import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
 import { resultsApi } from '@homestand/domain/api/results';
+import { standingsApi } from '@homestand/domain/api/standings';
 import { selectQualifiers } from '@homestand/domain/brackets/seeding';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import { startTestBackend } from './support/backend.ts';
@@ -44,11 +45,29 @@ test('the knockout after the groups has no games until its qualifiers are confir
   }
   const bracket = await staff.call(bracketsApi.getBracket, { params });
   expect(bracket).toMatchObject({ hasEntrants: false, entrantCount: 4, games: [] });
+  const { divisions } = await staff.call(standingsApi.getStandings, { params });
+  const expectedZones = [{ name: 'Knockout', kind: 'playoffs', firstRank: 1, lastRank: 2 }];
+  expect(divisions.map(({ zones }) => zones)).toEqual([expectedZones, expectedZones]);
 
   const { tables } = await staff.call(bracketsApi.listCandidates, { params });
   const body = { ...bracket, entrantIds: selectQualifiers(tables, 2) };
   const confirmedBracket = await staff.call(bracketsApi.updateBracket, { params, body });
   expect(describeGames(confirmedBracket.games)).toEqual(['10:30 Court 1 E vs C', '10:30 Court 2 F vs D']);
+});
+
+test('competitors level on wins qualify in standings order, by head-to-head and not by name', async () => {
+  const entrants = [...'ABCD'].map((name) => ({ name }));
+  const { params, games } = await createTournament({ sport: 'jiujitsu', format: 'groups', groupCount: 1, entrants });
+  const winnerLoserPairs = ['BA', 'AC', 'AD', 'BD', 'CB', 'DC'];
+  for (const { id, homePlayer, awayPlayer } of games) {
+    const winner = winnerLoserPairs.includes(homePlayer.name + awayPlayer.name) ? 'home' : 'away';
+    const body = { homeScore: 0, awayScore: 0, resultDetails: { winner, method: 'submission' } };
+    await staff.call(resultsApi.recordResult, { params: { gameId: id }, body });
+  }
+  const candidates = await staff.call(bracketsApi.listCandidates, { params });
+  const [{ entrantIds, ranks }] = candidates.tables;
+  const names = entrantIds.map((id) => candidates.entrants.find((entrant) => entrant.id === id).player.name);
+  expect({ names, ranks }).toEqual({ names: [...'BADC'], ranks: [1, 2, 3, 4] });
 });
 
 test('a knockout of competitors creates each academy once, uses mats and can be deleted', async () => {

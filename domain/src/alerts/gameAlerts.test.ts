@@ -36,7 +36,10 @@ test.each([
   ['a new video', { videoIds: ['a'] }, { videoIds: ['a', 'b'] }, ['normal | New video | A vs B']],
   ['reordered videos', { videoIds: ['a', 'b'] }, { videoIds: ['b', 'a'] }, []],
 ])('alerts for %s', (_name, previous, current, expectedLines) => {
-  const change = { previous: previous && createGame(previous), current: current && createGame(current) };
+  const change = {
+    previous: previous && createGame({ id: 'game', ...previous }),
+    current: current && createGame({ id: 'game', ...current }),
+  };
   const lines = detectGameAlerts(change, NOW_MS).map(({ priority, title, body }) => `${priority} | ${title} | ${body}`);
   expect(lines).toEqual(expectedLines);
 });

@@ -1,3 +1,4 @@
+import { groupBy } from '../common/collections.ts';
 import { formatCount } from '../common/text.ts';
 import { getVenueTime } from '../common/venueTime.ts';
 import { STARTED_GAME_GRACE_MS } from '../following/agenda.ts';
@@ -12,6 +13,8 @@ const WEEK_MS = 7 * 24 * 60 * 60_000;
 export interface GameAlert extends AlertContent {
   kind: Exclude<TeamAlertKind, 'reminder'>;
   game: Game;
+  /** The bracket game that `game` replaces. Its followers are alerted too. */
+  replacedGame?: Game;
   /** The same for every detection of one occurrence. */
   dedupeKey: string;
   /** "urgent" is also emailed. "summaryOnly" counts in a summary and is never sent alone. */
@@ -22,6 +25,19 @@ export interface GameAlert extends AlertContent {
 export interface GameChange {
   previous?: Game;
   current?: Game;
+}
+
+/** A bracket changes a pairing by deleting its game and inserting another. Merges each such pair into one change. */
+export function mergeReplacedGames(changes: readonly GameChange[]): GameChange[] {
+  const changesBySlot = groupBy(changes, ({ previous, current }) => {
+    const game = current ?? previous;
+    return game?.bracketId ? `${game.bracketId}:${game.bracketSlot}:${game.seriesGameNumber}` : game?.id;
+  });
+  return [...changesBySlot.values()].flatMap((slotChanges) => {
+    const previous = slotChanges.find((change) => !change.current)?.previous;
+    const current = slotChanges.find((change) => !change.previous)?.current;
+    return previous && current?.status === 'scheduled' ? { previous, current } : slotChanges;
+  });
 }
 
 function createAlert(kind: GameAlert['kind'], game: Game, title: string, details: (string | null)[] = []): GameAlert {
@@ -53,6 +69,11 @@ function describeScheduleChange({ previous, current }: GameChange): GameAlert | 
 
   const details = [formatStart(current), current.venue?.name ?? (previous?.venue ? 'Venue to be confirmed' : null)];
   if (!previous) return createAlert('schedule', current, `New ${getSportRules(current.sport).terms.game}`, details);
+  if (previous.id !== current.id) {
+    const previousPairing = `Was ${formatMatchup({ ...previous, status: 'scheduled', outcome: null })}`;
+    const alert = createAlert('schedule', current, 'Bracket changed', [...details, previousPairing]);
+    return { ...alert, replacedGame: previous };
+  }
   const changedParts = [
     ...(previous.startAt === current.startAt ? [] : ['time']),
     ...(previous.venueId === current.venueId ? [] : ['venue']),
@@ -67,7 +88,7 @@ function detectScheduleAlert(change: GameChange, nowMs: number): GameAlert | nul
   const delaysMs = [change.previous, change.current]
     .map((game) => getMsUntilStart(game, nowMs))
     .filter((delayMs) => delayMs > -STARTED_GAME_GRACE_MS);
-  if (!alert || delaysMs.length === 0) return null;
+  if (!alert || (delaysMs.length === 0 && !alert.replacedGame)) return null;
   const isUrgent = change.previous !== undefined && Math.min(...delaysMs) <= WEEK_MS;
   return {
     ...alert,

@@ -8,6 +8,7 @@ const bracketCandidatesSchema = z.object({
     z.object({
       divisionId: z.string(),
       entrantIds: z.array(z.string()).describe('Best first'),
+      ranks: z.array(z.number()).describe('Parallel to entrantIds. Level entrants share a rank.'),
       unfinishedGameCount: z.number(),
     }),
   ),

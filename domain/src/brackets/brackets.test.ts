@@ -6,7 +6,7 @@ import { computeGameChanges, computeSeries, countWins, isEntrant } from './compu
 import { findCurrentSeries } from './currentSeries.ts';
 import { listPlacings } from './placings.ts';
 import { resolveRounds } from './rounds.ts';
-import { selectQualifiers, separateEntrants } from './seeding.ts';
+import { listSplitTies, selectQualifiers, separateEntrants } from './seeding.ts';
 import { formatSeriesStatus } from './seriesLabels.ts';
 import { getSlotSeeds, listPlayedSlots } from './slots.ts';
 
@@ -180,4 +180,10 @@ test.each([
 ])('tables %j with %i qualifiers each seed as %j', (names, countPerTable, expectedIds) => {
   const tables = names.map((name) => ({ entrantIds: [1, 2, 3, 4].map((rank) => name + rank) }));
   expect(selectQualifiers(tables, countPerTable)).toEqual(expectedIds);
+});
+
+test('listSplitTies returns only the ties that the selection divides', () => {
+  const tables = [{ entrantIds: [...'ABCDEF'], ranks: [1, 1, 3, 3, 5, 5] }];
+  expect(listSplitTies(tables, [...'ABC'])).toEqual([['C', 'D']]);
+  expect(listSplitTies(tables, [...'ABCD'])).toEqual([]);
 });

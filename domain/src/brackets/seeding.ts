@@ -30,3 +30,16 @@ export function selectQualifiers(tables: readonly { entrantIds: string[] }[], co
     .sort((first, second) => first.rowIndex - second.rowIndex || first.tableIndex - second.tableIndex);
   return separateEntrants(qualifiers, ({ tableIndex }) => tableIndex).map(({ id }) => id);
 }
+
+/** Returns each set of entrants that share a rank in one table and are only partly in selectedIds. */
+export function listSplitTies(
+  tables: readonly { entrantIds: string[]; ranks: number[] }[],
+  selectedIds: readonly string[],
+): string[][] {
+  const isSelected = (id: string): boolean => selectedIds.includes(id);
+  return tables
+    .flatMap(({ entrantIds, ranks }) =>
+      [...new Set(ranks)].map((rank) => entrantIds.filter((_id, index) => ranks[index] === rank)),
+    )
+    .filter((tiedIds) => tiedIds.some(isSelected) && !tiedIds.every(isSelected));
+}

@@ -29,6 +29,11 @@ export function getAcademyKey(academyName = DEFAULT_ACADEMY_NAME): string {
   return normalizeSearchText(academyName);
 }
 
+/** Competitors without an academy share one team row, but are not teammates. */
+export function isDefaultAcademy({ name }: { name: string }): boolean {
+  return getAcademyKey(name) === getAcademyKey();
+}
+
 export function getCompetitorKey(name: string, academyName: string | undefined): string {
   return JSON.stringify([normalizeSearchText(name), getAcademyKey(academyName)]);
 }

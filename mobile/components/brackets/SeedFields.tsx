@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { getEntrantName } from '@homestand/domain/brackets/bracket';
-import { selectQualifiers } from '@homestand/domain/brackets/seeding';
+import { listSplitTies, selectQualifiers } from '@homestand/domain/brackets/seeding';
 import { countRounds } from '@homestand/domain/brackets/slots';
 import { sumBy } from '@homestand/domain/common/collections';
-import { formatCount, joinDetails } from '@homestand/domain/common/text';
+import { formatCount, formatOrdinal, joinDetails } from '@homestand/domain/common/text';
 import { getDivisionLabel } from '@homestand/domain/leagues/league';
+import { findDivisionLabel } from '@homestand/domain/links/linkTexts';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { FieldError } from '@/components/forms/Field';
 import { OrderedList } from '@/components/forms/OrderedList';
@@ -25,6 +26,9 @@ import {
 import { useField } from '@/hooks/useField';
 import { EntrantMark } from './EntrantMark';
 
+/** A larger tie means that the table has too few results to rank by. */
+const MAX_REPORTED_TIE_SIZE = 4;
+
 /** The table fills the list, and staff can then reorder it, remove from it and add to it. */
 export function SeedFields({ form, ...source }: BracketFormSource & { form: BracketFormState }): ReactNode {
   const { league, candidates, bracket } = source;
@@ -37,9 +41,27 @@ export function SeedFields({ form, ...source }: BracketFormSource & { form: Brac
   const tables = selectTables(candidates, divisionId);
   const unfinishedGameCount = sumBy(tables, (table) => table.unfinishedGameCount);
   const byeCount = entrantIds.length < 2 ? 0 : 2 ** countRounds(entrantIds.length) - entrantIds.length;
-  const namesById = new Map(
-    [...candidates.entrants, ...(bracket?.entrants ?? [])].map((entrant) => [entrant.id, getEntrantName(entrant)]),
+  const entrantsById = new Map(
+    [...candidates.entrants, ...(bracket?.entrants ?? [])].map((entrant) => [entrant.id, entrant]),
   );
+  const splitTies =
+    unfinishedGameCount > 0 || bracket?.hasEntrants
+      ? []
+      : listSplitTies(tables, entrantIds).filter(({ length }) => length <= MAX_REPORTED_TIE_SIZE);
+
+  function getName(id: string): string {
+    const entrant = entrantsById.get(id);
+    return entrant ? getEntrantName(entrant) : 'Removed';
+  }
+
+  /** The academy, and the rank unless the whole table is level. */
+  function getDetail(id: string): string | undefined {
+    const entrant = entrantsById.get(id);
+    const table = tables.find((candidate) => candidate.entrantIds.includes(id) && candidate.ranks.at(-1) !== 1);
+    const rank = table?.ranks[table.entrantIds.indexOf(id)];
+    const rankLabel = rank !== undefined && `${formatOrdinal(rank)} in ${findDivisionLabel(league, table?.divisionId)}`;
+    return joinDetails([entrant?.player && entrant.team.name, rankLabel]) || undefined;
+  }
 
   function selectDivision(nextDivisionId: string | null): void {
     const defaults = getDivisionDefaults(source, nextDivisionId);
@@ -73,6 +95,13 @@ export function SeedFields({ form, ...source }: BracketFormSource & { form: Brac
           message={`The table can still change: ${formatCount(unfinishedGameCount, terms.game, terms.games)} to finish.`}
         />
       )}
+      {splitTies.map((tiedIds) => (
+        <Notice
+          key={tiedIds[0]}
+          tone="warning"
+          message={`Level in the table, but not all in the list: ${tiedIds.map(getName).join(', ')}. Check who goes through.`}
+        />
+      ))}
       <ListRow
         title={tables.length > 1 ? 'Top of each table' : 'Top of the table'}
         subtitle="Fills the list below in table order"
@@ -86,18 +115,13 @@ export function SeedFields({ form, ...source }: BracketFormSource & { form: Brac
           />
         }
       />
-      <OrderedList
-        isRemovable
-        values={entrantIds}
-        getLabel={(id) => namesById.get(id) ?? 'Removed'}
-        onChange={setEntrantIds}
-      />
+      <OrderedList isRemovable values={entrantIds} getLabel={getName} getDetail={getDetail} onChange={setEntrantIds} />
       <FieldError message={error} />
       <Button
         label={`Add ${entrantTerm}`}
         icon="add"
         variant="outlined"
-        disabled={entrantIds.length >= namesById.size}
+        disabled={entrantIds.length >= entrantsById.size}
         onPress={() => setIsPickerOpen(true)}
       />
       {hasCompetitors && (

@@ -27,7 +27,7 @@ function DisciplineStatus({ league, sanctions }: Omit<SanctionListProps, 'scope'
           icon="warning-outline"
           color="orange"
           title={`${formatCount(suspendedCount, terms.player)} suspended`}
-          subtitle={`A sanction counts down with each ${terms.game} the team plays.`}
+          subtitle={`A sanction counts down with each ${terms.game} the ${terms.team} plays.`}
         />
       ) : (
         <ListRow icon="shield-checkmark-outline" color="green" title="Nobody is suspended" />

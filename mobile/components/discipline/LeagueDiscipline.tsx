@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { findDivisionLabel } from '@homestand/domain/links/linkTexts';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import { Crest } from '@/components/teams/Crest';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useLeagueSanctions } from '@/hooks/useSanctions';
@@ -14,7 +15,7 @@ export function LeagueDiscipline({ league }: { league: LeagueDetail }): ReactNod
     <>
       <DisciplineOverview query={query} league={league} scope="league" onAdd={() => setIsPickingTeam(true)} />
       <OptionSheet
-        label="Which team?"
+        label={`Which ${getSportRules(league.sport).terms.team}?`}
         options={league.teams.map((team) => ({
           value: team.id,
           label: team.name,

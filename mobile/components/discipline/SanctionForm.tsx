@@ -57,7 +57,7 @@ export function SanctionForm({ team, players, terms, teamSanctions, sanction }: 
     label: 'Delete sanction',
     confirmation: {
       title: 'Delete this sanction?',
-      message: "It leaves the team's history. To end it early and keep the record, lift it instead.",
+      message: `It leaves the ${terms.team}'s history. To end it early and keep the record, lift it instead.`,
       confirmLabel: 'Delete',
     },
     sendRequest: () => sendMutation(sanctionsApi.deleteSanction, { params }),
@@ -86,7 +86,12 @@ export function SanctionForm({ team, players, terms, teamSanctions, sanction }: 
           error={fieldState.error?.message}
         />
       )}
-      <TextField control={control} name="reason" label="Reason" hint="Everyone sees it on the team's page." />
+      <TextField
+        control={control}
+        name="reason"
+        label="Reason"
+        hint={`Everyone sees it on the ${terms.team}'s page.`}
+      />
       <SeparatedRows>
         <StepperField
           control={control}

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 interface OrderedListProps<Value> {
   values: Value[];
   getLabel: (value: Value) => string;
+  getDetail?: (value: Value) => string | undefined;
   onChange: (values: Value[]) => void;
   /** The number shown beside the first item. */
   firstNumber?: number;
@@ -17,6 +18,7 @@ interface OrderedListProps<Value> {
 export function OrderedList<Value extends string>({
   values,
   getLabel,
+  getDetail,
   onChange,
   firstNumber = 1,
   isRemovable,
@@ -32,6 +34,7 @@ export function OrderedList<Value extends string>({
           <ListRow
             key={value}
             title={label}
+            subtitle={getDetail?.(value)}
             leading={<Text variant="rowStrong">{firstNumber + index}</Text>}
             control={
               <>

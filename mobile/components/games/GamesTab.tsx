@@ -4,6 +4,7 @@ import { joinDetails } from '@homestand/domain/common/text';
 import { involvesAnyTeam } from '@homestand/domain/following/agenda';
 import { isGameInDivision } from '@homestand/domain/games/gameLists';
 import { listDivisionOptions, type LeagueDetail } from '@homestand/domain/leagues/league';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import { ChatsButton } from '@/components/chat/ChatButtons';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
 import { PaymentBanner } from '@/components/paymentDue/PaymentBanner';
@@ -25,7 +26,7 @@ import { MatchdayNavigator } from './MatchdayNavigator';
 import { NoGames } from './NoGames';
 
 const ALL_DIVISIONS = { value: 'all', label: 'All' };
-const MY_TEAMS = { value: 'myTeams', label: 'My teams' };
+const MY_TEAMS_FILTER = 'myTeams';
 
 interface SeasonGamesProps {
   /** With the divisions of the season shown. */
@@ -42,9 +43,10 @@ export function SeasonGames({ league, seasonId, children }: SeasonGamesProps): R
   const [pickedFilter, setPickedFilter] = useState(ALL_DIVISIONS.value);
   const divisionOptions = listDivisionOptions(league);
   const hasSeveralDivisions = divisionOptions.length > 1;
+  const myTeamsOption = { value: MY_TEAMS_FILTER, label: `My ${getSportRules(league.sport).terms.teams}` };
   const filterOptions = [
     ALL_DIVISIONS,
-    ...(league.teams.some(({ id }) => myTeamIds.includes(id)) ? [MY_TEAMS] : []),
+    ...(league.teams.some(({ id }) => myTeamIds.includes(id)) ? [myTeamsOption] : []),
     ...(hasSeveralDivisions ? divisionOptions : []),
   ];
   const filter = filterOptions.find(({ value }) => value === pickedFilter)?.value ?? ALL_DIVISIONS.value;
@@ -52,7 +54,7 @@ export function SeasonGames({ league, seasonId, children }: SeasonGamesProps): R
 
   const allGames = query.data?.games;
   const games = useMemo(() => {
-    if (filter === MY_TEAMS.value) return allGames?.filter((game) => involvesAnyTeam(game, myTeamIds)) ?? [];
+    if (filter === MY_TEAMS_FILTER) return allGames?.filter((game) => involvesAnyTeam(game, myTeamIds)) ?? [];
     return allGames?.filter((game) => !isDivisionFilter || isGameInDivision(game, filter)) ?? [];
   }, [allGames, isDivisionFilter, filter, myTeamIds]);
   const { matchdays, selectedIndex, selectMatchday, items } = useMatchdayList(games);

@@ -25,6 +25,7 @@ import { layout, SPACING } from '@/constants/theme';
 import { useDivisionSelection, type DivisionSelection } from '@/hooks/useDivisionSelection';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useStandings } from '@/hooks/useStandings';
+import { openBracket } from '@/services/brackets';
 import { openLeaders } from '@/services/leaders';
 import { useCurrentUser } from '@/store/session';
 import { DivisionTable } from './DivisionTable';
@@ -64,6 +65,14 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
   const liveGameCount = officialDivision?.liveGameIds.length ?? 0;
   const view = chosenView === 'live' && liveGameCount === 0 ? 'overall' : chosenView;
   const query = useStandings(league.id, { seasonId, view: view === 'form' || view === 'medals' ? 'overall' : view });
+
+  // Knockout games count in no table of teams, so this table would stay at zero.
+  const isKnockoutOnly =
+    league.isFlash &&
+    !hasCompetitors &&
+    liveGameCount === 0 &&
+    league.brackets.some(({ divisionId }) => divisionId === option?.value) &&
+    officialDivision?.rows.every(({ gamesPlayed }) => gamesPlayed === 0);
 
   return (
     <ScreenScrollView refresh={useRefresh(officialQuery)} contentContainerStyle={styles.content}>
@@ -110,7 +119,7 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
           <SelectorStrip label="Division" options={options} value={option?.value} onChange={selectDivision} />
         )}
       </View>
-      {!hasCompetitors && Boolean(officialDivision?.rows.length) && (
+      {!hasCompetitors && !isKnockoutOnly && Boolean(officialDivision?.rows.length) && (
         <PillSwitch<TableMode>
           label="View"
           options={VIEW_OPTIONS}
@@ -134,6 +143,15 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
         <QueryBoundary query={query} skeleton={<StandingsSkeleton />}>
           {({ divisions, medalTable }) => {
             if (view === 'medals') return <AcademyMedals table={medalTable} />;
+            if (isKnockoutOnly)
+              return (
+                <EmptyState
+                  icon="trophy-outline"
+                  title="A straight knockout"
+                  message="There is no table. The bracket shows who is still in."
+                  action={{ label: 'View bracket', onPress: () => openBracket(league.id) }}
+                />
+              );
             const division = divisions.find(isSelected);
             return option && division?.rows.length ? (
               <DivisionTable

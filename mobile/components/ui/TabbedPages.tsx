@@ -24,7 +24,7 @@ function Underline({ x, width }: { x: number; width: number }): ReactNode {
   return <Animated.View style={[useStyles().underline, position]} />;
 }
 
-/** Top tabs over swipeable pages. A page mounts when it is first selected. */
+/** Top tabs over swipeable pages. A page mounts when it is first selected or a swipe can reveal it. */
 export function TabbedPages({ pages, initialKey }: { pages: TabbedPage[]; initialKey?: string }): ReactNode {
   const styles = useStyles();
   const { Pager } = usePlatform();
@@ -40,6 +40,10 @@ export function TabbedPages({ pages, initialKey }: { pages: TabbedPage[]; initia
   function selectPage(index: number): void {
     setSelectedIndex(index);
     setMountedIndexes((indexes) => new Set(indexes).add(index));
+  }
+
+  function mountAdjacentPages(): void {
+    setMountedIndexes((indexes) => new Set([...indexes, selectedIndex - 1, selectedIndex + 1]));
   }
 
   return (
@@ -63,7 +67,7 @@ export function TabbedPages({ pages, initialKey }: { pages: TabbedPage[]; initia
           {selectedFrame && <Underline x={selectedFrame.x} width={selectedFrame.width} />}
         </HorizontalRow>
       </View>
-      <Pager selectedIndex={selectedIndex} onSelect={selectPage}>
+      <Pager selectedIndex={selectedIndex} onSelect={selectPage} onDragStart={mountAdjacentPages}>
         {pages.map(({ key, content }, index) => (
           <View key={key} collapsable={false} style={styles.page}>
             <IsPageSelectedContext value={index === selectedIndex}>

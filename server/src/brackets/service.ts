@@ -4,6 +4,7 @@ import type { Bracket, BracketDetail, BracketInput, Entrant } from '@homestand/d
 import { computeSeries } from '@homestand/domain/brackets/computeSeries';
 import { MIN_THIRD_PLACE_ENTRANTS, resolveRounds } from '@homestand/domain/brackets/rounds';
 import { separateEntrants } from '@homestand/domain/brackets/seeding';
+import { isDefaultAcademy } from '@homestand/domain/competitors/competitor';
 import { hasScore } from '@homestand/domain/games/game';
 import { estimateGameMinutes } from '@homestand/domain/games/gameDuration';
 import type { League } from '@homestand/domain/leagues/league';
@@ -50,7 +51,9 @@ async function resolveEntrants(
   if (new Set(entrants.map(({ player }) => player === null)).size > 1) {
     throw createValidationError({ entrantIds: 'Choose either teams or competitors.' });
   }
-  return separatesTeammates ? separateEntrants(entrants, ({ team }) => team.id) : entrants;
+  if (!separatesTeammates) return entrants;
+  const defaultAcademyId = entrants.find(({ team }) => isDefaultAcademy(team))?.team.id;
+  return separateEntrants(entrants, ({ id, team }) => (team.id === defaultAcademyId ? id : team.id));
 }
 
 /** Saves everything but the entrants. A bracket that has none waits for its qualifiers. */

@@ -16,6 +16,7 @@ import { createValidationError } from '../http/errors.ts';
 import { createLeague, getLeagueDetail } from '../leagues/service.ts';
 import { writeLeague, type LeagueWrite } from '../leagues/writeLeague.ts';
 import { saveDivisions, saveVenues } from '../leagueSetup/lists.ts';
+import { updateDivisionTable } from '../standings/queries.ts';
 import { createTeams } from '../teams/service.ts';
 
 type GroupedEntrant = FlashEntrant & { divisionId: string };
@@ -109,6 +110,14 @@ async function createSchedule(write: LeagueWrite, tournament: FlashTournament): 
   } else if (tournament.format === 'groups') {
     const seasonId = write.league.currentSeasonId;
     await saveBracketSettings(write, { id: randomUUID(), seasonId, entrantCount: plan.knockoutEntrantCount }, bracket);
+    const zone = {
+      name: bracket.name,
+      kind: 'playoffs',
+      firstRank: 1,
+      lastRank: tournament.qualifiersPerGroup,
+    } as const;
+    for (const divisionId of new Set(entrants.map((entrant) => entrant.divisionId)))
+      await updateDivisionTable(write, divisionId, { zones: [zone], isScheduleComplete: true });
   }
 }
 

@@ -39,8 +39,11 @@ function buildSummary(alerts: GameAlert[], league: AnnouncedLeague): Unaddressed
 }
 
 function selectAlerts(alerts: GameAlert[], follows: Follower[], league: AnnouncedLeague): UnaddressedAlert[] {
-  const enabledAlerts = alerts.filter(({ game, kind }) =>
-    follows.some(({ teamId, mutedKinds }) => getTeamSide(game, teamId) !== null && !mutedKinds.includes(kind)),
+  const enabledAlerts = alerts.filter(({ game, replacedGame = game, kind }) =>
+    follows.some(
+      ({ teamId, mutedKinds }) =>
+        (getTeamSide(game, teamId) ?? getTeamSide(replacedGame, teamId)) !== null && !mutedKinds.includes(kind),
+    ),
   );
   const gameCount = new Set(enabledAlerts.map(({ game }) => game.id)).size;
   if (gameCount > 1) return [buildSummary(enabledAlerts, league)];

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import type { GameChange } from '@homestand/domain/alerts/gameAlerts';
+import { mergeReplacedGames, type GameChange } from '@homestand/domain/alerts/gameAlerts';
 import type { Game } from '@homestand/domain/games/game';
 import type { Database } from '../database/database.ts';
 import { listGamesByIds, SELECT_GAMES } from '../games/queries.ts';
@@ -42,5 +42,5 @@ export async function takeUnannouncedChanges(transaction: Database, leagueId: st
   for (const current of await listGamesByIds(transaction, gameIds)) changesByGameId.set(current.id, { current });
   for (const previous of previousGames)
     changesByGameId.set(previous.id, { ...changesByGameId.get(previous.id), previous });
-  return [...changesByGameId.values()];
+  return mergeReplacedGames([...changesByGameId.values()]);
 }

@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import type { EndpointBody } from '@homestand/domain/api/endpoint';
 import type { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
 import type { Player } from '@homestand/domain/teams/team';
+import { transferBouts } from '../competitors/transferBouts.ts';
 import { setScheduleComplete } from '../divisions/queries.ts';
 import { deleteMatchingGames, IS_UNPLAYED } from '../games/deletion.ts';
 import { createValidationError } from '../http/errors.ts';
@@ -50,12 +51,14 @@ export async function moveTeam(
 }
 
 export async function transferPlayer(
-  { transaction, league }: LeagueWrite,
+  write: LeagueWrite,
   playerId: string,
   { teamId, number }: EndpointBody<typeof leagueSetupApi.transferPlayer>,
 ): Promise<Player> {
+  const { transaction, league } = write;
   const teams = await listLeagueTeams(transaction, league.id, league.currentSeasonId);
   requireKnownIds([teamId], teams, { teamId: "Choose one of this league's teams." });
+  await transferBouts(write, playerId, teamId);
   return transaction.queryRow(sql`
     UPDATE players SET team_id = ${teamId}, number = ${number} WHERE id = ${playerId} RETURNING ${PLAYER_COLUMNS}`);
 }
