@@ -22,7 +22,6 @@ import { chooseGameAction, fillScores, getScoreInput } from './support/resultFor
 
 // The first photo starts the reader's process.
 const expect = baseExpect.configure({ timeout: 60_000 });
-test.describe.configure({ timeout: 180_000 });
 
 async function createFixture(backend) {
   const testLeague = await createTestLeague(backend, { sport: 'basketball' });

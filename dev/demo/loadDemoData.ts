@@ -19,6 +19,7 @@ import { addSanctions } from './steps/sanctions.ts';
 import { addTwoSeasonLeague } from './steps/seasons.ts';
 import { addStandaloneTeam } from './steps/standaloneTeam.ts';
 import { addStories } from './steps/stories.ts';
+import { addScoreSheet } from './steps/sheets.ts';
 import { addTableSettings } from './steps/tableSettings.ts';
 import { addTeamLogos, addTeamMembers } from './steps/teams.ts';
 import { addVideos } from './steps/videos.ts';
@@ -37,6 +38,7 @@ const DEMO_STEPS: ((demo: Demo) => Promise<void>)[] = [
   addResults,
   addTableSettings,
   addEvents,
+  addScoreSheet,
   addSanctions,
   addTeamLogos,
   addTeamMembers,

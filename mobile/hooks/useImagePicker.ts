@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { router, useLocalSearchParams, usePathname } from 'expo-router';
+import { router, useLocalSearchParams, usePathname, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import type { ImageKind } from '@homestand/domain/images/image';
 import { pickImage, recoverPickedImage, type ImageSource } from '@/services/imagePicker';
@@ -25,7 +25,10 @@ export interface ImagePicker {
 /** onPick receives the local URI of the resized image. */
 export function useImagePicker(kind: ImageKind, onPick: (uri: string) => void): ImagePicker {
   const pathname = usePathname();
-  const params = useLocalSearchParams();
+  const segments: string[] = useSegments();
+  const params = Object.fromEntries(
+    Object.entries(useLocalSearchParams()).filter(([name]) => !segments.includes(`[${name}]`)),
+  );
   const recoveredPick = useRecoveredPick((state) => state.pick);
   useEffect(() => {
     if (recoveredPick?.pathname !== pathname || recoveredPick.kind !== kind) return;

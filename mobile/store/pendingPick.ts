@@ -5,6 +5,7 @@ import { createPersistedStore } from './createPersistedStore';
 /** The screen that opened the picker. */
 export interface PickOrigin {
   pathname: string;
+  /** The query parameters. */
   params: Record<string, string | string[]>;
   kind: ImageKind;
 }

@@ -13,7 +13,19 @@ function handleRequest({ method, input }: ReaderRequest): Promise<object> {
   return method === 'straightenPhoto' ? straightenPhoto(input) : readScore(input);
 }
 
-// A rejection ends the process, because WebAssembly memory is unreliable after an abort. The parent starts another.
+function exitWithError(error: unknown): never {
+  console.error(error);
+  process.exit(1);
+}
+
 process.on('message', (request: ReaderRequest) => {
-  void runWithOpenCv(() => handleRequest(request)).then((output) => process.send?.(output));
+  runWithOpenCv(() => handleRequest(request)).then(
+    (output) => process.send?.(output),
+    // WebAssembly memory is unreliable after an error, so the parent starts another process.
+    exitWithError,
+  );
 });
+process.on('error', exitWithError);
+process.on('disconnect', () => process.exit());
+// A stop signal reaches the whole process group. The parent ends this process once its jobs have finished.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);

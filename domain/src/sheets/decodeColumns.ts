@@ -39,7 +39,7 @@ const CONSISTENCY_COSTS: Record<AssembledResult['consistency'], number> = {
 /** Scorers rarely write one team's final without the other's. */
 const SINGLE_FINAL_COST = 5;
 /** A cell is doubtful when an assignment within this cost of the best one gives it another value. */
-const DOUBT_MARGIN = 4;
+const DOUBT_MARGIN = 6.5;
 const BEAM_WIDTH = 1500;
 
 function listAssignments(cells: ObservedCell[]): Assignment[] {

@@ -30,8 +30,13 @@ test('a denied camera offers the library', async () => {
 test('a photo taken while Android had ended the app opens in the preview after the restart', async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   await renderApp(sheetPath, appOptions);
+  let resolveLaunch;
+  const launchResult = new Promise((resolve) => (resolveLaunch = resolve));
   await new Promise((resolve) => {
-    ImagePicker.launchCameraAsync.mockImplementation(() => new Promise(() => resolve()));
+    ImagePicker.launchCameraAsync.mockImplementation(() => {
+      resolve();
+      return launchResult;
+    });
     fireEvent.press(screen.getByRole('button', { name: /Camera/ }));
   });
   screen.unmount();
@@ -41,4 +46,5 @@ test('a photo taken while Android had ended the app opens in the preview after t
   expect(await screen.findByRole('button', { name: /Rotate/ })).toBeTruthy();
   expect(getPathname()).toBe(sheetPath);
   expect(usePendingPick.getState().origin).toBeNull();
+  resolveLaunch({ assets: null });
 });

@@ -3,6 +3,9 @@ import sharp from 'sharp';
 import type { Rectangle } from '@homestand/domain/sheets/sheet';
 import type { Point } from './geometry.ts';
 
+/** OpenCV's enum values, which the package declares as `any`. */
+export const CV_FLAGS = cv as unknown as Record<Extract<keyof typeof cv, Uppercase<string>>, number>;
+
 const initialization = new Promise<void>((resolve) => (cv.onRuntimeInitialized = resolve));
 const allocations: { delete(): void }[] = [];
 
@@ -62,13 +65,13 @@ export function encodeJpeg({ data, cols, rows }: Mat): Promise<Buffer> {
 }
 
 export function convertToGray(rgb: Mat): Mat {
-  return computeMat((output) => cv.cvtColor(rgb, output, cv.COLOR_RGB2GRAY));
+  return computeMat((output) => cv.cvtColor(rgb, output, CV_FLAGS.COLOR_RGB2GRAY));
 }
 
 export function resizeMat(source: Mat, width: number, height: number): Mat {
   const size = new cv.Size(Math.max(1, Math.round(width)), Math.max(1, Math.round(height)));
   return computeMat((output) =>
-    cv.resize(source, output, size, 0, 0, width < source.cols ? cv.INTER_AREA : cv.INTER_LINEAR),
+    cv.resize(source, output, size, 0, 0, width < source.cols ? CV_FLAGS.INTER_AREA : CV_FLAGS.INTER_LINEAR),
   );
 }
 
@@ -86,9 +89,9 @@ export function cropMat(source: Mat, region: Rectangle): Mat {
 
 /** Turns clockwise. */
 export function rotateMat(source: Mat, quarterTurnCount: number): Mat {
-  const code = [undefined, cv.ROTATE_90_CLOCKWISE, cv.ROTATE_180, cv.ROTATE_90_COUNTERCLOCKWISE][
+  const code = [undefined, CV_FLAGS.ROTATE_90_CLOCKWISE, CV_FLAGS.ROTATE_180, CV_FLAGS.ROTATE_90_COUNTERCLOCKWISE][
     quarterTurnCount % 4
-  ] as number | undefined;
+  ];
   return code === undefined ? source : computeMat((output) => cv.rotate(source, output, code));
 }
 
@@ -98,13 +101,13 @@ export function applyMorphology(
   width: number,
   height = width,
 ): Mat {
-  const kernel = trackAllocation(cv.getStructuringElement(cv.MORPH_RECT, new cv.Size(width, height)));
-  return computeMat((output) => cv.morphologyEx(source, output, cv[operation], kernel));
+  const kernel = trackAllocation(cv.getStructuringElement(CV_FLAGS.MORPH_RECT, new cv.Size(width, height)));
+  return computeMat((output) => cv.morphologyEx(source, output, CV_FLAGS[operation], kernel));
 }
 
 /** 255 where `source` exceeds `threshold`, and 0 elsewhere. */
 export function createMask(source: Mat, threshold: number): Mat {
-  return computeMat((output) => cv.threshold(source, output, threshold, 255, cv.THRESH_BINARY));
+  return computeMat((output) => cv.threshold(source, output, threshold, 255, CV_FLAGS.THRESH_BINARY));
 }
 
 /** Maps sourcePoints to targetPoints by least squares. It needs four pairs or more. */

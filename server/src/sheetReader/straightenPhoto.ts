@@ -4,7 +4,16 @@ import { PAGE_SIZE } from '@homestand/domain/sheets/sheetLayout';
 import { getDistance, listCorners, type Point } from './geometry.ts';
 import { computeInk } from './ink.ts';
 import { locatePrintedSheet, PIXELS_PER_MM } from './markers.ts';
-import { computeMat, convertToGray, createMask, decodeRgb, encodeJpeg, fitHomography, resizeMat } from './opencv.ts';
+import {
+  computeMat,
+  convertToGray,
+  createMask,
+  CV_FLAGS,
+  decodeRgb,
+  encodeJpeg,
+  fitHomography,
+  resizeMat,
+} from './opencv.ts';
 import { findLines, findPageOutline } from './pageOutline.ts';
 import type { StraightenedPage } from './SheetReader.ts';
 
@@ -16,7 +25,9 @@ const SKEW_LINE_COUNT = 15;
 function warpPhoto(photo: Mat, homography: Mat, width: number, height: number): Promise<Buffer> {
   const size = new cv.Size(Math.ceil(width), Math.ceil(height));
   return encodeJpeg(
-    computeMat((output) => cv.warpPerspective(photo, output, homography, size, cv.INTER_LINEAR, cv.BORDER_REPLICATE)),
+    computeMat((output) =>
+      cv.warpPerspective(photo, output, homography, size, CV_FLAGS.INTER_LINEAR, CV_FLAGS.BORDER_REPLICATE),
+    ),
   );
 }
 

@@ -3,7 +3,7 @@ import { groupBy } from '@homestand/domain/common/collections';
 import type { Rectangle } from '@homestand/domain/sheets/sheet';
 import { containsPoint, getBoundingBox, getCenter, getHorizontalOverlap, getVerticalOverlap } from '../geometry.ts';
 import { findComponents } from '../ink.ts';
-import { applyMorphology, computeMat, createMask, trackAllocation } from '../opencv.ts';
+import { applyMorphology, computeMat, createMask, CV_FLAGS, trackAllocation } from '../opencv.ts';
 
 // Lengths are pixels of a straightened page. Ink values are on the scale of computeInk.
 const MIN_RULE_INK = 24;
@@ -41,7 +41,7 @@ export interface SegmentedPage {
 function eraseCellBorders(mask: Mat, textInk: Mat): Rectangle[] {
   const contours = trackAllocation(new cv.MatVector());
   const hierarchy = computeMat((output) =>
-    cv.findContours(mask, contours, output, cv.RETR_CCOMP, cv.CHAIN_APPROX_SIMPLE),
+    cv.findContours(mask, contours, output, CV_FLAGS.RETR_CCOMP, CV_FLAGS.CHAIN_APPROX_SIMPLE),
   );
   const borders = trackAllocation(new cv.MatVector());
   const cells: Rectangle[] = [];
@@ -83,6 +83,8 @@ export function segmentPage(ink: Mat): SegmentedPage {
       ({ width, height, pixelCount }) =>
         pixelCount >= 16 && Math.max(width, height) <= MAX_MARK_LENGTH && Math.min(width, height) <= MAX_TEXT_HEIGHT,
     )
+    // What touches the image's border is the paper's edge.
+    .filter(({ x, y, width, height }) => x > 0 && y > 0 && x + width < ink.cols && y + height < ink.rows)
     .sort((first, second) => second.pixelCount - first.pixelCount)
     .slice(0, MAX_MARK_COUNT);
   return { textInk, marks, cells };
@@ -90,7 +92,9 @@ export function segmentPage(ink: Mat): SegmentedPage {
 
 function areAdjacent(first: Rectangle, second: Rectangle): boolean {
   const [minHeight, maxHeight] = [Math.min(first.height, second.height), Math.max(first.height, second.height)];
-  return getVerticalOverlap(first, second) > minHeight * 0.3 && -getHorizontalOverlap(first, second) < maxHeight;
+  // The smaller height bounds the gap too, so that a tall piece of a rule does not absorb the text near it.
+  const maxGap = Math.min(maxHeight, minHeight * 2);
+  return getVerticalOverlap(first, second) > minHeight * 0.3 && -getHorizontalOverlap(first, second) < maxGap;
 }
 
 function mergeAdjacentMarks(marks: Rectangle[]): TextBlock[] {
