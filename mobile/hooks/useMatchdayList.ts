@@ -1,16 +1,11 @@
 import { useMemo, useState } from 'react';
 import type { Game } from '@homestand/domain/games/game';
 import { compareLiveFirst } from '@homestand/domain/games/gameLists';
-import {
-  describeMatchday,
-  findCurrentMatchdayIndex,
-  groupByMatchday,
-  type Matchday,
-} from '@homestand/domain/games/matchdays';
+import { findCurrentMatchdayIndex, groupByMatchday, type Matchday } from '@homestand/domain/games/matchdays';
 import { useNowMs } from './useNowMs';
 
 export type MatchdayListItem =
-  { type: 'heading'; key: string; title: string; detail: string | null } | { type: 'game'; key: string; game: Game };
+  { type: 'heading'; key: string; matchday: Matchday } | { type: 'game'; key: string; game: Game };
 
 interface MatchdayList {
   matchdays: Matchday[];
@@ -34,11 +29,9 @@ export function useMatchdayList(games: Game[]): MatchdayList {
         const gameItems = [...matchday.games]
           .sort(compareLiveFirst)
           .map((game) => ({ type: 'game' as const, key: game.id, game }));
-        return index === 0
-          ? gameItems
-          : [{ type: 'heading', key: `heading:${matchday.key}`, ...describeMatchday(matchday, nowMs) }, ...gameItems];
+        return index === 0 ? gameItems : [{ type: 'heading', key: `heading:${matchday.key}`, matchday }, ...gameItems];
       }),
-    [matchdays, selectedIndex, nowMs],
+    [matchdays, selectedIndex],
   );
 
   return { matchdays, selectedIndex, selectMatchday: (index) => setPickedKey(matchdays[index]?.key), items };

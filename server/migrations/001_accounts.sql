@@ -13,6 +13,7 @@ CREATE TABLE users (
   created_at timestamptz NOT NULL
 );
 CREATE UNIQUE INDEX users_username_unique ON users (lower(username) text_pattern_ops);
+CREATE INDEX ON users (lower(username)) WHERE is_suspended;
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

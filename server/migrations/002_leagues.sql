@@ -37,6 +37,7 @@ CREATE TABLE seasons (
 );
 CREATE INDEX ON seasons (league_id);
 ALTER TABLE leagues ADD FOREIGN KEY (current_season_id) REFERENCES seasons DEFERRABLE INITIALLY DEFERRED;
+CREATE INDEX ON leagues (current_season_id);
 
 CREATE TABLE divisions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

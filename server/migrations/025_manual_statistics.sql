@@ -16,5 +16,6 @@ CREATE TABLE manual_values (
   value double precision NOT NULL,
   PRIMARY KEY (statistic_id, season_id, player_id)
 );
+CREATE INDEX ON manual_values (season_id);
 CREATE INDEX ON manual_values (player_id);
 CREATE INDEX ON manual_values (team_id);

@@ -54,8 +54,11 @@ export function groupByMatchday<Item extends MatchdayGame>(games: readonly Item[
 
 /** The matchday with a game today, else the first from yesterday on, else the last. -1 when there is none. */
 export function findCurrentMatchdayIndex(matchdays: readonly Matchday[], nowMs: number): number {
+  // Comparing the instants first avoids formatting two dates for every game of the season.
   const isToday = (game: Game): boolean =>
-    isDated(game) && getGameDate(game) === getVenueDate(nowMs, game.utcOffsetMinutes);
+    isDated(game) &&
+    Math.abs(Date.parse(game.startAt) - nowMs) < DAY_MS &&
+    getGameDate(game) === getVenueDate(nowMs, game.utcOffsetMinutes);
   // A game that nobody finished must not hold the list on an old matchday.
   const isInPlay = (game: Game): boolean => game.status === 'live' && nowMs - Date.parse(game.updatedAt) < DAY_MS;
   const isRecentOrLater = ({ medianGame }: Matchday): boolean =>

@@ -1,8 +1,9 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '@homestand/domain/common/text';
 import { involvesAnyTeam } from '@homestand/domain/following/agenda';
 import { isGameInDivision } from '@homestand/domain/games/gameLists';
+import { describeMatchday, type Matchday } from '@homestand/domain/games/matchdays';
 import { listDivisionOptions, type LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { ChatsButton } from '@/components/chat/ChatButtons';
@@ -17,6 +18,7 @@ import { SelectorStrip } from '@/components/ui/SelectorStrip';
 import { layout, SPACING } from '@/constants/theme';
 import { useLeagueGames } from '@/hooks/useLeague';
 import { useMatchdayList, type MatchdayListItem } from '@/hooks/useMatchdayList';
+import { useNowMs } from '@/hooks/useNowMs';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useMyTeamIds } from '@/store/follows';
 import { GameCard, GameCardSkeletons } from './GameCard';
@@ -27,6 +29,15 @@ import { NoGames } from './NoGames';
 
 const ALL_DIVISIONS = { value: 'all', label: 'All' };
 const MY_TEAMS_FILTER = 'myTeams';
+
+function MatchdayHeading({ matchday }: { matchday: Matchday }): ReactNode {
+  const nowMs = useNowMs();
+  return (
+    <View style={styles.heading}>
+      <SectionHeading {...describeMatchday(matchday, nowMs)} />
+    </View>
+  );
+}
 
 interface SeasonGamesProps {
   /** With the divisions of the season shown. */
@@ -60,13 +71,7 @@ export function SeasonGames({ league, seasonId, children }: SeasonGamesProps): R
   const { matchdays, selectedIndex, selectMatchday, items } = useMatchdayList(games);
 
   function renderItem({ item }: { item: MatchdayListItem }): ReactElement {
-    if (item.type === 'heading') {
-      return (
-        <View style={styles.heading}>
-          <SectionHeading title={item.title} detail={item.detail} />
-        </View>
-      );
-    }
+    if (item.type === 'heading') return <MatchdayHeading matchday={item.matchday} />;
     const division =
       hasSeveralDivisions && !isDivisionFilter
         ? divisionOptions.find(({ value }) => value === item.game.divisionId)
@@ -109,7 +114,8 @@ export function SeasonGames({ league, seasonId, children }: SeasonGamesProps): R
   );
 }
 
-export function GamesTab({ league }: { league: LeagueDetail }): ReactNode {
+/** Memoised, because its route renders on every change of focus. */
+export const GamesTab = memo(function GamesTab({ league }: { league: LeagueDetail }): ReactNode {
   return (
     <SeasonGames league={league}>
       <LeagueTitle league={league} actions={<ChatsButton />} />
@@ -119,7 +125,7 @@ export function GamesTab({ league }: { league: LeagueDetail }): ReactNode {
       <GamesShortcuts league={league} />
     </SeasonGames>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sponsor: { marginBottom: SPACING.tight },

@@ -19,13 +19,15 @@ interface MatchdayNavigatorProps {
 export function MatchdayNavigator({ matchdays, selectedIndex, onSelect }: MatchdayNavigatorProps): ReactNode {
   const styles = useStyles();
   const nowMs = useNowMs();
-  const [isListOpen, setIsListOpen] = useState(false);
-  const options = matchdays.map((matchday, index) => {
+  const [listState, setListState] = useState<'unused' | 'open' | 'closed'>('unused');
+  // A long season has hundreds of dates to format.
+  const options = (listState === 'unused' ? [] : matchdays).map((matchday, index) => {
     const { title, detail } = describeMatchday(matchday, nowMs);
     return { value: index, label: title, subtitle: detail };
   });
-  const selectedOption = options[selectedIndex];
-  if (!selectedOption) return null;
+  const selectedMatchday = matchdays[selectedIndex];
+  if (!selectedMatchday) return null;
+  const description = describeMatchday(selectedMatchday, nowMs);
 
   return (
     <View style={layout.row}>
@@ -40,11 +42,11 @@ export function MatchdayNavigator({ matchdays, selectedIndex, onSelect }: Matchd
       />
       <Touchable
         accessibilityHint="Opens the list of matchdays"
-        onPress={() => setIsListOpen(true)}
+        onPress={() => setListState('open')}
         style={[layout.row, styles.button, styles.title]}
       >
         <Text variant="button" color="page" numberOfLines={1} style={layout.shrink}>
-          {[selectedOption.label, selectedOption.subtitle].filter(Boolean).join(' · ')}
+          {[description.title, description.detail].filter(Boolean).join(' · ')}
         </Text>
         <Icon name="chevron-down" size={14} color="page" />
       </Touchable>
@@ -62,8 +64,8 @@ export function MatchdayNavigator({ matchdays, selectedIndex, onSelect }: Matchd
         options={options}
         value={selectedIndex}
         onChange={onSelect}
-        isOpen={isListOpen}
-        onClose={() => setIsListOpen(false)}
+        isOpen={listState === 'open'}
+        onClose={() => setListState('closed')}
       />
     </View>
   );

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { League } from '@homestand/domain/leagues/league';
 import { listFootnotes } from '@homestand/domain/standings/footnotes';
@@ -27,8 +27,8 @@ interface DivisionTableProps {
   seasonId?: string;
 }
 
-/** One table in its panel, with footnotes, legend and tie explanations. */
-export function DivisionTable({
+/** One table in its panel, with footnotes, legend and tie explanations. Memoised, so a tab switch renders no row. */
+export const DivisionTable = memo(function DivisionTable({
   league,
   division,
   title,
@@ -82,6 +82,6 @@ export function DivisionTable({
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ title: { paddingTop: SPACING.inner }, placeholder: { opacity: 0.5 } });

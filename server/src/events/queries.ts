@@ -86,7 +86,10 @@ export function listGamesWithHeldEvents(
 ): Promise<(Game & { heldEventCount: number })[]> {
   return database.queryRows(sql`
     SELECT league_games.*, held."heldEventCount"
-    FROM (SELECT game_id, count(*) AS "heldEventCount" FROM game_events WHERE status = 'held' GROUP BY game_id) AS held
+    FROM (
+      SELECT game_id, count(*) AS "heldEventCount" FROM game_events JOIN games ON games.id = game_id
+      WHERE league_id = ${leagueId} AND game_events.status = 'held' GROUP BY game_id
+    ) AS held
     JOIN (${SELECT_GAMES} WHERE games.league_id = ${leagueId}) AS league_games ON league_games.id = held.game_id
     ORDER BY "startAt", id`);
 }

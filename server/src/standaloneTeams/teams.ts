@@ -19,8 +19,10 @@ export function listUserTeams(database: Database, userId: string): Promise<Endpo
     SELECT coalesce(json_agg(${buildTeamSummaryJson('teams')} ORDER BY teams.search_name), '[]') AS teams,
       EXISTS (SELECT FROM standalone_team_grants WHERE user_id = ${userId}) AS "canCreateTeam"
     FROM leagues JOIN teams ON teams.id = standalone_team_id
-    WHERE leagues.id IN (SELECT league_id FROM league_members WHERE user_id = ${userId})
-      OR teams.id IN (SELECT team_id FROM team_members WHERE user_id = ${userId})`);
+    WHERE leagues.id IN (
+      SELECT league_id FROM league_members WHERE user_id = ${userId}
+      UNION SELECT id FROM leagues JOIN team_members ON team_id = standalone_team_id WHERE user_id = ${userId}
+    )`);
 }
 
 /** Returns false when the user already has an unused grant. */
