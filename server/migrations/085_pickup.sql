@@ -24,6 +24,8 @@ CREATE TABLE pickup_games (
   -- Shared by the dates of one weekly repeat.
   series_id uuid NOT NULL,
   capacity integer,
+  -- See requestAttendanceJob.
+  requests_attendance boolean NOT NULL DEFAULT false,
   requested_at timestamptz(3)
 );
 CREATE INDEX ON pickup_games (series_id);

@@ -31,6 +31,7 @@ import { memberRoutes } from './members/routes.ts';
 import { pageRoutes } from './pages/routes.ts';
 import { announcePaymentsJob } from './paymentDue/jobs.ts';
 import { paymentDueRoutes } from './paymentDue/routes.ts';
+import { requestAttendanceJob } from './pickup/jobs.ts';
 import { pickupChargeRoutes, pickupGameRoutes, pickupGroupRoutes } from './pickup/routes.ts';
 import { platformPostRoutes, postRoutes } from './posts/routes.ts';
 import type { Topic } from './realtime/topic.ts';
@@ -115,6 +116,7 @@ export const JOBS: Job[] = [
   announcePaymentsJob,
   announceMessageJob,
   escalateReportsJob,
+  requestAttendanceJob,
   deliverAlertsJob,
   deleteOldAlertsJob,
   readSheetJob,

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { pickupChargesApi } from '@homestand/domain/api/pickupCharges';
 import { pickupGroupsApi } from '@homestand/domain/api/pickupGroups';
 import { startTestBackend } from './support/backend.ts';
-import { createTestGroup } from './support/pickup.ts';
+import { createTestGroup, listUserAlertBodies } from './support/pickup.ts';
 
 const backend = await startTestBackend();
 
@@ -40,6 +40,21 @@ test('a correction keeps what was paid', async () => {
     fieldErrors: { amount: expect.stringContaining('two ways') },
   });
   expect(await listPayments(ana)).toMatchObject([{ amount: '15.00', owedMinor: 250, paid: false }]);
+  await updateCharge({ amount: '10' });
+  expect(await listPayments(ana)).toMatchObject([{ amount: '10.00', overpaidMinor: 250, paid: true }]);
+});
+
+test('a settlement pays the listed charges, and a reminder states the total of the rest', async () => {
+  const { organiser, ana, ben, body, params } = await createChargedGroup({ amount: '12,50' });
+  const addCharge = (amount) => organiser.call(pickupChargesApi.createCharge, { params, body: { ...body, amount } });
+  const chargeIds = [params.chargeId, (await addCharge('4.25')).id, (await addCharge('3')).id];
+  await organiser.call(pickupChargesApi.settlePayments, { params, body: { chargeIds: chargeIds.slice(2) } });
+  await organiser.call(pickupChargesApi.settlePayments, {
+    params: { ...params, playerId: ben.playerId },
+    body: { chargeIds },
+  });
+  expect(await organiser.call(pickupChargesApi.sendReminders, { params })).toEqual({ recipientCount: 1 });
+  expect((await listUserAlertBodies(backend, ana)).at(-1)).toBe('Reminder: you owe €16.75.');
 });
 
 test('the currency is fixed while there are charges', async () => {
@@ -54,8 +69,16 @@ test('the currency is fixed while there are charges', async () => {
 test("another group's organiser cannot change a charge", async () => {
   const { params } = await createChargedGroup({ amount: '5' });
   const other = await createChargedGroup({ amount: '5' });
-  const input = { params: { ...params, leagueId: other.params.leagueId }, body: { ...other.body, paid: true } };
-  for (const endpoint of [pickupChargesApi.updateCharge, pickupChargesApi.markPayment, pickupChargesApi.deleteCharge]) {
+  const input = {
+    params: { ...params, leagueId: other.params.leagueId },
+    body: { ...other.body, paid: true, chargeIds: [params.chargeId] },
+  };
+  for (const endpoint of [
+    pickupChargesApi.updateCharge,
+    pickupChargesApi.markPayment,
+    pickupChargesApi.settlePayments,
+    pickupChargesApi.deleteCharge,
+  ]) {
     expect((await other.organiser.sendRequest(endpoint, input)).status).toBe(404);
   }
 });

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { eventsApi } from '@homestand/domain/api/events';
 import { gamesApi } from '@homestand/domain/api/games';
@@ -11,18 +10,13 @@ import { teamsApi } from '@homestand/domain/api/teams';
 import { PICKUP_SPORTS } from '@homestand/domain/pickup/group';
 import { generateResult } from '../../dev/demo/generateResult.ts';
 import { createRandom } from '../../dev/demo/random.ts';
+import { requestAttendanceJob } from '../src/pickup/jobs.ts';
 import { startTestBackend } from './support/backend.ts';
-import { createTestGroup, sendRsvp } from './support/pickup.ts';
+import { createTestGroup, getLocalStartAt, listUserAlertBodies, sendRsvp } from './support/pickup.ts';
 
 const backend = await startTestBackend();
 
-async function listAlertBodies({ userId }) {
-  const rows = await backend.context.database.queryRows(
-    sql`SELECT body FROM outgoing_alerts WHERE user_id = ${userId} ORDER BY created_at`,
-  );
-  return rows.map(({ body }) => body);
-}
-
+const listAlertBodies = (user) => listUserAlertBodies(backend, user);
 const listIds = ({ rsvps }, status) => rsvps.filter((rsvp) => rsvp.status === status).map(({ playerId }) => playerId);
 
 test('twenty simultaneous RSVPs for the last spot admit exactly one', async () => {
@@ -71,6 +65,25 @@ test('a request reaches every other member, and a reminder only the silent', asy
     [question],
     [question, `Reminder: ${question}`],
   ]);
+});
+
+test('each later date of a weekly repeat is requested once, three days before, unless the organiser declined', async () => {
+  const { organiser, addMember, addDate } = await createTestGroup(backend);
+  const ana = await addMember('Ana');
+  const date = { localStartAt: getLocalStartAt(2), weekCount: 3 };
+  await addDate({ ...date, requestsAttendance: true });
+  await addDate(date);
+  for (const [elapsedDays, expectedCounts] of [
+    [3.9, [0, 1]],
+    [4.1, [1, 2]],
+    [5, [1, 2]],
+    [11.1, [2, 3]],
+  ]) {
+    backend.clock.offsetMs = Date.parse(`${date.localStartAt}Z`) + elapsedDays * 86_400_000 - Date.now();
+    await requestAttendanceJob.run({}, backend.context);
+    const alertBodies = await Promise.all([organiser, ana].map(listAlertBodies));
+    expect(alertBodies.map(({ length }) => length)).toEqual(expectedCounts);
+  }
 });
 
 test('a weekly repeat keeps its local time across daylight saving, and moves or goes from one date on', async () => {

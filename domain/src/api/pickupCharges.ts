@@ -47,4 +47,16 @@ export const pickupChargesApi = {
     summary: "Mark a player's share as paid or unpaid.",
     body: z.object({ paid: z.boolean() }),
   }),
+  settlePayments: defineEndpoint({
+    method: 'POST',
+    path: '/pickup-groups/:leagueId/players/:playerId/settlements',
+    summary: "Mark a player's shares of several charges as paid.",
+    body: z.object({ chargeIds: z.array(idSchema).min(1, 'Choose a cost.') }),
+  }),
+  sendReminders: defineEndpoint({
+    method: 'POST',
+    path: '/pickup-groups/:leagueId/payment-reminders',
+    summary: 'Alert each other member who owes money, with their total.',
+    response: z.object({ recipientCount: z.number() }),
+  }),
 };

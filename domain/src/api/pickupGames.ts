@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createIntegerSchema, idSchema } from '../common/schemas.ts';
-import { attendanceSchema, rsvpAnswerSchema } from '../pickup/attendance.ts';
+import { ATTENDANCE_REQUEST_LEAD_DAYS, attendanceSchema, rsvpAnswerSchema } from '../pickup/attendance.ts';
 import { MAX_GROUP_PLAYERS } from '../pickup/group.ts';
 import { localDateTimeSchema, venueNameSchema } from '../scheduling/scheduleChange.ts';
 import { defineEndpoint } from './endpoint.ts';
@@ -22,7 +22,10 @@ export const pickupGamesApi = {
     summary: 'Schedule one date, or the same local time for several weeks.',
     body: dateSchema.extend({
       weekCount: createIntegerSchema(1, MAX_WEEK_COUNT).default(1),
-      requestsAttendance: z.boolean().default(false).describe('For the first date'),
+      requestsAttendance: z
+        .boolean()
+        .default(false)
+        .describe(`At once for the first date, and ${ATTENDANCE_REQUEST_LEAD_DAYS} days before each later one`),
     }),
     response: z.object({ gameIds: z.array(z.string()) }),
     status: 201,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { nameSchema, noteSchema } from '../common/schemas.ts';
+import { idSchema, nameSchema, noteSchema } from '../common/schemas.ts';
 import { currencySchema } from '../money/currencies.ts';
 import { rsvpStatusSchema } from '../pickup/attendance.ts';
 import { groupPlayerSchema, groupSummarySchema, PICKUP_SPORTS, pickupGroupSchema } from '../pickup/group.ts';
@@ -78,6 +78,12 @@ export const pickupGroupsApi = {
     path: '/pickup-groups/:leagueId/players/:playerId/name',
     summary: 'Rename a guest.',
     body: z.object({ name: nameSchema }),
+  }),
+  mergeGuest: defineEndpoint({
+    method: 'POST',
+    path: '/pickup-groups/:leagueId/players/:playerId/merge',
+    summary: "Give a guest's answers, results and payments to a member, who may get the guest's player id.",
+    body: z.object({ memberPlayerId: idSchema }),
   }),
   setRole: defineEndpoint({
     method: 'PUT',

@@ -4,6 +4,9 @@ import { getVenueTime } from '../common/venueTime.ts';
 import type { Game } from '../games/game.ts';
 import { listActivePlayers, type GroupPlayer, type PickupGroup } from './group.ts';
 
+/** How long before each later date of a weekly repeat its attendance is requested. */
+export const ATTENDANCE_REQUEST_LEAD_DAYS = 3;
+
 export const rsvpStatusSchema = z.enum(['in', 'waiting', 'out']);
 export type RsvpStatus = z.infer<typeof rsvpStatusSchema>;
 
@@ -15,7 +18,7 @@ export const attendanceSchema = z
     gameId: z.string(),
     leagueId: z.string(),
     capacity: z.number().nullable(),
-    requestedAt: z.string().nullable().describe('When an organiser last asked for answers'),
+    requestedAt: z.string().nullable().describe('When answers were last requested'),
     laterDateCount: z.number().describe('Scheduled later dates of the same weekly repeat'),
     rsvps: z
       .array(z.object({ playerId: z.string(), answer: rsvpAnswerSchema, status: rsvpStatusSchema }))

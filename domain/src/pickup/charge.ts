@@ -12,6 +12,7 @@ export const paymentSchema = z
     playerId: z.string(),
     ...amountShape,
     owedMinor: z.number().describe('Less than amountMinor when the share rose after it was paid'),
+    overpaidMinor: z.number().describe('Positive when the share fell after it was paid'),
     paid: z.boolean(),
   })
   .meta({ id: 'Payment' });

@@ -6,7 +6,7 @@ import { formatCount } from '@homestand/domain/common/text';
 import type { Game } from '@homestand/domain/games/game';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getGroupPath } from '@homestand/domain/links/paths';
-import type { Attendance } from '@homestand/domain/pickup/attendance';
+import { ATTENDANCE_REQUEST_LEAD_DAYS, type Attendance } from '@homestand/domain/pickup/attendance';
 import { FormBody } from '@/components/forms/FormBody';
 import { RemovableFormBody } from '@/components/forms/RemovableFormBody';
 import { StepperField } from '@/components/forms/StepperField';
@@ -83,8 +83,8 @@ function NewDateForm({ league, template }: NewDateFormProps): ReactNode {
         <SwitchField
           control={form.control}
           name="requestsAttendance"
-          title="Ask who's in now"
-          subtitle={`Members get an alert${weekCount > 1 ? ' for the first date' : ''}`}
+          title="Ask who's in"
+          subtitle={`Members get an alert now${weekCount > 1 ? `, then ${ATTENDANCE_REQUEST_LEAD_DAYS} days before each later date` : ''}`}
         />
       </SeparatedRows>
     </FormBody>

@@ -20,6 +20,7 @@ import { requestConfirmation } from '@/store/confirmation';
 import { useCurrentUser } from '@/store/session';
 import { GuestNameForm, NewGuestSheet } from './GuestForms';
 import { JoinCodeCard } from './JoinCodeCard';
+import { MergeGuestSheet } from './MergeGuestSheet';
 
 const SECTION_TITLES = { organiser: 'Organisers', member: 'Members', guest: 'Guests' };
 
@@ -27,10 +28,12 @@ function PlayerActions({
   groupId,
   player,
   onDone,
+  onMerge,
 }: {
   groupId: string;
   player: GroupPlayer;
   onDone: () => void;
+  onMerge: () => void;
 }): ReactNode {
   const params = { leagueId: groupId, playerId: player.id };
   const isSelf = useCurrentUser()?.id === player.userId;
@@ -60,11 +63,19 @@ function PlayerActions({
   return (
     <View>
       {player.role === 'guest' ? (
-        <GuestNameForm
-          name={player.name}
-          submitLabel="Save name"
-          onSubmit={(body) => sendMutation(pickupGroupsApi.renameGuest, { params, body }).then(onDone)}
-        />
+        <>
+          <GuestNameForm
+            name={player.name}
+            submitLabel="Save name"
+            onSubmit={(body) => sendMutation(pickupGroupsApi.renameGuest, { params, body }).then(onDone)}
+          />
+          <ListRow
+            icon="git-merge-outline"
+            title="They've joined the group"
+            subtitle="Give this guest's record to their account"
+            onPress={onMerge}
+          />
+        </>
       ) : (
         <ListRow
           icon="key-outline"
@@ -91,7 +102,7 @@ export function GroupMembers({ group }: { group: PickupGroup }): ReactNode {
   const ownPlayer = useOwnPlayer(group);
   const isOrganiser = useIsOrganiser(group);
   const [selectedPlayer, setSelectedPlayer] = useState<GroupPlayer>();
-  const [openSheetName, setOpenSheetName] = useState<'player' | 'guest'>();
+  const [openSheetName, setOpenSheetName] = useState<'player' | 'guest' | 'merge'>();
   const leaving = useApiMutation(pickupGroupsApi.leaveGroup, () => router.dismissTo('/pickup'));
   const closeSheet = (): void => setOpenSheetName(undefined);
 
@@ -157,9 +168,18 @@ export function GroupMembers({ group }: { group: PickupGroup }): ReactNode {
       <NewGuestSheet groupId={group.id} isOpen={openSheetName === 'guest'} onClose={closeSheet} />
       <Sheet isOpen={openSheetName === 'player'} onClose={closeSheet} title={selectedPlayer?.name ?? ''}>
         {selectedPlayer && (
-          <PlayerActions key={selectedPlayer.id} groupId={group.id} player={selectedPlayer} onDone={closeSheet} />
+          <PlayerActions
+            key={selectedPlayer.id}
+            groupId={group.id}
+            player={selectedPlayer}
+            onDone={closeSheet}
+            onMerge={() => setOpenSheetName('merge')}
+          />
         )}
       </Sheet>
+      {selectedPlayer && (
+        <MergeGuestSheet group={group} guest={selectedPlayer} isOpen={openSheetName === 'merge'} onClose={closeSheet} />
+      )}
     </ScreenScrollView>
   );
 }

@@ -51,7 +51,7 @@ export async function saveRsvp(
 export async function requestAttendance(
   write: LeagueWrite,
   gameId: string,
-  callerId: string,
+  callerId: string | null,
 ): Promise<{ recipientCount: number }> {
   const { transaction, league, now } = write;
   const game = await getScheduledGame(write, gameId);

@@ -10,7 +10,8 @@ import { computeShares, type Charge, type Payment } from '@homestand/domain/pick
 import { listUserIds, type PickupGroup } from '@homestand/domain/pickup/group';
 import type { Database } from '../database/database.ts';
 import { listGamesByIds } from '../games/queries.ts';
-import { createValidationError } from '../http/errors.ts';
+import { createNotFoundError, createValidationError } from '../http/errors.ts';
+import type { RateLimit } from '../http/rateLimiter.ts';
 import { parseInput } from '../http/readInput.ts';
 import { requireKnownIds } from '../http/requireKnownIds.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
@@ -23,12 +24,19 @@ type ChargeRow = Omit<Charge, 'amount' | 'payments'> & {
   payments: Omit<Payment, 'amount' | 'paid'>[];
 };
 
+export const REMINDERS_PER_GROUP: RateLimit = { name: 'payment reminders', maxCount: 3, windowMinutes: 60 };
+
+function getPaymentsPath(groupId: string): string {
+  return `${getGroupPath(groupId)}?tab=payments`;
+}
+
 /** With userId, lists only that member's payments. */
 export async function listCharges(database: Database, groupId: string, userId: string | null): Promise<Charge[]> {
   const rows = await database.queryRows<ChargeRow>(sql`
     SELECT id, period, charges.amount_minor AS "amountMinor", is_split AS "isSplit", game_id AS "gameId", currency,
       json_agg(json_build_object(
-        'playerId', player_id, 'amountMinor', payments.amount_minor, 'owedMinor', greatest(payments.amount_minor - paid_minor, 0)
+        'playerId', player_id, 'amountMinor', payments.amount_minor, 'owedMinor', greatest(payments.amount_minor - paid_minor, 0),
+        'overpaidMinor', greatest(paid_minor - payments.amount_minor, 0)
       )) AS payments
     FROM charges JOIN pickup_groups USING (league_id) JOIN payments ON charge_id = id
     WHERE league_id = ${groupId}
@@ -37,12 +45,10 @@ export async function listCharges(database: Database, groupId: string, userId: s
   return rows.map(({ currency, payments, ...charge }) => ({
     ...charge,
     amount: formatDecimalAmount(charge.amountMinor, currency),
-    payments: payments.map(({ playerId, amountMinor, owedMinor }) => ({
-      playerId,
-      amountMinor,
-      owedMinor,
-      amount: formatDecimalAmount(amountMinor, currency),
-      paid: owedMinor === 0,
+    payments: payments.map((payment) => ({
+      ...payment,
+      amount: formatDecimalAmount(payment.amountMinor, currency),
+      paid: payment.owedMinor === 0,
     })),
   }));
 }
@@ -83,7 +89,7 @@ export async function createCharge(write: LeagueWrite, callerId: string, input: 
     playerIds.map((playerId, index) => ({
       userIds: listUserIds(group.players.filter(({ id, userId }) => id === playerId && userId !== callerId)),
       body: `Your share for ${period} is ${formatMoney(getItemAt(shares, index), group.currency)}.`,
-      path: `${getGroupPath(group.id)}?tab=payments`,
+      path: getPaymentsPath(group.id),
     })),
   );
   return charge;
@@ -107,12 +113,29 @@ export async function deleteCharge({ transaction, league }: LeagueWrite, chargeI
   await transaction.queryRow(sql`DELETE FROM charges WHERE id = ${chargeId} AND league_id = ${league.id} RETURNING id`);
 }
 
-export async function markPayment(
+export async function markPayments(
   { transaction, league }: LeagueWrite,
-  { chargeId, playerId }: { chargeId: string; playerId: string },
-  isPaid: boolean,
+  { chargeIds, playerId, paid }: { chargeIds: string[]; playerId: string; paid: boolean },
 ): Promise<void> {
-  await transaction.queryRow(sql`
-    UPDATE payments SET paid_minor = CASE WHEN ${isPaid} THEN greatest(paid_minor, payments.amount_minor) ELSE 0 END
-    FROM charges WHERE id = charge_id AND id = ${chargeId} AND league_id = ${league.id} AND player_id = ${playerId} RETURNING id`);
+  const rowCount = await transaction.execute(sql`
+    UPDATE payments SET paid_minor = CASE WHEN ${paid} THEN greatest(paid_minor, payments.amount_minor) ELSE 0 END
+    FROM charges WHERE id = charge_id AND id = ANY(${chargeIds}) AND league_id = ${league.id} AND player_id = ${playerId}`);
+  if (rowCount < new Set(chargeIds).size) throw createNotFoundError('Cost');
+}
+
+export async function sendPaymentReminders(write: LeagueWrite, callerId: string): Promise<{ recipientCount: number }> {
+  const balances = await write.transaction.queryRows<{ userId: string; owedMinor: number; currency: Currency }>(sql`
+    SELECT user_id AS "userId", sum(amount_minor - paid_minor)::bigint AS "owedMinor", currency
+    FROM pickup_groups JOIN pickup_players USING (league_id) JOIN payments USING (player_id)
+    WHERE league_id = ${write.league.id} AND is_active AND user_id <> ${callerId} AND paid_minor < amount_minor
+    GROUP BY user_id, currency`);
+  await enqueueGroupAlerts(
+    write,
+    balances.map(({ userId, owedMinor, currency }) => ({
+      userIds: [userId],
+      body: `Reminder: you owe ${formatMoney(owedMinor, currency)}.`,
+      path: getPaymentsPath(write.league.id),
+    })),
+  );
+  return { recipientCount: balances.length };
 }

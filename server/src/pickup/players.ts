@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { pickupGroupsApi } from '@homestand/domain/api/pickupGroups';
 import { normalizeSearchText } from '@homestand/domain/common/text';
-import { MAX_GROUP_PLAYERS, type GroupPlayer } from '@homestand/domain/pickup/group';
+import { listActivePlayers, MAX_GROUP_PLAYERS, type GroupPlayer } from '@homestand/domain/pickup/group';
 import type { Player } from '@homestand/domain/teams/team';
 import { createConflictError, createDuplicateError, createNotFoundError, createTooLargeError } from '../http/errors.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
@@ -61,13 +61,20 @@ export async function addMember(write: LeagueWrite, userId: string): Promise<voi
   await publishMembershipChange(write, userId);
 }
 
+async function requireUnusedName({ transaction, league }: LeagueWrite, name: string, exceptId?: string): Promise<void> {
+  const isUsed = listActivePlayers(await getGroup(transaction, league.id)).some(
+    (player) => player.id !== exceptId && normalizeSearchText(player.name) === normalizeSearchText(name),
+  );
+  if (isUsed) throw createDuplicateError({ name: 'Someone in the group already has that name.' });
+}
+
 /** A removed guest's name gets its old row back, and with it its record. */
 export async function addGuest(write: LeagueWrite, name: string): Promise<GroupPlayer> {
-  const match = await write.transaction.queryOptionalRow<{ id: string; isActive: boolean }>(sql`
-    SELECT id, is_active AS "isActive" FROM players JOIN pickup_players ON player_id = id
-    WHERE players.league_id = ${write.league.id} AND search_name = ${normalizeSearchText(name)} AND (is_active OR user_id IS NULL)
-    ORDER BY is_active DESC`);
-  if (match?.isActive) throw createDuplicateError({ name: 'Someone in the group already has that name.' });
+  await requireUnusedName(write, name);
+  const match = await write.transaction.queryOptionalRow<{ id: string }>(sql`
+    SELECT id FROM players JOIN pickup_players ON player_id = id
+    WHERE players.league_id = ${write.league.id} AND search_name = ${normalizeSearchText(name)} AND user_id IS NULL
+    ORDER BY joined_at`);
   const id = match?.id ?? randomUUID();
   await activatePlayer(write, { id, name, number: null });
   return { id, name, userId: null, role: 'guest' };
@@ -76,6 +83,7 @@ export async function addGuest(write: LeagueWrite, name: string): Promise<GroupP
 export async function renameGuest(write: LeagueWrite, id: string, name: string): Promise<void> {
   const { role } = await getActivePlayer(write, { id });
   if (role !== 'guest') throw createConflictError('not_a_guest', 'Members set their own name in their account.');
+  await requireUnusedName(write, name, id);
   await updatePlayer(write, id, { name });
 }
 

@@ -8,11 +8,20 @@ import { getLeague } from '../leagues/queries.ts';
 import { writeLeague } from '../leagues/writeLeague.ts';
 import { requestAttendance, REQUESTS_PER_GAME, saveRsvp } from './attendance.ts';
 import { getAttendance, listLineupGames, listScheduledAttendances } from './attendanceQueries.ts';
-import { createCharge, deleteCharge, listCharges, markPayment, updateCharge } from './charges.ts';
+import {
+  createCharge,
+  deleteCharge,
+  listCharges,
+  markPayments,
+  REMINDERS_PER_GROUP,
+  sendPaymentReminders,
+  updateCharge,
+} from './charges.ts';
 import { getGroup, listUserGroups } from './groupQueries.ts';
 import { createGroup, joinGroup, updateGroup } from './groups.ts';
 import { replaceCode } from './joinCodes.ts';
 import { saveLineups } from './lineups.ts';
+import { mergeGuest } from './mergeGuest.ts';
 import { addGuest, removeGroupPlayer, renameGuest, setMemberRole } from './players.ts';
 import { deleteSeries, scheduleGames, updatePickupGame } from './schedule.ts';
 
@@ -42,6 +51,9 @@ export const pickupGroupRoutes: Route[] = [
   ),
   defineRoute(pickupGroupsApi.renameGuest, allowOrganisers, ({ scope, params, body }, context) =>
     writeLeague(context, scope.leagueId, (write) => renameGuest(write, params.playerId, body.name)),
+  ),
+  defineRoute(pickupGroupsApi.mergeGuest, allowOrganisers, ({ scope, params, body }, context) =>
+    writeLeague(context, scope.leagueId, (write) => mergeGuest(write, params.playerId, body.memberPlayerId)),
   ),
   defineRoute(pickupGroupsApi.setRole, allowOrganisers, ({ scope, params, body }, context) =>
     writeLeague(context, scope.leagueId, (write) => setMemberRole(write, params.playerId, body.role)),
@@ -109,6 +121,17 @@ export const pickupChargeRoutes: Route[] = [
     writeLeague(context, scope.leagueId, (write) => deleteCharge(write, params.chargeId)),
   ),
   defineRoute(pickupChargesApi.markPayment, allowOrganisers, ({ scope, params, body }, context) =>
-    writeLeague(context, scope.leagueId, (write) => markPayment(write, params, body.paid)),
+    writeLeague(context, scope.leagueId, (write) =>
+      markPayments(write, { ...body, chargeIds: [params.chargeId], playerId: params.playerId }),
+    ),
   ),
+  defineRoute(pickupChargesApi.settlePayments, allowOrganisers, ({ scope, params, body }, context) =>
+    writeLeague(context, scope.leagueId, (write) =>
+      markPayments(write, { ...body, playerId: params.playerId, paid: true }),
+    ),
+  ),
+  defineRoute(pickupChargesApi.sendReminders, allowOrganisers, async ({ scope, session }, context) => {
+    await context.rateLimiter.consume(REMINDERS_PER_GROUP, scope.leagueId);
+    return writeLeague(context, scope.leagueId, (write) => sendPaymentReminders(write, session.userId));
+  }),
 ];

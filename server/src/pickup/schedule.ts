@@ -48,7 +48,8 @@ export async function scheduleGames(
     })),
   );
   await transaction.execute(sql`
-    INSERT INTO pickup_games (game_id, series_id, capacity) SELECT unnest(${gameIds}::uuid[]), ${randomUUID()}, ${capacity}`);
+    INSERT INTO pickup_games (game_id, series_id, capacity, requests_attendance)
+    SELECT unnest(${gameIds}::uuid[]), ${randomUUID()}, ${capacity}, ${requestsAttendance}`);
   if (requestsAttendance) await requestAttendance(write, getItemAt(gameIds, 0), callerId);
   return { gameIds };
 }

@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { invitationsApi } from '@homestand/domain/api/invitations';
 import { leaguesApi } from '@homestand/domain/api/leagues';
 import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
@@ -53,6 +54,13 @@ export async function createTestGroup(backend, fields = {}) {
 
   const addGuest = (name) => organiser.call(pickupGroupsApi.addGuest, { params, body: { name } });
   return { organiser, group, params, getGroup, addMember, addGuest, addDate, saveLineups };
+}
+
+export async function listUserAlertBodies(backend, { userId }) {
+  const rows = await backend.context.database.queryRows(
+    sql`SELECT body FROM outgoing_alerts WHERE user_id = ${userId} ORDER BY created_at`,
+  );
+  return rows.map(({ body }) => body);
 }
 
 export function sendRsvp(member, gameId, answer = 'yes') {

@@ -1,0 +1,34 @@
+import { pickupChargesApi } from '@homestand/domain/api/pickupCharges';
+import { createTestGroup } from '../server/test/support/pickup.ts';
+import { getButton } from './support/console.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test('an organiser merges a guest into a member, sends a reminder, settles the debts and undoes one', async ({
+  backend,
+  openApp,
+}) => {
+  const { organiser, group, params, addMember, addGuest } = await createTestGroup(backend);
+  for (const [period, amount, playerId] of [
+    ['January', '12,50', (await addGuest('Dave')).id],
+    ['February', '4.25', (await addMember('David')).playerId],
+  ]) {
+    await organiser.call(pickupChargesApi.createCharge, { params, body: { period, amount, playerIds: [playerId] } });
+  }
+  const page = await openApp({ path: `/pickup/${group.id}?tab=payments`, user: organiser });
+  for (const name of ['Members', 'Manage Dave']) await getButton(page, name).click();
+  await page.getByRole('button', { name: "They've joined the group" }).click();
+  await page.getByRole('radio', { name: 'David' }).click();
+  await getButton(page, 'Merge').click();
+  await expect(page.getByText('Merged')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await page.getByRole('radio', { name: 'Who owes' }).click();
+  await getButton(page, 'Remind 1').click();
+  await expect(page.getByText('Sent to 1 member')).toBeVisible();
+  const panel = page.getByRole('group', { name: 'David' });
+  await expect(panel).toContainText('Owes €16.75 · 2 costs');
+  await panel.getByRole('button', { name: 'Mark paid' }).click();
+  await panel.getByRole('button', { name: 'All paid' }).click();
+  await panel.getByRole('checkbox', { name: 'February' }).click();
+  await expect(page.getByRole('group', { name: 'To collect €4.25' })).toBeVisible();
+});
