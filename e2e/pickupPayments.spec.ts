@@ -1,5 +1,5 @@
 import { pickupChargesApi } from '@homestand/domain/api/pickupCharges';
-import { createTestGroup } from '../server/test/support/pickup.ts';
+import { createTestGroup, sendRsvp } from '../server/test/support/pickup.ts';
 import { getButton } from './support/console.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -31,4 +31,25 @@ test('an organiser merges a guest into a member, sends a reminder, settles the d
   await panel.getByRole('button', { name: 'All paid' }).click();
   await panel.getByRole('checkbox', { name: 'February' }).click();
   await expect(page.getByRole('group', { name: 'To collect €4.25' })).toBeVisible();
+});
+
+test('a member sees their debt on the schedule, and that a late yes left them without a team', async ({
+  backend,
+  openApp,
+}) => {
+  const { organiser, group, params, addMember, addDate, saveLineups } = await createTestGroup(backend);
+  const ana = await addMember('Ana');
+  const gameId = await addDate();
+  await saveLineups(gameId, [organiser], []);
+  await sendRsvp(ana, gameId);
+  await organiser.call(pickupChargesApi.createCharge, {
+    params,
+    body: { period: 'January', amount: '8', playerIds: [ana.playerId] },
+  });
+  const page = await openApp({ path: `/pickup/${group.id}`, user: ana });
+  await expect(page.getByText('You have €8.00 to pay.')).toBeVisible();
+  await getButton(page, 'See costs').click();
+  await expect(page.getByRole('group', { name: 'You owe €8.00' })).toBeInViewport();
+  await page.goto(`/game/${gameId}`);
+  await expect(page.getByText('In, but not on a team yet: Ana.')).toBeVisible();
 });

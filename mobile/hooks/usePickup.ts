@@ -4,7 +4,7 @@ import { pickupChargesApi } from '@homestand/domain/api/pickupCharges';
 import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
 import { pickupGroupsApi } from '@homestand/domain/api/pickupGroups';
 import type { Attendance } from '@homestand/domain/pickup/attendance';
-import type { Charge } from '@homestand/domain/pickup/charge';
+import { sumOwedMinor, type Charge } from '@homestand/domain/pickup/charge';
 import type { GroupPlayer, PickupGroup } from '@homestand/domain/pickup/group';
 import type { PlayerStanding } from '@homestand/domain/pickup/playerStandings';
 import { useCurrentUser, useSession } from '@/store/session';
@@ -43,4 +43,11 @@ export function useAttendance(gameId: string): UseQueryResult<Attendance> {
 
 export function useCharges(leagueId: string): UseQueryResult<{ charges: Charge[] }> {
   return useApiQuery(pickupChargesApi.listCharges, { params: { leagueId } }, IGNORE_GAMES);
+}
+
+/** What the user owes in the group; 0 while it loads. */
+export function useOwedMinor(group: PickupGroup): number {
+  const ownPlayerId = useOwnPlayer(group)?.id;
+  const payments = useCharges(group.id).data?.charges.flatMap((charge) => charge.payments) ?? [];
+  return sumOwedMinor(payments.filter(({ playerId }) => playerId === ownPlayerId));
 }

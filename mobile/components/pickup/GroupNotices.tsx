@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { usersApi } from '@homestand/domain/api/users';
 import { nameSchema } from '@homestand/domain/common/schemas';
 import { formatCount } from '@homestand/domain/common/text';
+import { formatMoney } from '@homestand/domain/money/amounts';
 import type { PickupGroup } from '@homestand/domain/pickup/group';
 import { getReportsPath } from '@homestand/domain/safety/report';
 import { SubmitButton } from '@/components/forms/SubmitButton';
@@ -13,8 +14,9 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Separator } from '@/components/ui/Surfaces';
 import { layout } from '@/constants/theme';
+import { SelectPageContext } from '@/contexts/pageSelection';
 import { useApiForm } from '@/hooks/useApiForm';
-import { useIsOrganiser } from '@/hooks/usePickup';
+import { useIsOrganiser, useOwedMinor } from '@/hooks/usePickup';
 import { useReportQueue } from '@/hooks/useReports';
 import { sendMutation } from '@/services/mutations';
 import { useCurrentUser } from '@/store/session';
@@ -54,6 +56,19 @@ function ReportsNotice({ groupId }: { groupId: string }): ReactNode {
   );
 }
 
+/** The Payments tab is past the screen's edge on a phone. */
+function DebtNotice({ group }: { group: PickupGroup }): ReactNode {
+  const selectPage = use(SelectPageContext);
+  const owedMinor = useOwedMinor(group);
+  if (owedMinor === 0) return null;
+  return (
+    <Notice
+      message={`You have ${formatMoney(owedMinor, group.currency)} to pay.`}
+      action={<Button variant="text" label="See costs" onPress={() => selectPage('payments')} />}
+    />
+  );
+}
+
 /** What a member should deal with before the schedule. */
 export function GroupNotices({ group }: { group: PickupGroup }): ReactNode {
   const user = useCurrentUser();
@@ -61,7 +76,7 @@ export function GroupNotices({ group }: { group: PickupGroup }): ReactNode {
   return (
     <>
       {group.isArchived && <Notice message="This group is archived, so nobody new can join." />}
-      {isOrganiser && <ReportsNotice groupId={group.id} />}
+      {isOrganiser ? <ReportsNotice groupId={group.id} /> : <DebtNotice group={group} />}
       {user?.displayName === '' && <DisplayNamePrompt />}
       {group.memberIds.length === 1 && !group.isArchived && <JoinCodeCard group={group} />}
     </>

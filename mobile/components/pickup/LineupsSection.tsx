@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Game } from '@homestand/domain/games/game';
-import type { Lineups } from '@homestand/domain/pickup/buildTeams';
+import { groupPlayersByStatus, type Attendance } from '@homestand/domain/pickup/attendance';
 import type { PickupGroup } from '@homestand/domain/pickup/group';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
@@ -14,15 +15,20 @@ import { LineupColumns } from './LineupColumns';
 export function LineupsSection({
   group,
   game,
-  lineups,
+  attendance,
 }: {
   group: PickupGroup;
   game: Game;
-  lineups: Lineups;
+  attendance: Attendance;
 }): ReactNode {
   const ownPlayer = useOwnPlayer(group);
   const isOrganiser = useIsOrganiser(group);
-  const hasLineups = lineups.home.length + lineups.away.length > 0;
+  const { lineups } = attendance;
+  const assignedIds = [...lineups.home, ...lineups.away];
+  const hasLineups = assignedIds.length > 0;
+  const unassignedNames = groupPlayersByStatus(group, attendance)
+    .in.filter(({ id }) => !assignedIds.includes(id))
+    .map(({ name }) => name);
   return (
     <Section title="Teams">
       {hasLineups ? (
@@ -38,6 +44,9 @@ export function LineupsSection({
         />
       ) : (
         <Text color="secondary">No teams yet. A result counts in the standings for the players on each team.</Text>
+      )}
+      {game.status === 'scheduled' && hasLineups && unassignedNames.length > 0 && (
+        <Notice tone="warning" message={`In, but not on a team yet: ${unassignedNames.join(', ')}.`} />
       )}
       {isOrganiser && (
         <View style={layout.row}>

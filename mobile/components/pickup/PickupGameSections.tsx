@@ -43,7 +43,7 @@ export function PickupPlayers({ game }: { game: Game }): ReactNode {
       {(group, attendance) => (
         <>
           {game.status === 'scheduled' && <AttendanceSection group={group} attendance={attendance} />}
-          {game.status !== 'cancelled' && <LineupsSection group={group} game={game} lineups={attendance.lineups} />}
+          {game.status !== 'cancelled' && <LineupsSection group={group} game={game} attendance={attendance} />}
         </>
       )}
     </PickupBoundary>

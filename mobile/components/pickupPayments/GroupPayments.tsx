@@ -19,7 +19,7 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Card } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
-import { useCharges, useIsOrganiser, useOwnPlayer } from '@/hooks/usePickup';
+import { useCharges, useIsOrganiser, useOwedMinor, useOwnPlayer } from '@/hooks/usePickup';
 import { useRefresh } from '@/hooks/useRefresh';
 import { openGroupTask } from '@/services/pickup';
 import { EditChargeButton, PaymentReminderButton, SettleButton } from './PaymentButtons';
@@ -60,6 +60,7 @@ export function GroupPayments({ group }: { group: PickupGroup }): ReactNode {
   const { currency } = group;
   const ownPlayerId = useOwnPlayer(group)?.id;
   const isOrganiser = useIsOrganiser(group);
+  const owedMinor = useOwedMinor(group);
   const query = useCharges(group.id);
   const [expansionsById, setExpansionsById] = useState<Record<string, boolean>>({});
   const [isByPlayer, setIsByPlayer] = useState(false);
@@ -119,11 +120,7 @@ export function GroupPayments({ group }: { group: PickupGroup }): ReactNode {
           charges.length > 0 ? (
             <View style={[styles.item, layout.stack]}>
               <View style={styles.balances}>
-                <Balance
-                  label="You owe"
-                  amountMinor={sumOwedMinor(payments.filter(({ playerId }) => playerId === ownPlayerId))}
-                  currency={currency}
-                />
+                <Balance label="You owe" amountMinor={owedMinor} currency={currency} />
                 {isOrganiser && <Balance label="To collect" amountMinor={sumOwedMinor(payments)} currency={currency} />}
               </View>
               {isOrganiser && (

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { HAIRLINE, layout, SPACING, TOUCH_TARGET } from '@/constants/theme';
-import { IsPageSelectedContext } from '@/contexts/pageSelection';
+import { IsPageSelectedContext, SelectPageContext } from '@/contexts/pageSelection';
 import { usePlatform } from '@/contexts/platform';
 import { createStyleHook } from '@/contexts/theme';
 import { useCenteredItem } from '@/hooks/useCenteredItem';
@@ -28,12 +28,12 @@ function Underline({ x, width }: { x: number; width: number }): ReactNode {
 export function TabbedPages({ pages, initialKey }: { pages: TabbedPage[]; initialKey?: string }): ReactNode {
   const styles = useStyles();
   const { Pager } = usePlatform();
-  const [selectedIndex, setSelectedIndex] = useState(
+  const getPageIndex = (pageKey?: string): number =>
     Math.max(
       0,
-      pages.findIndex(({ key }) => key === initialKey),
-    ),
-  );
+      pages.findIndex(({ key }) => key === pageKey),
+    );
+  const [selectedIndex, setSelectedIndex] = useState(getPageIndex(initialKey));
   const [mountedIndexes, setMountedIndexes] = useState(new Set([selectedIndex]));
   const { scrollRef, selectedFrame, recordItemLayout } = useCenteredItem(selectedIndex);
 
@@ -67,15 +67,17 @@ export function TabbedPages({ pages, initialKey }: { pages: TabbedPage[]; initia
           {selectedFrame && <Underline x={selectedFrame.x} width={selectedFrame.width} />}
         </HorizontalRow>
       </View>
-      <Pager selectedIndex={selectedIndex} onSelect={selectPage} onDragStart={mountAdjacentPages}>
-        {pages.map(({ key, content }, index) => (
-          <View key={key} collapsable={false} style={styles.page}>
-            <IsPageSelectedContext value={index === selectedIndex}>
-              {mountedIndexes.has(index) && content}
-            </IsPageSelectedContext>
-          </View>
-        ))}
-      </Pager>
+      <SelectPageContext value={(pageKey) => selectPage(getPageIndex(pageKey))}>
+        <Pager selectedIndex={selectedIndex} onSelect={selectPage} onDragStart={mountAdjacentPages}>
+          {pages.map(({ key, content }, index) => (
+            <View key={key} collapsable={false} style={styles.page}>
+              <IsPageSelectedContext value={index === selectedIndex}>
+                {mountedIndexes.has(index) && content}
+              </IsPageSelectedContext>
+            </View>
+          ))}
+        </Pager>
+      </SelectPageContext>
     </View>
   );
 }
