@@ -8,6 +8,8 @@ const FORMAT_VERSION = 1;
 // Android's AsyncStorage holds 6 MB in total and cannot read back an entry over 2 MB.
 const MAX_TOTAL_CHARACTERS = 3_000_000;
 const MAX_ENTRY_CHARACTERS = 900_000;
+/** The longest JSON of a query's data that is sure to be stored. The rest of an entry is its key and version. */
+export const MAX_DATA_CHARACTERS = MAX_ENTRY_CHARACTERS - 1_000;
 const WRITE_DELAY_MS = 200;
 
 interface StoredQuery {

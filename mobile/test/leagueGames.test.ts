@@ -2,6 +2,7 @@ import { gamesApi } from '@homestand/domain/api/games';
 import { callApi } from '@/services/apiClient';
 import { applyLeagueGame, fetchLeagueGames, selectStoredGames } from '@/services/leagueGames';
 import { getQueryKey, queryClient } from '@/services/queryClient';
+import { MAX_DATA_CHARACTERS } from '@/services/queryStorage';
 import { createGame } from '../../domain/test/createGame';
 
 jest.mock('@/services/apiClient');
@@ -80,4 +81,13 @@ test('a season too large to store keeps the games around today, and is downloade
   callApi.mockResolvedValueOnce(createPage([gameA]));
   expect((await fetchLeagueGames('league')).games).toEqual([gameA]);
   expect(listSentQueries()).toEqual([{}]);
+});
+
+test.each([500, 4_000])('a season of %i games with long venue notes is cut to fit one storage entry', (gameCount) => {
+  const venue = { id: 'venue', name: 'Park', note: 'x'.repeat(1_500) };
+  const games = Array.from({ length: gameCount }, () => createGame({ venue }));
+  const storedData = selectStoredGames({ games, seasonId: 'season', updatedAt: FIRST_INSTANT });
+  expect(JSON.stringify(storedData).length).toBeLessThanOrEqual(MAX_DATA_CHARACTERS);
+  expect(storedData.games.length).toBeGreaterThanOrEqual(250);
+  expect(storedData.updatedAt).toBeNull();
 });
