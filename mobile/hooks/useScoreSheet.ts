@@ -1,9 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { sheetsApi } from '@homestand/domain/api/sheets';
-import { isSheetProcessing, type ScoreSheet } from '@homestand/domain/sheets/sheet';
+import { isSheetProcessing, SHEET_REPLACED_MESSAGE, type ScoreSheet } from '@homestand/domain/sheets/sheet';
 import { usePlatform } from '@/contexts/platform';
 import { callApi } from '@/services/apiClient';
 import { getQueryKey, queryClient } from '@/services/queryClient';
+import { showToast } from '@/services/toasts';
 import { useApiQuery } from './useApiQuery';
 
 const POLL_INTERVAL_MS = 600;
@@ -20,6 +22,16 @@ export function useScoreSheet(gameId: string): UseQueryResult<ScoreSheet> {
       meta: { ...UNSTORED_META, isAffectedByGame: (game) => game.id === gameId },
     },
   );
+}
+
+/** Explains why the sheet on screen changes when another device replaces it. */
+export function useReplacementToast(uploadId: string | null | undefined, isOwnUpload: boolean): void {
+  const previousUploadId = useRef(uploadId);
+  useEffect(() => {
+    const isReplaced = uploadId && previousUploadId.current && uploadId !== previousUploadId.current;
+    if (isReplaced && !isOwnUpload) showToast(SHEET_REPLACED_MESSAGE);
+    previousUploadId.current = uploadId;
+  }, [uploadId, isOwnUpload]);
 }
 
 export function setCachedSheet(gameId: string, sheet: ScoreSheet): void {

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { sheetsApi } from '@homestand/domain/api/sheets';
 import { usePlatform } from '@/contexts/platform';
 import { callApi } from '@/services/apiClient';
@@ -19,6 +19,8 @@ export interface SheetUpload {
   photo: (PickedPhoto & { uri: string }) | null;
   straighteningStatus: 'idle' | 'pending' | 'success' | 'error';
   isUploading: boolean;
+  /** Set once the server has accepted the photo. */
+  uploadId: string | null | undefined;
   /** From 0 to 1. */
   uploadProgress: number;
   errorMessage: string | null;
@@ -26,6 +28,8 @@ export interface SheetUpload {
   changePhoto: (changes: Partial<PickedPhoto>) => void;
   discardPhoto: () => void;
   submitPhoto: () => void;
+  /** Aborts the pending straightening or upload, and keeps the photo. */
+  cancelRequest: () => void;
 }
 
 /** A score sheet's photo, from the picker until the server has it. */
@@ -37,10 +41,20 @@ export function useSheetUpload(gameId: string, onUploaded: () => void): SheetUpl
     params: { gameId },
     file: await createUploadPart(getImageFile(uri, 'photo')),
   });
+  const abortController = useRef<AbortController>(null);
+  useEffect(() => () => abortController.current?.abort(), []);
+
+  /** Aborts the previous request, so that two photos never share a slow connection. */
+  function renewAbortSignal(): AbortSignal {
+    abortController.current?.abort();
+    abortController.current = new AbortController();
+    return abortController.current.signal;
+  }
 
   const straightening = useMutation({
     async mutationFn(uri: string) {
-      const image = await callApi(sheetsApi.previewSheet, await createInput(uri));
+      const signal = renewAbortSignal();
+      const image = await callApi(sheetsApi.previewSheet, await createInput(uri), { signal });
       return createTemporaryFile(image, {
         name: `sheet-preview-${Date.now()}.jpeg`,
         ...sheetsApi.previewSheet.download,
@@ -49,9 +63,11 @@ export function useSheetUpload(gameId: string, onUploaded: () => void): SheetUpl
   });
   const upload = useMutation({
     async mutationFn({ uri, quarterTurnCount }: NonNullable<SheetUpload['photo']>) {
+      const signal = renewAbortSignal();
       setUploadProgress(0);
       const rotatedUri = quarterTurnCount === 0 ? uri : await reencodeImage(uri, 'photo', quarterTurnCount * 90);
       return sendMutation(sheetsApi.uploadSheet, await createInput(rotatedUri), {
+        signal,
         onUploadProgress: ({ progress = 0 }) => setUploadProgress(progress),
       });
     },
@@ -70,6 +86,7 @@ export function useSheetUpload(gameId: string, onUploaded: () => void): SheetUpl
     photo,
     straighteningStatus: straightening.status,
     isUploading: upload.isPending,
+    uploadId: upload.data?.uploadId,
     uploadProgress,
     errorMessage: upload.error && getErrorMessage(upload.error),
     pickPhoto(originalUri) {
@@ -80,5 +97,9 @@ export function useSheetUpload(gameId: string, onUploaded: () => void): SheetUpl
     changePhoto: (changes) => setPickedPhoto((current) => current && { ...current, ...changes }),
     discardPhoto: () => setPickedPhoto(null),
     submitPhoto: () => photo && upload.mutate(photo),
+    cancelRequest() {
+      (upload.isPending ? upload : straightening).reset();
+      abortController.current?.abort();
+    },
   };
 }

@@ -23,6 +23,8 @@ export interface CallOptions {
   /** By default a 401 opens sign-in and then repeats the call. Background work passes false. */
   canPromptSignIn?: boolean;
   idempotencyKey?: string;
+  /** Aborting rejects the call without marking the server unreachable. */
+  signal?: AbortSignal;
   onUploadProgress?: (event: AxiosProgressEvent) => void;
 }
 
@@ -68,8 +70,12 @@ export async function callApi<E extends Endpoint>(
       headers: { Authorization: token && `Bearer ${token}`, [IDEMPOTENCY_KEY_HEADER]: options.idempotencyKey },
       timeout: endpoint.upload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
       onUploadProgress: options.onUploadProgress,
+      signal: options.signal,
     })
-    .catch(() => null);
+    .catch((error: Error) => {
+      if (options.signal?.aborted) throw error;
+      return null;
+    });
   if (!response || !isApiResponse(response)) {
     useConnectivity.setState({ isServerUnreachable: true });
     throw new NetworkError(`${endpoint.method} ${endpoint.path} got no API response`);

@@ -26,6 +26,9 @@ const blankPhoto = await sharp({ create: { width: 300, height: 40, channels: 3, 
   .jpeg()
   .toBuffer();
 
+const listAlertTitles = async (client) =>
+  (await client.call(alertsApi.listAlerts, {})).alerts.map(({ title }) => title);
+
 async function createFixture(sport = 'basketball') {
   const testLeague = await createTestLeague(backend, { sport });
   const { staff } = testLeague;
@@ -67,8 +70,6 @@ test('nothing is applied until a person confirms, and a captain can upload the s
 test("a captain's change to a final score waits for staff, who approve or decline it", async () => {
   const { staff, captain, params, game, input, getGame, recordResult, applySheet } = await createFixture();
   const listProposals = async () => (await staff.call(sheetsApi.listProposals, { params })).games.map(({ id }) => id);
-  const listAlertTitles = async (client) =>
-    (await client.call(alertsApi.listAlerts, {})).alerts.map(({ title }) => title);
   await recordResult(game, { homeScore: 50, awayScore: 40 });
   await readSheetPhoto(captain, game.id, blankPhoto);
 
@@ -89,6 +90,20 @@ test("a captain's change to a final score waits for staff, who approve or declin
   expect((await applySheet(staff, proposal.input)).status).toBe('done');
   expect(await getGame()).toMatchObject(BASKETBALL_RESULT);
   expect(await listProposals()).toEqual([]);
+});
+
+test.each([
+  ['uploads another sheet', (client, game) => readSheetPhoto(client, game.id, blankPhoto)],
+  ['deletes the sheet', (client, game) => client.call(sheetsApi.deleteSheet, { params: { gameId: game.id } })],
+  ['confirms the saved result', (client, game) => confirmSheet(client, game, { homeScore: 50, awayScore: 40 })],
+])("a proposal's author is alerted when the other captain %s", async (_action, overwriteProposal) => {
+  const { captain, game, addTeamMember, recordResult, getSheet } = await createFixture();
+  await recordResult(game, { homeScore: 50, awayScore: 40 });
+  await readSheetPhoto(captain, game.id, blankPhoto);
+  await confirmSheet(captain, game, BASKETBALL_RESULT);
+  await overwriteProposal(await addTeamMember('Alpha'), game);
+  expect((await getSheet()).proposal).toBeNull();
+  await expect.poll(() => listAlertTitles(captain), POLL_OPTIONS).toContain('Score change withdrawn');
 });
 
 test('a slow earlier job never overwrites a newer upload', async () => {

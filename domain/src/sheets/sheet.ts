@@ -65,6 +65,8 @@ export const sheetSchema = z
   .meta({ id: 'ScoreSheet' });
 export type ScoreSheet = z.infer<typeof sheetSchema>;
 
+export const SHEET_REPLACED_MESSAGE = 'Someone has uploaded a newer sheet. Check that one instead.';
+
 /** True while the server is working on the sheet. */
 export function isSheetProcessing({ status, parsedResult }: Pick<ScoreSheet, 'status' | 'parsedResult'>): boolean {
   return status === 'scoring' ? parsedResult === null : ['uploading', 'reading', 'applying'].includes(status);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { sheetsApi } from '@homestand/domain/api/sheets';
+import { formatCount } from '@homestand/domain/common/text';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import type { SheetReading } from '@homestand/domain/sheets/sheet';
 import { isLeagueStaff } from '@homestand/domain/users/user';
@@ -22,8 +23,9 @@ const SOURCE_WARNINGS = {
 
 function ReadingNotice({ reading: { source, cells } }: { reading: SheetReading }): ReactNode {
   if (source !== 'printedSheet') return <Notice tone="warning" message={SOURCE_WARNINGS[source]} />;
-  return cells.some(({ isDoubtful }) => isDoubtful) ? (
-    <Notice tone="warning" message="Check the marked numbers against the photo." />
+  const doubtfulCount = cells.filter(({ isDoubtful }) => isDoubtful).length;
+  return doubtfulCount > 0 ? (
+    <Notice tone="warning" message={`Check ${formatCount(doubtfulCount, 'marked number')} below against the photo.`} />
   ) : (
     <Notice message="The numbers add up. Compare them with the photo and confirm." />
   );
@@ -89,6 +91,9 @@ export function ReviewNotices(props: SheetStepProps): ReactNode {
         <>
           {reading && !failure && <ReadingNotice reading={reading} />}
           {game.status === 'final' && <Notice message={`The saved result is ${formatMatchup(game)}. ${consequence}`} />}
+          {game.status === 'cancelled' && (
+            <Notice tone="warning" message={`The saved status is Cancelled. ${consequence}`} />
+          )}
         </>
       )}
     </View>

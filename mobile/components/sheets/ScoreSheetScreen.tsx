@@ -5,9 +5,10 @@ import { isLeagueStaff } from '@homestand/domain/users/user';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useGame } from '@/hooks/useGame';
 import { useImagePicker } from '@/hooks/useImagePicker';
-import { useScoreSheet } from '@/hooks/useScoreSheet';
+import { useReplacementToast, useScoreSheet } from '@/hooks/useScoreSheet';
 import { useSheetUpload } from '@/hooks/useSheetUpload';
 import { navigateBack } from '@/services/navigation';
 import { useCurrentUser } from '@/store/session';
@@ -26,9 +27,12 @@ function ScoreSheetFlow({ game }: { game: Game }): ReactNode {
   const upload = useSheetUpload(game.id, () => setIsReplacing(false));
   const picker = useImagePicker('photo', upload.pickPhoto);
   const { photo } = upload;
+  const uploadId = query.data?.uploadId;
+  // A camera photo is not saved to the library, and the paper may be gone.
+  useDiscardGuard(photo !== null);
+  useReplacementToast(uploadId, photo !== null || uploadId === upload.uploadId);
 
-  if (upload.isUploading)
-    return <SheetProgress game={game} status="uploading" uploadProgress={upload.uploadProgress} />;
+  if (upload.isUploading) return <SheetProgress game={game} status="uploading" upload={upload} />;
   if (!photo && query.data && isSheetProcessing(query.data)) {
     return <SheetProgress game={game} status={query.data.status} isUnreachable={query.isError} />;
   }
@@ -41,8 +45,7 @@ function ScoreSheetFlow({ game }: { game: Game }): ReactNode {
   }
 
   function returnToPreviousStep(): void {
-    if (photo) upload.discardPhoto();
-    else if (isReplacing) setIsReplacing(false);
+    if (isReplacing && !photo) setIsReplacing(false);
     else navigateBack();
   }
 

@@ -10,10 +10,11 @@ import { layout, RADII, SPACING } from '@/constants/theme';
 import { createStyleHook, useColors } from '@/contexts/theme';
 import type { SheetUpload } from '@/hooks/useSheetUpload';
 
+const READY_CAPTION = 'Turn it the right way up, and check that the score is sharp.';
 const CAPTIONS = {
-  idle: '',
+  idle: READY_CAPTION,
   pending: 'Straightening the photo…',
-  success: 'Turn it the right way up, and check that the score is sharp.',
+  success: READY_CAPTION,
   error: "The photo couldn't be straightened. You can still submit it.",
 };
 
@@ -24,6 +25,7 @@ export function SheetPreview({
   changePhoto,
   discardPhoto,
   submitPhoto,
+  cancelRequest,
 }: SheetUpload & { photo: NonNullable<SheetUpload['photo']> }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
@@ -50,11 +52,16 @@ export function SheetPreview({
           {CAPTIONS[straighteningStatus]}
         </Text>
         <View style={[layout.row, styles.tools]}>
-          <Chip
-            icon="refresh-outline"
-            label="Rotate"
-            onPress={() => changePhoto({ quarterTurnCount: (quarterTurnCount + 1) % 4 })}
-          />
+          {/* Straightening can rotate the photo, which would invalidate an earlier quarterTurnCount. */}
+          {isStraightening ? (
+            <Chip icon="play-skip-forward-outline" label="Use as it is" onPress={cancelRequest} />
+          ) : (
+            <Chip
+              icon="refresh-outline"
+              label="Rotate"
+              onPress={() => changePhoto({ quarterTurnCount: (quarterTurnCount + 1) % 4 })}
+            />
+          )}
           {straighteningStatus === 'success' && (
             <Chip
               icon="crop-outline"

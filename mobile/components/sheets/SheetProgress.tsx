@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { layout, RADII, SPACING } from '@/constants/theme';
 import { createStyleHook, useColors } from '@/contexts/theme';
+import type { SheetUpload } from '@/hooks/useSheetUpload';
 import { navigateBack } from '@/services/navigation';
 
 export const SHEET_STEPS = [
@@ -23,12 +24,12 @@ export const SHEET_STEPS = [
 interface SheetProgressProps {
   game: Game;
   status: ScoreSheet['status'];
-  /** From 0 to 1, while the phone is sending the photo. */
-  uploadProgress?: number;
+  /** Set while the phone is sending the photo. */
+  upload?: Pick<SheetUpload, 'uploadProgress' | 'cancelRequest'>;
   isUnreachable?: boolean;
 }
 
-export function SheetProgress({ game, status, uploadProgress, isUnreachable }: SheetProgressProps): ReactNode {
+export function SheetProgress({ game, status, upload, isUnreachable }: SheetProgressProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const activeIndex = SHEET_STEPS.findIndex((step) => step.status === status);
@@ -70,18 +71,20 @@ export function SheetProgress({ game, status, uploadProgress, isUnreachable }: S
                 >
                   {label}
                 </Text>
-                {isActive && uploadProgress !== undefined && (
-                  <Text color="secondary">{Math.round(Math.min(1, uploadProgress) * 100)}%</Text>
+                {isActive && upload && (
+                  <Text color="secondary">{Math.round(Math.min(1, upload.uploadProgress) * 100)}%</Text>
                 )}
               </View>
             );
           })}
         </View>
         {isUnreachable && (
-          <View style={layout.stack}>
-            <Notice tone="warning" message="Can't reach Homestand. It has your sheet and carries on without you." />
-            <Button variant="outlined" label="Check later" onPress={navigateBack} />
-          </View>
+          <Notice tone="warning" message="Can't reach Homestand. It has your sheet and carries on without you." />
+        )}
+        {upload ? (
+          <Button variant="text" label="Cancel" onPress={upload.cancelRequest} />
+        ) : (
+          <Button variant={isUnreachable ? 'outlined' : 'text'} label="Check later" onPress={navigateBack} />
         )}
       </ScrollView>
     </Screen>

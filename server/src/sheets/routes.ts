@@ -11,8 +11,8 @@ import { findImage } from '../images/queries.ts';
 import { consumeUploadLimit, createImageResponse } from '../images/service.ts';
 import { writeLeague, type LeagueWrite } from '../leagues/writeLeague.ts';
 import { printSheets } from './printing/printSheets.ts';
-import { deleteSheet, findGameSheet, getSheet, listGamesWithProposals } from './queries.ts';
-import { confirmSheet, rejectProposal, replaceSheet } from './service.ts';
+import { findGameSheet, getSheet, listGamesWithProposals } from './queries.ts';
+import { confirmSheet, rejectProposal, removeSheet, replaceSheet } from './service.ts';
 
 const allowScorers = allowRoles('staff', 'captain');
 
@@ -44,7 +44,7 @@ export const sheetRoutes: Route[] = [
   defineRoute(sheetsApi.uploadSheet, allowScorers, async (input, context) => {
     await consumeUploadLimit(context, input);
     const image = await encodeImage(input.file, 'photo');
-    return changeSheet(context, input, (write) => replaceSheet(write, input.params.gameId, image));
+    return changeSheet(context, input, (write) => replaceSheet(write, input, input.params.gameId, image));
   }),
   defineRoute(sheetsApi.getSheet, allowScorers, ({ params }, { database }) => getSheet(database, params.gameId)),
   defineRoute(sheetsApi.getSheetPhoto, allowScorers, async ({ params }, { database, clock }) => {
@@ -59,8 +59,8 @@ export const sheetRoutes: Route[] = [
   defineRoute(sheetsApi.rejectProposal, allowRoles('staff'), (input, context) =>
     changeSheet(context, input, (write) => rejectProposal(write, { ...input.params, ...input.query })),
   ),
-  defineRoute(sheetsApi.deleteSheet, allowScorers, ({ scope, params }, context) =>
-    writeLeague(context, scope.leagueId, (write) => deleteSheet(write, params.gameId)),
+  defineRoute(sheetsApi.deleteSheet, allowScorers, (input, context) =>
+    writeLeague(context, input.scope.leagueId, (write) => removeSheet(write, input, input.params.gameId)),
   ),
   defineRoute(sheetsApi.listProposals, allowRoles('staff'), async ({ scope }, { database }) => ({
     games: await listGamesWithProposals(database, scope.leagueId),

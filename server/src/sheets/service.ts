@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import type { Game } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import type { ResultInput } from '@homestand/domain/results/resultInput';
-import { isSheetProcessing } from '@homestand/domain/sheets/sheet';
+import { isSheetProcessing, SHEET_REPLACED_MESSAGE } from '@homestand/domain/sheets/sheet';
 import type { LeagueGrant } from '../access/policies.ts';
 import { enqueueAlerts } from '../alerts/enqueueAlerts.ts';
 import { getGame } from '../games/queries.ts';
@@ -15,20 +15,13 @@ import { enqueueJob } from '../jobs/job.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { recordGameResult } from '../results/recordGameResult.ts';
 import { applySheetJob, getLockedResult } from './applySheetJob.ts';
-import { findGameSheet, listStaffUserIds, saveSheet, type StoredSheet } from './queries.ts';
+import { deleteSheet, findGameSheet, listStaffUserIds, saveSheet, type StoredSheet } from './queries.ts';
 import { readSheetJob } from './readSheetJob.ts';
 
 interface SheetReference {
   gameId: string;
   /** The upload that the user saw. Default: the current one. */
   uploadId?: string;
-}
-
-export async function replaceSheet(write: LeagueWrite, gameId: string, image: EncodedImage): Promise<void> {
-  const uploadId = randomUUID();
-  const photoUrl = await insertImage(write.transaction, image, { isPrivate: true });
-  await saveSheet(write, { gameId, uploadId, photoUrl, status: 'uploading' });
-  await enqueueJob(write.transaction, readSheetJob, { uploadId });
 }
 
 async function getReviewedSheet(
@@ -38,7 +31,7 @@ async function getReviewedSheet(
   const sheet = await findGameSheet(transaction, gameId);
   if (!sheet) throw createConflictError('no_sheet', 'There is no score sheet to confirm. Upload one first.');
   if (uploadId && uploadId !== sheet.uploadId) {
-    throw createConflictError('sheet_replaced', 'Someone has uploaded a newer sheet. Check that one instead.');
+    throw createConflictError('sheet_replaced', SHEET_REPLACED_MESSAGE);
   }
   if (isSheetProcessing(sheet))
     throw createConflictError('sheet_busy', "The sheet isn't ready yet. Try again in a moment.");
@@ -65,6 +58,40 @@ function enqueueSheetAlert(
   );
 }
 
+function hasProposal(sheet: StoredSheet): boolean {
+  return sheet.status === 'scoring' && sheet.confirmedInput !== null;
+}
+
+/** Call before userId overwrites or deletes the sheet: a pending proposal's author would otherwise keep waiting. */
+async function alertProposalAuthor(write: LeagueWrite, gameId: string, userId: string): Promise<void> {
+  const sheet = await findGameSheet(write.transaction, gameId);
+  if (!sheet?.confirmedBy || sheet.confirmedBy === userId || !hasProposal(sheet)) return;
+  const matchup = formatMatchup(await getGame(write.transaction, gameId));
+  await enqueueSheetAlert(write, gameId, {
+    userIds: [sheet.confirmedBy],
+    title: 'Score change withdrawn',
+    body: `Someone replaced or removed your sheet before league staff approved it. ${matchup} stands.`,
+  });
+}
+
+export async function replaceSheet(
+  write: LeagueWrite,
+  { session }: LeagueGrant,
+  gameId: string,
+  image: EncodedImage,
+): Promise<void> {
+  await alertProposalAuthor(write, gameId, session.userId);
+  const uploadId = randomUUID();
+  const photoUrl = await insertImage(write.transaction, image, { isPrivate: true });
+  await saveSheet(write, { gameId, uploadId, photoUrl, status: 'uploading' });
+  await enqueueJob(write.transaction, readSheetJob, { uploadId });
+}
+
+export async function removeSheet(write: LeagueWrite, { session }: LeagueGrant, gameId: string): Promise<void> {
+  await alertProposalAuthor(write, gameId, session.userId);
+  await deleteSheet(write, gameId);
+}
+
 export async function confirmSheet(
   write: LeagueWrite,
   { session, roles }: LeagueGrant,
@@ -85,6 +112,7 @@ export async function confirmSheet(
     failure: null,
     confirmedBy: session.userId,
   };
+  if (!roles.includes('staff')) await alertProposalAuthor(write, sheet.gameId, session.userId);
 
   const isChange = input.statLines !== undefined || !isDeepStrictEqual(getLockedResult(newGame), lockedResult);
   if (canRecord || !isChange) {
@@ -105,7 +133,7 @@ export async function confirmSheet(
 
 export async function rejectProposal(write: LeagueWrite, reference: SheetReference): Promise<void> {
   const sheet = await getReviewedSheet(write, reference);
-  if (sheet.status !== 'scoring' || !sheet.confirmedInput) {
+  if (!hasProposal(sheet)) {
     throw createConflictError('no_proposal', "This sheet isn't waiting for approval any more.");
   }
   const failure = { code: 'rejected', message: 'League staff looked at this sheet and kept the result.' } as const;
