@@ -5,11 +5,10 @@ export async function listTableNames(database) {
   return rows.map(({ tablename }) => tablename);
 }
 
-/** Every row of the application's tables whose text matches `pattern`. */
-export async function listStoredRows(database, pattern = '') {
+/** Every row of the application's tables, as text. */
+export async function listStoredRows(database) {
   const statements = (await listTableNames(database)).map(
     (name) => sql`SELECT ${name}::text AS "tableName", stored_row::text AS text FROM ${raw(name)} stored_row`,
   );
-  return database.queryRows(sql`
-    SELECT * FROM (${join(statements, ' UNION ALL ')}) stored_rows WHERE text ~ ${pattern} ORDER BY 1, 2`);
+  return database.queryRows(sql`${join(statements, ' UNION ALL ')} ORDER BY 1, 2`);
 }
