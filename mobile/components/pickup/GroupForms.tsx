@@ -113,7 +113,7 @@ export function GroupSettingsForm({ group, league }: { group: PickupGroup; leagu
       <FormProvider {...form}>
         <GroupFields>
           <View style={styles.sides}>
-            {(['First side', 'Second side'] as const).map((label, index) => (
+            {(['One side', 'The other side'] as const).map((label, index) => (
               <View key={label} style={layout.fill}>
                 <TextField control={form.control} name={`teams.${index}.name`} label={label} autoCapitalize="words" />
               </View>

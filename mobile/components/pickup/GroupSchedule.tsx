@@ -13,6 +13,7 @@ import { layout, SPACING } from '@/constants/theme';
 import { useLeagueGames } from '@/hooks/useLeague';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useAttendances, useIsOrganiser } from '@/hooks/usePickup';
+import { useQueueRecord } from '@/hooks/useQueueRecord';
 import { useRefresh } from '@/hooks/useRefresh';
 import { openGroupTask } from '@/services/pickup';
 import { DateCard } from './DateCard';
@@ -42,7 +43,9 @@ export function GroupSchedule({ group }: { group: PickupGroup }): ReactNode {
   const query = useLeagueGames(group.id);
   const attendances = useAttendances(group.id).data?.attendances;
   const games = query.data?.games ?? [];
-  const { pastGames } = splitTeamSchedule(games, games[0]?.homeTeamId ?? '', useNowMs());
+  const { featuredGame, pastGames } = splitTeamSchedule(games, games[0]?.homeTeamId ?? '', useNowMs());
+  // Downloads the next game's log, so that its console opens offline.
+  useQueueRecord(featuredGame?.id ?? '', featuredGame !== undefined);
   const pastIds = new Set(pastGames.map(({ id }) => id));
   const items = (showsResults ? pastGames : games.filter(({ id }) => !pastIds.has(id))).map((game) => ({
     game,

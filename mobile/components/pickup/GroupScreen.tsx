@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatCount, joinDetails } from '@homestand/domain/common/text';
 import type { PickupGroup } from '@homestand/domain/pickup/group';
 import { getSportRules } from '@homestand/domain/sports/registry';
@@ -14,7 +14,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { TabbedPages, type TabbedPage } from '@/components/ui/TabbedPages';
 import { Text } from '@/components/ui/Text';
-import { layout } from '@/constants/theme';
+import { layout, SPACING } from '@/constants/theme';
 import { useLeague } from '@/hooks/useLeague';
 import { useIsOrganiser, usePickupGroup } from '@/hooks/usePickup';
 import { openGroupTask } from '@/services/pickup';
@@ -25,7 +25,11 @@ import { GROUP_NOT_FOUND } from './GroupTaskScreen';
 function GroupLeaders({ groupId }: { groupId: string }): ReactNode {
   return (
     <QueryBoundary query={useLeague(groupId)}>
-      {(league) => <LeagueLeaders league={league} location={{}} onEditStatistic={undefined} />}
+      {(league) => (
+        <View style={styles.leaders}>
+          <LeagueLeaders league={league} location={{}} onEditStatistic={undefined} />
+        </View>
+      )}
     </QueryBoundary>
   );
 }
@@ -89,3 +93,5 @@ export function GroupScreen({ groupId, initialTab }: { groupId: string; initialT
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ leaders: { flex: 1, paddingTop: SPACING.inner } });

@@ -32,7 +32,7 @@ export function SportTile({ sport, onPress }: { sport: Sport; onPress: () => voi
 
 const styles = StyleSheet.create({
   tile: { flex: 1, borderRadius: RADII.card, overflow: 'hidden' },
-  picture: { minHeight: 80 },
+  picture: { minHeight: 62 },
   layer: { position: 'absolute', width: '100%', height: '100%' },
   name: { paddingVertical: SPACING.tight, textTransform: 'uppercase', backgroundColor: 'rgba(0, 0, 0, 0.28)' },
 });

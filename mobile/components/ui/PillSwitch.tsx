@@ -25,7 +25,7 @@ export function PillSwitch<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[layout.center, styles.segment, isSelected && styles.selected]}
+            style={[layout.center, styles.segment, isOnCard && styles.cardSegment, isSelected && styles.selected]}
           >
             <Text variant="bodyStrong" color={isSelected ? 'page' : 'secondary'} align="center" numberOfLines={2}>
               {option.label}
@@ -39,7 +39,8 @@ export function PillSwitch<Value>({
 
 const useStyles = createStyleHook((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADII.full, backgroundColor: colors.card },
-  cardTrack: { backgroundColor: colors.page },
+  cardTrack: { gap: SPACING.inner },
+  cardSegment: { backgroundColor: colors.page },
   segment: { flex: 1, minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.inner, borderRadius: RADII.full },
   selected: { backgroundColor: colors.primary },
 }));

@@ -3,7 +3,7 @@ import { pagesApi } from '@homestand/domain/api/pages';
 import { normalizeJoinCode } from '@homestand/domain/pickup/joinCode';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { getGroupByCode, GUESSES_PER_IP } from '../pickup/joinCodes.ts';
-import { renderCrest, renderFigures } from './components/identity.ts';
+import { renderCrest } from './components/identity.ts';
 import { defineSecretPage } from './definePage.ts';
 
 /** Shows the holder of a code the group's name and sport, and nothing about its members or games. */
@@ -31,7 +31,10 @@ export const joinPageRoutes = defineSecretPage(pagesApi.getJoinPage, async ({ pa
       ${renderCrest(owner, 80)}
       <h1>${group.name}</h1>
       <small>${description}</small>
-      ${renderFigures([{ label: 'Group code', text: normalizeJoinCode(params.code) }])}
+      <div class="card center">
+        <small class="label center">Group code</small>
+        <p class="value center">${normalizeJoinCode(params.code)}</p>
+      </div>
       <p>
         Tap Open in the app to join. If you don't have Homestand yet, install it, open Pickup groups and enter this
         code.
