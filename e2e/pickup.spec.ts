@@ -161,6 +161,6 @@ test('a member scores offline without line-ups, and removal deletes the group fr
   await page.restartApp(`/pickup/${group.id}`);
   await expect(page.getByRole('heading', { name: group.name })).toBeVisible();
   await organiser.call(pickupGroupsApi.removePlayer, { params: { ...params, playerId: ana.playerId } });
-  await expect(page.getByText('No access')).toBeVisible();
+  await expect(page.getByText("You're not in this group")).toBeVisible();
   await expect.poll(readStorage).not.toMatch(/Gate code|The Cage|Olga|Test Group/);
 });

@@ -20,7 +20,7 @@ import { useIsOrganiser, usePickupGroup } from '@/hooks/usePickup';
 import { openGroupTask } from '@/services/pickup';
 import { GroupSchedule } from './GroupSchedule';
 import { GroupStandings } from './GroupStandings';
-import { GROUP_NOT_FOUND } from './GroupTaskScreen';
+import { GROUP_ERROR_STATES } from './GroupTaskScreen';
 
 function GroupLeaders({ groupId }: { groupId: string }): ReactNode {
   return (
@@ -87,7 +87,7 @@ export function GroupScreen({ groupId, initialTab }: { groupId: string; initialT
   const query = usePickupGroup(groupId);
   return (
     <Screen avoidsKeyboard header={query.data ? <GroupHeader group={query.data} /> : <Header title="Pickup group" />}>
-      <QueryBoundary query={query} notFound={GROUP_NOT_FOUND}>
+      <QueryBoundary query={query} {...GROUP_ERROR_STATES}>
         {(group) => <TabbedPages pages={buildPages(group)} initialKey={initialTab} />}
       </QueryBoundary>
     </Screen>

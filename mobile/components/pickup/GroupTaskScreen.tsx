@@ -10,9 +10,16 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useLeague } from '@/hooks/useLeague';
 import { usePickupGroup } from '@/hooks/usePickup';
 
-export const GROUP_NOT_FOUND = {
-  title: 'Group not found',
-  action: { label: 'See my groups', onPress: (): void => router.dismissTo('/pickup') },
+export const GROUP_ERROR_STATES = {
+  notFound: {
+    title: 'Group not found',
+    action: { label: 'See my groups', onPress: (): void => router.dismissTo('/pickup') },
+  },
+  forbidden: {
+    title: "You're not in this group",
+    message: 'Only its members can see it. Ask one of them for the code.',
+    action: { label: 'Join with a code', onPress: (): void => router.replace('/pickup/join') },
+  },
 };
 
 interface GroupTaskScreenProps {
@@ -28,7 +35,7 @@ export function GroupTaskScreen({ title, allowsMembers = false, children }: Grou
   const leagueQuery = useLeague(groupId);
   return (
     <Screen avoidsKeyboard header={<Header title={title} />}>
-      <QueryBoundary query={usePickupGroup(groupId)} notFound={GROUP_NOT_FOUND}>
+      <QueryBoundary query={usePickupGroup(groupId)} {...GROUP_ERROR_STATES}>
         {(group) => (
           <AccessBoundary
             isAllowed={(user) => allowsMembers || isLeagueStaff(user, groupId)}

@@ -33,7 +33,7 @@ export function TeamRoster({ team }: { team: TeamDetail }): ReactNode {
             <EmptyState
               icon="people-outline"
               title={`No ${terms.player}s yet`}
-              message="The captain or league staff add the roster."
+              message="Whoever runs the team adds the roster."
               action={editAction}
             />
           }

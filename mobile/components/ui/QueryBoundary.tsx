@@ -12,9 +12,11 @@ interface QueryErrorProps {
   query: Pick<UseQueryResult<unknown>, 'error' | 'refetch'>;
   /** Replaces parts of the default 404 state. */
   notFound?: Partial<EmptyStateProps>;
+  /** Replaces parts of the default 403 state. */
+  forbidden?: Partial<EmptyStateProps>;
 }
 
-export function QueryError({ query, notFound }: QueryErrorProps): ReactNode {
+export function QueryError({ query, notFound, forbidden }: QueryErrorProps): ReactNode {
   const { error } = query;
   if (hasErrorCode(error, 'not_found')) {
     const action = { label: 'Go to Games', onPress: () => navigateToTab('/games') };
@@ -30,7 +32,7 @@ export function QueryError({ query, notFound }: QueryErrorProps): ReactNode {
   }
   const message = getErrorMessage(error);
   if (hasErrorCode(error, 'forbidden'))
-    return <EmptyState icon="lock-closed-outline" title="No access" message={message} />;
+    return <EmptyState icon="lock-closed-outline" title="No access" message={message} {...forbidden} />;
   const action = { label: 'Try again', onPress: () => void query.refetch() };
   if (hasErrorCode(error, 'unauthenticated')) {
     return (
@@ -61,9 +63,14 @@ export function isRefused({ error }: Pick<UseQueryResult<unknown>, 'error'>): bo
 }
 
 /** Shows data whenever there is some, unless the server says that it is gone or off limits. */
-export function QueryBoundary<Data>({ query, skeleton, notFound, children }: QueryBoundaryProps<Data>): ReactNode {
+export function QueryBoundary<Data>({
+  query,
+  skeleton,
+  children,
+  ...errorStates
+}: QueryBoundaryProps<Data>): ReactNode {
   if (query.data !== undefined && !isRefused(query)) return children(query.data);
-  if (query.error) return <QueryError query={query} notFound={notFound} />;
+  if (query.error) return <QueryError query={query} {...errorStates} />;
   return (
     skeleton ?? (
       <View style={styles.defaultSkeleton}>

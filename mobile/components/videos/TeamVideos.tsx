@@ -30,7 +30,7 @@ export function TeamVideos({ teamId }: { teamId: string }): ReactNode {
             <EmptyState
               icon="videocam-outline"
               title="No videos yet"
-              message="Captains and league staff add YouTube videos from a game's page."
+              message="Whoever runs the team adds YouTube videos from a game's page."
             />
           }
         />
