@@ -96,8 +96,23 @@ test('a repeated read costs one query, and its ETag holds until the games change
   // fetch adds "Cache-Control: no-cache" to a conditional request unless the header is set.
   const headers = { 'If-None-Match': (await fetch(url)).headers.get('ETag'), 'Cache-Control': 'max-age=0' };
   const initialQueryCount = backend.getQueryCount();
-  expect((await fetch(url, { headers })).status).toBe(304);
+  const response = await fetch(url, { headers });
+  expect(response.status).toBe(304);
+  expect(response.headers.get('Access-Control-Allow-Origin')).toBe('*');
+  expect([...response.headers].join().length).toBeLessThan(320);
   expect(backend.getQueryCount() - initialQueryCount).toBe(1);
   await addGame('Alpha', 'Bravo');
   expect((await fetch(url, { headers })).status).toBe(200);
+});
+
+test('JSON omits the security headers of documents, and a page keeps them', async () => {
+  const { league } = await createTestLeague(backend);
+  const [json, page] = await Promise.all(
+    ['leagues', 'league'].map((name) => fetch(`${backend.url}/${name}/${league.id}`)),
+  );
+  expect(json.headers.get('X-Content-Type-Options')).toBe('nosniff');
+  expect(json.headers.has('Content-Security-Policy')).toBe(false);
+  expect(page.status).toBe(200);
+  expect(page.headers.has('Content-Security-Policy')).toBe(true);
+  expect(page.headers.has('Cross-Origin-Opener-Policy')).toBe(true);
 });

@@ -8,6 +8,7 @@ import { idSchema } from '@homestand/domain/common/schemas';
 import type { ServerContext } from '../context.ts';
 import { createErrorHandler } from './errorHandler.ts';
 import { createNotFoundError } from './errors.ts';
+import { removeRedundantHeaders } from './redundantHeaders.ts';
 import { createResponseCache } from './responseCache.ts';
 import type { Route } from './route.ts';
 
@@ -43,8 +44,9 @@ export function createApp(routes: Route[], context: ServerContext): Express {
       const { status, headers, body } = await route.handleRequest(request, response, context, cache);
       response
         .status(status)
-        .set({ 'Cache-Control': 'private, no-store', [SERVER_TIME_HEADER]: context.clock.now().getTime(), ...headers })
-        .send(body);
+        .set({ 'Cache-Control': 'private, no-store', [SERVER_TIME_HEADER]: context.clock.now().getTime(), ...headers });
+      removeRedundantHeaders(request, response);
+      response.send(body);
     });
   }
 
