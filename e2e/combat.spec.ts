@@ -1,3 +1,4 @@
+import { createCombatLeague } from '../server/test/support/combat.ts';
 import { getVisibleText, openTab } from './support/actions.ts';
 import { finishGame, getButton } from './support/console.ts';
 import { createEmail, expect, test } from './support/fixtures.ts';
@@ -51,25 +52,19 @@ async function fillJudgeCards(page, names, cards) {
   }
 }
 
-/** Runs the set-up wizard up to its last step, which adds the bouts. */
-async function createLeague(openApp, backend, sportName) {
+test('an 11-competitor jiu-jitsu division runs from set-up to its medal table', async ({ openApp, backend }) => {
+  test.slow();
   const page = await openApp({ path: '/new-league', user: await backend.signIn(createEmail()) });
-  await getButton(page, sportName).click();
+  await getButton(page, 'Jiu-Jitsu').click();
   await page.getByRole('textbox', { name: 'League name' }).fill('Harbour Open');
   await getButton(page, 'Create league').click();
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Light');
   await getButton(page, 'Continue').click();
   await page.getByRole('textbox', { name: 'Light' }).fill(COMPETITOR_LINES.join('\n'));
   await expect(getVisibleText(page, '4 academies')).toBeVisible();
-  await getButton(page, /^Add 11 (competitors|fighters)$/).click();
+  await getButton(page, 'Add 11 competitors').click();
   await page.getByRole('group', { name: 'Venue 1' }).getByRole('textbox', { name: 'Name' }).fill('Mat 1');
   await getButton(page, 'Continue').click();
-  return page;
-}
-
-test('an 11-competitor jiu-jitsu division runs from set-up to its medal table', async ({ openApp, backend }) => {
-  test.slow();
-  const page = await createLeague(openApp, backend, 'Jiu-Jitsu');
   await getButton(page, /^Draw a bracket/).click();
   await expect(getVisibleText(page, '11 competitors · 5 byes')).toBeVisible();
   await getButton(page, 'Create bracket').click();
@@ -121,14 +116,16 @@ test('an 11-competitor jiu-jitsu division runs from set-up to its medal table', 
 
 test('an MMA card has a knockout, a split decision, a draw and a no contest', async ({ openApp, backend }) => {
   test.slow();
-  const page = await createLeague(openApp, backend, 'MMA');
+  const academiesByName = Object.fromEntries(COMPETITOR_LINES.slice(0, 8).map((line) => line.split(', ')));
+  const { staff, league, addBout } = await createCombatLeague(backend, 'mma', academiesByName);
+  await addBout('Ana', 'Fay', { matchday: 1 });
+  const page = await openApp({ leagueId: league.id, user: staff, path: `/league/${league.id}/manage/schedule` });
   for (const names of [
-    ['Ana', 'Fay'],
     ['Bea', 'Dana'],
     ['Cleo', 'Eva'],
     ['Gia', 'Hana'],
   ]) {
-    await getButton(page, /^Add a single bout/).click();
+    await getButton(page, 'Add a bout').click();
     for (const [index, label] of [/^First fighter/, /^Second fighter/].entries()) {
       await getButton(page, label).click();
       await chooseRadio(page, new RegExp(`^${names[index]}`));
@@ -136,8 +133,9 @@ test('an MMA card has a knockout, a split decision, a draw and a no contest', as
     }
     await getButton(page, 'Add bout').click();
   }
-  await expect(getVisibleText(page, '4 scheduled')).toBeVisible();
-  await getButton(page, 'Open the league').click();
+  await expect(getButton(page, /^Event 1.*4 bouts/)).toBeVisible();
+  await expect(getButton(page, 'Generate')).toBeHidden();
+  await getButton(page, 'Back').click();
 
   await enterResult(page, /^Ana vs Fay/, async () => {
     await page.getByRole('checkbox', { name: 'KO', exact: true }).click();
