@@ -14,6 +14,8 @@ import { storiesApi } from '@homestand/domain/api/stories';
 import { tableSettingsApi } from '@homestand/domain/api/tableSettings';
 import { teamsApi } from '@homestand/domain/api/teams';
 import { waitForSheet } from '../../../dev/sheets/uploadSheet.ts';
+import { retainSuspension } from '../../src/safety/suspensions.ts';
+import { createPoster } from '../support/chat.ts';
 import { createEmail, getInstantFromNow } from '../support/leagues.ts';
 import { getOperator } from '../support/pickup.ts';
 import { createSamplesByKind, SAMPLE_IMAGE } from '../support/sampleLeagues.ts';
@@ -45,6 +47,9 @@ export async function fillDatabase(server) {
   });
   const invitation = await (await getOperator(server)).call(standaloneTeamsApi.createInvitation, {});
   await member.call(invitationsApi.acceptInvitation, { params: invitation });
+  const suspendedUser = await createPoster(server);
+  await server.context.database.execute(sql`UPDATE users SET is_suspended = true WHERE id = ${suspendedUser.userId}`);
+  await retainSuspension(server.context.database, suspendedUser.userId);
   await server.guest.call(authApi.requestCode, { body: { email: createEmail() } });
   await staff.call(sheetsApi.uploadSheet, { params, file: SAMPLE_IMAGE });
   await waitForSheet(staff, params.gameId);

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { invitationsApi } from '@homestand/domain/api/invitations';
 import { leaguesApi } from '@homestand/domain/api/leagues';
