@@ -158,6 +158,14 @@ describe("a league's own table", () => {
     expect(listDoubtfulCells(sheet)).toEqual(expect.arrayContaining(['score home', 'score away']));
   });
 
+  test('with widely spaced digits keeps its periods', async () => {
+    const { game, previewPhoto, readPhoto } = await createFixture();
+    const preview = await previewPhoto(
+      await createTablePhoto(game, BASKETBALL_ENTRIES, 'boxes', { quarterTurnCount: 3 }),
+    );
+    expect((await readPhoto(await sharp(preview).rotate(90).toBuffer())).parsedResult).toMatchObject(BASKETBALL_RESULT);
+  });
+
   test('with an empty final column is added up', async () => {
     const { game, readPhoto } = await createFixture();
     const sheet = await readPhoto(await createTablePhoto(game, { ...BASKETBALL_ENTRIES, final: [null, null] }, 'grid'));

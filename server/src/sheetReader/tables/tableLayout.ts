@@ -76,7 +76,11 @@ function findColumns(
     else columns.push([placedBlock]);
   }
   return columns.map((column) => {
-    const findBlock = (row: PlacedBlock[]): TextBlock | undefined => column.find((item) => row.includes(item))?.block;
+    // Widely spaced digits are separate blocks of one cell.
+    const findBlock = (row: PlacedBlock[]): TextBlock | undefined => {
+      const marks = column.filter((item) => row.includes(item)).flatMap(({ block }) => block.marks);
+      return marks.length === 0 ? undefined : { ...getBoundingBox(marks), marks };
+    };
     return { label: findBlock(labels), numbers: { home: findBlock(homeRow), away: findBlock(awayRow) } };
   });
 }
