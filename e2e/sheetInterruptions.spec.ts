@@ -63,3 +63,16 @@ test("a replacement by another user is announced, and the user's own is not", as
     readSheetPhoto(staff, game.id, photo),
   ]);
 });
+
+test('a reading in which most cells are doubtful offers a retake', async ({ backend, openApp }) => {
+  const { captain, game } = await createFixture(backend);
+  await readSheetPhoto(
+    captain,
+    game.id,
+    await createSheetPhoto(captain, game, { ...BASKETBALL_ENTRIES, final: [350, 404] }),
+  );
+  const page = await openApp({ path: `/game/${game.id}/sheet`, user: captain });
+  await expect(getVisibleText(page, 'Most of these numbers are uncertain')).toBeVisible();
+  await getButton(page, 'Retake').click();
+  await expect(getButton(page, 'Camera')).toBeVisible();
+});

@@ -21,9 +21,28 @@ const SOURCE_WARNINGS = {
   unidentifiedSheet: "The QR code couldn't be read. Check that this is the right sheet.",
 };
 
-function ReadingNotice({ reading: { source, cells } }: { reading: SheetReading }): ReactNode {
-  if (source !== 'printedSheet') return <Notice tone="warning" message={SOURCE_WARNINGS[source]} />;
+function ReadingNotice({
+  reading: { source, cells },
+  retakeButton,
+}: {
+  reading: SheetReading;
+  retakeButton: ReactNode;
+}): ReactNode {
   const doubtfulCount = cells.filter(({ isDoubtful }) => isDoubtful).length;
+  const sourceWarning = source !== 'printedSheet' && <Notice tone="warning" message={SOURCE_WARNINGS[source]} />;
+  if (source !== 'otherTable' && doubtfulCount > cells.length / 2) {
+    return (
+      <>
+        <Notice
+          tone="warning"
+          message="Most of these numbers are uncertain. Correct them below, or smooth the sheet out and take another photo."
+          action={retakeButton}
+        />
+        {sourceWarning}
+      </>
+    );
+  }
+  if (sourceWarning) return sourceWarning;
   return doubtfulCount > 0 ? (
     <Notice tone="warning" message={`Check ${formatCount(doubtfulCount, 'marked number')} below against the photo.`} />
   ) : (
@@ -68,13 +87,14 @@ export function ReviewNotices(props: SheetStepProps): ReactNode {
   const consequence = isLeagueStaff(useCurrentUser(), game.leagueId)
     ? 'Confirming replaces it.'
     : 'A change goes to league staff for approval.';
+  const retakeButton = <Button variant="outlined" label="Retake" onPress={onReplace} />;
   return (
     <View style={layout.stack}>
       {failure ? (
         <Notice
           tone={failure.code === 'attachment_only' ? 'info' : 'error'}
           message={failure.message}
-          action={<Button variant="outlined" label="Retake" onPress={onReplace} />}
+          action={retakeButton}
         />
       ) : (
         <SheetScore game={game} sheet={sheet} />
@@ -89,7 +109,7 @@ export function ReviewNotices(props: SheetStepProps): ReactNode {
         </>
       ) : (
         <>
-          {reading && !failure && <ReadingNotice reading={reading} />}
+          {reading && !failure && <ReadingNotice reading={reading} retakeButton={retakeButton} />}
           {game.status === 'final' && <Notice message={`The saved result is ${formatMatchup(game)}. ${consequence}`} />}
           {game.status === 'cancelled' && (
             <Notice tone="warning" message={`The saved status is Cancelled. ${consequence}`} />
