@@ -60,8 +60,7 @@ test('acceptance 6: a sideways photo is rotated in the preview, passes all four 
     pause.resume();
   }
 
-  // Periods are best-effort on a league's own table. Acceptance 7 asserts them on a printed sheet.
-  await expect(getScoreInput(page, 'Final score', 'Bravo')).toHaveValue('68');
+  await expect(getScoreInput(page, 'Quarter 2', 'Bravo')).toHaveValue('23');
   expect((await getGame()).status).toBe('scheduled');
   const applying = pauseNextCall(applySheetJob, 'run');
   await getButton(page, 'Confirm 72–68').click();
@@ -69,7 +68,7 @@ test('acceptance 6: a sideways photo is rotated in the preview, passes all four 
   applying.resume();
   await getButton(page, 'Done').click();
   await expect(page.getByRole('button', { name: 'Score sheet applied' })).toBeVisible();
-  expect(await getGame()).toMatchObject({ homeScore: 72, awayScore: 68, status: 'final' });
+  expect(await getGame()).toMatchObject({ ...BASKETBALL_RESULT, status: 'final' });
 });
 
 test('acceptance 7: a captain uploads the same sheet again after the game is final', async ({ backend, openApp }) => {
