@@ -3,7 +3,6 @@ import { leaguesApi } from '@homestand/domain/api/leagues';
 import { pickupChargesApi } from '@homestand/domain/api/pickupCharges';
 import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
 import { pickupGroupsApi } from '@homestand/domain/api/pickupGroups';
-import { usersApi } from '@homestand/domain/api/users';
 import { getItemAt } from '@homestand/domain/common/collections';
 import { SIDES } from '@homestand/domain/common/sides';
 import { formatGameDate } from '@homestand/domain/pickup/attendance';

@@ -5,7 +5,6 @@ import type { Game } from '@homestand/domain/games/game';
 import type { Lineups } from '@homestand/domain/pickup/buildTeams';
 import type { GroupPlayer, PickupGroup } from '@homestand/domain/pickup/group';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import type { Team } from '@homestand/domain/teams/team';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { Card } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';

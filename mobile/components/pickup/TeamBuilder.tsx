@@ -7,7 +7,6 @@ import type { Game } from '@homestand/domain/games/game';
 import { groupPlayersByStatus, type Attendance } from '@homestand/domain/pickup/attendance';
 import { buildBalancedTeams, buildRandomTeams } from '@homestand/domain/pickup/buildTeams';
 import { listActivePlayers, type GroupPlayer, type PickupGroup } from '@homestand/domain/pickup/group';
-import type { Team } from '@homestand/domain/teams/team';
 import { ChipGroup } from '@/components/forms/ChipsField';
 import { FormBody } from '@/components/forms/FormBody';
 import { Button } from '@/components/ui/Button';
