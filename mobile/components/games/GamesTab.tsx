@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '@homestand/domain/common/text';
@@ -29,6 +30,8 @@ import { NoGames } from './NoGames';
 
 const ALL_DIVISIONS = { value: 'all', label: 'All' };
 const MY_TEAMS_FILTER = 'myTeams';
+
+const ITEM_BATCH_SIZE = 40;
 
 function MatchdayHeading({ matchday }: { matchday: Matchday }): ReactNode {
   const nowMs = useNowMs();
@@ -69,6 +72,10 @@ export function SeasonGames({ league, seasonId, children }: SeasonGamesProps): R
     return allGames?.filter((game) => !isDivisionFilter || isGameInDivision(game, filter)) ?? [];
   }, [allGames, isDivisionFilter, filter, myTeamIds]);
   const { matchdays, selectedIndex, selectMatchday, items } = useMatchdayList(games);
+  // In a browser, the rows of a covered screen have no height, so the list mounts every item that it is given.
+  const isFocused = useIsFocused();
+  const [itemLimit, setItemLimit] = useState(ITEM_BATCH_SIZE);
+  const listedItems = useMemo(() => items.slice(0, itemLimit), [items, itemLimit]);
 
   function renderItem({ item }: { item: MatchdayListItem }): ReactElement {
     if (item.type === 'heading') return <MatchdayHeading matchday={item.matchday} />;
@@ -89,7 +96,9 @@ export function SeasonGames({ league, seasonId, children }: SeasonGamesProps): R
   return (
     <ScreenList
       refresh={useRefresh(query)}
-      data={items}
+      data={listedItems}
+      onEndReached={() => isFocused && itemLimit < items.length && setItemLimit(itemLimit + ITEM_BATCH_SIZE)}
+      onEndReachedThreshold={1.5}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={renderItem}
