@@ -1,4 +1,3 @@
-import { createCombatLeague } from '../server/test/support/combat.ts';
 import { getVisibleText, openTab } from './support/actions.ts';
 import { finishGame, getButton } from './support/console.ts';
 import { createEmail, expect, test } from './support/fixtures.ts';
@@ -52,19 +51,34 @@ async function fillJudgeCards(page, names, cards) {
   }
 }
 
-test('an 11-competitor jiu-jitsu division runs from set-up to its medal table', async ({ openApp, backend }) => {
-  test.slow();
+async function chooseStartTime(page) {
+  await getButton(page, /^Date:/).click();
+  await chooseRadio(page, /^15 /);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await getButton(page, /^Start time:/).click();
+  await getButton(page, /^Set \d/).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Runs the set-up wizard up to its last step, which adds the bouts. */
+async function createLeague(openApp, backend, sportName) {
   const page = await openApp({ path: '/new-league', user: await backend.signIn(createEmail()) });
-  await getButton(page, 'Jiu-Jitsu').click();
+  await getButton(page, sportName).click();
   await page.getByRole('textbox', { name: 'League name' }).fill('Harbour Open');
   await getButton(page, 'Create league').click();
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Light');
   await getButton(page, 'Continue').click();
   await page.getByRole('textbox', { name: 'Light' }).fill(COMPETITOR_LINES.join('\n'));
   await expect(getVisibleText(page, '4 academies')).toBeVisible();
-  await getButton(page, 'Add 11 competitors').click();
+  await getButton(page, /^Add 11 (competitors|fighters)$/).click();
   await page.getByRole('group', { name: 'Venue 1' }).getByRole('textbox', { name: 'Name' }).fill('Mat 1');
   await getButton(page, 'Continue').click();
+  return page;
+}
+
+test('an 11-competitor jiu-jitsu division runs from set-up to its medal table', async ({ openApp, backend }) => {
+  test.slow();
+  const page = await createLeague(openApp, backend, 'Jiu-Jitsu');
   await getButton(page, /^Draw a bracket/).click();
   await expect(getVisibleText(page, '11 competitors · 5 byes')).toBeVisible();
   await getButton(page, 'Create bracket').click();
@@ -116,26 +130,25 @@ test('an 11-competitor jiu-jitsu division runs from set-up to its medal table', 
 
 test('an MMA card has a knockout, a split decision, a draw and a no contest', async ({ openApp, backend }) => {
   test.slow();
-  const academiesByName = Object.fromEntries(COMPETITOR_LINES.slice(0, 8).map((line) => line.split(', ')));
-  const { staff, league, addBout } = await createCombatLeague(backend, 'mma', academiesByName);
-  await addBout('Ana', 'Fay', { matchday: 1 });
-  const page = await openApp({ leagueId: league.id, user: staff, path: `/league/${league.id}/manage/schedule` });
+  const page = await createLeague(openApp, backend, 'MMA');
   for (const names of [
+    ['Ana', 'Fay'],
     ['Bea', 'Dana'],
     ['Cleo', 'Eva'],
     ['Gia', 'Hana'],
   ]) {
-    await getButton(page, 'Add a bout').click();
+    await getButton(page, /^Add a single bout/).click();
     for (const [index, label] of [/^First fighter/, /^Second fighter/].entries()) {
       await getButton(page, label).click();
       await chooseRadio(page, new RegExp(`^${names[index]}`));
       await expect(page.getByRole('dialog')).toBeHidden();
     }
+    // Later bouts take the first one's date and time.
+    if (names[0] === 'Ana') await chooseStartTime(page);
     await getButton(page, 'Add bout').click();
   }
-  await expect(getButton(page, /^Event 1.*4 bouts/)).toBeVisible();
-  await expect(getButton(page, 'Generate')).toBeHidden();
-  await getButton(page, 'Back').click();
+  await expect(getVisibleText(page, '4 scheduled')).toBeVisible();
+  await getButton(page, 'Open the league').click();
 
   await enterResult(page, /^Ana vs Fay/, async () => {
     await page.getByRole('checkbox', { name: 'KO', exact: true }).click();

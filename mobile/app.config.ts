@@ -53,7 +53,7 @@ export default function createConfig(): ExpoConfig {
           action: 'VIEW',
           autoVerify: true,
           category: ['BROWSABLE', 'DEFAULT'],
-          // Each prefix ends in a slash, which keeps API paths such as /teams/:id/calendar.ics from opening the app.
+          // A prefix's trailing slash keeps API paths such as /teams/:id/calendar.ics from opening the app.
           data: appLinks.pathPrefixes.map((pathPrefix) => ({ scheme: 'https', host: hostname, pathPrefix })),
         },
       ],

@@ -21,7 +21,8 @@ async function fetchWellKnownFile(fileName) {
 test('the universal-link file names the app and covers every shared page', async () => {
   const [{ appIDs, components }] = (await fetchWellKnownFile('apple-app-site-association')).applinks.details;
   expect(appIDs).toEqual(['ABCDE12345.org.example.league']);
-  for (const { path } of Object.values(pagesApi)) expect(components).toContainEqual({ '/': path.replace(/:.*/, '*') });
+  for (const { path } of Object.values(pagesApi))
+    expect(components).toContainEqual({ '/': path.replace(/(:.*)?$/, '*') });
 });
 
 test('the App Links file names the package and its certificate', async () => {

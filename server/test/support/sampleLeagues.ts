@@ -117,6 +117,7 @@ async function createPickupSample(backend) {
     ...params,
     gameId,
     playerId,
+    memberPlayerId: staff.playerId,
     channelId: group.id,
     code: group.code,
     teamId: (await createScorer(staff, { id: gameId }).getGameLog()).homeTeamId,

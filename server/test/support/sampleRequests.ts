@@ -39,6 +39,7 @@ export function getFieldValues({ ids }) {
     away: [],
     venueIds: [venueId],
     gameIds: [gameId],
+    chargeIds: [ids.chargeId],
     ids: [ids.gameVideoId],
     email: createEmail(),
     code: '123456',
