@@ -73,7 +73,7 @@ test('staff mark the halves and correct an event, and a timeline tap starts just
   await getButton(page, 'Edit videos').click();
   await getButton(page, 'Mark halves').click();
   const timeInputs = page.getByRole('textbox', { name: /^Time of/ });
-  await timeInputs.nth(0).pressSequentially('200');
+  await timeInputs.nth(0).fill('200');
   await timeInputs.nth(1).fill('100');
   await getButton(page, 'Save').click();
   await expect(getVisibleText(page, 'Enter a later time')).toBeVisible();
