@@ -22,3 +22,7 @@ test('the default order is gold, then silver, then bronze', () => {
 test('9-3-1 points rank by their total, and equal totals share a rank', () => {
   expect(listRanks(MEDALS_BY_NAME, 'points')).toEqual(['1 Delta 15', '2 Bravo 12', '2 Charlie 12', '4 Alpha 10']);
 });
+
+test('the medals of competitors without an academy are not ranked as one academy', () => {
+  expect(listRanks({ Independent: 'gold gold', Alpha: 'gold' })).toEqual(['1 Alpha 9']);
+});
