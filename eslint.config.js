@@ -96,4 +96,16 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['mobile/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportSpecifier[imported.name=/^(useDeferredValue|useTransition|startTransition)$/]',
+          message: 'After an interrupted concurrent render, FlashList can call renderItem with an undefined item.',
+        },
+      ],
+    },
+  },
 );

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
-import { Deferred } from '@/components/ui/Deferred';
 import { layout, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import { showErrorToast } from '@/services/toasts';
@@ -38,9 +37,7 @@ export function Console({ scoring, notices, status, submitButton, lock }: Consol
     <>
       <ConsoleScore scoring={scoring} />
       <View style={styles.log}>
-        <Deferred>
-          <ConsoleLog scoring={scoring} header={header} isReadOnly={Boolean(lock)} />
-        </Deferred>
+        <ConsoleLog scoring={scoring} header={header} isReadOnly={Boolean(lock)} />
       </View>
       <ScrollView
         alwaysBounceVertical={false}

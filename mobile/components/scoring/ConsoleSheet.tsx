@@ -7,7 +7,6 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import { buildBoxScore } from '@homestand/domain/statistics/boxScore';
 import { LineScore } from '@/components/games/LineScore';
 import { BoxScore } from '@/components/statistics/BoxScore';
-import { Deferred } from '@/components/ui/Deferred';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
@@ -51,11 +50,7 @@ function DraftContent({
     scoring.closeSheet();
   }
 
-  return (
-    <Deferred>
-      <Content scoring={scoring} request={request} onSubmit={submitDraft} />
-    </Deferred>
-  );
+  return <Content scoring={scoring} request={request} onSubmit={submitDraft} />;
 }
 
 function getTitle({ sportConsole, game }: Scoring, request: SheetRequest): string {
