@@ -13,8 +13,7 @@ export const test = base.extend({
   demo: [async ({ backend }, provide) => provide(await loadDemoData(backend)), { scope: 'worker', timeout: 300_000 }],
 });
 
-/** Writes screenshots/<name>.png: the current screen at each viewport, light and dark, side by side. */
-export async function captureScreen(page, name, viewports = [LARGE_PHONE, SMALL_PHONE]) {
+async function captureViewports(page, name, viewports) {
   const initialViewport = page.viewportSize();
   const layers = [];
   let left = 0;
@@ -36,4 +35,13 @@ export async function captureScreen(page, name, viewports = [LARGE_PHONE, SMALL_
   await sharp({ create: { width: left - GAP, height, channels: 3, background: '#808080' } })
     .composite(layers)
     .toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
+}
+
+/**
+ * Writes screenshots/<name>.png: the current screen at each viewport, light and dark, side by side.
+ * Without `viewports` it captures both phones, and the tablet as <name>-tablet.png, which keeps each file legible.
+ */
+export async function captureScreen(page, name, viewports) {
+  await captureViewports(page, name, viewports ?? [LARGE_PHONE, SMALL_PHONE]);
+  if (!viewports) await captureViewports(page, `${name}-tablet`, [TABLET]);
 }

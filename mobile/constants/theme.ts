@@ -40,8 +40,9 @@ export const HAIRLINE = StyleSheet.hairlineWidth;
 export const TOUCH_TARGET = 44;
 export const HEADER_HEIGHT = 56;
 export const TAB_BAR_HEIGHT = 58;
-/** On tablets, content is centred at this width. */
-export const MAX_CONTENT_WIDTH = 820;
+/** On tablets, content is centred: lists, forms and text at `readable`; tables and card grids at `wide`. */
+export const MAX_WIDTHS = { dialog: 360, sheet: 560, readable: 640, wide: 1040 } as const;
+export const MIN_TWO_COLUMN_WIDTH = 700;
 
 /** Arrangements that do not depend on the theme. */
 export const layout = StyleSheet.create({

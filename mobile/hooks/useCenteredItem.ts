@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent, type LayoutRectangle, type ScrollView } from 'react-native';
+import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-native';
+import { useContentWidth } from '@/contexts/contentWidth';
 
 interface CenteredItem {
   scrollRef: RefObject<ScrollView | null>;
@@ -11,7 +12,7 @@ interface CenteredItem {
 export function useCenteredItem(selectedIndex: number): CenteredItem {
   const scrollRef = useRef<ScrollView>(null);
   const [frames, setFrames] = useState<Record<number, LayoutRectangle>>({});
-  const { width } = useWindowDimensions();
+  const width = useContentWidth();
   const selectedFrame = frames[selectedIndex];
 
   useEffect(() => {

@@ -4,7 +4,7 @@ import { Screen } from '@/components/navigation/Screen';
 
 export default function FollowingRoute(): ReactNode {
   return (
-    <Screen>
+    <Screen isWide>
       <FollowingTab />
     </Screen>
   );

@@ -64,7 +64,7 @@ function SelectedBracket({ league, bracketId, gameId, isStaff, onSelect }: Selec
     </>
   );
   return (
-    <Screen header={<Header title={query.data?.name ?? 'Bracket'} actions={actions} />}>
+    <Screen isWide header={<Header title={query.data?.name ?? 'Bracket'} actions={actions} />}>
       <View style={[layout.gutter, layout.tightStack]}>
         {options.length > 1 && (
           <SelectorStrip label="Bracket" options={options} value={bracketId} onChange={onSelect} />

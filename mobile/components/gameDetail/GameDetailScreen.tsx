@@ -7,7 +7,7 @@ import { ScreenScrollView } from '@/components/ui/Lists';
 import { Notice } from '@/components/ui/Notice';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
-import { layout, RADII, SPACING } from '@/constants/theme';
+import { layout, MIN_TWO_COLUMN_WIDTH, RADII, SPACING } from '@/constants/theme';
 import { useDefaultLeague } from '@/hooks/useDefaultLeague';
 import { useGame } from '@/hooks/useGame';
 import { usePlayback } from '@/hooks/usePlayback';
@@ -18,7 +18,6 @@ import { GameHeader } from './GameHeader';
 import { GameSections } from './GameSections';
 import { PinnedScore } from './PinnedScore';
 
-const MIN_WIDE_LAYOUT_WIDTH = 700;
 /** In a shorter window, the timeline under a playing video needs the tab bar's height. */
 const MIN_HEIGHT_FOR_PLAYER_AND_TAB_BAR = 700;
 
@@ -52,12 +51,12 @@ export function GameDetailScreen({ gameId, initialGameVideoId }: GameDetailScree
   const refresh = useRefresh(query);
   const playback = usePlayback(query.data, initialGameVideoId);
   const { width, height } = useWindowDimensions();
-  const isWide = width >= MIN_WIDE_LAYOUT_WIDTH;
+  const isWide = width >= MIN_TWO_COLUMN_WIDTH;
   useHiddenTabBar(playback.playing !== null && height < MIN_HEIGHT_FOR_PLAYER_AND_TAB_BAR);
   useDefaultLeague(query.data?.league);
   const retryButton = <Button variant="text" label="Try again" onPress={() => void query.refetch()} />;
   return (
-    <Screen header={query.data ? <GameHeader game={query.data} /> : <Header title="Game" />}>
+    <Screen isWide header={query.data ? <GameHeader game={query.data} /> : <Header title="Game" />}>
       <QueryBoundary query={query} skeleton={<GameSkeleton />} notFound={{ title: 'Game not found' }}>
         {(game) => (
           <>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { getSideEntrant } from '@homestand/domain/brackets/bracket';
 import { sumBy } from '@homestand/domain/common/collections';
 import type { Side } from '@homestand/domain/common/sides';
@@ -12,7 +12,8 @@ import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { TeamName } from '@/components/teams/TeamName';
 import { DataTable, type DataColumn } from '@/components/ui/DataTable';
 import { Panel } from '@/components/ui/Surfaces';
-import { layout, MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
+import { layout, SPACING } from '@/constants/theme';
+import { useContentWidth } from '@/contexts/contentWidth';
 
 /** The least width for a crest with a name, and for a crest alone. */
 const NAME_COLUMN_WIDTH = 104;
@@ -36,7 +37,7 @@ function convertColumn({ label, name, isTotal, values, winner }: LineScoreColumn
 
 /** The score by period with the sport's totals: innings, quarters, halves, sets or bowling games. */
 export function LineScore({ game, settings }: { game: Game; settings: GameSettings }): ReactNode {
-  const availableWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - INSET_WIDTH;
+  const availableWidth = useContentWidth() - INSET_WIDTH;
   const lineScore = buildLineScore(game, settings);
   if (lineScore.columns.length === 0) return null;
   // Columns narrow before the table scrolls, so nine innings fit a small phone.

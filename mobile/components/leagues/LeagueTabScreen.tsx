@@ -28,7 +28,7 @@ function LeagueBoundary({ leagueId, skeleton, children }: LeagueTabScreenProps &
     </View>
   );
   return (
-    <Screen>
+    <Screen isWide>
       <QueryBoundary query={query} skeleton={fullSkeleton} notFound={NOT_FOUND}>
         {(league) => <Fragment key={league.id}>{children(league)}</Fragment>}
       </QueryBoundary>

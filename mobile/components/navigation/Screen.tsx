@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, MAX_CONTENT_WIDTH } from '@/constants/theme';
+import { layout, MAX_WIDTHS } from '@/constants/theme';
+import { MaxContentWidthContext } from '@/contexts/contentWidth';
 import { createStyleHook } from '@/contexts/theme';
 import { useOfflineBarHeight } from './OfflineBar';
 
@@ -10,12 +11,15 @@ interface ScreenProps {
   header?: ReactNode;
   /** For forms and chats. Android is edge-to-edge, so the keyboard does not resize the window there either. */
   avoidsKeyboard?: boolean;
+  /** Lets tables and card grids use a tablet's width. Other content is centred at a readable width. */
+  isWide?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ header, avoidsKeyboard = false, children }: ScreenProps): ReactNode {
+export function Screen({ header, avoidsKeyboard = false, isWide = false, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const maxWidth = isWide ? MAX_WIDTHS.wide : MAX_WIDTHS.readable;
   return (
     <KeyboardAvoidingView
       enabled={avoidsKeyboard}
@@ -24,12 +28,14 @@ export function Screen({ header, avoidsKeyboard = false, children }: ScreenProps
       style={styles.screen}
     >
       {header ?? <View style={{ height: insets.top }} />}
-      <View style={[layout.fill, styles.content]}>{children}</View>
+      <View style={[layout.fill, styles.content, { maxWidth }]}>
+        <MaxContentWidthContext value={maxWidth}>{children}</MaxContentWidthContext>
+      </View>
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  content: { width: '100%', alignSelf: 'center' },
 }));

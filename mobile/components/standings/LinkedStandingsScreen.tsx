@@ -16,7 +16,7 @@ function LoadedScreen({ league, divisionId }: { league: LeagueDetail; divisionId
   useDefaultLeague(league);
   const shareButton = division && <ShareButton subject={{ type: 'standings', league, division }} />;
   return (
-    <Screen header={<Header title={formatLeagueSeason(league)} actions={shareButton} />}>
+    <Screen isWide header={<Header title={formatLeagueSeason(league)} actions={shareButton} />}>
       <LeagueStandings league={league} selection={selection} />
     </Screen>
   );

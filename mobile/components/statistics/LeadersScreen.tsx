@@ -150,7 +150,7 @@ export function LeadersScreen({ leagueId, location }: { leagueId: string; locati
     </>
   );
   return (
-    <Screen header={<Header title={title} actions={actions} />}>
+    <Screen isWide header={<Header title={title} actions={actions} />}>
       <QueryBoundary query={leagueQuery} notFound={{ title: 'League not found' }}>
         {(loadedLeague) => (
           <StatScopeContext value={location}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Player, TeamSummary } from '@homestand/domain/teams/team';
 import { Crest } from '@/components/teams/Crest';
 import { Avatar } from '@/components/ui/Avatar';
@@ -7,14 +7,15 @@ import { Icon } from '@/components/ui/Icon';
 import { SkeletonBlock, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { layout, MAX_CONTENT_WIDTH, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { layout, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { useContentWidth } from '@/contexts/contentWidth';
 import { createStyleHook } from '@/contexts/theme';
 import { openTeam } from '@/services/navigation';
 
 const PHOTO_SIZE = 128;
 
 export function PlayerHeaderSkeleton(): ReactNode {
-  const cardWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SPACING.gutter;
+  const cardWidth = useContentWidth() - 2 * SPACING.gutter;
   return (
     <SkeletonGroup count={1}>
       <View style={[layout.center, layout.sections, useStyles().skeleton]}>

@@ -57,7 +57,7 @@ export function PlayerPage({ playerId, initialScope }: { playerId: string; initi
   const refresh = useRefresh(query);
   useDefaultLeague(query.data?.league);
   return (
-    <Screen header={<Header title={query.data?.league.name ?? 'Player'} />}>
+    <Screen isWide header={<Header title={query.data?.league.name ?? 'Player'} />}>
       <QueryBoundary query={query} skeleton={<PlayerHeaderSkeleton />} notFound={{ title: 'Player not found' }}>
         {(data) => (
           <ScreenScrollView refresh={refresh}>

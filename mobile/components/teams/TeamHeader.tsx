@@ -5,7 +5,7 @@ import { formatTeamCompetition, type TeamDetail } from '@homestand/domain/teams/
 import { TeamChatButton } from '@/components/chat/ChatButtons';
 import { Header } from '@/components/navigation/Header';
 import { Text } from '@/components/ui/Text';
-import { layout, MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/theme';
+import { layout, MAX_WIDTHS, RADII, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import { Crest } from './Crest';
 
@@ -58,7 +58,7 @@ export function TeamHeader({ team, actions }: { team: TeamDetail; actions: React
 const useStyles = createStyleHook((colors) => ({
   header: { overflow: 'hidden' },
   watermark: { position: 'absolute', right: -40, bottom: -50, opacity: 0.08 },
-  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  content: { width: '100%', maxWidth: MAX_WIDTHS.wide, alignSelf: 'center' },
   identity: {
     gap: SPACING.gutter,
     marginTop: -SPACING.inner,

@@ -58,7 +58,7 @@ export function TeamPage({ teamId, initialTab }: { teamId: string; initialTab?: 
     <Header title="Team" />
   );
   return (
-    <Screen header={header}>
+    <Screen isWide header={header}>
       <QueryBoundary query={query} notFound={{ title: 'Team not found' }}>
         {(team) => (
           <>

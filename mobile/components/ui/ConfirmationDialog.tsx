@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
-import { layout, RADII, SPACING } from '@/constants/theme';
+import { layout, MAX_WIDTHS, RADII, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import { useConfirmation } from '@/store/confirmation';
 import { Button } from './Button';
@@ -55,7 +55,7 @@ const useStyles = createStyleHook((colors) => ({
   scrim: { padding: SPACING.section, backgroundColor: colors.scrim },
   dialog: {
     width: '100%',
-    maxWidth: 360,
+    maxWidth: MAX_WIDTHS.dialog,
     maxHeight: '90%',
     padding: SPACING.section,
     borderRadius: RADII.dialog,

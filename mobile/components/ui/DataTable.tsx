@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
+import { sumBy } from '@homestand/domain/common/collections';
 import { HAIRLINE, layout, SPACING, type ColorRole } from '@/constants/theme';
+import { useContentWidth } from '@/contexts/contentWidth';
 import { createStyleHook } from '@/contexts/theme';
 import { FadingScrollView } from './FadingScrollView';
 import { Text } from './Text';
@@ -9,6 +11,9 @@ import { Touchable } from './Touchable';
 
 const HEADING_HEIGHT = 34;
 const MAX_FONT_SCALE = 2;
+/** Value columns widen, up to MAX_COLUMN_STRETCH times, once the leading column and the gutters have this width. */
+const RESERVED_LEADING_WIDTH = 320;
+const MAX_COLUMN_STRETCH = 2;
 
 export interface DataColumn<Row> {
   key: string;
@@ -58,6 +63,11 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
   const { rows, leadingColumn, columns, trailingColumns = [], rowHeight = 44, onRowPress } = props;
   const styles = useStyles();
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const valuesWidth = sumBy([...columns, ...trailingColumns], (column) => column.width);
+  const columnScale = Math.max(
+    scale,
+    Math.min((useContentWidth() - RESERVED_LEADING_WIDTH) / valuesWidth, MAX_COLUMN_STRETCH),
+  );
   const headingStyle = [styles.cells, { height: Math.round(HEADING_HEIGHT * scale) }];
   const transition = props.animatesOrder ? LinearTransition : undefined;
 
@@ -89,7 +99,7 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
   function renderColumnGroup(group: readonly DataColumn<Row>[]): ReactNode {
     const renderCells = (renderContent: (column: DataColumn<Row>) => ReactNode): ReactNode =>
       group.map((column) => (
-        <View key={column.key} style={[layout.center, { width: column.width * scale }]}>
+        <View key={column.key} style={[layout.center, { width: Math.floor(column.width * columnScale) }]}>
           {renderContent(column)}
         </View>
       ));

@@ -14,9 +14,9 @@ import {
   type ComponentProps,
   type ReactNode,
 } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, RADII, SPACING } from '@/constants/theme';
+import { layout, MAX_WIDTHS, RADII, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { IconButton } from './IconButton';
@@ -57,6 +57,7 @@ function InertBackdrop(props: BottomSheetBackdropProps): ReactNode {
 export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const marginHorizontal = Math.max(0, (useWindowDimensions().width - MAX_WIDTHS.sheet) / 2);
   const modalRef = useRef<BottomSheetModal>(null);
   // Dismissing a modal that is not presented stops it from opening again.
   const phaseRef = useRef<'closed' | 'open' | 'closing'>('closed');
@@ -119,6 +120,7 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
       topInset={insets.top + SPACING.section}
       enablePanDownToClose={!isGuarded}
       backdropComponent={isGuarded ? InertBackdrop : Backdrop}
+      style={{ marginHorizontal }}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       accessible={false}
@@ -158,6 +160,6 @@ const useStyles = createStyleHook((colors) => ({
     borderTopRightRadius: RADII.sheet,
   },
   handle: { width: 36, backgroundColor: colors.separator },
-  content: { width: '100%', maxWidth: 560, alignSelf: 'center', paddingHorizontal: 16 },
+  content: { paddingHorizontal: 16 },
   closeButton: { alignSelf: 'flex-start', marginRight: -SPACING.inner },
 }));
