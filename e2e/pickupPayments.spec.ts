@@ -3,7 +3,7 @@ import { createTestGroup, sendRsvp } from '../server/test/support/pickup.ts';
 import { getButton } from './support/console.ts';
 import { expect, test } from './support/fixtures.ts';
 
-test('an organiser merges a guest into a member, sends a reminder, settles the debts and undoes one', async ({
+test('an organiser merges a guest into a member, sends a reminder, and records and corrects payments', async ({
   backend,
   openApp,
 }) => {
@@ -22,15 +22,27 @@ test('an organiser merges a guest into a member, sends a reminder, settles the d
   await expect(page.getByText('Merged')).toBeVisible();
   await getButton(page, 'Back').click();
 
-  await page.getByRole('radio', { name: 'Who owes' }).click();
+  await page.getByRole('radio', { name: 'By person' }).click();
   await getButton(page, 'Remind 1').click();
   await expect(page.getByText('Sent to 1 member')).toBeVisible();
-  const panel = page.getByRole('group', { name: 'David' });
-  await expect(panel).toContainText('Owes €16.75 · 2 costs');
-  await panel.getByRole('button', { name: 'Mark paid' }).click();
-  await panel.getByRole('button', { name: 'All paid' }).click();
-  await panel.getByRole('checkbox', { name: 'February' }).click();
-  await expect(page.getByRole('group', { name: 'To collect €4.25' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /David Owes €16.75 · 2 costs/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Mark paid' }).click();
+  await page.getByRole('button', { name: /David Nothing to pay/ }).click();
+  for (const name of ['Remove the €4.25 payment', 'Remove']) await getButton(page, name).click();
+  await expect(page.getByRole('group', { name: 'Owes €4.25' })).toBeVisible();
+
+  await getButton(page, 'Record a payment').click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('10');
+  await getButton(page, 'Save payment').click();
+  await expect(page.getByRole('group', { name: 'Credit €5.75' })).toBeVisible();
+  for (const name of ['Record a refund', 'Save refund']) await getButton(page, name).click();
+  await expect(page.getByRole('group', { name: 'Owes €0.00' })).toBeVisible();
+
+  await getButton(page, 'Back').click();
+  await page.getByRole('radio', { name: 'By cost' }).click();
+  await page.getByRole('button', { name: /^February/ }).click();
+  await page.getByRole('checkbox', { name: 'David €4.25 from credit' }).click();
+  await expect(getButton(page, 'Remove the €10.00 payment')).toBeVisible();
 });
 
 test('a member sees their debt on the schedule, and that a late yes left them without a team', async ({

@@ -4,8 +4,8 @@ import { pickupChargesApi } from '@homestand/domain/api/pickupCharges';
 import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
 import { pickupGroupsApi } from '@homestand/domain/api/pickupGroups';
 import type { Attendance } from '@homestand/domain/pickup/attendance';
-import { sumOwedMinor, type Charge } from '@homestand/domain/pickup/charge';
 import type { GroupPlayer, PickupGroup } from '@homestand/domain/pickup/group';
+import { getBalanceMinor, type Receipt } from '@homestand/domain/pickup/ledger';
 import type { PlayerStanding } from '@homestand/domain/pickup/playerStandings';
 import { useCurrentUser, useSession } from '@/store/session';
 import { useApiQuery } from './useApiQuery';
@@ -41,13 +41,15 @@ export function useAttendance(gameId: string): UseQueryResult<Attendance> {
   return useApiQuery(pickupGamesApi.getAttendance, { params: { gameId } });
 }
 
-export function useCharges(leagueId: string): UseQueryResult<{ charges: Charge[] }> {
+export function useCharges(leagueId: string): UseQueryResult<EndpointResponse<typeof pickupChargesApi.listCharges>> {
   return useApiQuery(pickupChargesApi.listCharges, { params: { leagueId } }, IGNORE_GAMES);
 }
 
-/** What the user owes in the group; 0 while it loads. */
-export function useOwedMinor(group: PickupGroup): number {
-  const ownPlayerId = useOwnPlayer(group)?.id;
-  const payments = useCharges(group.id).data?.charges.flatMap((charge) => charge.payments) ?? [];
-  return sumOwedMinor(payments.filter(({ playerId }) => playerId === ownPlayerId));
+export function useReceipts(leagueId: string, playerId: string): UseQueryResult<{ receipts: Receipt[] }> {
+  return useApiQuery(pickupChargesApi.listReceipts, { params: { leagueId }, query: { playerId } }, IGNORE_GAMES);
+}
+
+/** What the user owes in the group. Negative for credit, and 0 while it loads. */
+export function useOwnBalanceMinor(group: PickupGroup): number {
+  return getBalanceMinor(useCharges(group.id).data?.balances ?? [], useOwnPlayer(group)?.id);
 }

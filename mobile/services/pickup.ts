@@ -16,6 +16,10 @@ export function openGroupTask(groupId: string, path: string): void {
   router.push(`${getGroupPath(groupId)}/${path}`);
 }
 
+export function openPaymentHistory(groupId: string, playerId: string): void {
+  openGroupTask(groupId, `payment-history?playerId=${playerId}`);
+}
+
 function getQueryInput(query: Query): UntypedEndpointInput | undefined {
   return query.queryKey[1] as UntypedEndpointInput | undefined;
 }

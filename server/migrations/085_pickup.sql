@@ -69,11 +69,22 @@ CREATE TABLE charges (
 CREATE INDEX ON charges (league_id, created_at);
 CREATE INDEX ON charges (game_id);
 
-CREATE TABLE payments (
+CREATE TABLE shares (
   charge_id uuid NOT NULL REFERENCES charges ON DELETE CASCADE,
   player_id uuid NOT NULL REFERENCES players ON DELETE CASCADE,
   amount_minor bigint NOT NULL,
-  paid_minor bigint NOT NULL DEFAULT 0,
   PRIMARY KEY (charge_id, player_id)
 );
-CREATE INDEX ON payments (player_id);
+CREATE INDEX ON shares (player_id);
+
+-- Money that changed hands. No change to a charge alters a row: see allocateReceipts.
+CREATE TABLE receipts (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  player_id uuid NOT NULL REFERENCES players ON DELETE CASCADE,
+  charge_id uuid REFERENCES charges ON DELETE SET NULL,
+  -- Negative for a refund.
+  amount_minor bigint NOT NULL CHECK (amount_minor <> 0),
+  created_at timestamptz(3) NOT NULL
+);
+CREATE INDEX ON receipts (player_id, created_at);
+CREATE INDEX ON receipts (charge_id);

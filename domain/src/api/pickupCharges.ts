@@ -2,11 +2,17 @@ import { z } from 'zod';
 import { LIMITS } from '../common/limits.ts';
 import { createTextSchema, idSchema } from '../common/schemas.ts';
 import { chargeSchema } from '../pickup/charge.ts';
+import { balanceSchema, receiptSchema } from '../pickup/ledger.ts';
 import { defineEndpoint } from './endpoint.ts';
+
+/** The error code for marking a share as unpaid when marking it as paid would not restore the same receipt. */
+export const UNTICK_REFUSED = 'untick_refused';
+
+const amountSchema = createTextSchema(30).describe('A decimal with a point or a comma, such as "12,50"');
 
 const chargeInputSchema = z.object({
   period: createTextSchema(LIMITS.nameLength).min(1, 'Say what it is for.'),
-  amount: createTextSchema(30).describe('A decimal with a point or a comma, such as "12,50"'),
+  amount: amountSchema,
   isSplit: z.boolean().default(false).describe('Divides the amount among the players'),
   playerIds: z
     .array(idSchema)
@@ -19,8 +25,8 @@ export const pickupChargesApi = {
   listCharges: defineEndpoint({
     method: 'GET',
     path: '/pickup-groups/:leagueId/charges',
-    summary: 'List charges, newest first. Organisers get every payment, and a member only their own.',
-    response: z.object({ charges: z.array(chargeSchema) }),
+    summary: 'List charges, newest first. Organisers get every payment and balance, and a member only their own.',
+    response: z.object({ charges: z.array(chargeSchema), balances: z.array(balanceSchema) }),
   }),
   createCharge: defineEndpoint({
     method: 'POST',
@@ -39,12 +45,12 @@ export const pickupChargesApi = {
   deleteCharge: defineEndpoint({
     method: 'DELETE',
     path: '/pickup-groups/:leagueId/charges/:chargeId',
-    summary: 'Delete a charge with its payments.',
+    summary: 'Delete a charge. What each player has paid for it becomes their credit.',
   }),
   markPayment: defineEndpoint({
     method: 'PUT',
     path: '/pickup-groups/:leagueId/charges/:chargeId/payments/:playerId',
-    summary: "Mark a player's share as paid or unpaid.",
+    summary: 'Record what is owed on a share, or undo its latest receipt. An undo that cannot be redone is a 409.',
     body: z.object({ paid: z.boolean() }),
   }),
   settlePayments: defineEndpoint({
@@ -52,6 +58,26 @@ export const pickupChargesApi = {
     path: '/pickup-groups/:leagueId/players/:playerId/settlements',
     summary: "Mark a player's shares of several charges as paid.",
     body: z.object({ chargeIds: z.array(idSchema).min(1, 'Choose a cost.') }),
+  }),
+  listReceipts: defineEndpoint({
+    method: 'GET',
+    path: '/pickup-groups/:leagueId/receipts',
+    summary: 'List the recorded payments and refunds, newest first. A member gets only their own.',
+    query: z.object({ playerId: idSchema.optional() }),
+    response: z.object({ receipts: z.array(receiptSchema) }),
+  }),
+  createReceipt: defineEndpoint({
+    method: 'POST',
+    path: '/pickup-groups/:leagueId/players/:playerId/receipts',
+    summary: "Record a payment of any amount, or a refund of up to the player's credit.",
+    body: z.object({ amount: amountSchema, isRefund: z.boolean().default(false) }),
+    response: z.object({ id: z.string() }),
+    status: 201,
+  }),
+  deleteReceipt: defineEndpoint({
+    method: 'DELETE',
+    path: '/pickup-groups/:leagueId/receipts/:receiptId',
+    summary: 'Delete a payment or a refund that was recorded by mistake.',
   }),
   sendReminders: defineEndpoint({
     method: 'POST',

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { sumBy } from '../common/collections.ts';
 import { splitAmount } from '../money/amounts.ts';
 
 const amountShape = {
@@ -11,8 +10,8 @@ export const paymentSchema = z
   .object({
     playerId: z.string(),
     ...amountShape,
-    owedMinor: z.number().describe('Less than amountMinor when the share rose after it was paid'),
-    overpaidMinor: z.number().describe('Positive when the share fell after it was paid'),
+    owedMinor: z.number().describe('What is left of the share after receipts and credit'),
+    creditMinor: z.number().describe("The part that the player's other receipts cover"),
     paid: z.boolean(),
   })
   .meta({ id: 'Payment' });
@@ -35,8 +34,4 @@ export function computeShares(
   playerCount: number,
 ): number[] {
   return splitAmount(isSplit ? amountMinor : amountMinor * playerCount, playerCount);
-}
-
-export function sumOwedMinor(payments: readonly Payment[]): number {
-  return sumBy(payments, ({ owedMinor }) => owedMinor);
 }

@@ -16,7 +16,7 @@ import { Separator } from '@/components/ui/Surfaces';
 import { layout } from '@/constants/theme';
 import { SelectPageContext } from '@/contexts/pageSelection';
 import { useApiForm } from '@/hooks/useApiForm';
-import { useIsOrganiser, useOwedMinor } from '@/hooks/usePickup';
+import { useIsOrganiser, useOwnBalanceMinor } from '@/hooks/usePickup';
 import { useReportQueue } from '@/hooks/useReports';
 import { sendMutation } from '@/services/mutations';
 import { useCurrentUser } from '@/store/session';
@@ -59,8 +59,8 @@ function ReportsNotice({ groupId }: { groupId: string }): ReactNode {
 /** The Payments tab is past the screen's edge on a phone. */
 function DebtNotice({ group }: { group: PickupGroup }): ReactNode {
   const selectPage = use(SelectPageContext);
-  const owedMinor = useOwedMinor(group);
-  if (owedMinor === 0) return null;
+  const owedMinor = useOwnBalanceMinor(group);
+  if (owedMinor <= 0) return null;
   return (
     <Notice
       message={`You have ${formatMoney(owedMinor, group.currency)} to pay.`}

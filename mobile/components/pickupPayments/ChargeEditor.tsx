@@ -107,7 +107,7 @@ function ChargeForm({ group, chargeId, initialValues }: ChargeFormProps): ReactN
     label: 'Delete cost',
     confirmation: {
       title: 'Delete this cost?',
-      message: 'Nobody owes it any more, and the record of who has paid is removed.',
+      message: 'Nobody owes it any more. What people have paid for it stays as their credit.',
       confirmLabel: 'Delete',
     },
     sendRequest: () => sendMutation(pickupChargesApi.deleteCharge, { params }),

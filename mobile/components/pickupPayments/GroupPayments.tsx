@@ -1,156 +1,126 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatMoney } from '@homestand/domain/money/amounts';
-import type { Currency } from '@homestand/domain/money/currencies';
-import { sumOwedMinor } from '@homestand/domain/pickup/charge';
+import { sumBy } from '@homestand/domain/common/collections';
+import type { Charge } from '@homestand/domain/pickup/charge';
 import type { PickupGroup } from '@homestand/domain/pickup/group';
-import {
-  groupDebtsByPlayer,
-  groupPaymentsByCharge,
-  type PaymentEntry,
-  type PaymentSection,
-} from '@homestand/domain/pickup/paymentSections';
+import { listPlayerBalances, type PlayerBalance } from '@homestand/domain/pickup/playerBalances';
 import { Footer } from '@/components/forms/FormBody';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
 import { ScreenList } from '@/components/ui/Lists';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { Card } from '@/components/ui/Surfaces';
-import { Text } from '@/components/ui/Text';
+import { Card, Separator } from '@/components/ui/Surfaces';
 import { layout, SPACING } from '@/constants/theme';
-import { useCharges, useIsOrganiser, useOwedMinor, useOwnPlayer } from '@/hooks/usePickup';
+import { useCharges, useIsOrganiser, useOwnBalanceMinor, useOwnPlayer } from '@/hooks/usePickup';
 import { useRefresh } from '@/hooks/useRefresh';
-import { openGroupTask } from '@/services/pickup';
-import { EditChargeButton, PaymentReminderButton, SettleButton } from './PaymentButtons';
-import { PaymentPanel, PaymentRow } from './PaymentPanel';
+import { openGroupTask, openPaymentHistory } from '@/services/pickup';
+import { BalanceCard, OWN_BALANCE_LABELS } from './BalanceCard';
+import { ChargePanel, PaymentRow } from './ChargePanel';
+import { PaymentReminderButton } from './PaymentReminderButton';
+import { PlayerBalanceRow } from './PlayerBalanceRow';
 
 const GROUPING_OPTIONS = [
   { value: false, label: 'By cost' },
-  { value: true, label: 'Who owes' },
+  { value: true, label: 'By person' },
 ];
-
-function Balance({
-  label,
-  amountMinor,
-  currency,
-}: {
-  label: string;
-  amountMinor: number;
-  currency: Currency;
-}): ReactNode {
-  return (
-    <Card
-      accessible
-      role="group"
-      aria-label={`${label} ${formatMoney(amountMinor, currency)}`}
-      style={[layout.fill, layout.center]}
-    >
-      <Text variant="label" color="secondary">
-        {label}
-      </Text>
-      <Text variant="largeTitle" color={amountMinor > 0 ? 'orange' : 'green'} align="center">
-        {formatMoney(amountMinor, currency)}
-      </Text>
-    </Card>
-  );
-}
 
 export function GroupPayments({ group }: { group: PickupGroup }): ReactNode {
   const { currency } = group;
-  const ownPlayerId = useOwnPlayer(group)?.id;
+  const ownPlayerId = useOwnPlayer(group)?.id ?? '';
   const isOrganiser = useIsOrganiser(group);
-  const owedMinor = useOwedMinor(group);
+  const ownBalanceMinor = useOwnBalanceMinor(group);
   const query = useCharges(group.id);
   const [expansionsById, setExpansionsById] = useState<Record<string, boolean>>({});
-  const [isByPlayer, setIsByPlayer] = useState(false);
-  // A payment stays on screen after it is marked paid, so that a wrong tap can be undone.
-  const [changedKeys, setChangedKeys] = useState<string[]>([]);
-  const charges = query.data?.charges ?? [];
-  const payments = charges.flatMap((charge) => charge.payments);
+  // Set in the by-person view. It keeps the order of when the view opened, so that no row moves under a finger.
+  const [leadingPlayerIds, setLeadingPlayerIds] = useState<string[]>();
+  const { charges = [], balances = [] } = query.data ?? {};
+  const unsettledIds = balances.filter(({ balanceMinor }) => balanceMinor !== 0).map(({ playerId }) => playerId);
+  const getSortKey = ({ player }: PlayerBalance): number => (leadingPlayerIds?.includes(player.id) ? 0 : 1);
+  const items: (Charge | PlayerBalance)[] =
+    isOrganiser && leadingPlayerIds
+      ? listPlayerBalances(group.players, charges, balances).sort((left, right) => getSortKey(left) - getSortKey(right))
+      : charges;
 
-  const sections = isByPlayer ? groupDebtsByPlayer(group, charges, changedKeys) : groupPaymentsByCharge(group, charges);
-
-  function renderSection(section: PaymentSection): ReactNode {
-    const { id, title, entries } = section;
-    if (!isOrganiser) {
-      return entries
-        .filter(({ payment }) => payment.playerId === ownPlayerId)
-        .map(({ key, payment }) => (
-          <Card key={key} accessible style={styles.ownPayment}>
-            <PaymentRow title={title} payment={payment} currency={currency} />
-          </Card>
-        ));
+  function renderCharge(charge: Charge): ReactNode {
+    const { id, period, payments } = charge;
+    if (isOrganiser) {
+      return (
+        <ChargePanel
+          key={id}
+          group={group}
+          charge={charge}
+          isExpanded={expansionsById[id] ?? payments.some(({ paid }) => !paid)}
+          onExpandedChange={(isExpanded) => setExpansionsById((expansions) => ({ ...expansions, [id]: isExpanded }))}
+        />
+      );
     }
-    const setIsExpanded = (isExpanded: boolean): void =>
-      setExpansionsById((expansions) => ({ ...expansions, [id]: isExpanded }));
-    const retainEntries = (changedEntries: PaymentEntry[]): void =>
-      setChangedKeys((keys) => [...keys, ...changedEntries.map(({ key }) => key)]);
+    const payment = payments.find(({ playerId }) => playerId === ownPlayerId);
     return (
-      <PaymentPanel
-        key={id}
-        group={group}
-        section={section}
-        control={
-          isByPlayer ? (
-            <SettleButton groupId={group.id} section={section} onPress={() => retainEntries(entries)} />
-          ) : (
-            <EditChargeButton groupId={group.id} section={section} />
-          )
-        }
-        isExpanded={expansionsById[id] ?? (!isByPlayer && entries.some(({ payment }) => !payment.paid))}
-        onExpandedChange={setIsExpanded}
-        onToggle={(entry) => {
-          setIsExpanded(true);
-          retainEntries([entry]);
-        }}
-      />
+      payment && (
+        <Card accessible style={styles.ownPayment}>
+          <PaymentRow title={period} payment={payment} currency={currency} />
+        </Card>
+      )
     );
   }
+
+  const header = (
+    <View style={[styles.item, layout.stack]}>
+      <View style={styles.balances}>
+        <BalanceCard {...OWN_BALANCE_LABELS} balanceMinor={ownBalanceMinor} currency={currency} />
+        {isOrganiser && (
+          <BalanceCard
+            label="To collect"
+            balanceMinor={sumBy(balances, ({ balanceMinor }) => Math.max(balanceMinor, 0))}
+            currency={currency}
+          />
+        )}
+      </View>
+      {isOrganiser ? (
+        <PillSwitch
+          label="Show payments"
+          options={GROUPING_OPTIONS}
+          value={leadingPlayerIds !== undefined}
+          onChange={(isByPlayer) => setLeadingPlayerIds(isByPlayer ? unsettledIds : undefined)}
+        />
+      ) : (
+        <ListRow
+          icon="receipt-outline"
+          title="Payment history"
+          onPress={() => openPaymentHistory(group.id, ownPlayerId)}
+        />
+      )}
+    </View>
+  );
 
   return (
     <>
       <ScreenList
         refresh={useRefresh(query)}
-        data={sections}
+        data={items}
         extraData={expansionsById}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <View style={styles.item}>{renderSection(item)}</View>}
-        ListHeaderComponent={
-          charges.length > 0 ? (
-            <View style={[styles.item, layout.stack]}>
-              <View style={styles.balances}>
-                <Balance label="You owe" amountMinor={owedMinor} currency={currency} />
-                {isOrganiser && <Balance label="To collect" amountMinor={sumOwedMinor(payments)} currency={currency} />}
-              </View>
-              {isOrganiser && (
-                <PillSwitch
-                  label="Show payments"
-                  options={GROUPING_OPTIONS}
-                  value={isByPlayer}
-                  onChange={setIsByPlayer}
-                />
-              )}
-            </View>
-          ) : null
+        keyExtractor={(item) => ('player' in item ? item.player.id : item.id)}
+        getItemType={(item) => ('player' in item ? 'player' : 'charge')}
+        renderItem={({ item }) =>
+          'player' in item ? (
+            <PlayerBalanceRow key={item.player.id} group={group} balance={item} />
+          ) : (
+            <View style={styles.item}>{renderCharge(item)}</View>
+          )
         }
+        ItemSeparatorComponent={items === charges ? undefined : Separator}
+        ListHeaderComponent={items.length > 0 || unsettledIds.length > 0 ? header : null}
         ListEmptyComponent={
           <QueryBoundary query={query}>
-            {() =>
-              charges.length > 0 ? (
-                <EmptyState
-                  icon="checkmark-circle-outline"
-                  title="Everyone has paid"
-                  message="Past payments are under By cost."
-                />
-              ) : (
-                <EmptyState
-                  icon="cash-outline"
-                  title="Nothing to pay"
-                  message={`${isOrganiser ? 'Set an amount for a month, or split the cost of a game, then tick off who has paid.' : 'Your share of any cost shows here.'} No money moves in the app.`}
-                />
-              )
-            }
+            {() => (
+              <EmptyState
+                icon="cash-outline"
+                title="Nothing to pay"
+                message={`${isOrganiser ? 'Set an amount for a month, or split the cost of a game, then tick off who has paid.' : 'Your share of any cost shows here.'} No money moves in the app.`}
+              />
+            )}
           </QueryBoundary>
         }
       />
@@ -163,7 +133,7 @@ export function GroupPayments({ group }: { group: PickupGroup }): ReactNode {
               onPress={() => openGroupTask(group.id, 'charge')}
               style={layout.fill}
             />
-            <PaymentReminderButton group={group} payments={payments} />
+            <PaymentReminderButton group={group} balances={balances} />
           </View>
         </Footer>
       )}

@@ -69,7 +69,10 @@ export async function updateGroup(
   if (currency === undefined) return;
   const rowCount = await transaction.execute(sql`
     UPDATE pickup_groups SET currency = ${currency}
-    WHERE league_id = ${league.id} AND (currency = ${currency} OR NOT EXISTS (SELECT FROM charges WHERE league_id = ${league.id}))`);
+    WHERE league_id = ${league.id} AND (currency = ${currency} OR NOT EXISTS (
+      SELECT FROM charges WHERE league_id = ${league.id}
+      UNION ALL SELECT FROM receipts JOIN pickup_players USING (player_id) WHERE league_id = ${league.id}
+    ))`);
   if (rowCount === 0)
     throw createValidationError({ currency: "The currency can't change while there are payments in it." });
 }

@@ -14,8 +14,9 @@ async function moveRecords({ transaction }: LeagueWrite, sourceId: string, targe
         ELSE rsvps.answered_at > other.answered_at END`);
   const assignment = sql`SET player_id = ${targetId} WHERE player_id = ${sourceId}`;
   await transaction.execute(sql`
-    WITH moved_rsvps AS (UPDATE rsvps ${assignment}), moved_lineups AS (UPDATE lineups ${assignment})
-    UPDATE payments ${assignment}`);
+    WITH moved_rsvps AS (UPDATE rsvps ${assignment}), moved_lineups AS (UPDATE lineups ${assignment}),
+      moved_shares AS (UPDATE shares ${assignment})
+    UPDATE receipts ${assignment}`);
 }
 
 /** Makes a guest and a member one player. Game events are never rewritten, so the id that has stat lines is kept. */
@@ -32,7 +33,7 @@ export async function mergeGuest(write: LeagueWrite, guestId: string, memberPlay
   }>(sql`
     SELECT ARRAY(SELECT DISTINCT player_id FROM stat_lines WHERE player_id = ANY(${playerIds})) AS "idsWithStatistics",
       EXISTS (SELECT FROM appearances WHERE player_id = ANY(${playerIds}) GROUP BY game_id HAVING count(*) > 1)
-        OR EXISTS (SELECT FROM payments WHERE player_id = ANY(${playerIds}) GROUP BY charge_id HAVING count(*) > 1) AS "hasOverlap"`);
+        OR EXISTS (SELECT FROM shares WHERE player_id = ANY(${playerIds}) GROUP BY charge_id HAVING count(*) > 1) AS "hasOverlap"`);
   const names = `${guest.name} and ${member.name}`;
   if (hasOverlap)
     throw createConflictError(

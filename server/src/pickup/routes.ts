@@ -2,27 +2,21 @@ import { pickupChargesApi } from '@homestand/domain/api/pickupCharges';
 import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
 import { pickupGroupsApi } from '@homestand/domain/api/pickupGroups';
 import { computePlayerStandings } from '@homestand/domain/pickup/playerStandings';
-import { allowRoles, allowSignedIn } from '../access/policies.ts';
+import { allowRoles, allowSignedIn, type LeagueGrant } from '../access/policies.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { getLeague } from '../leagues/queries.ts';
 import { writeLeague } from '../leagues/writeLeague.ts';
 import { requestAttendance, REQUESTS_PER_GAME, saveRsvp } from './attendance.ts';
 import { getAttendance, listLineupGames, listScheduledAttendances } from './attendanceQueries.ts';
-import {
-  createCharge,
-  deleteCharge,
-  listCharges,
-  markPayments,
-  REMINDERS_PER_GROUP,
-  sendPaymentReminders,
-  updateCharge,
-} from './charges.ts';
+import { createCharge, deleteCharge, REMINDERS_PER_GROUP, sendPaymentReminders, updateCharge } from './charges.ts';
 import { getGroup, listUserGroups } from './groupQueries.ts';
 import { createGroup, joinGroup, updateGroup } from './groups.ts';
 import { replaceCode } from './joinCodes.ts';
+import { listCharges, listReceipts } from './ledgerQueries.ts';
 import { saveLineups } from './lineups.ts';
 import { mergeGuest } from './mergeGuest.ts';
 import { addGuest, removeGroupPlayer, renameGuest, setMemberRole } from './players.ts';
+import { createReceipt, deleteReceipt, settleShares, unsettleShare } from './receipts.ts';
 import { deleteSeries, scheduleGames, updatePickupGame } from './schedule.ts';
 
 const allowOrganisers = allowRoles('staff');
@@ -107,10 +101,15 @@ export const pickupGameRoutes: Route[] = [
   ),
 ];
 
+/** A member sees only their own money. */
+function getVisibilityFilter({ session, roles }: LeagueGrant): { userId?: string } {
+  return roles.includes('staff') ? {} : { userId: session.userId };
+}
+
 export const pickupChargeRoutes: Route[] = [
-  defineRoute(pickupChargesApi.listCharges, allowMembers, async ({ scope, session, roles }, { database }) => ({
-    charges: await listCharges(database, scope.leagueId, roles.includes('staff') ? null : session.userId),
-  })),
+  defineRoute(pickupChargesApi.listCharges, allowMembers, (grant, { database }) =>
+    listCharges(database, grant.scope.leagueId, getVisibilityFilter(grant)),
+  ),
   defineRoute(pickupChargesApi.createCharge, allowOrganisers, ({ scope, session, body }, context) =>
     writeLeague(context, scope.leagueId, (write) => createCharge(write, session.userId, body)),
   ),
@@ -122,13 +121,22 @@ export const pickupChargeRoutes: Route[] = [
   ),
   defineRoute(pickupChargesApi.markPayment, allowOrganisers, ({ scope, params, body }, context) =>
     writeLeague(context, scope.leagueId, (write) =>
-      markPayments(write, { ...body, chargeIds: [params.chargeId], playerId: params.playerId }),
+      body.paid
+        ? settleShares(write, params.playerId, [params.chargeId])
+        : unsettleShare(write, params.playerId, params.chargeId),
     ),
   ),
   defineRoute(pickupChargesApi.settlePayments, allowOrganisers, ({ scope, params, body }, context) =>
-    writeLeague(context, scope.leagueId, (write) =>
-      markPayments(write, { ...body, playerId: params.playerId, paid: true }),
-    ),
+    writeLeague(context, scope.leagueId, (write) => settleShares(write, params.playerId, body.chargeIds)),
+  ),
+  defineRoute(pickupChargesApi.listReceipts, allowMembers, async ({ query, ...grant }, { database }) => ({
+    receipts: await listReceipts(database, grant.scope.leagueId, { ...query, ...getVisibilityFilter(grant) }),
+  })),
+  defineRoute(pickupChargesApi.createReceipt, allowOrganisers, ({ scope, params, body }, context) =>
+    writeLeague(context, scope.leagueId, (write) => createReceipt(write, params.playerId, body)),
+  ),
+  defineRoute(pickupChargesApi.deleteReceipt, allowOrganisers, ({ scope, params }, context) =>
+    writeLeague(context, scope.leagueId, (write) => deleteReceipt(write, params.receiptId)),
   ),
   defineRoute(pickupChargesApi.sendReminders, allowOrganisers, async ({ scope, session }, context) => {
     await context.rateLimiter.consume(REMINDERS_PER_GROUP, scope.leagueId);

@@ -122,6 +122,9 @@ async function createPickupSample(backend) {
     code: group.code,
     teamId: (await createScorer(staff, { id: gameId }).getGameLog()).homeTeamId,
     chargeId: (await staff.call(pickupChargesApi.createCharge, { params, body: chargeBody })).id,
+    receiptId: (
+      await staff.call(pickupChargesApi.createReceipt, { params: { ...params, playerId }, body: { amount: '1' } })
+    ).id,
     storyId: (await staff.call(storiesApi.createStory, { params, body: { caption: PRIVATE_TEXT }, file: SAMPLE_IMAGE }))
       .id,
   };
