@@ -28,3 +28,16 @@ CREATE INDEX ON bracket_entrants (player_id);
 
 ALTER TABLE games ADD bracket_id uuid REFERENCES brackets ON DELETE SET NULL;
 CREATE UNIQUE INDEX ON games (bracket_id, bracket_slot, series_game_number) WHERE bracket_id IS NOT NULL;
+
+-- What staff gave to a game that a correction removed. The next game in the same position gets it.
+CREATE TABLE removed_bracket_games (
+  bracket_id uuid NOT NULL REFERENCES brackets ON DELETE CASCADE,
+  bracket_slot integer NOT NULL,
+  series_game_number integer NOT NULL,
+  -- startAt and venueId: the game's own, and those that its round planned at the time.
+  schedule jsonb NOT NULL,
+  planned_schedule jsonb NOT NULL,
+  -- Rows of the videos table.
+  videos jsonb NOT NULL,
+  PRIMARY KEY (bracket_id, bracket_slot, series_game_number)
+);

@@ -7,6 +7,7 @@ import { leaguesApi } from '@homestand/domain/api/leagues';
 import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
 import { resultsApi } from '@homestand/domain/api/results';
 import { scheduleApi } from '@homestand/domain/api/schedule';
+import { videosApi } from '@homestand/domain/api/videos';
 import { startTestBackend } from './support/backend.ts';
 import { createTestBracket } from './support/brackets.ts';
 import { createCombatLeague } from './support/combat.ts';
@@ -149,4 +150,22 @@ test('independent competitors keep their seeds when teammates are separated', as
   const body = { name: 'Light', entrantIds, separatesTeammates: true };
   const { entrants } = await staff.call(bracketsApi.createBracket, { params, body });
   expect(entrants.map(({ id }) => id)).toEqual(entrantIds);
+});
+
+test('an unplayed game keeps its videos and time through a correction, and through a reset', async () => {
+  const { staff, recordScore, findGame } = await createPlayoffs();
+  const callForSlot = async (endpoint, slot, body) =>
+    staff.call(endpoint, { params: { gameId: (await findGame(slot)).id }, body });
+  await Promise.all([recordScore(2, 1, 0), recordScore(3, 1, 0)]);
+  const startAt = '2031-05-04T15:00:00.000Z';
+  await callForSlot(scheduleApi.updateGame, 1, { startAt });
+  await callForSlot(videosApi.addVideo, 1, { url: 'https://youtu.be/abcdefghijk', title: 'Stream' });
+  const expectedFields = { startAt, videoIds: ['abcdefghijk'], videos: [{ title: 'Stream' }] };
+
+  await recordScore(2, 0, 1);
+  expect(await callForSlot(gamesApi.getGame, 1)).toMatchObject({ ...expectedFields, awayTeam: { name: 'Delta' } });
+  await callForSlot(resultsApi.resetGame, 2);
+  expect(await findGame(1)).toBeUndefined();
+  await recordScore(2, 1, 0);
+  expect(await callForSlot(gamesApi.getGame, 1)).toMatchObject({ ...expectedFields, homeTeam: { name: 'Alpha' } });
 });

@@ -11,6 +11,10 @@ export const scoringContextSchema = z
     homeTeamId: z.string(),
     awayTeamId: z.string(),
     averagesByPlayerId: z.record(z.string(), z.number()).describe('Bowling averages before this night'),
+    revisedAveragesByPlayerId: z
+      .record(z.string(), z.number().nullable())
+      .optional()
+      .describe('Those that have changed since the game became final'),
   })
   .meta({ id: 'ScoringContext' });
 export type ScoringContext = z.infer<typeof scoringContextSchema>;

@@ -26,7 +26,7 @@ const SOURCE_LABELS: Record<ResultSource, string> = {
   sheet: 'Score sheet confirmed',
   import: 'Imported',
   withdrawal: 'Withdrawal recorded',
-  averageChange: 'Recalculated after a change to an earlier night',
+  averageChange: 'Recalculated because an average changed',
   reset: 'Reset',
 };
 
@@ -75,9 +75,7 @@ function AuditEntryCard({ entry, game }: { entry: AuditEntry; game: Game }): Rea
   return (
     <Card accessible style={layout.stack}>
       <View>
-        <Text variant="rowStrong">
-          {action} by {authorName}
-        </Text>
+        <Text variant="rowStrong">{entry.source === 'averageChange' ? action : `${action} by ${authorName}`}</Text>
         <Text variant="caption" color="secondary">
           {dayjs(entry.createdAt).format('ddd D MMM YYYY, HH:mm')}
         </Text>

@@ -6,12 +6,15 @@ import { computeGameChanges, type GameChanges } from '@homestand/domain/brackets
 import { groupBy } from '@homestand/domain/common/collections';
 import { hasScore, type Game } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
+import type { Venue } from '@homestand/domain/leagues/league';
 import { deleteGames, insertGames, type NewGame } from '../games/queries.ts';
 import { createConflictError } from '../http/errors.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { reviseLaterNights } from '../results/laterNights.ts';
 import { listVenues } from '../venues/queries.ts';
 import { listBracketGames, listBrackets } from './queries.ts';
-import { createSlotPlanner, type SlotPlanner } from './slotPlans.ts';
+import { listRemovedGames, restoreRemovedVideos, saveRemovedGames, type RemovedGame } from './removedGames.ts';
+import { applyPlanChange, createSlotPlanner, pickSchedule, type SlotPlanner } from './slotPlans.ts';
 
 function requireConfirmation({ isConfirmed }: LeagueWrite, obsoleteGames: Game[]): void {
   const [firstGame, ...otherGames] = obsoleteGames.filter(hasScore);
@@ -27,14 +30,15 @@ function requireConfirmation({ isConfirmed }: LeagueWrite, obsoleteGames: Game[]
 
 function buildNewGames(
   bracket: Bracket,
-  { missingGames, obsoleteGames }: GameChanges,
-  planSlot: SlotPlanner,
+  missingGames: GameChanges['missingGames'],
+  { planSlot, removedGames, venues }: { planSlot: SlotPlanner; removedGames: RemovedGame[]; venues: Venue[] },
 ): NewGame[] {
   return missingGames.map(({ series: { slot, roundName }, gameNumber, home, away }) => {
-    // A replacement keeps the time and venue that staff gave to the game that it replaces.
-    const { startAt, venue } =
-      obsoleteGames.find((game) => game.bracketSlot === slot && game.seriesGameNumber === gameNumber) ??
-      planSlot(slot, gameNumber);
+    const plan = pickSchedule(planSlot(slot, gameNumber));
+    const removedGame = removedGames.find((game) => game.slot === slot && game.gameNumber === gameNumber);
+    const { startAt, venueId } = removedGame
+      ? applyPlanChange(removedGame.schedule, removedGame.plannedSchedule, plan)
+      : plan;
     return {
       id: randomUUID(),
       seasonId: bracket.seasonId,
@@ -44,7 +48,7 @@ function buildNewGames(
       homePlayerId: home.player?.id,
       awayPlayerId: away.player?.id,
       startAt,
-      venueId: venue?.id ?? null,
+      venueId: venues.some(({ id }) => id === venueId) ? venueId : null,
       matchday: null,
       isKnockout: true,
       roundName,
@@ -72,19 +76,32 @@ export async function reconcileBrackets(write: LeagueWrite, bracketIds?: string[
   const newGames: NewGame[] = [];
   for (const bracket of brackets) {
     const changes = computeGameChanges(bracket, gamesByBracketId.get(bracket.id) ?? []);
+    const planSlot = createSlotPlanner(bracket, venues, league.timeZone);
+    await saveRemovedGames(transaction, changes.obsoleteGames, planSlot);
+    const removedGames = changes.missingGames.length > 0 ? await listRemovedGames(transaction, bracket.id) : [];
     obsoleteGames.push(...changes.obsoleteGames);
-    newGames.push(...buildNewGames(bracket, changes, createSlotPlanner(bracket, venues, league.timeZone)));
+    newGames.push(...buildNewGames(bracket, changes.missingGames, { planSlot, removedGames, venues }));
   }
   requireConfirmation(write, obsoleteGames);
-  await deleteGames(
-    write,
-    obsoleteGames.map(({ id }) => id),
-  );
-  await insertGames(write, newGames);
+  const revisedGames = await reviseLaterNights(write, obsoleteGames, async () => {
+    await deleteGames(
+      write,
+      obsoleteGames.map(({ id }) => id),
+    );
+    await insertGames(write, newGames);
+    await restoreRemovedVideos(
+      write,
+      newGames.map(({ id }) => id),
+    );
+  });
+  await reconcileGameBrackets(write, revisedGames);
 }
 
 /** Call it after the results of `games` changed. It runs no query when none of them is in a bracket. */
-export async function reconcileGameBrackets(write: LeagueWrite, games: Pick<Game, 'bracketId'>[]): Promise<void> {
+export async function reconcileGameBrackets(
+  write: LeagueWrite,
+  games: Partial<Pick<Game, 'bracketId'>>[],
+): Promise<void> {
   const bracketIds = games.flatMap(({ bracketId }) => bracketId ?? []);
   if (bracketIds.length > 0) await reconcileBrackets(write, bracketIds);
 }

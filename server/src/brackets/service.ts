@@ -14,6 +14,7 @@ import { deleteGames } from '../games/queries.ts';
 import { createValidationError } from '../http/errors.ts';
 import { requireKnownIds } from '../http/requireKnownIds.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { propagateChanges } from '../results/propagateChanges.ts';
 import { saveGameSchedules } from '../schedule/queries.ts';
 import { listVenues } from '../venues/queries.ts';
 import {
@@ -26,7 +27,7 @@ import {
   saveBracket,
 } from './queries.ts';
 import { reconcileBrackets } from './reconcileBrackets.ts';
-import { createSlotPlanner } from './slotPlans.ts';
+import { applyPlanChange, createSlotPlanner, pickSchedule } from './slotPlans.ts';
 
 export async function getBracketDetail(database: Database, league: League, bracketId: string): Promise<BracketDetail> {
   const bracket = await getBracket(database, league.id, bracketId);
@@ -82,7 +83,6 @@ export async function createBracket(write: LeagueWrite, input: BracketInput): Pr
   return getBracketDetail(write.transaction, write.league, id);
 }
 
-/** Applies to unplayed games what changed in their plan, so a time or venue that staff set by hand otherwise stays. */
 async function moveReplannedGames(write: LeagueWrite, previousBracket: Bracket, bracket: Bracket): Promise<void> {
   const { transaction, league } = write;
   const venues = await listVenues(transaction, league.id);
@@ -91,10 +91,11 @@ async function moveReplannedGames(write: LeagueWrite, previousBracket: Bracket, 
   const schedules = (await listBracketGames(transaction, [bracket.id])).flatMap((game) => {
     const { id, matchday, bracketSlot, seriesGameNumber } = game;
     if (hasScore(game) || bracketSlot === null || seriesGameNumber === null) return [];
-    const previousPlan = planPreviousSlot(bracketSlot, seriesGameNumber);
-    const plan = planSlot(bracketSlot, seriesGameNumber);
-    const { startAt } = plan.startAt === previousPlan.startAt ? game : plan;
-    const venueId = (plan.venue === previousPlan.venue ? game : plan).venue?.id ?? null;
+    const { startAt, venueId } = applyPlanChange(
+      game,
+      pickSchedule(planPreviousSlot(bracketSlot, seriesGameNumber)),
+      pickSchedule(planSlot(bracketSlot, seriesGameNumber)),
+    );
     if (startAt === game.startAt && venueId === game.venueId) return [];
     const status = game.status === 'postponed' && startAt !== game.startAt ? 'scheduled' : game.status;
     return { id, matchday, startAt, venueId, status };
@@ -127,9 +128,11 @@ export async function updateBracket(
 export async function deleteBracket(write: LeagueWrite, bracketId: string): Promise<void> {
   const { id } = await getBracket(write.transaction, write.league.id, bracketId);
   const games = await listBracketGames(write.transaction, [id]);
-  await deleteGames(
-    write,
-    games.map((game) => game.id),
-  );
-  await deleteBracketRow(write, id);
+  await propagateChanges(write, games, async () => {
+    await deleteGames(
+      write,
+      games.map((game) => game.id),
+    );
+    await deleteBracketRow(write, id);
+  });
 }

@@ -6,6 +6,23 @@ import type { Venue } from '@homestand/domain/leagues/league';
 /** Returns the time and venue of game gameNumber of the series in `slot`. */
 export type SlotPlanner = (slot: number, gameNumber: number) => SlotPlan;
 
+export interface Schedule {
+  startAt: string | null;
+  venueId: string | null;
+}
+
+export function pickSchedule({ startAt, venue }: Pick<SlotPlan, 'startAt' | 'venue'>): Schedule {
+  return { startAt, venueId: venue?.id ?? null };
+}
+
+/** Applies to `schedule` what changed in its plan, so a time or venue that staff set by hand otherwise stays. */
+export function applyPlanChange(schedule: Schedule, previousPlan: Schedule, plan: Schedule): Schedule {
+  return {
+    startAt: (plan.startAt === previousPlan.startAt ? schedule : plan).startAt,
+    venueId: (plan.venueId === previousPlan.venueId ? schedule : plan).venueId,
+  };
+}
+
 /** A round's series take its venues in turn, one batch after another. Without venues they all start together. */
 export function createSlotPlanner(bracket: Bracket, leagueVenues: Venue[], timeZone: string): SlotPlanner {
   const assignments = bracket.rounds.flatMap((round, roundIndex) => {

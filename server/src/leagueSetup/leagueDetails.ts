@@ -8,6 +8,7 @@ import { buildAssignments, toJsonb } from '../database/fragments.ts';
 import { createValidationError } from '../http/errors.ts';
 import { moveToTimeZone, requireValidTimeZone } from '../leagues/timeZones.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { propagateChanges } from '../results/propagateChanges.ts';
 import { saveGameSchedules, type GameSchedule } from '../schedule/queries.ts';
 import { getDeletionImpact } from './deletion.ts';
 
@@ -32,7 +33,9 @@ async function rewriteGames(write: LeagueWrite, timeZone: string, keepsLocalTime
     ...game,
     startAt: game.startAt && moveToTimeZone(game.startAt, league.timeZone, timeZone),
   });
-  await saveGameSchedules({ ...write, league: { ...league, timeZone } }, keepsLocalTimes ? games.map(moveGame) : games);
+  await propagateChanges(write, games, () =>
+    saveGameSchedules({ ...write, league: { ...league, timeZone } }, keepsLocalTimes ? games.map(moveGame) : games),
+  );
 }
 
 export async function updateLeagueDetails(

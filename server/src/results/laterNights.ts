@@ -1,88 +1,87 @@
-import sql from 'sql-template-tag';
-import { groupBy } from '@homestand/domain/common/collections';
+import type { Game } from '@homestand/domain/games/game';
 import { pickGameResult } from '@homestand/domain/results/gameResult';
-import {
-  listRevisedLines,
-  reviseNightResult,
-  type NightLine,
-  type RevisedLine,
-} from '@homestand/domain/sports/bowling/averageChanges';
+import { listRevisedLines, reviseNightResult, type RevisedLine } from '@homestand/domain/sports/bowling/averageChanges';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { StatLine } from '@homestand/domain/statistics/statLine';
-import { toJsonb } from '../database/fragments.ts';
 import { listGamesByIds } from '../games/queries.ts';
 import { getGameSettings, type LeagueWrite } from '../leagues/writeLeague.ts';
-import { NIGHT_DATE } from './bowlerAverages.ts';
+import {
+  getLinesBySeasonId,
+  getVoidedResultsByGameId,
+  listLinePlayerIds,
+  updateRevisedLines,
+  updateVoidedResults,
+} from './nightQueries.ts';
 import { insertAuditEntries, updateGameResults } from './queries.ts';
 
-interface NightEntry {
-  game: { id: string };
-  /** The game's new lines, when it gets any. */
+export interface ChangedGame {
+  id: string;
+  /** The game's new lines, when it gets any. They are saved as they are. */
   statLines?: StatLine[];
 }
 
-/** The players in the stored or the new lines of `entries`. */
-async function listBowlerIds({ transaction }: LeagueWrite, entries: NightEntry[]): Promise<string[]> {
-  const storedLines = await transaction.queryRows<{ playerId: string }>(sql`
-    SELECT player_id AS "playerId" FROM stat_lines WHERE game_id = ANY(${entries.map(({ game }) => game.id)})`);
-  return [...storedLines, ...entries.flatMap(({ statLines = [] }) => statLines)].map(({ playerId }) => playerId);
-}
-
-async function getLinesBySeasonId(
-  { transaction }: LeagueWrite,
-  playerIds: string[],
-): Promise<Map<string, NightLine[]>> {
-  const lines = await transaction.queryRows<NightLine & { seasonId: string }>(sql`
-    SELECT season_id AS "seasonId", game_id AS "gameId", player_id AS "playerId", team_id AS "teamId", stats,
-      ${NIGHT_DATE}::text AS "nightDate"
-    FROM stat_lines JOIN games ON games.id = game_id WHERE player_id = ANY(${playerIds}) AND status = 'final'`);
-  return groupBy(lines, ({ seasonId }) => seasonId);
-}
-
-async function saveRevisedLines(write: LeagueWrite, userId: string | null, revisedLines: RevisedLine[]): Promise<void> {
+async function saveRevisedLines(write: LeagueWrite, revisedLines: RevisedLine[]): Promise<Game[]> {
   const { transaction, league } = write;
-  const games = await listGamesByIds(transaction, [...new Set(revisedLines.map(({ gameId }) => gameId))]);
-  // A knockout game keeps its result: its winner has advanced, and new pins could make it a tie.
-  const changes = games
-    .filter(({ isKnockout }) => !isKnockout)
-    .map((game) => ({
-      gameId: game.id,
-      previousResult: pickGameResult(game),
-      result: reviseNightResult(game, revisedLines, getGameSettings(write, game)),
-    }));
-  await transaction.execute(sql`
-    UPDATE stat_lines SET stats = lines.stats
-    FROM jsonb_to_recordset(${toJsonb(revisedLines)}) AS lines ("gameId" uuid, "playerId" uuid, stats jsonb)
-    WHERE game_id = "gameId" AND player_id = "playerId" AND game_id = ANY(${changes.map(({ gameId }) => gameId)})`);
   const rules = getSportRules(league.sport).results;
+  const gameIds = [...new Set(revisedLines.map(({ gameId }) => gameId))];
+  const games = await listGamesByIds(transaction, gameIds);
+  const voidedResultsByGameId = await getVoidedResultsByGameId(transaction, gameIds);
+  const changes = games.flatMap((game) => {
+    const previousResult = voidedResultsByGameId.get(game.id) ?? pickGameResult(game);
+    const result = reviseNightResult({ ...game, ...previousResult }, revisedLines, getGameSettings(write, game));
+    const outcome = rules.getOutcome(result);
+    // A knockout game needs a winner, so one that would become a tie stays as it was played.
+    return game.isKnockout && outcome === 'draw' ? [] : { gameId: game.id, previousResult, result, outcome };
+  });
+  const finalChanges = changes.filter(({ gameId }) => !voidedResultsByGameId.has(gameId));
+
+  await updateRevisedLines(
+    transaction,
+    revisedLines.filter((line) => changes.some(({ gameId }) => gameId === line.gameId)),
+  );
+  await updateVoidedResults(
+    transaction,
+    changes.filter(({ gameId }) => voidedResultsByGameId.has(gameId)),
+  );
   await updateGameResults(
     write,
-    changes.map(({ gameId, result }) => ({ ...result, gameId, outcome: rules.getOutcome(result) })),
+    finalChanges.map(({ gameId, result, outcome }) => ({ ...result, gameId, outcome })),
   );
-  await insertAuditEntries(write, { userId, source: 'averageChange' }, changes);
+  await insertAuditEntries(write, { userId: null, source: 'averageChange' }, finalChanges);
+  return games;
 }
 
 /**
- * Runs saveResults, which changes the games in `entries`. In a sport with averages it then revises the handicaps,
- * absent scores, pins and points of the later nights that depend on those lines.
+ * Runs saveChanges, which changes the results or dates of `games`, or deletes them. In a sport with averages it then
+ * revises the handicaps, absent scores, pins and points that depend on them. Returns the revised games.
  */
 export async function reviseLaterNights(
   write: LeagueWrite,
-  { userId, entries }: { userId: string | null; entries: NightEntry[] },
-  saveResults: () => Promise<void>,
-): Promise<void> {
-  const playerIds = getSportRules(write.league.sport).events.requiresAverages
-    ? await listBowlerIds(write, entries)
+  games: ChangedGame[],
+  saveChanges: () => Promise<void>,
+): Promise<Game[]> {
+  const { transaction, league } = write;
+  const playerIds = getSportRules(league.sport).events.requiresAverages
+    ? [
+        ...(await listLinePlayerIds(
+          transaction,
+          games.map(({ id }) => id),
+        )),
+        ...games.flatMap(({ statLines = [] }) => statLines.map(({ playerId }) => playerId)),
+      ]
     : [];
-  if (playerIds.length === 0) return saveResults();
+  if (playerIds.length === 0) {
+    await saveChanges();
+    return [];
+  }
 
-  const previousLinesBySeasonId = await getLinesBySeasonId(write, playerIds);
-  await saveResults();
-  const savedGameIds = new Set(entries.map(({ game }) => game.id));
-  const revisedLines = [...(await getLinesBySeasonId(write, playerIds))]
+  const previousLinesBySeasonId = await getLinesBySeasonId(transaction, playerIds);
+  await saveChanges();
+  const enteredGameIds = new Set(games.flatMap(({ id, statLines }) => (statLines ? id : [])));
+  const revisedLines = [...(await getLinesBySeasonId(transaction, playerIds))]
     .flatMap(([seasonId, lines]) =>
       listRevisedLines(previousLinesBySeasonId.get(seasonId) ?? [], lines, getGameSettings(write, { seasonId })),
     )
-    .filter(({ gameId }) => !savedGameIds.has(gameId));
-  if (revisedLines.length > 0) await saveRevisedLines(write, userId, revisedLines);
+    .filter(({ gameId }) => !enteredGameIds.has(gameId));
+  return revisedLines.length > 0 ? saveRevisedLines(write, revisedLines) : [];
 }

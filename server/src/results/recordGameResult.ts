@@ -3,11 +3,10 @@ import type { Game } from '@homestand/domain/games/game';
 import { pickGameResult } from '@homestand/domain/results/gameResult';
 import { resolveResult, type ResultInput } from '@homestand/domain/results/resultInput';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import { reconcileGameBrackets } from '../brackets/reconcileBrackets.ts';
 import { getGame } from '../games/queries.ts';
 import { createValidationError } from '../http/errors.ts';
 import { getGameSettings, type LeagueWrite } from '../leagues/writeLeague.ts';
-import { reviseLaterNights } from './laterNights.ts';
+import { propagateChanges } from './propagateChanges.ts';
 import { insertAuditEntries, updateGameResults, type ResultAuthor } from './queries.ts';
 import { replaceStatLines } from './statLines.ts';
 
@@ -32,7 +31,15 @@ export async function recordGameResults(
     return { game, previousResult, result, statLines: result.forfeitedBy ? [] : input.statLines };
   });
 
-  await reviseLaterNights(write, { userId: author.userId, entries: changes }, async () => {
+  await insertAuditEntries(
+    write,
+    author,
+    changes
+      .filter(({ previousResult, result }) => !isDeepStrictEqual(previousResult, result))
+      .map(({ game, previousResult, result }) => ({ gameId: game.id, previousResult, result })),
+  );
+  const changedGames = changes.map(({ game: { id, bracketId }, statLines }) => ({ id, bracketId, statLines }));
+  await propagateChanges(write, changedGames, async () => {
     await updateGameResults(
       write,
       changes.map(({ game, result }) => ({ ...result, gameId: game.id, outcome: rules.getOutcome(result) })),
@@ -42,17 +49,6 @@ export async function recordGameResults(
       changes.flatMap(({ game, statLines }) => (statLines ? [{ game, statLines }] : [])),
     );
   });
-  await insertAuditEntries(
-    write,
-    author,
-    changes
-      .filter(({ previousResult, result }) => !isDeepStrictEqual(previousResult, result))
-      .map(({ game, previousResult, result }) => ({ gameId: game.id, previousResult, result })),
-  );
-  await reconcileGameBrackets(
-    write,
-    entries.map(({ game }) => game),
-  );
 }
 
 /** Returns the game, now final. The caller has checked that the user may change it. */

@@ -1,11 +1,10 @@
 import { hasScore, type Game } from '@homestand/domain/games/game';
 import { EMPTY_RESULT, pickGameResult } from '@homestand/domain/results/gameResult';
-import { reconcileGameBrackets } from '../brackets/reconcileBrackets.ts';
 import { clearEventLog } from '../events/queries.ts';
 import { getGame } from '../games/queries.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { deleteSheet } from '../sheets/queries.ts';
-import { reviseLaterNights } from './laterNights.ts';
+import { propagateChanges } from './propagateChanges.ts';
 import { insertAuditEntries, updateGameResults } from './queries.ts';
 import { replaceStatLines } from './statLines.ts';
 
@@ -13,7 +12,7 @@ import { replaceStatLines } from './statLines.ts';
 export async function resetGame(write: LeagueWrite, gameId: string, userId: string): Promise<Game> {
   const game = await getGame(write.transaction, gameId);
   if (!hasScore(game)) return game;
-  await reviseLaterNights(write, { userId, entries: [{ game }] }, async () => {
+  await propagateChanges(write, [game], async () => {
     await updateGameResults(write, [{ ...EMPTY_RESULT, gameId, outcome: null }]);
     await replaceStatLines(write, [{ game, statLines: [] }]);
   });
@@ -22,6 +21,5 @@ export async function resetGame(write: LeagueWrite, gameId: string, userId: stri
   await insertAuditEntries(write, { userId, source: 'reset' }, [
     { gameId, previousResult: pickGameResult(game), result: null },
   ]);
-  await reconcileGameBrackets(write, [game]);
   return getGame(write.transaction, gameId);
 }

@@ -6,6 +6,7 @@ import { createConflictError, createNotFoundError, createValidationError } from 
 import { convertLocalStartAt } from '../leagues/timeZones.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { announceNewSchedules } from '../pickup/alerts.ts';
+import { propagateChanges } from '../results/propagateChanges.ts';
 import { listVenues } from '../venues/queries.ts';
 import { saveGameSchedules, type GameSchedule } from './queries.ts';
 
@@ -54,7 +55,7 @@ export async function updateGameSchedules(write: LeagueWrite, entries: ScheduleE
     .filter(({ previousGame, schedule }) => SCHEDULE_FIELDS.some((field) => schedule[field] !== previousGame[field]));
   const schedules = changes.map(({ schedule }) => schedule);
   if (league.kind === 'pickup') await announceNewSchedules(write, schedules, venues);
-  await saveGameSchedules(write, schedules);
+  await propagateChanges(write, schedules, () => saveGameSchedules(write, schedules));
 }
 
 export async function applyGameChanges(write: LeagueWrite, changes: GameChange[]): Promise<void> {

@@ -7,6 +7,7 @@ import { toJsonb } from '../database/fragments.ts';
 import { listGamesByIds, listSeasonGames } from '../games/queries.ts';
 import { createConflictError } from '../http/errors.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { propagateChanges } from '../results/propagateChanges.ts';
 import { insertAuditEntries, updateGameResults, type ResultAuthor } from '../results/queries.ts';
 import { recordGameResults } from '../results/recordGameResult.ts';
 import { saveGameSchedules } from '../schedule/queries.ts';
@@ -102,15 +103,17 @@ async function applyWithdrawals(
 
   const author = { userId, source: 'withdrawal' } as const;
   const forfeits = [];
-  const states = [];
+  const states: (GameState & { game: Game })[] = [];
   for (const { game, originalState, effect } of changes) {
     if (effect === null) states.push({ game, ...originalState });
     else if (effect === 'cancelled') states.push({ game, ...CANCELLED_STATE });
     else forfeits.push({ game, input: { forfeitedBy: effect } });
   }
-  await setGameStates(write, author, states);
+  await propagateChanges(write, games, async () => {
+    await setGameStates(write, author, states);
+    await saveWithdrawnGames(write, changes);
+  });
   await recordGameResults(write, author, forfeits);
-  await saveWithdrawnGames(write, changes);
 }
 
 /** A null mode reinstates the team. Throws RowNotFoundError when the team is not entered in the season. */

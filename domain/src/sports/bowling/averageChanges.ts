@@ -14,28 +14,30 @@ import {
   type BowlerStats,
 } from './night.ts';
 
-/** A bowler's line in a final game. */
+/** A bowler's line in a final or voided game. */
 export interface NightLine extends StatLine {
   gameId: string;
   /** YYYY-MM-DD in league time, or "infinity" for a game without a date. */
   nightDate: string;
+  /** A withdrawal voided the game, and reinstating the team restores it. */
+  isVoided: boolean;
 }
 
 export interface RevisedLine extends NightLine {
   previousStats: BowlerStats;
+  average: number | null;
 }
 
 /** A handicap or absent score that previousAverage does not give was typed by hand, and is kept. */
-function reviseStats(
+export function reviseStats(
   stats: BowlerStats,
   previousAverage: number | null,
   average: number | null,
   settings: GameSettings,
 ): BowlerStats {
   const revisedStats = { ...stats };
-  if (stats.handicap === computeHandicap(previousAverage, settings)) {
-    revisedStats.handicap = computeHandicap(average, settings);
-  }
+  const [previousHandicap, handicap] = [computeHandicap(previousAverage, settings), computeHandicap(average, settings)];
+  if ((stats.handicap ?? 0) === previousHandicap && handicap !== previousHandicap) revisedStats.handicap = handicap;
   if (stats.isAbsent && previousAverage !== null && average !== null) {
     for (const key of listGameKeys(settings)) {
       if (stats[key] === computeAbsentScore(previousAverage)) revisedStats[key] = computeAbsentScore(average);
@@ -44,11 +46,14 @@ function reviseStats(
   return revisedStats;
 }
 
+/** A voided line's average includes the other voided lines, as it will once they are restored. */
 function createAverageLookup(lines: readonly NightLine[]): (line: NightLine) => number | null {
   const linesByPlayerId = groupBy(lines, ({ playerId }) => playerId);
-  return ({ playerId, nightDate }) =>
+  return ({ playerId, nightDate, isVoided }) =>
     computeSeasonAverage(
-      (linesByPlayerId.get(playerId) ?? []).filter((line) => line.nightDate < nightDate).map(({ stats }) => stats),
+      (linesByPlayerId.get(playerId) ?? [])
+        .filter((line) => line.nightDate < nightDate && (isVoided || !line.isVoided))
+        .map(({ stats }) => stats),
     );
 }
 
@@ -60,10 +65,13 @@ export function listRevisedLines(
 ): RevisedLine[] {
   const getPreviousAverage = createAverageLookup(previousLines);
   const getAverage = createAverageLookup(lines);
+  const previousLinesByGameId = new Map(previousLines.map((line) => [line.gameId, line]));
   return lines.flatMap((line) => {
-    const stats = reviseStats(line.stats, getPreviousAverage(line), getAverage(line), settings);
+    const { nightDate, isVoided } = previousLinesByGameId.get(line.gameId) ?? line;
+    const average = getAverage(line);
+    const stats = reviseStats(line.stats, getPreviousAverage({ ...line, nightDate, isVoided }), average, settings);
     const isChanged = Object.keys(stats).some((key) => stats[key] !== line.stats[key]);
-    return isChanged ? { ...line, stats, previousStats: line.stats } : [];
+    return isChanged ? { ...line, stats, average, previousStats: line.stats } : [];
   });
 }
 

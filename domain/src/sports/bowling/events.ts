@@ -7,6 +7,7 @@ import { createResult, INITIAL_GAME_STATE, upsertByPlayerId, type GameState } fr
 import { UNTIMED_LIVE_STATUS } from '../../events/liveStatus.ts';
 import { describeAction } from '../../events/playerEvents.ts';
 import type { ScoringContext } from '../../events/scoringContext.ts';
+import { reviseStats } from './averageChanges.ts';
 import { buildScorecard } from './frames.ts';
 import { computeAbsentScore, computeHandicap, computeNightResult, getGameKey, type BowlerStats } from './night.ts';
 import { bowlingResultRules } from './results.ts';
@@ -61,7 +62,7 @@ function markAbsent(bowler: Bowler, event: GameEvent, { averagesByPlayerId }: Sc
   return { ...bowler, absentScore: computeAbsentScore(average) };
 }
 
-function getBowlerStats(
+function getLoggedStats(
   { playerId, games, absentScore }: Bowler,
   state: BowlingState,
   context: ScoringContext,
@@ -80,6 +81,13 @@ function getBowlerStats(
   }
   const countMarks = (symbol: string): number => marks.filter((mark) => mark === symbol).length;
   return { ...stats, strikes: countMarks('X'), spares: countMarks('/') };
+}
+
+function getBowlerStats(bowler: Bowler, state: BowlingState, context: ScoringContext): BowlerStats {
+  const stats = getLoggedStats(bowler, state, context);
+  const revisedAverage = context.revisedAveragesByPlayerId?.[bowler.playerId];
+  if (revisedAverage === undefined) return stats;
+  return reviseStats(stats, context.averagesByPlayerId[bowler.playerId] ?? null, revisedAverage, context.settings);
 }
 
 function describeGame(period: number, { settings }: ScoringContext): { period: number; periodLabel: string } {
