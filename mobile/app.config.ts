@@ -5,6 +5,38 @@ import manifest from './package.json';
 
 const BRAND_BACKGROUND = '#1d1d1d';
 
+/** The reason codes that React Native's and the Expo modules' own privacy manifests give. */
+const REASONS_BY_API_CATEGORY = {
+  UserDefaults: ['CA92.1'],
+  FileTimestamp: ['C617.1', '0A2A.1', '3B52.1'],
+  DiskSpace: ['E174.1', '85F4.1'],
+  SystemBootTime: ['35F9.1'],
+};
+
+/** What the server stores with an account. Keep it in step with the privacy policy. */
+const COLLECTED_DATA_TYPES = [
+  'EmailAddress',
+  'Name',
+  'UserID',
+  'PhotosorVideos',
+  'EmailsOrTextMessages',
+  'OtherUserContent',
+];
+
+const PRIVACY_MANIFEST = {
+  NSPrivacyTracking: false,
+  NSPrivacyAccessedAPITypes: Object.entries(REASONS_BY_API_CATEGORY).map(([category, reasons]) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: reasons,
+  })),
+  NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  })),
+};
+
 function readPublicUrl(): URL {
   const publicUrl = process.env.PUBLIC_URL ?? '';
   // Release builds cannot use cleartext HTTP. Expo CLI sets NODE_ENV when it bundles one.
@@ -37,6 +69,9 @@ export default function createConfig(): ExpoConfig {
       requireFullScreen: true,
       associatedDomains: [`applinks:${hostname}`],
       config: { usesNonExemptEncryption: false },
+      privacyManifests: PRIVACY_MANIFEST,
+      // "Save Image" in the system's share sheet needs this text.
+      infoPlist: { NSPhotoLibraryAddUsageDescription: 'Homestand saves the story images you choose to your photos.' },
     },
     android: {
       package: applicationId,
@@ -58,8 +93,9 @@ export default function createConfig(): ExpoConfig {
         },
       ],
       permissions: ['android.permission.POST_NOTIFICATIONS'],
-      // Libraries declare these. The app uses none, and Google Play restricts them.
+      // Libraries declare these. The app uses none, and Google Play restricts most.
       blockedPermissions: [
+        'android.permission.ACCESS_NOTIFICATION_POLICY',
         'android.permission.READ_MEDIA_IMAGES',
         'android.permission.SCHEDULE_EXACT_ALARM',
         'android.permission.SYSTEM_ALERT_WINDOW',
@@ -69,7 +105,10 @@ export default function createConfig(): ExpoConfig {
       'expo-router',
       'expo-font',
       'expo-image',
-      'expo-localization',
+      // Makes the file a drawable resource, which is how Notifee finds an icon.
+      ['expo-asset', { assets: ['./assets/brand/notification_icon.png'] }],
+      // The app is in English. A right-to-left system language would otherwise mirror its tables and scores.
+      ['expo-localization', { supportsRTL: false }],
       '@react-native-community/datetimepicker',
       [
         'expo-splash-screen',

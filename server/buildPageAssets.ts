@@ -1,31 +1,24 @@
 import { hash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { build, type Plugin } from 'esbuild';
+import { build } from 'esbuild';
 import sharp from 'sharp';
-import subsetFont from 'subset-font';
 import { COLORS_BY_THEME, type ThemeName } from '@homestand/domain/theme/colors';
+import { buildPageFonts, type PageFont } from './buildPageFonts.ts';
 import { BUNDLE_NAMES, type PageAssets } from './src/pages/assets.ts';
 import { BROWSER_DIRECTORY } from './src/paths.ts';
 
-function listCharacters(firstCodePoint: number, lastCodePoint: number): string {
-  const length = lastCodePoint - firstCodePoint + 1;
-  return String.fromCodePoint(...Array.from({ length }, (_value, index) => firstCodePoint + index));
+function createFileName(name: string, contents: Buffer, extension: string): string {
+  return `${name}-${hash('sha1', contents).slice(0, 8)}${extension}`;
 }
 
-/** ASCII, the Latin-1 letters and common punctuation. A browser draws other symbols in its own font. */
-const LATIN_CHARACTERS = `${listCharacters(0x20, 0x7e)}${listCharacters(0xbf, 0xff)}ıŒœ\u00a0¡ªº·–—‘’“”•…‹›−`;
+function getFontFileName({ name, contents }: PageFont): string {
+  return createFileName(name, contents, '.woff2');
+}
 
-/** The two Latin fonts are most of a first visit's bytes. */
-const subsetLatinFonts: Plugin = {
-  name: 'subset-latin-fonts',
-  setup(pluginBuild) {
-    pluginBuild.onLoad({ filter: /-latin-\d+-normal\.woff2$/ }, async ({ path: filePath }) => ({
-      loader: 'file',
-      contents: await subsetFont(await readFile(filePath), LATIN_CHARACTERS, { noLayoutClosure: true }),
-    }));
-  },
-};
+function declareFont(font: PageFont): string {
+  return `@font-face{font-family:Oswald;font-display:swap;font-weight:${font.weight};src:url(${getFontFileName(font)});unicode-range:${font.unicodeRange}}`;
+}
 
 function declareColors(themeName: ThemeName): string {
   const declarations = Object.entries(COLORS_BY_THEME[themeName]).map(([role, color]) => `--${role}:${color}`);
@@ -44,6 +37,8 @@ function renderIcon(): Promise<Buffer> {
 
 /** Bundles server/browser/ in memory. */
 export async function buildPageAssets(): Promise<PageAssets> {
+  const fonts = await buildPageFonts();
+  const colorRules = `${declareColors('light')}@media(prefers-color-scheme:dark){${declareColors('dark')}}`;
   const { outputFiles } = await build({
     absWorkingDir: BROWSER_DIRECTORY,
     entryPoints: BUNDLE_NAMES.flatMap((name) => [`${name}.css`, `${name}.ts`]),
@@ -54,12 +49,12 @@ export async function buildPageAssets(): Promise<PageAssets> {
     minify: true,
     target: ['chrome103', 'safari16'],
     loader: { '.svg': 'file', '.woff': 'file', '.woff2': 'file' },
-    plugins: [subsetLatinFonts],
-    banner: { css: `${declareColors('light')}@media(prefers-color-scheme:dark){${declareColors('dark')}}` },
+    banner: { css: colorRules + fonts.map(declareFont).join('') },
   });
   const icon = await renderIcon();
   return new Map<string, Buffer>([
     ...outputFiles.map((file) => [path.basename(file.path), Buffer.from(file.contents)] as const),
-    [`icon-${hash('sha1', icon).slice(0, 8)}.png`, icon],
+    ...fonts.map((font) => [getFontFileName(font), font.contents] as const),
+    [createFileName('icon', icon, '.png'), icon],
   ]);
 }

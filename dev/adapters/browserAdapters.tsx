@@ -35,6 +35,8 @@ export const browserAdapters: PlatformAdapters = {
   addScreenshotListener: addBrowserScreenshotListener,
   // A browser window cannot be rotated, so the request is only recorded.
   lockOrientation: (orientation) => document.documentElement.setAttribute('data-orientation', orientation),
+  setNativeTheme: (theme) =>
+    document.documentElement.style.setProperty('color-scheme', theme === 'system' ? 'light dark' : theme),
   Pager: BrowserPager,
   VideoEmbed: BrowserVideoEmbed,
   DateTimePicker: BrowserDateTimePicker,

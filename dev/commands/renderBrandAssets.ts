@@ -37,6 +37,8 @@ const imagesByFileName = {
   // Android may mask everything outside the central circle, 66/108 of the width.
   'adaptive-icon.png': await createIcon(500, TRANSPARENT),
   'splash.png': await createIcon(720, TRANSPARENT),
+  // Android draws only this icon's alpha channel. A resource name cannot contain a hyphen.
+  'notification_icon.png': createCanvas(96, 96, TRANSPARENT).composite([{ input: await renderSource('mark.svg', 88) }]),
   'wordmark.png': await createWordmark(),
 };
 

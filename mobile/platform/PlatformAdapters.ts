@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import type { TextInputProps, View } from 'react-native';
+import type { ThemePreference } from '@homestand/domain/users/user';
 import type { DateTimePickerProps } from './DateTimePickerProps';
 import type { Notifier } from './Notifier';
 import type { Sharing } from './Sharing';
@@ -47,6 +48,8 @@ export interface PlatformAdapters {
   /** Returns the function that removes the listener. */
   addScreenshotListener: (listener: () => void) => () => void;
   lockOrientation: (orientation: Orientation) => void;
+  /** Sets the theme of what the system draws: pickers, share sheets, menus and refresh indicators. */
+  setNativeTheme: (theme: ThemePreference) => void;
   Pager: ComponentType<PagerProps>;
   VideoEmbed: ComponentType<VideoEmbedProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

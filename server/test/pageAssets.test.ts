@@ -35,3 +35,16 @@ test('a first visit to a game with 120 key events transfers under 30 KB, fonts i
   const kilobytes = (await measureTransferKilobytes(url)) + (await measureAssetKilobytes(backend));
   expect(kilobytes).toBeLessThan(30);
 });
+
+test.each(['Śląsk Łódź', 'Beşiktaş İğdır', 'Păulești', 'Sông Lam Nghệ An Đà Nẵng', 'Динамо Київ'])(
+  'a first visit to a game of %s transfers under 30 KB, with the font for its letters',
+  async (teamName) => {
+    const game = await (
+      await createTestLeague(backend, { teamNames: [teamName, 'Bravo'] })
+    ).addResult(teamName, 'Bravo', 2, 1);
+    const url = `${backend.url}/game/${game.id}`;
+    const assetKilobytes = await measureAssetKilobytes(backend, await (await fetch(url)).text());
+    expect(assetKilobytes).toBeGreaterThan(await measureAssetKilobytes(backend));
+    expect((await measureTransferKilobytes(url)) + assetKilobytes).toBeLessThan(30);
+  },
+);

@@ -131,6 +131,22 @@ test("a past season's table link keeps that table, and names the season", async 
   expect(getTag(page, 'description')).toContain('1. Bravo (3 Pts)');
 });
 
+test("a past season's tabs stay in that season, and one link leads to the current one", async () => {
+  const { league, staff, params, addResult } = await createTestLeague(backend);
+  const { id: gameId } = await addResult('Bravo', 'Alpha', 2, 0);
+  await staff.call(seasonsApi.startSeason, { params, body: { name: 'Next' } });
+  const followLink = (page, label) =>
+    fetchText(page.match(new RegExp(`href="([^"]*)"[^>]*>${label}<`))[1].replaceAll('&amp;', '&'));
+
+  const leadersPage = await fetchText(`/league/${league.id}/leaders?seasonId=${league.currentSeasonId}`);
+  const gamesPage = await followLink(leadersPage, 'Games');
+  const standingsPage = await followLink(gamesPage, 'Standings');
+  expect(gamesPage).toContain(gameId);
+  expect(getTag(standingsPage, 'description')).toContain('1. Bravo (3 Pts)');
+  expect(await followLink(standingsPage, 'Games')).toContain(gameId);
+  expect(await followLink(gamesPage, 'Go to the current season')).toContain('No games scheduled');
+});
+
 test.each(sportSchema.options)('a new %s league has all of its pages', async (sport) => {
   const { league, addGame, addPlayer } = await createTestLeague(backend, { sport });
   expect(await fetchText(`/league/${league.id}`)).toContain('No games scheduled');

@@ -14,6 +14,7 @@ export const pagesApi = {
     path: '/league/:leagueId',
     summary: "The HTML page of one matchday's games.",
     query: z.object({
+      seasonId: idSchema.optional().describe("Default: the division's season, or the current one"),
       divisionId: idSchema.optional(),
       matchdayKey: createTextSchema(100).optional().describe('Default: the current matchday'),
     }),

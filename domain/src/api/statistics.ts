@@ -13,6 +13,7 @@ import { playerSchema, teamSummarySchema } from '../teams/team.ts';
 import { defineEndpoint } from './endpoint.ts';
 
 export const LEADERS_PREVIEW_ROW_COUNT = 3;
+export const LEADERS_PREVIEW_MAX_ROW_COUNT = 5;
 
 const seasonIdSchema = idSchema.optional().describe('Default: the current season');
 const divisionQuerySchema = z.object({
@@ -40,7 +41,7 @@ export const statisticsApi = {
   getLeaders: defineEndpoint({
     method: 'GET',
     path: '/leagues/:leagueId/leaders',
-    summary: `List the first ${LEADERS_PREVIEW_ROW_COUNT} rows of every leader table, or one whole table.`,
+    summary: `List the first ${LEADERS_PREVIEW_ROW_COUNT} rows of every leader table (up to ${LEADERS_PREVIEW_MAX_ROW_COUNT} to complete a tie), or one whole table.`,
     query: divisionQuerySchema.extend({
       ...stageQuerySchema.shape,
       statistic: z.string().max(40).optional().describe("A table's key: lists that table only, with every row"),

@@ -1,5 +1,7 @@
+import { formatOmittedTies, truncateRanking, type Ranking } from '../common/rankings.ts';
 import { formatOrdinal, joinDetails } from '../common/text.ts';
 import { formatVenueTime, getVenueTime } from '../common/venueTime.ts';
+import { MEDALS, type MedalTable } from '../competitors/medals.ts';
 import type { Game } from '../games/game.ts';
 import { formatMatchup, getResultNote, getStatusLabel } from '../games/gameLabels.ts';
 import { findPastSeasonId, getDivisionLabel, type LeagueDetail } from '../leagues/league.ts';
@@ -66,11 +68,26 @@ export function summarizeStandings(sport: Sport, rows: readonly StandingsRow[]):
     );
 }
 
+function summarizeRanking<Row extends { rank: number }>(
+  ranking: Ranking<Row>,
+  formatRow: (row: Row) => string,
+): string[] {
+  const summary = truncateRanking(ranking, SUMMARY_ROW_COUNT);
+  const lines = summary.rows.map((row) => `${row.rank}. ${formatRow(row)}`);
+  return lines.concat(formatOmittedTies(summary) ?? []);
+}
+
 /** "1. Ana Ruiz, Rovers (9)" for each top row. */
-export function summarizeLeaders({ rows }: LeaderTable): string[] {
-  return rows
-    .slice(0, SUMMARY_ROW_COUNT)
-    .map((row) => `${row.rank}. ${row.player.name}, ${row.team.name} (${row.text})`);
+export function summarizeLeaders(table: LeaderTable): string[] {
+  return summarizeRanking(table, (row) => `${row.player.name}, ${row.team.name} (${row.text})`);
+}
+
+/** "1. Atlas (2 gold, 1 bronze)" for each top row. */
+export function summarizeMedals(table: MedalTable): string[] {
+  return summarizeRanking(table, (row) => {
+    const counts = MEDALS.filter((medal) => row[medal] > 0).map((medal) => `${row[medal]} ${medal}`);
+    return `${row.team.name} (${counts.join(', ')})`;
+  });
 }
 
 export function formatLeadersTitle(table: LeaderTable | undefined): string {

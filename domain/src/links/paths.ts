@@ -1,5 +1,6 @@
 import { buildRequest, type EndpointQuery } from '../api/endpoint.ts';
 import { pagesApi } from '../api/pages.ts';
+import { findPastSeasonId, type LeagueDetail } from '../leagues/league.ts';
 
 export function getGamePath(gameId: string): string {
   return buildRequest(pagesApi.getGamePage, { params: { gameId } }).url;
@@ -23,6 +24,11 @@ export function getLeaguePath(leagueId: string, query: EndpointQuery<typeof page
 
 export function getStandingsPath(leagueId: string, divisionId?: string): string {
   return buildRequest(pagesApi.getStandingsPage, { params: { leagueId }, query: { divisionId } }).url;
+}
+
+/** The standings of the season that `league` was loaded for. A division identifies a past season. */
+export function getSeasonStandingsPath(league: LeagueDetail): string {
+  return getStandingsPath(league.id, findPastSeasonId(league) && league.divisions[0]?.id);
 }
 
 export type BracketLocation = EndpointQuery<typeof pagesApi.getBracketPage>;

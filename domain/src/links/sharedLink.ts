@@ -1,5 +1,6 @@
 import type { BracketSummary } from '../brackets/bracketSummary.ts';
 import { joinDetails } from '../common/text.ts';
+import type { MedalTable } from '../competitors/medals.ts';
 import { hasScore } from '../games/game.ts';
 import { formatCompetition, type PartialGameDetail } from '../games/gameDetail.ts';
 import type { LeagueDetail } from '../leagues/league.ts';
@@ -15,15 +16,17 @@ import {
   formatStartAndVenue,
   formatTeamSummary,
   summarizeLeaders,
+  summarizeMedals,
   summarizeStandings,
 } from './linkTexts.ts';
-import { getBracketPath, getGamePath, getStandingsPath, getTeamPath } from './paths.ts';
+import { getBracketPath, getGamePath, getSeasonStandingsPath, getStandingsPath, getTeamPath } from './paths.ts';
 
 /** What a screen shares, with the data that it shows. */
 export type ShareSubject =
   | { type: 'game'; game: PartialGameDetail }
   | { type: 'team'; team: TeamDetail }
   | { type: 'standings'; league: LeagueDetail; division: DivisionStandings }
+  | { type: 'medals'; league: LeagueDetail; table: MedalTable }
   | { type: 'bracket'; league: LeagueDetail; bracket: BracketSummary }
   | { type: 'leaders'; league: LeagueDetail; location: LeadersLocation; tables: readonly LeaderTable[] };
 
@@ -54,6 +57,11 @@ export function buildSharedLink(subject: ShareSubject): SharedLink {
         ...summarizeStandings(league.sport, division.rows),
       ]);
     }
+    case 'medals':
+      return createLink(getSeasonStandingsPath(subject.league), [
+        joinDetails(['Medal table', formatLeagueSeason(subject.league)]),
+        ...summarizeMedals(subject.table),
+      ]);
     case 'bracket': {
       const { league, bracket } = subject;
       return createLink(getBracketPath(league.id, { bracketId: bracket.id }), [

@@ -25,11 +25,12 @@ export const leaderTableSchema = z
     isLowestFirst: z.boolean(),
     rowCount: z.number().describe('Of the whole table'),
     rows: z.array(leaderRowSchema),
+    omittedTieCount: z.number().optional().describe("Rows that are left out and share the last row's rank"),
   })
   .meta({ id: 'LeaderTable' });
 export type LeaderTable = z.infer<typeof leaderTableSchema>;
 
-interface LeaderCategory extends Omit<LeaderTable, 'rows' | 'rowCount'> {
+interface LeaderCategory extends Omit<LeaderTable, 'rows' | 'rowCount' | 'omittedTieCount'> {
   entries: (ManualValue & Pick<LeaderRow, 'appearanceCount'>)[];
   formatValue: (value: number) => string;
 }

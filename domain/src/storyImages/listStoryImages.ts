@@ -2,12 +2,12 @@ import { isGameDetail } from '../games/gameDetail.ts';
 import type { ShareSubject } from '../links/sharedLink.ts';
 import { buildGameImage } from './gameImage.ts';
 import type { StoryImage } from './storyImage.ts';
-import { buildLeadersImage, buildStandingsImage } from './tableImages.ts';
+import { buildLeadersImage, buildMedalsImage, buildStandingsImage } from './tableImages.ts';
 
-export type StorySubject = Extract<ShareSubject, { type: 'game' | 'standings' | 'leaders' }>;
+export type StorySubject = Extract<ShareSubject, { type: 'game' | 'standings' | 'medals' | 'leaders' }>;
 
 export function isStorySubject(subject: ShareSubject): subject is StorySubject {
-  return ['game', 'standings', 'leaders'].includes(subject.type);
+  return ['game', 'standings', 'medals', 'leaders'].includes(subject.type);
 }
 
 /** Empty for a table without rows, and for a game whose detail, which has the sponsors, has not loaded. */
@@ -17,6 +17,8 @@ export function listStoryImages(subject: StorySubject): StoryImage[] {
       return isGameDetail(subject.game) ? [buildGameImage(subject.game)] : [];
     case 'standings':
       return subject.division.rows.length > 0 ? [buildStandingsImage(subject.league, subject.division)] : [];
+    case 'medals':
+      return subject.table.rows.length > 0 ? [buildMedalsImage(subject.league, subject.table)] : [];
     case 'leaders':
       return subject.tables
         .filter(({ rows }) => rows.length > 0)

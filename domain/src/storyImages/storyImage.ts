@@ -63,7 +63,7 @@ export interface TableImage extends ImageFrame {
   type: 'table';
   rows: TableImageRow[];
   columns: TableImageColumn[];
-  /** The few columns that explain the order. The last is the primary one. */
+  /** The few columns that explain the order, with the primary one among them. */
   keyColumns: TableImageColumn[];
   /** False while the first rank is shared. */
   hasSoleLeader: boolean;

@@ -1,4 +1,6 @@
+import { formatOmittedTies, truncateRanking, type Ranking } from '../common/rankings.ts';
 import { joinDetails } from '../common/text.ts';
+import { listMedalColumns, MEDAL_ORDERING_NOTES, type MedalTable } from '../competitors/medals.ts';
 import type { LeagueDetail } from '../leagues/league.ts';
 import { findDivisionLabel, findPastSeasonName } from '../links/linkTexts.ts';
 import { getSportRules } from '../sports/registry.ts';
@@ -18,13 +20,16 @@ const MAX_LEADER_ROWS = 8;
 /** Besides losses, without which wins and draws would mislead. */
 const MAX_COLUMN_COUNT = 6;
 
-function formatOmission(shownCount: number, totalCount: number): string | null {
-  return shownCount < totalCount ? `Top ${shownCount} of ${totalCount}` : null;
+function formatOmission(ranking: Ranking, totalCount: number): string | null {
+  const shownCount = ranking.rows.length;
+  return formatOmittedTies(ranking) ?? (shownCount < totalCount ? `Top ${shownCount} of ${totalCount}` : null);
 }
 
 export function buildStandingsImage(league: LeagueDetail, division: DivisionStandings): TableImage {
   const { standings, hasCompetitors } = getSportRules(league.sport);
-  const rows = division.rows.slice(0, hasCompetitors ? MAX_PLAYER_ROWS : MAX_TEAM_ROWS);
+  const ranking = truncateRanking(division, hasCompetitors ? MAX_PLAYER_ROWS : MAX_TEAM_ROWS);
+  const { rows } = ranking;
+  const hasResults = rows.some(({ gamesPlayed }) => gamesPlayed > 0);
   const columns = listStandingsColumns(league.sport, rows).map(({ key, heading }) => ({
     key,
     heading,
@@ -55,16 +60,39 @@ export function buildStandingsImage(league: LeagueDetail, division: DivisionStan
     keyColumns: hasCompetitors
       ? [recordColumn]
       : [recordColumn, tiebreakColumn, primaryColumn].filter((column) => column !== undefined),
-    hasSoleLeader: rows[1]?.rank !== 1 && rows.some(({ gamesPlayed }) => gamesPlayed > 0),
+    hasSoleLeader: rows[1]?.rank !== 1 && hasResults,
     footnote: joinDetails([
-      formatOmission(rows.length, division.rows.length),
+      formatOmission(hasResults ? ranking : { rows }, division.rows.length),
       division.adjustments.length > 0 && 'Includes points adjustments',
     ]),
   };
 }
 
+export function buildMedalsImage(league: LeagueDetail, table: MedalTable): TableImage {
+  const ranking = truncateRanking(table, MAX_TEAM_ROWS);
+  const { rows } = ranking;
+  const columns = listMedalColumns(table).map(({ key, heading, isEmphasized }) => ({
+    heading,
+    values: rows.map((row) => String(row[key])),
+    isPrimary: isEmphasized,
+  }));
+  return {
+    type: 'table',
+    title: 'Medal table',
+    subtitle: joinDetails([getSportRules(league.sport).name, findPastSeasonName(league)]),
+    league,
+    sponsors: league.sponsors,
+    rows: rows.map(({ rank, team }) => ({ ...buildIdentity(team), rank })),
+    columns,
+    keyColumns: columns,
+    hasSoleLeader: rows[1]?.rank !== 1,
+    footnote: formatOmission(ranking, table.rows.length) ?? MEDAL_ORDERING_NOTES[table.ordering],
+  };
+}
+
 export function buildLeadersImage(league: LeagueDetail, location: LeadersLocation, table: LeaderTable): TableImage {
-  const rows = table.rows.slice(0, MAX_LEADER_ROWS);
+  const ranking = truncateRanking(table, MAX_LEADER_ROWS);
+  const { rows } = ranking;
   const valueColumn = { heading: '', values: rows.map(({ text }) => text), isPrimary: true };
   const playedColumn = { heading: 'Played', values: rows.map((row) => String(row.appearanceCount)), isPrimary: false };
   return {
@@ -81,6 +109,6 @@ export function buildLeadersImage(league: LeagueDetail, location: LeadersLocatio
     columns: table.isManual ? [valueColumn] : [playedColumn, valueColumn],
     keyColumns: [valueColumn],
     hasSoleLeader: rows[1]?.rank !== 1,
-    footnote: joinDetails([formatOmission(rows.length, table.rowCount), table.note]),
+    footnote: joinDetails([formatOmission(ranking, table.rowCount), table.note]),
   };
 }

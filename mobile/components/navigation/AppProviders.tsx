@@ -29,6 +29,8 @@ export function AppProviders({ apiUrl, adapters, children }: AppEnvironment & { 
     return () => void startup.then((stopServices) => stopServices());
   }, [apiUrl, adapters]);
 
+  useEffect(() => adapters.setNativeTheme(themePreference), [adapters, themePreference]);
+
   if (!areServicesStarted || !(areFontsLoaded || fontError)) return null;
   return (
     <PlatformContext value={adapters}>

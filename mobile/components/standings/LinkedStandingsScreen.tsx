@@ -3,18 +3,17 @@ import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { formatLeagueSeason } from '@homestand/domain/links/linkTexts';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
-import { ShareButton } from '@/components/sharing/ShareButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useDefaultLeague } from '@/hooks/useDefaultLeague';
 import { useDivisionSelection } from '@/hooks/useDivisionSelection';
 import { useDivisionLeague } from '@/hooks/useLeague';
+import { StandingsShareButton } from './StandingsShareButton';
 import { LeagueStandings } from './StandingsTab';
 
 function LoadedScreen({ league, divisionId }: { league: LeagueDetail; divisionId?: string }): ReactNode {
   const selection = useDivisionSelection(league, divisionId);
-  const division = selection.officialDivision;
   useDefaultLeague(league);
-  const shareButton = division && <ShareButton subject={{ type: 'standings', league, division }} />;
+  const shareButton = <StandingsShareButton league={league} selection={selection} />;
   return (
     <Screen isWide header={<Header title={formatLeagueSeason(league)} actions={shareButton} />}>
       <LeagueStandings league={league} selection={selection} />

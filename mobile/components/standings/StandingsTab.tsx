@@ -1,16 +1,14 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@homestand/domain/common/text';
 import { findPastSeasonId, type LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import type { StandingsView } from '@homestand/domain/standings/standings';
 import { isLeagueStaff } from '@homestand/domain/users/user';
 import { AcademyMedals } from '@/components/competitors/AcademyMedals';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
 import { PastSeasonsChip } from '@/components/seasons/PastSeasonsChip';
-import { ShareButton } from '@/components/sharing/ShareButton';
 import { SponsorBanner } from '@/components/sponsors/SponsorBanner';
 import { BowlingNight } from '@/components/statistics/BowlingNight';
 import { Chip } from '@/components/ui/Chip';
@@ -22,13 +20,14 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SelectorStrip } from '@/components/ui/SelectorStrip';
 import { Card } from '@/components/ui/Surfaces';
 import { layout, SPACING } from '@/constants/theme';
-import { useDivisionSelection, type DivisionSelection } from '@/hooks/useDivisionSelection';
+import { useDivisionSelection, type DivisionSelection, type TableMode } from '@/hooks/useDivisionSelection';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useStandings } from '@/hooks/useStandings';
 import { openBracket } from '@/services/brackets';
 import { openLeaders } from '@/services/leaders';
 import { useCurrentUser } from '@/store/session';
 import { DivisionTable } from './DivisionTable';
+import { StandingsShareButton } from './StandingsShareButton';
 import { StandingsSkeleton } from './StandingsSkeleton';
 
 const VIEW_OPTIONS = [
@@ -43,9 +42,6 @@ const COMPETITOR_VIEW_OPTIONS = [
   { value: 'medals', label: 'Medal table' },
 ] as const;
 
-/** "form" is the overall table with the last five results in place of most columns. */
-type TableMode = StandingsView | 'form' | 'medals';
-
 interface LeagueStandingsProps {
   league: LeagueDetail;
   selection: DivisionSelection;
@@ -54,11 +50,10 @@ interface LeagueStandingsProps {
 }
 
 export function LeagueStandings({ league, selection, title }: LeagueStandingsProps): ReactNode {
-  const { options, option, selectDivision, officialQuery, officialDivision } = selection;
+  const { options, option, selectDivision, chosenView, setChosenView, officialQuery, officialDivision } = selection;
   const { terms, statistics, hasCompetitors } = getSportRules(league.sport);
   const seasonId = findPastSeasonId(league);
   const canEditTable = isLeagueStaff(useCurrentUser(), league.id) && !seasonId;
-  const [chosenView, setChosenView] = useState<TableMode>('overall');
 
   const isSelected = ({ divisionId }: { divisionId: string }): boolean => divisionId === option?.value;
 
@@ -182,8 +177,7 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
 
 export function StandingsTab({ league }: { league: LeagueDetail }): ReactNode {
   const selection = useDivisionSelection(league);
-  const division = selection.officialDivision;
-  const shareButton = division && <ShareButton subject={{ type: 'standings', league, division }} />;
+  const shareButton = <StandingsShareButton league={league} selection={selection} />;
   return (
     <LeagueStandings
       league={league}

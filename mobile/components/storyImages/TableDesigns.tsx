@@ -43,9 +43,12 @@ function TableLayout({ image, children }: TableLayoutProps): ReactNode {
 
 function FeaturedLeader({ image: { rows, keyColumns }, height }: { image: TableImage; height: number }): ReactNode {
   const leader = getItemAt(rows, 0);
-  const figures = keyColumns.map(({ heading, values }) => ({ heading, value: getItemAt(values, 0) }));
-  const { heading, value } = getItemAt(figures, figures.length - 1);
-  const details = figures.slice(0, -1).map((figure) => `${figure.heading} ${figure.value}`);
+  const figures = keyColumns.map(({ values, ...column }) => ({ ...column, value: getItemAt(values, 0) }));
+  const primaryFigure = figures.find(({ isPrimary }) => isPrimary) ?? getItemAt(figures, figures.length - 1);
+  const { heading, value } = primaryFigure;
+  const details = figures
+    .filter((figure) => figure !== primaryFigure)
+    .map((figure) => `${figure.heading} ${figure.value}`);
   const crestSize = height * 0.56;
   const valueSize = fitFontSize(value, crestSize * 1.36, {
     width: CONTENT_WIDTH - crestSize - 24 - heading.length * 8,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, Platform, ScrollView, View } from 'react-native';
 import { layout, MAX_WIDTHS, RADII, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import { useConfirmation } from '@/store/confirmation';
@@ -16,7 +16,8 @@ export function ConfirmationDialog(): ReactNode {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS does not present a modal while another fades out, and one confirmation can follow another.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       onRequestClose={() => pending.resolve(false)}
     >
       <View style={[layout.fill, layout.center, styles.scrim]}>

@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { File, Paths } from 'expo-file-system';
+import { Appearance } from 'react-native';
 import type { PlatformAdapters } from '../PlatformAdapters';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativePager } from './NativePager';
@@ -24,6 +25,7 @@ export const nativeAdapters: Omit<PlatformAdapters, 'notifier'> = {
   captureView: captureNativeView,
   addScreenshotListener: addNativeScreenshotListener,
   lockOrientation: lockNativeOrientation,
+  setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   Pager: NativePager,
   VideoEmbed: NativeVideoEmbed,
   DateTimePicker: NativeDateTimePicker,

@@ -30,8 +30,14 @@ function handleEvent({ type, detail }: Event): void {
 notifee.onForegroundEvent(handleEvent);
 notifee.onBackgroundEvent((event) => Promise.resolve(handleEvent(event)));
 
+/** Notifee's default is silence, and a channel's sound cannot change once it exists. */
 function createChannel(): Promise<string> {
-  return notifee.createChannel({ id: 'alerts', name: 'Alerts and reminders', importance: AndroidImportance.HIGH });
+  return notifee.createChannel({
+    id: 'alerts',
+    name: 'Alerts and reminders',
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
 }
 
 /** Android parses a notification's title and body as HTML. */
@@ -45,9 +51,12 @@ function buildNotification({ id, title, body, path }: LocalNotification, channel
     title: escapeText(title),
     body: escapeText(body),
     data: { path },
-    // Without pressAction a tap does nothing on Android.
+    ios: { sound: 'default' },
     android: {
       channelId,
+      // The default is the launcher icon, which the status bar draws as a blank shape.
+      smallIcon: 'notification_icon',
+      // Without pressAction a tap does nothing.
       pressAction: { id: 'default' },
       style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
     },
@@ -73,6 +82,8 @@ export const notifeeNotifier: Notifier = {
     }
     const channelId = await createChannel();
     for (const notification of notifications) {
+      // The time can pass during the calls above. Notifee would throw, and the later triggers would be lost.
+      if (notification.triggerAtMs <= Date.now()) continue;
       await notifee.createTriggerNotification(buildNotification(notification, channelId), {
         type: TriggerType.TIMESTAMP,
         timestamp: notification.triggerAtMs,

@@ -1,6 +1,13 @@
+import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, screen } from '@testing-library/react-native';
+import axios from 'axios';
 import { getLinkingURL } from 'expo-linking';
 import { router } from 'expo-router';
+import { Appearance, AppState } from 'react-native';
+import { nativeAdapters } from '@/platform/native/nativeAdapters';
+import { changeTheme } from '@/services/session';
+import { socketClient } from '@/services/SocketClient';
+import { useToken } from '@/store/session';
 import { DEMO, getPathname, renderApp, waitUntilLoaded } from './renderApp';
 
 const [{ name: leagueName, params }] = DEMO.leagues;
@@ -27,4 +34,41 @@ test('a launch link opens its game on a first run, also when the router timed ou
 
   expect(getPathname()).toBe(gamePath);
   expect(router.canGoBack()).toBe(true);
+});
+
+test('a token that the keychain kept through a reinstall is deleted', async () => {
+  await nativeAdapters.tokenStorage.writeToken('token of an earlier installation');
+  await renderApp('/');
+
+  expect(useToken.getState().token).toBeNull();
+  expect(await nativeAdapters.tokenStorage.readToken()).toBeNull();
+});
+
+test("the reachability probe asks the app's own server, and refuses a Wi-Fi sign-in page", async () => {
+  await renderApp('/');
+  const [{ reachabilityUrl, reachabilityTest }] = NetInfo.configure.mock.lastCall;
+
+  expect(new URL(reachabilityUrl).origin).toBe(DEMO.apiUrl);
+  expect(await reachabilityTest(await axios.head(reachabilityUrl))).toBe(true);
+  expect(await reachabilityTest({ status: 200 })).toBe(false);
+});
+
+test('returning from the background replaces the socket', async () => {
+  AppState.addEventListener.mockClear();
+  await renderApp('/');
+  const reconnect = jest.spyOn(socketClient, 'reconnect');
+  for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
+
+  expect(reconnect).toHaveBeenCalledTimes(1);
+});
+
+test("the system's own views follow the chosen theme", async () => {
+  await renderApp('/');
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  for (const theme of ['dark', 'system']) {
+    changeTheme(theme);
+    await waitUntilLoaded();
+  }
+
+  expect(setColorScheme.mock.calls).toEqual([['dark'], ['unspecified']]);
 });

@@ -8,6 +8,7 @@ import { joinDetails } from '@homestand/domain/common/text';
 import { getLeaguePath } from '@homestand/domain/links/paths';
 import { getBracketDetail } from '../brackets/service.ts';
 import { getLeagueDetail } from '../leagues/service.ts';
+import { createProfilePreview } from '../previews/preview.ts';
 import { getRefreshSeconds, renderGameCards } from './components/games.ts';
 import { renderHero } from './components/identity.ts';
 import { renderEmptyState, renderSection } from './components/layout.ts';
@@ -33,18 +34,11 @@ export const bracketPageRoutes = defineLeaguePage(
     );
     return {
       title,
-      preview: {
-        title,
-        description,
-        card: {
-          layout: 'profile',
-          footer: description,
-          owner: champion?.team ?? league,
-          overline: league.name,
-          title: name,
-          figures: [],
-        },
-      },
+      preview: createProfilePreview(title, description, {
+        owner: champion?.team ?? league,
+        overline: league.name,
+        title: name,
+      }),
       refreshSeconds: getRefreshSeconds(bracket?.games ?? []),
       content: html`<section>
           ${renderHero(league, name)} <a class="row link" href="${getLeaguePath(league.id)}">Scores and standings</a>

@@ -3,7 +3,7 @@ import { pagesApi } from '@homestand/domain/api/pages';
 import { CLOSED_INVITATION_MESSAGES, type InvitationRole } from '@homestand/domain/members/invitation';
 import { describeInvitation, getInvitationOwner, ROLE_TEXTS } from '@homestand/domain/members/roleTexts';
 import { getInvitationPreview } from '../invitations/service.ts';
-import { renderCrest } from './components/identity.ts';
+import { createInvitationPage } from './components/invitation.ts';
 import { defineSecretPage } from './definePage.ts';
 
 function renderInstructions(role: InvitationRole): SafeHtml {
@@ -24,26 +24,11 @@ export const invitationPageRoutes = defineSecretPage(pagesApi.getInvitationPage,
   const owner = getInvitationOwner(invitation);
   const title = `Invitation to ${owner.name}`;
   const description = status === 'open' ? describeInvitation(invitation) : CLOSED_INVITATION_MESSAGES[status];
-  return {
-    title,
-    preview: {
-      title,
-      description,
-      card: {
-        layout: 'profile',
-        footer: (league ?? owner).name,
-        owner,
-        overline: "You're invited",
-        title: owner.name,
-        figures: [],
-      },
-    },
-    content: html`<section class="message">
-      ${renderCrest(owner, 80)}
-      <h1>${owner.name}</h1>
-      ${team && league && html`<small>${league.name}</small>`}
+  return createInvitationPage(
+    owner,
+    { title, description, footer: (league ?? owner).name },
+    html`${team && league && html`<small>${league.name}</small>`}
       <p>${description}</p>
-      ${status === 'open' ? renderInstructions(role) : null}
-    </section>`,
-  };
+      ${status === 'open' ? renderInstructions(role) : null}`,
+  );
 });

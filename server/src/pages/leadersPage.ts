@@ -1,6 +1,8 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { pagesApi } from '@homestand/domain/api/pages';
+import { formatOmittedTies } from '@homestand/domain/common/rankings';
 import { joinDetails } from '@homestand/domain/common/text';
+import { findPastSeasonId } from '@homestand/domain/leagues/league';
 import {
   findDivisionLabel,
   formatLeadersTitle,
@@ -28,14 +30,15 @@ function renderLeader({ rank, player, team, text }: LeaderRow): SafeHtml {
   </a>`;
 }
 
-function renderLeaderTable({ label, note, rows }: LeaderTable, link: { label: string; path: string }): SafeHtml {
+function renderLeaderTable(table: LeaderTable, link: { label: string; path: string }): SafeHtml {
+  const { label, note, rows } = table;
   return html`<section>
     <div class="row">
       <h2 class="fill">${label}</h2>
       <a class="row link" href="${link.path}">${link.label}</a>
     </div>
     ${rows.slice(0, MAX_ROW_COUNT).map(renderLeader)}
-    ${renderDetails([note, rows.length > MAX_ROW_COUNT ? `The app lists all ${rows.length}.` : null])}
+    ${renderDetails([formatOmittedTies(table), note, rows.length > MAX_ROW_COUNT ? `The app lists all ${rows.length}.` : null])}
   </section>`;
 }
 
@@ -76,7 +79,7 @@ export const leadersPageRoutes = defineLeaguePage(pagesApi.getLeadersPage, async
           .map(({ rank, team, player, text }) => ({ rank, team, name: player.name, detail: team.name, value: text })),
       },
     },
-    content: html`${renderLeagueHeader(league, 'leaders', query.divisionId, (divisionId) => getLeadersPath(league.id, { ...query, divisionId }))}
+    content: html`${renderLeagueHeader(league, 'leaders', query.divisionId, (divisionId) => getLeadersPath(league.id, { ...query, seasonId: findPastSeasonId(league), divisionId }))}
     ${firstTable ? html`<div class="columns">${sections}</div>` : emptyState}`,
   };
 });

@@ -41,6 +41,19 @@ export interface Preview {
   card: PreviewCard;
 }
 
+/** A preview of one crest and name. By default the name is the owner's and the footer is `description`. */
+export function createProfilePreview(
+  title: string,
+  description: string,
+  card: Pick<ProfileCard, 'owner' | 'overline'> & { title?: string; footer?: string },
+): Preview {
+  return {
+    title,
+    description,
+    card: { layout: 'profile', title: card.owner.name, footer: description, figures: [], ...card },
+  };
+}
+
 export function hashCard(card: PreviewCard): string {
   return hash('sha1', JSON.stringify(card), 'base64url');
 }

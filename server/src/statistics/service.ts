@@ -1,5 +1,10 @@
 import type { EndpointBody, EndpointQuery, EndpointResponse } from '@homestand/domain/api/endpoint';
-import { LEADERS_PREVIEW_ROW_COUNT, type statisticsApi } from '@homestand/domain/api/statistics';
+import {
+  LEADERS_PREVIEW_MAX_ROW_COUNT,
+  LEADERS_PREVIEW_ROW_COUNT,
+  type statisticsApi,
+} from '@homestand/domain/api/statistics';
+import { truncateRanking } from '@homestand/domain/common/rankings';
 import { SIDES } from '@homestand/domain/common/sides';
 import { leagueSummarySchema, type League } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
@@ -77,7 +82,10 @@ export async function getLeaders(
       ? tables.filter(({ key }) => key === statistic)
       : tables
           .filter(({ isManual, rowCount }) => isManual || rowCount > 0)
-          .map((table) => ({ ...table, rows: table.rows.slice(0, LEADERS_PREVIEW_ROW_COUNT) })),
+          .map((table) => ({
+            ...table,
+            ...truncateRanking(table, LEADERS_PREVIEW_ROW_COUNT, LEADERS_PREVIEW_MAX_ROW_COUNT),
+          })),
   };
 }
 

@@ -1,8 +1,13 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { capitalizeText, joinDetails } from '@homestand/domain/common/text';
-import { getDivisionLabel, type LeagueDetail, type LeagueSummary } from '@homestand/domain/leagues/league';
+import {
+  findPastSeasonId,
+  getDivisionLabel,
+  type LeagueDetail,
+  type LeagueSummary,
+} from '@homestand/domain/leagues/league';
 import { findPastSeasonName } from '@homestand/domain/links/linkTexts';
-import { getLeaguePath, getStandingsPath } from '@homestand/domain/links/paths';
+import { getLeaguePath, getSeasonStandingsPath, getStandingsPath } from '@homestand/domain/links/paths';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { getLeadersPath } from '@homestand/domain/statistics/leadersPath';
 import { renderHero } from './identity.ts';
@@ -36,12 +41,17 @@ function renderNavigationLink(label: string, path: string, isCurrent: boolean): 
   return html`<a class="row" href="${path}" aria-current="${isCurrent}">${label}</a>`;
 }
 
-function renderLeagueTabs({ id, sport }: LeagueSummary, divisionId?: string, tab?: LeagueTab): SafeHtml {
-  const { games } = getSportRules(sport).terms;
+/** The tabs stay in the season that a LeagueDetail was loaded for. */
+function renderLeagueTabs(league: LeagueSummary | LeagueDetail, divisionId?: string, tab?: LeagueTab): SafeHtml {
+  const { games } = getSportRules(league.sport).terms;
+  const isDetail = 'divisions' in league;
+  const filters = { seasonId: isDetail ? findPastSeasonId(league) : undefined, divisionId };
+  const standingsPath =
+    isDetail && !divisionId ? getSeasonStandingsPath(league) : getStandingsPath(league.id, divisionId);
   return html`<nav class="${tab ? 'tabs' : 'shortcuts'}" aria-label="League">
-    ${renderNavigationLink(capitalizeText(games), getLeaguePath(id, { divisionId }), tab === 'games')}
-    ${renderNavigationLink('Standings', getStandingsPath(id, divisionId), tab === 'standings')}
-    ${renderNavigationLink('Leaders', getLeadersPath(id, { divisionId }), tab === 'leaders')}
+    ${renderNavigationLink(capitalizeText(games), getLeaguePath(league.id, filters), tab === 'games')}
+    ${renderNavigationLink('Standings', standingsPath, tab === 'standings')}
+    ${renderNavigationLink('Leaders', getLeadersPath(league.id, filters), tab === 'leaders')}
   </nav>`;
 }
 
@@ -65,6 +75,7 @@ export function renderLeagueHeader(
   const links = options.map(({ id, label }) => renderNavigationLink(label, getDivisionPath(id), id === divisionId));
   return html`<section>
     ${renderHero(league, joinDetails([getSportRules(league.sport).name, findPastSeasonName(league)]))}
+    ${findPastSeasonId(league) && html`<a class="row link" href="${getLeaguePath(league.id)}">Go to the current season</a>`}
     ${renderLeagueTabs(league, divisionId, tab)}
     ${divisions.length > 1 ? html`<nav class="pills" aria-label="Division">${links}</nav>` : null}
   </section>`;
