@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import iconv from 'iconv-lite';
 import { createEmptyLeague, createImportClient } from '../server/test/support/imports.ts';
 import { getVisibleText } from './support/actions.ts';
 import { createTestLeague, expect, test } from './support/fixtures.ts';
@@ -58,6 +59,26 @@ test('staff correct pasted cells and confirm a changed final score', async ({ op
   await page.getByRole('button', { name: 'Change scores' }).click();
   await expect(page.getByRole('heading', { name: 'Imported' })).toBeVisible();
   expect(await createImportClient(testLeague).describeGames()).toEqual(['2026-03-07T15:00 Alpha 2-3 Bravo']);
+});
+
+test('staff choose the spelling of a file that is not Unicode, and a double tap imports it once', async ({
+  openApp,
+  backend,
+}) => {
+  const league = await createEmptyLeague(backend, { timeZone: 'Europe/Prague' });
+  const page = await openApp({ path: `/league/${league.params.leagueId}/import/games`, user: league.staff });
+  await chooseFile(page, 'rozpis.csv', iconv.encode('Date;Home;Away\n2027-03-06;Plzeň;Třinec\n', 'windows-1250'));
+  await expect(page.getByRole('button', { name: 'Answer to see the preview' })).toBeDisabled();
+  await chooseOption(page, 'Spelling', 'Baltic');
+  await expect(getVisibleText(page, 'Plzeņ · Tųinec')).toBeVisible();
+  await chooseOption(page, 'Spelling', 'Plzeň, Třinec');
+  await expect(getVisibleText(page, 'Plzeň · Třinec')).toBeVisible();
+  await page.getByRole('button', { name: /^Import 1 / }).evaluate((button) => {
+    button.click();
+    button.click();
+  });
+  await expect(getVisibleText(page, /^1 \w+ added\. 2 new teams\.$/)).toBeVisible();
+  expect(await league.describeGames()).toEqual(['2027-03-06T11:00 Plzeň scheduled Třinec']);
 });
 
 test('a roster without a team column asks for the team', async ({ openApp, backend }) => {

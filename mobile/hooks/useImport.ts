@@ -15,8 +15,6 @@ import { sendMutation } from '@/services/mutations';
 import { requestConfirmation } from '@/store/confirmation';
 
 const ENDPOINTS = { games: importsApi.importGames, rosters: importsApi.importRosters };
-/** Tells the server that pasted text is UTF-8, however short it is. */
-const BYTE_ORDER_MARK = '\ufeff';
 
 export type ImportKind = keyof typeof ENDPOINTS;
 export type ImportOptions = Partial<GameImportOptions & RosterImportOptions>;
@@ -63,10 +61,15 @@ export function useImport(kind: ImportKind, leagueId: string): ImportController 
   const { createTemporaryFile, createUploadPart } = usePlatform();
   const [draft, setDraft] = useState<ImportDraft | null>(null);
   const previousDraftRef = useRef<ImportDraft | null>(null);
+  // isPending lags a render behind, so a double tap would pass it twice.
+  const isRunningRef = useRef(false);
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: (getNextDraft: () => Promise<ImportDraft | null>) => getNextDraft(),
     onSuccess: (nextDraft) => setDraft(nextDraft),
     onError: () => playHaptic('error'),
+    onSettled: () => {
+      isRunningRef.current = false;
+    },
   });
 
   async function sendFile(file: LocalFile, options: ImportOptions): Promise<ImportReport> {
@@ -128,11 +131,13 @@ export function useImport(kind: ImportKind, leagueId: string): ImportController 
   }
 
   function runStep(getNextDraft: () => Promise<ImportDraft | null>): void {
-    if (!isPending) mutate(getNextDraft);
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    mutate(getNextDraft);
   }
 
   function replaceDraft(nextDraft: ImportDraft | null): void {
-    if (isPending) return;
+    if (isRunningRef.current) return;
     reset();
     setDraft(nextDraft);
   }
@@ -145,7 +150,7 @@ export function useImport(kind: ImportKind, leagueId: string): ImportController 
     submitText: (text) =>
       runStep(() =>
         previewNewFile({
-          file: createTemporaryFile(BYTE_ORDER_MARK + text, { name: 'Pasted cells', type: 'text/plain' }),
+          file: createTemporaryFile(text, { name: 'Pasted cells', type: 'text/plain' }),
         }),
       ),
     changeOptions(changes, step = 'preview') {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
+import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { readSheets } from '../src/imports/spreadsheet/readSheets.ts';
 import { startTestBackend } from './support/backend.ts';
@@ -79,13 +80,6 @@ test.each([
   ['a repeated header', 'Date,Home,Score,Away,Score\n2027-03-06,A,2,B,1', 400, 'Several columns are called “Score”'],
   ['two sheets of games', await createWorkbook({ North: WORKBOOK_ROWS, South: WORKBOOK_ROWS }), 400, 'several sheets'],
   ['garbled accents', CLEAN_FILE.replace('Unión', 'UniÃ³n'), 400, 'unreadable characters'],
-  ['Polish in Windows-1250', iconv.encode('Date,Home,Away\n2027-03-06,Wisła,Łódź', 'windows-1250'), 400, 'unreadable'],
-  [
-    'Cyrillic in Windows-1251',
-    iconv.encode('Date,Home,Away\n2027-03-06,Динамо,Зенит', 'windows-1251'),
-    400,
-    'unreadable',
-  ],
   ['an empty file', '\n', 400, 'empty'],
   ['a header alone', 'Date,Home,Away', 400, 'no rows'],
   ['an archive that is no workbook', zipSync({ 'notes.txt': Buffer.from('notes') }), 400, 'CSV or .xlsx'],
@@ -124,10 +118,72 @@ test('short Western European text decodes exactly from UTF-8 and Windows-1252', 
   );
 });
 
-test('the preview of text that is not Unicode shows a name to check', async () => {
-  const league = await createEmptyLeague(backend);
-  const { notices } = await league.importGames(iconv.encode(CLEAN_FILE, 'windows-1252'), { dryRun: true });
-  expect(notices).toEqual([expect.stringContaining('Western European, as in “Atlético Peñón”')]);
+const encodeGame = (homeName, awayName, encoding) =>
+  iconv.encode(`Date,Home,Away\n2027-03-06,${homeName},${awayName}`, encoding);
+
+test.each([
+  ['Atlético Peñón', '2ª División Nº 1'],
+  ['São João', 'Simões'],
+  ['Saint-Étienne', 'Genève'],
+  ['Brøndby', 'Næstved'],
+  ['Cantù', 'Forlì'],
+  ['O’Brien’s Café', 'Grün-Weiß – Süd'],
+])('Windows-1252 text with %s and %s imports without a question', async (homeName, awayName) => {
+  const league = await createEmptyLeague(backend, { timeZone: 'America/Chicago' });
+  const { encodingSamples } = await league.importGames(encodeGame(homeName, awayName, 'windows-1252'));
+  expect(await league.describeGames()).toEqual([`2027-03-06T18:00 ${homeName} scheduled ${awayName}`]);
+  expect(encodingSamples.map(({ encoding }) => encoding)).toContain('windows-1250');
+});
+
+test.each([
+  ['macintosh', 'UTC', 'José', 'Muñoz'],
+  ['cp850', 'UTC', 'Peñón', 'Atlético'],
+  ['windows-1250', 'UTC', 'Wisła', 'Łódź'],
+  ['windows-1250', 'UTC', 'Dvořák', 'Kučera'],
+  ['windows-1250', 'Europe/Budapest', 'Győr', 'Pécs'],
+  ['windows-1250', 'Europe/Prague', 'Plzeň', 'Zlín'],
+  ['windows-1254', 'UTC', 'Beşiktaş', 'Kasımpaşa'],
+  ['windows-1257', 'Europe/Riga', 'Rīga', 'Liepāja'],
+  ['windows-1251', 'UTC', 'Динамо', 'Зенит'],
+  ['windows-1253', 'UTC', 'Άρης', 'Ολυμπιακός'],
+  ['shift_jis', 'Asia/Tokyo', '鹿島', '浦和'],
+])('%s text in %s is not guessed, and `encoding` imports %s and %s', async (encoding, timeZone, homeName, awayName) => {
+  const league = await createEmptyLeague(backend, { timeZone });
+  const content = encodeGame(homeName, awayName, encoding);
+  await expect(league.importGames(content)).rejects.toMatchObject({
+    status: 400,
+    fieldErrors: { encoding: expect.stringContaining('which alphabet') },
+  });
+  const { encodingSamples } = await league.importGames(content, { dryRun: true });
+  expect(encodingSamples).toContainEqual({ encoding, sample: expect.stringContaining(homeName) });
+
+  await league.importGames(content, { encoding });
+  expect(await league.listGames()).toMatchObject([{ homeTeam: { name: homeName }, awayTeam: { name: awayName } }]);
+});
+
+test('titles and names that contain delimiters do not change how a table splits', async () => {
+  const titles = fc.subarray(['Roster, spring, 2027', 'Club; under 17', 'Hawks | Eagles', 'Updated 3 May, 2027']);
+  const header = fc.constantFrom(['Name', 'Number'], ['JUGADOR', 'DORSAL'], ['Name', 'Number', 'Team']);
+  const names = fc.array(fc.constantFrom('Ana López', 'Reed, Sam', 'Kim; Lee'), { minLength: 1, maxLength: 5 });
+  await fc.assert(
+    fc.asyncProperty(
+      titles,
+      header,
+      names,
+      fc.constantFrom(',', ';', '\t', '|'),
+      async (titles, header, names, delimiter) => {
+        const rows = [header, ...names.map((name, index) => [name, String(index), 'Hawks'].slice(0, header.length))];
+        const [sheet] = await readSheets(Buffer.from([...titles, Papa.unparse(rows, { delimiter })].join('\n')));
+        expect(sheet.rows.slice(titles.length).map(({ cells }) => cells)).toEqual(rows);
+      },
+    ),
+    { numRuns: 300 },
+  );
+});
+
+test.each([';', '\t'])('two unknown columns split on %j below a title with a comma', async (delimiter) => {
+  const [sheet] = await readSheets(Buffer.from(`Kader, 2027\nSpieler${delimiter}Trikot\nGroß, Jan${delimiter}7`));
+  expect(sheet.rows.at(-1).cells).toEqual(['Groß, Jan', '7']);
 });
 
 test('dateOrder answers the day and month question', async () => {

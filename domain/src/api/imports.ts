@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../common/limits.ts';
 import { createTextSchema, idSchema } from '../common/schemas.ts';
+import { encodingSchema } from '../imports/encodings.ts';
 import { GAME_FIELDS, ROSTER_FIELDS, type ImportFields } from '../imports/fields.ts';
 import { importReportSchema } from '../imports/importReport.ts';
 import { defineEndpoint } from './endpoint.ts';
@@ -32,6 +33,7 @@ const sharedOptions = {
   dryRun: flagSchema.default(false).describe('Writes nothing, and reports questions and problems with status 200'),
   divisionId: idSchema.optional().describe('For rows that name no division'),
   sheetName: createTextSchema(LIMITS.nameLength).optional(),
+  encoding: encodingSchema.optional().describe('For text that is not Unicode'),
   hasHeaderRow: flagSchema.optional().describe('When false, the columns are "Column 1", "Column 2" and so on'),
 };
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { encodingSchema } from './encodings.ts';
 
 export const MAX_REPORTED_ROWS = 200;
 
@@ -17,7 +18,7 @@ const rowReportSchema = z.object({
 export type RowReport = z.infer<typeof rowReportSchema>;
 
 const questionSchema = z.object({
-  option: z.enum(['sheetName', 'columnMapping', 'dateOrder', 'firstMonth', 'divisionId', 'teamId']),
+  option: z.enum(['sheetName', 'encoding', 'columnMapping', 'dateOrder', 'firstMonth', 'divisionId', 'teamId']),
   message: z.string(),
 });
 export type ImportQuestion = z.infer<typeof questionSchema>;
@@ -31,6 +32,9 @@ export const importReportSchema = z
     rows: z.array(rowReportSchema).describe(`The first ${MAX_REPORTED_ROWS} of each status`),
     newNames: z.object({ divisions: z.array(z.string()), teams: z.array(z.string()), venues: z.array(z.string()) }),
     notices: z.array(z.string()),
+    encodingSamples: z
+      .array(z.object({ encoding: encodingSchema, sample: z.string() }))
+      .describe('The same words in each encoding. Empty for Unicode text and .xlsx'),
     sheetNames: z.array(z.string()),
     sheetName: z.string(),
     hasHeaderRow: z.boolean(),

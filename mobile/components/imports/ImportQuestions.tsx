@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
-import type { ImportQuestion } from '@homestand/domain/imports/importReport';
+import { DEFAULT_ENCODING, ENCODING_LABELS, type Encoding } from '@homestand/domain/imports/encodings';
+import type { ImportQuestion, ImportReport } from '@homestand/domain/imports/importReport';
 import { listDivisionOptions, listDivisionTeams, type LeagueDetail } from '@homestand/domain/leagues/league';
 import { Field } from '@/components/forms/Field';
 import { SelectField } from '@/components/forms/SelectField';
@@ -39,6 +40,14 @@ function getChoice(option: ImportQuestion['option'], league: LeagueDetail): Choi
   };
 }
 
+/** Encodings that leave bytes of the sample undecoded come last. */
+function listEncodingOptions({ encodingSamples }: ImportReport): RowOption<Encoding>[] {
+  const getRank = (sample: string): number => Number(sample.includes('\ufffd'));
+  return [...encodingSamples]
+    .sort((first, second) => getRank(first.sample) - getRank(second.sample))
+    .map(({ encoding, sample }) => ({ value: encoding, label: sample, subtitle: ENCODING_LABELS[encoding] }));
+}
+
 /** What the file leaves open. Answered questions stay, so that a wrong answer can be changed. */
 export function ImportQuestions({
   controller: { changeOptions },
@@ -46,8 +55,22 @@ export function ImportQuestions({
   league,
 }: Omit<StepProps, 'profile'> & { league: LeagueDetail }): ReactNode {
   const sheetQuestion = report.question?.option === 'sheetName' ? report.question : undefined;
+  const encodingQuestion = report.question?.option === 'encoding' ? report.question : undefined;
+  // Another encoding renames the columns whose names are not ASCII.
+  const asciiMapping = /[^ -~]/.test(JSON.stringify(options.columnMapping ?? {})) ? undefined : options.columnMapping;
   return (
     <>
+      {report.encodingSamples.length > 0 && (
+        <SelectField
+          label="Spelling"
+          hint={
+            encodingQuestion?.message ?? 'Words from your file. If the letters look wrong, choose another spelling.'
+          }
+          options={listEncodingOptions(report)}
+          value={encodingQuestion ? undefined : (options.encoding ?? DEFAULT_ENCODING)}
+          onChange={(encoding) => changeOptions({ encoding, columnMapping: asciiMapping })}
+        />
+      )}
       {report.sheetNames.length > 1 && (
         <SelectField
           label="Sheet"
@@ -58,7 +81,7 @@ export function ImportQuestions({
         />
       )}
       {questions
-        .filter(({ option }) => option !== 'sheetName')
+        .filter(({ option }) => option !== 'sheetName' && option !== 'encoding')
         .map(({ option, message }) =>
           option === 'dateOrder' ? (
             <Field key={option} label={message}>

@@ -4,8 +4,8 @@ import type { Player } from '@homestand/domain/teams/team';
 import { quoteText, RowError } from './errors.ts';
 
 const PLACEHOLDER_PATTERN = /^(?:[-–—:? ]*|vs?\.?|tb[acd]|(?:a|por) (?:confirmar|definir))$/i;
-/** What Windows-1252 makes of UTF-8 ("Ã±"), Cyrillic or Greek ("Äèíàìî") and Polish ("Wis³a", "£ódŸ"). */
-const MISDECODED_TEXT_PATTERN = /[\p{Cc}\ufffd]|[ÂÃ][\u00a1-\u00bf]|[À-ÿ]{5}|[£³¹¯]\p{L}/u;
+/** Undecodable bytes, and UTF-8 that a spreadsheet read as Windows-1252 and saved again ("Ã±"). */
+const MISDECODED_TEXT_PATTERN = /[\p{Cc}\ufffd]|[ÂÃ][\u00a1-\u00bf]/u;
 
 /** True for text that stands for an empty cell, such as "-", "vs" or "TBC". */
 export function isPlaceholder(text: string): boolean {

@@ -12,20 +12,15 @@ import type { Importer, ImportPlan } from './Importer.ts';
 import { NameResolver } from './NameResolver.ts';
 import { describeTable, listNewNames, requireImportable, summarizeRows } from './report.ts';
 import { saveNewEntities } from './saveNewEntities.ts';
-import { readSheets, type Sheet } from './spreadsheet/readSheets.ts';
+import { checkEncoding } from './spreadsheet/encodings.ts';
+import { readSheets } from './spreadsheet/readSheets.ts';
+import type { Sheet } from './spreadsheet/sheet.ts';
 import { checkMapping, listMissingLabels, readRecords, readTable } from './spreadsheet/table.ts';
 
 interface ImportJob<Field extends string> {
   importer: Importer<Field>;
   sheets: Sheet[];
   options: SharedImportOptions;
-}
-
-function listEncodingNotices({ legacyTextSample }: Sheet): string[] {
-  if (legacyTextSample === undefined) return [];
-  return [
-    `Accents are read as Western European, as in ${quoteText(legacyTextSample)}. If they look wrong, save the file as .xlsx and choose it again.`,
-  ];
 }
 
 /** Reads only. `plan` is undefined while the report has a question. */
@@ -53,6 +48,7 @@ async function planImport<Field extends string>(
         `The file has several sheets, such as ${quoteText(table.sheetName)} and ${quoteText(otherTable.sheetName)}. Which one do you want to import?`,
       );
     }
+    for (const sheet of sheets) checkEncoding(sheet, options.encoding, league.timeZone);
     checkMapping(table, fields, options.columnMapping);
     plan = await importer.createPlan({
       database,
@@ -74,7 +70,8 @@ async function planImport<Field extends string>(
     ...summarizeRows(plan ? [...plan.rows, ...rejectedRows] : []),
     question,
     newNames: listNewNames(names),
-    notices: plan ? [...plan.notices, ...names.notices, ...sheets.flatMap(listEncodingNotices)] : [],
+    notices: plan ? [...plan.notices, ...names.notices] : [],
+    encodingSamples: sheets.flatMap(({ encodingSamples }) => encodingSamples),
     sheetNames: sheets.map(({ name }) => name),
     ...describeTable(table, fields),
   };
@@ -91,7 +88,7 @@ export async function runImport<Field extends string>(
   }: { scope: LeagueScope; file: Buffer; body: SharedImportOptions & { confirmScoreChanges?: boolean } },
   importer: Importer<Field>,
 ): Promise<ImportReport> {
-  const job = { importer, sheets: await readSheets(file), options };
+  const job = { importer, sheets: await readSheets(file, options.encoding), options };
   if (options.dryRun) {
     const league = await getLeagueDetail(context.database, scope.leagueId, scope.currentSeasonId);
     return (await planImport(context.database, league, job)).report;

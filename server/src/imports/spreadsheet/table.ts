@@ -9,7 +9,7 @@ import { getKeyword, isPlaceholder } from '../cells.ts';
 import { isDateText } from '../dates.ts';
 import { mapRows, MissingOptionError, quoteText, RowError, truncateText, type RowLabel } from '../errors.ts';
 import { createRowLimitError, HEADER_SEARCH_ROW_COUNT } from './limits.ts';
-import type { Sheet, SheetRow } from './readSheets.ts';
+import type { Sheet, SheetRow } from './sheet.ts';
 
 const SAMPLE_COUNT = 3;
 /** "# note" and "#---", but neither "# 7" nor "#N/A". */
