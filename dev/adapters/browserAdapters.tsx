@@ -25,6 +25,10 @@ export const browserAdapters: PlatformAdapters = {
   },
   notifier: browserNotifier,
   sharing: browserSharing,
+  // A page cannot detect a screen reader.
+  screenReader: { isEnabled: () => Promise.resolve(false), moveFocus: () => undefined },
+  // Set by e2e/support/accessibility/fontScale.ts, which also enlarges the text.
+  getFontScale: () => Number(document.documentElement.dataset.fontScale ?? 1),
   createUploadPart: async ({ uri, name, type }) => new File([await (await fetch(uri)).blob()], name, { type }),
   createTemporaryFile: (content, { name, type }) => ({
     name,

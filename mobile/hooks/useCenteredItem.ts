@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useContentWidth } from '@/contexts/contentWidth';
 
 interface CenteredItem {
@@ -14,11 +15,12 @@ export function useCenteredItem(selectedIndex: number): CenteredItem {
   const [frames, setFrames] = useState<Record<number, LayoutRectangle>>({});
   const width = useContentWidth();
   const selectedFrame = frames[selectedIndex];
+  const animated = !useReducedMotion();
 
   useEffect(() => {
     if (selectedFrame)
-      scrollRef.current?.scrollTo({ x: Math.max(0, selectedFrame.x + (selectedFrame.width - width) / 2) });
-  }, [selectedFrame, width]);
+      scrollRef.current?.scrollTo({ x: Math.max(0, selectedFrame.x + (selectedFrame.width - width) / 2), animated });
+  }, [selectedFrame, width, animated]);
 
   return {
     scrollRef,

@@ -1,5 +1,5 @@
 import type { ComponentType, ReactElement } from 'react';
-import type { TextInputProps, View } from 'react-native';
+import type { ScaledSize, TextInputProps, View } from 'react-native';
 import type { ThemePreference } from '@homestand/domain/users/user';
 import type { DateTimePickerProps } from './DateTimePickerProps';
 import type { Notifier } from './Notifier';
@@ -10,6 +10,11 @@ export interface TokenStorage {
   readToken(): Promise<string | null>;
   writeToken(token: string): Promise<void>;
   deleteToken(): Promise<void>;
+}
+
+export interface ScreenReader {
+  isEnabled(): Promise<boolean>;
+  moveFocus(view: View): void;
 }
 
 export interface PagerProps {
@@ -39,6 +44,9 @@ export interface PlatformAdapters {
   tokenStorage: TokenStorage;
   notifier: Notifier;
   sharing: Sharing;
+  screenReader: ScreenReader;
+  /** The system's text size setting, as a multiplier. */
+  getFontScale: (windowSize: ScaledSize) => number;
   /** Returns the value to pass as an upload endpoint's `file`. */
   createUploadPart: (file: LocalFile) => Promise<Blob>;
   /** Replaces an earlier temporary file of the same name. A string is written as UTF-8. */

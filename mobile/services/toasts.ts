@@ -1,5 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
 import { Toast } from 'toastify-react-native';
+import { announceMessage } from './announcements';
 import { getErrorMessage } from './errorMessages';
 import { playHaptic } from './haptics';
 
@@ -14,7 +14,7 @@ export function showToast(message: string, type: 'info' | 'error' = 'info'): voi
     useModal: false,
     visibilityTime: MIN_VISIBLE_MS + message.length * READING_MS_PER_CHARACTER,
   });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }
 
 export function showErrorToast(error: unknown): void {

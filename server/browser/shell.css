@@ -80,6 +80,9 @@ footer .row {
   gap: 8px;
   min-height: 44px;
 }
+a.row {
+  min-width: 44px;
+}
 .fill {
   flex: 1;
   min-width: 0;

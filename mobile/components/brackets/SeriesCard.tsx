@@ -17,8 +17,8 @@ import { FollowMark } from '@/components/following/FollowMark';
 import { Crest } from '@/components/teams/Crest';
 import { TeamName } from '@/components/teams/TeamName';
 import { Icon } from '@/components/ui/Icon';
+import { SummaryView } from '@/components/ui/SummaryView';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { HAIRLINE, layout, RADII, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import { useStartLabels } from '@/hooks/useStartLabels';
@@ -107,13 +107,10 @@ export function SeriesCard({ series, plan, onPress }: SeriesCardProps): ReactNod
   const game = findCurrentGame(series);
   const [status, context] = useStatusLines(series, game, plan);
   const isLive = game?.status === 'live';
-  const Container = game ? Touchable : View;
   return (
-    <Container
-      accessible
-      role={game ? 'button' : 'group'}
-      aria-label={[describeSeries(series), status, context].filter(Boolean).join(', ')}
-      {...(game && { onPress: () => onPress(series) })}
+    <SummaryView
+      summary={[describeSeries(series), status, context].filter(Boolean).join(', ')}
+      onPress={game && (() => onPress(series))}
       style={[
         styles.card,
         { height: useCellHeight() - SPACING.gutter },
@@ -143,7 +140,7 @@ export function SeriesCard({ series, plan, onPress }: SeriesCardProps): ReactNod
           </Text>
         )}
       </View>
-    </Container>
+    </SummaryView>
   );
 }
 

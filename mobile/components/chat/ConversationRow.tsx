@@ -36,7 +36,7 @@ export function ConversationRow({ channel, userId, nowMs }: ConversationRowProps
   const preview = formatPreview(channel, userId);
   return (
     <Touchable
-      aria-label={[name, isUnread && `${countLabel} unread`, isMuted && 'muted', preview].filter(Boolean).join(', ')}
+      summary={[name, isUnread && `${countLabel} unread`, isMuted && 'muted', preview].filter(Boolean).join(', ')}
       onPress={() => router.push(getChatPath(channel.id))}
       style={[layout.row, styles.row]}
     >

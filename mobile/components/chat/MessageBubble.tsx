@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createTextStyle, FONTS, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { isUnsent } from '@/store/chatOutbox';
 
 const AVATAR_SIZE = 30;
@@ -34,6 +35,7 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
   const senderName = `@${message.sender.username}`;
   const status = formatStatus(message);
   const errorMessage = isUnsent(message) ? message.errorMessage : null;
+  useAnnouncement(errorMessage !== null && `Not sent. ${errorMessage}`);
   const color = isOwn ? 'page' : 'primary';
   const textParts = splitLinks(message.text);
   const opensOnTap = errorMessage !== null || textParts.some(({ isLink }) => isLink);
@@ -52,7 +54,7 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
           </View>
         )}
         <Touchable
-          aria-label={`${isOwn ? 'You' : senderName}: ${message.text}, ${status}`}
+          summary={`${isOwn ? 'You' : senderName}: ${message.text}, ${status}`}
           accessibilityHint="Opens the message's options"
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={selectMessage}

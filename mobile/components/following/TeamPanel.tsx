@@ -29,7 +29,7 @@ function KeyGameRow({ label, game, teamId }: { label: string; game: Game; teamId
   const result = game.status === 'final' ? describeResult(game, teamId) : null;
   return (
     <Touchable
-      aria-label={`${label}: ${useGameLabel(game)}`}
+      summary={`${label}: ${useGameLabel(game)}`}
       onPress={() => openGame(game.id)}
       style={[layout.row, styles.row]}
     >

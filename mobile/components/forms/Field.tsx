@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { FONTS, layout, RADII } from '@/constants/theme';
 import { Text } from '@/components/ui/Text';
 import { createStyleHook } from '@/contexts/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -10,7 +11,9 @@ export interface FieldProps {
   error?: string;
 }
 
-export function FieldError({ message }: { message: string | undefined }): ReactNode {
+/** `label` names the field in the announcement. */
+export function FieldError({ message, label }: { message: string | undefined; label?: string }): ReactNode {
+  useAnnouncement(message && label ? `${label}: ${message}` : message);
   if (!message) return null;
   return (
     <Text role="alert" color="red">
@@ -25,7 +28,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
     <View style={layout.tightStack}>
       <Text color="secondary">{label}</Text>
       {children}
-      <FieldError message={error} />
+      <FieldError message={error} label={label} />
       {Boolean(hint) && !error && (
         <Text variant="caption" color="tertiary">
           {hint}

@@ -1,6 +1,7 @@
 import { use, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { IsInsideSheetContext } from '@/components/ui/Sheet';
+import { MaxFontScaleContext } from '@/contexts/fontScale';
 import { usePlatform } from '@/contexts/platform';
 import { useColors, useThemeName } from '@/contexts/theme';
 import { useInputStyles } from './Field';
@@ -23,7 +24,7 @@ export function Input({ label, isInvalid, style, onFocus, onBlur, ...props }: In
       aria-label={label}
       placeholderTextColor={useColors().tertiary}
       keyboardAppearance={useThemeName()}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       style={[
         styles.box,
         styles.text,

@@ -26,7 +26,7 @@ export function PickerField({
   return (
     <Field {...field}>
       <Touchable
-        aria-label={`${field.label}: ${valueLabel ?? 'not chosen'}`}
+        summary={`${field.label}: ${valueLabel ?? 'not chosen'}`}
         onPress={onPress}
         style={[layout.row, styles.box, Boolean(field.error) && styles.invalid]}
       >

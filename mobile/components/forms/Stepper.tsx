@@ -4,6 +4,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { RADII } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
+import { announceMessage } from '@/services/announcements';
 
 interface StepperProps {
   /** For screen readers: the buttons are "Decrease <label>" and "Increase <label>". */
@@ -17,6 +18,12 @@ interface StepperProps {
 
 export function Stepper({ label, value, minimum, maximum, step = 1, onChange }: StepperProps): ReactNode {
   const styles = useStyles();
+
+  function changeValue(newValue: number): void {
+    onChange(newValue);
+    announceMessage(`${label} ${newValue}`);
+  }
+
   return (
     <View style={styles.track}>
       <IconButton
@@ -24,9 +31,9 @@ export function Stepper({ label, value, minimum, maximum, step = 1, onChange }: 
         size={20}
         label={`Decrease ${label}`}
         disabled={value <= minimum}
-        onPress={() => onChange(Math.max(minimum, value - step))}
+        onPress={() => changeValue(Math.max(minimum, value - step))}
       />
-      <Text variant="rowStrong" align="center" aria-live="polite" style={styles.value}>
+      <Text variant="rowStrong" align="center" style={styles.value}>
         {value}
       </Text>
       <IconButton
@@ -34,7 +41,7 @@ export function Stepper({ label, value, minimum, maximum, step = 1, onChange }: 
         size={20}
         label={`Increase ${label}`}
         disabled={value >= maximum}
-        onPress={() => onChange(Math.min(maximum, value + step))}
+        onPress={() => changeValue(Math.min(maximum, value + step))}
       />
     </View>
   );

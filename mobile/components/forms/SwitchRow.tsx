@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { Switch, View } from 'react-native';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { useColors } from '@/contexts/theme';
 
@@ -9,21 +9,27 @@ interface SwitchRowProps extends Pick<ListRowProps, 'subtitle' | 'icon' | 'color
   onChange: (value: boolean) => void;
 }
 
+/** The whole row is the control, because the platform's switch is smaller than a touch target. */
 export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNode {
   const { green, outline, white } = useColors();
-  // react-native-web ignores thumbColor while the switch is on.
-  const thumbColors = { thumbColor: white, activeThumbColor: white };
+  // react-native-web ignores thumbColor while the switch is on, and keeps it focusable without `inert`.
+  const browserProps = { activeThumbColor: white, inert: true };
   return (
     <ListRow
       {...row}
-      control={
-        <Switch
-          aria-label={row.title}
-          value={value}
-          onValueChange={onChange}
-          trackColor={{ true: green, false: outline }}
-          {...thumbColors}
-        />
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      trailing={
+        <View aria-hidden>
+          <Switch
+            value={value}
+            onValueChange={onChange}
+            trackColor={{ true: green, false: outline }}
+            thumbColor={white}
+            {...browserProps}
+          />
+        </View>
       }
     />
   );

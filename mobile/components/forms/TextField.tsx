@@ -31,6 +31,7 @@ export function TextField<Values extends FieldValues, Output>({
         onChangeText={onChange}
         onBlur={onBlur}
         isInvalid={fieldState.invalid}
+        accessibilityHint={fieldState.error?.message}
         {...inputProps}
       />
     </Field>

@@ -11,9 +11,9 @@ import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { FORM_STYLES } from '@/components/standings/FormBadges';
 import { Section } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
+import { SummaryView } from '@/components/ui/SummaryView';
 import { Panel } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { layout, SPACING } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
 import { useStartLabels } from '@/hooks/useStartLabels';
@@ -39,20 +39,13 @@ function TallyRow({ game, label, getValue, losingSide, onPress }: TallyRowProps)
       </Text>
     </View>
   ));
-  const Container = onPress ? Touchable : View;
   const description = [...sideOrder.map((side) => `${getSideName(game, side)} ${getValue(side)}`), label].join(', ');
   return (
-    <Container
-      accessible
-      role={onPress ? 'button' : 'group'}
-      aria-label={description}
-      onPress={onPress}
-      style={[layout.row, styles.row]}
-    >
+    <SummaryView summary={description} onPress={onPress} style={[layout.row, styles.row]}>
       {left}
       <Text color="secondary">{label}</Text>
       {right}
-    </Container>
+    </SummaryView>
   );
 }
 

@@ -8,6 +8,7 @@ import { VideoPlayer } from '@/components/videos/VideoPlayer';
 import { layout, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import type { Playback } from '@/hooks/usePlayback';
+import { useScoreAnnouncement } from '@/hooks/useScoreAnnouncement';
 import { openEntrant } from '@/services/navigation';
 
 /** Holds the space while the detail loads. */
@@ -23,6 +24,7 @@ export interface GameLayoutProps {
 /** The part that never scrolls. Both layouts share one tree, so a rotation or a resize keeps the player mounted. */
 export function PinnedScore({ game, playback, isWide }: GameLayoutProps): ReactNode {
   const styles = useStyles();
+  useScoreAnnouncement(game);
   const { firstVideo, playing, stop } = playback;
   const isCompact = playing !== null && !isWide;
   return (

@@ -23,7 +23,7 @@ function ResultCell({ gameId, opponent, isHome, result, scoreText: score }: Past
 
   return (
     <Touchable
-      aria-label={`${score} ${isHome ? 'home' : 'away'} ${result} against ${opponent.name}`}
+      summary={`${score} ${isHome ? 'home' : 'away'} ${result} against ${opponent.name}`}
       onPress={() => openGame(gameId)}
       style={styles.cell}
     >

@@ -39,7 +39,7 @@ export function MatchupBackdrop({ game, logoSize, slantPercent = 6 }: MatchupBac
             {logoUrl !== null && (
               <Image
                 source={resolveApiUrl(logoUrl)}
-                alt=""
+                accessibilityLabel=""
                 contentFit="contain"
                 style={[styles.logo, { width: logoSize, height: logoSize }]}
               />

@@ -7,13 +7,12 @@ import { formatMatchup, formatSideScore, getSideName, hasLost } from '@homestand
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { TeamName } from '@/components/teams/TeamName';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
+import { SummaryView } from '@/components/ui/SummaryView';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { layout, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { GameStatus } from './GameStatus';
-
-/** The block is pinned on most screens, so its text must not grow to fill them. */
-const MAX_FONT_SCALE = 1.3;
 
 interface ScoreBlockProps {
   game: Game;
@@ -35,7 +34,7 @@ function TeamCrest({ game, side, isCompact, onEntrantPress }: SideProps): ReactN
   return (
     <Touchable
       role="link"
-      aria-label={getSideName(game, side)}
+      summary={getSideName(game, side)}
       onPress={() => onEntrantPress(entrant)}
       style={[layout.center, styles.crestTarget]}
     >
@@ -46,17 +45,16 @@ function TeamCrest({ game, side, isCompact, onEntrantPress }: SideProps): ReactN
 
 function TeamLabels({ game, side, captions, isCompact, align }: SideProps & { align: 'left' | 'right' }): ReactNode {
   const caption = isCompact ? undefined : captions?.[side];
-  const textProps = { align, maxFontSizeMultiplier: MAX_FONT_SCALE };
   return (
     <View style={[layout.fill, { alignItems: align === 'left' ? 'flex-start' : 'flex-end' }]}>
       <TeamName
         name={getSideName(game, side)}
         variant={isCompact ? 'caption' : 'bodyStrong'}
         numberOfLines={isCompact ? 1 : 2}
-        {...textProps}
+        align={align}
       />
       {caption !== undefined && (
-        <Text variant="caption" color="secondary" numberOfLines={1} {...textProps}>
+        <Text variant="caption" color="secondary" numberOfLines={1} align={align}>
           {caption}
         </Text>
       )}
@@ -66,18 +64,14 @@ function TeamLabels({ game, side, captions, isCompact, align }: SideProps & { al
 
 function Score({ game, side }: SideProps): ReactNode {
   const isLong = Math.max(String(game.homeScore).length, String(game.awayScore).length) > 2;
+  if (!hasScore(game)) return <View style={styles.score} />;
+  const score = formatSideScore(game, side);
   return (
-    <View style={styles.score}>
-      {hasScore(game) && (
-        <Text
-          variant={isLong ? 'largeTitle' : 'score'}
-          color={hasLost(game, side) ? 'tertiary' : 'primary'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {formatSideScore(game, side)}
-        </Text>
-      )}
-    </View>
+    <SummaryView summary={`${getSideName(game, side)}: ${score}`} style={styles.score}>
+      <Text variant={isLong ? 'largeTitle' : 'score'} color={hasLost(game, side) ? 'tertiary' : 'primary'}>
+        {score}
+      </Text>
+    </SummaryView>
   );
 }
 
@@ -91,17 +85,19 @@ export function ScoreBlock(props: ScoreBlockProps): ReactNode {
       aria-label={formatMatchup(game)}
       style={[layout.gutter, isCompact ? styles.compactBlock : styles.block]}
     >
-      <View style={layout.tightRow}>
-        <TeamCrest {...props} side={leftSide} />
-        <Score {...props} side={leftSide} />
-        <View style={[layout.center, styles.status]}>{status}</View>
-        <Score {...props} side={rightSide} />
-        <TeamCrest {...props} side={rightSide} />
-      </View>
-      <View style={styles.labels}>
-        <TeamLabels {...props} side={leftSide} align="left" />
-        <TeamLabels {...props} side={rightSide} align="right" />
-      </View>
+      <FontScaleLimit>
+        <View style={layout.tightRow}>
+          <TeamCrest {...props} side={leftSide} />
+          <Score {...props} side={leftSide} />
+          <View style={[layout.center, styles.status]}>{status}</View>
+          <Score {...props} side={rightSide} />
+          <TeamCrest {...props} side={rightSide} />
+        </View>
+        <View style={styles.labels}>
+          <TeamLabels {...props} side={leftSide} align="left" />
+          <TeamLabels {...props} side={rightSide} align="right" />
+        </View>
+      </FontScaleLimit>
     </View>
   );
 }

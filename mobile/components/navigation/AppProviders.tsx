@@ -1,8 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { FONT_ASSETS } from '@/constants/fonts';
+import { SystemFontScaleContext } from '@/contexts/fontScale';
 import { PlatformContext } from '@/contexts/platform';
 import { ThemeContext } from '@/contexts/theme';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
@@ -22,6 +23,7 @@ export function AppProviders({ apiUrl, adapters, children }: AppEnvironment & { 
   const [areServicesStarted, setAreServicesStarted] = useState(false);
   const themePreference = usePreferences((state) => state.theme);
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const fontScale = adapters.getFontScale(useWindowDimensions());
 
   useEffect(() => {
     const startup = startServices(apiUrl, adapters);
@@ -35,7 +37,9 @@ export function AppProviders({ apiUrl, adapters, children }: AppEnvironment & { 
   return (
     <PlatformContext value={adapters}>
       <ThemeContext value={themePreference === 'system' ? systemTheme : themePreference}>
-        <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+        <SystemFontScaleContext value={fontScale}>
+          <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+        </SystemFontScaleContext>
       </ThemeContext>
     </PlatformContext>
   );

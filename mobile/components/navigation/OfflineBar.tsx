@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOffline } from '@/store/connectivity';
 
 const BAR_HEIGHT = 28;
@@ -21,11 +22,12 @@ export function OfflineBarLayout({ children }: { children: ReactNode }): ReactNo
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
+  useChangeAnnouncement(isOffline ? 'Offline. Showing saved data.' : 'Back online');
   const screenInsets = useMemo(() => (isOffline ? { ...insets, top: 0 } : insets), [insets, isOffline]);
   return (
     <>
       {isOffline && (
-        <View role="status" aria-live="polite" style={[layout.row, styles.bar, { marginTop: insets.top }]}>
+        <View role="status" style={[layout.row, styles.bar, { marginTop: insets.top }]}>
           <Icon name="cloud-offline-outline" size={14} color="page" />
           <Text variant="caption" color="page" maxFontSizeMultiplier={1.5}>
             Offline · showing saved data

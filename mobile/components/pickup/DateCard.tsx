@@ -35,7 +35,7 @@ export function DateCard({ group, game, attendance }: DateCardProps): ReactNode 
   return (
     <Card role="group" aria-label={formatGameDate(game)} style={layout.stack}>
       <Touchable
-        aria-label={joinDetails([formatGameDate(game), game.venue?.name, summary])}
+        summary={joinDetails([formatGameDate(game), game.venue?.name, summary])}
         onPress={() => openGame(game.id)}
         style={[layout.row, layout.stack]}
       >

@@ -104,7 +104,7 @@ function LineupsForm({ group, game, attendance }: LineupsFormProps): ReactNode {
           renderPlayer={({ id, name }, side) => (
             <>
               <Touchable
-                aria-label={`Move ${name} to ${game[`${getOpposingSide(side)}Team`].name}`}
+                summary={`Move ${name} to ${game[`${getOpposingSide(side)}Team`].name}`}
                 onPress={() => movePlayer(id, getOpposingSide(side))}
                 style={styles.name}
               >

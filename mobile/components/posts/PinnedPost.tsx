@@ -15,11 +15,7 @@ export function PinnedPost({ leagueId, post }: { leagueId: string; post: Post })
   if (useIsPostDismissed(post.id)) return null;
   return (
     <Card style={styles.card}>
-      <Touchable
-        aria-label={`Pinned: ${post.title}`}
-        onPress={() => openPost(leagueId, post.id)}
-        style={styles.content}
-      >
+      <Touchable summary={`Pinned: ${post.title}`} onPress={() => openPost(leagueId, post.id)} style={styles.content}>
         <View style={layout.tightRow}>
           <Icon name="megaphone" size={13} color="gold" />
           <Text variant="label" color="gold">

@@ -25,7 +25,12 @@ export function PostCard({
       {imageUrl === null ? (
         video && <VideoThumbnail videoId={video.videoId} size="large" style={styles.cover} />
       ) : (
-        <Image source={resolveImageUrl(imageUrl, 'large')} alt="" recyclingKey={imageUrl} style={styles.cover} />
+        <Image
+          source={resolveImageUrl(imageUrl, 'large')}
+          accessibilityLabel=""
+          recyclingKey={imageUrl}
+          style={styles.cover}
+        />
       )}
       <View style={[layout.tightStack, styles.text]}>
         <Text variant="rowStrong" numberOfLines={3}>

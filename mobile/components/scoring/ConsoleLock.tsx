@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING, type ColorRole } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { LiveScoring, LockReason } from '@/hooks/useLiveScoring';
 import { navigateBack } from '@/services/navigation';
 import { useCurrentUser } from '@/store/session';
@@ -64,9 +65,10 @@ function getLockContent(reason: LockReason, live: LiveScoring, userId: string | 
 /** Stands in for the controls, and says why this phone cannot score. */
 export function ConsoleLock({ reason, live }: { reason: LockReason; live: LiveScoring }): ReactNode {
   const { icon, color, title, message, button } = getLockContent(reason, live, useCurrentUser()?.id);
+  useAnnouncement(title);
   return (
     <View style={[layout.stack, styles.container]}>
-      <View aria-live="polite" style={[layout.row, layout.stack]}>
+      <View style={[layout.row, layout.stack]}>
         <Icon name={icon} size={32} color={color} />
         <View style={layout.fill}>
           <Text role="heading" variant="title" numberOfLines={2}>

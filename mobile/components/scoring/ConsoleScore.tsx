@@ -6,6 +6,7 @@ import { LiveClock } from '@/components/games/LiveClock';
 import { ScoreBlock } from '@/components/games/ScoreBlock';
 import { Text } from '@/components/ui/Text';
 import { createTextStyle, FONTS, layout } from '@/constants/theme';
+import { useScoreAnnouncement } from '@/hooks/useScoreAnnouncement';
 import type { PanelProps } from './SportConsole';
 
 const MIN_FULL_SIZE_HEIGHT = 700;
@@ -49,6 +50,7 @@ function ConsoleStatus({ liveStatus, fontSize }: { liveStatus: LiveStatus; fontS
 /** The score block, with the clock or the set's score large enough to read at arm's length. */
 export function ConsoleScore({ scoring: { game, describedEvents } }: PanelProps): ReactNode {
   const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  useScoreAnnouncement(game);
 
   function renderStatus(): ReactNode {
     if (game.status === 'final' || !game.liveStatus) return undefined;

@@ -4,6 +4,7 @@ import type { EventDraft } from '@homestand/domain/events/eventDraft';
 import { Crest } from '@/components/teams/Crest';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { DraftRequest } from '@/hooks/useScoring';
 import { showErrorToast } from '@/services/toasts';
 import { OptionChoice, SideChoice } from './DraftChoices';
@@ -24,6 +25,7 @@ export function EventPrompt({ scoring, request, onSubmit }: DraftSheetProps): Re
   const form = getEventForm(scoring.sportConsole, draft);
   const prompts = listEntryPrompts(form, draft);
   const prompt = prompts[promptIndex];
+  useAnnouncement(promptIndex > 0 && prompt?.label);
   if (!prompt || !draft.side) return null;
   const team = scoring.game[`${draft.side}Team`];
   const isFirstPrompt = promptIndex === 0;
@@ -38,7 +40,7 @@ export function EventPrompt({ scoring, request, onSubmit }: DraftSheetProps): Re
     <View style={layout.stack}>
       {isFirstPrompt && form.asksOption && <OptionChoice scoring={scoring} draft={draft} onChange={setDraft} />}
       {isFirstPrompt && request.canChangeSide && <SideChoice scoring={scoring} draft={draft} onChange={setDraft} />}
-      <View aria-live="polite" style={layout.row}>
+      <View style={layout.row}>
         <Crest owner={team} size={24} />
         <Text variant="rowStrong">{prompt.label}</Text>
         <Text color="secondary" numberOfLines={1} style={layout.fill}>

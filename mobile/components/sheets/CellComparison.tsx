@@ -42,7 +42,13 @@ export function CellComparison({
           onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}
         >
           <View style={[styles.crop, { width: region.width * scale, height: region.height * scale }]}>
-            <Image source={photoUri} alt="" cachePolicy="memory" allowDownscaling={false} style={photoStyle} />
+            <Image
+              source={photoUri}
+              accessibilityLabel=""
+              cachePolicy="memory"
+              allowDownscaling={false}
+              style={photoStyle}
+            />
           </View>
         </View>
         <View style={!isStacked && styles.field}>{children}</View>

@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { layout, RADII, SPACING } from '@/constants/theme';
 import { createStyleHook, useColors } from '@/contexts/theme';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import type { SheetUpload } from '@/hooks/useSheetUpload';
 
 const READY_CAPTION = 'Turn it the right way up, and check that the score is sharp.';
@@ -32,6 +33,7 @@ export function SheetPreview({
   const [{ width, height }, setFrameSize] = useState({ width: 0, height: 0 });
   const { uri, quarterTurnCount, usesOriginal } = photo;
   const isStraightening = straighteningStatus === 'pending';
+  useChangeAnnouncement(CAPTIONS[straighteningStatus]);
   const imageSize = quarterTurnCount % 2 === 0 ? { width, height } : { width: height, height: width };
   return (
     <>
@@ -48,7 +50,7 @@ export function SheetPreview({
           </View>
           {isStraightening && <ActivityIndicator size="large" color={colors.primary} aria-label="Straightening" />}
         </View>
-        <Text aria-live="polite" color={straighteningStatus === 'error' ? 'orange' : 'secondary'} align="center">
+        <Text color={straighteningStatus === 'error' ? 'orange' : 'secondary'} align="center">
           {CAPTIONS[straighteningStatus]}
         </Text>
         <View style={[layout.row, styles.tools]}>

@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { layout, RADII, SPACING } from '@/constants/theme';
 import { createStyleHook, useColors } from '@/contexts/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { SheetUpload } from '@/hooks/useSheetUpload';
 import { navigateBack } from '@/services/navigation';
 
@@ -33,6 +34,7 @@ export function SheetProgress({ game, status, upload, isUnreachable }: SheetProg
   const styles = useStyles();
   const colors = useColors();
   const activeIndex = SHEET_STEPS.findIndex((step) => step.status === status);
+  useAnnouncement(SHEET_STEPS[activeIndex]?.label);
   return (
     <Screen>
       <ScrollView contentContainerStyle={[layout.sections, styles.content]}>
@@ -45,7 +47,7 @@ export function SheetProgress({ game, status, upload, isUnreachable }: SheetProg
           </Text>
         </View>
         <StepProgress stepIndex={activeIndex} stepCount={SHEET_STEPS.length} />
-        <View role="list" aria-live="polite" style={[layout.stack, layout.gutter]}>
+        <View role="list" style={[layout.stack, layout.gutter]}>
           {SHEET_STEPS.map(({ label, icon }, index) => {
             const [isDone, isActive] = [index < activeIndex, index === activeIndex];
             const stateLabel = (isDone && 'done') || (isActive ? 'in progress' : 'waiting');
@@ -59,7 +61,7 @@ export function SheetProgress({ game, status, upload, isUnreachable }: SheetProg
               >
                 <View style={[layout.center, styles.disc, isActive && styles.activeDisc, isDone && styles.doneDisc]}>
                   {isActive ? (
-                    <ActivityIndicator color={colors.primary} />
+                    <ActivityIndicator aria-hidden color={colors.primary} />
                   ) : (
                     <Icon name={isDone ? 'checkmark' : icon} color={isDone ? 'page' : 'tertiary'} />
                   )}

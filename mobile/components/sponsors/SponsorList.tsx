@@ -17,7 +17,7 @@ export function SponsorList({ league }: { league: LeagueDetail }): ReactNode {
     <>
       <ScreenScrollView>
         {league.sponsors.map(({ id, name, imageUrl, placements }) => (
-          <Touchable key={id} aria-label={`Edit ${name}`} onPress={() => router.push(`${editorPath}?sponsorId=${id}`)}>
+          <Touchable key={id} summary={`Edit ${name}`} onPress={() => router.push(`${editorPath}?sponsorId=${id}`)}>
             <SponsorArtwork name={name} imageUrl={imageUrl} />
             <ListRow
               title={name}

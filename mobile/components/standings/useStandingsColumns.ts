@@ -3,6 +3,7 @@ import { formatColumnValue, listStandingsColumns, type ColumnValues } from '@hom
 import { listCriteria } from '@homestand/domain/standings/criteria';
 import type { StandingsConfig } from '@homestand/domain/standings/totals';
 import type { DataColumn } from '@/components/ui/DataTable';
+import { useFontScale } from '@/contexts/fontScale';
 
 const NARROW_SCREEN_WIDTH = 360;
 const MIN_COLUMN_WIDTH = 26;
@@ -14,7 +15,8 @@ export function useStandingsColumns<Row extends ColumnValues>(
   config: StandingsConfig,
   rows: readonly Row[],
 ): { columns: DataColumn<Row>[]; leadingWidth: number } {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const decidingKeys: string[] = listCriteria(config).flatMap(({ metricKey, isHeadToHead }) =>
     isHeadToHead ? [] : metricKey,
   );

@@ -22,7 +22,7 @@ function WinnerCard({ winner: { player, team, value, parts } }: { winner: NightW
   const scope = use(StatScopeContext);
   return (
     <TouchableCard
-      aria-label={`${player.name}, ${team.name}, series ${value}: ${parts.join(', ')}`}
+      summary={`${player.name}, ${team.name}, series ${value}: ${parts.join(', ')}`}
       onPress={() => openPlayer(player.id, scope)}
       style={[layout.row, styles.card]}
     >

@@ -16,7 +16,7 @@ export function LeaderCard({ row, showsTeam }: { row: LeaderRow; showsTeam: bool
   const appearanceText = appearanceCount === null ? null : `${appearanceCount} played`;
   return (
     <TouchableCard
-      aria-label={[rank, player.name, showsTeam && team.name, text, appearanceText].filter(Boolean).join(', ')}
+      summary={[rank, player.name, showsTeam && team.name, text, appearanceText].filter(Boolean).join(', ')}
       onPress={() => openPlayer(player.id, scope)}
       style={[layout.row, styles.card]}
     >

@@ -52,7 +52,7 @@ export function PlayerHeader({ player, team, isPickup }: PlayerHeaderProps): Rea
         {player.name}
       </Text>
       {team ? (
-        <Touchable aria-label={team.name} onPress={() => openTeam(team.id)} style={[layout.row, styles.team]}>
+        <Touchable summary={team.name} onPress={() => openTeam(team.id)} style={[layout.row, styles.team]}>
           <Crest owner={team} size={24} />
           <Text variant="row" color="secondary" style={layout.shrink}>
             {team.name}

@@ -22,7 +22,7 @@ function AuthorTile({ leagueId, stories, firstStory, isSeen }: AuthorStories & {
   return (
     <View style={styles.cell}>
       <Touchable
-        aria-label={`Stories by @${firstStory.author.username}, ${isSeen ? 'seen' : 'new'}`}
+        summary={`Stories by @${firstStory.author.username}, ${isSeen ? 'seen' : 'new'}`}
         onPress={() => openStories(leagueId, { storyId: firstStory.id })}
         style={styles.tile}
       >

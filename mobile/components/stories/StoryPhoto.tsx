@@ -23,7 +23,7 @@ export function StoryPhoto({ story: { imageUrl, leagueId }, size, ...props }: St
   return (
     <Image
       source={source}
-      alt=""
+      accessibilityLabel=""
       cachePolicy={isPrivate ? 'none' : 'memory'}
       recyclingKey={imageUrl}
       style={StyleSheet.absoluteFill}

@@ -16,7 +16,7 @@ export function CanvasImage({ style, ...props }: ImageProps): ReactNode {
   }, [isPending, setPendingCount]);
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       cachePolicy="memory-disk"
       loading="eager"
       // The capture can have more pixels than the screen.

@@ -47,7 +47,11 @@ export function Button({
       ]}
       {...props}
     >
-      {isLoading ? <ActivityIndicator color={colors[text]} /> : icon && <Icon name={icon} size={20} color={text} />}
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors[text]} />
+      ) : (
+        icon && <Icon name={icon} size={20} color={text} />
+      )}
       <Text variant="button" color={text} align="center" style={layout.shrink}>
         {label}
       </Text>

@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface ChipProps extends Pick<TouchableProps, 'aria-label'> {
+interface ChipProps extends Pick<TouchableProps, 'aria-label' | 'summary'> {
   label: string;
   icon?: IconName;
   /** Makes the chip a toggle. */
@@ -27,7 +27,7 @@ export function Chip({ label, icon, isSelected, ...touchProps }: ChipProps): Rea
     >
       <View style={[layout.row, styles.pill, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text color={color} numberOfLines={1}>
+        <Text color={color} numberOfLines={1} style={layout.shrink}>
           {label}
         </Text>
       </View>
@@ -36,9 +36,11 @@ export function Chip({ label, icon, isSelected, ...touchProps }: ChipProps): Rea
 }
 
 const useStyles = createStyleHook((colors) => ({
-  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  target: { maxWidth: '100%', minHeight: TOUCH_TARGET, justifyContent: 'center' },
   pill: {
     minHeight: 34,
+    minWidth: TOUCH_TARGET,
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: SPACING.gutter,
     borderRadius: RADII.full,

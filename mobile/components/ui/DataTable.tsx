@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { sumBy } from '@homestand/domain/common/collections';
 import { HAIRLINE, layout, SPACING, type ColorRole } from '@/constants/theme';
 import { useContentWidth } from '@/contexts/contentWidth';
+import { useFontScale } from '@/contexts/fontScale';
 import { createStyleHook } from '@/contexts/theme';
 import { FadingScrollView } from './FadingScrollView';
+import { SummaryView } from './SummaryView';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 const HEADING_HEIGHT = 34;
-const MAX_FONT_SCALE = 2;
 /** Value columns widen, up to MAX_COLUMN_STRETCH times, once the leading column and the gutters have this width. */
 const RESERVED_LEADING_WIDTH = 320;
 const MAX_COLUMN_STRETCH = 2;
@@ -54,15 +54,11 @@ export interface DataTableProps<Row> {
   animatesOrder?: boolean;
 }
 
-function RowSegment({ onPress, ...props }: ViewProps & { onPress?: () => void }): ReactNode {
-  return onPress ? <Touchable onPress={onPress} {...props} /> : <View accessible role="group" {...props} />;
-}
-
 /** A table whose outer columns stay in view while the rest scroll. Screen readers get each row as one sentence. */
 export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
   const { rows, leadingColumn, columns, trailingColumns = [], rowHeight = 44, onRowPress } = props;
   const styles = useStyles();
-  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const scale = useFontScale();
   const valuesWidth = sumBy([...columns, ...trailingColumns], (column) => column.width);
   const columnScale = Math.max(
     scale,
@@ -119,13 +115,13 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
         </View>
         {rows.map((row, rowIndex) => (
           <Animated.View key={props.getRowKey(row)} layout={transition} style={getRowStyle(row, rowIndex)}>
-            <RowSegment
+            <SummaryView
               tabIndex={-1}
               onPress={getPressHandler(row)}
               style={[layout.fill, styles.cells, styles.endPadding]}
             >
               {renderCells((column) => column.renderCell?.(row) ?? renderText(column, row))}
-            </RowSegment>
+            </SummaryView>
           </Animated.View>
         ))}
       </View>
@@ -135,22 +131,18 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
   return (
     <View role="group" aria-label={props.label} style={styles.table}>
       <View style={[styles.leading, { width: leadingColumn.width * Math.min(scale, 1.2) }]}>
-        <View style={[headingStyle, layout.gutter]}>
+        <View aria-hidden style={[headingStyle, layout.gutter]}>
           <Text variant="label" color="secondary" numberOfLines={1} style={styles.heading}>
             {leadingColumn.heading}
           </Text>
         </View>
         {rows.map((row, rowIndex) => (
           <Animated.View key={props.getRowKey(row)} layout={transition} style={getRowStyle(row, rowIndex)}>
-            <RowSegment
-              aria-label={describeRow(row)}
-              onPress={getPressHandler(row)}
-              style={[layout.fill, styles.cells]}
-            >
+            <SummaryView summary={describeRow(row)} onPress={getPressHandler(row)} style={[layout.fill, styles.cells]}>
               {leadingColumn.renderCell?.(row) ?? (
                 <View style={[layout.fill, layout.gutter]}>{renderText(leadingColumn, row)}</View>
               )}
-            </RowSegment>
+            </SummaryView>
             {props.renderRowControl && <View style={styles.control}>{props.renderRowControl(row)}</View>}
           </Animated.View>
         ))}

@@ -21,7 +21,7 @@ export function FittedImage({ url, expectedAspectRatio, maxHeight, fallback, sty
   return (
     <Image
       source={resolveImageUrl(url, 'large')}
-      alt=""
+      accessibilityLabel=""
       contentFit="cover"
       cachePolicy="memory-disk"
       onLoad={({ source }) => setAspectRatio(source.width / source.height)}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { layout } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Card } from './Surfaces';
 import { Text } from './Text';
@@ -19,6 +20,7 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'info', action }: NoticeProps): ReactNode {
   const { icon, color, fill } = NOTICE_TONES[tone];
+  useAnnouncement(tone === 'error' && message);
   return (
     <Card role={tone === 'error' ? 'alert' : undefined} style={[layout.row, { backgroundColor: useColors()[fill] }]}>
       <Icon name={icon} size={20} color={color} />

@@ -1,25 +1,13 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
-import {
-  createContext,
-  use,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ComponentProps,
-  type ReactNode,
-} from 'react';
-import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, use, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, MAX_WIDTHS, RADII, SPACING } from '@/constants/theme';
-import { createStyleHook } from '@/contexts/theme';
+import { layout, MAX_WIDTHS, SPACING } from '@/constants/theme';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
+import { useSheetStacking } from '@/store/openSheets';
+import { CoverableView } from './CoverableView';
 import { IconButton } from './IconButton';
+import { Backdrop, InertBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 import { Text } from './Text';
 
 export const IsInsideSheetContext = createContext(false);
@@ -45,20 +33,13 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactNode {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} />;
-}
-
-function InertBackdrop(props: BottomSheetBackdropProps): ReactNode {
-  return <Backdrop {...props} pressBehavior="none" />;
-}
-
 /** A bottom sheet as tall as its content, which scrolls when it does not fit. */
 export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps): ReactNode {
-  const styles = useStyles();
+  const { isCovered } = useSheetStacking(isOpen);
   const insets = useSafeAreaInsets();
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - MAX_WIDTHS.sheet) / 2);
   const modalRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<View>(null);
   // Dismissing a modal that is not presented stops it from opening again.
   const phaseRef = useRef<'closed' | 'open' | 'closing'>('closed');
 
@@ -121,13 +102,15 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
       enablePanDownToClose={!isGuarded}
       backdropComponent={isGuarded ? InertBackdrop : Backdrop}
       style={{ marginHorizontal }}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       accessible={false}
       accessibilityRole="none"
+      accessibilityLabel={null}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
+        <CoverableView
+          isCovered={isCovered}
           role="dialog"
           aria-modal
           aria-label={title}
@@ -136,9 +119,9 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
         >
           <View style={layout.row}>
             <View style={layout.fill}>
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
+              <View ref={titleRef} accessible role="heading">
+                <Text variant="title">{title}</Text>
+              </View>
               {Boolean(subtitle) && <Text color="secondary">{subtitle}</Text>}
             </View>
             <IconButton icon="close" label="Close" onPress={requestClose} style={styles.closeButton} />
@@ -146,20 +129,13 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
           <IsInsideSheetContext value>
             <GuardCountContext value={setGuardCount}>{children}</GuardCountContext>
           </IsInsideSheetContext>
-        </View>
+        </CoverableView>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  background: {
-    backgroundColor: colors.page,
-    borderRadius: 0,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-  },
-  handle: { width: 36, backgroundColor: colors.separator },
+const styles = StyleSheet.create({
   content: { paddingHorizontal: 16 },
   closeButton: { alignSelf: 'flex-start', marginRight: -SPACING.inner },
-}));
+});

@@ -23,7 +23,7 @@ export function VideoPoster({ game, onPlay, ...titleBar }: VideoPosterProps): Re
         {useIsOffline() ? (
           <VideoUnavailable source={source} isOffline onRetry={onPlay} />
         ) : (
-          <Touchable aria-label={`Play ${title}`} onPress={onPlay} style={layout.fill}>
+          <Touchable summary={`Play ${title}`} onPress={onPlay} style={layout.fill}>
             <VideoThumbnail videoId={source.videoId} game={game} size="large" style={layout.fill} />
           </Touchable>
         )}

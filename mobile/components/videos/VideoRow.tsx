@@ -21,7 +21,7 @@ export function VideoRow({ video, game, detail, actionLabel = 'Play', onPress, t
   const { title, overline } = getVideoLabels(video);
   return (
     <Touchable
-      aria-label={[`${actionLabel} ${title}`, overline, detail].filter(Boolean).join(', ')}
+      summary={[`${actionLabel} ${title}`, overline, detail].filter(Boolean).join(', ')}
       onPress={onPress}
       style={[layout.row, styles.target]}
     >

@@ -40,7 +40,7 @@ export function VideoThumbnail({ videoId, game, size, style }: VideoThumbnailPro
       )}
       <Image
         source={buildThumbnailUrl(videoId)}
-        alt=""
+        accessibilityLabel=""
         recyclingKey={videoId}
         contentFit="cover"
         transition={150}

@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { File, Paths } from 'expo-file-system';
-import { Appearance } from 'react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 import type { PlatformAdapters } from '../PlatformAdapters';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativePager } from './NativePager';
@@ -14,6 +14,11 @@ import { secureTokenStorage } from './tokenStorage';
 export const nativeAdapters: Omit<PlatformAdapters, 'notifier'> = {
   tokenStorage: secureTokenStorage,
   sharing: nativeSharing,
+  screenReader: {
+    isEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+    moveFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+  },
+  getFontScale: ({ fontScale }) => fontScale,
   // React Native's FormData takes { uri, name, type } in place of a Blob and streams the file from disk.
   createUploadPart: (file) => Promise.resolve(file as unknown as Blob),
   createTemporaryFile(content, metadata) {

@@ -1,4 +1,3 @@
-import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, usePathname } from 'expo-router';
@@ -11,6 +10,7 @@ import { queryStorage } from '@/services/queryStorage';
 import { closeAccountSheet } from '@/store/accountSheet';
 import { usePreferences } from '@/store/preferences';
 import { useSession } from '@/store/session';
+import { listAppFiles } from '../../../dev/routes/routeCases';
 
 const APP_DIRECTORY = path.resolve(__dirname, '../../app');
 const LOAD_TIMEOUT_MS = 30_000;
@@ -18,7 +18,7 @@ const LOAD_TIMEOUT_MS = 30_000;
 const REQUIRED_IDLE_POLL_COUNT = 3;
 
 export const DEMO = JSON.parse(process.env.DEMO_BACKEND);
-export const APP_FILES = readdirSync(APP_DIRECTORY, { recursive: true }).filter((file) => file.endsWith('.tsx'));
+export const APP_FILES = listAppFiles(APP_DIRECTORY);
 
 // Loaded before any test: with a cold cache, compiling them takes longer than LOAD_TIMEOUT_MS.
 const routeModules = Object.fromEntries(

@@ -1,31 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { queryClient } from '@/services/queryClient';
+import { getUrlPattern, isRouteFile, listUrls } from '../../../dev/routes/routeCases';
+import { findScreenReaderViolations } from '../support/screenReader';
 import { APP_FILES, DEMO, renderApp } from './renderApp';
 
-const ROUTE_FILES = APP_FILES.filter((file) => !/(_layout|\+native-intent)\.tsx$/.test(file));
+const ROUTE_FILES = APP_FILES.filter(isRouteFile);
 /** Routes whose content depends on the sport. They render for every demo league, the others for the first. */
 const SPORT_ROUTE_PATTERN =
   /\(tabs\)\/(games|standings)|leaders|\[gameId\](?!\/videos)|\[(teamId|playerId)\](\/index)?\.tsx/;
 const REFUSAL_CODES = ['unauthenticated', 'forbidden'];
-const PARAM_PATTERN = /\[(\w+)\]/g;
-
-function createUrl(file, params, valueIndex) {
-  const urlPattern = `/${file}`.replace(/\/\(\w+\)/g, '').replace(/(\/index)?\.tsx$/, '') || '/';
-  return urlPattern.replace(PARAM_PATTERN, (_match, name) => {
-    if (!params[name])
-      throw new Error(`Route parameter "${name}" has no value in createRouteParams of demoBackend.mts`);
-    return params[name][valueIndex];
-  });
-}
 
 function listCases(file) {
-  const paramNames = [...file.matchAll(PARAM_PATTERN)].map(([, name]) => name);
   const leagues = SPORT_ROUTE_PATTERN.test(file) ? DEMO.leagues : DEMO.leagues.slice(0, 1);
-  const staffCases = leagues.flatMap((league) => {
-    const valueCounts = paramNames.map((name) => league.params[name]?.length ?? 1);
-    const length = valueCounts.length > 0 ? Math.min(...valueCounts) : 1;
-    return Array.from({ length }, (_value, valueIndex) => ({ ...league, valueIndex, role: 'staff' }));
-  });
+  const staffCases = leagues.flatMap((league) =>
+    listUrls(getUrlPattern(file), league.params).map((url) => ({ ...league, url, role: 'staff' })),
+  );
   return [{ ...staffCases[0], role: 'guest' }, ...staffCases];
 }
 
@@ -48,8 +37,8 @@ const consoleError = jest.spyOn(console, 'error');
 beforeEach(() => consoleError.mockClear());
 
 describe.each(ROUTE_FILES)('%s', (file) => {
-  test.each(listCases(file))('renders $sport data for $role', async ({ params, valueIndex, role }) => {
-    await renderApp(createUrl(file, params, valueIndex), { leagueId: params.leagueId[0], session: DEMO[role] });
+  test.each(listCases(file))('renders $sport data for $role', async ({ params, url, role }) => {
+    await renderApp(url, { leagueId: params.leagueId[0], session: DEMO[role] });
 
     expect(consoleError).not.toHaveBeenCalled();
     expect(screen.queryByText('Something went wrong')).not.toBeOnTheScreen();
@@ -57,5 +46,6 @@ describe.each(ROUTE_FILES)('%s', (file) => {
     expect(listQueryFailures()).toEqual([]);
     expect(screen.queryAllByLabelText('Loading').length).toBe(0);
     expect(findBareStrings(screen.toJSON())).toEqual([]);
+    expect(findScreenReaderViolations(screen.toJSON())).toEqual([]);
   });
 });

@@ -82,7 +82,7 @@ function renderContactDetails(settings: Settings): SafeHtml {
       <small class="label">Run by</small>
       <p><strong>${settings.operatorName}</strong></p>
       ${settings.operatorAddress && html`<p>${settings.operatorAddress}</p>`}
-      <p>${renderEmailLink(settings)}</p>
+      <p>Write to ${renderEmailLink(settings)}.</p>
     </div>
     <p>For a wrong score, roster or schedule, ask your league's staff: they can correct it at once.</p>
     <p>To report a message, press and hold it in the app.</p>

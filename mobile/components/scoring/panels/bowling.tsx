@@ -83,7 +83,7 @@ function BowlingPanel({ scoring }: PanelProps<BowlingState>): ReactNode {
     <View style={layout.tightStack}>
       <View style={layout.tightRow}>
         <TouchableCard
-          aria-label={player ? `Bowler: ${player.name}` : 'Choose the bowler'}
+          summary={player ? `Bowler: ${player.name}` : 'Choose the bowler'}
           onPress={() => scoring.startEvent({ type: 'frame', side }, { canChangeSide: true, onSubmit: setTurn })}
           style={[layout.row, styles.bowler]}
         >

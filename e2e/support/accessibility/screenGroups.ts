@@ -1,0 +1,130 @@
+import path from 'node:path';
+import { gamesApi } from '@homestand/domain/api/games';
+import { leaguesApi } from '@homestand/domain/api/leagues';
+import { SPORTS } from '@homestand/domain/sports/sport';
+import { createRouteParams } from '../../../dev/routes/createRouteParams.ts';
+import { getUrlPattern, isRouteFile, listAppFiles, listUrls } from '../../../dev/routes/routeCases.ts';
+import { TEST_LOGINS } from '../../../dev/testLogins.ts';
+import { getButton } from '../console.ts';
+import { expect } from '../fixtures.ts';
+import { test as base } from '../screenshots.ts';
+import { navigateInApp, trackRequests, waitUntilLoaded } from './navigation.ts';
+
+const APP_DIRECTORY = path.resolve(import.meta.dirname, '../../../mobile/app');
+const URL_PATTERNS = listAppFiles(APP_DIRECTORY).filter(isRouteFile).map(getUrlPattern).sort();
+const OPERATOR_URL_PATTERN = /^\/(moderation|platform-posts|my-team\/invitations)/;
+const ERROR_TITLE_PATTERN = /^(No access|Sign in needed|Not found|That didn't load|Something went wrong)$/;
+
+/** The buttons that open each sheet or dialog, pressed in order. */
+const DIALOGS = [
+  ['/games', 'Account'],
+  ['/games', /^Matchday/],
+  ['/team/[teamId]', 'Add to calendar'],
+  ['/team/[teamId]', /^Manage/],
+  ['/game/[gameId]', /^Manage/],
+  ['/game/[gameId]', /^Share/],
+  ['/game/[gameId]/board', 'Show on a TV'],
+  ['/game/[gameId]/schedule', /^Date:/],
+  ['/game/[gameId]/score', /^Card|^Yellow/],
+  ['/league/[leagueId]/standings', /^Share/],
+  ['/team/[teamId]/roster/[playerId]', /^(Remove|Delete)/],
+];
+
+export const test = base.extend({
+  routeParams: [
+    async ({ demo }, provide) => provide(await createRouteParams(demo.staff, demo.getLeague('football'))),
+    { scope: 'worker' },
+  ],
+
+  /** Opens each screen of a SCREEN_GROUPS entry, and calls inspectScreen(page, name) on it and on its other tabs. */
+  visitScreens: async ({ openApp, backend, demo, routeParams }, provide) => {
+    await provide(async ({ login = 'staff', listScreens }, inspectScreen) => {
+      const { leagueId = routeParams.leagueId[0], screens } = await listScreens(routeParams, demo);
+      const user = login === 'guest' ? undefined : (demo[login] ?? (await backend.signIn(TEST_LOGINS[login])));
+      const page = await openApp({ leagueId, user, prepare: trackRequests });
+      await page.getByRole('tablist', { name: 'Main' }).waitFor();
+      for (const screen of screens) await test.step(screen.name, () => visitScreen(page, screen, inspectScreen));
+    });
+  },
+});
+
+async function visitScreen(page, { name, url, buttonNames = [] }, inspectScreen) {
+  await navigateInApp(page, url);
+  expect.soft(await page.getByRole('heading', { name: ERROR_TITLE_PATTERN }).allInnerTexts(), name).toEqual([]);
+  if (buttonNames.length > 0) {
+    for (const buttonName of buttonNames) await getButton(page, buttonName).first().click();
+    const closeButton = getButton(page.locator('[role$="dialog"]'), /^(Close|Cancel)$/).last();
+    await closeButton.click({ trial: true });
+    await waitUntilLoaded(page);
+    await inspectScreen(page, name);
+    await closeButton.click();
+    return expect(closeButton).toBeHidden();
+  }
+  await inspectScreen(page, name);
+  const tabs = page.locator('[role="tablist"]:not([aria-label="Main"])');
+  for (const tabName of await tabs.getByRole('tab', { selected: false }).allTextContents()) {
+    await tabs.getByRole('tab', { name: tabName, exact: true }).dispatchEvent('click');
+    await waitUntilLoaded(page);
+    await inspectScreen(page, `${name} ${tabName}`);
+  }
+}
+
+function createScreen([urlPattern, ...buttonNames], params) {
+  return { name: [urlPattern, ...buttonNames].join(' '), url: listUrls(urlPattern, params).at(-1), buttonNames };
+}
+
+/** Each entry is a URL pattern, alone or followed by button names. */
+function defineGroup(entries, login) {
+  return {
+    login,
+    listScreens: (params) => ({ screens: entries.map((entry) => createScreen([entry].flat(), params)) }),
+  };
+}
+
+async function listSportScreens(sport, { staff, leagues }) {
+  const demoLeague = leagues.find(({ league }) => league.sport === sport);
+  const { id: leagueId } =
+    demoLeague?.league ?? (await staff.call(leaguesApi.searchLeagues, { query: { sport } })).leagues[0];
+  const { brackets } = await staff.call(leaguesApi.getLeague, { params: { leagueId } });
+  const { games } = await staff.call(gamesApi.listLeagueGames, { params: { leagueId } });
+  const findGame = (expectedStatus) => games.findLast(({ status }) => status === expectedStatus);
+  const [finalGame, liveGame] = [findGame('final'), findGame('live')];
+  const urlsByName = {
+    games: '/games',
+    standings: '/standings',
+    leaders: `/league/${leagueId}/leaders`,
+    bracket: brackets.length > 0 && `/league/${leagueId}/bracket`,
+    player: `/player/${demoLeague?.players[0].id ?? finalGame.homePlayer.id}`,
+    'final game': `/game/${finalGame.id}`,
+    'live game': liveGame && `/game/${liveGame.id}`,
+    result: `/game/${finalGame.id}/result`,
+    console: `/game/${(liveGame ?? findGame('scheduled')).id}/score`,
+  };
+  const screens = Object.entries(urlsByName).flatMap(([name, url]) => (url ? { name: `${sport} ${name}`, url } : []));
+  return { leagueId, screens };
+}
+
+function getRouteGroupName(urlPattern) {
+  if (OPERATOR_URL_PATTERN.test(urlPattern)) return 'operator';
+  if (urlPattern.includes('/manage')) return 'management';
+  return /^\/(league|game)\//.exec(urlPattern)?.[1] ?? 'other';
+}
+
+function listUrlPatterns(groupName) {
+  return URL_PATTERNS.filter((urlPattern) => getRouteGroupName(urlPattern) === groupName);
+}
+
+/** Every route under mobile/app/, each sport's screens and the main dialogs. One group uses one browser page. */
+export const SCREEN_GROUPS = {
+  ...Object.fromEntries(
+    ['league', 'management', 'game', 'other'].map((name) => [`${name} routes`, defineGroup(listUrlPatterns(name))]),
+  ),
+  'operator routes': defineGroup(listUrlPatterns('operator'), 'operator'),
+  'team administrator screens': defineGroup(['/my-team'], 'teamAdmin'),
+  'fan screens': defineGroup(['/games', '/following', '/followed-teams', '/alerts', '/chats'], 'fan'),
+  'guest screens': defineGroup(['/following', '/chats', ['/games', 'Account']], 'guest'),
+  dialogs: defineGroup(DIALOGS),
+  ...Object.fromEntries(
+    SPORTS.map((sport) => [`${sport} screens`, { listScreens: (_params, demo) => listSportScreens(sport, demo) }]),
+  ),
+};

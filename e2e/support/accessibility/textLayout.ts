@@ -1,0 +1,78 @@
+/** Runs in the page. */
+function findViolations() {
+  const TOLERANCE_PX = 2;
+  /** A glyph box is taller than its ink by about this fraction at the top and at the bottom. */
+  const LEADING_RATIO = 0.2;
+  const root = [...document.querySelectorAll('[role$="dialog"]')].at(-1) ?? document.body;
+  const isScrollable = (overflow) => overflow === 'auto' || overflow === 'scroll';
+
+  function listLineBoxes(element) {
+    const range = new Range();
+    range.selectNodeContents(element);
+    const bounds = element.getBoundingClientRect();
+    // numberOfLines ends text in an ellipsis, which is not clipping.
+    const isTruncatable = getComputedStyle(element).overflowX !== 'visible';
+    return [...range.getClientRects()]
+      .filter(({ top, height, width }) => width > 0 && (!isTruncatable || top + height / 2 < bounds.bottom))
+      .map(({ left, right, top, bottom, height }) => ({
+        left: Math.max(left, bounds.left),
+        right: Math.min(right, bounds.right),
+        top: top + height * LEADING_RATIO,
+        bottom: bottom - height * LEADING_RATIO,
+      }));
+  }
+
+  /** True if a line leaves an ancestor that clips or has a fill, on an axis along which it cannot scroll. */
+  function isOverflowing(element, lineBoxes) {
+    return [
+      ['overflowX', 'left', 'right'],
+      ['overflowY', 'top', 'bottom'],
+    ].some(([property, start, end]) => {
+      for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
+        const style = getComputedStyle(ancestor);
+        if (isScrollable(style[property])) return false;
+        if (style[property] === 'visible' && style.backgroundColor === 'rgba(0, 0, 0, 0)') continue;
+        const bounds = ancestor.getBoundingClientRect();
+        const isOutside = (box) => box[start] < bounds[start] - TOLERANCE_PX || box[end] > bounds[end] + TOLERANCE_PX;
+        if (lineBoxes.some(isOutside)) return true;
+      }
+      return false;
+    });
+  }
+
+  function findScrollParent({ parentElement }) {
+    if (!parentElement) return null;
+    const { overflowX, overflowY } = getComputedStyle(parentElement);
+    return isScrollable(overflowX) || isScrollable(overflowY) ? parentElement : findScrollParent(parentElement);
+  }
+
+  const areIntersecting = (first, second) =>
+    Math.min(first.right, second.right) - Math.max(first.left, second.left) > TOLERANCE_PX &&
+    Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top) > TOLERANCE_PX;
+
+  const texts = [...root.querySelectorAll('[dir="auto"]:not([aria-hidden="true"] *)')]
+    .filter((element) => element.textContent.trim() && element.checkVisibility({ opacityProperty: true }))
+    .map((element) => ({
+      element,
+      label: `"${element.textContent.slice(0, 40)}"`,
+      lineBoxes: listLineBoxes(element),
+      scrollParent: findScrollParent(element),
+    }));
+
+  return texts.flatMap(({ element, label, lineBoxes, scrollParent }, index) => {
+    if (isOverflowing(element, lineBoxes)) return `overflow: ${label}`;
+    const { clientWidth, scrollWidth } = element;
+    const minWidth = Math.min(scrollWidth - TOLERANCE_PX, parseFloat(getComputedStyle(element).fontSize));
+    if (clientWidth < minWidth) return `collapsed: ${label}`;
+    const overlappingText = texts
+      .slice(index + 1)
+      .filter((other) => other.scrollParent === scrollParent)
+      .find((other) => other.lineBoxes.some((otherBox) => lineBoxes.some((box) => areIntersecting(box, otherBox))));
+    return overlappingText ? `overlap: ${label} and ${overlappingText.label}` : [];
+  });
+}
+
+/** Lists the app's text that overflows its container, overlaps other text or has no width left. */
+export function findTextLayoutViolations(page) {
+  return page.evaluate(findViolations);
+}
