@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { isRefused, QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SelectorStrip } from '@/components/ui/SelectorStrip';
 import { COLORS_BY_THEME, layout, SPACING } from '@/constants/theme';
+import { usePlatform } from '@/contexts/platform';
 import { ThemeContext } from '@/contexts/theme';
 import { useStoryFeed } from '@/hooks/useStories';
 import { useStoryPlaylist } from '@/hooks/useStoryPlaylist';
@@ -40,6 +41,9 @@ interface StoryPlayerProps {
 function StoryPlayer({ stories, initialStoryId, isCovered, onReport, footer }: StoryPlayerProps): ReactNode {
   const playlist = useStoryPlaylist(stories, initialStoryId, navigateBack);
   const [isPaused, setIsPaused] = useState(false);
+  const { screenReader } = usePlatform();
+  // A story would end before a screen reader reaches its caption.
+  useEffect(() => void screenReader.isEnabled().then((isEnabled) => isEnabled && setIsPaused(true)), [screenReader]);
   if (!playlist) {
     return (
       <>

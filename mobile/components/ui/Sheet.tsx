@@ -3,6 +3,7 @@ import { createContext, use, useCallback, useEffect, useRef, useState, type Reac
 import { BackHandler, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, MAX_WIDTHS, SPACING } from '@/constants/theme';
+import { usePlatform } from '@/contexts/platform';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { useSheetStacking } from '@/store/openSheets';
 import { CoverableView } from './CoverableView';
@@ -35,6 +36,7 @@ export interface SheetProps {
 
 /** A bottom sheet as tall as its content, which scrolls when it does not fit. */
 export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps): ReactNode {
+  const { screenReader } = usePlatform();
   const { isCovered } = useSheetStacking(isOpen);
   const insets = useSafeAreaInsets();
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - MAX_WIDTHS.sheet) / 2);
@@ -89,10 +91,16 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
     else propsRef.current.onClose();
   }
 
+  function focusTitle(snapIndex: number): void {
+    // An auto-focused input keeps the focus.
+    if (snapIndex === 0 && titleRef.current && !Keyboard.isVisible()) screenReader.moveFocus(titleRef.current);
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
       onDismiss={handleDismiss}
+      onChange={focusTitle}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       // Over-drag pads the sheet below the screen, and a field focused while the sheet opens scrolls that into view.
