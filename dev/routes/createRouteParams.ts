@@ -15,7 +15,7 @@ export async function createRouteParams(
   { league, games, players }: DemoLeague,
 ): Promise<RouteParams> {
   const player = getItemAt(players, 0);
-  const params = { leagueId: league.id, gameId: getItemAt(games, 0).id, teamId: player.teamId };
+  const params = { leagueId: league.id, gameId: getItemAt(games, 0).id, teamId: player.teamId ?? '' };
   const video = await staff.call(videosApi.addVideo, { params, body: { url: 'https://youtu.be/aaaaaaaaaaa' } });
   const invitation = await staff.call(invitationsApi.createLeagueInvitation, { params });
   const post = await staff.call(postsApi.createPost, {
@@ -39,6 +39,6 @@ export async function createRouteParams(
     token: [invitation.token],
     groupId: [group.id],
     pickupGameId: [getItemAt(attendances, 0).gameId],
-    code: [group.code ?? ''],
+    code: [group.code],
   };
 }
