@@ -7,7 +7,7 @@ import {
   applyLeagueGame,
   fetchLeagueGames,
   getGamesInput,
-  selectStoredGames,
+  shrinkLeagueGames,
   type LeagueGames,
 } from '@/services/leagueGames';
 import { useApiQuery } from './useApiQuery';
@@ -33,7 +33,7 @@ export function useLeagueGames(leagueId: string, seasonId?: string): UseQueryRes
       queryFn: () => fetchLeagueGames(leagueId, seasonId),
       // Merging already keeps the identity of unchanged games.
       structuralSharing: false,
-      meta: { isAffectedByGame: () => false, applyGame: applyLeagueGame, selectStoredData: selectStoredGames },
+      meta: { isAffectedByGame: () => false, applyGame: applyLeagueGame, shrinkStoredData: shrinkLeagueGames },
     },
   );
 }

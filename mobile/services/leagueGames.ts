@@ -4,9 +4,6 @@ import type { Game } from '@homestand/domain/games/game';
 import { mergeGames, selectNearestGames } from '@homestand/domain/games/gameLists';
 import { callApi } from './apiClient';
 import { getQueryKey, queryClient } from './queryClient';
-import { MAX_DATA_CHARACTERS } from './queryStorage';
-
-const MAX_STORED_GAMES = 600;
 
 export interface LeagueGames {
   games: Game[];
@@ -51,15 +48,9 @@ export function applyLeagueGame(data: LeagueGames, game: Game): LeagueGames {
   return game.seasonId === data.seasonId ? { ...data, games: mergeGames(data.games, [game]) } : data;
 }
 
-/** A very large season does not fit the phone's storage, so only its games nearest to today are kept. */
-export function selectStoredGames(data: LeagueGames, maxGameCount = MAX_STORED_GAMES): LeagueGames {
-  const storedData =
-    data.games.length <= maxGameCount
-      ? data
-      : { ...data, games: selectNearestGames(data.games, Date.now(), maxGameCount), updatedAt: null };
-  // A game's size varies with its names, venue note and period scores.
-  const isWithinLimit = JSON.stringify(storedData).length <= MAX_DATA_CHARACTERS;
-  return isWithinLimit ? storedData : selectStoredGames(data, Math.floor(storedData.games.length / 2));
+/** The half of the games nearest to today, for a season that does not fit the phone's storage. */
+export function shrinkLeagueGames({ games, seasonId }: LeagueGames): LeagueGames {
+  return { games: selectNearestGames(games, Date.now(), Math.floor(games.length / 2)), seasonId, updatedAt: null };
 }
 
 /** The newest copy of each matching game in any cached list, so a screen can draw before its own request answers. */

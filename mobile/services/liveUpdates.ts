@@ -4,6 +4,8 @@ import { parseTopic, type ServerMessage } from '@homestand/domain/api/socketMess
 import type { Game } from '@homestand/domain/games/game';
 import { getLeagueIds, queryClient, refreshQuery } from './queryClient';
 
+export const RESUBSCRIBE_TIMEOUT_MS = 1_500;
+
 function findLeagueQueries(leagueId: string): Query[] {
   return queryClient.getQueryCache().findAll({
     predicate: ({ queryKey, state }) =>
@@ -39,4 +41,16 @@ export function handleLeagueMessage(message: ServerMessage): void {
   if (message.type === 'game.updated') return applyGameUpdate(message.game);
   if (message.type !== 'league.updated' && message.type !== 'subscribed') return;
   for (const query of findLeagueQueries(parseTopic(message.topic).id)) void refreshQuery(query);
+}
+
+/**
+ * The app reconnects its socket on resuming, and each "subscribed" refreshes that topic's queries. An earlier request
+ * would have to be repeated, so this waits, and then fetches only the stale queries that the socket has not covered.
+ */
+export function refreshAfterResume(): ReturnType<typeof setTimeout> {
+  const resumedMs = Date.now();
+  return setTimeout(() => {
+    const predicate = ({ state }: Query): boolean => state.dataUpdatedAt < resumedMs;
+    void queryClient.refetchQueries({ type: 'active', stale: true, predicate }, { cancelRefetch: false });
+  }, RESUBSCRIBE_TIMEOUT_MS);
 }

@@ -9,6 +9,8 @@ export type ApiQueryMeta<Data = never> = {
   applyGame?: (data: Data, game: Game) => Data;
   /** Returns what to store on the phone, or undefined to store nothing. Default: all of `data`. */
   selectStoredData?: (data: Data) => Data | undefined;
+  /** Returns a smaller part of data that is too large to store. Default: nothing is stored. */
+  shrinkStoredData?: (data: Data) => Data;
 };
 
 declare module '@tanstack/react-query' {
@@ -21,7 +23,15 @@ export const queryClient = new QueryClient({
   defaultOptions: {
     // Requests are always tried, because the device's own connectivity flag can be wrong.
     // Restored queries stay in memory, since storage is read only at start.
-    queries: { networkMode: 'always', refetchOnReconnect: 'always', retry: false, staleTime: 30_000, gcTime: Infinity },
+    // See refreshAfterResume for refetchOnWindowFocus.
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: 'always',
+      refetchOnWindowFocus: false,
+      retry: false,
+      staleTime: 30_000,
+      gcTime: Infinity,
+    },
     mutations: { networkMode: 'always' },
   },
 });

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import { focusManager, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import { packRecords, unpackRecords, type PackedRecords } from './packRecords';
 import { queryClient as appQueryClient } from './queryClient';
 
 const KEY_PREFIX = 'query:';
@@ -8,21 +9,43 @@ const FORMAT_VERSION = 1;
 // Android's AsyncStorage holds 6 MB in total and cannot read back an entry over 2 MB.
 const MAX_TOTAL_CHARACTERS = 3_000_000;
 const MAX_ENTRY_CHARACTERS = 900_000;
-/** The longest JSON of a query's data that is sure to be stored. The rest of an entry is its key and version. */
-export const MAX_DATA_CHARACTERS = MAX_ENTRY_CHARACTERS - 1_000;
+const MIN_PACKED_GAME_COUNT = 20;
 const WRITE_DELAY_MS = 200;
+/** Serialising a larger entry after each live score would drop frames, so its patches are written together. */
+const LARGE_ENTRY_CHARACTERS = 100_000;
+export const LARGE_PATCH_DELAY_MS = 60_000;
 
 interface StoredQuery {
   version: number;
   queryKey: QueryKey;
   data: unknown;
+  /** Replaces data.games. Games repeat their field names, teams and venue, and would not fit otherwise. */
+  packedGames?: PackedRecords;
   updatedAt: number;
+}
+
+function packData(data: unknown): Pick<StoredQuery, 'data' | 'packedGames'> {
+  const { games } = (data ?? {}) as { games?: Record<string, unknown>[] };
+  if (!Array.isArray(games) || games.length < MIN_PACKED_GAME_COUNT) return { data };
+  return { data: { ...(data as object), games: undefined }, packedGames: packRecords(games) };
+}
+
+/** Returns undefined when nothing can be stored. */
+function serializeQuery(query: Query, data: unknown): string | undefined {
+  if (data === undefined) return undefined;
+  const { queryKey, state, meta } = query;
+  const text = JSON.stringify({ version: FORMAT_VERSION, queryKey, ...packData(data), updatedAt: state.dataUpdatedAt });
+  return text.length <= MAX_ENTRY_CHARACTERS ? text : serializeQuery(query, meta?.shrinkStoredData?.(data as never));
 }
 
 function parseStoredQuery(text: string | null): StoredQuery | null {
   try {
     const storedQuery = JSON.parse(text ?? '') as StoredQuery;
-    return storedQuery.version === FORMAT_VERSION ? storedQuery : null;
+    if (storedQuery.version !== FORMAT_VERSION) return null;
+    const { data, packedGames } = storedQuery;
+    return packedGames
+      ? { ...storedQuery, data: { ...(data as object), games: unpackRecords(packedGames) } }
+      : storedQuery;
   } catch {
     return null;
   }
@@ -32,7 +55,8 @@ function parseStoredQuery(text: string | null): StoredQuery | null {
 export class QueryStorage {
   /** Insertion order is write order. */
   private readonly sizesByHash = new Map<string, number>();
-  private readonly changedQueries = new Set<Query>();
+  /** When each changed query is to be written. */
+  private readonly dueMsByQuery = new Map<Query, number>();
   private writeTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly queryClient: QueryClient) {}
@@ -42,24 +66,30 @@ export class QueryStorage {
     await this.restoreQueries().catch(() => this.clear());
     const unsubscribe = this.queryClient.getQueryCache().subscribe((event) => {
       if (event.type !== 'updated' || event.action.type !== 'success') return;
-      this.changedQueries.add(event.query as Query);
-      this.writeTimer ??= setTimeout(() => void this.writeChanges(), WRITE_DELAY_MS);
+      const query = event.query as Query;
+      const isLargePatch = event.action.manual && (this.sizesByHash.get(query.queryHash) ?? 0) > LARGE_ENTRY_CHARACTERS;
+      const dueMs = Date.now() + (isLargePatch ? LARGE_PATCH_DELAY_MS : WRITE_DELAY_MS);
+      this.dueMsByQuery.set(query, Math.min(dueMs, this.dueMsByQuery.get(query) ?? dueMs));
+      this.scheduleWrite();
     });
+    // The system may end an app that is in the background.
+    const unsubscribeFromFocus = focusManager.subscribe(() => void this.writeChanges());
     return () => {
       unsubscribe();
+      unsubscribeFromFocus();
       void this.writeChanges();
     };
   }
 
   async clear(): Promise<void> {
-    this.changedQueries.clear();
+    this.dueMsByQuery.clear();
     this.sizesByHash.clear();
     await AsyncStorage.multiRemove(await this.listKeys());
   }
 
   async removeQueries(queries: Query[]): Promise<void> {
     for (const query of queries) {
-      this.changedQueries.delete(query);
+      this.dueMsByQuery.delete(query);
       this.sizesByHash.delete(query.queryHash);
     }
     await AsyncStorage.multiRemove(queries.map(({ queryHash }) => KEY_PREFIX + queryHash));
@@ -84,21 +114,28 @@ export class QueryStorage {
     await this.queryClient.invalidateQueries({ refetchType: 'none' });
   }
 
-  private async writeChanges(): Promise<void> {
+  private scheduleWrite(): void {
     clearTimeout(this.writeTimer);
-    this.writeTimer = undefined;
-    for (const query of this.changedQueries) {
-      this.changedQueries.delete(query);
+    if (this.dueMsByQuery.size === 0) return;
+    const dueMs = Math.min(...this.dueMsByQuery.values());
+    this.writeTimer = setTimeout(() => void this.writeChanges(dueMs + WRITE_DELAY_MS), dueMs - Date.now());
+  }
+
+  private async writeChanges(maxDueMs = Infinity): Promise<void> {
+    for (const [query, dueMs] of this.dueMsByQuery) {
+      if (dueMs > maxDueMs) continue;
+      this.dueMsByQuery.delete(query);
       // A full disk loses only the cache.
       await this.writeQuery(query).catch(() => this.clear());
     }
+    this.scheduleWrite();
   }
 
-  private async writeQuery({ queryHash, queryKey, state, meta }: Query): Promise<void> {
+  private async writeQuery(query: Query): Promise<void> {
+    const { queryHash, state, meta } = query;
     const data = meta?.selectStoredData && state.data ? meta.selectStoredData(state.data as never) : state.data;
-    if (data === undefined) return;
-    const text = JSON.stringify({ version: FORMAT_VERSION, queryKey, data, updatedAt: state.dataUpdatedAt });
-    if (text.length > MAX_ENTRY_CHARACTERS) return;
+    const text = serializeQuery(query, data);
+    if (text === undefined) return;
     this.sizesByHash.delete(queryHash);
     this.sizesByHash.set(queryHash, text.length);
     await AsyncStorage.setItem(KEY_PREFIX + queryHash, text);

@@ -20,7 +20,7 @@ import { watchChatHistories } from './chat/history';
 import { watchChatOutbox } from './chat/outbox';
 import { watchDismissals } from './dismissals';
 import { watchFollows } from './followSync';
-import { handleLeagueMessage } from './liveUpdates';
+import { handleLeagueMessage, refreshAfterResume } from './liveUpdates';
 import { watchGroupMemberships } from './pickup';
 import { queryStorage } from './queryStorage';
 import { startEventQueue } from './scoring/appQueue';
@@ -61,11 +61,18 @@ function watchConnectivity(): (() => void)[] {
 }
 
 function watchAppState(): () => void {
+  let refreshTimer: ReturnType<typeof setTimeout> | undefined;
   const subscription = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active') socketClient.reconnect();
+    clearTimeout(refreshTimer);
+    if (state !== 'active') return;
+    socketClient.reconnect();
+    refreshTimer = refreshAfterResume();
   });
-  return () => subscription.remove();
+  return () => {
+    clearTimeout(refreshTimer);
+    subscription.remove();
+  };
 }
 
 /** Loads what the phone has stored and starts background work, without waiting for the network. */

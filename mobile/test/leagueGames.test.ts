@@ -1,8 +1,11 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { setImmediate as flushPromises } from 'node:timers/promises';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { gamesApi } from '@homestand/domain/api/games';
 import { callApi } from '@/services/apiClient';
-import { applyLeagueGame, fetchLeagueGames, selectStoredGames } from '@/services/leagueGames';
+import { applyLeagueGame, fetchLeagueGames, shrinkLeagueGames } from '@/services/leagueGames';
 import { getQueryKey, queryClient } from '@/services/queryClient';
-import { MAX_DATA_CHARACTERS } from '@/services/queryStorage';
+import { QueryStorage } from '@/services/queryStorage';
 import { createGame } from '../../domain/test/createGame';
 
 jest.mock('@/services/apiClient');
@@ -65,29 +68,65 @@ test('a new season is downloaded whole and replaces the cached one', async () =>
   expect(listSentQueries()).toEqual([{ since: FIRST_INSTANT }, {}]);
 });
 
-test('a season too large to store keeps the games around today, and is downloaded whole next time', async () => {
-  const games = Array.from({ length: 2_000 }, (_value, index) =>
-    createGame({ startAt: new Date(Date.now() + (index - 1_000) * 86_400_000).toISOString() }),
-  );
-  const storedData = selectStoredGames({ games, seasonId: 'season', updatedAt: FIRST_INSTANT });
-  expect([0, 999, 1_001, 1_999].map((index) => storedData.games.includes(games[index]))).toEqual([
-    false,
-    true,
-    true,
-    false,
-  ]);
+function createSeason(gameCount) {
+  const teams = Array.from({ length: 200 }, (_value, index) => ({
+    id: randomUUID(),
+    name: `Águilas del Distrito ${index}`,
+    color: '#224466',
+    logoUrl: `/images/${randomUUID()}`,
+  }));
+  const venues = teams.slice(0, 30).map(({ name }) => ({ id: randomUUID(), name, note: 'x'.repeat(300) }));
+  return Array.from({ length: gameCount }, (_value, index) => {
+    const [homeTeam, awayTeam] = [teams[randomInt(teams.length)], teams[randomInt(teams.length)]];
+    const venue = venues[randomInt(venues.length)];
+    const startAt = new Date(Date.now() + (index - gameCount / 2) * 3_600_000).toISOString();
+    return createGame({
+      id: randomUUID(),
+      homeTeam,
+      awayTeam,
+      homeTeamId: homeTeam.id,
+      awayTeamId: awayTeam.id,
+      venue,
+      venueId: venue.id,
+      startAt,
+      updatedAt: startAt,
+      homeScore: randomInt(120),
+      awayScore: randomInt(120),
+      periodScores: Array.from({ length: 4 }, () => [randomInt(30), randomInt(30)]),
+    });
+  });
+}
 
-  cacheGames(storedData.games, storedData.updatedAt);
-  callApi.mockResolvedValueOnce(createPage([gameA]));
-  expect((await fetchLeagueGames('league')).games).toEqual([gameA]);
-  expect(listSentQueries()).toEqual([{}]);
+/** Stores `games`, empties the cache and restores it. Returns the restored games. */
+async function restartWithGames(games) {
+  await AsyncStorage.clear();
+  queryClient.setQueryDefaults(QUERY_KEY, { meta: { shrinkStoredData: shrinkLeagueGames } });
+  const stopStoring = await new QueryStorage(queryClient).start();
+  cacheGames(games);
+  stopStoring();
+  await flushPromises();
+  queryClient.clear();
+  (await new QueryStorage(queryClient).start())();
+  return queryClient.getQueryData(QUERY_KEY).games;
+}
+
+test('a season of 4,000 games is stored whole in under 1 MB, so a cold start asks only for changes', async () => {
+  const games = createSeason(4_000);
+  expect(JSON.stringify(await restartWithGames(games))).toBe(JSON.stringify(games));
+  const [[, entry]] = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(Buffer.byteLength(entry)).toBeLessThan(1_000_000);
+
+  callApi.mockResolvedValueOnce(createPage([]));
+  expect((await fetchLeagueGames('league')).games).toHaveLength(4_000);
+  expect(listSentQueries()).toEqual([{ since: FIRST_INSTANT }]);
 });
 
-test.each([500, 4_000])('a season of %i games with long venue notes is cut to fit one storage entry', (gameCount) => {
-  const venue = { id: 'venue', name: 'Park', note: 'x'.repeat(1_500) };
-  const games = Array.from({ length: gameCount }, () => createGame({ venue }));
-  const storedData = selectStoredGames({ games, seasonId: 'season', updatedAt: FIRST_INSTANT });
-  expect(JSON.stringify(storedData).length).toBeLessThanOrEqual(MAX_DATA_CHARACTERS);
-  expect(storedData.games.length).toBeGreaterThanOrEqual(250);
-  expect(storedData.updatedAt).toBeNull();
+test('a season too large to store keeps the games around today, and is downloaded whole next time', async () => {
+  const games = createSeason(8_000);
+  const restoredIds = (await restartWithGames(games)).map(({ id }) => id);
+  expect([0, 3_999, 4_001, 7_999].filter((index) => restoredIds.includes(games[index].id))).toEqual([3_999, 4_001]);
+
+  callApi.mockResolvedValueOnce(createPage([gameA], { updatedAt: games.at(-1).updatedAt }));
+  expect((await fetchLeagueGames('league')).games).toEqual([gameA]);
+  expect(listSentQueries()).toEqual([{}]);
 });

@@ -1,5 +1,5 @@
-import { QueryObserver } from '@tanstack/react-query';
-import { handleLeagueMessage } from '@/services/liveUpdates';
+import { focusManager, QueryObserver } from '@tanstack/react-query';
+import { handleLeagueMessage, refreshAfterResume, RESUBSCRIBE_TIMEOUT_MS } from '@/services/liveUpdates';
 import { queryClient } from '@/services/queryClient';
 import { SocketClient } from '@/services/SocketClient';
 import { FakeSocketServer } from '../../dev/backend/FakeSocketServer';
@@ -80,4 +80,26 @@ test('after a reconnect the client fetches what it missed, and messages flow aga
 
   server.publishMessage(createGameMessage(game, { homeScore: 2 }));
   await waitUntil(() => expect(detail.getData().homeScore).toBe(2));
+});
+
+test('a resume refreshes each stale query once, whether or not its topic is subscribed again', async () => {
+  jest.useFakeTimers();
+  queryClient.mount();
+  const queries = [observeQuery('standings', {}), observeQuery('standings', {}, 'unsubscribed-league')];
+  cleanups.push(
+    () => queryClient.unmount(),
+    () => jest.useRealTimers(),
+  );
+  const listRequestCounts = () => queries.map(({ queryFn }) => queryFn.mock.calls.length);
+  focusManager.setFocused(false);
+  await jest.advanceTimersByTimeAsync(3_600_000);
+
+  focusManager.setFocused(true);
+  refreshAfterResume();
+  await jest.advanceTimersByTimeAsync(100);
+  handleLeagueMessage({ type: 'subscribed', topic: TOPIC });
+  await jest.advanceTimersByTimeAsync(100);
+  expect(listRequestCounts()).toEqual([1, 0]);
+  await jest.advanceTimersByTimeAsync(RESUBSCRIBE_TIMEOUT_MS);
+  expect(listRequestCounts()).toEqual([1, 1]);
 });

@@ -1,9 +1,10 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { QueryClient } from '@tanstack/react-query';
-import { QueryStorage } from '@/services/queryStorage';
+import { focusManager, QueryClient } from '@tanstack/react-query';
+import { LARGE_PATCH_DELAY_MS, QueryStorage } from '@/services/queryStorage';
 
 beforeEach(() => AsyncStorage.clear());
+afterEach(() => jest.useRealTimers());
 
 /** One run of the app: restores the cache, stores `dataByName` in order, and stops. */
 async function runApp(dataByName = {}, meta = undefined) {
@@ -64,4 +65,39 @@ test('a failed write drops the cache and nothing else', async () => {
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
   await runApp({ standings: 2 });
   expect(await AsyncStorage.getAllKeys()).toEqual(['store:preferences']);
+});
+
+test('a packed list keeps absent fields, and values that have the same text but another type', async () => {
+  const values = [null, 'null', 0, '0', false, [], '[]', {}, undefined];
+  const games = Array.from({ length: 50 }, (_value, index) => ({
+    id: index,
+    value: values[(index * index + (index >> 2)) % values.length],
+    ...(index === 30 && { timeline: [] }),
+  }));
+  await runApp({ list: { games, seasonId: 'season' } });
+  expect(await AsyncStorage.getItem('query:["list"]')).toContain('packedGames');
+  expect((await runApp()).getQueryData(['list'])).toEqual({ games, seasonId: 'season' });
+});
+
+test('patches of a large entry are written after a delay or on leaving the app, and delay no other entry', async () => {
+  const padding = 'x'.repeat(200_000);
+  await runApp({ large: { padding, score: 0 } });
+  jest.useFakeTimers();
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  const stopStoring = await new QueryStorage(queryClient).start();
+  async function listScoresAfter(delayMs) {
+    await jest.advanceTimersByTimeAsync(delayMs);
+    const entries = await AsyncStorage.multiGet(['query:["large"]', 'query:["small"]']);
+    return entries.map(([, text]) => JSON.parse(text).data.score);
+  }
+
+  queryClient.setQueryData(['large'], { padding, score: 1 });
+  queryClient.setQueryData(['small'], { score: 1 });
+  expect(await listScoresAfter(1_000)).toEqual([0, 1]);
+  expect(await listScoresAfter(LARGE_PATCH_DELAY_MS)).toEqual([1, 1]);
+
+  queryClient.setQueryData(['large'], { padding, score: 2 });
+  focusManager.setFocused(false);
+  expect(await listScoresAfter(0)).toEqual([2, 1]);
+  stopStoring();
 });

@@ -7,6 +7,8 @@ import { scheduleApi } from '@homestand/domain/api/schedule';
 import { usersApi } from '@homestand/domain/api/users';
 import { videosApi } from '@homestand/domain/api/videos';
 import { enqueueAlerts } from '../src/alerts/enqueueAlerts.ts';
+import { deliverAlertsJob } from '../src/alerts/jobs.ts';
+import { insertOutgoingAlerts } from '../src/alerts/outboxQueries.ts';
 import { writeLeague } from '../src/leagues/writeLeague.ts';
 import { startTestBackend } from './support/backend.ts';
 import { createTestBracket } from './support/brackets.ts';
@@ -152,6 +154,39 @@ test('a failed delivery is retried without repeating the others, and a repeated 
   );
   await backend.pushSender.send(token, title, body, data);
   expect((await users[0].call(alertsApi.listAlerts, {})).alerts).toHaveLength(1);
+});
+
+async function createEmailPayload(users) {
+  const rows = await insertOutgoingAlerts(database, [createAlert(users)], new Date('2031-03-22T10:00Z'));
+  return { channel: 'email', alertIds: rows.map(({ id }) => id) };
+}
+
+test('workers that run one delivery at the same time send its email once', async () => {
+  const user = await createFollower(backend);
+  const payload = await createEmailPayload([user]);
+  await Promise.all([1, 2, 3].map(() => deliverAlertsJob.run(payload, backend.context)));
+  expect(getAlertMails(user)).toHaveLength(1);
+});
+
+test('an email that SMTP accepted just before a crash is repeated alone, with the same Message-ID and Date', async () => {
+  const users = [await createFollower(backend), await createFollower(backend)];
+  const payload = await createEmailPayload(users);
+  const { mailer } = backend.context;
+  const { sendMail } = mailer;
+  vi.spyOn(mailer, 'sendMail').mockImplementationOnce(async (mail) => {
+    await sendMail(mail);
+    await database.execute(sql`
+      SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
+      WHERE datname = current_database() AND state = 'idle in transaction'`);
+  });
+  await expect(deliverAlertsJob.run(payload, backend.context)).rejects.toThrow('1 alerts failed');
+  await deliverAlertsJob.run(payload, backend.context);
+
+  const listHeaders = (user, name) =>
+    getAlertMails(user).map(({ headerLines }) => headerLines.find(({ key }) => key === name).line);
+  const [firstHeader, secondHeader] = payload.alertIds.map((id) => `Message-ID: <${id}@127.0.0.1>`);
+  expect(users.map((user) => listHeaders(user, 'message-id'))).toEqual([[firstHeader, firstHeader], [secondHeader]]);
+  expect(listHeaders(users[0], 'date')).toEqual(Array(2).fill('Date: Sat, 22 Mar 2031 10:00:00 +0000'));
 });
 
 test('the unsubscribe link stops emails on POST only, and leaves other alerts on', async () => {

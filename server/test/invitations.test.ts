@@ -1,11 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { invitationsApi } from '@homestand/domain/api/invitations';
 import { membersApi } from '@homestand/domain/api/members';
 import { getLeagueTopic } from '@homestand/domain/api/socketMessages';
+import { standaloneTeamsApi } from '@homestand/domain/api/standaloneTeams';
 import { teamsApi } from '@homestand/domain/api/teams';
 import { startTestBackend } from './support/backend.ts';
 import { createEmail, createTestLeague } from './support/leagues.ts';
+import { getOperator } from './support/pickup.ts';
 import { openTestSocket } from './support/sockets.ts';
 
 const backend = await startTestBackend();
@@ -155,4 +158,23 @@ test('a league keeps one staff member, even when the last two leave at once', as
   const otherStaff = await addMember('staff');
   const results = await Promise.allSettled([removeStaff(staff, staff), removeStaff(otherStaff, otherStaff)]);
   expect(results.flatMap((result) => result.reason?.code ?? [])).toEqual(['last_staff_member']);
+});
+
+test('a create that is repeated after a lost response returns the first link, still open', async () => {
+  const { staff, params: leagueParams, teams } = await createTestLeague(backend);
+  const params = { ...leagueParams, teamId: teams.Alpha.id };
+  const countInvitations = () => backend.context.database.execute(sql`SELECT FROM invitations`);
+  for (const [client, endpoint, body] of [
+    [staff, invitationsApi.createLeagueInvitation],
+    [staff, invitationsApi.createTeamInvitation, { role: 'captain' }],
+    [staff, invitationsApi.createTeamInvitation, { role: 'teamMember' }],
+    [await getOperator(backend), standaloneTeamsApi.createInvitation],
+  ]) {
+    const idempotencyKey = randomUUID();
+    const invitation = await client.call(endpoint, { params, body }, idempotencyKey);
+    const expectedCount = await countInvitations();
+    expect(await client.call(endpoint, { params, body }, idempotencyKey)).toEqual(invitation);
+    expect(await countInvitations()).toBe(expectedCount);
+    expect(await getPreview(invitation)).toMatchObject({ status: 'open' });
+  }
 });

@@ -17,7 +17,7 @@ export interface Endpoint {
   response?: z.ZodType;
   /** Success status when it is neither 200 nor 204. */
   status?: number;
-  /** For a create that recognises a repeat by itself, or whose response holds a secret that must not be stored. */
+  /** For a create that recognises a repeat by itself. */
   ignoresIdempotencyKey?: boolean;
 }
 

@@ -14,7 +14,6 @@ export const invitationsApi = {
     summary: 'Create a single-use link that makes its holder league staff.',
     response: createdInvitationSchema,
     status: 201,
-    ignoresIdempotencyKey: true,
   }),
   revokeLeagueInvitation: defineEndpoint({
     method: 'DELETE',
@@ -28,7 +27,6 @@ export const invitationsApi = {
     body: z.object({ role: memberRoleSchema.exclude(['staff']) }),
     response: createdInvitationSchema,
     status: 201,
-    ignoresIdempotencyKey: true,
   }),
   revokeTeamInvitation: defineEndpoint({
     method: 'DELETE',

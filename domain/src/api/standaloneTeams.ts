@@ -31,7 +31,6 @@ export const standaloneTeamsApi = {
     summary: 'Create a single-use link that lets its holder create one team.',
     response: invitationsApi.createLeagueInvitation.response,
     status: 201,
-    ignoresIdempotencyKey: true,
   }),
   revokeInvitation: defineEndpoint({
     method: 'DELETE',

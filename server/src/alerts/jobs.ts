@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { alertsApi } from '@homestand/domain/api/alerts';
 import { buildRequest } from '@homestand/domain/api/endpoint';
 import type { ServerContext } from '../context.ts';
@@ -13,20 +14,35 @@ import {
 
 const RETENTION_MS = 60 * 24 * 60 * 60_000;
 
-function sendPush({ id, userId, title, body, path }: OutgoingAlert, { pushSender }: ServerContext): Promise<void> {
-  return pushSender.send(userId, title, body, { alertId: id, path });
+async function deliverPush(alert: OutgoingAlert, { database, pushSender }: ServerContext): Promise<void> {
+  const { id, userId, title, body, path } = alert;
+  await pushSender.send(userId, title, body, { alertId: id, path });
+  await markAlertDelivered(database, id, 'push');
 }
 
 async function sendEmail(alert: OutgoingAlert, { mailer, settings }: ServerContext): Promise<void> {
-  const { email, emailAddress, path, unsubscribeId } = alert;
+  const { id, email, emailAddress, path, unsubscribeId, createdAt } = alert;
   if (!email) return;
   const unsubscribeUrl =
     settings.publicUrl + buildRequest(alertsApi.getUnsubscribePage, { params: { unsubscribeId } }).url;
   await mailer.sendMail({
     to: emailAddress,
+    // Mail systems recognise a repeated message by these two.
+    messageId: `<${id}@${new URL(settings.publicUrl).hostname}>`,
+    date: new Date(createdAt),
     subject: email.subject,
     text: `${email.text}\n\nOpen in Homestand: ${settings.publicUrl}${path}\n\nStop these emails: ${unsubscribeUrl}\n`,
     headers: { 'List-Unsubscribe': `<${unsubscribeUrl}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
+  });
+}
+
+/** The mark precedes the send: its row lock excludes a second worker, and only the COMMIT follows SMTP's acceptance. */
+function deliverEmail(alert: OutgoingAlert, context: ServerContext): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    if (!(await markAlertDelivered(transaction, alert.id, 'email'))) return;
+    // A slow SMTP exchange can outlast the pool's timeout.
+    await transaction.execute(sql`SET LOCAL idle_in_transaction_session_timeout = '2min'`);
+    await sendEmail(alert, context);
   });
 }
 
@@ -34,13 +50,10 @@ async function sendEmail(alert: OutgoingAlert, { mailer, settings }: ServerConte
 export const deliverAlertsJob: Job<{ channel: AlertChannel; alertIds: string[] }> = {
   name: 'deliver_alerts',
   async run({ channel, alertIds }, context) {
-    const sendAlert = channel === 'push' ? sendPush : sendEmail;
+    const deliverAlert = channel === 'push' ? deliverPush : deliverEmail;
     const errors: unknown[] = [];
     for (const alert of await listUndeliveredAlerts(context.database, alertIds, channel)) {
-      await sendAlert(alert, context).then(
-        () => markAlertDelivered(context.database, alert.id, channel),
-        (error: unknown) => errors.push(error),
-      );
+      await deliverAlert(alert, context).catch((error: unknown) => errors.push(error));
     }
     if (errors.length > 0) {
       throw new AggregateError(errors, `${errors.length} alerts failed on channel "${channel}": ${String(errors[0])}`);

@@ -22,6 +22,7 @@ export interface OutgoingAlert extends AlertContent {
   email: AlertEmail | null;
   emailAddress: string;
   unsubscribeId: string;
+  createdAt: string;
 }
 
 /** Returns one row per alert and user whose dedupeKey is new, in the order of `alerts`. */
@@ -45,15 +46,18 @@ export function listUndeliveredAlerts(
 ): Promise<OutgoingAlert[]> {
   return database.queryRows(sql`
     SELECT alerts.id, user_id AS "userId", title, body, path, CASE WHEN accepts_alert_emails THEN alerts.email END AS email,
-      users.email AS "emailAddress", unsubscribe_id AS "unsubscribeId"
+      users.email AS "emailAddress", unsubscribe_id AS "unsubscribeId", alerts.created_at AS "createdAt"
     FROM outgoing_alerts alerts JOIN users ON users.id = user_id
     WHERE alerts.id = ANY(${alertIds}) AND ${channel} <> ALL(delivered_channels)
     ORDER BY array_position(${alertIds}::uuid[], alerts.id)`);
 }
 
-export async function markAlertDelivered(database: Database, alertId: string, channel: AlertChannel): Promise<void> {
-  await database.execute(sql`
-    UPDATE outgoing_alerts SET delivered_channels = array_append(delivered_channels, ${channel}) WHERE id = ${alertId}`);
+/** Returns false when the alert is already delivered on `channel`, or deleted. */
+export async function markAlertDelivered(database: Database, alertId: string, channel: AlertChannel): Promise<boolean> {
+  const rowCount = await database.execute(sql`
+    UPDATE outgoing_alerts SET delivered_channels = array_append(delivered_channels, ${channel})
+    WHERE id = ${alertId} AND ${channel} <> ALL(delivered_channels)`);
+  return rowCount > 0;
 }
 
 export async function deleteOutgoingAlerts(database: Database, createdBefore: Date): Promise<void> {

@@ -7,6 +7,10 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  /** Default: a random one. */
+  messageId?: string;
+  /** Default: now. */
+  date?: Date;
   headers?: Record<string, string>;
 }
 
