@@ -1,7 +1,13 @@
+import { getLocales } from 'expo-localization';
 import { sheetsApi } from '@homestand/domain/api/sheets';
 import type { Game } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
+import { getRegionPaperSize, type PaperSize } from '@homestand/domain/sheets/paperSize';
 import { useShareDownload } from './useShareDownload';
+
+export function getDevicePaperSize(): PaperSize {
+  return getRegionPaperSize(getLocales()[0].regionCode);
+}
 
 /** Returns the function that offers the game's blank score sheet to print or share. */
 export function usePrintSheet(game: Game): () => void {
@@ -9,6 +15,7 @@ export function usePrintSheet(game: Game): () => void {
   return () => {
     if (download.isPending) return;
     const fileName = `Score sheet ${formatMatchup({ ...game, status: 'scheduled' })}.pdf`;
-    download.mutate({ endpoint: sheetsApi.printSheet, input: { params: { gameId: game.id } }, fileName });
+    const input = { params: { gameId: game.id }, query: { paperSize: getDevicePaperSize() } };
+    download.mutate({ endpoint: sheetsApi.printSheet, input, fileName });
   };
 }

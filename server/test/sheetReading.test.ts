@@ -2,12 +2,14 @@ import sharp from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
 import { gamesApi } from '@homestand/domain/api/games';
 import { sheetsApi } from '@homestand/domain/api/sheets';
+import { standaloneTeamsApi } from '@homestand/domain/api/standaloneTeams';
 import { LIMITS } from '@homestand/domain/common/limits';
 import { drawCrest } from '../../dev/demo/drawCrest.ts';
 import { renderPdfPages } from '../../dev/sheets/Paper.ts';
-import { readSheetPhoto, uploadSheet } from '../../dev/sheets/uploadSheet.ts';
+import { readSheetPhoto, uploadSheet, waitForSheet } from '../../dev/sheets/uploadSheet.ts';
 import { startTestBackend } from './support/backend.ts';
 import { createTestLeague } from './support/leagues.ts';
+import { createTestStandaloneTeam, getLocalStartAt } from './support/pickup.ts';
 import {
   BASKETBALL_ENTRIES,
   BASKETBALL_RESULT,
@@ -116,6 +118,39 @@ describe('a printed sheet', () => {
     expect((await (await createFixture()).readPhoto(photo)).failure.message).toContain(
       "a game that isn't in this league",
     );
+  });
+
+  test('keeps each score with its team when the sides are swapped, before or after the upload', async () => {
+    const { admin, addGame } = await createTestStandaloneTeam(backend);
+    const game = await addGame('Bears');
+    const photo = await createSheetPhoto(admin, game, BASKETBALL_ENTRIES);
+    const changeGame = (side, opponentName) =>
+      admin.call(standaloneTeamsApi.updateGame, {
+        params: { gameId: game.id },
+        body: { opponentName, side, localStartAt: getLocalStartAt(0) },
+      });
+    await changeGame('away', 'Bears');
+    expect(await readSheetPhoto(admin, game.id, photo)).toMatchObject({
+      parsedResult: { homeScore: 68, awayScore: 72 },
+      reading: { source: 'printedSheet' },
+    });
+    await changeGame('home', 'Wolves');
+    expect((await waitForSheet(admin, game.id)).parsedResult).toMatchObject(BASKETBALL_RESULT);
+  });
+
+  test('on Letter stays clear of the unprintable margins, and is read', async () => {
+    const { staff, game, readEntries } = await createFixture();
+    const query = { paperSize: 'letter' };
+    const response = await staff.sendRequest(sheetsApi.printSheet, { params: { gameId: game.id }, query });
+    const [{ pixels, width, height }] = await renderPdfPages(new Uint8Array(await response.arrayBuffer()));
+    expect(width / height).toBeCloseTo(11 / 8.5);
+    const marginPixels = 0.4 * (width / 11);
+    const isInMargin = (x, y) => Math.min(x, y, width - x, height - y) < marginPixels;
+    expect(pixels.some((level, index) => level < 200 && isInMargin(index % width, index / width))).toBe(false);
+    expect(await readEntries(BASKETBALL_ENTRIES, query)).toMatchObject({
+      parsedResult: BASKETBALL_RESULT,
+      reading: { source: 'printedSheet' },
+    });
   });
 
   test('of a matchday is one page per game, each with its own QR code', async () => {

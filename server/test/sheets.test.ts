@@ -159,6 +159,27 @@ test('the photo is private, and goes when its sheet is replaced, deleted or rese
   expect(await database.queryRows(sql`SELECT url FROM images WHERE url = ANY(${urls})`)).toEqual([]);
 });
 
+test('a captain can neither delete nor overwrite the photo that the result came from', async () => {
+  const { staff, captain, game, input, getSheet, applySheet } = await createFixture();
+  await readSheetPhoto(captain, game.id, blankPhoto);
+  const appliedSheet = await applySheet(captain, BASKETBALL_RESULT);
+  await expect(captain.call(sheetsApi.deleteSheet, input)).rejects.toMatchObject({ status: 403 });
+
+  await readSheetPhoto(captain, game.id, blankPhoto);
+  await applySheet(captain, BASKETBALL_RESULT);
+  expect(await readSheetPhoto(captain, game.id, blankPhoto)).toMatchObject({ hasEarlierSheet: true });
+  await captain.call(sheetsApi.deleteSheet, input);
+  expect(await getSheet()).toEqual(appliedSheet);
+  expect((await captain.sendRequest(sheetsApi.getSheetPhoto, input)).status).toBe(200);
+
+  const { url } = await database.queryRow(sql`SELECT photo_url AS url FROM game_sheets WHERE game_id = ${game.id}`);
+  await readSheetPhoto(staff, game.id, blankPhoto);
+  expect(await applySheet(staff, { homeScore: 70, awayScore: 68 })).toMatchObject({ hasEarlierSheet: false });
+  expect(await database.queryRows(sql`SELECT url FROM images WHERE url = ${url}`)).toEqual([]);
+  await staff.call(sheetsApi.deleteSheet, input);
+  expect((await getSheet()).status).toBe('none');
+});
+
 test("a bout's sheet is attached, and its result is typed", async () => {
   const { staff, game, input, getGame, applySheet } = await createFixture('jiujitsu');
   await expect(staff.call(sheetsApi.printSheet, input)).rejects.toMatchObject({ code: 'no_printed_sheet' });

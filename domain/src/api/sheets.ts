@@ -3,6 +3,7 @@ import { LIMITS } from '../common/limits.ts';
 import { idSchema } from '../common/schemas.ts';
 import { gameSchema } from '../games/game.ts';
 import { resultInputSchema } from '../results/resultInput.ts';
+import { paperSizeSchema } from '../sheets/paperSize.ts';
 import { sheetSchema } from '../sheets/sheet.ts';
 import { defineEndpoint } from './endpoint.ts';
 
@@ -12,6 +13,7 @@ const upload = { maxBytes: LIMITS.imageBytes };
 const reviewQuerySchema = z.object({
   uploadId: idSchema.optional().describe('Answers 409 when another upload has replaced this one'),
 });
+const printQuerySchema = z.object({ paperSize: paperSizeSchema.default('a4') });
 
 export const sheetsApi = {
   previewSheet: defineEndpoint({
@@ -60,7 +62,8 @@ export const sheetsApi = {
   deleteSheet: defineEndpoint({
     method: 'DELETE',
     path: '/games/:gameId/sheet',
-    summary: 'Delete the score sheet and its photo. The result stays.',
+    summary:
+      'Delete the score sheet and its photo. The result stays. Only staff can delete the sheet that it came from.',
   }),
   listProposals: defineEndpoint({
     method: 'GET',
@@ -72,12 +75,14 @@ export const sheetsApi = {
     method: 'GET',
     path: '/games/:gameId/sheet.pdf',
     summary: "Get the game's blank score sheet.",
+    query: printQuerySchema,
     download: { type: 'application/pdf' },
   }),
   printSheets: defineEndpoint({
     method: 'POST',
     path: '/leagues/:leagueId/sheets.pdf',
     summary: 'Get blank score sheets, one page per game, in schedule order.',
+    query: printQuerySchema,
     body: z.object({
       gameIds: z
         .array(idSchema)

@@ -54,6 +54,7 @@ export const sheetSchema = z
     status: gameSchema.shape.sheetStatus.describe('"scoring" with a parsedResult awaits confirmation'),
     uploadId: z.string().nullable(),
     photoKey: z.string().nullable().describe('Changes whenever the photo does'),
+    hasEarlierSheet: z.boolean().describe('It replaced an applied sheet, which deleting it brings back'),
     parsedResult: parsedResultSchema.nullable(),
     reading: sheetReadingSchema.nullable(),
     failure: sheetFailureSchema.nullable(),
@@ -70,4 +71,9 @@ export const SHEET_REPLACED_MESSAGE = 'Someone has uploaded a newer sheet. Check
 /** True while the server is working on the sheet. */
 export function isSheetProcessing({ status, parsedResult }: Pick<ScoreSheet, 'status' | 'parsedResult'>): boolean {
   return status === 'scoring' ? parsedResult === null : ['uploading', 'reading', 'applying'].includes(status);
+}
+
+/** The photo that a result came from is the league's evidence, so only staff can remove it. */
+export function canRemoveSheet({ status, hasEarlierSheet }: ScoreSheet, isStaff: boolean): boolean {
+  return isStaff || status !== 'done' || hasEarlierSheet;
 }

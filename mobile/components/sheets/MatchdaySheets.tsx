@@ -1,4 +1,5 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { sheetsApi } from '@homestand/domain/api/sheets';
 import { formatCount, joinDetails } from '@homestand/domain/common/text';
 import {
@@ -8,31 +9,46 @@ import {
   type Matchday,
 } from '@homestand/domain/games/matchdays';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import type { PaperSize } from '@homestand/domain/sheets/paperSize';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenList } from '@/components/ui/Lists';
 import { Notice } from '@/components/ui/Notice';
+import { PillSwitch } from '@/components/ui/PillSwitch';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Separator } from '@/components/ui/Surfaces';
+import { layout } from '@/constants/theme';
 import { useLeagueGames } from '@/hooks/useLeague';
 import { useNowMs } from '@/hooks/useNowMs';
+import { getDevicePaperSize } from '@/hooks/usePrintSheet';
 import { useShareDownload } from '@/hooks/useShareDownload';
 import { openManagePage } from '@/services/management';
+
+const PAPER_OPTIONS: { value: PaperSize; label: string }[] = [
+  { value: 'a4', label: 'A4' },
+  { value: 'letter', label: 'US Letter' },
+];
 
 function MatchdayRow({
   league,
   matchday,
   nowMs,
+  paperSize,
 }: {
   league: LeagueDetail;
   matchday: Matchday;
   nowMs: number;
+  paperSize: PaperSize;
 }): ReactNode {
   const download = useShareDownload<typeof sheetsApi.printSheets>();
   const { title, detail } = describeMatchday(matchday, nowMs);
-  const input = { params: { leagueId: league.id }, body: { gameIds: matchday.games.map(({ id }) => id) } };
+  const input = {
+    params: { leagueId: league.id },
+    query: { paperSize },
+    body: { gameIds: matchday.games.map(({ id }) => id) },
+  };
   return (
     <ListRow
       title={title}
@@ -57,6 +73,7 @@ function MatchdayRow({
 export function MatchdaySheets({ league }: { league: LeagueDetail }): ReactNode {
   const { terms } = getSportRules(league.sport);
   const nowMs = useNowMs();
+  const [paperSize, setPaperSize] = useState(getDevicePaperSize);
   const query = useLeagueGames(league.id);
   const games = query.data?.games;
   const matchdays = useMemo(
@@ -71,11 +88,14 @@ export function MatchdaySheets({ league }: { league: LeagueDetail }): ReactNode 
           data={[...matchdays.slice(currentIndex), ...matchdays.slice(0, currentIndex)]}
           keyExtractor={({ key }) => key}
           ItemSeparatorComponent={Separator}
-          renderItem={({ item }) => <MatchdayRow league={league} matchday={item} nowMs={nowMs} />}
+          renderItem={({ item }) => <MatchdayRow league={league} matchday={item} nowMs={nowMs} paperSize={paperSize} />}
           ListHeaderComponent={
-            <Notice
-              message={`One page per ${terms.game}, with both rosters. Photograph it afterwards and Homestand reads the score.`}
-            />
+            <View style={layout.stack}>
+              <Notice
+                message={`One page per ${terms.game}, with both rosters. Photograph it afterwards and Homestand reads the score.`}
+              />
+              <PillSwitch label="Paper size" options={PAPER_OPTIONS} value={paperSize} onChange={setPaperSize} />
+            </View>
           }
           ListEmptyComponent={
             <EmptyState

@@ -18,7 +18,8 @@ import { SheetScore } from './SheetScore';
 
 const SOURCE_WARNINGS = {
   otherTable: "This isn't a Homestand sheet, so these numbers are a suggestion. Check each one.",
-  unidentifiedSheet: "The QR code couldn't be read. Check that this is the right sheet.",
+  unidentifiedSheet:
+    "The QR code couldn't be read. Check that this is the right sheet, and which team has which score.",
 };
 
 function ReadingNotice({

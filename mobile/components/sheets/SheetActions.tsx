@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { sheetsApi } from '@homestand/domain/api/sheets';
 import type { Game } from '@homestand/domain/games/game';
-import type { ScoreSheet } from '@homestand/domain/sheets/sheet';
+import { canRemoveSheet, type ScoreSheet } from '@homestand/domain/sheets/sheet';
+import { isLeagueStaff } from '@homestand/domain/users/user';
 import { ListRow } from '@/components/ui/ListRow';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { showToast } from '@/services/toasts';
 import { requestConfirmation } from '@/store/confirmation';
+import { useCurrentUser } from '@/store/session';
 
 export interface SheetStepProps {
   game: Game;
@@ -14,7 +16,8 @@ export interface SheetStepProps {
   onReplace: () => void;
 }
 
-export function SheetActions({ game, onReplace }: SheetStepProps): ReactNode {
+export function SheetActions({ game, sheet, onReplace }: SheetStepProps): ReactNode {
+  const canRemove = canRemoveSheet(sheet, isLeagueStaff(useCurrentUser(), game.leagueId));
   const deleteSheet = useApiMutation(sheetsApi.deleteSheet, () => showToast('Sheet removed'));
 
   async function confirmDeletion(): Promise<void> {
@@ -35,13 +38,16 @@ export function SheetActions({ game, onReplace }: SheetStepProps): ReactNode {
         subtitle="A new photo replaces this one"
         onPress={onReplace}
       />
-      <ListRow
-        icon="trash-outline"
-        title="Remove sheet"
-        color="red"
-        trailing={null}
-        onPress={() => void confirmDeletion()}
-      />
+      {canRemove && (
+        <ListRow
+          icon="trash-outline"
+          title="Remove sheet"
+          subtitle={sheet.hasEarlierSheet ? 'Brings back the earlier sheet' : undefined}
+          color="red"
+          trailing={null}
+          onPress={() => void confirmDeletion()}
+        />
+      )}
     </SeparatedRows>
   );
 }

@@ -1,9 +1,10 @@
 import type { Mat } from '@techstark/opencv-js';
+import { getOpposingSide } from '@homestand/domain/common/sides';
 import type { Game } from '@homestand/domain/games/game';
 import type { SheetContext } from '@homestand/domain/sheets/assembleResult';
 import { decodeColumns, type DecodedSheet } from '@homestand/domain/sheets/decodeColumns';
 import type { SheetReading } from '@homestand/domain/sheets/sheet';
-import { createSheetCode } from '@homestand/domain/sheets/sheetCode';
+import { compareSides, createSheetCode } from '@homestand/domain/sheets/sheetCode';
 import { listSheetColumns } from '@homestand/domain/sheets/sheetLayout';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { computeInk } from './ink.ts';
@@ -40,12 +41,18 @@ async function readPrintedSheet(
   if (code.gameId !== game.id) return { failureCode: 'other_game', gameId: code.gameId };
 
   const { sideOrder } = getSportRules(game.sport);
+  const sideComparison = compareSides(code, game);
+  const rowSides = sideComparison === 'swapped' ? sideOrder.map(getOpposingSide) : sideOrder;
   const decoded = decodeColumns(
-    await observePrintedColumns(ink, listSheetColumns(context.format, code), sideOrder),
+    await observePrintedColumns(ink, listSheetColumns(context.format, code), rowSides),
     context,
   );
   if (!decoded) return { failureCode: 'blank' };
-  return createOutput(page, decoded, printedCode ? 'printedSheet' : 'unidentifiedSheet');
+  return createOutput(
+    page,
+    decoded,
+    printedCode && sideComparison !== 'unknown' ? 'printedSheet' : 'unidentifiedSheet',
+  );
 }
 
 export async function readScore({

@@ -28,7 +28,12 @@ async function applySheet(write: LeagueWrite, sheet: StoredSheet, expectedResult
     );
   }
   if (input) await recordGameResult(write, { gameId, input, userId, source: 'sheet' });
-  await saveSheet(write, { ...sheet, status: 'done', confirmedInput: null });
+  await saveSheet(write, {
+    ...sheet,
+    status: 'done',
+    confirmedInput: null,
+    earlierSheet: input ? null : sheet.earlierSheet,
+  });
 }
 
 export const applySheetJob: Job<{ uploadId: string; expectedResult: LockedResult; isConfirmed?: boolean }> = {

@@ -13,6 +13,7 @@ export interface StoredSheet extends Pick<ScoreSheet, 'leagueId' | 'status' | 'p
   photoUrl: string;
   confirmedInput: ResultInput | null;
   confirmedBy: string | null;
+  earlierSheet: StoredSheet | null;
 }
 
 const SHEET_COLUMNS = sql`
@@ -22,7 +23,7 @@ const IS_PROPOSAL = sql`games.sheet_status = 'scoring' AND confirmed_input IS NO
 
 export function getSheet(database: Database, gameId: string): Promise<ScoreSheet> {
   return database.queryRow(sql`
-    SELECT ${SHEET_COLUMNS}, md5(photo_url) AS "photoKey",
+    SELECT ${SHEET_COLUMNS}, md5(photo_url) AS "photoKey", earlier_sheet IS NOT NULL AS "hasEarlierSheet",
       CASE WHEN ${IS_PROPOSAL} THEN json_build_object(
         'input', confirmed_input, 'userName', (SELECT nullif(display_name, '') FROM users WHERE id = confirmed_by)
       ) END AS proposal
@@ -32,7 +33,7 @@ export function getSheet(database: Database, gameId: string): Promise<ScoreSheet
 function findSheetWhere(database: Database, condition: Sql): Promise<StoredSheet | undefined> {
   return database.queryOptionalRow(sql`
     SELECT ${SHEET_COLUMNS}, game_id AS "gameId", photo_url AS "photoUrl",
-      confirmed_input AS "confirmedInput", confirmed_by AS "confirmedBy"
+      confirmed_input AS "confirmedInput", confirmed_by AS "confirmedBy", earlier_sheet AS "earlierSheet"
     FROM games JOIN game_sheets ON game_id = games.id WHERE ${condition}`);
 }
 
@@ -61,14 +62,17 @@ export async function saveSheet(
   sheet: Pick<StoredSheet, 'gameId' | 'uploadId' | 'photoUrl' | 'status'> & Partial<StoredSheet>,
 ): Promise<void> {
   await write.transaction.execute(sql`
-    INSERT INTO game_sheets (game_id, upload_id, photo_url, parsed_result, reading, failure, confirmed_input, confirmed_by)
+    INSERT INTO game_sheets (
+      game_id, upload_id, photo_url, parsed_result, reading, failure, confirmed_input, confirmed_by, earlier_sheet
+    )
     SELECT * FROM jsonb_to_record(${toJsonb(sheet)}) AS sheet (
       "gameId" uuid, "uploadId" uuid, "photoUrl" text, "parsedResult" jsonb, reading jsonb, failure jsonb,
-      "confirmedInput" jsonb, "confirmedBy" uuid
+      "confirmedInput" jsonb, "confirmedBy" uuid, "earlierSheet" jsonb
     )
     ON CONFLICT (game_id) DO UPDATE SET upload_id = excluded.upload_id, photo_url = excluded.photo_url,
       parsed_result = excluded.parsed_result, reading = excluded.reading, failure = excluded.failure,
-      confirmed_input = excluded.confirmed_input, confirmed_by = excluded.confirmed_by`);
+      confirmed_input = excluded.confirmed_input, confirmed_by = excluded.confirmed_by,
+      earlier_sheet = excluded.earlier_sheet`);
   await updateSheetStatus(write, sheet.gameId, sheet.status);
 }
 

@@ -65,10 +65,16 @@ export const sheetRoutes: Route[] = [
   defineRoute(sheetsApi.listProposals, allowRoles('staff'), async ({ scope }, { database }) => ({
     games: await listGamesWithProposals(database, scope.leagueId),
   })),
-  defineRoute(sheetsApi.printSheet, allowScorers, async ({ scope, params }, { database }) =>
-    createFileResponse(await printSheets(database, scope.leagueId, [params.gameId]), sheetsApi.printSheet),
+  defineRoute(sheetsApi.printSheet, allowScorers, async ({ scope, params, query }, { database }) =>
+    createFileResponse(
+      await printSheets(database, scope.leagueId, [params.gameId], query.paperSize),
+      sheetsApi.printSheet,
+    ),
   ),
-  defineRoute(sheetsApi.printSheets, allowRoles('staff'), async ({ scope, body }, { database }) =>
-    createFileResponse(await printSheets(database, scope.leagueId, body.gameIds), sheetsApi.printSheets),
+  defineRoute(sheetsApi.printSheets, allowRoles('staff'), async ({ scope, query, body }, { database }) =>
+    createFileResponse(
+      await printSheets(database, scope.leagueId, body.gameIds, query.paperSize),
+      sheetsApi.printSheets,
+    ),
   ),
 ];

@@ -4,18 +4,18 @@ import sql from 'sql-template-tag';
 import type { Game } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import type { ResultInput } from '@homestand/domain/results/resultInput';
-import { isSheetProcessing, SHEET_REPLACED_MESSAGE } from '@homestand/domain/sheets/sheet';
+import { canRemoveSheet, isSheetProcessing, SHEET_REPLACED_MESSAGE } from '@homestand/domain/sheets/sheet';
 import type { LeagueGrant } from '../access/policies.ts';
 import { enqueueAlerts } from '../alerts/enqueueAlerts.ts';
 import { getGame } from '../games/queries.ts';
-import { createConflictError } from '../http/errors.ts';
+import { createConflictError, createForbiddenError } from '../http/errors.ts';
 import type { EncodedImage } from '../images/encodeImage.ts';
 import { insertImage } from '../images/queries.ts';
 import { enqueueJob } from '../jobs/job.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { recordGameResult } from '../results/recordGameResult.ts';
 import { applySheetJob, getLockedResult } from './applySheetJob.ts';
-import { deleteSheet, findGameSheet, listStaffUserIds, saveSheet, type StoredSheet } from './queries.ts';
+import { deleteSheet, findGameSheet, getSheet, listStaffUserIds, saveSheet, type StoredSheet } from './queries.ts';
 import { readSheetJob } from './readSheetJob.ts';
 
 interface SheetReference {
@@ -74,6 +74,21 @@ async function alertProposalAuthor(write: LeagueWrite, gameId: string, userId: s
   });
 }
 
+async function startReading(
+  write: LeagueWrite,
+  { gameId, photoUrl, earlierSheet }: Pick<StoredSheet, 'gameId' | 'photoUrl' | 'earlierSheet'>,
+): Promise<void> {
+  const uploadId = randomUUID();
+  await saveSheet(write, { gameId, uploadId, photoUrl, earlierSheet, status: 'uploading' });
+  await enqueueJob(write.transaction, readSheetJob, { uploadId });
+}
+
+/** Call it after the game's teams or sides changed, because a reading names sides. */
+export async function rereadSheet(write: LeagueWrite, gameId: string): Promise<void> {
+  const sheet = await findGameSheet(write.transaction, gameId);
+  if (sheet) await startReading(write, sheet);
+}
+
 export async function replaceSheet(
   write: LeagueWrite,
   { session }: LeagueGrant,
@@ -81,15 +96,22 @@ export async function replaceSheet(
   image: EncodedImage,
 ): Promise<void> {
   await alertProposalAuthor(write, gameId, session.userId);
-  const uploadId = randomUUID();
-  const photoUrl = await insertImage(write.transaction, image, { isPrivate: true });
-  await saveSheet(write, { gameId, uploadId, photoUrl, status: 'uploading' });
-  await enqueueJob(write.transaction, readSheetJob, { uploadId });
+  const sheet = await findGameSheet(write.transaction, gameId);
+  await startReading(write, {
+    gameId,
+    photoUrl: await insertImage(write.transaction, image, { isPrivate: true }),
+    earlierSheet: sheet?.earlierSheet ?? (sheet?.status === 'done' ? { ...sheet, confirmedBy: null } : null),
+  });
 }
 
-export async function removeSheet(write: LeagueWrite, { session }: LeagueGrant, gameId: string): Promise<void> {
+/** Returns to the applied sheet that this one replaced, if there is one. */
+export async function removeSheet(write: LeagueWrite, { session, roles }: LeagueGrant, gameId: string): Promise<void> {
+  if (!canRemoveSheet(await getSheet(write.transaction, gameId), roles.includes('staff'))) {
+    throw createForbiddenError('Only league staff can remove the sheet that a result came from.');
+  }
   await alertProposalAuthor(write, gameId, session.userId);
-  await deleteSheet(write, gameId);
+  const earlierSheet = (await findGameSheet(write.transaction, gameId))?.earlierSheet;
+  await (earlierSheet ? saveSheet(write, earlierSheet) : deleteSheet(write, gameId));
 }
 
 export async function confirmSheet(

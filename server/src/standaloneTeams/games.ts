@@ -10,6 +10,7 @@ import { createValidationError } from '../http/errors.ts';
 import { convertLocalStartAt } from '../leagues/timeZones.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { updateGameSchedules } from '../schedule/service.ts';
+import { rereadSheet } from '../sheets/service.ts';
 import { insertTeams, listLeagueTeams } from '../teams/queries.ts';
 import { resolveVenueId } from '../venues/queries.ts';
 
@@ -67,6 +68,7 @@ export async function updateOpponentGame(write: LeagueWrite, gameId: string, inp
         away_division_id = (SELECT division_id FROM division_entries WHERE team_id = ${awayTeamId} AND season_id = games.season_id),
         schedule_revision = schedule_revision + 1, updated_at = ${updatedAt}
       WHERE id = ${gameId}`);
+    await rereadSheet(write, gameId);
   }
   await updateGameSchedules(write, [
     { game, change: { localStartAt: input.localStartAt, venueId: await resolveVenueId(write, input.venueName) } },

@@ -19,9 +19,13 @@ export const BASKETBALL_ENTRIES = {
 export const BASKETBALL_RESULT = { homeScore: 72, awayScore: 68, periodScores: BASKETBALL_ENTRIES.periods };
 
 /** A photo of the game's printed sheet, filled in by hand. */
-export async function createSheetPhoto(client, game, entries, photoOptions = {}) {
+export async function createSheetPhoto(client, game, entries, { paperSize, ...photoOptions } = {}) {
   const random = createRandom(7);
-  return photographPage(await fillSheet(client, game.id, entries, { digitSet, random }), random, photoOptions);
+  return photographPage(
+    await fillSheet(client, game.id, entries, { digitSet, random, paperSize }),
+    random,
+    photoOptions,
+  );
 }
 
 /** A photo of a league's own table. */

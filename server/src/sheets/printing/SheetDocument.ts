@@ -1,20 +1,28 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
+import { getPaperLayout, type PaperLayout, type PaperSize } from '@homestand/domain/sheets/paperSize';
 import type { Rectangle } from '@homestand/domain/sheets/sheet';
 import { FONT_PATHS, layoutText, type TextStyle } from '../../previews/text.ts';
 
 const POINTS_PER_MM = 72 / 25.4;
 
-/** A PDF of landscape A4 pages. Every length is in millimetres. */
+/** A PDF of landscape pages. Every length is in millimetres of the A4 layout. */
 export class SheetDocument {
   private readonly pdf = new PDFDocument({
     autoFirstPage: false,
     font: FONT_PATHS.regular,
     info: { Title: 'Score sheet' },
   });
+  private readonly paperLayout: PaperLayout;
+
+  constructor(paperSize: PaperSize) {
+    this.paperLayout = getPaperLayout(paperSize);
+  }
 
   addPage(): void {
-    this.pdf.addPage({ size: 'A4', layout: 'landscape', margin: 0 }).scale(POINTS_PER_MM);
+    const { width, height, scale, offsetY } = this.paperLayout;
+    this.pdf.addPage({ size: [width * POINTS_PER_MM, height * POINTS_PER_MM], margin: 0 });
+    this.pdf.scale(POINTS_PER_MM).translate(0, offsetY).scale(scale);
   }
 
   drawText(text: string, style: TextStyle): void {

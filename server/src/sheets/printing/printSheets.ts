@@ -1,5 +1,6 @@
 import { setImmediate as yieldEventLoop } from 'node:timers/promises';
 import { groupBy } from '@homestand/domain/common/collections';
+import type { PaperSize } from '@homestand/domain/sheets/paperSize';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { Database } from '../../database/database.ts';
 import { listGamesByIds } from '../../games/queries.ts';
@@ -11,7 +12,12 @@ import { drawSheet } from './drawSheet.ts';
 import { SheetDocument } from './SheetDocument.ts';
 
 /** Returns a PDF with one blank sheet per game. */
-export async function printSheets(database: Database, leagueId: string, gameIds: string[]): Promise<Buffer> {
+export async function printSheets(
+  database: Database,
+  leagueId: string,
+  gameIds: string[],
+  paperSize: PaperSize,
+): Promise<Buffer> {
   const games = (await listGamesByIds(database, gameIds)).filter((game) => game.leagueId === leagueId);
   requireKnownIds(gameIds, games, { gameIds: "Choose games from this league's schedule." });
   const players = await listRosterPlayers(
@@ -19,7 +25,7 @@ export async function printSheets(database: Database, leagueId: string, gameIds:
     games.flatMap((game) => [game.homeTeamId, game.awayTeamId]),
   );
 
-  const document = new SheetDocument();
+  const document = new SheetDocument(paperSize);
   for (const [seasonId, seasonGames] of groupBy(games, (game) => game.seasonId)) {
     const { name: leagueName, sport, settings } = await getLeague(database, leagueId, seasonId);
     const { name: sportName, sheet: format } = getSportRules(sport);
