@@ -26,7 +26,7 @@ for (const sport of ['mma', 'jiujitsu']) {
   test(`${sport} for a fan`, async ({ openApp, demo }) => {
     const { page, leagueId, finalBout, capturePath } = await openLeague(openApp, demo);
     await capturePath('academy', `/team/${finalBout.homeTeamId}`);
-    await page.getByLabel(`Follow ${finalBout.homeTeam.name}`).click();
+    await page.getByRole('button', { name: `Follow ${finalBout.homeTeam.name}` }).click();
     await capturePath('games', '/games');
     await openTab(page, 'Following');
     await page.getByRole('heading').first().hover();

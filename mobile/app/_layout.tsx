@@ -3,12 +3,13 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type ErrorBoundaryProps 
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AccountSheet } from '@/components/account/AccountSheet';
 import { FollowingServices } from '@/components/following/FollowingServices';
 import { OfflineBarLayout } from '@/components/navigation/OfflineBar';
 import { Screen } from '@/components/navigation/Screen';
+import { ScreenActivityProvider } from '@/components/navigation/ScreenActivityProvider';
 import { TabBar } from '@/components/navigation/TabBar';
 import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -39,6 +40,10 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   );
 }
 
+function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
+  return <ScreenActivityProvider>{children}</ScreenActivityProvider>;
+}
+
 export default function RootLayout(): ReactNode {
   const { page } = useColors();
   const isDark = useThemeName() === 'dark';
@@ -55,7 +60,7 @@ export default function RootLayout(): ReactNode {
         <StatusBar style={isDark ? 'light' : 'dark'} />
         <BottomSheetModalProvider>
           <OfflineBarLayout>
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
           </OfflineBarLayout>
           <TabBar />
           <AccountSheet />

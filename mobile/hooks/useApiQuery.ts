@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import type { Endpoint, EndpointInput, EndpointResponse } from '@homestand/domain/api/endpoint';
 import { getLeagueTopic } from '@homestand/domain/api/socketMessages';
+import { useScreenActivity } from '@/contexts/screenActivity';
 import { callApi } from '@/services/apiClient';
 import { getLeagueIds, getQueryKey, type ApiQueryMeta } from '@/services/queryClient';
 import { useTopics } from './useTopics';
@@ -25,7 +25,7 @@ export function useApiQuery<E extends Endpoint, Data = EndpointResponse<E>>(
     queryKey: getQueryKey(endpoint, input),
     queryFn: () => callApi(endpoint, input) as Promise<Data>,
     // A covered screen neither renders nor refetches until it is focused again.
-    subscribed: useIsFocused(),
+    subscribed: useScreenActivity() !== 'inactive',
     ...options,
     meta: options.meta as ApiQueryMeta | undefined,
   });

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
+import { useScreenActivity } from '@/contexts/screenActivity';
 import { refreshQueries } from '@/services/queryClient';
 import { showToast } from '@/services/toasts';
 import { useDebouncedValue } from './useDebouncedValue';
@@ -20,14 +21,15 @@ export interface Refresh {
 /** Pull to refresh for a screen's main query, and the "Updated" toast when fresh data replaces cached data. */
 export function useRefresh({ data, dataUpdatedAt, isFetching }: UseQueryResult<unknown>): Refresh {
   const [isPulled, setIsPulled] = useState(false);
+  const isActive = useScreenActivity() === 'active';
   const shownDataMsRef = useRef(dataUpdatedAt);
 
   useEffect(() => {
     const previousMs = shownDataMsRef.current;
     shownDataMsRef.current = dataUpdatedAt;
-    if (previousMs === 0 || dataUpdatedAt <= previousMs || dataUpdatedAt < APP_START_MS) return;
+    if (!isActive || previousMs === 0 || dataUpdatedAt <= previousMs || dataUpdatedAt < APP_START_MS) return;
     if (previousMs < APP_START_MS || dataUpdatedAt - previousMs > ANNOUNCED_AGE_MS) showToast('Updated');
-  }, [dataUpdatedAt]);
+  }, [dataUpdatedAt, isActive]);
 
   function onRefresh(): void {
     // Counts the data on screen as cached, so that a successful pull is announced.

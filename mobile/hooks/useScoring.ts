@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 import type { GameLog } from '@homestand/domain/api/events';
 import type { NewPlayer } from '@homestand/domain/api/rosters';
 import type { Side } from '@homestand/domain/common/sides';
@@ -29,6 +30,9 @@ export interface DraftRequest {
 /** "prompt" asks for one player at a time, and "editor" shows every field. */
 export type SheetRequest = ({ kind: 'prompt' | 'editor' } & DraftRequest) | { kind: 'boxScore' };
 
+/** The last request stays while its sheet closes. */
+type SheetState = { request: SheetRequest; key: number; isOpen: boolean } | null;
+
 /** What the console's parts and a sport's panel read and call. */
 export interface Scoring<State extends GameState = GameState> extends GameProjection {
   state: State;
@@ -49,8 +53,8 @@ export interface Scoring<State extends GameState = GameState> extends GameProjec
   saveEvent: (draft: EventDraft) => Promise<void>;
   /** Resolves to the new player's id. */
   addPlayer: (side: Side, player: NewPlayer) => Promise<string>;
-  /** The last request stays while its sheet closes. */
-  sheet: { request: SheetRequest; key: number; isOpen: boolean } | null;
+  /** Outside React state, so that opening a sheet does not render the console behind it. */
+  sheetStore: StoreApi<SheetState>;
   openSheet: (request: SheetRequest) => void;
   closeSheet: () => void;
 }
@@ -66,7 +70,7 @@ interface ScoringOptions {
 export function useScoring({ record, sportConsole, pendingEvents, storeEvent }: ScoringOptions): Scoring {
   const { log, items } = record;
   const { context } = log;
-  const [sheet, setSheet] = useState<Scoring['sheet']>(null);
+  const [sheetStore] = useState(() => createStore<SheetState>(() => null));
   const projection = useMemo(() => projectGame(log, pendingEvents), [log, pendingEvents]);
   const players = useMemo(() => [...log.players, ...listItemPlayers(items)], [log, items]);
   const describedEvents = useMemo(
@@ -81,7 +85,7 @@ export function useScoring({ record, sportConsole, pendingEvents, storeEvent }: 
     addGameTime(draft, projection.state, context, getServerNowMs());
 
   function openSheet(request: SheetRequest): void {
-    setSheet((previous) => ({ request, key: (previous?.key ?? 0) + 1, isOpen: true }));
+    sheetStore.setState((previous) => ({ request, key: (previous?.key ?? 0) + 1, isOpen: true }));
   }
 
   async function saveEvent(draft: EventDraft): Promise<void> {
@@ -105,9 +109,9 @@ export function useScoring({ record, sportConsole, pendingEvents, storeEvent }: 
     listRoster,
     unassignedPlayers,
     saveEvent,
-    sheet,
+    sheetStore,
     openSheet,
-    closeSheet: () => setSheet((previous) => previous && { ...previous, isOpen: false }),
+    closeSheet: () => sheetStore.setState((previous) => previous && { ...previous, isOpen: false }),
     composeEvent: (draft) => openSheet({ kind: 'editor', draft: addCurrentTime(draft) }),
     startEvent(draft, options) {
       if (requiresPrompt(draft)) openSheet({ kind: 'prompt', draft: addCurrentTime(draft), ...options });

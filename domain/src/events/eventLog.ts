@@ -35,6 +35,17 @@ function applyEvent(state: GameState, event: GameEvent, context: ScoringContext)
     : getSportRules(context.sport).events.applyGameEvent(state, event, context);
 }
 
+/** A console replays its log after every tap. Events, states and contexts are immutable, so their identity is the key. */
+const cachedTransitions = new WeakMap<GameEvent, { context: ScoringContext; transition: EventTransition }>();
+
+function getTransition(previousState: GameState, event: GameEvent, context: ScoringContext): EventTransition {
+  const cached = cachedTransitions.get(event);
+  if (cached?.context === context && cached.transition.previousState === previousState) return cached.transition;
+  const transition = { event, previousState, state: applyEvent(previousState, event, context) };
+  cachedTransitions.set(event, { context, transition });
+  return transition;
+}
+
 export interface LogReplay {
   state: GameState;
   transitions: EventTransition[];
@@ -46,12 +57,12 @@ export function replayLog(log: readonly GameEvent[], context: ScoringContext): L
   const { initialState } = getSportRules(context.sport).events;
   const replay: LogReplay = { state: initialState, transitions: [], rejectionsByEventId: new Map() };
   for (const event of resolveEvents(log)) {
-    const state = catchRejection(() => applyEvent(replay.state, event, context));
-    if (state instanceof EventRejectionError) {
-      replay.rejectionsByEventId.set(event.id, state);
+    const transition = catchRejection(() => getTransition(replay.state, event, context));
+    if (transition instanceof EventRejectionError) {
+      replay.rejectionsByEventId.set(event.id, transition);
     } else {
-      replay.transitions.push({ event, previousState: replay.state, state });
-      replay.state = state;
+      replay.transitions.push(transition);
+      replay.state = transition.state;
     }
   }
   return replay;

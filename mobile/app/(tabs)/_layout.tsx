@@ -1,9 +1,21 @@
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ScreenActivityProvider } from '@/components/navigation/ScreenActivityProvider';
+import { usePreloadedTabs } from '@/hooks/usePreloadedTabs';
 
 export const unstable_settings = { anchor: 'games' };
 
-// The root layout draws the tab bar.
+// The root layout draws the tab bar. Each tab's route is memoised, because the router renders it on a change of focus.
 export default function TabsLayout(): ReactNode {
-  return <Tabs tabBar={() => null} backBehavior="initialRoute" screenOptions={{ headerShown: false }} />;
+  const preloadedTabs = usePreloadedTabs();
+  return (
+    <Tabs
+      tabBar={() => null}
+      backBehavior="initialRoute"
+      screenOptions={({ route }) => ({ headerShown: false, lazy: !preloadedTabs.includes(route.name) })}
+      screenLayout={({ route, children }) => (
+        <ScreenActivityProvider isPreloaded={preloadedTabs.includes(route.name)}>{children}</ScreenActivityProvider>
+      )}
+    />
+  );
 }

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { GameCardSkeletons } from '@/components/games/GameCard';
 import { GamesTab } from '@/components/games/GamesTab';
 import { LeagueTabScreen } from '@/components/leagues/LeagueTabScreen';
 import { TeamRecordsProvider } from '@/components/standings/TeamRecords';
 
-export default function GamesRoute(): ReactNode {
+export default memo(function GamesRoute(): ReactNode {
   return (
     <LeagueTabScreen skeleton={<GameCardSkeletons />}>
       {(league) => (
@@ -14,4 +14,4 @@ export default function GamesRoute(): ReactNode {
       )}
     </LeagueTabScreen>
   );
-}
+});

@@ -1,18 +1,19 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatEventSummary } from '@homestand/domain/events/corrections';
+import useLatestCallback from 'use-latest-callback';
 import { createDraft } from '@homestand/domain/events/eventDraft';
 import type { DescribedEvent } from '@homestand/domain/events/timeline';
-import { TimelineRow } from '@/components/gameDetail/TimelineRow';
-import { Icon } from '@/components/ui/Icon';
 import { ScreenList } from '@/components/ui/Lists';
 import { Separator } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
+import { ConsoleLogRow } from './ConsoleLogRow';
 import { DeferredPlayerStrip } from './DeferredPlayerStrip';
 import type { PanelProps } from './SportConsole';
+
+/** Short, because each new event moves every mounted row. */
+const DRAW_DISTANCE = 100;
 
 interface ConsoleLogProps extends PanelProps {
   header: ReactElement;
@@ -26,31 +27,18 @@ export function ConsoleLog({ scoring, header, isReadOnly }: ConsoleLogProps): Re
   const lastEventId = describedEvents.at(-1)?.event.id;
   useEffect(() => listRef.current?.scrollToTop(), [lastEventId]);
 
-  function editEvent({ event, entry }: DescribedEvent): void {
+  const editEvent = useLatestCallback(({ event, entry }: DescribedEvent): void => {
     // The editor shows a clock time, also for an event that another client sent without one.
     const { period, elapsedSeconds } = entry;
     const time = elapsedSeconds === null ? {} : { period, elapsedMs: event.elapsedMs ?? elapsedSeconds * 1000 };
     scoring.openSheet({ kind: 'editor', draft: { ...createDraft(event, context), ...time, targetId: event.id } });
-  }
+  });
 
   function renderItem({ item, index }: { item: DescribedEvent; index: number }): ReactElement {
-    const { entry, event } = item;
-    if (isReadOnly) return <TimelineRow game={game} entry={entry} />;
-    const editIcon = (
-      <View style={styles.editIcon}>
-        <Icon name="pencil" size={16} color="tertiary" />
-      </View>
-    );
     return (
       <View>
-        <Touchable
-          aria-label={`Edit ${formatEventSummary(entry, game)}`}
-          onPress={() => editEvent(item)}
-          style={styles.row}
-        >
-          <TimelineRow game={game} entry={entry} control={editIcon} />
-        </Touchable>
-        {index === 0 && <DeferredPlayerStrip scoring={scoring} event={event} />}
+        <ConsoleLogRow game={game} item={item} onEdit={isReadOnly ? undefined : editEvent} />
+        {index === 0 && !isReadOnly && <DeferredPlayerStrip scoring={scoring} event={item.event} />}
       </View>
     );
   }
@@ -61,6 +49,7 @@ export function ConsoleLog({ scoring, header, isReadOnly }: ConsoleLogProps): Re
       data={[...describedEvents].reverse()}
       keyExtractor={({ event }) => event.id}
       renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header}
@@ -77,7 +66,5 @@ export function ConsoleLog({ scoring, header, isReadOnly }: ConsoleLogProps): Re
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.inner },
-  row: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
-  editIcon: { paddingLeft: SPACING.inner, paddingRight: SPACING.gutter },
   hint: { alignSelf: 'center', maxWidth: 260, padding: SPACING.section },
 });

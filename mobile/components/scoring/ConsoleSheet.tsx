@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import type { EventDraft } from '@homestand/domain/events/eventDraft';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
@@ -63,8 +64,9 @@ function getTitle({ sportConsole, game }: Scoring, request: SheetRequest): strin
 export function ConsoleSheet({ scoring }: PanelProps): ReactNode {
   // A box score links to player pages, which the sheet would cover.
   const isFocused = useIsFocused();
-  if (!scoring.sheet) return null;
-  const { request, key, isOpen } = scoring.sheet;
+  const sheet = useStore(scoring.sheetStore);
+  if (!sheet) return null;
+  const { request, key, isOpen } = sheet;
   return (
     <Sheet isOpen={isOpen && isFocused} onClose={scoring.closeSheet} title={getTitle(scoring, request)}>
       {request.kind === 'boxScore' ? (

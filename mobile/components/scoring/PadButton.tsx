@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { memoizePressable } from '@/components/ui/memoizePressable';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { layout, RADII, SPACING } from '@/constants/theme';
@@ -21,7 +22,15 @@ export interface PadButtonProps extends Pick<TouchableProps, 'aria-label' | 'dis
 }
 
 /** One key of a panel. The keys of a PadRow share its width. */
-export function PadButton({ label, icon, symbol, fillColor, isLarge, isControl, ...props }: PadButtonProps): ReactNode {
+export const PadButton = memoizePressable(function PadButton({
+  label,
+  icon,
+  symbol,
+  fillColor,
+  isLarge,
+  isControl,
+  ...props
+}: PadButtonProps): ReactNode {
   const colors = useColors();
   const color = fillColor ? 'white' : 'primary';
   const surface = isControl
@@ -41,7 +50,7 @@ export function PadButton({ label, icon, symbol, fillColor, isLarge, isControl, 
       </Text>
     </Touchable>
   );
-}
+});
 
 export function PadRow({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.row}>{children}</View>;

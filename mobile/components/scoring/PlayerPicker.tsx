@@ -6,6 +6,7 @@ import { normalizeSearchText } from '@homestand/domain/common/text';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { Player } from '@homestand/domain/teams/team';
 import { Button } from '@/components/ui/Button';
+import { memoizePressable } from '@/components/ui/memoizePressable';
 import { TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
@@ -18,7 +19,7 @@ function getPlayerNote({ sportConsole, state, log }: Scoring, playerId: string):
   return sportConsole.getPlayerNote?.(state, playerId) ?? null;
 }
 
-function PlayerTile({
+const PlayerTile = memoizePressable(function PlayerTile({
   player,
   note,
   onPress,
@@ -47,7 +48,7 @@ function PlayerTile({
       </TouchableCard>
     </View>
   );
-}
+});
 
 interface PlayerPickerProps extends PanelProps {
   side: Side;

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { ColorRole } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
 
@@ -12,6 +12,6 @@ interface IconProps {
 }
 
 /** Decorative: the control or row around it carries the label. */
-export function Icon({ name, size = 24, color = 'primary' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 24, color = 'primary' }: IconProps): ReactNode {
   return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
-}
+});

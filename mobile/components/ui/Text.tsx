@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { TEXT_VARIANTS, type ColorRole, type TextVariant } from '@/constants/theme';
-import { useColors } from '@/contexts/theme';
+import { createStyleHook } from '@/contexts/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -10,12 +10,22 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'primary', align, style, ...props }: TextProps): ReactNode {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style]}
+      style={[variantStyles[variant], colorStyles[color], align && alignStyles[align], style]}
       {...props}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(TEXT_VARIANTS);
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useColorStyles = createStyleHook((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+);
