@@ -118,6 +118,9 @@ test('an 11-competitor jiu-jitsu division runs from set-up to its medal table', 
   ]) {
     await expect(getButton(page, row)).toBeVisible();
   }
+  await getButton(page, 'Share medals').click();
+  await expect(page.getByRole('img', { name: 'Story image: Medal table' })).toBeVisible();
+  await getButton(page, 'Close').click();
   await getButton(page, 'Table settings').click();
   await getButton(page, /^Ranking rules/).click();
   await chooseRadio(page, '9-3-1 points');

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { gamesApi } from '@homestand/domain/api/games';
 import { invitationsApi } from '@homestand/domain/api/invitations';
+import { leaguesApi } from '@homestand/domain/api/leagues';
 import { statisticsApi } from '@homestand/domain/api/statistics';
 import { createTestLeague } from '../support/fixtures.ts';
 import { captureScreen, test } from '../support/screenshots.ts';
@@ -25,7 +26,10 @@ async function listPagePaths(demo, backend) {
   });
   const teamNames = ['Asociación Deportiva Atlético San Martín de los Andes U17', '<b>"A&B"</b>'];
   const { addResult } = await createTestLeague(backend, { sport: 'basketball', teamNames });
+  const { leagues } = await demo.fan.call(leaguesApi.searchLeagues, { query: { sport: 'jiujitsu' } });
   return {
+    home: '/',
+    bracket: `/league/${leagues[0].id}/bracket`,
     final: `/game/${id}`,
     scheduled: `/game/${(await findGame('basketball', (game) => game.matchday === 9)).id}`,
     baseball: `/game/${(await findGame('baseball', isRecorded)).id}`,

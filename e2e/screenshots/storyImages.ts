@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import { gamesApi } from '@homestand/domain/api/games';
+import { leaguesApi } from '@homestand/domain/api/leagues';
 import { sponsorsApi } from '@homestand/domain/api/sponsors';
 import { createCombatLeague } from '../../server/test/support/combat.ts';
 import { createTestLeague, getInstantFromNow } from '../support/fixtures.ts';
@@ -52,6 +53,11 @@ test('story images of jiu-jitsu', async ({ openApp, backend }) => {
     bout = await recordEnding(await addBout(winner, opponent), ending, [2, 4]);
   }
   await saveContactSheet('jiujitsu', await downloadStoryImages(await openApp(), league.id, bout.id));
+});
+
+test('story images of a medal table', async ({ openApp, demo }) => {
+  const { leagues } = await demo.fan.call(leaguesApi.searchLeagues, { query: { sport: 'jiujitsu' } });
+  await saveContactSheet('medals', await downloadStoryImages(await openApp(), leagues[0].id, null, ['medals']));
 });
 
 test('story images with long names, no logos and 20 teams', async ({ openApp, backend }) => {

@@ -1,11 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import { STORY_DESIGNS } from '@homestand/domain/storyImages/storyImage';
 
-/** Opens the share sheet of each subject and returns nine PNG files: three designs for each in turn. */
+/** Opens the share sheet of each subject and returns PNG files: three designs for each in turn. */
 export async function downloadStoryImages(page, leagueId, gameId, subjectNames = ['game', 'standings', 'leaders']) {
   const files = [];
   for (const subjectName of subjectNames) {
-    await page.goto(subjectName === 'game' ? `/game/${gameId}` : `/league/${leagueId}/${subjectName}`);
+    const isMedals = subjectName === 'medals';
+    await page.goto(
+      subjectName === 'game' ? `/game/${gameId}` : `/league/${leagueId}/${isMedals ? 'standings' : subjectName}`,
+    );
+    if (isMedals) await page.getByRole('radio', { name: 'Medal table' }).click();
     await page.getByRole('button', { name: `Share ${subjectName}` }).click();
     for (const design of STORY_DESIGNS) {
       await page.getByRole('radio', { name: design }).click();

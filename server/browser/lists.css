@@ -12,6 +12,9 @@ nav a {
 .tabs {
   text-transform: uppercase;
 }
+.tabs a {
+  padding: 0 min(14px, 2.2vw);
+}
 .tabs [aria-current='true'] {
   box-shadow: inset 0 -2px;
   color: var(--primary);

@@ -132,13 +132,15 @@ test('a deleted team leaves a bye, and a deleted bracket takes its games', async
   expect((await staff.call(leaguesApi.getLeague, { params })).brackets).toEqual([]);
 });
 
-test('the public page shows the rounds as text and the champion', async () => {
+test("the league's public page leads to the rounds as text and the champion", async () => {
   const { league, recordScore } = await createPlayoffs(
     { rounds: [{ name: '<b>Cup</b>' }] },
     { teamNames: ['Alpha', 'Bravo'] },
   );
   await recordScore(1, 0, 2);
-  const text = await (await fetch(`${backend.url}/league/${league.id}/bracket`)).text();
+  const leaguePage = await (await fetch(`${backend.url}/league/${league.id}`)).text();
+  const [, path] = leaguePage.match(/href="([^"]*)"[^>]*>Bracket</);
+  const text = await (await fetch(backend.url + path)).text();
   expect(text).toContain('Champion: Bravo');
   expect(text).toContain('&lt;b&gt;Cup');
 });

@@ -12,6 +12,7 @@ import { drawText } from '../src/previews/text.ts';
 import { startTestBackend } from './support/backend.ts';
 import { createScorer } from './support/events.ts';
 import { createTestLeague } from './support/leagues.ts';
+import { createTestGroup } from './support/pickup.ts';
 
 const MARKUP_NAME = '<b>"A&B"</b>';
 const ESCAPED_NAME = '&lt;b&gt;&quot;A&amp;B&quot;&lt;/b&gt;';
@@ -195,4 +196,14 @@ test('without their settings there are no app-link files and no store links', as
     expect((await fetch(`${backend.url}/.well-known/${fileName}`)).status).toBe(404);
   }
   expect(await fetchText('/game/1')).not.toContain('Get it for');
+});
+
+test('the address that story images print finds a league by name, and no pickup group', async () => {
+  const { league } = await createTestLeague(backend, { name: `Zephyr ${MARKUP_NAME}` });
+  const { group } = await createTestGroup(backend);
+  const page = await fetchText('/?query=zephyr');
+  expect(page.match(/(?<=href="\/league\/)[^"]+/g)).toEqual([league.id]);
+  expect(page).toContain(ESCAPED_NAME);
+  expect(await fetchText('/?query=')).toContain(league.id);
+  expect(await fetchText(`/?query=${group.name}`)).toContain('No league found');
 });

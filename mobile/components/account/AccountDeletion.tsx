@@ -66,6 +66,11 @@ export function AccountDeletion({ email }: { email: string }): ReactNode {
         </QueryBoundary>
       </ScreenScrollView>
       <Footer>
+        {Boolean(query.data?.leagues.length) && (
+          <Text variant="caption" color="secondary" align="center">
+            Available once everything above is handed over or archived.
+          </Text>
+        )}
         <Button
           variant="destructive"
           label="Delete my account"

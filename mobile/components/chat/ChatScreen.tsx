@@ -1,14 +1,17 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { chatApi } from '@homestand/domain/api/chat';
 import type { Channel } from '@homestand/domain/chat/channel';
+import { getGroupPath, getTeamPath } from '@homestand/domain/links/paths';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { ReportSheet } from '@/components/safety/ReportSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Separator } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
-import { layout } from '@/constants/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { layout, TOUCH_TARGET } from '@/constants/theme';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useChannel } from '@/hooks/useChannels';
 import { showToast } from '@/services/toasts';
@@ -30,6 +33,18 @@ function ChannelTitle({ channel }: { channel: Channel }): ReactNode {
         </Text>
       </View>
     </View>
+  );
+}
+
+/** A team's or a group's title opens its page. */
+function ChannelLink({ channel }: { channel: Channel }): ReactNode {
+  const title = <ChannelTitle channel={channel} />;
+  if (channel.kind === 'direct') return title;
+  const path = channel.kind === 'team' ? getTeamPath(channel.id) : getGroupPath(channel.id);
+  return (
+    <Touchable role="link" onPress={() => router.push(path)} style={styles.link}>
+      {title}
+    </Touchable>
   );
 }
 
@@ -61,7 +76,7 @@ function ChannelActions({ channel: { id, isMuted, peer } }: { channel: Channel }
 export function ChatScreen({ channelId }: { channelId: string }): ReactNode {
   const channel = useChannel(channelId);
   const header = channel ? (
-    <Header title={<ChannelTitle channel={channel} />} actions={<ChannelActions channel={channel} />} />
+    <Header title={<ChannelLink channel={channel} />} actions={<ChannelActions channel={channel} />} />
   ) : (
     <Header title="Chat" />
   );
@@ -72,3 +87,5 @@ export function ChatScreen({ channelId }: { channelId: string }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ link: { minHeight: TOUCH_TARGET, justifyContent: 'center' } });

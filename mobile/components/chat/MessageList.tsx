@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { FlatList, Platform, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import type { Message } from '@homestand/domain/chat/channel';
 import { formatDeviceDate } from '@homestand/domain/common/deviceTime';
 import { Button } from '@/components/ui/Button';
@@ -70,6 +70,8 @@ export function MessageList(props: MessageListProps): ReactNode {
       initialNumToRender={16}
       maintainVisibleContentPosition={POSITION_OPTIONS}
       keyboardShouldPersistTaps="handled"
+      // Bubbles handle their own taps, and the iOS keyboard has no key that hides it.
+      keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
       contentContainerStyle={styles.content}
       onEndReached={() => {
         if (hasOlder && !isPending && !isError) loadOlderPage();

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatOmittedTies } from '@homestand/domain/common/rankings';
 import type { LeaderRow, LeaderTable } from '@homestand/domain/statistics/leaders';
 import { Button } from '@/components/ui/Button';
 import { ScreenList } from '@/components/ui/Lists';
@@ -64,6 +65,11 @@ export function LeaderTables({
       renderItem={({ item: { table, row } }) => (
         <View style={row ? styles.row : styles.heading}>
           {row ? <LeaderCard row={row} showsTeam={showsTeams} /> : renderHeading(table)}
+          {row === table.rows.at(-1) && Boolean(table.omittedTieCount) && (
+            <Text variant="caption" color="secondary" style={styles.tieNote}>
+              {formatOmittedTies(table)}
+            </Text>
+          )}
         </View>
       )}
       ListHeaderComponent={header}
@@ -73,6 +79,7 @@ export function LeaderTables({
 }
 
 const styles = StyleSheet.create({
+  tieNote: { paddingTop: SPACING.inner },
   heading: { gap: SPACING.inner, paddingTop: SPACING.gutter },
   action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingHorizontal: SPACING.tight },
   row: { paddingTop: SPACING.inner },

@@ -5,19 +5,22 @@ import { computeSeries, listStoredGames } from '@homestand/domain/brackets/compu
 import { findChampion } from '@homestand/domain/brackets/placings';
 import { groupBy } from '@homestand/domain/common/collections';
 import { joinDetails } from '@homestand/domain/common/text';
-import { getLeaguePath } from '@homestand/domain/links/paths';
+import { getBracketPath } from '@homestand/domain/links/paths';
+import { getBracket } from '../brackets/queries.ts';
 import { getBracketDetail } from '../brackets/service.ts';
 import { getLeagueDetail } from '../leagues/service.ts';
 import { createProfilePreview } from '../previews/preview.ts';
 import { getRefreshSeconds, renderGameCards } from './components/games.ts';
-import { renderHero } from './components/identity.ts';
-import { renderEmptyState, renderSection } from './components/layout.ts';
+import { renderEmptyState, renderFilter, renderLeagueHeader, renderSection } from './components/layout.ts';
 import { defineLeaguePage } from './definePage.ts';
 
 export const bracketPageRoutes = defineLeaguePage(
   pagesApi.getBracketPage,
   async ({ query, scope, nowMs }, { database }) => {
-    const league = await getLeagueDetail(database, scope.leagueId, scope.currentSeasonId);
+    const seasonId = query.bracketId
+      ? (await getBracket(database, scope.leagueId, query.bracketId)).seasonId
+      : scope.currentSeasonId;
+    const league = await getLeagueDetail(database, scope.leagueId, seasonId);
     const bracketId = query.bracketId ?? league.brackets[0]?.id;
     const bracket = bracketId ? await getBracketDetail(database, league, bracketId) : undefined;
     const seriesBySlot = bracket && computeSeries(bracket, bracket.games);
@@ -40,9 +43,8 @@ export const bracketPageRoutes = defineLeaguePage(
         title: name,
       }),
       refreshSeconds: getRefreshSeconds(bracket?.games ?? []),
-      content: html`<section>
-          ${renderHero(league, name)} <a class="row link" href="${getLeaguePath(league.id)}">Scores and standings</a>
-        </section>
+      content: html`${renderLeagueHeader(league, 'bracket')}
+        ${renderFilter('Bracket', league.brackets, bracketId, (id) => getBracketPath(league.id, { bracketId: id })) ?? html`<p class="label center">${name}</p>`}
         <section id="bracket" data-region>
           ${champion ? html`<h2 class="center">${description}</h2>` : null}
           ${sections.length > 0 ? sections : renderEmptyState('No bracket yet', 'It appears here as soon as the league draws it.')}

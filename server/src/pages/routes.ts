@@ -3,6 +3,7 @@ import { assetRoutes } from './assetRoutes.ts';
 import { boardPageRoutes } from './boardPage.ts';
 import { bracketPageRoutes } from './bracketPage.ts';
 import { gamePageRoutes } from './gamePage.ts';
+import { homePageRoute } from './homePage.ts';
 import { invitationPageRoutes } from './invitationPage.ts';
 import { joinPageRoutes } from './joinPage.ts';
 import { leadersPageRoutes } from './leadersPage.ts';
@@ -14,6 +15,7 @@ import { standingsPageRoutes } from './standingsPage.ts';
 import { teamPageRoutes } from './teamPage.ts';
 
 export const pageRoutes: Route[] = [
+  homePageRoute,
   ...gamePageRoutes,
   ...boardPageRoutes,
   ...teamPageRoutes,

@@ -82,7 +82,7 @@ export function renderPage(page: Page, { settings, pageAssets }: ServerContext, 
       </head>
       <body data-refresh-seconds="${refreshSeconds}">
         <header class="row bar">
-          <span class="wordmark" role="img" aria-label="Homestand"></span>
+          <a class="row" href="/"><span class="wordmark" role="img" aria-label="Homestand"></span></a>
           ${appPath && html`<a class="button primary" href="${appLinks.scheme}:/${appPath}">Open in the app</a>`}
         </header>
         <main>${content}</main>

@@ -7,12 +7,12 @@ import {
   type LeagueSummary,
 } from '@homestand/domain/leagues/league';
 import { findPastSeasonName } from '@homestand/domain/links/linkTexts';
-import { getLeaguePath, getSeasonStandingsPath, getStandingsPath } from '@homestand/domain/links/paths';
+import { getBracketPath, getLeaguePath, getSeasonStandingsPath, getStandingsPath } from '@homestand/domain/links/paths';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { getLeadersPath } from '@homestand/domain/statistics/leadersPath';
 import { renderHero } from './identity.ts';
 
-type LeagueTab = 'games' | 'standings' | 'leaders';
+type LeagueTab = 'games' | 'standings' | 'leaders' | 'bracket';
 
 /** Returns null without content. */
 export function renderSection(title: string, content: SafeHtml | null): SafeHtml | null {
@@ -48,10 +48,12 @@ function renderLeagueTabs(league: LeagueSummary | LeagueDetail, divisionId?: str
   const filters = { seasonId: isDetail ? findPastSeasonId(league) : undefined, divisionId };
   const standingsPath =
     isDetail && !divisionId ? getSeasonStandingsPath(league) : getStandingsPath(league.id, divisionId);
+  const bracketId = isDetail ? league.brackets[0]?.id : undefined;
   return html`<nav class="${tab ? 'tabs' : 'shortcuts'}" aria-label="League">
     ${renderNavigationLink(capitalizeText(games), getLeaguePath(league.id, filters), tab === 'games')}
     ${renderNavigationLink('Standings', standingsPath, tab === 'standings')}
     ${renderNavigationLink('Leaders', getLeadersPath(league.id, filters), tab === 'leaders')}
+    ${bracketId && renderNavigationLink('Bracket', getBracketPath(league.id, { bracketId }), tab === 'bracket')}
   </nav>`;
 }
 
@@ -60,23 +62,35 @@ export function renderLeagueLinks(league: LeagueSummary, divisionId?: string): S
   return league.kind === 'league' ? renderSection(league.name, renderLeagueTabs(league, divisionId)) : null;
 }
 
-/** The league's name, its tabs and its division filter. */
+/** Returns null for a single option. */
+export function renderFilter<Id>(
+  name: string,
+  options: readonly { id: Id; name: string }[],
+  selectedId: Id,
+  getPath: (id: Id) => string,
+): SafeHtml | null {
+  const links = options.map((option) =>
+    renderNavigationLink(option.name, getPath(option.id), option.id === selectedId),
+  );
+  return options.length > 1 ? html`<nav class="pills" aria-label="${name}">${links}</nav>` : null;
+}
+
+/** The league's name and its tabs. getDivisionPath adds the division filter. */
 export function renderLeagueHeader(
   league: LeagueDetail,
   tab: LeagueTab,
-  divisionId: string | undefined,
-  getDivisionPath: (divisionId?: string) => string,
+  divisionId?: string,
+  getDivisionPath?: (divisionId?: string) => string,
 ): SafeHtml {
   const { divisions } = league;
   const options = [
-    ...(tab === 'standings' ? [] : [{ id: undefined, label: 'All' }]),
-    ...divisions.map((division) => ({ id: division.id, label: getDivisionLabel(division, divisions) })),
+    ...(tab !== 'standings' && divisions.length > 1 ? [{ id: undefined, name: 'All' }] : []),
+    ...divisions.map((division) => ({ id: division.id, name: getDivisionLabel(division, divisions) })),
   ];
-  const links = options.map(({ id, label }) => renderNavigationLink(label, getDivisionPath(id), id === divisionId));
   return html`<section>
     ${renderHero(league, joinDetails([getSportRules(league.sport).name, findPastSeasonName(league)]))}
     ${findPastSeasonId(league) && html`<a class="row link" href="${getLeaguePath(league.id)}">Go to the current season</a>`}
     ${renderLeagueTabs(league, divisionId, tab)}
-    ${divisions.length > 1 ? html`<nav class="pills" aria-label="Division">${links}</nav>` : null}
+    ${getDivisionPath && renderFilter('Division', options, divisionId, getDivisionPath)}
   </section>`;
 }
