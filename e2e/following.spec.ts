@@ -84,6 +84,28 @@ test("a guest's follow merges at sign-in, reaches a second device, and is gone a
   expect(await getFollowedTeamIds(user)).toEqual([teams.Alpha.id, teams.Delta.id]);
 });
 
+test('holding a crest and dragging it reorders the followed teams, and a tap still previews', async ({
+  openApp,
+  backend,
+}) => {
+  const { league, teams } = await createTestLeague(backend);
+  const user = await createFollower(backend, teams.Alpha, teams.Bravo);
+  const page = await openApp({ leagueId: league.id, user });
+  await expect(getRowButtons(page)).toHaveText([/Alpha/, /Bravo/, /Edit/]);
+  await getRowButtons(page).first().hover();
+  const { x, y, width } = await getRowButtons(page).first().boundingBox();
+  await page.mouse.down();
+  await expect.poll(async () => (await getRowButtons(page).first().boundingBox()).width).toBeGreaterThan(width);
+  await page.mouse.move(x + 1.9 * width, y + width / 2, { steps: 10 });
+  await page.mouse.up();
+  await expect.poll(() => getFollowedTeamIds(user)).toEqual([teams.Bravo.id, teams.Alpha.id]);
+  await expect(getRowButtons(page)).toHaveText([/Bravo/, /Alpha/, /Edit/]);
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await getRowButtons(page).first().click();
+  await expect(page.getByRole('dialog', { name: 'Bravo' })).toBeVisible();
+});
+
 test('offline from a cold start, games are one tap away, and changes sync on reconnect', async ({
   openApp,
   backend,

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Game } from '@homestand/domain/games/game';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { useGameLabel } from '@/components/games/GameCard';
@@ -22,12 +22,14 @@ const SLANT_PERCENT = 2.5;
 export const FeaturedGameCard = memo(function FeaturedGameCard({
   game,
   caption,
+  style,
 }: {
   game: Game;
   caption?: string;
+  style?: StyleProp<ViewStyle>;
 }): ReactNode {
   return (
-    <TouchableCard aria-label={useGameLabel(game)} onPress={() => openGame(game.id)} style={styles.card}>
+    <TouchableCard aria-label={useGameLabel(game)} onPress={() => openGame(game.id)} style={[styles.card, style]}>
       <ThemeContext value="dark">
         <View style={styles.matchup}>
           <MatchupBackdrop game={game} slantPercent={SLANT_PERCENT} />

@@ -5,24 +5,23 @@ import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/Button';
 import { ScreenScrollView } from '@/components/ui/Lists';
-import { playHaptic } from '@/services/haptics';
-import { changeFollows, useFollows } from '@/store/follows';
+import { Text } from '@/components/ui/Text';
+import { useFollows } from '@/store/follows';
 import { FollowedTeamList } from './FollowedTeamList';
-
-function reorderFollows(teamIds: string[]): void {
-  playHaptic('selection');
-  changeFollows({ type: 'reorder', teamIds });
-}
+import { reorderFollows } from './reorderFollows';
 
 function ReorderList(): ReactNode {
   const follows = useFollows((state) => state.follows);
   const namesById = new Map(follows.map(({ team }) => [team.id, team.name]));
   return (
-    <OrderedList
-      values={[...namesById.keys()]}
-      getLabel={(teamId) => namesById.get(teamId) ?? ''}
-      onChange={reorderFollows}
-    />
+    <>
+      <OrderedList
+        values={[...namesById.keys()]}
+        getLabel={(teamId) => namesById.get(teamId) ?? ''}
+        onChange={reorderFollows}
+      />
+      <Text color="secondary">You can also hold a crest on Games or Following and drag it.</Text>
+    </>
   );
 }
 

@@ -7,7 +7,7 @@ import { InboxButton } from '@/components/alerts/InboxButton';
 import { GameCard, GameCardSkeletons } from '@/components/games/GameCard';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { ScreenList } from '@/components/ui/Lists';
+import { ScreenGrid } from '@/components/ui/Lists';
 import { QueryError } from '@/components/ui/QueryBoundary';
 import { SectionHeading } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -54,7 +54,7 @@ function Feed(): ReactNode {
       case 'game': {
         const Card = item.type === 'game' ? GameCard : FeaturedGameCard;
         const [overlappingGame, ...moreGames] = item.overlappingGames;
-        const card = <Card game={item.game} caption={item.caption} />;
+        const card = <Card game={item.game} caption={item.caption} style={layout.grow} />;
         if (!overlappingGame) return card;
         return (
           <OverlapWarning game={overlappingGame} moreCount={moreGames.length}>
@@ -63,7 +63,10 @@ function Feed(): ReactNode {
         );
       }
       case 'laterGamesToggle': {
-        const label = isExpanded ? 'Hide later games' : `Show ${formatCount(item.laterCount, 'later game')}`;
+        const { laterCount, terms } = item;
+        const label = isExpanded
+          ? `Hide later ${terms.games}`
+          : `Show ${formatCount(laterCount, `later ${terms.game}`, `later ${terms.games}`)}`;
         return <Button variant="outlined" label={label} onPress={() => setIsExpanded(!isExpanded)} />;
       }
       case 'team':
@@ -74,11 +77,12 @@ function Feed(): ReactNode {
   }
 
   return (
-    <ScreenList
+    <ScreenGrid
       refresh={useRefresh(query)}
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
+      isFullWidth={(item) => item.type === 'heading' || item.type === 'laterGamesToggle'}
       renderItem={({ item }) => (
         <View style={item.type === 'heading' ? styles.heading : styles.item}>{renderContent(item)}</View>
       )}
@@ -116,6 +120,6 @@ export function FollowingTab(): ReactNode {
 
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', minHeight: HEADER_HEIGHT, marginRight: -SPACING.inner },
-  item: { paddingTop: SPACING.gutter },
+  item: { flexGrow: 1, paddingTop: SPACING.gutter },
   heading: { paddingTop: SPACING.section },
 });

@@ -41,7 +41,7 @@ export function OverlapWarning({ game, moreCount, children }: OverlapWarningProp
 }
 
 const useStyles = createStyleHook((colors) => ({
-  card: { borderRadius: RADII.card, backgroundColor: colors.card },
+  card: { flexGrow: 1, borderRadius: RADII.card, backgroundColor: colors.card },
   warning: {
     gap: SPACING.gutter,
     paddingHorizontal: 16,

@@ -20,7 +20,7 @@ const KIND_ROWS: Record<TeamAlertKind, { icon: IconName; title: string; subtitle
   schedule: {
     icon: 'calendar-outline',
     title: 'Schedule changes',
-    subtitle: 'A new time or venue, or a game called off',
+    subtitle: 'Moved, postponed or cancelled',
   },
   video: { icon: 'play-circle-outline', title: 'New videos' },
 };

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { KeyGames } from '@homestand/domain/following/agenda';
 import type { FeedTeam } from '@homestand/domain/following/feed';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import type { TeamSummary } from '@homestand/domain/teams/team';
 import { CalledOffNotice } from '@/components/games/CalledOffNotice';
 import { GameCard } from '@/components/games/GameCard';
@@ -45,7 +46,11 @@ export function TeamPreviewSheet({
       {nextGame ? <GameCard game={nextGame} caption="Next" /> : <Notice message={emptyMessage} />}
       {lastResult && <GameCard game={lastResult} caption="Last result" />}
       <View style={layout.tightRow}>
-        <Button label="Open team" onPress={() => openTeam(team.id)} style={layout.fill} />
+        <Button
+          label={`Open ${team.league ? getSportRules(team.league.sport).terms.team : 'team'}`}
+          onPress={() => openTeam(team.id)}
+          style={layout.fill}
+        />
         <TeamAlertsButton teamId={team.id} />
         <FollowButton team={team} />
       </View>

@@ -3,6 +3,7 @@ import type { FeedTeam } from '@homestand/domain/following/feed';
 import type { Game } from '@homestand/domain/games/game';
 import { estimateGameMinutes } from '@homestand/domain/games/gameDuration';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import type { SportTerms } from '@homestand/domain/sports/SportRules';
 import type { VideoWithGame } from '@homestand/domain/videos/video';
 import type { FeedContent } from '@/hooks/useFollowingFeed';
 
@@ -12,13 +13,19 @@ const COLLAPSED_RANGE_MS = 6 * 24 * 60 * 60_000;
 export type FeedItem = { key: string } & (
   | { type: 'heading'; title: string }
   | { type: 'featuredGame' | 'game'; game: Game; caption: string; overlappingGames: Game[] }
-  | { type: 'laterGamesToggle'; laterCount: number }
+  | { type: 'laterGamesToggle'; laterCount: number; terms: Pick<SportTerms, 'game' | 'games'> }
   | { type: 'team'; team: FeedTeam; keyGames: KeyGames }
   | { type: 'video'; video: VideoWithGame }
 );
 
 function buildSection(title: string, items: FeedItem[]): FeedItem[] {
   return items.length > 0 ? [{ type: 'heading', key: title, title }, ...items] : [];
+}
+
+/** "Bout" or "match" when that is the word for every one of `games`. */
+function getSharedTerms(games: Game[]): Pick<SportTerms, 'game' | 'games'> {
+  const [terms, ...otherTerms] = games.map((game) => getSportRules(game.sport).terms);
+  return terms && otherTerms.every(({ game }) => game === terms.game) ? terms : { game: 'game', games: 'games' };
 }
 
 export function buildFeedItems({ teams, games, videos }: FeedContent, nowMs: number, isExpanded: boolean): FeedItem[] {
@@ -58,7 +65,13 @@ export function buildFeedItems({ teams, games, videos }: FeedContent, nowMs: num
   }
 
   const comingItems = (isExpanded ? comingGames : nearGames).map(buildGameItem);
-  if (laterCount > 0) comingItems.push({ type: 'laterGamesToggle', key: 'laterGamesToggle', laterCount });
+  if (laterCount > 0)
+    comingItems.push({
+      type: 'laterGamesToggle',
+      key: 'laterGamesToggle',
+      laterCount,
+      terms: getSharedTerms(comingGames.filter((game) => !nearGames.includes(game))),
+    });
   return [
     ...buildSection('Live now', liveGames.map(buildGameItem)),
     ...buildSection('Coming up', comingItems),

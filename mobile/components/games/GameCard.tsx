@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { getSideEntrant } from '@homestand/domain/brackets/bracket';
 import type { Side } from '@homestand/domain/common/sides';
 import { hasScore, type Game } from '@homestand/domain/games/game';
@@ -76,15 +76,16 @@ interface GameCardProps {
   caption?: string;
   /** Default: opens the game. */
   onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The stacked card of every sport. Memoised, so a score change renders one card. */
-export const GameCard = memo(function GameCard({ game, caption, onPress }: GameCardProps): ReactNode {
+export const GameCard = memo(function GameCard({ game, caption, onPress, style }: GameCardProps): ReactNode {
   const styles = useStyles();
   const label = useGameLabel(game);
   const hasVideo = game.videoIds.length > 0;
   return (
-    <TouchableCard aria-label={label} onPress={onPress ?? (() => openGame(game.id))} style={styles.card}>
+    <TouchableCard aria-label={label} onPress={onPress ?? (() => openGame(game.id))} style={[styles.card, style]}>
       {Boolean(caption) && (
         <Text variant="label" color="tertiary" numberOfLines={1}>
           {caption}

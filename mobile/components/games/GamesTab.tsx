@@ -11,19 +11,20 @@ import { ChatsButton } from '@/components/chat/ChatButtons';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
 import { PaymentBanner } from '@/components/paymentDue/PaymentBanner';
 import { SponsorBanner } from '@/components/sponsors/SponsorBanner';
-import { ScreenList } from '@/components/ui/Lists';
+import { ScreenGrid } from '@/components/ui/Lists';
 import { Notice } from '@/components/ui/Notice';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SectionHeading } from '@/components/ui/Section';
 import { SelectorStrip } from '@/components/ui/SelectorStrip';
 import { layout, SPACING } from '@/constants/theme';
+import { useColumnCount } from '@/contexts/contentWidth';
 import { useLeagueGames } from '@/hooks/useLeague';
 import { useMatchdayList, type MatchdayListItem } from '@/hooks/useMatchdayList';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useMyTeamIds } from '@/store/follows';
 import { GameCard, GameCardSkeletons } from './GameCard';
-import { GamesDiscRows } from './GamesDiscRows';
+import { GamesDiscRow } from './GamesDiscRow';
 import { GamesShortcuts } from './GamesShortcuts';
 import { MatchdayNavigator } from './MatchdayNavigator';
 import { NoGames } from './NoGames';
@@ -53,11 +54,13 @@ interface SeasonGamesProps {
 
 export function SeasonGames({ league, seasonId, children }: SeasonGamesProps): ReactNode {
   const query = useLeagueGames(league.id, seasonId);
+  const isWide = useColumnCount() > 1;
+  const { terms } = getSportRules(league.sport);
   const myTeamIds = useMyTeamIds();
   const [pickedFilter, setPickedFilter] = useState(ALL_DIVISIONS.value);
   const divisionOptions = listDivisionOptions(league);
   const hasSeveralDivisions = divisionOptions.length > 1;
-  const myTeamsOption = { value: MY_TEAMS_FILTER, label: `My ${getSportRules(league.sport).terms.teams}` };
+  const myTeamsOption = { value: MY_TEAMS_FILTER, label: `My ${terms.teams}` };
   const filterOptions = [
     ALL_DIVISIONS,
     ...(league.teams.some(({ id }) => myTeamIds.includes(id)) ? [myTeamsOption] : []),
@@ -88,28 +91,42 @@ export function SeasonGames({ league, seasonId, children }: SeasonGamesProps): R
         <GameCard
           game={item.game}
           caption={joinDetails([division?.label, item.game.homePlayer && item.game.roundName])}
+          style={layout.grow}
         />
       </View>
     );
   }
 
   return (
-    <ScreenList
+    <ScreenGrid
       refresh={useRefresh(query)}
       data={listedItems}
       onEndReached={() => isFocused && itemLimit < items.length && setItemLimit(itemLimit + ITEM_BATCH_SIZE)}
       onEndReachedThreshold={1.5}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
+      isFullWidth={(item) => item.type === 'heading'}
       renderItem={renderItem}
       ListHeaderComponent={
-        <View style={layout.tightStack}>
+        <View>
           {children}
           {filterOptions.length > 1 && (
             <SelectorStrip label="Division" options={filterOptions} value={filter} onChange={setPickedFilter} />
           )}
-          <SponsorBanner sponsors={league.sponsors} placement="games" style={styles.sponsor} />
-          <MatchdayNavigator matchdays={matchdays} selectedIndex={selectedIndex} onSelect={selectMatchday} />
+          <View style={isWide && styles.columns}>
+            <SponsorBanner
+              sponsors={league.sponsors}
+              placement="games"
+              style={[styles.sponsor, isWide && layout.fill]}
+            />
+            <MatchdayNavigator
+              matchdayTerm={terms.matchday}
+              matchdays={matchdays}
+              selectedIndex={selectedIndex}
+              onSelect={selectMatchday}
+              style={isWide && layout.fill}
+            />
+          </View>
         </View>
       }
       ListEmptyComponent={
@@ -130,14 +147,15 @@ export const GamesTab = memo(function GamesTab({ league }: { league: LeagueDetai
       <LeagueTitle league={league} actions={<ChatsButton />} />
       {league.isArchived && <Notice message="This league is archived. Its results stay here to read." />}
       <PaymentBanner leagueId={league.id} />
-      <GamesDiscRows leagueId={league.id} />
+      <GamesDiscRow leagueId={league.id} />
       <GamesShortcuts league={league} />
     </SeasonGames>
   );
 });
 
 const styles = StyleSheet.create({
-  sponsor: { marginBottom: SPACING.tight },
-  item: { paddingTop: SPACING.gutter },
-  heading: { paddingTop: SPACING.section },
+  columns: { flexDirection: 'row-reverse', alignItems: 'center', gap: SPACING.gutter },
+  sponsor: { marginVertical: SPACING.tight / 2 },
+  item: { flexGrow: 1, paddingTop: SPACING.tight, paddingBottom: SPACING.inner },
+  heading: { paddingTop: SPACING.gutter, paddingBottom: SPACING.inner },
 });

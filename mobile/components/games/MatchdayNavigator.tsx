@@ -1,23 +1,39 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { describeMatchday, type MatchdaySummary } from '@homestand/domain/games/matchdays';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { layout, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import { useNowMs } from '@/hooks/useNowMs';
 
 interface MatchdayNavigatorProps {
+  /** The sport's word, such as "event". */
+  matchdayTerm?: string;
   matchdays: MatchdaySummary[];
   selectedIndex: number;
   onSelect: (index: number) => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function MatchdayNavigator({ matchdays, selectedIndex, onSelect }: MatchdayNavigatorProps): ReactNode {
+function NavigatorButton({ children, style, ...props }: TouchableProps & { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  return (
+    <Touchable {...props} style={[styles.target, style]}>
+      <View style={[layout.row, styles.button]}>{children}</View>
+    </Touchable>
+  );
+}
+
+export function MatchdayNavigator({
+  matchdayTerm = 'matchday',
+  matchdays,
+  selectedIndex,
+  onSelect,
+  style,
+}: MatchdayNavigatorProps): ReactNode {
   const nowMs = useNowMs();
   const [listState, setListState] = useState<'unused' | 'open' | 'closed'>('unused');
   // A long season has hundreds of dates to format.
@@ -30,35 +46,31 @@ export function MatchdayNavigator({ matchdays, selectedIndex, onSelect }: Matchd
   const description = describeMatchday(selectedMatchday, nowMs);
 
   return (
-    <View style={layout.row}>
-      <IconButton
-        icon="chevron-back"
-        size={20}
-        color="page"
-        label="Previous matchday"
+    <View style={[layout.row, style]}>
+      <NavigatorButton
+        aria-label={`Previous ${matchdayTerm}`}
         disabled={selectedIndex === 0}
         onPress={() => onSelect(selectedIndex - 1)}
-        style={styles.button}
-      />
-      <Touchable
-        accessibilityHint="Opens the list of matchdays"
+      >
+        <Icon name="chevron-back" size={18} color="page" />
+      </NavigatorButton>
+      <NavigatorButton
+        accessibilityHint="Opens the list of dates"
         onPress={() => setListState('open')}
-        style={[layout.row, styles.button, styles.title]}
+        style={layout.fill}
       >
         <Text variant="button" color="page" numberOfLines={1} style={layout.shrink}>
           {[description.title, description.detail].filter(Boolean).join(' · ')}
         </Text>
         <Icon name="chevron-down" size={14} color="page" />
-      </Touchable>
-      <IconButton
-        icon="chevron-forward"
-        size={20}
-        color="page"
-        label="Next matchday"
+      </NavigatorButton>
+      <NavigatorButton
+        aria-label={`Next ${matchdayTerm}`}
         disabled={selectedIndex === matchdays.length - 1}
         onPress={() => onSelect(selectedIndex + 1)}
-        style={styles.button}
-      />
+      >
+        <Icon name="chevron-forward" size={18} color="page" />
+      </NavigatorButton>
       <OptionSheet
         label="Go to"
         options={options}
@@ -72,6 +84,12 @@ export function MatchdayNavigator({ matchdays, selectedIndex, onSelect }: Matchd
 }
 
 const useStyles = createStyleHook((colors) => ({
-  button: { borderRadius: RADII.card, backgroundColor: colors.primary },
-  title: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: SPACING.inner },
+  target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  button: {
+    minHeight: 32,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.inner,
+    borderRadius: RADII.card,
+    backgroundColor: colors.primary,
+  },
 }));

@@ -10,7 +10,8 @@ export function NoGames({ league, isPastSeason }: { league: LeagueDetail; isPast
   const isStaff = isLeagueStaff(useCurrentUser(), league.id);
   const state = { icon: 'calendar-outline', title: 'No games scheduled' } as const;
   if (isPastSeason) return <EmptyState {...state} message="None were published that season." />;
-  if (!isStaff) return <EmptyState {...state} message="Games appear here as soon as the league publishes them." />;
+  if (!isStaff)
+    return <EmptyState {...state} message="The schedule appears here as soon as the league publishes it." />;
   const step = findOpenStep(league);
   const { terms, hasCompetitors } = getSportRules(league.sport);
   const scheduleLabel = hasCompetitors ? `Add ${terms.games}` : 'Generate a schedule';

@@ -9,9 +9,15 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { HEADER_HEIGHT, layout, SPACING } from '@/constants/theme';
+import { useContentWidth } from '@/contexts/contentWidth';
+
+/** Estimates that pick the smaller type for a name that would wrap, without a second layout pass. */
+const TITLE_CHARACTER_WIDTH = 8.6;
+const CONTROLS_WIDTH = 152;
 
 /** The first row of a league tab. The name opens the league finder. */
 export function LeagueTitle({ league, actions }: { league: LeagueSummary; actions?: ReactNode }): ReactNode {
+  const isLongName = league.name.length * TITLE_CHARACTER_WIDTH > useContentWidth() - CONTROLS_WIDTH;
   return (
     <View style={styles.row}>
       <Touchable
@@ -21,14 +27,16 @@ export function LeagueTitle({ league, actions }: { league: LeagueSummary; action
       >
         <Crest owner={league} size={36} />
         <View style={layout.shrink}>
-          <Text variant="label" color="secondary">
-            {getSportRules(league.sport).name}
-          </Text>
-          <Text variant="title" numberOfLines={2}>
+          <View style={layout.tightRow}>
+            <Text variant="label" color="secondary">
+              {getSportRules(league.sport).name}
+            </Text>
+            <Icon name="chevron-down" size={14} color="secondary" />
+          </View>
+          <Text variant={isLongName ? 'rowStrong' : 'title'} numberOfLines={2}>
             {league.name}
           </Text>
         </View>
-        <Icon name="chevron-down" size={16} color="secondary" />
       </Touchable>
       {actions}
       <AccountButton />
@@ -38,5 +46,5 @@ export function LeagueTitle({ league, actions }: { league: LeagueSummary; action
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.inner },
-  name: { flex: 1, minHeight: HEADER_HEIGHT, paddingVertical: SPACING.inner, paddingRight: SPACING.tight },
+  name: { flex: 1, minHeight: HEADER_HEIGHT, paddingVertical: SPACING.tight, paddingRight: SPACING.tight },
 });

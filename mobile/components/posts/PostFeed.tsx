@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LeagueSummary } from '@homestand/domain/leagues/league';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ScreenList } from '@/components/ui/Lists';
+import { ScreenGrid } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SPACING } from '@/constants/theme';
 import { usePostFeed } from '@/hooks/usePosts';
@@ -19,7 +19,8 @@ interface PostFeedProps {
 export function PostFeed({ league, header }: PostFeedProps): ReactNode {
   const { query, loadMore } = usePostFeed(league?.id ?? null);
   return (
-    <ScreenList
+    <ScreenGrid
+      masonry
       refresh={useRefresh(query)}
       data={query.data?.posts}
       keyExtractor={(post) => post.id}

@@ -4,11 +4,11 @@ import { selectSponsor, type Sponsor, type SponsorPlacement } from '@homestand/d
 import { FittedImage } from '@/components/ui/FittedImage';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { layout, RADII, SPACING } from '@/constants/theme';
+import { layout, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import { openExternalUrl } from '@/services/externalLinks';
 
-const BANNER_HEIGHT = 56;
+const BANNER_HEIGHT = TOUCH_TARGET;
 
 /** Shows the name when there is no image, or it fails to load. */
 export function SponsorArtwork({ name, imageUrl }: Pick<Sponsor, 'name' | 'imageUrl'>): ReactNode {

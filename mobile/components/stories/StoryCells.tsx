@@ -12,8 +12,6 @@ import { useSeenStoryIds } from '@/store/seenStories';
 import { useCurrentUser } from '@/store/session';
 import { StoryPhoto } from './StoryPhoto';
 
-/** The viewer continues past them. */
-const MAX_AUTHOR_CELLS = 15;
 const RING_WIDTH = 2;
 
 interface Cell {
@@ -46,25 +44,31 @@ function listCells(
       isSeen: seenIds.has(story.id),
       location: { sport: story.sport },
     }));
-  return [...authorCells.slice(0, MAX_AUTHOR_CELLS), ...sportCells];
+  return [...authorCells, ...sportCells];
+}
+
+/** Past maxCellCount, the last cell stands for all the remaining ones. */
+function limitCells(cells: Cell[], maxCellCount: number): Cell[] {
+  const [nextCell, ...laterCells] = cells.slice(maxCellCount - 1);
+  if (!nextCell || laterCells.length === 0) return cells;
+  const caption = maxCellCount === 1 ? 'Stories' : 'More stories';
+  const coverCell = [nextCell, ...laterCells].find((cell) => !cell.isSeen) ?? nextCell;
+  return [...cells.slice(0, maxCellCount - 1), { ...coverCell, caption, label: caption }];
 }
 
 interface StoryCellsProps {
   leagueId: string;
   feed: StoryFeed | undefined;
-  /** Shows one cell for all stories. */
-  isCollapsed?: boolean;
+  /** Not counting the cell that posts. */
+  maxCellCount: number;
 }
 
 /** The cells of a row of discs: the first posts a story, and the others open the viewer. */
-export function StoryCells({ leagueId, feed, isCollapsed }: StoryCellsProps): ReactNode {
+export function StoryCells({ leagueId, feed, maxCellCount }: StoryCellsProps): ReactNode {
   const colors = useColors();
   const seenIds = useSeenStoryIds();
   const userId = useCurrentUser()?.id;
-  const allCells = feed ? listCells(feed, seenIds, userId) : [];
-  const cells = isCollapsed
-    ? allCells.slice(0, 1).map((cell) => ({ ...cell, caption: 'Stories', label: 'Stories' }))
-    : allCells;
+  const cells = limitCells(feed ? listCells(feed, seenIds, userId) : [], maxCellCount);
   return (
     <>
       <DiscCell caption="Post a story" onPress={() => void openStoryComposer(leagueId)}>

@@ -11,7 +11,7 @@ import { LeagueTitle } from '@/components/leagues/LeagueTitle';
 import { PinnedPost } from '@/components/posts/PinnedPost';
 import { SponsorBanner } from '@/components/sponsors/SponsorBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ScreenList } from '@/components/ui/Lists';
+import { ScreenGrid } from '@/components/ui/Lists';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeading } from '@/components/ui/Section';
 import { SelectorStrip } from '@/components/ui/SelectorStrip';
@@ -80,11 +80,12 @@ export function TeamsTab({ league }: { league: LeagueDetail }): ReactNode {
   }
 
   return (
-    <ScreenList
+    <ScreenGrid
       refresh={useRefresh(useLeague(league.id))}
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
+      isFullWidth={(item) => item.type === 'heading'}
       renderItem={renderItem}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={

@@ -1,18 +1,20 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { layout, SPACING } from '@/constants/theme';
+import { useColumnCount } from '@/contexts/contentWidth';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import type { Refresh } from '@/hooks/useRefresh';
 import { RefreshShimmer } from './Skeleton';
 
 const KEYBOARD_PROPS = { keyboardShouldPersistTaps: 'handled', automaticallyAdjustKeyboardInsets: true } as const;
 
+const CELL_PADDING = SPACING.gutter / 2;
+
+type ScreenListProps<Item> = FlashListProps<Item> & { refresh?: Refresh; ref?: Ref<FlashListRef<Item>> };
+
 /** A screen's virtualised list, with gutters and room for the tab bar. */
-export function ScreenList<Item>({
-  refresh,
-  ...props
-}: FlashListProps<Item> & { refresh?: Refresh; ref?: Ref<FlashListRef<Item>> }): ReactNode {
+export function ScreenList<Item>({ refresh, ...props }: ScreenListProps<Item>): ReactNode {
   return (
     <>
       {refresh?.isSlow && <RefreshShimmer />}
@@ -26,6 +28,30 @@ export function ScreenList<Item>({
         {...props}
       />
     </>
+  );
+}
+
+/** A ScreenList with two columns and no separators on a tablet. An item for which isFullWidth returns true spans both. */
+export function ScreenGrid<Item>({
+  isFullWidth,
+  ...props
+}: ScreenListProps<Item> & { isFullWidth?: (item: Item) => boolean }): ReactNode {
+  const columnCount = useColumnCount();
+  const paddingBottom = useBottomInset();
+  if (columnCount === 1 || !props.data?.length) return <ScreenList {...props} masonry={false} />;
+  return (
+    <ScreenList
+      {...props}
+      numColumns={columnCount}
+      overrideItemLayout={(itemLayout, item) => {
+        itemLayout.span = isFullWidth?.(item) ? columnCount : 1;
+      }}
+      ItemSeparatorComponent={undefined}
+      renderItem={(itemInfo) => <View style={[styles.cell, layout.grow]}>{props.renderItem?.(itemInfo)}</View>}
+      contentContainerStyle={{ paddingHorizontal: CELL_PADDING, paddingBottom }}
+      ListHeaderComponentStyle={styles.cell}
+      ListFooterComponentStyle={styles.cell}
+    />
   );
 }
 
@@ -53,4 +79,4 @@ export function ScreenScrollView({
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: SPACING.gutter } });
+const styles = StyleSheet.create({ content: { padding: SPACING.gutter }, cell: { paddingHorizontal: CELL_PADDING } });
