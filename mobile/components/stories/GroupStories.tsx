@@ -9,6 +9,7 @@ import { ScreenScrollView } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Touchable } from '@/components/ui/Touchable';
 import { layout, RADII, SPACING } from '@/constants/theme';
+import { useContentWidth } from '@/contexts/contentWidth';
 import { createStyleHook } from '@/contexts/theme';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useStoryFeed } from '@/hooks/useStories';
@@ -17,10 +18,13 @@ import { useSeenStoryIds } from '@/store/seenStories';
 import { StoryByline } from './StoryByline';
 import { StoryPhoto } from './StoryPhoto';
 
+const MIN_TILE_WIDTH = 180;
+
 function AuthorTile({ leagueId, stories, firstStory, isSeen }: AuthorStories & { leagueId: string }): ReactNode {
   const styles = useStyles();
+  const columnCount = Math.max(2, Math.floor(useContentWidth() / MIN_TILE_WIDTH));
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
       <Touchable
         summary={`Stories by @${firstStory.author.username}, ${isSeen ? 'seen' : 'new'}`}
         onPress={() => openStories(leagueId, { storyId: firstStory.id })}
@@ -71,7 +75,7 @@ export function GroupStories({ leagueId }: { leagueId: string }): ReactNode {
 
 const useStyles = createStyleHook((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.tight },
-  cell: { width: '50%', maxWidth: 220, padding: SPACING.tight },
+  cell: { padding: SPACING.tight },
   tile: {
     aspectRatio: 3 / 4,
     justifyContent: 'space-between',

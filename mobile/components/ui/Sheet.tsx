@@ -11,6 +11,8 @@ import { IconButton } from './IconButton';
 import { Backdrop, InertBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 import { Text } from './Text';
 
+const PAN_ACTIVATION_RANGE: [number, number] = [-10, 10];
+
 export const IsInsideSheetContext = createContext(false);
 
 const GuardCountContext = createContext<(update: (guardCount: number) => number) => void>(() => undefined);
@@ -106,6 +108,8 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
       // Over-drag pads the sheet below the screen, and a field focused while the sheet opens scrolls that into view.
       enableOverDrag={false}
       overDragResistanceFactor={0}
+      // Without an axis, Android gives the sheet sideways drags too, and a horizontal row in it cannot scroll.
+      activeOffsetY={PAN_ACTIVATION_RANGE}
       topInset={insets.top + SPACING.section}
       enablePanDownToClose={!isGuarded}
       backdropComponent={isGuarded ? InertBackdrop : Backdrop}

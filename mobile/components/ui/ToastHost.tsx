@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import ToastManager from 'toastify-react-native';
-import { RADII, SPACING } from '@/constants/theme';
+import { layout, RADII, SPACING } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { Text } from './Text';
@@ -24,9 +24,11 @@ const TOAST_RENDERERS = {
 /** Mounted once, in the root layout. Call showToast to show a message. */
 export function ToastHost(): ReactNode {
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <ToastManager config={TOAST_RENDERERS} useModal={false} bottomOffset={useBottomInset()} />
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <View style={layout.fill}>
+        <ToastManager config={TOAST_RENDERERS} useModal={false} bottomOffset={useBottomInset()} />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

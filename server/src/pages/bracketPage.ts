@@ -31,10 +31,11 @@ export const bracketPageRoutes = defineLeaguePage(
     const latestFirst = [...(seriesBySlot?.values() ?? [])].sort(
       (first, second) => second.roundIndex - first.roundIndex,
     );
-    const sections = [...groupBy(latestFirst, ({ roundName }) => roundName)].flatMap(
-      ([roundName, roundSeries]) =>
-        renderSection(roundName, renderGameCards(roundSeries.flatMap(listStoredGames), nowMs)) ?? [],
-    );
+    const sections = [...groupBy(latestFirst, ({ roundName }) => roundName)].flatMap(([roundName, roundSeries]) => {
+      // The heading names the round, so the cards do not.
+      const games = roundSeries.flatMap(listStoredGames).map((game) => ({ ...game, roundName: null }));
+      return renderSection(roundName, renderGameCards(games, nowMs)) ?? [];
+    });
     return {
       title,
       preview: createProfilePreview(title, description, {

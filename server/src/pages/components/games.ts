@@ -17,6 +17,9 @@ import { renderEntrantCrest, renderEntrantName } from './identity.ts';
 const LIVE_REFRESH_SECONDS = 5;
 const SCHEDULED_REFRESH_SECONDS = 30;
 
+/** A submission can win a bout from behind, so its score does not show the winner. */
+const WINNER_LABEL = html`<small class="label">Winner</small>`;
+
 /** Returns undefined when none of the games is in play or still to start. */
 export function getRefreshSeconds(games: readonly Game[]): number | undefined {
   if (games.some(({ status }) => status === 'live')) return LIVE_REFRESH_SECONDS;
@@ -38,7 +41,7 @@ export function renderGameStatus(game: Game, nowMs: number): SafeHtml {
       liveStatus?.clock && formatClockMinute(liveStatus.clock, nowMs),
       liveStatus?.detail,
     ],
-    final: [getResultNote(game), start?.date],
+    final: [...(getResultNote(game)?.split(' · ') ?? []), start?.date],
     postponed: [],
     cancelled: [start?.date],
   }[status];
@@ -56,6 +59,7 @@ function renderGameCard(game: Game, nowMs: number): SafeHtml {
     (side) =>
       html`<p class="row">
         ${renderEntrantCrest(getSideEntrant(game, side), 28)}${renderEntrantName(getSideEntrant(game, side))}
+        ${game.resultDetails.winner === side ? WINNER_LABEL : null}
         ${hasScore(game) ? html`<span class="value">${renderScore(game, side)}</span>` : null}
       </p>`,
   );
