@@ -4,7 +4,10 @@ import { enterEvent, finishGame, getButton } from './support/console.ts';
 import { expect, test } from './support/fixtures.ts';
 import { pickDateNextMonth } from './support/pickup.ts';
 
-test('My team runs from an invitation to a box score', async ({ backend, openApp }) => {
+test('My team runs from an invitation to a box score, a second season and its deletion', async ({
+  backend,
+  openApp,
+}) => {
   const page = await openApp({ user: await signInNamedUser(backend, 'Ada') });
   await getButton(page, 'My team').click();
   await expect(page.getByText('By invitation, for basketball')).toBeVisible();
@@ -45,5 +48,15 @@ test('My team runs from an invitation to a box score', async ({ backend, openApp
   await expect(page.getByRole('button', { name: /^Ana Ruiz.*points 3/i })).toBeVisible();
 
   await page.goto('/');
+  await page.getByRole('button', { name: /Herons/ }).click();
+  await getButton(page, 'Edit team').click();
+  for (const name of [/^Team settings/, /^Seasons/, 'Start a new season'])
+    await page.getByRole('button', { name }).click();
+  await page.getByRole('textbox', { name: 'Season name' }).fill('Spring');
+  await getButton(page, 'Start season').click();
+  await expect(getButton(page, 'Spring Current season')).toBeVisible();
+  for (const name of ['Back', 'Delete team']) await getButton(page, name).click();
+  await expect(page.getByText('This also deletes 2 players, 1 game and 1 result.')).toBeVisible();
+  await getButton(page, 'Delete').click();
   await expect(page.getByRole('heading', { name: 'Pick your sport' })).toBeVisible();
 });

@@ -132,7 +132,8 @@ test('three users run a week', async ({ backend, openApp }) => {
   });
 
   await anaPage.goto('/');
-  await expect(anaPage.getByRole('heading', { name: 'Pick your sport' })).toBeVisible();
+  await anaPage.getByRole('button', { name: /Thursday Five/ }).click();
+  await expect(anaPage.getByRole('heading', { name: 'Thursday Five' })).toBeVisible();
 });
 
 test('a member scores offline without line-ups, and removal deletes the group from their phone', async ({

@@ -1,7 +1,13 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
 import { seasonsApi } from '@homestand/domain/api/seasons';
-import { describeDeletion, type DeletionKind } from '@homestand/domain/leagues/deletion';
+import {
+  describeDeletion,
+  describeLeaguelessSeasonDeletion,
+  describeStandaloneTeamDeletion,
+  type DeletionImpact,
+  type DeletionKind,
+} from '@homestand/domain/leagues/deletion';
 import type { LeagueSummary } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { callApi } from '@/services/apiClient';
@@ -22,6 +28,12 @@ const DELETE_REQUESTS: Record<DeletionKind, (leagueId: string, id: string) => Pr
   venue: (leagueId, venueId) => sendMutation(leagueSetupApi.deleteVenue, { params: { leagueId, venueId } }),
 };
 
+function describeImpact(league: LeagueSummary, kind: DeletionKind, impact: DeletionImpact): string {
+  const rules = getSportRules(league.sport);
+  if (league.kind === 'league') return describeDeletion(kind, impact, rules);
+  return kind === 'season' ? describeLeaguelessSeasonDeletion(impact) : describeStandaloneTeamDeletion(impact, rules);
+}
+
 /** Asks the server what would go, has the user confirm that, and deletes. */
 export function useDeletion(
   league: LeagueSummary,
@@ -36,7 +48,7 @@ export function useDeletion(
       });
       const isConfirmed = await requestConfirmation({
         title: `Delete ${name}?`,
-        message: describeDeletion(kind, impact, getSportRules(league.sport)),
+        message: describeImpact(league, kind, impact),
         confirmLabel: 'Delete',
         isDestructive: true,
       });

@@ -3,10 +3,13 @@ import type { EndpointResponse } from '@homestand/domain/api/endpoint';
 import { pickupChargesApi } from '@homestand/domain/api/pickupCharges';
 import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
 import { pickupGroupsApi } from '@homestand/domain/api/pickupGroups';
-import type { Attendance } from '@homestand/domain/pickup/attendance';
+import { applyRsvpChange, type Attendance } from '@homestand/domain/pickup/attendance';
 import type { GroupPlayer, PickupGroup } from '@homestand/domain/pickup/group';
 import { getBalanceMinor, type Receipt } from '@homestand/domain/pickup/ledger';
 import type { PlayerStanding } from '@homestand/domain/pickup/playerStandings';
+import { findCachedAttendance } from '@/services/rsvpOutbox';
+import { useIsOffline } from '@/store/connectivity';
+import { useRsvpOutbox, type UnsentRsvp } from '@/store/rsvpOutbox';
 import { useCurrentUser, useSession } from '@/store/session';
 import { useApiQuery } from './useApiQuery';
 
@@ -29,16 +32,41 @@ export function useIsOrganiser(group: PickupGroup): boolean {
   return useOwnPlayer(group)?.role === 'organiser';
 }
 
-export function usePlayerStandings(leagueId: string): UseQueryResult<{ rows: PlayerStanding[] }> {
-  return useApiQuery(pickupGroupsApi.getStandings, { params: { leagueId } });
+export function usePlayerStandings(leagueId: string, seasonId?: string): UseQueryResult<{ rows: PlayerStanding[] }> {
+  return useApiQuery(pickupGroupsApi.getStandings, { params: { leagueId }, query: { seasonId } });
 }
 
+/** Includes the unsent answers, as does useAttendance. */
 export function useAttendances(leagueId: string): UseQueryResult<{ attendances: Attendance[] }> {
-  return useApiQuery(pickupGamesApi.listAttendances, { params: { leagueId } });
+  const { unsentRsvps } = useRsvpOutbox();
+  return useApiQuery(
+    pickupGamesApi.listAttendances,
+    { params: { leagueId } },
+    {
+      select: ({ attendances }) => ({
+        attendances: attendances.map((attendance) => unsentRsvps.reduce(applyRsvpChange, attendance)),
+      }),
+    },
+  );
 }
 
 export function useAttendance(gameId: string): UseQueryResult<Attendance> {
-  return useApiQuery(pickupGamesApi.getAttendance, { params: { gameId } });
+  const { unsentRsvps } = useRsvpOutbox();
+  return useApiQuery(
+    pickupGamesApi.getAttendance,
+    { params: { gameId } },
+    {
+      initialData: () => findCachedAttendance(gameId),
+      initialDataUpdatedAt: 0,
+      select: (attendance) => unsentRsvps.reduce(applyRsvpChange, attendance),
+    },
+  );
+}
+
+/** Whether a matching answer waits for a connection. Online it is in flight too briefly to show. */
+export function useHasOfflineRsvp(isMatch: (rsvp: UnsentRsvp) => boolean): boolean {
+  const hasUnsentRsvp = useRsvpOutbox(({ unsentRsvps }) => unsentRsvps.some(isMatch));
+  return useIsOffline() && hasUnsentRsvp;
 }
 
 export function useCharges(leagueId: string): UseQueryResult<EndpointResponse<typeof pickupChargesApi.listCharges>> {

@@ -11,6 +11,7 @@ import { useNotificationPermission } from '@/store/notificationPermission';
 import { usePendingPick } from '@/store/pendingPick';
 import { usePendingSignIn } from '@/store/pendingSignIn';
 import { usePreferences } from '@/store/preferences';
+import { useRsvpOutbox } from '@/store/rsvpOutbox';
 import { useSeenStories } from '@/store/seenStories';
 import { useServerTime } from '@/store/serverTime';
 import { expireSession, useSession, useToken } from '@/store/session';
@@ -23,6 +24,7 @@ import { watchFollows } from './followSync';
 import { handleLeagueMessage, refreshAfterResume } from './liveUpdates';
 import { watchGroupMemberships } from './pickup';
 import { queryStorage } from './queryStorage';
+import { watchRsvpOutbox } from './rsvpOutbox';
 import { startEventQueue } from './scoring/appQueue';
 import { restoreSession } from './session';
 import { socketClient } from './SocketClient';
@@ -37,6 +39,7 @@ export const PERSISTED_STORES = [
   useFollows,
   useDismissals,
   useChatOutbox,
+  useRsvpOutbox,
   useSeenStories,
   useNotificationPermission,
 ];
@@ -90,6 +93,7 @@ export async function startServices(apiUrl: string, adapters: PlatformAdapters):
     watchGroupMemberships(),
     ...watchChatHistories(),
     ...watchChatOutbox(),
+    ...watchRsvpOutbox(),
     ...watchStories(),
     ...watchAlerts(adapters.notifier),
     socketClient.addListener(handleLeagueMessage),

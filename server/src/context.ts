@@ -30,4 +30,6 @@ export interface ServerContext extends Omit<ServerDependencies, 'pool'> {
   rateLimiter: RateLimiter;
   /** True in a request that staff repeat after a CONFIRMATION_REQUIRED error. */
   isConfirmed?: boolean;
+  /** The user on whose behalf writes are made. Nobody is alerted about their own write. */
+  authorId?: string;
 }

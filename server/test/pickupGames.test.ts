@@ -5,6 +5,7 @@ import { gamesApi } from '@homestand/domain/api/games';
 import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
 import { pickupGroupsApi } from '@homestand/domain/api/pickupGroups';
 import { resultsApi } from '@homestand/domain/api/results';
+import { seasonsApi } from '@homestand/domain/api/seasons';
 import { statisticsApi } from '@homestand/domain/api/statistics';
 import { teamsApi } from '@homestand/domain/api/teams';
 import { PICKUP_SPORTS } from '@homestand/domain/pickup/group';
@@ -87,7 +88,8 @@ test('each later date of a weekly repeat is requested once, three days before, u
 });
 
 test('a weekly repeat keeps its local time across daylight saving, and moves or goes from one date on', async () => {
-  const { organiser, params, addDate } = await createTestGroup(backend, { timeZone: 'Europe/Madrid' });
+  const { addMember, organiser, params, addDate } = await createTestGroup(backend, { timeZone: 'Europe/Madrid' });
+  const ana = await addMember('Ana');
   const listGames = async () => (await organiser.call(gamesApi.listLeagueGames, { params })).games;
   const listStarts = async () => (await listGames()).map(({ startAt }) => startAt.slice(5, 16));
   await addDate({ localStartAt: '2099-03-19T19:00', weekCount: 3 });
@@ -95,7 +97,7 @@ test('a weekly repeat keeps its local time across daylight saving, and moves or 
 
   const [, { id: gameId, pickupGroupId }] = await listGames();
   expect(pickupGroupId).toBe(params.leagueId);
-  await sendRsvp(organiser, gameId);
+  await sendRsvp(ana, gameId);
   await organiser.call(pickupGamesApi.updateGame, {
     params: { gameId },
     body: { localStartAt: '2099-03-27T20:00', includesLaterDates: true },
@@ -103,7 +105,7 @@ test('a weekly repeat keeps its local time across daylight saving, and moves or 
   expect(await listStarts()).toEqual(['03-19T18:00', '03-27T19:00', '04-03T18:00']);
   await organiser.call(pickupGamesApi.deleteSeries, { params: { gameId } });
   expect(await listStarts()).toEqual(['03-19T18:00']);
-  expect(await listAlertBodies(organiser)).toEqual([
+  expect(await listAlertBodies(ana)).toEqual([
     'The game on Thu 26 Mar, 19:00 is now on Fri 27 Mar, 20:00.',
     'The game on Fri 27 Mar, 20:00 is cancelled.',
   ]);
@@ -168,4 +170,35 @@ test.each(PICKUP_SPORTS)('a %s line-up without stat lines has standings and vali
     expect(JSON.stringify(await organiser.call(endpoint, { params }))).not.toMatch(/NaN|Infinity/);
   }
   expect((await organiser.call(resultsApi.listBowlers, { params })).bowlers).toHaveLength(2);
+});
+
+test('a new season starts the standings again and keeps the coming dates with their answers', async () => {
+  const { organiser, params, addMember, addDate, saveLineups } = await createTestGroup(backend);
+  const gameId = await addDate({ localStartAt: getLocalStartAt(-7) });
+  await saveLineups(gameId, [organiser], [await addMember('Ana')]);
+  const { seasonId } = await organiser.call(resultsApi.recordResult, {
+    params: { gameId },
+    body: { homeScore: 2, awayScore: 1 },
+  });
+  const nextGameId = await addDate();
+  await sendRsvp(organiser, nextGameId);
+  await organiser.call(seasonsApi.startSeason, { params, body: { name: 'Spring' } });
+
+  const listRows = async (query) => (await organiser.call(pickupGroupsApi.getStandings, { params, query })).rows;
+  expect(await listRows({})).toEqual([]);
+  expect(await listRows({ seasonId })).toMatchObject([{ points: 3 }, { points: 0 }]);
+  expect((await organiser.call(gamesApi.listLeagueGames, { params })).games).toMatchObject([{ id: nextGameId }]);
+  expect((await organiser.call(pickupGamesApi.listAttendances, { params })).attendances).toMatchObject([
+    { rsvps: [{ status: 'in' }] },
+  ]);
+});
+
+test('the organiser who moves a date is not alerted about it', async () => {
+  const { organiser, addMember, addDate } = await createTestGroup(backend);
+  const ana = await addMember('Ana');
+  const gameId = await addDate();
+  for (const member of [organiser, ana]) await sendRsvp(member, gameId);
+  await organiser.call(pickupGamesApi.updateGame, { params: { gameId }, body: { localStartAt: getLocalStartAt(3) } });
+  expect(await listAlertBodies(ana)).toEqual([expect.stringContaining('is now on')]);
+  expect(await listAlertBodies(organiser)).toEqual([]);
 });

@@ -101,6 +101,7 @@ export const pickupGroupsApi = {
     method: 'GET',
     path: '/pickup-groups/:leagueId/standings',
     summary: 'Rank the players by the results of the sides that they played on.',
+    query: z.object({ seasonId: idSchema.optional().describe('Default: the current season') }),
     response: z.object({ rows: z.array(playerStandingSchema) }),
   }),
 };

@@ -45,3 +45,14 @@ export function describeDeletion(
     .filter(Boolean)
     .join(' ');
 }
+
+/** For a season of a pickup group or standalone team, whose coming games outlive it. */
+export function describeLeaguelessSeasonDeletion({ resultCount }: DeletionImpact): string {
+  if (resultCount === 0) return 'It has no results. Players and upcoming games stay.';
+  return `This also deletes ${formatCount(resultCount, 'result')}. Players and upcoming games stay. This can't be undone.`;
+}
+
+/** A standalone team's other teams are its opponents, which are only names. */
+export function describeStandaloneTeamDeletion(impact: DeletionImpact, rules: SportRules): string {
+  return `Its page, chat and links stop working for everyone. ${describeDeletion('league', { ...impact, teamCount: 0 }, rules)}`;
+}

@@ -28,6 +28,25 @@ export const attendanceSchema = z
   .meta({ id: 'Attendance' });
 export type Attendance = z.infer<typeof attendanceSchema>;
 
+export interface RsvpChange {
+  gameId: string;
+  playerId: string;
+  answer: RsvpAnswer;
+}
+
+/** Predicts the server's response to `change`. Ignores a change to another game. */
+export function applyRsvpChange(attendance: Attendance, { gameId, playerId, answer }: RsvpChange): Attendance {
+  const isRepeat = attendance.rsvps.some((rsvp) => rsvp.playerId === playerId && rsvp.answer === answer);
+  if (gameId !== attendance.gameId || isRepeat) return attendance;
+  const answers = [...attendance.rsvps.filter((rsvp) => rsvp.playerId !== playerId), { playerId, answer }];
+  const admitted = answers.filter((rsvp) => rsvp.answer === 'yes').slice(0, attendance.capacity ?? Infinity);
+  const rsvps = answers.map((rsvp): Attendance['rsvps'][number] => {
+    if (rsvp.answer === 'no') return { ...rsvp, status: 'out' };
+    return { ...rsvp, status: admitted.includes(rsvp) ? 'in' : 'waiting' };
+  });
+  return { ...attendance, rsvps };
+}
+
 export type PlayersByStatus = Record<RsvpStatus | 'silent', GroupPlayer[]>;
 
 /** Only members are silent: a guest cannot answer. */

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { getSportRules } from '../sports/registry.ts';
+import { applyRsvpChange } from './attendance.ts';
 import { buildBalancedTeams, buildRandomTeams } from './buildTeams.ts';
 import { JOIN_CODE_ALPHABET, normalizeJoinCode } from './joinCode.ts';
 import { computePlayerStandings } from './playerStandings.ts';
@@ -71,4 +72,14 @@ test("each player gets their side's result", () => {
     { playerId: 'C', rank: 3, points: 1, form: ['loss', 'draw'] },
     { playerId: 'D', rank: 4, points: 0 },
   ]);
+});
+
+test('an unsent answer joins the waiting list, keeps its position when repeated, and takes a freed spot', () => {
+  const applyAnswers = (...answers) =>
+    answers
+      .map(([playerId, answer, gameId = 'game']) => ({ gameId, playerId, answer }))
+      .reduce(applyRsvpChange, { gameId: 'game', capacity: 1, rsvps: [] })
+      .rsvps.map(({ playerId, status }) => `${playerId} ${status}`);
+  expect(applyAnswers(['A', 'yes'], ['B', 'yes'], ['A', 'yes'], ['C', 'yes', 'other'])).toEqual(['A in', 'B waiting']);
+  expect(applyAnswers(['A', 'yes'], ['B', 'yes'], ['A', 'no'])).toEqual(['B in', 'A out']);
 });

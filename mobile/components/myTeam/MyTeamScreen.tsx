@@ -10,22 +10,22 @@ import { TextField } from '@/components/forms/TextField';
 import { getDeviceTimeZone, TimeZoneField } from '@/components/forms/TimeZoneField';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
-import { Crest } from '@/components/teams/Crest';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenScrollView } from '@/components/ui/Lists';
 import { Notice } from '@/components/ui/Notice';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
+import { layout } from '@/constants/theme';
 import { useApiForm } from '@/hooks/useApiForm';
-import { useApiQuery } from '@/hooks/useApiQuery';
 import { useField } from '@/hooks/useField';
+import { useOwnTeams } from '@/hooks/useOwnTeams';
 import { resolveApiUrl } from '@/services/apiClient';
 import { openExternalUrl } from '@/services/externalLinks';
 import { sendMutation } from '@/services/mutations';
-import { openTeam } from '@/services/navigation';
 import { requireSignIn } from '@/store/accountSheet';
 import { useCurrentUser } from '@/store/session';
+import { OwnTeamCard } from './OwnTeamCard';
 
 function NewTeamForm(): ReactNode {
   const form = useApiForm({
@@ -87,25 +87,17 @@ function InvitationNeeded(): ReactNode {
 
 function OwnTeams({ teams }: { teams: TeamSummary[] }): ReactNode {
   return (
-    <ScreenScrollView>
-      <SeparatedRows>
-        {teams.map((team) => (
-          <ListRow
-            key={team.id}
-            leading={<Crest owner={team} size={50} />}
-            title={team.name}
-            subtitle="Games, roster, statistics and videos"
-            onPress={() => openTeam(team.id)}
-          />
-        ))}
-      </SeparatedRows>
+    <ScreenScrollView contentContainerStyle={layout.stack}>
+      {teams.map((team) => (
+        <OwnTeamCard key={team.id} team={team} />
+      ))}
     </ScreenScrollView>
   );
 }
 
 export function MyTeamScreen(): ReactNode {
   const isSignedIn = useCurrentUser() !== null;
-  const query = useApiQuery(standaloneTeamsApi.listTeams, {}, { enabled: isSignedIn, staleTime: 0 });
+  const query = useOwnTeams();
 
   function renderContent({ teams, canCreateTeam }: EndpointResponse<typeof standaloneTeamsApi.listTeams>): ReactNode {
     const [firstTeam] = teams;

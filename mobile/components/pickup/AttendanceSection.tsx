@@ -13,7 +13,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { layout, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { useIsOrganiser, useOwnPlayer } from '@/hooks/usePickup';
+import { useHasOfflineRsvp, useIsOrganiser, useOwnPlayer } from '@/hooks/usePickup';
+import { submitRsvp } from '@/services/rsvpOutbox';
 import { showToast } from '@/services/toasts';
 import { NewGuestSheet } from './GuestForms';
 import { RSVP_STYLES } from './rsvpStyles';
@@ -56,12 +57,12 @@ function PlayerGrid({ label, color, players, onSelect }: PlayerGridProps): React
 
 /** Who is in, waiting, out and silent. An organiser can answer for anyone. */
 export function AttendanceSection({ group, attendance }: { group: PickupGroup; attendance: Attendance }): ReactNode {
-  const { gameId, rsvps, capacity, requestedAt } = attendance;
+  const { gameId, leagueId, rsvps, capacity, requestedAt } = attendance;
   const ownPlayer = useOwnPlayer(group);
   const isOrganiser = useIsOrganiser(group);
   const [selectedPlayer, setSelectedPlayer] = useState<GroupPlayer>();
   const [openSheetName, setOpenSheetName] = useState<'answer' | 'guest'>();
-  const rsvpMutation = useApiMutation(pickupGamesApi.setPlayerRsvp);
+  const hasOfflineRsvp = useHasOfflineRsvp((rsvp) => rsvp.gameId === gameId && !rsvp.isOwn);
   const request = useApiMutation(pickupGamesApi.requestAttendance, ({ recipientCount }) =>
     showToast(`Sent to ${formatCount(recipientCount, 'member')}`),
   );
@@ -69,7 +70,7 @@ export function AttendanceSection({ group, attendance }: { group: PickupGroup; a
   const findAnswer = (id: string | undefined): RsvpAnswer | undefined =>
     rsvps.find(({ playerId }) => playerId === id)?.answer;
   const saveAnswer = ({ id }: GroupPlayer, answer: RsvpAnswer): void =>
-    rsvpMutation.mutate({ params: { gameId, playerId: id }, body: { answer } });
+    submitRsvp({ leagueId, gameId, playerId: id, answer, isOwn: id === ownPlayer?.id });
   const recipientCount = players.silent.filter((player) => player !== ownPlayer).length;
   const closeSheet = (): void => setOpenSheetName(undefined);
 
@@ -96,8 +97,10 @@ export function AttendanceSection({ group, attendance }: { group: PickupGroup; a
             players={group.players.filter(({ id, role }) => role === 'guest' && !findAnswer(id))}
             onSelect={selectPlayer}
           />
-          <Text variant="caption" color="tertiary">
-            Tap a name to answer for them.
+          <Text variant="caption" color={hasOfflineRsvp ? 'orange' : 'tertiary'}>
+            {hasOfflineRsvp
+              ? "Saved on this phone. These answers are sent when you're back online."
+              : 'Tap a name to answer for them.'}
           </Text>
           <View style={layout.row}>
             {recipientCount > 0 && (

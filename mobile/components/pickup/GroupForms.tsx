@@ -23,6 +23,7 @@ import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { layout, SPACING } from '@/constants/theme';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useField } from '@/hooks/useField';
+import { openManagePage } from '@/services/management';
 import { sendMutation } from '@/services/mutations';
 import { navigateBack } from '@/services/navigation';
 import { showToast } from '@/services/toasts';
@@ -127,6 +128,12 @@ export function GroupSettingsForm({ group, league }: { group: PickupGroup; leagu
           title="Game format"
           subtitle="How long you play"
           onPress={() => router.push(`/league/${group.id}/table-settings/format`)}
+        />
+        <ListRow
+          icon="archive-outline"
+          title="Seasons"
+          subtitle="Start the standings again from zero"
+          onPress={() => openManagePage(group.id, 'seasons')}
         />
         <ListRow
           icon="flag-outline"

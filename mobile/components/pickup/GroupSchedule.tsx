@@ -10,7 +10,7 @@ import { ScreenList } from '@/components/ui/Lists';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { layout, SPACING } from '@/constants/theme';
-import { useLeagueGames } from '@/hooks/useLeague';
+import { useLeague, useLeagueGames } from '@/hooks/useLeague';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useAttendances, useIsOrganiser } from '@/hooks/usePickup';
 import { useQueueRecord } from '@/hooks/useQueueRecord';
@@ -18,6 +18,7 @@ import { useRefresh } from '@/hooks/useRefresh';
 import { openGroupTask } from '@/services/pickup';
 import { DateCard } from './DateCard';
 import { GroupNotices } from './GroupNotices';
+import { GroupSeasonStrip, usePastSeasonId } from './GroupSeasonStrip';
 
 const LIST_OPTIONS = [
   { value: false, label: 'Upcoming' },
@@ -40,7 +41,9 @@ function describeEmptyList(showsResults: boolean, isOrganiser: boolean): EmptySt
 export function GroupSchedule({ group }: { group: PickupGroup }): ReactNode {
   const isOrganiser = useIsOrganiser(group);
   const [showsResults, setShowsResults] = useState(false);
-  const query = useLeagueGames(group.id);
+  const pastSeasonId = usePastSeasonId(group.id);
+  const hasPastSeasons = (useLeague(group.id).data?.seasons.length ?? 0) > 1;
+  const query = useLeagueGames(group.id, showsResults ? pastSeasonId : undefined);
   const attendances = useAttendances(group.id).data?.attendances;
   const games = query.data?.games ?? [];
   const { featuredGame, pastGames } = splitTeamSchedule(games, games[0]?.homeTeamId ?? '', useNowMs());
@@ -71,9 +74,10 @@ export function GroupSchedule({ group }: { group: PickupGroup }): ReactNode {
         ListHeaderComponent={
           <View style={[layout.stack, styles.header]}>
             <GroupNotices group={group} />
-            {(games.length > 0 || showsResults) && (
+            {(games.length > 0 || showsResults || hasPastSeasons) && (
               <PillSwitch label="Show" options={LIST_OPTIONS} value={showsResults} onChange={setShowsResults} />
             )}
+            {showsResults && <GroupSeasonStrip groupId={group.id} />}
           </View>
         }
         ListEmptyComponent={

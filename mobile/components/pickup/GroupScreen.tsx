@@ -15,19 +15,28 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { TabbedPages, type TabbedPage } from '@/components/ui/TabbedPages';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
+import { StatScopeContext } from '@/contexts/statScope';
 import { useLeague } from '@/hooks/useLeague';
 import { useIsOrganiser, usePickupGroup } from '@/hooks/usePickup';
 import { openGroupTask } from '@/services/pickup';
 import { GroupSchedule } from './GroupSchedule';
+import { usePastSeasonId } from './GroupSeasonStrip';
 import { GroupStandings } from './GroupStandings';
 import { GROUP_ERROR_STATES } from './GroupTaskScreen';
 
 function GroupLeaders({ groupId }: { groupId: string }): ReactNode {
+  const seasonId = usePastSeasonId(groupId);
   return (
     <QueryBoundary query={useLeague(groupId)}>
       {(league) => (
         <View style={styles.leaders}>
-          <LeagueLeaders league={league} location={{}} onEditStatistic={undefined} />
+          <StatScopeContext value={{ seasonId }}>
+            <LeagueLeaders
+              league={league}
+              location={{ seasonId: seasonId ?? league.currentSeasonId }}
+              onEditStatistic={undefined}
+            />
+          </StatScopeContext>
         </View>
       )}
     </QueryBoundary>

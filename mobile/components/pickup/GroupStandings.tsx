@@ -20,14 +20,16 @@ import { useLeague } from '@/hooks/useLeague';
 import { useOwnPlayer, usePlayerStandings } from '@/hooks/usePickup';
 import { useRefresh } from '@/hooks/useRefresh';
 import { openPlayer } from '@/services/navigation';
+import { GroupSeasonStrip, usePastSeasonId } from './GroupSeasonStrip';
 
 interface PlayerStandingsTableProps {
   config: StandingsConfig;
   rows: PlayerStanding[];
   ownPlayerId: string | undefined;
+  seasonId: string | undefined;
 }
 
-function PlayerStandingsTable({ config, rows, ownPlayerId }: PlayerStandingsTableProps): ReactNode {
+function PlayerStandingsTable({ config, rows, ownPlayerId, seasonId }: PlayerStandingsTableProps): ReactNode {
   const { columns, leadingWidth } = useStandingsColumns(config, rows);
   return (
     <View style={layout.stack}>
@@ -51,7 +53,7 @@ function PlayerStandingsTable({ config, rows, ownPlayerId }: PlayerStandingsTabl
         }}
         columns={[...columns, FORM_COLUMN]}
         rowHeight={48}
-        onRowPress={(row) => openPlayer(row.playerId)}
+        onRowPress={(row) => openPlayer(row.playerId, { seasonId })}
         isRowHighlighted={(row) => row.playerId === ownPlayerId}
       />
       <Text
@@ -66,11 +68,13 @@ function PlayerStandingsTable({ config, rows, ownPlayerId }: PlayerStandingsTabl
 }
 
 export function GroupStandings({ group }: { group: PickupGroup }): ReactNode {
-  const query = usePlayerStandings(group.id);
-  const leagueQuery = useLeague(group.id);
+  const seasonId = usePastSeasonId(group.id);
+  const query = usePlayerStandings(group.id, seasonId);
+  const leagueQuery = useLeague(group.id, seasonId);
   const ownPlayerId = useOwnPlayer(group)?.id;
   return (
-    <ScreenScrollView refresh={useRefresh(query)}>
+    <ScreenScrollView refresh={useRefresh(query)} contentContainerStyle={layout.stack}>
+      <GroupSeasonStrip groupId={group.id} />
       <QueryBoundary query={query} skeleton={<SkeletonRows />}>
         {({ rows }) =>
           rows.length === 0 ? (
@@ -81,7 +85,9 @@ export function GroupStandings({ group }: { group: PickupGroup }): ReactNode {
             />
           ) : (
             <QueryBoundary query={leagueQuery} skeleton={<SkeletonRows />}>
-              {(league) => <PlayerStandingsTable config={league} rows={rows} ownPlayerId={ownPlayerId} />}
+              {(league) => (
+                <PlayerStandingsTable config={league} rows={rows} ownPlayerId={ownPlayerId} seasonId={seasonId} />
+              )}
             </QueryBoundary>
           )
         }

@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
 import { formatOrdinal } from '@homestand/domain/common/text';
 import { groupPlayersByStatus, type Attendance, type RsvpAnswer } from '@homestand/domain/pickup/attendance';
 import type { PickupGroup } from '@homestand/domain/pickup/group';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
-import { usePendingMutation } from '@/hooks/usePendingMutation';
-import { useOwnPlayer } from '@/hooks/usePickup';
+import { useHasOfflineRsvp, useOwnPlayer } from '@/hooks/usePickup';
+import { submitRsvp } from '@/services/rsvpOutbox';
 
 /** The user's own answer. It is drawn for a card's fill. */
 export function RsvpControl({ group, attendance }: { group: PickupGroup; attendance: Attendance }): ReactNode {
-  const { gameId, rsvps, capacity } = attendance;
+  const { gameId, leagueId, rsvps, capacity } = attendance;
   const playerId = useOwnPlayer(group)?.id;
-  const { send, pendingInput } = usePendingMutation(pickupGamesApi.setOwnRsvp);
+  const isUnsent = useHasOfflineRsvp((rsvp) => rsvp.gameId === gameId && rsvp.isOwn);
   const players = groupPlayersByStatus(group, attendance);
   const ownRsvp = rsvps.find((rsvp) => rsvp.playerId === playerId);
   const waitingPosition = players.waiting.findIndex(({ id }) => id === playerId) + 1;
@@ -29,12 +28,14 @@ export function RsvpControl({ group, attendance }: { group: PickupGroup; attenda
           { value: 'yes', label: isFull ? fullLabel : "Yes, I'm in" },
           { value: 'no', label: "No, I'm out" },
         ]}
-        value={pendingInput?.body.answer ?? ownRsvp?.answer}
-        onChange={(answer) => answer && send({ params: { gameId }, body: { answer } })}
+        value={ownRsvp?.answer}
+        onChange={(answer) => answer && playerId && submitRsvp({ leagueId, gameId, playerId, answer, isOwn: true })}
       />
-      {waitingPosition > 0 && (
+      {(isUnsent || waitingPosition > 0) && (
         <Text aria-live="polite" variant="caption" color="orange" align="center">
-          {`You're ${formatOrdinal(waitingPosition)} on the waiting list. You get an alert if a spot opens.`}
+          {isUnsent
+            ? "Saved on this phone. It counts once you're back online."
+            : `You're ${formatOrdinal(waitingPosition)} on the waiting list. You get an alert if a spot opens.`}
         </Text>
       )}
     </View>

@@ -24,8 +24,9 @@ export function SeasonsManager({ league }: { league: LeagueDetail }): ReactNode 
           ))}
         </SeparatedRows>
         <Text color="secondary">
-          A new season keeps the teams, rosters, captains and followers. Results and tables stay open to everyone under
-          Past seasons.
+          {league.kind === 'league'
+            ? 'A new season keeps the teams, rosters, captains and followers. Results and tables stay open to everyone under Past seasons.'
+            : 'Each season has its own results and statistics. A new one keeps the players and the upcoming games.'}
         </Text>
       </ScreenScrollView>
       <Footer>

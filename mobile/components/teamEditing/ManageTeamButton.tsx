@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { isStandaloneTeam, type TeamDetail } from '@homestand/domain/teams/teamDetail';
 import { isLeagueStaff, isStaffOrCaptain } from '@homestand/domain/users/user';
-import { OwnTeamSettingsRows } from '@/components/myTeam/OwnTeamActions';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
@@ -22,12 +21,19 @@ const TASKS = [
 ] as const;
 
 /** onOpen receives a path relative to /team/:teamId/. */
-export function TeamTaskRows({ onOpen }: { onOpen: (path: string) => void }): ReactNode {
+export function TeamTaskRows({
+  onOpen,
+  children,
+}: {
+  onOpen: (path: string) => void;
+  children?: ReactNode;
+}): ReactNode {
   return (
     <SeparatedRows>
       {TASKS.map(({ path, ...row }) => (
         <ListRow key={path} {...row} onPress={() => onOpen(path)} />
       ))}
+      {children}
     </SeparatedRows>
   );
 }
@@ -54,10 +60,19 @@ export function ManageTeamButton({ team }: { team: TeamDetail }): ReactNode {
     <>
       <IconButton icon="create-outline" label={title} color="white" onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title} subtitle={team.name}>
-        <TeamTaskRows onOpen={openTask} />
-        {isStandaloneTeam(team) && isLeagueStaff(user, team.leagueId) && (
-          <OwnTeamSettingsRows leagueId={team.leagueId} onOpen={() => setIsOpen(false)} />
-        )}
+        <TeamTaskRows onOpen={openTask}>
+          {isStandaloneTeam(team) && isLeagueStaff(user, team.leagueId) && (
+            <ListRow
+              icon="settings-outline"
+              title="Team settings"
+              subtitle="Seasons, game format, administrators, deletion"
+              onPress={() => {
+                setIsOpen(false);
+                router.push(`/league/${team.leagueId}/team-settings`);
+              }}
+            />
+          )}
+        </TeamTaskRows>
       </Sheet>
     </>
   );

@@ -1,5 +1,4 @@
 import { chatApi } from '@homestand/domain/api/chat';
-import { ApiError } from '@homestand/domain/api/errors';
 import { requireProfile } from '@/store/accountSheet';
 import {
   addUnsentMessage,
@@ -14,53 +13,38 @@ import { getServerNowMs } from '@/store/serverTime';
 import { useSession } from '@/store/session';
 import { callApi } from '../apiClient';
 import { getErrorMessage } from '../errorMessages';
+import { createOutbox } from '../outbox';
 import { refreshQueries } from '../queryClient';
-import { socketClient } from '../SocketClient';
 import { createUuid } from '../uuid';
 import { cacheMessage } from './history';
-
-const RETRY_INTERVAL_MS = 10_000;
-
-let isFlushing = false;
 
 function isCurrentSender({ sender }: UnsentMessage): boolean {
   return sender.id === useSession.getState().user?.id;
 }
 
-function isPermanentFailure(error: unknown): boolean {
-  return error instanceof ApiError && error.status < 500 && ![401, 429].includes(error.status);
-}
-
-/** Resolves to false after a failure that a later attempt can overcome. The id makes a repeat harmless. */
-async function deliverMessage(message: UnsentMessage): Promise<boolean> {
+/** The id makes a repeat harmless. */
+async function deliverMessage(message: UnsentMessage): Promise<void> {
   const { id, channelId, text } = message;
-  try {
-    const input = { params: { channelId }, body: { id, text } };
-    const sentMessage = await callApi(chatApi.sendMessage, input, { canPromptSignIn: false });
-    if (isCurrentSender(message)) {
-      cacheMessage(sentMessage);
-      void refreshQueries(chatApi.listChannels);
-    }
-    // The query cache notifies screens in a later task, and the bubble must not vanish before that.
-    await new Promise((resolve) => setTimeout(resolve));
-    removeUnsentMessage(id);
-  } catch (error) {
-    if (!isPermanentFailure(error)) return false;
-    setSendError(id, getErrorMessage(error));
+  const input = { params: { channelId }, body: { id, text } };
+  const sentMessage = await callApi(chatApi.sendMessage, input, { canPromptSignIn: false });
+  if (isCurrentSender(message)) {
+    cacheMessage(sentMessage);
+    void refreshQueries(chatApi.listChannels);
   }
-  return true;
+  // The query cache notifies screens in a later task, and the bubble must not vanish before that.
+  await new Promise((resolve) => setTimeout(resolve));
+  removeUnsentMessage(id);
 }
 
-/** Sends the signed-in user's waiting messages one at a time, in the order written. */
-async function flushOutbox(): Promise<void> {
-  const { unsentMessages } = useChatOutbox.getState();
-  const message = unsentMessages.find((candidate) => candidate.errorMessage === null && isCurrentSender(candidate));
-  if (isFlushing || !message) return;
-  isFlushing = true;
-  const canContinue = await deliverMessage(message);
-  isFlushing = false;
-  if (canContinue) await flushOutbox();
-}
+const outbox = createOutbox<UnsentMessage>({
+  findNextItem: () =>
+    useChatOutbox
+      .getState()
+      .unsentMessages.find((message) => message.errorMessage === null && isCurrentSender(message)),
+  deliverItem: deliverMessage,
+  rejectItem: ({ id }, error) => setSendError(id, getErrorMessage(error)),
+  clearItems: clearChatOutbox,
+});
 
 /** Moves the channel's draft to the outbox. The draft stays when the user declines a username or the terms. */
 export async function sendDraft(channelId: string): Promise<void> {
@@ -71,25 +55,12 @@ export async function sendDraft(channelId: string): Promise<void> {
   const sender = { id: user.id, username: user.username };
   addUnsentMessage({ id: createUuid(), channelId, sender, text, sentAt: new Date(getServerNowMs()).toISOString() });
   saveDraft(channelId, '');
-  void flushOutbox();
+  void outbox.flushItems();
 }
 
 export function retryMessage(messageId: string): void {
   setSendError(messageId, null);
-  void flushOutbox();
+  void outbox.flushItems();
 }
 
-export function watchChatOutbox(): (() => void)[] {
-  const retryTimer = setInterval(() => void flushOutbox(), RETRY_INTERVAL_MS);
-  return [
-    () => clearInterval(retryTimer),
-    // Every start, sign-in and reconnect subscribes again.
-    socketClient.addListener(({ type }) => {
-      if (type === 'subscribed') void flushOutbox();
-    }),
-    // An expired token keeps cacheOwnerId, so the outbox waits for the same user to sign in again.
-    useSession.subscribe((session, previousSession) => {
-      if (session.cacheOwnerId !== previousSession.cacheOwnerId) clearChatOutbox();
-    }),
-  ];
-}
+export const watchChatOutbox = outbox.watchItems;

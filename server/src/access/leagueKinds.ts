@@ -11,6 +11,7 @@ import { reportsApi } from '@homestand/domain/api/reports';
 import { resultsApi } from '@homestand/domain/api/results';
 import { playerPhotoApi, rostersApi } from '@homestand/domain/api/rosters';
 import { scheduleApi } from '@homestand/domain/api/schedule';
+import { seasonsApi } from '@homestand/domain/api/seasons';
 import { sheetsApi } from '@homestand/domain/api/sheets';
 import { standaloneTeamsApi } from '@homestand/domain/api/standaloneTeams';
 import { tableSettingsApi } from '@homestand/domain/api/tableSettings';
@@ -27,12 +28,13 @@ const ENDPOINT_GROUPS: { kinds: LeagueKind[]; endpoints: Endpoint[] }[] = [
   {
     kinds: ['league', 'pickup', 'standalone'],
     endpoints: [
-      ...listEndpoints(eventsApi, resultsApi, videosApi, reportsApi),
+      ...listEndpoints(eventsApi, resultsApi, videosApi, reportsApi, seasonsApi),
       gamesApi.deleteGame,
       scheduleApi.updateGame,
       teamsApi.updateTeam,
       tableSettingsApi.updateRules,
       leagueSetupApi.setLeagueArchived,
+      leagueSetupApi.getDeletionImpact,
       leagueSetupApi.deleteLeague,
     ],
   },

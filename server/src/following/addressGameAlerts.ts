@@ -52,15 +52,28 @@ function selectAlerts(alerts: GameAlert[], follows: Follower[], league: Announce
     .map((alert) => buildSingleAlert(alert, league));
 }
 
-/** Gives each follower the alerts that they have switched on, or one summary when those concern several games. */
-export function addressGameAlerts(alerts: GameAlert[], followers: Follower[], league: AnnouncedLeague): NewAlert[] {
+/**
+ * Gives each follower the alerts that they have switched on, or one summary when those concern several games. A
+ * change's author gets no alert about it.
+ */
+export function addressGameAlerts(
+  alerts: GameAlert[],
+  followers: Follower[],
+  league: AnnouncedLeague,
+  authorIdsByGameId: Map<string, string>,
+): NewAlert[] {
+  const authorIds = new Set(authorIdsByGameId.values());
   // Users with the same teams and switches get the same alerts, which are therefore selected once.
   const audiences = groupBy(
     groupBy(followers, ({ userId }) => userId),
-    ([, follows]) => follows.map(({ teamId, mutedKinds }) => `${teamId}:${mutedKinds.join()}`).join(' '),
+    ([userId, follows]) =>
+      authorIds.has(userId)
+        ? userId
+        : follows.map(({ teamId, mutedKinds }) => `${teamId}:${mutedKinds.join()}`).join(' '),
   );
-  return [...audiences.values()].flatMap((users) => {
+  return [...audiences].flatMap(([audienceKey, users]) => {
     const userIds = users.map(([userId]) => userId);
-    return selectAlerts(alerts, users[0]?.[1] ?? [], league).map((alert) => ({ ...alert, userIds }));
+    const audienceAlerts = alerts.filter(({ game }) => authorIdsByGameId.get(game.id) !== audienceKey);
+    return selectAlerts(audienceAlerts, users[0]?.[1] ?? [], league).map((alert) => ({ ...alert, userIds }));
   });
 }

@@ -26,6 +26,14 @@ export function lockLeagueForAnnouncement(
     SELECT id, name, updated_at AS "updatedAt" FROM leagues WHERE id = ${leagueId} FOR NO KEY UPDATE`);
 }
 
+/** Maps each changed game's id to the one user who changed it. Call it before takeUnannouncedChanges. */
+export async function getChangeAuthorIds(transaction: Database, leagueId: string): Promise<Map<string, string>> {
+  const rows = await transaction.queryRows<{ gameId: string; authorId: string }>(sql`
+    SELECT game_id AS "gameId", author_id AS "authorId" FROM unannounced_game_changes
+    WHERE league_id = ${leagueId} AND author_id IS NOT NULL`);
+  return new Map(rows.map(({ gameId, authorId }) => [gameId, authorId]));
+}
+
 /** Removes and returns the league's unannounced changes. The caller holds the league's lock. */
 export async function takeUnannouncedChanges(transaction: Database, leagueId: string): Promise<GameChange[]> {
   // The CTE shadows the games table, so SELECT_GAMES reads the stored previous rows.

@@ -4,7 +4,12 @@ import type { Database } from '../database/database.ts';
 import { enqueueJob, type Job } from '../jobs/job.ts';
 import { addressGameAlerts } from './addressGameAlerts.ts';
 import { listLeagueFollowers } from './followQueries.ts';
-import { hasUnannouncedChanges, lockLeagueForAnnouncement, takeUnannouncedChanges } from './gameChangeQueries.ts';
+import {
+  getChangeAuthorIds,
+  hasUnannouncedChanges,
+  lockLeagueForAnnouncement,
+  takeUnannouncedChanges,
+} from './gameChangeQueries.ts';
 
 const DEBOUNCE_DELAY_MS = 2_000;
 
@@ -16,10 +21,11 @@ export const announceGameChangesJob: Job<{ leagueId: string }> = {
       const league = await lockLeagueForAnnouncement(transaction, leagueId);
       if (!league) return;
       const now = clock.now();
+      const authorIdsByGameId = await getChangeAuthorIds(transaction, leagueId);
       const changes = await takeUnannouncedChanges(transaction, leagueId);
       const alerts = changes.flatMap((change) => detectGameAlerts(change, now.getTime()));
       const followers = await listLeagueFollowers(transaction, leagueId);
-      await enqueueAlerts(transaction, addressGameAlerts(alerts, followers, league), now);
+      await enqueueAlerts(transaction, addressGameAlerts(alerts, followers, league, authorIdsByGameId), now);
     }),
 };
 

@@ -49,12 +49,12 @@ export function defineRoute<E extends Endpoint, Grant extends object>(
     policy,
     async handleRequest(request, response, context) {
       const grant = await policy.authorize(getAccessRequest(request), context);
-      const { scope, roles }: Partial<LeagueGrant> = grant;
+      const { scope, roles, session }: Partial<LeagueGrant> = grant;
       if (scope && roles) requireLeagueKind(endpoint, scope.kind);
       const input = await readInput(endpoint, request, response);
       const isConfirmed = readConfirmation(request, grant);
       const result = await runIdempotently(
-        { ...context, isConfirmed },
+        { ...context, isConfirmed, authorId: session?.userId },
         { ...grant, endpoint, request },
         (handlerContext) => handler({ ...input, ...grant }, handlerContext),
       );

@@ -51,9 +51,11 @@ export async function lockLeague(
   transaction: Database,
   leagueId: string,
   now: Date,
+  authorId = '',
 ): Promise<League & { updatedAt: string; settingsBySeasonId: Record<string, GameSettings> }> {
   await transaction.execute(sql`
-    UPDATE leagues SET updated_at = greatest(${now}, updated_at + interval '1 millisecond') WHERE id = ${leagueId}`);
+    UPDATE leagues SET updated_at = greatest(${now}, updated_at + interval '1 millisecond') WHERE id = ${leagueId}
+    RETURNING set_config('homestand.author_id', ${authorId}, true)`);
   // A separate statement: the UPDATE's snapshot predates the commit of the previous lock holder.
   return transaction.queryRow(sql`
     SELECT ${LEAGUE_COLUMNS}, updated_at AS "updatedAt",

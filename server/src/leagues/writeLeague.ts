@@ -22,6 +22,7 @@ export interface LeagueWrite {
   now: Date;
   /** See ServerContext. */
   isConfirmed?: boolean;
+  authorId?: string;
 }
 
 export function getGameSettings(
@@ -42,7 +43,7 @@ export function writeLeague<Result>(
 ): Promise<Result> {
   return context.database.runTransaction(async (transaction) => {
     const now = context.clock.now();
-    const { updatedAt, settingsBySeasonId, ...league } = await lockLeague(transaction, leagueId, now);
+    const { updatedAt, settingsBySeasonId, ...league } = await lockLeague(transaction, leagueId, now, context.authorId);
     const result = await callback({
       transaction,
       league,
@@ -50,6 +51,7 @@ export function writeLeague<Result>(
       updatedAt,
       now,
       isConfirmed: context.isConfirmed,
+      authorId: context.authorId,
     });
 
     const changes = await getGameChanges(transaction, leagueId, updatedAt, MAX_BROADCAST_GAMES + 1);

@@ -18,13 +18,19 @@ export function buildIsComing({ now }: LeagueWrite): Sql {
   return sql`coalesce(games.start_at, 'infinity') > ${now}::timestamptz - interval '2 hours'`;
 }
 
+/** Omits the write's author. */
 export function enqueueGroupAlerts(
-  { transaction, league, updatedAt, now }: LeagueWrite,
+  { transaction, league, updatedAt, now, authorId }: LeagueWrite,
   alerts: Pick<NewAlert, 'userIds' | 'body' | 'path'>[],
 ): Promise<void> {
   return enqueueAlerts(
     transaction,
-    alerts.map((alert) => ({ ...alert, title: league.name, dedupeKey: `${alert.path} ${updatedAt}` })),
+    alerts.map((alert) => ({
+      ...alert,
+      userIds: alert.userIds.filter((userId) => userId !== authorId),
+      title: league.name,
+      dedupeKey: `${alert.path} ${updatedAt}`,
+    })),
     now,
   );
 }

@@ -42,8 +42,8 @@ export async function listLaterGameIds(database: Database, gameId: string): Prom
   return gameIds;
 }
 
-export function listLineupGames(database: Database, groupId: string): Promise<LineupGame[]> {
+export function listLineupGames(database: Database, groupId: string, seasonId: string): Promise<LineupGame[]> {
   return database.queryRows(sql`
     SELECT home_score AS "homeScore", away_score AS "awayScore", period_scores AS "periodScores", outcome, ${LINEUPS_JSON} AS lineups
-    FROM games WHERE league_id = ${groupId} AND status = 'final' ORDER BY start_at, id`);
+    FROM games WHERE league_id = ${groupId} AND season_id = ${seasonId} AND status = 'final' ORDER BY start_at, id`);
 }

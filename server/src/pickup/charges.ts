@@ -4,12 +4,12 @@ import type { EndpointBody } from '@homestand/domain/api/endpoint';
 import type { pickupChargesApi } from '@homestand/domain/api/pickupCharges';
 import { getItemAt } from '@homestand/domain/common/collections';
 import { getGroupPath } from '@homestand/domain/links/paths';
-import { createAmountSchema, formatDecimalAmount, formatMoney } from '@homestand/domain/money/amounts';
+import { createAmountSchema, formatMoney } from '@homestand/domain/money/amounts';
 import { computeShares } from '@homestand/domain/pickup/charge';
 import { listUserIds, type PickupGroup } from '@homestand/domain/pickup/group';
 import { getBalanceMinor } from '@homestand/domain/pickup/ledger';
 import { listGamesByIds } from '../games/queries.ts';
-import { createNotFoundError, createValidationError } from '../http/errors.ts';
+import { createValidationError } from '../http/errors.ts';
 import type { RateLimit } from '../http/rateLimiter.ts';
 import { parseInput } from '../http/readInput.ts';
 import { requireKnownIds } from '../http/requireKnownIds.ts';
@@ -50,7 +50,7 @@ async function upsertShares(
     ON CONFLICT (charge_id, player_id) DO UPDATE SET amount_minor = excluded.amount_minor`);
 }
 
-export async function createCharge(write: LeagueWrite, callerId: string, input: ChargeInput): Promise<{ id: string }> {
+export async function createCharge(write: LeagueWrite, input: ChargeInput): Promise<{ id: string }> {
   const { period, isSplit, gameId, playerIds } = input;
   const { group, amountMinor, shares } = await validateCharge(write, input);
   const charge = await write.transaction.queryRow<{ id: string }>(sql`
@@ -60,7 +60,7 @@ export async function createCharge(write: LeagueWrite, callerId: string, input: 
   await enqueueGroupAlerts(
     write,
     playerIds.map((playerId, index) => ({
-      userIds: listUserIds(group.players.filter(({ id, userId }) => id === playerId && userId !== callerId)),
+      userIds: listUserIds(group.players.filter(({ id }) => id === playerId)),
       body: `Your share for ${period} is ${formatMoney(getItemAt(shares, index), group.currency)}.`,
       path: getPaymentsPath(group.id),
     })),

@@ -58,11 +58,13 @@ export const pickupGroupRoutes: Route[] = [
   defineRoute(pickupGroupsApi.leaveGroup, allowMembers, ({ scope, session: { userId } }, context) =>
     writeLeague(context, scope.leagueId, (write) => removeGroupPlayer(write, { userId }, userId)),
   ),
-  defineRoute(pickupGroupsApi.getStandings, allowMembers, async ({ scope: { leagueId } }, { database }) => {
+  defineRoute(pickupGroupsApi.getStandings, allowMembers, async ({ scope, query }, { database }) => {
+    const { leagueId } = scope;
+    const seasonId = query.seasonId ?? scope.currentSeasonId;
     const [{ players }, games, league] = await Promise.all([
       getGroup(database, leagueId),
-      listLineupGames(database, leagueId),
-      getLeague(database, leagueId),
+      listLineupGames(database, leagueId, seasonId),
+      getLeague(database, leagueId, seasonId),
     ]);
     return { rows: computePlayerStandings(players, games, league) };
   }),
@@ -110,8 +112,8 @@ export const pickupChargeRoutes: Route[] = [
   defineRoute(pickupChargesApi.listCharges, allowMembers, (grant, { database }) =>
     listCharges(database, grant.scope.leagueId, getVisibilityFilter(grant)),
   ),
-  defineRoute(pickupChargesApi.createCharge, allowOrganisers, ({ scope, session, body }, context) =>
-    writeLeague(context, scope.leagueId, (write) => createCharge(write, session.userId, body)),
+  defineRoute(pickupChargesApi.createCharge, allowOrganisers, ({ scope, body }, context) =>
+    writeLeague(context, scope.leagueId, (write) => createCharge(write, body)),
   ),
   defineRoute(pickupChargesApi.updateCharge, allowOrganisers, ({ scope, params, body }, context) =>
     writeLeague(context, scope.leagueId, (write) => updateCharge(write, params.chargeId, body)),

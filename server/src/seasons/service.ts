@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import type { EndpointBody } from '@homestand/domain/api/endpoint';
 import type { seasonsApi } from '@homestand/domain/api/seasons';
 import { normalizeSearchText } from '@homestand/domain/common/text';
+import { STARTED_GAME_GRACE_MS } from '@homestand/domain/following/agenda';
 import type { Season } from '@homestand/domain/leagues/league';
 import { copyCompetitorEntries } from '../competitors/queries.ts';
 import { listDivisions } from '../divisions/queries.ts';
@@ -18,7 +19,7 @@ import { requireValidEntries } from '../teams/service.ts';
 async function requireUniqueName({ transaction, league }: LeagueWrite, { id, name }: Season): Promise<void> {
   const seasons = await listSeasons(transaction, league.id);
   if (seasons.some((season) => season.id !== id && normalizeSearchText(season.name) === normalizeSearchText(name)))
-    throw createDuplicateError({ name: 'This league already has a season with that name.' });
+    throw createDuplicateError({ name: 'There is already a season with that name.' });
 }
 
 async function setCurrentSeason({ transaction, league }: LeagueWrite, seasonId: string): Promise<void> {
@@ -37,6 +38,18 @@ async function copyDivisions(
     SELECT copy_id, league_id, ${seasonId}, name, search_name, category, sort_index, zones
     FROM divisions JOIN unnest(${[...copyIds.keys()]}::uuid[], ${[...copyIds.values()]}::uuid[]) AS copies (id, copy_id) USING (id)`);
   return copyIds;
+}
+
+/** A pickup group or standalone team shows one schedule, so its coming games stay in the current season. */
+async function moveComingGames({ transaction, league, now, updatedAt }: LeagueWrite, seasonId: string): Promise<void> {
+  if (league.kind === 'league' || seasonId === league.currentSeasonId) return;
+  const selectDivisionId = sql`SELECT division_id FROM division_entries WHERE season_id = ${seasonId}`;
+  await transaction.execute(sql`
+    UPDATE games SET season_id = ${seasonId}, updated_at = ${updatedAt},
+      division_id = (${selectDivisionId} AND team_id = home_team_id),
+      away_division_id = (${selectDivisionId} AND team_id = away_team_id)
+    WHERE league_id = ${league.id} AND season_id = ${league.currentSeasonId} AND (status = 'postponed'
+      OR (status = 'scheduled' AND coalesce(start_at, 'infinity') > ${new Date(now.getTime() - STARTED_GAME_GRACE_MS)}))`);
 }
 
 export async function startSeason(
@@ -58,6 +71,7 @@ export async function startSeason(
   const entries = teams.map(({ id, divisionId }) => ({ id, divisionId: copyIds.get(divisionId) ?? null }));
   await saveDivisionEntries(transaction, season.id, entries);
   await copyCompetitorEntries(transaction, copyIds);
+  await moveComingGames(write, season.id);
   await setCurrentSeason(write, season.id);
   return season;
 }
@@ -71,6 +85,7 @@ export async function renameSeason(write: LeagueWrite, season: Season): Promise<
 export async function deleteSeason(write: LeagueWrite, seasonId: string): Promise<void> {
   const newestOther = (await listSeasons(write.transaction, write.league.id)).find(({ id }) => id !== seasonId);
   if (!newestOther) throw createConflictError('last_season', 'A league needs at least one season.');
+  await moveComingGames(write, newestOther.id);
   await setCurrentSeason(write, newestOther.id);
   await deleteWithGames(write, 'season', seasonId);
 }
