@@ -42,8 +42,10 @@ export const applySheetJob: Job<{ uploadId: string; expectedResult: LockedResult
     const loadedSheet = await findUploadedSheet(context.database, uploadId);
     if (loadedSheet?.status !== 'applying') return;
     try {
-      await writeUnfinishedSheet({ ...context, isConfirmed }, loadedSheet, (write, sheet) =>
-        applySheet(write, sheet, expectedResult),
+      await writeUnfinishedSheet(
+        { ...context, isConfirmed, authorId: loadedSheet.confirmedBy ?? undefined },
+        loadedSheet,
+        (write, sheet) => applySheet(write, sheet, expectedResult),
       );
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
