@@ -205,7 +205,7 @@ test('an MMA card has a knockout, a split decision, a draw and a no contest', as
   await expect(page.getByRole('group', { name: 'Record in Light' })).toContainText('1Wins0Losses0Draws');
   await expect(getButton(page, /^Fay beat Ana/)).toBeVisible();
   await getButton(page, 'Atlas').click();
-  await page.getByLabel(/^Follow Atlas/).click();
+  await getButton(page, /^Follow Atlas/).click();
   await openTab(page, 'Following');
   await expect(getButton(page, /^Last: Fay beat Ana/)).toBeVisible();
 });

@@ -6,6 +6,7 @@ import { catchRejection, EventRejectionError } from './eventChecks.ts';
 import { appendEvent, replayLog, resolveEvents } from './eventLog.ts';
 import { EVENT_TYPES } from './gameEvent.ts';
 import { mergeStatLines } from './mergeStatLines.ts';
+import { describeLog } from './timeline.ts';
 import { timelineEntrySchema } from './timelineEntry.ts';
 
 const createGoal = (teamId, fields) => ({ type: 'goal', teamId, ...fields });
@@ -21,6 +22,21 @@ test('an edit keeps the id and position of its target, and the log only grows', 
     { eventId: '1', score: [1, 1] },
   ]);
   expect(log.map(({ teamId }) => teamId)).toEqual(['A', 'A', 'B']);
+});
+
+test('a replay reuses the transitions of an unchanged prefix, and no others', () => {
+  const { log, context } = scoreGame('football', [createGoal('A'), createGoal('A'), createGoal('B')]);
+  const { transitions } = replayLog(log, context);
+  const shorterReplay = replayLog([log[0], log[2]], context);
+  expect(shorterReplay.transitions[0]).toBe(transitions[0]);
+  expect(shorterReplay.state.score).toEqual([1, 1]);
+  expect(replayLog(log, { ...context, homeTeamId: 'B', awayTeamId: 'A' }).state.score).toEqual([1, 2]);
+});
+
+test('a replayed event is described again when its player is renamed', () => {
+  const { log, context } = scoreGame('football', [createGoal('A', { playerId: 'Ana' })]);
+  const getTitle = (name) => describeLog(log, context, [{ id: 'Ana', name }])[0].entry.title;
+  expect([getTitle('Ana'), getTitle('Anna')]).toEqual(['Ana', 'Anna']);
 });
 
 test('an appearance gives a stat line and no timeline entry', () => {

@@ -2,7 +2,7 @@ import type { ScorePair } from '../results/gameResult.ts';
 import { getSportRules } from '../sports/registry.ts';
 import { findEventSide } from './eventChecks.ts';
 import { replayLog } from './eventLog.ts';
-import type { EventDescription, EventTransition } from './EventRules.ts';
+import type { EventDescription, EventPlayerNames, EventTransition } from './EventRules.ts';
 import { getClockElapsedMs } from './gameClock.ts';
 import { PLAYER_FIELDS, type GameEvent } from './gameEvent.ts';
 import { describeAction } from './playerEvents.ts';
@@ -51,24 +51,40 @@ function createPlayTimer(): (entry: Pick<TimelineEntry, 'period' | 'kind'>, even
   };
 }
 
+/** replayLog returns the same transition object for as long as the event, its context and the state before it are unchanged. */
+const cachedDescriptions = new WeakMap<EventTransition, { names: EventPlayerNames; description: EventDescription }>();
+
+function describeTransition(
+  transition: EventTransition,
+  namesById: ReadonlyMap<string, string>,
+  context: ScoringContext,
+): EventDescription {
+  const { event } = transition;
+  const findName = (field: (typeof PLAYER_FIELDS)[number]): string | undefined => namesById.get(event[field] ?? '');
+  const cached = cachedDescriptions.get(transition);
+  if (cached && PLAYER_FIELDS.every((field) => cached.names[field] === findName(field))) return cached.description;
+  const names = Object.fromEntries(PLAYER_FIELDS.map((field) => [field, findName(field)]));
+  const description: EventDescription =
+    event.type === 'appearance'
+      ? { ...describeAction('In the line-up', names), kind: 'play', isLogOnly: true }
+      : getSportRules(context.sport).events.describeEvent(transition, names, context);
+  cachedDescriptions.set(transition, { names, description });
+  return description;
+}
+
 /** Every event that counts, in log order, clock events included: the list that a scorer edits. */
 export function describeLog(
   log: readonly GameEvent[],
   context: ScoringContext,
   players: PlayerNames,
 ): DescribedEvent[] {
-  const rules = getSportRules(context.sport).events;
   const namesById = new Map(players.map(({ id, name }) => [id, name]));
   const { transitions } = replayLog(log, context);
   const pausedSeconds = listPausedSeconds(transitions);
   const measureSinceFirstPlay = createPlayTimer();
   return transitions.map((transition, index) => {
     const { event, state } = transition;
-    const names = Object.fromEntries(PLAYER_FIELDS.map((field) => [field, namesById.get(event[field] ?? '')]));
-    const { isLogOnly = false, ...description }: EventDescription =
-      event.type === 'appearance'
-        ? { ...describeAction('In the line-up', names), kind: 'play', isLogOnly: true }
-        : rules.describeEvent(transition, names, context);
+    const { isLogOnly = false, ...description } = describeTransition(transition, namesById, context);
     const timeLabel = event.minute ? `${event.minute}'` : null;
     const entry = {
       ...ENTRY_DEFAULTS,

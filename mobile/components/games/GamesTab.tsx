@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '@homestand/domain/common/text';
@@ -18,6 +17,7 @@ import { SectionHeading } from '@/components/ui/Section';
 import { SelectorStrip } from '@/components/ui/SelectorStrip';
 import { layout, SPACING } from '@/constants/theme';
 import { useColumnCount } from '@/contexts/contentWidth';
+import { useScreenActivity } from '@/contexts/screenActivity';
 import { useLeagueGames } from '@/hooks/useLeague';
 import { useMatchdayList, type MatchdayListItem } from '@/hooks/useMatchdayList';
 import { useNowMs } from '@/hooks/useNowMs';
@@ -76,7 +76,7 @@ export function SeasonGames({ league, seasonId, children }: SeasonGamesProps): R
   }, [allGames, isDivisionFilter, filter, myTeamIds]);
   const { matchdays, selectedIndex, selectMatchday, items } = useMatchdayList(games);
   // In a browser, the rows of a covered screen have no height, so the list mounts every item that it is given.
-  const isFocused = useIsFocused();
+  const isActive = useScreenActivity() === 'active';
   const [itemLimit, setItemLimit] = useState(ITEM_BATCH_SIZE);
   const listedItems = useMemo(() => items.slice(0, itemLimit), [items, itemLimit]);
 
@@ -101,7 +101,7 @@ export function SeasonGames({ league, seasonId, children }: SeasonGamesProps): R
     <ScreenGrid
       refresh={useRefresh(query)}
       data={listedItems}
-      onEndReached={() => isFocused && itemLimit < items.length && setItemLimit(itemLimit + ITEM_BATCH_SIZE)}
+      onEndReached={() => isActive && itemLimit < items.length && setItemLimit(itemLimit + ITEM_BATCH_SIZE)}
       onEndReachedThreshold={1.5}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
@@ -140,7 +140,7 @@ export function SeasonGames({ league, seasonId, children }: SeasonGamesProps): R
   );
 }
 
-/** Memoised, because its route renders on every change of focus. */
+/** Memoised, because its parent renders on every change of the screen's activity. */
 export const GamesTab = memo(function GamesTab({ league }: { league: LeagueDetail }): ReactNode {
   return (
     <SeasonGames league={league}>

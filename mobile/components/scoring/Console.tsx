@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { layout, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import { showErrorToast } from '@/services/toasts';
@@ -37,7 +38,9 @@ export function Console({ scoring, notices, status, submitButton, lock }: Consol
     <>
       <ConsoleScore scoring={scoring} />
       <View style={styles.log}>
-        <ConsoleLog scoring={scoring} header={header} isReadOnly={Boolean(lock)} />
+        <DeferredContent>
+          <ConsoleLog scoring={scoring} header={header} isReadOnly={Boolean(lock)} />
+        </DeferredContent>
       </View>
       <ScrollView
         alwaysBounceVertical={false}
@@ -61,7 +64,9 @@ export function Console({ scoring, notices, status, submitButton, lock }: Consol
           </>
         )}
       </ScrollView>
-      <ConsoleSheet scoring={scoring} />
+      <DeferredContent>
+        <ConsoleSheet scoring={scoring} />
+      </DeferredContent>
     </>
   );
 }

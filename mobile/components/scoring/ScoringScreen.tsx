@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import { memo, type ComponentType, type ReactNode } from 'react';
 import { GameHeader } from '@/components/gameDetail/GameHeader';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
@@ -11,6 +11,9 @@ import type { QueueRecord } from '@/services/scoring/queueRecord';
 import { requireSignIn } from '@/store/accountSheet';
 import { useCurrentUser } from '@/store/session';
 import type { SportConsole } from './SportConsole';
+
+/** A queued event leaves record.log unchanged. */
+const MemoizedGameHeader = memo(GameHeader);
 
 export interface ScoringContentProps {
   record: QueueRecord;
@@ -34,7 +37,7 @@ export function ScoringScreen({ gameId, title, headerActions, Content }: Scoring
   // A refused scorer still sees what became of the entries that they made.
   if (record && sportConsole && (!isRefused || record.items.length > 0)) {
     return (
-      <Screen header={<GameHeader game={record.log} actions={headerActions} />}>
+      <Screen header={<MemoizedGameHeader game={record.log} actions={headerActions} />}>
         <Content key={record.userId} record={record} sportConsole={sportConsole} />
       </Screen>
     );

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import isEqual from 'react-fast-compare';
 import { View } from 'react-native';
 import { getEntrantName } from '@homestand/domain/brackets/bracket';
 import { capitalizeText, formatOrdinal } from '@homestand/domain/common/text';
@@ -62,7 +63,7 @@ function describeTeam(row: TableRow): string {
     .join(', ');
 }
 
-function TeamCell({ row }: { row: TableRow }): ReactNode {
+const TeamCell = memo(function TeamCell({ row }: { row: TableRow }): ReactNode {
   const styles = useStyles();
   const statusText = getStatusText(row);
   return (
@@ -93,7 +94,7 @@ function TeamCell({ row }: { row: TableRow }): ReactNode {
       {row.medal && <MedalMark medal={row.medal} />}
     </>
   );
-}
+}, isEqual);
 
 interface StandingsTableProps {
   config: StandingsConfig;

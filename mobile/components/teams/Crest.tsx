@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectIconSize } from '@homestand/domain/images/image';
 import { getCrestColor, getInitials, type CrestOwner } from '@homestand/domain/teams/identity';
@@ -14,7 +14,7 @@ interface CrestProps {
 }
 
 /** The logo on a white disc. Without one, while it loads and if it fails, initials on the owner's colour. */
-export function Crest({ owner, size }: CrestProps): ReactNode {
+export const Crest = memo(function Crest({ owner, size }: CrestProps): ReactNode {
   const styles = useStyles();
   // The URL, not a flag: list cells are recycled.
   const [loadedUrl, setLoadedUrl] = useState<string>();
@@ -44,7 +44,7 @@ export function Crest({ owner, size }: CrestProps): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   disc: {

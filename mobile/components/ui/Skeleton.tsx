@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createShimmerPlaceholder } from 'react-native-shimmer-placeholder';
 import { layout, RADII, SPACING } from '@/constants/theme';
+import { useScreenActivity } from '@/contexts/screenActivity';
 import { useColors } from '@/contexts/theme';
 
 const ShimmerPlaceholder = createShimmerPlaceholder(LinearGradient);
@@ -16,12 +17,13 @@ interface SkeletonBlockProps {
 
 export function SkeletonBlock({ width, height = 12, radius = RADII.skeleton }: SkeletonBlockProps): ReactNode {
   const { separator, card } = useColors();
+  const isScreenActive = useScreenActivity() === 'active';
   return (
     <ShimmerPlaceholder
       width={width}
       height={height}
       shimmerColors={[separator, card, separator]}
-      stopAutoRun={useReducedMotion()}
+      stopAutoRun={useReducedMotion() || !isScreenActive}
       isInteraction={false}
       style={[styles.block, { borderRadius: radius }]}
     />

@@ -1,0 +1,27 @@
+import { postsApi } from '@homestand/domain/api/posts';
+import { getVisibleText, openTab } from './support/actions.ts';
+import { createTestLeague, expect, test } from './support/fixtures.ts';
+
+test('a tab loads once ahead of its first visit, and catches up only when it is opened', async ({
+  openApp,
+  backend,
+}) => {
+  const { league, staff, params, addGame } = await createTestLeague(backend);
+  await staff.call(postsApi.createPost, { params, body: { title: 'Season opens' } });
+  const requestedUrls = [];
+  const page = await openApp({
+    leagueId: league.id,
+    prepare: (newPage) => newPage.on('request', (request) => requestedUrls.push(request.url())),
+  });
+  await page.getByText('Season opens').waitFor({ state: 'attached' });
+  await expect(getVisibleText(page, 'Season opens')).toBeHidden();
+  // The tab stays subscribed for a short delay after its response.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 400)));
+
+  await staff.call(postsApi.createPost, { params, body: { title: 'Pitch closed' } });
+  await addGame('Alpha', 'Bravo');
+  await expect(page.getByRole('button', { name: 'Alpha vs Bravo' })).toBeVisible();
+  expect(requestedUrls.filter((url) => url.includes('/posts'))).toHaveLength(1);
+  await openTab(page, 'Content');
+  await expect(getVisibleText(page, 'Pitch closed')).toBeVisible();
+});
