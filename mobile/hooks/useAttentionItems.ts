@@ -1,9 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { League } from '@homestand/domain/leagues/league';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getReportsPath } from '@homestand/domain/safety/report';
+import { listUnscheduledTeams } from '@homestand/domain/scheduling/unscheduledTeams';
 import type { IconName } from '@/components/ui/Icon';
 import { getManagePath } from '@/services/management';
 import { useAttentionGames } from './useAttentionGames';
+import { useLeagueGames } from './useLeague';
 import { useReportQueue } from './useReports';
 
 export interface AttentionItem {
@@ -17,7 +19,7 @@ export interface AttentionItem {
 }
 
 /** Everything that the management home lists under "Needs attention". */
-export function useAttentionItems(league: League): AttentionItem[] {
+export function useAttentionItems(league: LeagueDetail): AttentionItem[] {
   const reportsQuery = useReportQueue(league.id);
   const reportsItem: AttentionItem = {
     icon: 'flag-outline',
@@ -26,6 +28,14 @@ export function useAttentionItems(league: League): AttentionItem[] {
     path: getReportsPath(league.id),
     query: reportsQuery,
   };
+  const gamesQuery = useLeagueGames(league.id);
+  const unscheduledItem: AttentionItem = {
+    icon: 'shirt-outline',
+    title: 'Unscheduled teams',
+    count: listUnscheduledTeams(league.teams, gamesQuery.data?.games ?? []).length,
+    path: getManagePath(league.id, 'generate'),
+    query: gamesQuery,
+  };
   const gameItems = useAttentionGames(league).map(({ key, icon, title, games, query }) => ({
     icon,
     title,
@@ -33,5 +43,5 @@ export function useAttentionItems(league: League): AttentionItem[] {
     path: getManagePath(league.id, `attention?list=${key}`),
     query,
   }));
-  return [reportsItem, ...gameItems];
+  return [reportsItem, ...gameItems, unscheduledItem];
 }

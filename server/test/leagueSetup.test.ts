@@ -10,6 +10,7 @@ import { teamsApi } from '@homestand/domain/api/teams';
 import { usersApi } from '@homestand/domain/api/users';
 import { getStandingsPath } from '@homestand/domain/links/paths';
 import { startTestBackend } from './support/backend.ts';
+import { createCombatLeague } from './support/combat.ts';
 import { createTestLeague } from './support/leagues.ts';
 import { openTestSocket } from './support/sockets.ts';
 
@@ -79,6 +80,20 @@ test('the sport changes, with its rules, only until the first score', async () =
   await changeSport(newLeague);
   expect(await getLeague(newLeague.params)).toMatchObject({ sport: 'basketball', settings: { periodCount: 4 } });
   await expect(changeSport(await createPlayedLeague())).rejects.toThrow("can't change");
+});
+
+test('the sport changes between teams and competitors only while the league has no teams', async () => {
+  const changeSport = ({ staff, params }, sport) =>
+    staff.call(leagueSetupApi.updateLeague, { params, body: { sport } });
+  await expect(changeSport(await createTestLeague(backend), 'mma')).rejects.toThrow('MMA has no teams');
+  const combatLeague = await createCombatLeague(backend, 'mma', { Ana: 'North' });
+  await expect(changeSport(combatLeague, 'football')).rejects.toThrow('Football has no academies');
+  await changeSport(combatLeague, 'jiujitsu');
+  await combatLeague.staff.call(leagueSetupApi.deleteTeam, {
+    params: { teamId: combatLeague.competitors.Ana.team.id },
+  });
+  await changeSport(combatLeague, 'football');
+  expect(await getLeague(combatLeague.params)).toMatchObject({ sport: 'football', teams: [] });
 });
 
 test('a moved team takes its results along, and its unplayed games go only on request', async () => {

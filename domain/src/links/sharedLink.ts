@@ -19,12 +19,20 @@ import {
   summarizeMedals,
   summarizeStandings,
 } from './linkTexts.ts';
-import { getBracketPath, getGamePath, getSeasonStandingsPath, getStandingsPath, getTeamPath } from './paths.ts';
+import {
+  getBracketPath,
+  getGamePath,
+  getLeaguePath,
+  getSeasonStandingsPath,
+  getStandingsPath,
+  getTeamPath,
+} from './paths.ts';
 
 /** What a screen shares, with the data that it shows. */
 export type ShareSubject =
   | { type: 'game'; game: PartialGameDetail }
   | { type: 'team'; team: TeamDetail }
+  | { type: 'league'; league: LeagueDetail }
   | { type: 'standings'; league: LeagueDetail; division: DivisionStandings }
   | { type: 'medals'; league: LeagueDetail; table: MedalTable }
   | { type: 'bracket'; league: LeagueDetail; bracket: BracketSummary }
@@ -50,6 +58,8 @@ export function buildSharedLink(subject: ShareSubject): SharedLink {
     }
     case 'team':
       return createLink(getTeamPath(subject.team.id), [subject.team.name, formatTeamSummary(subject.team)]);
+    case 'league':
+      return createLink(getLeaguePath(subject.league.id), [subject.league.name, 'Scores, standings and schedule']);
     case 'standings': {
       const { league, division } = subject;
       return createLink(getStandingsPath(league.id, division.divisionId), [

@@ -10,6 +10,7 @@ interface RoleTexts {
   permissions: string[];
 }
 
+/** League roles are worded to fit both teams and academies. */
 export const ROLE_TEXTS: Record<InvitationRole, RoleTexts> = {
   staff: {
     sectionTitle: 'Staff',
@@ -17,8 +18,8 @@ export const ROLE_TEXTS: Record<InvitationRole, RoleTexts> = {
     inviteLabel: 'Invite staff',
     summary: 'Staff can change everything in the league.',
     permissions: [
-      'Edit teams and the schedule',
-      'Score games and correct results',
+      'Edit the league and its schedule',
+      'Keep score and correct results',
       'Invite and remove staff and captains',
     ],
   },
@@ -26,15 +27,15 @@ export const ROLE_TEXTS: Record<InvitationRole, RoleTexts> = {
     sectionTitle: 'Captains',
     roleName: 'captain',
     inviteLabel: 'Invite a captain',
-    summary: 'Captains edit the team and its roster, and score its games.',
-    permissions: ["Edit the team's name, logo and roster", "Score the team's games live", 'Invite team members'],
+    summary: 'Captains edit the name, logo and roster, and keep score.',
+    permissions: ['Edit the name, logo and roster', 'Keep score live and enter results', 'Invite members'],
   },
   teamMember: {
     sectionTitle: 'Members',
-    roleName: 'a team member',
-    inviteLabel: 'Invite the team',
-    summary: 'Players, coaches and parents all join with the same link.',
-    permissions: ["Find the team's games under My teams", 'See who else is in the team'],
+    roleName: 'a member',
+    inviteLabel: 'Invite members',
+    summary: 'Athletes, coaches and parents all join with the same link.',
+    permissions: ['Find the schedule under My teams', 'Chat with the other members'],
   },
   teamAdmin: {
     sectionTitle: 'Open invitations',

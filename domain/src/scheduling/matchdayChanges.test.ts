@@ -7,10 +7,21 @@ test('a moved matchday keeps its wall-clock times and the days between its games
   const games = ['2031-03-22T23:30:00Z', '2031-03-24T09:00:00Z', null].map((startAt) =>
     createGame({ startAt, utcOffsetMinutes: 60 }),
   );
-  expect(moveGames(games, '2031-04-06').map(({ localStartAt }) => localStartAt)).toEqual([
+  expect(moveGames(games, '2031-04-06T00:30').map(({ localStartAt }) => localStartAt)).toEqual([
     '2031-04-06T00:30',
     '2031-04-07T10:00',
     '2031-04-06T00:30',
+  ]);
+});
+
+test('a later first start delays every game by the same wall-clock time, across a clock change', () => {
+  const games = [
+    createGame({ startAt: '2031-03-29T10:00:30Z', utcOffsetMinutes: 0 }),
+    createGame({ startAt: '2031-04-05T09:00:00Z', utcOffsetMinutes: 60 }),
+  ];
+  expect(moveGames(games, '2031-04-05T10:20').map(({ localStartAt }) => localStartAt)).toEqual([
+    '2031-04-05T10:20',
+    '2031-04-12T10:20',
   ]);
 });
 

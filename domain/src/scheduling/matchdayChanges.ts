@@ -2,9 +2,6 @@ import { getVenueTime } from '../common/venueTime.ts';
 import { hasScore, type Game } from '../games/game.ts';
 import type { ScheduleChange } from './scheduleChange.ts';
 
-/** For a matchday in which no game has a start time. */
-const DEFAULT_START_HOUR = 12;
-
 export const MATCHDAY_ACTIONS = ['move', 'postpone', 'cancel', 'reinstate'] as const;
 export type MatchdayAction = (typeof MATCHDAY_ACTIONS)[number];
 
@@ -24,17 +21,19 @@ export function selectAffectedGames(games: readonly Game[], action: MatchdayActi
   return games.filter((game) => !hasScore(game) && !UNAFFECTED_STATUSES[action].includes(game.status));
 }
 
-/** Moves the first of `games` (in schedule order) to `date`, and the others by as many days, at their wall-clock times. */
-export function moveGames(games: readonly Game[], date: string): (Game & { localStartAt: string })[] {
+/**
+ * Moves the first of `games` (in schedule order) to localStartAt, and the others by the same wall-clock difference.
+ * A game without a date starts at localStartAt.
+ */
+export function moveGames(games: readonly Game[], localStartAt: string): (Game & { localStartAt: string })[] {
   const starts = games.map(({ startAt, utcOffsetMinutes }) =>
-    startAt === null ? null : getVenueTime(startAt, utcOffsetMinutes),
+    startAt === null ? null : getVenueTime(startAt, utcOffsetMinutes).startOf('minute'),
   );
-  const midnight = getVenueTime(date, 0);
-  const firstStart = starts[0] ?? midnight.hour(DEFAULT_START_HOUR);
-  const dayCount = midnight.diff(firstStart.startOf('day'), 'day');
+  const newStart = getVenueTime(localStartAt, 0);
+  const shiftMinutes = newStart.diff(starts[0] ?? newStart, 'minute');
   return games.map((game, index) => ({
     ...game,
-    localStartAt: (starts[index] ?? firstStart).add(dayCount, 'day').format('YYYY-MM-DDTHH:mm'),
+    localStartAt: (starts[index]?.add(shiftMinutes, 'minute') ?? newStart).format('YYYY-MM-DDTHH:mm'),
   }));
 }
 

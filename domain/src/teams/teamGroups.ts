@@ -31,6 +31,12 @@ export function listInactiveTeams(league: LeagueTeams): Team[] {
   return getSportRules(league.sport).hasCompetitors ? [] : listDivisionTeams(league, null);
 }
 
+/** Every team of the league, in non-empty groups, with the inactive teams last. */
+export function listAllTeamGroups(league: LeagueTeams): TeamGroup[] {
+  const inactiveGroup = { divisionId: null, title: 'Not playing', teams: listInactiveTeams(league) };
+  return [...listTeamGroups(league), inactiveGroup].filter(({ teams }) => teams.length > 0);
+}
+
 /** "3 teams" or "1 academy". */
 export function formatTeamCount(teamCount: number, sport: Sport): string {
   const { terms } = getSportRules(sport);

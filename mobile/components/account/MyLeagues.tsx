@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import { Field } from '@/components/forms/Field';
 import { Crest } from '@/components/teams/Crest';
 import { ListRow } from '@/components/ui/ListRow';
@@ -16,6 +17,7 @@ export function MyLeagues(): ReactNode {
             key={league.id}
             leading={<Crest owner={league} size={28} />}
             title={league.name}
+            subtitle={getSportRules(league.sport).name}
             onPress={() => navigateFromAccountSheet(getManagePath(league.id))}
           />
         ))}

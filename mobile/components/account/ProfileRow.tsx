@@ -12,7 +12,7 @@ import { layout } from '@/constants/theme';
 import { useApiForm } from '@/hooks/useApiForm';
 import { saveProfile } from '@/services/profile';
 
-function DisplayNameForm({ displayName, onDone }: { displayName: string; onDone: () => void }): ReactNode {
+export function DisplayNameForm({ displayName, onDone }: { displayName: string; onDone: () => void }): ReactNode {
   const form = useApiForm({
     schema: usersApi.updateCurrentUser.body,
     defaultValues: { displayName },

@@ -11,6 +11,7 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import { RemovableFormBody } from '@/components/forms/RemovableFormBody';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { NumberField, TextField } from '@/components/forms/TextField';
+import { NotEnoughEntrants } from '@/components/leagueSetup/NotEnoughEntrants';
 import { ScreenScrollView } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Section } from '@/components/ui/Section';
@@ -112,13 +113,12 @@ export function BracketForm({ league, bracketId }: { league: LeagueDetail; brack
   );
   return (
     <QueryBoundary query={query}>
-      {(candidates) =>
-        bracketId ? (
-          <StoredBracketFields league={league} candidates={candidates} bracketId={bracketId} />
-        ) : (
-          <BracketFields league={league} candidates={candidates} />
-        )
-      }
+      {(candidates) => {
+        if (bracketId) return <StoredBracketFields league={league} candidates={candidates} bracketId={bracketId} />;
+        if (candidates.entrants.length < 2)
+          return <NotEnoughEntrants league={league} message="A bracket needs at least two." />;
+        return <BracketFields league={league} candidates={candidates} />;
+      }}
     </QueryBoundary>
   );
 }

@@ -74,7 +74,7 @@ export function CompetitorsManager({ league }: { league: LeagueDetail }): ReactN
       <Footer>
         <View style={layout.row}>
           <Button
-            variant="outlined"
+            variant={league.teams.length > 0 ? 'outlined' : 'primary'}
             label="Paste a list"
             onPress={() => openManagePage(league.id, 'add-competitors')}
             style={layout.fill}

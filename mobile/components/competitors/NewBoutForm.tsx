@@ -13,8 +13,8 @@ import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { FormBody } from '@/components/forms/FormBody';
 import { SelectField } from '@/components/forms/SelectField';
 import { NoDivisions } from '@/components/leagueSetup/NoDivisions';
+import { NotEnoughEntrants } from '@/components/leagueSetup/NotEnoughEntrants';
 import { GameTimeFields, REQUIRED_START_SHAPE } from '@/components/schedule/GameTimeFields';
-import { EmptyState } from '@/components/ui/EmptyState';
 import type { RowOption } from '@/components/ui/OptionSheet';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { layout } from '@/constants/theme';
@@ -23,7 +23,6 @@ import { useCompetitors } from '@/hooks/useCompetitors';
 import { useField } from '@/hooks/useField';
 import { useLeagueGames } from '@/hooks/useLeague';
 import { useNowMs } from '@/hooks/useNowMs';
-import { openManagePage } from '@/services/management';
 import { sendMutation } from '@/services/mutations';
 import { navigateBack } from '@/services/navigation';
 import { showToast } from '@/services/toasts';
@@ -97,12 +96,7 @@ export function NewBoutForm({ league }: { league: LeagueDetail }): ReactNode {
     <QueryBoundary query={competitorsQuery}>
       {({ competitors }) =>
         competitors.length < 2 ? (
-          <EmptyState
-            icon="people-outline"
-            title={`Not enough ${terms.player}s`}
-            message={`A ${terms.game} needs two.`}
-            action={{ label: `Add ${terms.player}s`, onPress: () => openManagePage(league.id, 'add-competitors') }}
-          />
+          <NotEnoughEntrants league={league} message={`A ${terms.game} needs two.`} />
         ) : (
           <QueryBoundary query={gamesQuery}>
             {({ games }) => <BoutFields league={league} competitors={competitors} games={games} />}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { isLeagueStaff } from '@homestand/domain/users/user';
 import { EditedItemBoundary } from '@/components/forms/EditedItemBoundary';
+import { EmptyRoster } from '@/components/teamEditing/EmptyRoster';
 import { TeamEditorScreen } from '@/components/teamEditing/TeamEditorScreen';
 import { AccessBoundary } from '@/components/ui/AccessBoundary';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
@@ -19,7 +20,13 @@ export function SanctionScreen({ teamId, sanctionId }: { teamId: string; sanctio
           <QueryBoundary query={query}>
             {({ sanctions }) => (
               <EditedItemBoundary items={sanctions} itemId={sanctionId}>
-                {(sanction) => <SanctionForm {...editor} teamSanctions={sanctions} sanction={sanction} />}
+                {(sanction) =>
+                  sanction || editor.players.length > 0 ? (
+                    <SanctionForm {...editor} teamSanctions={sanctions} sanction={sanction} />
+                  ) : (
+                    <EmptyRoster team={editor.team} terms={editor.terms} />
+                  )
+                }
               </EditedItemBoundary>
             )}
           </QueryBoundary>

@@ -15,7 +15,7 @@ export function ArchiveLeagueButton({ league }: { league: Pick<League, 'id' | 'n
     const confirmation = {
       title: `Archive ${league.name}?`,
       message:
-        'Its games and tables stay readable. It no longer shows in search, and needs nobody to run it. Anyone who still runs it can restore it.',
+        'Its results and tables stay readable. It no longer shows in search, and needs nobody to run it. Anyone who still runs it can restore it.',
       confirmLabel: 'Archive',
     };
     if (isArchived && !(await requestConfirmation(confirmation))) return;

@@ -38,9 +38,15 @@ export function TeamEntryForm({ league, team }: { league: LeagueDetail; team: Te
   const deletesGames = useField(form.control, 'deletesUnplayedGames');
   const isMoving = division.value !== team.divisionId;
   const resultCount = games.filter(hasScore).length;
-  const unplayedCount = games.filter(
-    (game) => !hasScore(game) && !(division.value && isGameInDivision(game, division.value)),
-  ).length;
+  const countUnplayedGames = (divisionId: string | null): number =>
+    games.filter((game) => !hasScore(game) && !(divisionId && isGameInDivision(game, divisionId))).length;
+  const unplayedCount = countUnplayedGames(division.value);
+
+  /** A team without results was entered in the wrong division, so its games there are deleted by default. */
+  function selectDivision(divisionId: string | null): void {
+    division.onChange(divisionId);
+    deletesGames.onChange(resultCount === 0 && countUnplayedGames(divisionId) > 0);
+  }
 
   return (
     <FormBody
@@ -48,7 +54,9 @@ export function TeamEntryForm({ league, team }: { league: LeagueDetail; team: Te
       submitLabel={isMoving ? 'Move team' : 'Done'}
     >
       <OwnerCard owner={team} />
-      {!hasCompetitors && <SelectField label="Division" options={listEntryOptions(league)} {...division} />}
+      {!hasCompetitors && (
+        <SelectField label="Division" options={listEntryOptions(league)} {...division} onChange={selectDivision} />
+      )}
       {isMoving && resultCount > 0 && (
         <Notice
           message={`The team takes its ${formatCount(resultCount, 'result')} to the new table. Its opponents keep theirs.`}
@@ -57,7 +65,11 @@ export function TeamEntryForm({ league, team }: { league: LeagueDetail; team: Te
       {isMoving && unplayedCount > 0 && (
         <SwitchRow
           title={`Delete its ${formatCount(unplayedCount, `unplayed ${terms.game}`, `unplayed ${terms.games}`)}`}
-          subtitle="Then generate the schedule again to add its new opponents."
+          subtitle={
+            deletesGames.value
+              ? 'Then generate the schedule again to add its new opponents.'
+              : 'Otherwise it still plays the teams of its old division.'
+          }
           value={deletesGames.value ?? false}
           onChange={deletesGames.onChange}
         />

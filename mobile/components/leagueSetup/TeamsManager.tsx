@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import { formatTeamCount, listInactiveTeams, listTeamGroups } from '@homestand/domain/teams/teamGroups';
+import { formatTeamCount, listAllTeamGroups } from '@homestand/domain/teams/teamGroups';
 import { Footer } from '@/components/forms/FormBody';
+import { UnscheduledTeamsNotice } from '@/components/schedule/UnscheduledTeamsNotice';
 import { Crest } from '@/components/teams/Crest';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,13 +15,11 @@ import { openManagePage } from '@/services/management';
 
 export function TeamsManager({ league }: { league: LeagueDetail }): ReactNode {
   const { terms } = getSportRules(league.sport);
-  const groups = [
-    ...listTeamGroups(league),
-    { divisionId: null, title: 'Not playing', teams: listInactiveTeams(league) },
-  ].filter(({ teams }) => teams.length > 0);
+  const groups = listAllTeamGroups(league);
   return (
     <>
       <ScreenScrollView>
+        <UnscheduledTeamsNotice league={league} />
         {groups.length === 0 && (
           <EmptyState
             icon="shirt-outline"

@@ -21,6 +21,7 @@ import { useRoster } from '@/hooks/useTeam';
 import { sendMutation } from '@/services/mutations';
 import { navigateBack } from '@/services/navigation';
 import { showToast } from '@/services/toasts';
+import { NotEnoughEntrants } from './NotEnoughEntrants';
 
 const formSchema = leagueSetupApi.transferPlayer.body.extend({ sourceTeamId: idSchema, playerId: idSchema });
 
@@ -88,10 +89,13 @@ export function TransferForm({ league }: { league: LeagueDetail }): ReactNode {
     if (teamId === target.value) form.setValue('teamId', '');
   }
 
+  if (teamOptions.length < 2)
+    return <NotEnoughEntrants league={league} message={`A transfer needs two ${terms.teams}.`} />;
+
   return (
     <FormBody form={form} submitLabel={`Transfer ${terms.player}`}>
       <Text color="secondary">
-        Past {terms.games} and statistics stay with the {terms.team} they were played for.
+        Past {terms.games} and statistics stay with the {terms.team} that the {terms.player} leaves.
       </Text>
       <SelectField label="From" options={teamOptions} {...source} onChange={selectSource} />
       {source.value !== '' && (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { View } from 'react-native';
 import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import { FormBody } from '@/components/forms/FormBody';
 import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
@@ -41,7 +42,8 @@ export function VenuesForm({ league, onContinue }: SetupFormProps): ReactNode {
     <FormBody form={{ ...form, submit: submitFilledVenues }} submitLabel={onContinue ? 'Continue' : 'Save venues'}>
       <View style={layout.stack}>
         <Text color="secondary">
-          List each pitch or court on its own, so the schedule can use them at the same time.
+          List each {getSportRules(league.sport).terms.playingArea} on its own, so the schedule can use them at the same
+          time.
           {onContinue && ' You can also continue without any.'}
         </Text>
         {fields.map(({ key, id, name }, index) => (

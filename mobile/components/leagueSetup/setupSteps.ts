@@ -2,6 +2,7 @@ import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { SportRules } from '@homestand/domain/sports/SportRules';
 import { listActiveTeams } from '@homestand/domain/teams/teamGroups';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { openManagePage } from '@/services/management';
 
 /** The steps that follow the league's creation, in order. */
@@ -30,6 +31,14 @@ export function hasEnoughTeams(league: LeagueDetail): boolean {
 /** Those whom the "teams" step adds, in lower case. */
 export function getEntrantsTerm({ terms, hasCompetitors }: SportRules): string {
   return hasCompetitors ? `${terms.player}s` : terms.teams;
+}
+
+export function createAddEntrantsAction({ id, sport }: LeagueDetail): EmptyStateProps['action'] {
+  const rules = getSportRules(sport);
+  return {
+    label: `Add ${getEntrantsTerm(rules)}`,
+    onPress: () => openManagePage(id, rules.hasCompetitors ? 'add-competitors' : 'add-teams'),
+  };
 }
 
 /** For a season without games. Venues are optional, so they are asked for only in a league that has none. */

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import type { League } from '@homestand/domain/leagues/league';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -9,7 +9,7 @@ import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useAttentionItems } from '@/hooks/useAttentionItems';
 
-export function AttentionSection({ league }: { league: League }): ReactNode {
+export function AttentionSection({ league }: { league: LeagueDetail }): ReactNode {
   const items = useAttentionItems(league);
   const openItems = items.filter(({ count }) => count > 0);
 

@@ -5,9 +5,11 @@ import { joinDetails } from '@homestand/domain/common/text';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { QualifiersPrompt } from '@/components/brackets/QualifiersPrompt';
+import { ShareButton } from '@/components/sharing/ShareButton';
 import { OwnerCard } from '@/components/teams/OwnerCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenScrollView } from '@/components/ui/Lists';
+import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { useLeague } from '@/hooks/useLeague';
@@ -20,7 +22,14 @@ export function ManageHome({ league }: { league: LeagueDetail }): ReactNode {
   const season = league.seasons.find(({ id }) => id === league.currentSeasonId);
   return (
     <ScreenScrollView refresh={useRefresh(useLeague(league.id))}>
-      <OwnerCard owner={league} subtitle={joinDetails([getSportRules(league.sport).name, season?.name])} />
+      <OwnerCard
+        owner={league}
+        subtitle={joinDetails([getSportRules(league.sport).name, league.isFlash ? 'Flash tournament' : season?.name])}
+        control={<ShareButton subject={{ type: 'league', league }} />}
+      />
+      {league.isArchived && (
+        <Notice tone="warning" message="Archived, so it doesn't show in search. Restore it under League details." />
+      )}
       <SetupChecklist league={league} />
       <QualifiersPrompt league={league} />
       <AttentionSection league={league} />

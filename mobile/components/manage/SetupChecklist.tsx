@@ -11,11 +11,11 @@ import { useLeagueGames } from '@/hooks/useLeague';
 import { useLeagueMembers } from '@/hooks/useMembers';
 import { openManagePage } from '@/services/management';
 
-/** Shown until every step is done or the season has a result. */
+/** Shown until every step is done or the season has a result. A flash tournament is created complete. */
 export function SetupChecklist({ league }: { league: LeagueDetail }): ReactNode {
   const games = useLeagueGames(league.id).data?.games;
   const memberList = useLeagueMembers(league.id).data;
-  if (!games || !memberList || games.some(({ status }) => status === 'final')) return null;
+  if (league.isFlash || !games || !memberList || games.some(({ status }) => status === 'final')) return null;
 
   const createOpener = (step: SetupStep) => (): void => openSetupStep(league.id, step);
   const items: { title: string; isDone: boolean; onPress: () => void }[] = [

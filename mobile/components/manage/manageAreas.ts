@@ -1,7 +1,6 @@
-import { capitalizeText, formatCount } from '@homestand/domain/common/text';
+import { capitalizeText, formatCount, joinDetails } from '@homestand/domain/common/text';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import { formatTeamCount } from '@homestand/domain/teams/teamGroups';
 import type { IconName } from '@/components/ui/Icon';
 
 export interface ManageArea {
@@ -11,6 +10,10 @@ export interface ManageArea {
   subtitle: string;
   /** Relative to /league/:leagueId/. */
   path: string;
+}
+
+function describeCount(count: number, singular: string, plural?: string): string {
+  return count === 0 ? 'None yet' : formatCount(count, singular, plural);
 }
 
 /** The rows of the management home. Sections appear in the order of their first row. */
@@ -43,21 +46,21 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       section: 'Competition',
       icon: 'shirt-outline',
       title: capitalizeText(terms.teams),
-      subtitle: formatTeamCount(league.teams.length, league.sport),
+      subtitle: describeCount(league.teams.length, terms.team, terms.teams),
       path: 'manage/teams',
     },
     {
       section: 'Competition',
       icon: 'layers-outline',
       title: 'Divisions',
-      subtitle: formatCount(league.divisions.length, 'division'),
+      subtitle: describeCount(league.divisions.length, 'division'),
       path: 'manage/divisions',
     },
     {
       section: 'Competition',
       icon: 'location-outline',
       title: 'Venues',
-      subtitle: formatCount(league.venues.length, 'venue'),
+      subtitle: joinDetails([describeCount(league.venues.length, 'venue'), 'Names and notes for visitors']),
       path: 'manage/venues',
     },
     {
@@ -73,7 +76,7 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       title: 'Table settings',
       subtitle: hasCompetitors
         ? `Medal table, tiebreaks and ${terms.game} format`
-        : 'Points, tiebreaks, zones and withdrawals',
+        : `Points, tiebreaks, zones, withdrawals and ${terms.game} format`,
       path: 'table-settings',
     },
     {
@@ -84,11 +87,32 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       path: 'discipline',
     },
     {
+      section: 'Competition',
+      icon: 'stats-chart-outline',
+      title: 'Statistics',
+      subtitle: 'Leader tables, and your own entered by hand',
+      path: 'leaders',
+    },
+    {
       section: 'People',
       icon: 'people-outline',
       title: 'Staff and captains',
       subtitle: 'Invite people with a link, or remove them',
       path: 'members',
+    },
+    {
+      section: 'People',
+      icon: 'swap-horizontal',
+      title: `Transfer a ${terms.player}`,
+      subtitle: `From one ${terms.team} to another`,
+      path: 'manage/transfer',
+    },
+    {
+      section: 'People',
+      icon: 'flag-outline',
+      title: 'Reports',
+      subtitle: 'Review reported messages and stories',
+      path: 'reports',
     },
     {
       section: 'Publishing',
@@ -103,13 +127,6 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       title: 'Sponsors',
       subtitle: 'Banners, links and where they show',
       path: 'sponsors',
-    },
-    {
-      section: 'Publishing',
-      icon: 'card-outline',
-      title: 'Payment due',
-      subtitle: 'Remind captains and staff when to pay',
-      path: 'payment-due',
     },
     {
       section: 'Spreadsheets',
@@ -129,26 +146,19 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       section: 'Spreadsheets',
       icon: 'share-outline',
       title: 'Export',
-      subtitle: 'Save or share games, standings and rosters',
+      subtitle: `Save or share ${terms.games}, standings and rosters`,
       path: 'export',
     },
     {
-      section: 'People',
-      icon: 'swap-horizontal',
-      title: `Transfer a ${terms.player}`,
-      subtitle: `From one ${terms.team} to another`,
-      path: 'manage/transfer',
-    },
-    {
-      section: 'People',
-      icon: 'flag-outline',
-      title: 'Reports',
-      subtitle: 'Review reported messages and stories',
-      path: 'reports',
+      section: 'League',
+      icon: 'card-outline',
+      title: 'Payment due',
+      subtitle: 'Remind captains and staff when to pay',
+      path: 'payment-due',
     },
     {
       section: 'League',
-      icon: 'flag-outline',
+      icon: 'repeat-outline',
       title: 'Seasons',
       subtitle: `Start the next one, with ${hasCompetitors ? 'new records and medals' : 'promotion and relegation'}`,
       path: 'manage/seasons',

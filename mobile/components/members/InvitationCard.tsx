@@ -29,7 +29,7 @@ export function InvitationCard({
         <View style={layout.row}>
           <Icon name="link-outline" size={20} />
           <Text variant="button" style={layout.fill}>
-            {INVITATION_RULES[role].isSingleUse ? 'Link for one person' : 'Link for the team'}
+            {INVITATION_RULES[role].isSingleUse ? 'Link for one person' : 'Link for all members'}
           </Text>
           <Text variant="caption" color="secondary">
             {formatExpiry(expiresAt)}

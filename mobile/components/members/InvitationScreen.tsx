@@ -8,6 +8,7 @@ import { nameSchema } from '@homestand/domain/common/schemas';
 import { CLOSED_INVITATION_MESSAGES, type InvitationPreview } from '@homestand/domain/members/invitation';
 import { hasMemberRole } from '@homestand/domain/members/member';
 import { describeInvitation, getInvitationOwner, ROLE_TEXTS } from '@homestand/domain/members/roleTexts';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import { FormBody } from '@/components/forms/FormBody';
 import { TextField } from '@/components/forms/TextField';
 import { Header } from '@/components/navigation/Header';
@@ -117,8 +118,9 @@ function InvitationContent({ token, invitation }: InvitationProps): ReactNode {
   const { role, status, league, team } = invitation;
   const user = useCurrentUser();
   useDefaultLeague(league);
+  const teamTerm = league ? getSportRules(league.sport).terms.team : 'team';
   const action = {
-    label: !team && league?.kind === 'league' ? 'View the league' : 'View the team',
+    label: `View the ${!team && league?.kind === 'league' ? 'league' : teamTerm}`,
     onPress: () => openInvitationOwner(invitation),
   };
   if (

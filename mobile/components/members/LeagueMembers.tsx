@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { MemberList } from '@homestand/domain/api/members';
+import { joinDetails } from '@homestand/domain/common/text';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import type { Sport } from '@homestand/domain/sports/sport';
 import type { Team } from '@homestand/domain/teams/team';
-import { formatTeamCount } from '@homestand/domain/teams/teamGroups';
+import { formatTeamCount, listAllTeamGroups, type TeamGroup } from '@homestand/domain/teams/teamGroups';
 import { Crest } from '@/components/teams/Crest';
 import { OwnerCard } from '@/components/teams/OwnerCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -20,10 +22,15 @@ function describeCaptains({ members, invitations }: MemberList, team: Team): str
   return invitations.some(({ teamId }) => teamId === team.id) ? 'Invited, not accepted yet' : 'No captain yet';
 }
 
-function TeamCaptains({ list, league: { sport, teams } }: { list: MemberList; league: LeagueDetail }): ReactNode {
+interface TeamCaptainsProps extends Pick<TeamGroup, 'title' | 'teams'> {
+  list: MemberList;
+  sport: Sport;
+}
+
+function TeamCaptains({ list, sport, title, teams }: TeamCaptainsProps): ReactNode {
   const captainedCount = teams.filter((team) => list.members.some(({ teamId }) => teamId === team.id)).length;
   return (
-    <Section title="Captains" detail={`${captainedCount} of ${formatTeamCount(teams.length, sport)}`}>
+    <Section title={title} detail={`${captainedCount} of ${formatTeamCount(teams.length, sport)}`}>
       <SeparatedRows>
         {teams.map((team) => (
           <ListRow
@@ -40,13 +47,23 @@ function TeamCaptains({ list, league: { sport, teams } }: { list: MemberList; le
 }
 
 export function LeagueMembers({ league }: { league: LeagueDetail }): ReactNode {
+  // Team names are unique only within a division.
+  const groups = listAllTeamGroups(league);
   return (
     <QueryBoundary query={useLeagueMembers(league.id)}>
       {(list) => (
         <ScreenScrollView>
           <OwnerCard owner={league} />
           <RoleSection role="staff" list={list} owner={league} canManage />
-          {league.teams.length > 0 && <TeamCaptains list={list} league={league} />}
+          {groups.map(({ divisionId, title, teams }) => (
+            <TeamCaptains
+              key={divisionId}
+              list={list}
+              sport={league.sport}
+              title={joinDetails(['Captains', groups.length > 1 && title])}
+              teams={teams}
+            />
+          ))}
         </ScreenScrollView>
       )}
     </QueryBoundary>

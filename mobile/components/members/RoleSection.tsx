@@ -1,13 +1,16 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { MemberList } from '@homestand/domain/api/members';
 import type { Member, MemberRole } from '@homestand/domain/members/member';
 import { ROLE_TEXTS } from '@homestand/domain/members/roleTexts';
+import { DisplayNameForm } from '@/components/account/ProfileRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
+import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { createInvitation, removeMember, revokeInvitation } from '@/services/members';
 import { navigateBack } from '@/services/navigation';
@@ -35,10 +38,12 @@ export function RoleSection({ role, list, owner, canManage }: RoleSectionProps):
   const members = list.members.filter((member) => member.role === role);
   const invitations = list.invitations.filter((invitation) => invitation.role === role);
   const userId = useCurrentUser()?.id;
+  const [isNameSheetOpen, setIsNameSheetOpen] = useState(false);
+  const closeNameSheet = (): void => setIsNameSheetOpen(false);
 
   async function confirmRemoval(member: Member): Promise<void> {
     const title = `Remove ${getMemberName(member)}?`;
-    const revokedLinks = role === 'staff' ? 'Links that they made stop' : "The team's link stops";
+    const revokedLinks = role === 'staff' ? 'Links that they made stop' : "The members' link stops";
     const message = `They stop being ${roleName} at once. ${revokedLinks} working too, so they can't rejoin.`;
     if (await requestConfirmation({ title, message, confirmLabel: 'Remove', isDestructive: true })) {
       await removeMember(scope, member.userId).catch(showErrorToast);
@@ -87,6 +92,12 @@ export function RoleSection({ role, list, owner, canManage }: RoleSectionProps):
           ))}
         </SeparatedRows>
       )}
+      {members.some((member) => member.userId === userId && member.displayName === '') && (
+        <Notice
+          message="Your invitations don't say who they are from."
+          action={<Button variant="text" label="Add your name" onPress={() => setIsNameSheetOpen(true)} />}
+        />
+      )}
       <InvitationLinks
         role={role}
         invitations={invitations}
@@ -95,6 +106,9 @@ export function RoleSection({ role, list, owner, canManage }: RoleSectionProps):
         createLink={() => createInvitation(scope, role)}
         revokeLink={(invitationId) => revokeInvitation(scope, invitationId)}
       />
+      <Sheet title="Your name" isOpen={isNameSheetOpen} onClose={closeNameSheet}>
+        <DisplayNameForm displayName="" onDone={closeNameSheet} />
+      </Sheet>
     </Section>
   );
 }

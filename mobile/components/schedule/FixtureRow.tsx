@@ -1,12 +1,13 @@
 import type { Dayjs } from 'dayjs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getEntrantName } from '@homestand/domain/brackets/bracket';
 import { joinDetails } from '@homestand/domain/common/text';
 import type { Game } from '@homestand/domain/games/game';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { findDivisionLabel } from '@homestand/domain/links/linkTexts';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import { Crest } from '@/components/teams/Crest';
+import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { TeamName } from '@/components/teams/TeamName';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -15,7 +16,8 @@ import { layout, SPACING } from '@/constants/theme';
 
 interface FixtureRowProps {
   league: LeagueDetail;
-  game: Pick<Game, 'divisionId' | 'homeTeamId' | 'awayTeamId'> & Partial<Pick<Game, 'venueId'>>;
+  game: Pick<Game, 'divisionId' | 'homeTeamId' | 'awayTeamId'> &
+    Partial<Pick<Game, 'venueId' | 'homePlayer' | 'awayPlayer'>>;
   /** The venue's wall-clock time. */
   start?: Dayjs;
   onPress?: () => void;
@@ -23,9 +25,10 @@ interface FixtureRowProps {
 
 /** A game as a preview shows it, before it is saved. */
 export function FixtureRow({ league, game, start, onPress }: FixtureRowProps): ReactNode {
-  const teams = getSportRules(league.sport).sideOrder.flatMap(
-    (side) => league.teams.find(({ id }) => id === game[`${side}TeamId`]) ?? [],
-  );
+  const entrants = getSportRules(league.sport).sideOrder.flatMap((side) => {
+    const team = league.teams.find(({ id }) => id === game[`${side}TeamId`]);
+    return team ? { side, team, player: game[`${side}Player`] } : [];
+  });
   const details = joinDetails([
     league.divisions.length > 1 && findDivisionLabel(league, game.divisionId ?? undefined),
     league.venues.find(({ id }) => id === game.venueId)?.name,
@@ -34,10 +37,10 @@ export function FixtureRow({ league, game, start, onPress }: FixtureRowProps): R
   return (
     <Container accessible onPress={onPress} style={[layout.row, styles.row]}>
       <View style={[layout.fill, layout.tightStack]}>
-        {teams.map((team) => (
-          <View key={team.id} style={layout.row}>
-            <Crest owner={team} size={24} />
-            <TeamName name={team.name} />
+        {entrants.map((entrant) => (
+          <View key={entrant.side} style={layout.row}>
+            <EntrantMark entrant={entrant} size={24} />
+            <TeamName name={getEntrantName(entrant)} />
           </View>
         ))}
       </View>

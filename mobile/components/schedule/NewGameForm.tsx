@@ -8,6 +8,7 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import { FormBody } from '@/components/forms/FormBody';
 import { SelectField } from '@/components/forms/SelectField';
 import { SwitchRow } from '@/components/forms/SwitchRow';
+import { NotEnoughEntrants } from '@/components/leagueSetup/NotEnoughEntrants';
 import { listTeamOptions } from '@/components/teams/teamOptions';
 import { layout } from '@/constants/theme';
 import { useApiForm } from '@/hooks/useApiForm';
@@ -46,6 +47,7 @@ export function NewGameForm({ league }: { league: LeagueDetail }): ReactNode {
   const away = useField(control, 'awayTeamId');
   const knockout = useField(control, 'isKnockout');
   const teamOptions = listTeamOptions(league);
+  if (teamOptions.length < 2) return <NotEnoughEntrants league={league} message={`A ${terms.game} needs two.`} />;
 
   return (
     <FormBody form={form} submitLabel={`Add ${terms.game}`}>

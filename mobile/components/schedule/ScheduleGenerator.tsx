@@ -10,14 +10,13 @@ import {
   type ScheduleSettings,
 } from '@homestand/domain/scheduling/scheduleSettings';
 import { FormBody } from '@/components/forms/FormBody';
+import { NotEnoughEntrants } from '@/components/leagueSetup/NotEnoughEntrants';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useGeneratedSchedules } from '@/hooks/useGeneratedSchedules';
 import { useNowMs } from '@/hooks/useNowMs';
 import { callApi } from '@/services/apiClient';
-import { openManagePage } from '@/services/management';
 import { SchedulePreview } from './SchedulePreview';
 import { ScheduleSettingsFields } from './ScheduleSettingsFields';
 
@@ -60,15 +59,7 @@ function GeneratorForm({
 export function ScheduleGenerator({ league }: { league: LeagueDetail }): ReactNode {
   const query = useGeneratedSchedules(league.id);
   if (!league.divisions.some(({ id }) => listDivisionTeams(league, id).length > 1)) {
-    const action = { label: 'Add teams', onPress: () => openManagePage(league.id, 'add-teams') };
-    return (
-      <EmptyState
-        icon="shirt-outline"
-        title="Not enough teams"
-        message="A schedule needs two teams in one division."
-        action={action}
-      />
-    );
+    return <NotEnoughEntrants league={league} message="A schedule needs two teams in one division." />;
   }
   return (
     <QueryBoundary query={query}>

@@ -4,11 +4,13 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { capitalizeText } from '@homestand/domain/common/text';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import type { SportTerms } from '@homestand/domain/sports/SportRules';
 import type { LeaderRow } from '@homestand/domain/statistics/leaders';
-import type { Player } from '@homestand/domain/teams/team';
+import type { Player, Team } from '@homestand/domain/teams/team';
 import { FieldError } from '@/components/forms/Field';
 import { Input } from '@/components/forms/Input';
 import { SelectField } from '@/components/forms/SelectField';
+import { EmptyRoster } from '@/components/teamEditing/EmptyRoster';
 import { listTeamOptions } from '@/components/teams/teamOptions';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -53,15 +55,20 @@ interface ManualValueFieldsProps {
   rows: LeaderRow[];
 }
 
-function TeamValueRows({ form, rows, teamId }: ManualValueFieldsProps & { teamId: string }): ReactNode {
-  const formerPlayers = rows.flatMap(({ player, team }) =>
-    team.id === teamId && player.teamId !== teamId ? player : [],
+function TeamValueRows({
+  form,
+  rows,
+  team,
+  terms,
+}: ManualValueFieldsProps & { team: Team; terms: SportTerms }): ReactNode {
+  const formerPlayers = rows.flatMap((row) =>
+    row.team.id === team.id && row.player.teamId !== team.id ? row.player : [],
   );
   return (
-    <QueryBoundary query={useRoster(teamId)} skeleton={<SkeletonRows count={4} />}>
+    <QueryBoundary query={useRoster(team.id)} skeleton={<SkeletonRows count={4} />}>
       {({ players }) =>
         players.length + formerPlayers.length === 0 ? (
-          <Notice message="This team has no roster yet. Add its players on the team page." />
+          <EmptyRoster team={team} terms={terms} />
         ) : (
           <SeparatedRows>
             {[...players, ...formerPlayers].map((player) => (
@@ -84,7 +91,8 @@ export function ManualValueFields({
   const teamOptions = listTeamOptions(league);
   const [teamId, setTeamId] = useState(teamOptions[0]?.value);
   const hasErrors = useFormState({ control: form.control }).errors.valuesByPlayerId !== undefined;
-  if (teamId === undefined) return <Notice message="You can enter values once the league has teams." />;
+  const team = league.teams.find(({ id }) => id === teamId);
+  if (!team) return <Notice message={`You can enter values once the league has ${terms.teams}.`} />;
 
   // An invalid value must stay in view, or it would block saving unseen.
   async function selectTeam(selectedTeamId: string): Promise<void> {
@@ -98,10 +106,10 @@ export function ManualValueFields({
         hint={`Fill in one ${terms.team} after another, then save. An empty box keeps a ${terms.player} out of the table.`}
         error={hasErrors ? 'Correct the value marked below first.' : undefined}
         options={teamOptions}
-        value={teamId}
+        value={team.id}
         onChange={(selectedTeamId) => void selectTeam(selectedTeamId)}
       />
-      <TeamValueRows form={form} rows={rows} teamId={teamId} />
+      <TeamValueRows form={form} rows={rows} team={team} terms={terms} />
     </Section>
   );
 }

@@ -12,6 +12,7 @@ import type { TableSettingsProps } from './TableSettingsScreen';
 
 export function TableSettings({ league, divisions }: TableSettingsProps): ReactNode {
   const { terms, hasCompetitors } = getSportRules(league.sport);
+  const hasTeams = !hasCompetitors && divisions.some(({ rows }) => rows.length > 0);
   const openForm = (path: string): void => router.push(`/league/${league.id}/table-settings/${path}`);
   return (
     <ScreenScrollView>
@@ -28,12 +29,10 @@ export function TableSettings({ league, divisions }: TableSettingsProps): ReactN
           subtitle={formatCount(league.settings.periodCount, terms.period, terms.periods)}
           onPress={() => openForm('format')}
         />
-        {hasStandingsPoints(league.sport) && (
+        {hasTeams && hasStandingsPoints(league.sport) && (
           <ListRow icon="swap-vertical-outline" title="Adjust a team's points" onPress={() => openForm('adjustment')} />
         )}
-        {!hasCompetitors && (
-          <ListRow icon="exit-outline" title="Withdraw a team" onPress={() => openForm('withdrawal')} />
-        )}
+        {hasTeams && <ListRow icon="exit-outline" title="Withdraw a team" onPress={() => openForm('withdrawal')} />}
       </SeparatedRows>
       {!hasCompetitors &&
         divisions.map((division) => (

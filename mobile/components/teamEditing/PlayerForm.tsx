@@ -116,7 +116,7 @@ export function ExistingPlayerForm({ playerId, ...editor }: TeamEditorProps & { 
     <EmptyState
       icon="person-outline"
       title="Not on the roster"
-      message="They were removed, or moved to another team."
+      message={`They were removed, or moved to another ${editor.terms.team}.`}
     />
   );
 }

@@ -28,7 +28,7 @@ export function RosterEditor({ team, players, terms }: TeamEditorProps): ReactNo
           <EmptyState
             icon="people-outline"
             title="Start the roster"
-            message={`Paste the list from your team chat or spreadsheet, or add ${terms.player}s one by one.`}
+            message={`Paste the list from a chat or a spreadsheet, or add ${terms.player}s one by one.`}
           />
         }
       />

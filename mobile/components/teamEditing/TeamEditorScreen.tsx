@@ -22,7 +22,7 @@ export interface TeamEditorProps {
 }
 
 interface TeamEditorScreenProps {
-  title: string;
+  title: string | ((terms: SportTerms) => string);
   children: (props: TeamEditorProps) => ReactNode;
 }
 
@@ -44,14 +44,16 @@ export function TeamEditorScreen({ title, children }: TeamEditorScreenProps): Re
   const { teamId } = useLocalSearchParams<{ teamId: string }>();
   const teamQuery = useTeam(teamId);
   const rosterQuery = useRoster(teamId);
+  const titleText =
+    typeof title === 'string' ? title : teamQuery.data && title(getSportRules(teamQuery.data.league.sport).terms);
 
   return (
-    <Screen avoidsKeyboard header={<Header title={title} />}>
+    <Screen avoidsKeyboard header={<Header title={titleText ?? ''} />}>
       <QueryBoundary query={teamQuery} notFound={{ title: 'Team not found' }}>
         {(team) => (
           <AccessBoundary
             isAllowed={(user) => isStaffOrCaptain(user, team.leagueId, [teamId])}
-            message="Only league staff or the team's captain can edit this team."
+            message={`Only league staff or its captains can edit ${team.name}.`}
           >
             <QueryBoundary query={rosterQuery}>
               {({ players }) => (

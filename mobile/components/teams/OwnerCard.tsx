@@ -1,16 +1,16 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ListRow } from '@/components/ui/ListRow';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Card } from '@/components/ui/Surfaces';
 import { Crest } from './Crest';
 
-type OwnerCardProps = Pick<ComponentProps<typeof Crest>, 'owner'> & { subtitle?: string | null };
+type OwnerCardProps = Pick<ComponentProps<typeof Crest>, 'owner'> & Pick<ListRowProps, 'subtitle' | 'control'>;
 
 /** Names the team or league that a task screen changes. */
-export function OwnerCard({ owner, subtitle }: OwnerCardProps): ReactNode {
+export function OwnerCard({ owner, ...row }: OwnerCardProps): ReactNode {
   return (
     <Card style={styles.card}>
-      <ListRow leading={<Crest owner={owner} size={40} />} title={owner.name} subtitle={subtitle} />
+      <ListRow leading={<Crest owner={owner} size={40} />} title={owner.name} {...row} />
     </Card>
   );
 }

@@ -7,23 +7,28 @@ import { Text } from './Text';
 import { createTextStyle, FONTS, HAIRLINE, layout, RADII } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import { resolveImageUrl } from '@/services/images';
+import { Icon } from './Icon';
 
 interface AvatarProps {
   person: { name: string; photoUrl?: string | null };
   size: number;
 }
 
-/** A person's photo over their initials. */
+/** A person's photo over their initials, or over a silhouette when `name` is blank. */
 export function Avatar({ person: { name, photoUrl }, size }: AvatarProps): ReactNode {
   return (
     <View aria-hidden style={[layout.center, useStyles().disc, { width: size, height: size }]}>
-      <Text
-        color="secondary"
-        allowFontScaling={false}
-        style={createTextStyle(Math.max(11, size * 0.36), FONTS.semiBold)}
-      >
-        {getInitials(name)}
-      </Text>
+      {name.trim() === '' ? (
+        <Icon name="person" size={size / 2} color="tertiary" />
+      ) : (
+        <Text
+          color="secondary"
+          allowFontScaling={false}
+          style={createTextStyle(Math.max(11, size * 0.36), FONTS.semiBold)}
+        >
+          {getInitials(name)}
+        </Text>
+      )}
       {photoUrl ? (
         <Image
           source={resolveImageUrl(photoUrl, selectIconSize(size))}

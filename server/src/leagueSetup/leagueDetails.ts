@@ -13,12 +13,20 @@ import { saveGameSchedules, type GameSchedule } from '../schedule/queries.ts';
 import { getDeletionImpact } from './deletion.ts';
 
 async function changeSport({ transaction, league }: LeagueWrite, sport: Sport): Promise<void> {
-  if ((await getDeletionImpact(transaction, league.id)).resultCount > 0) {
+  const { resultCount, teamCount } = await getDeletionImpact(transaction, league.id);
+  if (resultCount > 0) {
     throw createValidationError({
       sport: "The sport can't change once there are scores. Create another league instead.",
     });
   }
-  const { defaultSettings, defaultStandingsRules } = getSportRules(sport);
+  const { name, hasCompetitors, defaultSettings, defaultStandingsRules } = getSportRules(sport);
+  const previousRules = getSportRules(league.sport);
+  // Entries, games and brackets reference teams in one kind of sport and players in the other.
+  if (teamCount > 0 && hasCompetitors !== previousRules.hasCompetitors) {
+    throw createValidationError({
+      sport: `${name} has no ${previousRules.terms.teams}. Delete them first, or create another league.`,
+    });
+  }
   await transaction.execute(sql`
     UPDATE seasons SET settings = ${toJsonb(defaultSettings)}, standings_rules = ${toJsonb(defaultStandingsRules)}
     WHERE league_id = ${league.id}`);
