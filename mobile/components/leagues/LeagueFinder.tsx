@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LEAGUE_SEARCH_LIMIT, leaguesApi } from '@homestand/domain/api/leagues';
-import { formatCount } from '@homestand/domain/common/text';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { SPORTS, type Sport } from '@homestand/domain/sports/sport';
+import { formatTeamCount } from '@homestand/domain/teams/teamGroups';
 import { SearchField } from '@/components/forms/SearchField';
 import { Crest } from '@/components/teams/Crest';
 import { Badge } from '@/components/ui/Badge';
@@ -59,7 +59,7 @@ export function LeagueFinder({ initialSport }: { initialSport: Sport | undefined
               <ListRow
                 leading={<Crest owner={league} size={40} />}
                 title={league.name}
-                subtitle={`${getSportRules(league.sport).name} · ${formatCount(league.teamCount, 'team')}`}
+                subtitle={`${getSportRules(league.sport).name} · ${formatTeamCount(league.teamCount, league.sport)}`}
                 trailing={league.isFlash ? <Badge label="Flash" color="orange" /> : undefined}
                 onPress={() => openLeague(league.id)}
               />

@@ -8,6 +8,7 @@ import { isLeagueStaff } from '@homestand/domain/users/user';
 import { AcademyMedals } from '@/components/competitors/AcademyMedals';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
+import { createAddEntrantsAction } from '@/components/leagueSetup/setupSteps';
 import { PastSeasonsChip } from '@/components/seasons/PastSeasonsChip';
 import { SponsorBanner } from '@/components/sponsors/SponsorBanner';
 import { BowlingNight } from '@/components/statistics/BowlingNight';
@@ -164,6 +165,7 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
                 icon="podium-outline"
                 title="No table yet"
                 message={`It appears here as soon as the league adds ${hasCompetitors ? `${terms.player}s` : terms.teams}.`}
+                action={canEditTable && league.kind === 'league' ? createAddEntrantsAction(league) : undefined}
               />
             );
           }}

@@ -16,7 +16,7 @@ const TASKS = [
     title: 'Name, colour and logo',
     subtitle: 'How it looks everywhere',
   },
-  { path: 'roster', icon: 'shirt-outline', title: 'Roster', subtitle: 'Names, numbers and photos' },
+  { path: 'roster', icon: 'shirt-outline', title: 'Roster', subtitle: 'Add, edit and remove names' },
   { path: 'members', icon: 'people-outline', title: 'Captains and members', subtitle: 'Invite people with a link' },
 ] as const;
 

@@ -4,10 +4,12 @@ import { PLAYER_SEARCH_LIMIT } from '@homestand/domain/api/rosters';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { listCategories } from '@homestand/domain/teams/teamSearch';
+import { isLeagueStaff } from '@homestand/domain/users/user';
 import { CategoryBracketLink } from '@/components/brackets/BracketLinks';
 import { FollowButton } from '@/components/following/FollowButton';
 import { SearchField } from '@/components/forms/SearchField';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
+import { createAddEntrantsAction } from '@/components/leagueSetup/setupSteps';
 import { PinnedPost } from '@/components/posts/PinnedPost';
 import { SponsorBanner } from '@/components/sponsors/SponsorBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -22,6 +24,7 @@ import { useLeague } from '@/hooks/useLeague';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useTeamSearch, type TeamSearchItem } from '@/hooks/useTeamSearch';
 import { openTeam } from '@/services/navigation';
+import { useCurrentUser } from '@/store/session';
 import { PlayerRow } from './PlayerRow';
 import { TeamRow } from './TeamRow';
 
@@ -46,6 +49,7 @@ function RowSeparator({
 }
 
 export function TeamsTab({ league }: { league: LeagueDetail }): ReactNode {
+  const isStaff = isLeagueStaff(useCurrentUser(), league.id);
   const { terms, hasCompetitors } = getSportRules(league.sport);
   const playersTerm = `${terms.player}s`;
   const [searchText, setSearchText] = useState('');
@@ -68,6 +72,7 @@ export function TeamsTab({ league }: { league: LeagueDetail }): ReactNode {
         icon="shirt-outline"
         title={`No ${terms.teams} yet`}
         message="They appear here as soon as the league adds them."
+        action={isStaff ? createAddEntrantsAction(league) : undefined}
       />
     ) : (
       <EmptyState
