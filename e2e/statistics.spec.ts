@@ -19,10 +19,10 @@ test('a fan opens a whole leader table, sees it change, and goes on to a player 
   await getButton(page, 'See all: Goals').click();
   await expect(page).toHaveURL(/\/leaders\?statistic=goals$/);
   await page.reload();
-  await expect(getButton(page, '4, Uma, Alpha, 1, 1 played')).toBeVisible();
+  await expect(getButton(page, '4th, Uma, Alpha, Goals 1, 1 played')).toBeVisible();
 
   await addResult('Charlie', 'Alpha', 0, 4, { statLines: createLines({ Uma: { goals: 4 } }) });
-  await getButton(page, '1, Uma, Alpha, 5, 2 played').click();
+  await getButton(page, '1st, Uma, Alpha, Goals 5, 2 played').click();
   await expect(page.getByRole('group', { name: 'Goals 5' })).toBeVisible();
   await page.getByRole('button', { name: /^vs Bravo, win 8–0.*Goals 1/ }).click();
   await expect(page).toHaveURL(`/game/${game.id}`);
@@ -50,7 +50,7 @@ test('staff create a statistic across two teams, correct it and delete it', asyn
   await page.getByRole('radio', { name: 'Bravo' }).click();
   await getInput(page, 'Eva').fill('7,5');
   await getButton(page, 'Save').click();
-  await expect(getButton(page, '1, Eva, Bravo, 7.5')).toBeVisible();
+  await expect(getButton(page, '1st, Eva, Bravo, Saves 7.5')).toBeVisible();
 
   await getButton(page, 'See all: Saves').click();
   await getButton(page, 'Edit: Saves').click();
@@ -58,8 +58,8 @@ test('staff create a statistic across two teams, correct it and delete it', asyn
   await page.getByRole('radio', { name: 'Lowest leads' }).click();
   await getInput(page, 'Ida').fill('');
   await getButton(page, 'Save').click();
-  await expect(getButton(page, '1, Ana, Alpha, 4')).toBeVisible();
-  await expect(getButton(page, '2, Eva, Bravo, 7.5')).toBeVisible();
+  await expect(getButton(page, '1st, Ana, Alpha, Goals let in 4')).toBeVisible();
+  await expect(getButton(page, '2nd, Eva, Bravo, Goals let in 7.5')).toBeVisible();
 
   await getButton(page, 'Edit: Goals let in').click();
   await expect(getInput(page, 'Name')).toHaveValue('Goals let in');
@@ -106,7 +106,7 @@ test('a playoff leader opens on playoff totals, and a sorted column comes into v
   await addResult('Alpha', 'Bravo', 3, 0, { isKnockout: true, statLines: createLines({ Bea: { goals: 3 } }) });
   const page = await openApp({ leagueId: league.id, path: `/league/${league.id}/leaders` });
   await page.getByRole('radio', { name: 'Playoffs' }).click();
-  await getButton(page, '1, Bea, Alpha, 3, 1 played').first().click();
+  await getButton(page, '1st, Bea, Alpha, Goals 3, 1 played').first().click();
   await expect(page.getByRole('group', { name: 'Goals 3' })).toBeVisible();
 
   await getButton(page, 'Alpha').click();

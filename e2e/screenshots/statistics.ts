@@ -13,7 +13,7 @@ for (const sport of ['football', 'baseball', 'bowling', 'padel']) {
     const { tables } = await demo.fan.call(statisticsApi.getLeaders, { params: { leagueId } });
     const { player, team } = tables[0].rows[0];
     const page = await openApp({ leagueId, path: `/league/${leagueId}/leaders` });
-    const leaderCard = page.getByRole('button', { name: `1, ${player.name}` }).first();
+    const leaderCard = page.getByRole('button', { name: `1st, ${player.name}` }).first();
     await leaderCard.waitFor();
     await captureScreen(page, `leaders-${sport}`);
 

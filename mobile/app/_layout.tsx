@@ -12,6 +12,7 @@ import { Screen } from '@/components/navigation/Screen';
 import { ScreenActivityProvider } from '@/components/navigation/ScreenActivityProvider';
 import { TabBar } from '@/components/navigation/TabBar';
 import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
+import { SheetUnderlay } from '@/components/ui/CoverableView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { layout } from '@/constants/theme';

@@ -20,7 +20,7 @@ const DIALOGS = [
   ['/games', 'Account'],
   ['/games', /^Matchday/],
   ['/team/[teamId]', 'Add to calendar'],
-  ['/team/[teamId]', /^Manage/],
+  ['/team/[teamId]', 'Edit team'],
   ['/game/[gameId]', /^Manage/],
   ['/game/[gameId]', /^Share/],
   ['/game/[gameId]/board', 'Show on a TV'],
@@ -98,7 +98,8 @@ async function listSportScreens(sport, { staff, leagues }) {
     'final game': `/game/${finalGame.id}`,
     'live game': liveGame && `/game/${liveGame.id}`,
     result: `/game/${finalGame.id}/result`,
-    console: `/game/${(liveGame ?? findGame('scheduled')).id}/score`,
+    console: `/game/${findGame('scheduled').id}/score`,
+    'locked console': sport === 'football' && `/game/${liveGame.id}/score`,
   };
   const screens = Object.entries(urlsByName).flatMap(([name, url]) => (url ? { name: `${sport} ${name}`, url } : []));
   return { leagueId, screens };

@@ -40,6 +40,17 @@ function findViolations() {
     });
   }
 
+  /** Longer words, such as email addresses, fit no phone. */
+  function hasSplitWord({ firstChild }) {
+    if (!(firstChild instanceof Text)) return false;
+    return [...firstChild.data.matchAll(/(?<!\S)[\p{L}\d.:]{2,12}(?!\S)/gu)].some(({ 0: word, index }) => {
+      const range = new Range();
+      range.setStart(firstChild, index);
+      range.setEnd(firstChild, index + word.length);
+      return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+    });
+  }
+
   function findScrollParent({ parentElement }) {
     if (!parentElement) return null;
     const { overflowX, overflowY } = getComputedStyle(parentElement);
@@ -50,7 +61,7 @@ function findViolations() {
     Math.min(first.right, second.right) - Math.max(first.left, second.left) > TOLERANCE_PX &&
     Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top) > TOLERANCE_PX;
 
-  const texts = [...root.querySelectorAll('[dir="auto"]:not([aria-hidden="true"] *)')]
+  const texts = [...root.querySelectorAll('[dir="auto"]:not([aria-hidden="true"], [aria-hidden="true"] *)')]
     .filter((element) => element.textContent.trim() && element.checkVisibility({ opacityProperty: true }))
     .map((element) => ({
       element,
@@ -61,6 +72,7 @@ function findViolations() {
 
   return texts.flatMap(({ element, label, lineBoxes, scrollParent }, index) => {
     if (isOverflowing(element, lineBoxes)) return `overflow: ${label}`;
+    if (hasSplitWord(element)) return `split word: ${label}`;
     const { clientWidth, scrollWidth } = element;
     const minWidth = Math.min(scrollWidth - TOLERANCE_PX, parseFloat(getComputedStyle(element).fontSize));
     if (clientWidth < minWidth) return `collapsed: ${label}`;
@@ -72,7 +84,7 @@ function findViolations() {
   });
 }
 
-/** Lists the app's text that overflows its container, overlaps other text or has no width left. */
+/** Lists the app's text that overflows its container, overlaps other text, splits a word or has no width left. */
 export function findTextLayoutViolations(page) {
   return page.evaluate(findViolations);
 }

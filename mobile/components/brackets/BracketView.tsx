@@ -5,6 +5,7 @@ import { findCurrentSeries } from '@homestand/domain/brackets/currentSeries';
 import { formatSeriesStatus } from '@homestand/domain/brackets/seriesLabels';
 import { FINAL_SLOT, getRoundIndex, getSlotPosition } from '@homestand/domain/brackets/slots';
 import { GameCard } from '@/components/games/GameCard';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Sheet } from '@/components/ui/Sheet';
 import { TabbedPages } from '@/components/ui/TabbedPages';
 import { openGame } from '@/services/navigation';
@@ -40,13 +41,15 @@ export function BracketView({ bracket, gameId, isCached }: BracketViewProps): Re
     key: String(roundIndex),
     title: name,
     content: (
-      <RoundPage
-        bracket={bracket}
-        seriesBySlot={seriesBySlot}
-        roundIndex={roundIndex}
-        focusPosition={getSlotPosition(focus.slot)}
-        onPressSeries={openSeries}
-      />
+      <FontScaleLimit>
+        <RoundPage
+          bracket={bracket}
+          seriesBySlot={seriesBySlot}
+          roundIndex={roundIndex}
+          focusPosition={getSlotPosition(focus.slot)}
+          onPressSeries={openSeries}
+        />
+      </FontScaleLimit>
     ),
   }));
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { LiveStatus } from '@homestand/domain/events/liveStatus';
 import type { Game } from '@homestand/domain/games/game';
 import { getResultNote, getStatusLabel } from '@homestand/domain/games/gameLabels';
@@ -47,12 +47,12 @@ function LiveProgress({ liveStatus: { periodLabel, clock, detail } }: { liveStat
   );
 }
 
-/** When a game starts, how far it has got, or how it ended, as a centred column. */
-export function GameStatus({ game }: { game: Game }): ReactNode {
+/** When a game starts, how far it has got, or how it ended, by default as a centred column. */
+export function GameStatus({ game, style = layout.center }: { game: Game; style?: StyleProp<ViewStyle> }): ReactNode {
   const start = useStartLabels(game);
   if (game.status === 'live') {
     return (
-      <View style={layout.center}>
+      <View style={style}>
         <LiveMark />
         {game.liveStatus && <LiveProgress liveStatus={game.liveStatus} />}
       </View>
@@ -60,7 +60,7 @@ export function GameStatus({ game }: { game: Game }): ReactNode {
   }
   if (game.status === 'scheduled') {
     return (
-      <View style={layout.center}>
+      <View style={style}>
         <Detail text={start?.date ?? 'No date yet'} />
         {start && <Text variant="rowStrong">{start.time}</Text>}
         <Detail text={start?.zone} />
@@ -68,7 +68,7 @@ export function GameStatus({ game }: { game: Game }): ReactNode {
     );
   }
   return (
-    <View style={layout.center}>
+    <View style={style}>
       <Text variant="bodyStrong" color={game.status === 'postponed' ? 'orange' : 'secondary'} align="center">
         {getStatusLabel(game)}
       </Text>

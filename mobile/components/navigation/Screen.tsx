@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { layout, MAX_WIDTHS } from '@/constants/theme';
 import { MaxContentWidthContext } from '@/contexts/contentWidth';
 import { createStyleHook } from '@/contexts/theme';
@@ -27,7 +28,7 @@ export function Screen({ header, avoidsKeyboard = false, isWide = false, childre
       keyboardVerticalOffset={useOfflineBarHeight()}
       style={styles.screen}
     >
-      {header ?? <View style={{ height: insets.top }} />}
+      <FontScaleLimit>{header ?? <View style={{ height: insets.top }} />}</FontScaleLimit>
       <View style={[layout.fill, styles.content, { maxWidth }]}>
         <MaxContentWidthContext value={maxWidth}>{children}</MaxContentWidthContext>
       </View>

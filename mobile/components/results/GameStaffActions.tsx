@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Game } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { isLeagueStaff } from '@homestand/domain/users/user';
 import { canScoreLive, ScoringEntry } from '@/components/scoring/ScoringEntry';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -26,6 +27,8 @@ function MismatchNotice({ gameId }: { gameId: string }): ReactNode {
   return mismatches.length > 0 && <Notice tone="warning" message={mismatches.join('\n')} />;
 }
 
+const styles = StyleSheet.create({ mainButton: { flexGrow: 1, flexShrink: 1 } });
+
 /** The main action, and a sheet with the others. Renders nothing for a user who may not change the game. */
 export function GameStaffActions({ game }: { game: Game }): ReactNode {
   const user = useCurrentUser();
@@ -39,13 +42,13 @@ export function GameStaffActions({ game }: { game: Game }): ReactNode {
   return (
     <View style={layout.stack}>
       <ScoringEntry game={game} />
-      <View style={layout.row}>
+      <AdaptiveRow>
         <Button
           variant={isFinal || canScoreLive(user, game) ? 'outlined' : 'primary'}
           label={mainAction.label}
           icon={mainAction.icon}
           onPress={() => void runAction(mainAction)}
-          style={layout.fill}
+          style={styles.mainButton}
         />
         {otherActions.length > 0 && (
           <Button
@@ -56,7 +59,7 @@ export function GameStaffActions({ game }: { game: Game }): ReactNode {
             onPress={() => setIsSheetOpen(true)}
           />
         )}
-      </View>
+      </AdaptiveRow>
       {isFinal && isLeagueStaff(user, game.leagueId) && <MismatchNotice gameId={game.id} />}
       <Sheet
         isOpen={isSheetOpen}

@@ -4,6 +4,7 @@ import type { Side } from '@homestand/domain/common/sides';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { Sport } from '@homestand/domain/sports/sport';
 import { FieldError } from '@/components/forms/Field';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
 import { ScoreFieldContext } from '@/contexts/scoreField';
@@ -23,14 +24,16 @@ export function MirroredRow({ sport, label, path = '', error, renderSide }: Mirr
   const wrapField = use(ScoreFieldContext);
   return (
     <View style={layout.tightStack}>
-      <View style={styles.row}>
-        <View style={styles.side}>{wrapField(renderSide(firstSide), path, firstSide)}</View>
-        <Text variant="label" color="secondary" align="center" style={styles.label}>
-          {label}
-        </Text>
-        <View style={styles.side}>{wrapField(renderSide(secondSide), path, secondSide)}</View>
-      </View>
-      <FieldError message={error} />
+      <FontScaleLimit>
+        <View style={styles.row}>
+          <View style={styles.side}>{wrapField(renderSide(firstSide), path, firstSide)}</View>
+          <Text variant="label" color="secondary" align="center" style={styles.label}>
+            {label}
+          </Text>
+          <View style={styles.side}>{wrapField(renderSide(secondSide), path, secondSide)}</View>
+        </View>
+      </FontScaleLimit>
+      <FieldError label={label} message={error} />
     </View>
   );
 }

@@ -71,7 +71,7 @@ export function ConsoleLock({ reason, live }: { reason: LockReason; live: LiveSc
       <View style={[layout.row, layout.stack]}>
         <Icon name={icon} size={32} color={color} />
         <View style={layout.fill}>
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text role="heading" variant="title" numberOfLines={3}>
             {title}
           </Text>
           <Text color="secondary">{message}</Text>

@@ -46,6 +46,8 @@ export function ConsoleLog({ scoring, header, isReadOnly }: ConsoleLogProps): Re
   return (
     <ScreenList
       ref={listRef}
+      // Read-only rows take no keyboard focus, so the list must.
+      tabIndex={isReadOnly ? 0 : undefined}
       data={[...describedEvents].reverse()}
       keyExtractor={({ event }) => event.id}
       renderItem={renderItem}

@@ -30,6 +30,7 @@ function ConsoleStatus({ liveStatus, fontSize }: { liveStatus: LiveStatus; fontS
         <LiveClock
           clock={{ ...clock, addedMinutes: 0 }}
           fontSize={fontSize}
+          allowFontScaling={false}
           color={clock.runningSince === null ? 'secondary' : 'red'}
         />
       )}

@@ -26,7 +26,7 @@ export function DeferredPlayerStrip({ scoring, event }: PanelProps & { event: Ga
           <Chip
             key={id}
             label={number === null ? name : `${number}  ${name}`}
-            aria-label={`${prompt.label}: ${name}`}
+            summary={`${prompt.label}: ${name}`}
             onPress={() =>
               void scoring.saveEvent({ ...draft, targetId: event.id, [prompt.field]: id }).catch(showErrorToast)
             }

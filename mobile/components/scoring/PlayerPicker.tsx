@@ -31,7 +31,7 @@ const PlayerTile = memoizePressable(function PlayerTile({
   const label = [player.name, player.number !== null && `number ${player.number}`, note].filter(Boolean).join(', ');
   return (
     <View style={styles.cell}>
-      <TouchableCard aria-label={label} onPress={onPress} style={[layout.row, styles.tile]}>
+      <TouchableCard summary={label} onPress={onPress} style={[layout.row, styles.tile]}>
         {player.number !== null && (
           <Text variant="title" align="center" style={styles.number}>
             {player.number}

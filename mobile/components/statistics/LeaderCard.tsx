@@ -1,5 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatOrdinal } from '@homestand/domain/common/text';
 import type { LeaderRow } from '@homestand/domain/statistics/leaders';
 import { Crest } from '@/components/teams/Crest';
 import { TeamName } from '@/components/teams/TeamName';
@@ -10,13 +11,21 @@ import { layout, SPACING } from '@/constants/theme';
 import { StatScopeContext } from '@/contexts/statScope';
 import { openPlayer } from '@/services/navigation';
 
-export function LeaderCard({ row, showsTeam }: { row: LeaderRow; showsTeam: boolean }): ReactNode {
+interface LeaderCardProps {
+  row: LeaderRow;
+  statisticLabel: string;
+  showsTeam: boolean;
+}
+
+export function LeaderCard({ row, statisticLabel, showsTeam }: LeaderCardProps): ReactNode {
   const { rank, player, team, text, appearanceCount } = row;
   const scope = use(StatScopeContext);
   const appearanceText = appearanceCount === null ? null : `${appearanceCount} played`;
   return (
     <TouchableCard
-      summary={[rank, player.name, showsTeam && team.name, text, appearanceText].filter(Boolean).join(', ')}
+      summary={[formatOrdinal(rank), player.name, showsTeam && team.name, `${statisticLabel} ${text}`, appearanceText]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => openPlayer(player.id, scope)}
       style={[layout.row, styles.card]}
     >

@@ -64,7 +64,7 @@ export function LeaderTables({
       getItemType={({ row }) => (row ? 'row' : 'heading')}
       renderItem={({ item: { table, row } }) => (
         <View style={row ? styles.row : styles.heading}>
-          {row ? <LeaderCard row={row} showsTeam={showsTeams} /> : renderHeading(table)}
+          {row ? <LeaderCard row={row} statisticLabel={table.label} showsTeam={showsTeams} /> : renderHeading(table)}
           {row === table.rows.at(-1) && Boolean(table.omittedTieCount) && (
             <Text variant="caption" color="secondary" style={styles.tieNote}>
               {formatOmittedTies(table)}

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { Modal, Platform, ScrollView, View } from 'react-native';
 import { layout, MAX_WIDTHS, RADII, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/contexts/fontScale';
 import { createStyleHook } from '@/contexts/theme';
 import { useConfirmation } from '@/store/confirmation';
+import { AdaptiveRow } from './AdaptiveRow';
 import { Button } from './Button';
 import { Text } from './Text';
 
 /** Mounted once, in the root layout. Call requestConfirmation to show it. */
 export function ConfirmationDialog(): ReactNode {
   const styles = useStyles();
+  const buttonStyle = [styles.button, !useIsLargeText() && layout.fill];
   const pending = useConfirmation((state) => state.pending);
   if (!pending) return null;
   return (
@@ -32,20 +35,20 @@ export function ConfirmationDialog(): ReactNode {
               </Text>
             </ScrollView>
           )}
-          <View style={layout.row}>
+          <AdaptiveRow>
             <Button
               variant="outlined"
               label={pending.cancelLabel ?? 'Cancel'}
               onPress={() => pending.resolve(false)}
-              style={styles.button}
+              style={buttonStyle}
             />
             <Button
               variant={pending.isDestructive ? 'destructive' : 'primary'}
               label={pending.confirmLabel}
               onPress={() => pending.resolve(true)}
-              style={styles.button}
+              style={buttonStyle}
             />
-          </View>
+          </AdaptiveRow>
         </View>
       </View>
     </Modal>
@@ -63,5 +66,5 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.card,
   },
   message: { flexGrow: 0 },
-  button: { flex: 1, alignSelf: 'stretch', borderRadius: RADII.full, paddingHorizontal: SPACING.inner },
+  button: { alignSelf: 'stretch', borderRadius: RADII.full, paddingHorizontal: SPACING.inner },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { sumBy } from '@homestand/domain/common/collections';
-import { HAIRLINE, layout, SPACING, type ColorRole } from '@/constants/theme';
+import { HAIRLINE, layout, SPACING, TOUCH_TARGET, type ColorRole } from '@/constants/theme';
 import { useContentWidth } from '@/contexts/contentWidth';
 import { useFontScale } from '@/contexts/fontScale';
 import { createStyleHook } from '@/contexts/theme';
@@ -11,6 +11,8 @@ import { SummaryView } from './SummaryView';
 import { Text } from './Text';
 
 const HEADING_HEIGHT = 34;
+/** Includes the row's top border. */
+const MIN_ROW_HEIGHT = TOUCH_TARGET + 1;
 /** Value columns widen, up to MAX_COLUMN_STRETCH times, once the leading column and the gutters have this width. */
 const RESERVED_LEADING_WIDTH = 320;
 const MAX_COLUMN_STRETCH = 2;
@@ -56,7 +58,7 @@ export interface DataTableProps<Row> {
 
 /** A table whose outer columns stay in view while the rest scroll. Screen readers get each row as one sentence. */
 export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
-  const { rows, leadingColumn, columns, trailingColumns = [], rowHeight = 44, onRowPress } = props;
+  const { rows, leadingColumn, columns, trailingColumns = [], rowHeight = MIN_ROW_HEIGHT, onRowPress } = props;
   const styles = useStyles();
   const scale = useFontScale();
   const valuesWidth = sumBy([...columns, ...trailingColumns], (column) => column.width);
@@ -78,7 +80,8 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
 
   function describeRow(row: Row): string {
     const values = [...columns, ...trailingColumns].flatMap(({ title, getText }) =>
-      getText(row) === '' ? [] : `${title} ${getText(row)}`,
+      // Without the colon, "Inning 1 0" is spoken as one number.
+      getText(row) === '' ? [] : `${title.replace(/\d$/, '$&:')} ${getText(row)}`,
     );
     return [leadingColumn.getText(row), ...values].join(', ');
   }

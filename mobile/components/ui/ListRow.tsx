@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, SPACING, type ColorRole } from '@/constants/theme';
+import { useIsLargeText } from '@/contexts/fontScale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -31,6 +32,7 @@ export function ListRow({
   control,
   ...touchProps
 }: ListRowProps): ReactNode {
+  const titleLineCount = useIsLargeText() ? 4 : 2;
   const Container = touchProps.onPress ? Touchable : View;
   const hasChevron = trailing === undefined && !control && touchProps.onPress;
   return (
@@ -39,7 +41,7 @@ export function ListRow({
         {icon ? <Icon name={icon} color={color} /> : leading}
         <View style={layout.fill}>
           {typeof title === 'string' ? (
-            <Text variant="row" color={color} numberOfLines={2}>
+            <Text variant="row" color={color} numberOfLines={titleLineCount}>
               {title}
             </Text>
           ) : (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { useIsLargeText } from '@/contexts/fontScale';
 import { createStyleHook } from '@/contexts/theme';
 import type { SelectionProps } from './options';
 import { Text } from './Text';
@@ -15,8 +16,13 @@ export function PillSwitch<Value>({
   isOnCard,
 }: SelectionProps<Value> & { isOnCard?: boolean }): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, isOnCard && styles.cardTrack]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isOnCard && styles.cardTrack, isLargeText && styles.wrappingTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -25,7 +31,13 @@ export function PillSwitch<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[layout.center, styles.segment, isOnCard && styles.cardSegment, isSelected && styles.selected]}
+            style={[
+              layout.center,
+              styles.segment,
+              isOnCard && styles.cardSegment,
+              isLargeText && styles.wrappingSegment,
+              isSelected && styles.selected,
+            ]}
           >
             <Text variant="bodyStrong" color={isSelected ? 'page' : 'secondary'} align="center" numberOfLines={2}>
               {option.label}
@@ -39,8 +51,17 @@ export function PillSwitch<Value>({
 
 const useStyles = createStyleHook((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADII.full, backgroundColor: colors.card },
+  wrappingTrack: { flexWrap: 'wrap', borderRadius: TOUCH_TARGET / 2 },
+  wrappingSegment: { flexBasis: 'auto', minWidth: '30%', borderRadius: TOUCH_TARGET / 2 },
   cardTrack: { gap: SPACING.inner },
   cardSegment: { backgroundColor: colors.page },
-  segment: { flex: 1, minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.inner, borderRadius: RADII.full },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: SPACING.inner,
+    borderRadius: RADII.full,
+  },
   selected: { backgroundColor: colors.primary },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/contexts/fontScale';
 import { createStyleHook } from '@/contexts/theme';
 import { Text } from './Text';
 
@@ -13,9 +14,11 @@ interface SectionHeadingProps {
 }
 
 export function SectionHeading({ title, detail, action }: SectionHeadingProps): ReactNode {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[layout.row, useStyles().heading]}>
-      <Text role="heading" variant="heading" style={layout.fill}>
+    <View style={[layout.row, styles.heading, isLargeText && styles.wrapping]}>
+      <Text role="heading" variant="heading" style={isLargeText ? styles.wrappingTitle : layout.fill}>
         {title}
       </Text>
       {Boolean(detail) && <Text color="secondary">{detail}</Text>}
@@ -34,5 +37,7 @@ export function Section({ children, ...heading }: SectionHeadingProps & { childr
 }
 
 const useStyles = createStyleHook((colors) => ({
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  wrappingTitle: { flexGrow: 1, flexShrink: 1 },
   heading: { paddingBottom: SPACING.tight, borderBottomWidth: 1, borderColor: colors.separator },
 }));

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { HAIRLINE, layout, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { COMPACT_FONT_SCALE } from '@/contexts/fontScale';
 import { IsPageSelectedContext, SelectPageContext } from '@/contexts/pageSelection';
 import { usePlatform } from '@/contexts/platform';
 import { createStyleHook } from '@/contexts/theme';
@@ -59,7 +60,11 @@ export function TabbedPages({ pages, initialKey }: { pages: TabbedPage[]; initia
               onLayout={(event) => recordItemLayout(index, event)}
               style={[layout.center, styles.tab]}
             >
-              <Text variant="tab" color={index === selectedIndex ? 'primary' : 'tertiary'}>
+              <Text
+                variant="tab"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                color={index === selectedIndex ? 'primary' : 'tertiary'}
+              >
                 {title}
               </Text>
             </Touchable>
