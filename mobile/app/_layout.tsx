@@ -60,10 +60,12 @@ export default function RootLayout(): ReactNode {
       <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: page } }}>
         <StatusBar style={isDark ? 'light' : 'dark'} />
         <BottomSheetModalProvider>
-          <OfflineBarLayout>
-            <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
-          </OfflineBarLayout>
-          <TabBar />
+          <SheetUnderlay>
+            <OfflineBarLayout>
+              <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
+            </OfflineBarLayout>
+            <TabBar />
+          </SheetUnderlay>
           <AccountSheet />
         </BottomSheetModalProvider>
         <ConfirmationDialog />

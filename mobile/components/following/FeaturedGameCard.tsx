@@ -29,7 +29,7 @@ export const FeaturedGameCard = memo(function FeaturedGameCard({
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
   return (
-    <TouchableCard aria-label={useGameLabel(game)} onPress={() => openGame(game.id)} style={[styles.card, style]}>
+    <TouchableCard summary={useGameLabel(game)} onPress={() => openGame(game.id)} style={[styles.card, style]}>
       <ThemeContext value="dark">
         <View style={styles.matchup}>
           <MatchupBackdrop game={game} slantPercent={SLANT_PERCENT} />

@@ -33,7 +33,7 @@ function TeamCell({
     <DiscCell
       caption={baseName}
       captionSuffix={suffix}
-      aria-label={liveGame ? `${team.name}, playing now` : team.name}
+      summary={liveGame ? `${team.name}, playing now` : team.name}
       onPress={onPress}
       // A long press starts the drag, and suppresses the press that would follow the drop.
       delayLongPress={DRAG_DELAY_MS}

@@ -21,11 +21,14 @@ import { Card, TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { VideoBadge } from '@/components/videos/VideoBadge';
 import { HAIRLINE, layout, RADII, SPACING } from '@/constants/theme';
+import { useFontScale, useIsLargeText } from '@/contexts/fontScale';
 import { createStyleHook } from '@/contexts/theme';
 import { useStartLabels } from '@/hooks/useStartLabels';
 import { openGame } from '@/services/navigation';
 import { GameStatus } from './GameStatus';
 import { VenueLine } from './VenueLine';
+
+const STATUS_WIDTH = 76;
 
 function SideRow({ game, side }: { game: Game; side: Side }): ReactNode {
   const styles = useStyles();
@@ -64,7 +67,9 @@ function SideRow({ game, side }: { game: Game; side: Side }): ReactNode {
 /** What a screen reader says for a game's card. */
 export function useGameLabel(game: Game): string {
   const start = useStartLabels(game);
-  const status = game.status === 'scheduled' ? [start?.date, start?.time] : [getStatusLabel(game), getResultNote(game)];
+  const status =
+    game.status === 'scheduled' ? [start?.date, start?.time, start?.zone] : [getStatusLabel(game), getResultNote(game)];
+  if (game.status === 'live') status.push(game.liveStatus?.periodLabel, game.liveStatus?.detail);
   return [formatMatchup(game), ...status, game.venue?.name, game.venue?.note, game.videoIds.length > 0 && 'has video']
     .filter(Boolean)
     .join(', ');
@@ -83,9 +88,11 @@ interface GameCardProps {
 export const GameCard = memo(function GameCard({ game, caption, onPress, style }: GameCardProps): ReactNode {
   const styles = useStyles();
   const label = useGameLabel(game);
+  const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   const hasVideo = game.videoIds.length > 0;
   return (
-    <TouchableCard aria-label={label} onPress={onPress ?? (() => openGame(game.id))} style={[styles.card, style]}>
+    <TouchableCard summary={label} onPress={onPress ?? (() => openGame(game.id))} style={[styles.card, style]}>
       {Boolean(caption) && (
         <Text variant="label" color="tertiary" numberOfLines={1}>
           {caption}
@@ -97,10 +104,13 @@ export const GameCard = memo(function GameCard({ game, caption, onPress, style }
             <SideRow key={side} game={game} side={side} />
           ))}
         </View>
-        <View style={[layout.center, styles.status]}>
-          <GameStatus game={game} />
-        </View>
+        {!isLargeText && (
+          <View style={[layout.center, styles.status, { width: STATUS_WIDTH * fontScale }]}>
+            <GameStatus game={game} />
+          </View>
+        )}
       </View>
+      {isLargeText && <GameStatus game={game} style={[layout.row, styles.statusLine]} />}
       {(game.venue !== null || hasVideo) && (
         <View style={styles.footer}>
           <View style={layout.fill}>{game.venue && <VenueLine venue={game.venue} />}</View>
@@ -136,8 +146,8 @@ const useStyles = createStyleHook((colors) => ({
   footer: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.inner, paddingRight: SPACING.tight },
   side: { minHeight: 28 },
   winnerMark: { width: 12, marginLeft: -SPACING.tight, marginRight: -2 },
+  statusLine: { flexWrap: 'wrap', rowGap: 0 },
   status: {
-    width: 76,
     marginRight: -SPACING.inner,
     paddingLeft: SPACING.tight,
     borderLeftWidth: HAIRLINE,

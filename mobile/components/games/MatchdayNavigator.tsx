@@ -6,6 +6,7 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { layout, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { COMPACT_FONT_SCALE } from '@/contexts/fontScale';
 import { createStyleHook } from '@/contexts/theme';
 import { useNowMs } from '@/hooks/useNowMs';
 
@@ -59,7 +60,13 @@ export function MatchdayNavigator({
         onPress={() => setListState('open')}
         style={layout.fill}
       >
-        <Text variant="button" color="page" numberOfLines={1} style={layout.shrink}>
+        <Text
+          variant="button"
+          color="page"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={layout.shrink}
+        >
           {[description.title, description.detail].filter(Boolean).join(' · ')}
         </Text>
         <Icon name="chevron-down" size={14} color="page" />

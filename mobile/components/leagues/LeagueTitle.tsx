@@ -21,7 +21,7 @@ export function LeagueTitle({ league, actions }: { league: LeagueSummary; action
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={`${league.name}, change league`}
+        summary={`${league.name}, change league`}
         onPress={() => router.push('/leagues')}
         style={[layout.row, styles.name]}
       >

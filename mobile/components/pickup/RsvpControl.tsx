@@ -7,6 +7,7 @@ import { PillSwitch } from '@/components/ui/PillSwitch';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
 import { useHasOfflineRsvp, useOwnPlayer } from '@/hooks/usePickup';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { submitRsvp } from '@/services/rsvpOutbox';
 
 /** The user's own answer. It is drawn for a card's fill. */
@@ -19,6 +20,10 @@ export function RsvpControl({ group, attendance }: { group: PickupGroup; attenda
   const waitingPosition = players.waiting.findIndex(({ id }) => id === playerId) + 1;
   const isFull = players.in.length === capacity && ownRsvp?.status !== 'in';
   const fullLabel = waitingPosition > 0 ? 'Waiting' : 'Join waiting list';
+  const waitingText =
+    waitingPosition > 0 &&
+    `You're ${formatOrdinal(waitingPosition)} on the waiting list. You get an alert if a spot opens.`;
+  useAnnouncement(waitingText);
   return (
     <View style={layout.tightStack}>
       <PillSwitch<RsvpAnswer | undefined>

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { DeferredContent } from '@/components/ui/DeferredContent';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { layout, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import { showErrorToast } from '@/services/toasts';
@@ -48,7 +49,7 @@ export function Console({ scoring, notices, status, submitButton, lock }: Consol
         contentContainerStyle={[styles.controlsContent, { paddingBottom }]}
       >
         {lock ?? (
-          <>
+          <FontScaleLimit>
             <Panel scoring={scoring} />
             <View style={[layout.row, styles.toolbar]}>
               <Button
@@ -61,7 +62,7 @@ export function Console({ scoring, notices, status, submitButton, lock }: Consol
               <View style={[layout.fill, layout.center]}>{status}</View>
               {submitButton}
             </View>
-          </>
+          </FontScaleLimit>
         )}
       </ScrollView>
       <DeferredContent>

@@ -31,7 +31,7 @@ function LogRow({ game, item, onEdit }: ConsoleLogRowProps): ReactNode {
     </View>
   );
   return (
-    <Touchable aria-label={`Edit ${formatEventSummary(entry, game)}`} onPress={() => onEdit(item)} style={styles.row}>
+    <Touchable summary={`Edit ${formatEventSummary(entry, game)}`} onPress={() => onEdit(item)} style={styles.row}>
       <TimelineRow game={game} entry={entry} control={editIcon} />
     </Touchable>
   );

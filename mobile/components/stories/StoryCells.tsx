@@ -78,7 +78,7 @@ export function StoryCells({ leagueId, feed, maxCellCount }: StoryCellsProps): R
         <DiscCell
           key={label}
           caption={caption}
-          aria-label={`${label}, ${isSeen ? 'seen' : 'new'}`}
+          summary={`${label}, ${isSeen ? 'seen' : 'new'}`}
           onPress={() => openStories(leagueId, location)}
         >
           <View style={[layout.center, styles.ring, { borderColor: isSeen ? colors.separator : colors.primary }]}>

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { TEXT_VARIANTS, type ColorRole, type TextVariant } from '@/constants/theme';
-import { COMPACT_FONT_SCALE } from '@/contexts/fontScale';
+import { COMPACT_FONT_SCALE, MaxFontScaleContext } from '@/contexts/fontScale';
 import { createStyleHook } from '@/contexts/theme';
 
 /** Titles grow less than body text, as in the system's own text styles. */
