@@ -4,6 +4,60 @@ import type { Database } from '@homestand/server/database/database';
 const TEAM_COUNT = 20;
 const GAME_COUNT = 400;
 
+/** Tables that get one row per league. `id` identifies a team, its captain, its scorer and each new row. No row is due for a job. */
+const VALUES_BY_MINOR_TABLE = {
+  blocks: 'id, away_team_id',
+  'brackets (id, league_id, season_id, name, entrant_count, rounds, game_minutes, created_at)':
+    "id, league_id, season_id, 'Cup', 2, '[]', 60, now()",
+  bracket_entrants: 'id, 1, id, id',
+  channel_states: 'id, id',
+  charges: "id, league_id, game_id, 'May', 500, false, now()",
+  competitor_entries: 'id, division_id',
+  deleted_games: 'id, league_id, now()',
+  deleted_messages: 'game_id, id, now()',
+  'posts (id, league_id, title, body, is_pinned, published_at)': "id, league_id, 'Notice', 'Text', true, now()",
+  dismissals: 'id, id',
+  game_scorers: 'game_id, id, id, now()',
+  game_snapshots: "game_id, '{}', '{}', 1",
+  generated_schedules: "id, season_id, '{}', ARRAY[game_id], now()",
+  idempotent_requests: "id, uuid_send(id), '{}', now()",
+  images: "'/images/' || id, 'large', '', false, now() + interval '1 day'",
+  invitations: "id, uuid_send(id), league_id, id, 'captain', 'open', id, now() + interval '1 day'",
+  lineups: 'game_id, id, id',
+  manual_statistics: "id, league_id, 'Saves', 'saves', false",
+  manual_values: 'id, season_id, id, id, 1',
+  pickup_groups: "league_id, id, 'EUR', id, away_team_id",
+  pickup_players: 'id, league_id, id, true, now()',
+  points_adjustments: "id, season_id, id, 1, 'Fair play', now()",
+  receipts: 'id, id, id, 500, now()',
+  removed_bracket_games: "id, 1, 1, '{}', '{}', '[]'",
+  reports: "id, 'message', id, id, league_id, 'Chat', 'Hello', NULL, away_team_id, 'Spam', 'dismiss', now()",
+  rsvps: "game_id, id, 'in', now()",
+  shares: 'id, id, 500',
+  sign_in_codes: "id || '@homestand.test', '', 0, now() + interval '1 day'",
+  sponsors: "id, league_id, 'Bakery', NULL, NULL, '{games}', now()",
+  standalone_team_grants: 'id',
+  stories: "id, id, league_id, 'football', '/images/' || id, '', now(), now() + interval '1 day'",
+  story_likes: 'id, id',
+  tie_decisions: "id, division_id, ARRAY[id, away_team_id], 'Coin toss', now()",
+  unannounced_game_changes: 'game_id, league_id, NULL, now()',
+};
+
+/** Tables that get a row for each game of the first matchdays. */
+const VALUES_BY_GAME_TABLE = {
+  game_sheets: "id, id, '/images/' || id",
+  inbox_alerts: "id, home_team_id, 'Final', 'Text', '/', false, now()",
+  outgoing_alerts: "id, home_team_id, id, 'Final', 'Text', '/', NULL, '{push}', now()",
+  pickup_games: 'id, id',
+  withdrawn_games: "id, '{}', 'cancelled'",
+};
+
+function listRowStatements(valuesByTable: Record<string, string>, sourceTable: string): Sql[] {
+  return Object.entries(valuesByTable).map(([table, values]) =>
+    raw(`INSERT INTO ${table} SELECT ${values} FROM ${sourceTable}`),
+  );
+}
+
 function listInsertStatements(templateLeagueId: string, leagueCount: number): Sql[] {
   return [
     sql`CREATE TEMPORARY TABLE bulk_leagues ON COMMIT DROP AS
@@ -28,7 +82,7 @@ function listInsertStatements(templateLeagueId: string, leagueCount: number): Sq
     sql`INSERT INTO venues (id, league_id, name, search_name, updated_at)
       SELECT venue_id, league_id, 'Park', 'park', now() FROM bulk_leagues`,
     sql`INSERT INTO teams (id, league_id, name, search_name, color, updated_at)
-      SELECT id, league_id, id, id, '#224466', now() FROM bulk_teams`,
+      SELECT id, league_id, left(id::text, 13), left(id::text, 13), '#224466', now() FROM bulk_teams`,
     sql`INSERT INTO division_entries (season_id, team_id, division_id) SELECT season_id, id, division_id FROM bulk_teams`,
     sql`INSERT INTO players (id, league_id, team_id, name, search_name) SELECT id, league_id, id, id, id FROM bulk_teams`,
     sql`INSERT INTO users (id, email, created_at) SELECT id, id || '@homestand.test', now() FROM bulk_teams`,
@@ -56,6 +110,11 @@ function listInsertStatements(templateLeagueId: string, leagueCount: number): Sq
     sql`INSERT INTO audit_entries (game_id, user_id, source, created_at) SELECT id, home_team_id, 'form', now() FROM bulk_games`,
     sql`INSERT INTO videos (game_id, youtube_id, title, kind, start_seconds, sort_index, created_at)
       SELECT id, 'aaaaaaaaaaa', 'Goals', 'clip', 0, 0, now() FROM bulk_games`,
+    sql`CREATE TEMPORARY TABLE bulk_ids ON COMMIT DROP AS
+      SELECT DISTINCT ON (league_id) league_id, season_id, division_id, id AS game_id, home_team_id AS id, away_team_id
+      FROM bulk_games`,
+    ...listRowStatements(VALUES_BY_MINOR_TABLE, 'bulk_ids'),
+    ...listRowStatements(VALUES_BY_GAME_TABLE, 'bulk_games'),
   ];
 }
 
@@ -76,7 +135,7 @@ export async function insertBulkLeagues(
       FROM pg_constraint WHERE contype = 'f' AND connamespace = 'public'::regnamespace
       UNION ALL
       SELECT format('DROP INDEX %s', indexrelid::regclass), pg_get_indexdef(indexrelid)
-      FROM pg_index WHERE indrelid = 'games'::regclass AND NOT indisunique`);
+      FROM pg_index WHERE indrelid IN ('games'::regclass, 'teams'::regclass) AND NOT indisunique`);
     for (const { drop } of schemaObjects) await transaction.execute(raw(drop));
     for (const statement of listInsertStatements(templateLeagueId, leagueCount)) await transaction.execute(statement);
     for (const { create } of schemaObjects) await transaction.execute(raw(create));

@@ -64,8 +64,11 @@ CREATE INDEX ON deleted_messages (channel_id, deleted_at);
 -- Alerts quote their message. A trigger, so that cascading deletes remove the quotes too.
 CREATE FUNCTION delete_message_alerts() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  WITH alerts AS (DELETE FROM outgoing_alerts WHERE dedupe_key IN (SELECT id::text FROM old_messages) RETURNING id)
-  DELETE FROM inbox_alerts WHERE id IN (SELECT id FROM alerts);
+  -- Arrays, because a join's cached plan could be one that scans every alert.
+  WITH alerts AS (
+    DELETE FROM outgoing_alerts WHERE dedupe_key = ANY(ARRAY(SELECT id::text FROM old_messages)) RETURNING id
+  )
+  DELETE FROM inbox_alerts WHERE id = ANY(ARRAY(SELECT id FROM alerts));
   RETURN NULL;
 END $$;
 

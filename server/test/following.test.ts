@@ -118,6 +118,48 @@ test('team search spans leagues, ignoring case and accents', async () => {
   expect(await findNames('águilas norte')).toEqual(['Águilas']);
 });
 
+test('team and league search find any part of a name, down to one character of any script', async () => {
+  const { addDivision } = await createTestLeague(backend, {
+    name: 'Yorkshire 東京 Combination',
+    teamNames: ['Northwick 100%', 'Зенит', '北京国安'],
+  });
+  await addDivision('Veterans', ['Zulu Yorkers']);
+  for (const [query, expectedNames] of Object.entries({
+    thwi: ['Northwick 100%'],
+    '%': ['Northwick 100%'],
+    'wick 0': ['Northwick 100%'],
+    ЕН: ['Зенит'],
+    国: ['北京国安'],
+    veter: ['Zulu Yorkers'],
+    '東京 rans zu': ['Zulu Yorkers'],
+    york: ['Zulu Yorkers', 'Northwick 100%', 'Зенит', '北京国安'],
+    'northwick veterans': [],
+    n_rth: [],
+  })) {
+    const { teams } = await backend.guest.call(followingApi.searchTeams, { query: { query } });
+    expect(
+      teams.map(({ name }) => name),
+      query,
+    ).toEqual(expectedNames);
+  }
+  for (const query of ['shire', '京', 'nation yo']) {
+    const { leagues } = await backend.guest.call(leaguesApi.searchLeagues, { query: { query } });
+    expect(leagues, query).toMatchObject([{ name: 'Yorkshire 東京 Combination' }]);
+  }
+});
+
+test("team search by a league's name that over 1,000 teams share returns the first in name order", async () => {
+  const { league, division } = await createTestLeague(backend, { name: 'Megapolis', teamNames: [] });
+  await backend.context.database.execute(sql`
+    WITH new_teams AS (
+      INSERT INTO teams (id, league_id, name, search_name, color, updated_at)
+      SELECT gen_random_uuid(), ${league.id}, number, number, '#000000', now() FROM generate_series(2200, 1000, -1) number
+      RETURNING id
+    ) INSERT INTO division_entries SELECT ${league.currentSeasonId}, id, ${division.id} FROM new_teams`);
+  const { teams } = await backend.guest.call(followingApi.searchTeams, { query: { query: 'megapolis' } });
+  expect(teams.map(({ name }) => Number(name))).toEqual(Array.from({ length: 50 }, (_value, index) => 1000 + index));
+});
+
 describe('the calendar feed', () => {
   test('keeps a UID and raises SEQUENCE through a move and a cancellation', async () => {
     const { staff, teams, addGame } = await createTestLeague(backend, { timeZone: 'Europe/Madrid' });

@@ -71,7 +71,7 @@ test('every foreign key has an index, so a delete scans no referencing table', a
   expect(unindexedKeys).toEqual([]);
 });
 
-// The team search covers every public league by design.
+// With no text, the team search reads the start of an index, which a plan does not tell from a full scan.
 const SCOPED_ROUTES = ROUTES.filter(({ endpoint }) => endpoint !== followingApi.searchTeams);
 
 test.each(SCOPED_ROUTES.map((route) => [`${route.endpoint.method} ${route.endpoint.path}`, route]))(

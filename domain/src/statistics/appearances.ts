@@ -90,12 +90,13 @@ export function listTeamGames(games: readonly StatGame[], league: StatLeague, di
 }
 
 export function listAppearances(teamGames: readonly TeamGame[]): Appearance[] {
-  // Object.assign takes about half the time of two spreads here.
-  return teamGames.flatMap(({ statLines, resultCounts }) =>
-    statLines.map(({ playerId, teamId, stats }) => ({
-      playerId,
-      teamId,
-      counts: Object.assign({}, resultCounts, stats),
-    })),
-  );
+  // Loops and Object.assign take under half the time of flatMap and two spreads here.
+  const appearances: Appearance[] = [];
+  for (const { statLines, resultCounts } of teamGames) {
+    for (const { playerId, teamId, stats } of statLines) {
+      const counts = Object.keys(stats).length === 0 ? resultCounts : Object.assign({}, resultCounts, stats);
+      appearances.push({ playerId, teamId, counts });
+    }
+  }
+  return appearances;
 }

@@ -24,3 +24,10 @@ export function buildSearchCondition(column: Sql, searchText: string): Sql {
   const words = normalizeSearchText(searchText).split(' ');
   return sql`${column} LIKE ALL (${words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`)}::text[])`;
 }
+
+/** The same condition, for a column that has an index on list_ngrams. */
+export function buildIndexedSearchCondition(column: Sql, searchText: string): Sql {
+  const text = normalizeSearchText(searchText);
+  if (text === '') return sql`true`;
+  return sql`${buildSearchCondition(column, text)} AND list_ngrams(${column}) @> list_ngrams(${text})`;
+}

@@ -15,6 +15,9 @@ export function createPool(connectionString: string, logger: Logger, queryTimeou
     connectionString,
     types,
     max: 12,
+    // Statements read one league's rows. The default page cost, for spinning disks, makes the planner scan every
+    // league's instead, and compiling a statement takes longer than running it.
+    options: '-c random_page_cost=1.1 -c jit=off',
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     query_timeout: queryTimeoutMs,

@@ -16,31 +16,45 @@ export interface SanctionKey {
 
 type SanctionRow = Omit<Sanction, 'gamesRemaining' | 'status' | 'utcOffsetMinutes'> & { timeZone: string };
 
-const FIRST_RESULT_AT = sql`(SELECT min(created_at) FROM audit_entries WHERE game_id = games.id)`;
+/** Each row of `selected`, and each game that its team has played. A game's first result orders it after start_at. */
+const TIMELINE = sql`
+  SELECT id AS sanction_id, team_id, game_id, serving_from AS occurred_at, created_at FROM selected
+  UNION ALL
+  SELECT NULL, team_id, played.id, coalesce(start_at, first_result_at), first_result_at
+  FROM (SELECT DISTINCT team_id FROM selected) sanctioned_teams, LATERAL (
+    SELECT id, start_at, (SELECT min(created_at) FROM audit_entries WHERE game_id = games.id) AS first_result_at
+    FROM games WHERE (home_team_id = team_id OR away_team_id = team_id) AND status = 'final' AND forfeited_by IS NULL
+    OFFSET 0
+  ) played`;
 
-// The time of a game's first result orders games that have an equal start_at, or none.
-const LATER_GAME_COUNT = sql`(
-  SELECT count(*) FROM games
-  WHERE (home_team_id = sanctions.team_id OR away_team_id = sanctions.team_id)
-    AND status = 'final' AND forfeited_by IS NULL AND games.id IS DISTINCT FROM sanctions.game_id
-    AND (coalesce(start_at, ${FIRST_RESULT_AT}), ${FIRST_RESULT_AT})
-      > (coalesce(source_game.start_at, sanctions.effective_at), sanctions.created_at)
-)`;
+/** A game at the same instant as a sanction is not later, so it follows the sanction. */
+const LATEST_FIRST = sql`ORDER BY occurred_at DESC NULLS LAST, created_at DESC NULLS LAST, sanction_id NULLS LAST`;
+
+/** The second count excludes the sanction's own game. A subquery per sanction would take quadratic time. */
+const LATER_GAME_COUNTS = sql`
+  SELECT sanction_id,
+    count(*) FILTER (WHERE sanction_id IS NULL) OVER (PARTITION BY team_id ${LATEST_FIRST})
+      - count(*) FILTER (WHERE sanction_id IS NULL) OVER (PARTITION BY team_id, game_id ${LATEST_FIRST}) AS later_game_count
+  FROM (${TIMELINE}) timeline`;
 
 async function listSanctions(database: Database, condition: Sql): Promise<Sanction[]> {
   const rows = await database.queryRows<SanctionRow>(sql`
-    SELECT sanctions.id, sanctions.team_id AS "teamId", teams.name AS "teamName", player_id AS "playerId",
-      (SELECT to_jsonb(player) FROM (SELECT ${PLAYER_COLUMNS} FROM players WHERE id = player_id) player) AS player,
-      reason, game_count AS "gameCount", ${LATER_GAME_COUNT} AS "laterGameCount", is_lifted AS "isLifted",
-      game_id AS "gameId", opponents.name AS "opponentName",
-      coalesce(source_game.start_at, sanctions.created_at) AS "issuedAt", leagues.time_zone AS "timeZone"
-    FROM sanctions
-      JOIN teams ON teams.id = sanctions.team_id
-      JOIN leagues ON leagues.id = teams.league_id
-      LEFT JOIN games source_game ON source_game.id = game_id
-      LEFT JOIN teams opponents
-        ON opponents.id = CASE sanctions.team_id WHEN home_team_id THEN away_team_id ELSE home_team_id END
-    WHERE ${condition} ORDER BY "issuedAt" DESC, sanctions.id`);
+    WITH selected AS (
+      SELECT sanctions.*, teams.name AS team_name, teams.league_id,
+        coalesce(start_at, effective_at) AS serving_from, coalesce(start_at, sanctions.created_at) AS issued_at,
+        CASE sanctions.team_id WHEN home_team_id THEN away_team_id ELSE home_team_id END AS opponent_id
+      FROM sanctions JOIN teams ON teams.id = sanctions.team_id LEFT JOIN games ON games.id = game_id
+      WHERE ${condition}
+    ), counts AS MATERIALIZED (
+      SELECT jsonb_object_agg(sanction_id, later_game_count) AS by_id FROM (${LATER_GAME_COUNTS}) counts
+      WHERE sanction_id IS NOT NULL
+    )
+    SELECT id, team_id AS "teamId", team_name AS "teamName", player_id AS "playerId",
+      (SELECT to_json(player) FROM (SELECT ${PLAYER_COLUMNS} FROM players WHERE id = player_id) player) AS player,
+      reason, game_count AS "gameCount", (SELECT by_id FROM counts) -> id::text AS "laterGameCount", is_lifted AS "isLifted",
+      game_id AS "gameId", (SELECT name FROM teams WHERE id = opponent_id) AS "opponentName", issued_at AS "issuedAt",
+      (SELECT time_zone FROM leagues WHERE id = league_id) AS "timeZone"
+    FROM selected ORDER BY issued_at DESC, id`);
   return rows.map(({ timeZone, ...row }) => ({
     ...row,
     ...computeSanctionProgress(row),

@@ -34,7 +34,7 @@ export const SELECT_GAMES: Sql = sql`
   JOIN leagues ON leagues.id = games.league_id
   JOIN teams home_team ON home_team.id = games.home_team_id
   JOIN teams away_team ON away_team.id = games.away_team_id
-  LEFT JOIN venues ON venues.id = games.venue_id`;
+  LEFT JOIN venues ON venues.id = games.venue_id AND venues.league_id = games.league_id`;
 
 /** Games with no date sort last. */
 const SCHEDULE_ORDER = sql`coalesce(games.start_at, 'infinity'), games.id`;

@@ -5,6 +5,8 @@ export const deleteIdempotentRequestsJob: Job = {
   name: 'delete_idempotent_requests',
   schedule: '47 * * * *',
   async run(_payload, { database, clock }) {
-    await database.execute(sql`DELETE FROM idempotent_requests WHERE created_at + interval '1 day' < ${clock.now()}`);
+    await database.execute(
+      sql`DELETE FROM idempotent_requests WHERE created_at < ${clock.now()}::timestamptz - interval '1 day'`,
+    );
   },
 };

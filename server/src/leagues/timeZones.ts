@@ -7,7 +7,7 @@ export function requireValidTimeZone(timeZone: string): void {
 }
 
 export function getUtcOffsetMinutes(instant: string, timeZone: string): number {
-  return Math.round(DateTime.fromISO(instant, { zone: timeZone }).offset);
+  return Math.round(IANAZone.create(timeZone).offset(Date.parse(instant)));
 }
 
 /** Converts YYYY-MM-DDTHH:mm to an instant. Returns null when a daylight-saving change skips that time. */

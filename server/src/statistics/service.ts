@@ -5,7 +5,6 @@ import {
   type statisticsApi,
 } from '@homestand/domain/api/statistics';
 import { truncateRanking } from '@homestand/domain/common/rankings';
-import { SIDES } from '@homestand/domain/common/sides';
 import { leagueSummarySchema, type League } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { listTeamGames, selectStage, type StatGame } from '@homestand/domain/statistics/appearances';
@@ -53,15 +52,15 @@ async function loadSeasonData(
     listManualStatistics(database, filter),
     listLeagueTeams(database, leagueId, seasonId),
   ]);
-  const references = [
-    request,
-    ...games.flatMap(({ statLines }) => statLines),
-    ...games.flatMap((game) => SIDES.map((side) => ({ playerId: game[`${side}PlayerId`] ?? undefined }))),
-    ...manualStatistics.flatMap(({ values }) => values),
-  ];
+  const manualValues = manualStatistics.flatMap(({ values }) => values);
+  const playerIds = new Set<string | null | undefined>([request, ...manualValues].map(({ playerId }) => playerId));
+  for (const { homePlayerId, awayPlayerId, statLines } of games) {
+    playerIds.add(homePlayerId).add(awayPlayerId);
+    for (const { playerId } of statLines) playerIds.add(playerId);
+  }
   const players = await listPlayersByIds(
     database,
-    references.map(({ playerId }) => playerId).filter((playerId) => playerId !== undefined),
+    [...playerIds].filter((playerId) => typeof playerId === 'string'),
   );
   const teams = leagueTeams.map((team) => teamSummarySchema.parse(team));
   return { league, seasonId, games, manualStatistics, teams, players };

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { SPORTS } from '@homestand/domain/sports/sport';
 import type { Job } from '../jobs/job.ts';
 import { deleteStories } from './queries.ts';
 
@@ -6,6 +7,7 @@ export const deleteExpiredStoriesJob: Job = {
   name: 'delete_expired_stories',
   schedule: '*/10 * * * *',
   async run(_payload, { database, clock }) {
-    await deleteStories(database, sql`expires_at <= ${clock.now()}`);
+    // sport is the first column of the index on expires_at.
+    await deleteStories(database, sql`sport = ANY(${[...SPORTS]}) AND expires_at <= ${clock.now()}`);
   },
 };
