@@ -6,7 +6,7 @@ import type { League, LeagueSummary, Season } from '@homestand/domain/leagues/le
 import type { LeagueRules } from '@homestand/domain/leagues/leagueRules';
 import type { GameSettings } from '@homestand/domain/sports/gameSettings';
 import type { Database } from '../database/database.ts';
-import { buildSearchCondition, toJsonb } from '../database/fragments.ts';
+import { buildIndexedSearchCondition, toJsonb } from '../database/fragments.ts';
 
 const SUMMARY_COLUMNS = sql`id, name, sport, logo_url AS "logoUrl", is_flash AS "isFlash", kind`;
 const LEAGUE_COLUMNS = sql`
@@ -30,7 +30,7 @@ export function searchLeagues(
     WHERE kind = 'league' AND NOT is_private AND NOT is_archived
       ${sport ? sql`AND sport = ${sport}` : empty}
       ${type === 'flash' ? sql`AND is_flash` : empty}
-      ${query ? sql`AND ${buildSearchCondition(sql`search_name`, query)}` : empty}
+      ${query ? sql`AND ${buildIndexedSearchCondition(sql`search_name`, query)}` : empty}
     ORDER BY search_name, id LIMIT ${LEAGUE_SEARCH_LIMIT}`);
 }
 
