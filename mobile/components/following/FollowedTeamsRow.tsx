@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
@@ -65,8 +65,6 @@ export function FollowedTeamsRow({ leading }: { leading?: ReactNode }): ReactNod
   // The copy keeps the sheet filled after an unfollow, so a second tap on the star undoes it.
   const [selectedPreview, setSelectedPreview] = useState<TeamPreview>();
   const [isOpen, setIsOpen] = useState(false);
-  const isFocused = useIsFocused();
-  if (isOpen && !isFocused) setIsOpen(false);
 
   function openPreview(preview: TeamPreview): void {
     setSelectedPreview(preview);

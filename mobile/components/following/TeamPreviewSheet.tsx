@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { KeyGames } from '@homestand/domain/following/agenda';
 import type { FeedTeam } from '@homestand/domain/following/feed';
@@ -25,14 +26,19 @@ export interface TeamPreview {
 export function TeamPreviewSheet({
   team,
   keyGames: { liveGame, calledOffGame, nextGame, lastResult },
-  ...sheetProps
+  isOpen,
+  onClose,
 }: TeamPreview & Pick<SheetProps, 'isOpen' | 'onClose'>): ReactNode {
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isOpen && !isFocused) onClose();
+  }, [isOpen, isFocused, onClose]);
   const { standing } = team;
   const emptyMessage = team.league
     ? 'Nothing else is scheduled yet.'
     : "This team's games haven't been downloaded yet.";
   return (
-    <Sheet {...sheetProps} title={team.name} subtitle={team.league?.name}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={team.name} subtitle={team.league?.name}>
       {standing && standing.gamesPlayed > 0 && (
         <View style={layout.row}>
           <Crest owner={team} size={40} />
