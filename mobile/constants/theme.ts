@@ -48,6 +48,7 @@ export const MIN_TWO_COLUMN_WIDTH = 700;
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   shrink: { flexShrink: 1 },
   center: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.inner },

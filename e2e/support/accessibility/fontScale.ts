@@ -40,9 +40,11 @@ function applyFontScale(fontScale) {
 
   document.adoptedStyleSheets = [styleSheet];
   window.fontScaleObserver?.disconnect();
-  window.fontScaleObserver = new MutationObserver(scaleText);
-  window.fontScaleObserver.observe(document.body, { subtree: true, childList: true, attributeFilter: ['class'] });
-  scaleText();
+  if (fontScale !== 1) {
+    window.fontScaleObserver = new MutationObserver(scaleText);
+    window.fontScaleObserver.observe(document.body, { subtree: true, childList: true, attributeFilter: ['class'] });
+    scaleText();
+  }
 
   // Read by getFontScale of dev/adapters/browserAdapters.tsx.
   document.documentElement.dataset.fontScale = fontScale;

@@ -54,7 +54,9 @@ async function visitScreen(page, { name, url, buttonNames = [] }, inspectScreen)
   if (buttonNames.length > 0) {
     for (const buttonName of buttonNames) await getButton(page, buttonName).first().click();
     const closeButton = getButton(page.locator('[role$="dialog"]'), /^(Close|Cancel)$/).last();
+    // A sheet slides in and a dialog fades in.
     await closeButton.click({ trial: true });
+    await page.waitForFunction(() => document.getAnimations().every(({ playState }) => playState !== 'running'));
     await waitUntilLoaded(page);
     await inspectScreen(page, name);
     await closeButton.click();

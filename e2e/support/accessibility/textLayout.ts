@@ -61,8 +61,8 @@ function findViolations() {
     Math.min(first.right, second.right) - Math.max(first.left, second.left) > TOLERANCE_PX &&
     Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top) > TOLERANCE_PX;
 
-  const texts = [...root.querySelectorAll('[dir="auto"]:not([aria-hidden="true"], [aria-hidden="true"] *)')]
-    .filter((element) => element.textContent.trim() && element.checkVisibility({ opacityProperty: true }))
+  const texts = [...root.querySelectorAll('[dir="auto"]')]
+    .filter((element) => /[\p{L}\d]/u.test(element.textContent) && element.checkVisibility({ opacityProperty: true }))
     .map((element) => ({
       element,
       label: `"${element.textContent.slice(0, 40)}"`,

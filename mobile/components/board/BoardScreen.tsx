@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
+    flexWrap: 'wrap',
     justifyContent: 'center',
     paddingTop: SPACING.gutter,
     backgroundColor: COLORS_BY_THEME.dark.card,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getChatPath, MAX_UNREAD_COUNT, type Channel } from '@homestand/domain/chat/channel';
 import { formatDeviceDate, formatDeviceTime } from '@homestand/domain/common/deviceTime';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -42,8 +43,8 @@ export function ConversationRow({ channel, userId, nowMs }: ConversationRowProps
     >
       <ChannelAvatar channel={channel} size={50} />
       <View style={layout.fill}>
-        <View style={layout.row}>
-          <Text variant={isUnread ? 'rowStrong' : 'row'} numberOfLines={2} style={layout.fill}>
+        <AdaptiveRow style={styles.heading}>
+          <Text variant={isUnread ? 'rowStrong' : 'row'} numberOfLines={2} style={layout.shrink}>
             {name}
           </Text>
           {lastMessage && (
@@ -51,7 +52,7 @@ export function ConversationRow({ channel, userId, nowMs }: ConversationRowProps
               {formatSentAt(lastMessage.sentAt, nowMs)}
             </Text>
           )}
-        </View>
+        </AdaptiveRow>
         <View style={layout.row}>
           <Text color={isUnread ? 'primary' : 'secondary'} numberOfLines={1} style={layout.fill}>
             {preview}
@@ -64,4 +65,7 @@ export function ConversationRow({ channel, userId, nowMs }: ConversationRowProps
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: SPACING.gutter, paddingVertical: SPACING.gutter } });
+const styles = StyleSheet.create({
+  row: { gap: SPACING.gutter, paddingVertical: SPACING.gutter },
+  heading: { justifyContent: 'space-between', rowGap: 0 },
+});

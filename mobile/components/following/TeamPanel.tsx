@@ -11,6 +11,7 @@ import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { useGameLabel } from '@/components/games/GameCard';
 import { TeamName } from '@/components/teams/TeamName';
 import { TeamRow } from '@/components/teams/TeamRow';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { Panel } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
@@ -33,25 +34,27 @@ function KeyGameRow({ label, game, teamId }: { label: string; game: Game; teamId
       onPress={() => openGame(game.id)}
       style={[layout.row, styles.row]}
     >
-      <Text variant="label" color="secondary" style={styles.label}>
-        {label}
-      </Text>
-      <EntrantMark entrant={getSideEntrant(game, game.homePlayer ? side : getOpposingSide(side))} size={24} />
-      <View style={layout.fill}>
-        <TeamName
-          name={game.homePlayer ? formatOwnMatchup(game, side) : `${side === 'home' ? 'vs' : 'at'} ${opponent.name}`}
-        />
-      </View>
-      <View>
-        <Text variant="rowStrong" color={result?.color} align="right">
-          {result?.label ?? start?.time ?? 'No date yet'}
+      <FontScaleLimit>
+        <Text variant="label" color="secondary" style={styles.label}>
+          {label}
         </Text>
-        {start && (
-          <Text variant="caption" color="secondary" align="right">
-            {result || start.zone === null ? start.date : `${start.date} · ${start.zone}`}
+        <EntrantMark entrant={getSideEntrant(game, game.homePlayer ? side : getOpposingSide(side))} size={24} />
+        <View style={layout.fill}>
+          <TeamName
+            name={game.homePlayer ? formatOwnMatchup(game, side) : `${side === 'home' ? 'vs' : 'at'} ${opponent.name}`}
+          />
+        </View>
+        <View>
+          <Text variant="rowStrong" color={result?.color} align="right">
+            {result?.label ?? start?.time ?? 'No date yet'}
           </Text>
-        )}
-      </View>
+          {start && (
+            <Text variant="caption" color="secondary" align="right">
+              {result || start.zone === null ? start.date : `${start.date} · ${start.zone}`}
+            </Text>
+          )}
+        </View>
+      </FontScaleLimit>
     </Touchable>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { pickupGroupsApi } from '@homestand/domain/api/pickupGroups';
 import { getJoinPath } from '@homestand/domain/links/paths';
 import type { PickupGroup } from '@homestand/domain/pickup/group';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
@@ -33,7 +34,7 @@ export function JoinCodeCard({ group, canChange }: { group: PickupGroup; canChan
           {group.code}
         </Text>
       </View>
-      <View style={layout.row}>
+      <AdaptiveRow>
         <Button
           icon="share-outline"
           label="Invite friends"
@@ -43,7 +44,7 @@ export function JoinCodeCard({ group, canChange }: { group: PickupGroup; canChan
               createShareUrl(getJoinPath(group.code)),
             )
           }
-          style={layout.fill}
+          style={layout.grow}
         />
         {canChange && (
           <Button
@@ -53,7 +54,7 @@ export function JoinCodeCard({ group, canChange }: { group: PickupGroup; canChan
             onPress={() => void confirmChange()}
           />
         )}
-      </View>
+      </AdaptiveRow>
     </Card>
   );
 }

@@ -23,7 +23,8 @@ export function RsvpControl({ group, attendance }: { group: PickupGroup; attenda
   const waitingText =
     waitingPosition > 0 &&
     `You're ${formatOrdinal(waitingPosition)} on the waiting list. You get an alert if a spot opens.`;
-  useAnnouncement(waitingText);
+  const note = isUnsent ? "Saved on this phone. It counts once you're back online." : waitingText;
+  useAnnouncement(note);
   return (
     <View style={layout.tightStack}>
       <PillSwitch<RsvpAnswer | undefined>
@@ -36,11 +37,9 @@ export function RsvpControl({ group, attendance }: { group: PickupGroup; attenda
         value={ownRsvp?.answer}
         onChange={(answer) => answer && playerId && submitRsvp({ leagueId, gameId, playerId, answer, isOwn: true })}
       />
-      {(isUnsent || waitingPosition > 0) && (
-        <Text aria-live="polite" variant="caption" color="orange" align="center">
-          {isUnsent
-            ? "Saved on this phone. It counts once you're back online."
-            : `You're ${formatOrdinal(waitingPosition)} on the waiting list. You get an alert if a spot opens.`}
+      {note && (
+        <Text variant="caption" color="orange" align="center">
+          {note}
         </Text>
       )}
     </View>

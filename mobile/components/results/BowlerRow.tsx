@@ -14,6 +14,7 @@ import type { GameSettings } from '@homestand/domain/sports/gameSettings';
 import { CountInput } from '@/components/forms/CountInput';
 import { FieldError } from '@/components/forms/Field';
 import { Chip } from '@/components/ui/Chip';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { SPACING, TOUCH_TARGET } from '@/constants/theme';
@@ -81,22 +82,24 @@ export function BowlerRow({ bowler, settings, value, onChange, getError }: Bowle
           />
         }
       />
-      <View style={styles.cells}>
-        {cells.map(({ key, label }) => (
-          <View key={key} style={styles.cell}>
-            <Text variant="caption" color="tertiary" align="center" aria-hidden>
-              {label}
-            </Text>
-            <CountInput
-              label={`${label}, ${bowler.name}`}
-              maxLength={3}
-              isInvalid={getError(key) !== undefined}
-              value={stats[key] ?? null}
-              onChange={(count) => changeCell(key, count)}
-            />
-          </View>
-        ))}
-      </View>
+      <FontScaleLimit>
+        <View style={styles.cells}>
+          {cells.map(({ key, label }) => (
+            <View key={key} style={styles.cell}>
+              <Text variant="caption" color="tertiary" align="center" aria-hidden>
+                {label}
+              </Text>
+              <CountInput
+                label={`${label}, ${bowler.name}`}
+                maxLength={3}
+                isInvalid={getError(key) !== undefined}
+                value={stats[key] ?? null}
+                onChange={(count) => changeCell(key, count)}
+              />
+            </View>
+          ))}
+        </View>
+      </FontScaleLimit>
       <FieldError message={cells.map(({ key }) => getError(key)).find(Boolean)} />
     </View>
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Game } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
@@ -27,8 +27,6 @@ function MismatchNotice({ gameId }: { gameId: string }): ReactNode {
   return mismatches.length > 0 && <Notice tone="warning" message={mismatches.join('\n')} />;
 }
 
-const styles = StyleSheet.create({ mainButton: { flexGrow: 1, flexShrink: 1 } });
-
 /** The main action, and a sheet with the others. Renders nothing for a user who may not change the game. */
 export function GameStaffActions({ game }: { game: Game }): ReactNode {
   const user = useCurrentUser();
@@ -48,7 +46,7 @@ export function GameStaffActions({ game }: { game: Game }): ReactNode {
           label={mainAction.label}
           icon={mainAction.icon}
           onPress={() => void runAction(mainAction)}
-          style={styles.mainButton}
+          style={layout.grow}
         />
         {otherActions.length > 0 && (
           <Button

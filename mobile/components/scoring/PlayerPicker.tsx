@@ -10,6 +10,7 @@ import { memoizePressable } from '@/components/ui/memoizePressable';
 import { TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/contexts/fontScale';
 import type { Scoring } from '@/hooks/useScoring';
 import { NewPlayerForm } from './NewPlayerForm';
 import type { PanelProps, PlayerPrompt } from './SportConsole';
@@ -30,7 +31,7 @@ const PlayerTile = memoizePressable(function PlayerTile({
 }): ReactNode {
   const label = [player.name, player.number !== null && `number ${player.number}`, note].filter(Boolean).join(', ');
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, useIsLargeText() && styles.fullRowCell]}>
       <TouchableCard summary={label} onPress={onPress} style={[layout.row, styles.tile]}>
         {player.number !== null && (
           <Text variant="title" align="center" style={styles.number}>
@@ -123,6 +124,7 @@ export function PlayerPicker({ scoring, side, prompt, excludedPlayerId, onPick }
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.tight },
   cell: { width: '50%', padding: SPACING.tight },
+  fullRowCell: { width: '100%' },
   tile: { flexGrow: 1, minHeight: 52, paddingVertical: SPACING.tight, paddingHorizontal: SPACING.inner },
   number: { minWidth: 24 },
 });

@@ -23,7 +23,7 @@ export function SportTile({ sport, onPress }: { sport: Sport; onPress: () => voi
           </G>
         </Svg>
       </View>
-      <Text variant="rowStrong" color="white" align="center" maxFontSizeMultiplier={1.15} style={styles.name}>
+      <Text variant="rowStrong" color="white" align="center" maxFontSizeMultiplier={1.1} style={styles.name}>
         {getSportRules(sport).name}
       </Text>
     </Touchable>

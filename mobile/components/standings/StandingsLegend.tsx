@@ -9,15 +9,17 @@ import type { StandingsConfig } from '@homestand/domain/standings/totals';
 import { describeZoneMark, formatRankSpan, getZoneMark } from '@homestand/domain/standings/zones';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/contexts/fontScale';
 import { MarkBadge } from './RankCell';
 import { ZoneSwatch } from './ZoneSwatch';
 
 function LegendGrid({ entries }: { entries: { symbol: ReactNode; text: string }[] }): ReactNode {
+  const isLargeText = useIsLargeText();
   if (entries.length === 0) return null;
   return (
     <View style={styles.grid}>
       {[...new Map(entries.map(({ text, symbol }) => [text, symbol]))].map(([text, symbol]) => (
-        <View key={text} style={[layout.tightRow, styles.entry]}>
+        <View key={text} accessible style={[layout.tightRow, styles.entry, isLargeText && styles.fullRowEntry]}>
           <View style={styles.symbol}>{symbol}</View>
           <Text variant="caption" color="secondary" style={layout.fill}>
             {text}
@@ -67,5 +69,6 @@ export function StandingsLegend({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.tight },
   entry: { width: '50%', paddingRight: SPACING.inner },
+  fullRowEntry: { width: '100%' },
   symbol: { minWidth: 30, alignItems: 'center' },
 });

@@ -10,6 +10,7 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/contexts/fontScale';
 import { StatScopeContext } from '@/contexts/statScope';
 import { useStartLabels } from '@/hooks/useStartLabels';
 import { useNightSummary } from '@/hooks/useStatistics';
@@ -20,13 +21,14 @@ const COLLAPSED_AVERAGE_COUNT = 10;
 
 function WinnerCard({ winner: { player, team, value, parts } }: { winner: NightWinner }): ReactNode {
   const scope = use(StatScopeContext);
+  const hasPicture = !useIsLargeText();
   return (
     <TouchableCard
       summary={`${player.name}, ${team.name}, series ${value}: ${parts.join(', ')}`}
       onPress={() => openPlayer(player.id, scope)}
       style={[layout.row, styles.card]}
     >
-      <Avatar person={player} size={56} />
+      {hasPicture && <Avatar person={player} size={56} />}
       <View style={layout.fill}>
         <Text variant="rowStrong" numberOfLines={2}>
           {player.name}

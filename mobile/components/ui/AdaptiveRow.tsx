@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { layout } from '@/constants/theme';
 import { useIsLargeText } from '@/contexts/fontScale';
 
-/** A row that becomes a column under large text. Its children grow with flexGrow: `flex` would zero their height. */
+/** A row that becomes a column under large text. Its children take layout.grow: layout.fill would zero their height. */
 export function AdaptiveRow({ style, ...props }: ViewProps): ReactNode {
   return <View style={[layout.row, style, useIsLargeText() && styles.column]} {...props} />;
 }

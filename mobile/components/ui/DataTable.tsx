@@ -7,9 +7,12 @@ import { useContentWidth } from '@/contexts/contentWidth';
 import { useFontScale } from '@/contexts/fontScale';
 import { createStyleHook } from '@/contexts/theme';
 import { FadingScrollView } from './FadingScrollView';
+import { FontScaleLimit } from './FontScaleLimit';
 import { SummaryView } from './SummaryView';
 import { Text } from './Text';
 
+/** Beyond this, a small phone has no room for a name beside two columns. */
+const MAX_FONT_SCALE = 1.6;
 const HEADING_HEIGHT = 34;
 /** Includes the row's top border. */
 const MIN_ROW_HEIGHT = TOUCH_TARGET + 1;
@@ -58,6 +61,14 @@ export interface DataTableProps<Row> {
 
 /** A table whose outer columns stay in view while the rest scroll. Screen readers get each row as one sentence. */
 export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
+  return (
+    <FontScaleLimit maxScale={MAX_FONT_SCALE}>
+      <TableContent {...props} />
+    </FontScaleLimit>
+  );
+}
+
+function TableContent<Row>(props: DataTableProps<Row>): ReactNode {
   const { rows, leadingColumn, columns, trailingColumns = [], rowHeight = MIN_ROW_HEIGHT, onRowPress } = props;
   const styles = useStyles();
   const scale = useFontScale();
@@ -133,7 +144,7 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
 
   return (
     <View role="group" aria-label={props.label} style={styles.table}>
-      <View style={[styles.leading, { width: leadingColumn.width * Math.min(scale, 1.2) }]}>
+      <View style={[styles.leading, { width: leadingColumn.width * Math.min(scale, 1.25) }]}>
         <View aria-hidden style={[headingStyle, layout.gutter]}>
           <Text variant="label" color="secondary" numberOfLines={1} style={styles.heading}>
             {leadingColumn.heading}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, SPACING, type ColorRole } from '@/constants/theme';
 import { useIsLargeText } from '@/contexts/fontScale';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -53,7 +54,11 @@ export function ListRow({
             </Text>
           )}
         </View>
-        {hasChevron ? <Icon name="chevron-forward" size={18} color="tertiary" /> : trailing}
+        {hasChevron ? (
+          <Icon name="chevron-forward" size={18} color="tertiary" />
+        ) : (
+          <FontScaleLimit>{trailing}</FontScaleLimit>
+        )}
       </Container>
       {control}
     </View>

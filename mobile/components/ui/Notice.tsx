@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { layout } from '@/constants/theme';
+import { useIsLargeText } from '@/contexts/fontScale';
 import { useColors } from '@/contexts/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Icon } from './Icon';
@@ -21,10 +22,14 @@ interface NoticeProps {
 export function Notice({ message, tone = 'info', action }: NoticeProps): ReactNode {
   const { icon, color, fill } = NOTICE_TONES[tone];
   useAnnouncement(tone === 'error' && message);
+  const isStacked = useIsLargeText() && Boolean(action);
   return (
-    <Card role={tone === 'error' ? 'alert' : undefined} style={[layout.row, { backgroundColor: useColors()[fill] }]}>
+    <Card
+      role={tone === 'error' ? 'alert' : undefined}
+      style={[isStacked ? layout.tightStack : layout.row, { backgroundColor: useColors()[fill] }]}
+    >
       <Icon name={icon} size={20} color={color} />
-      <Text color={color} style={layout.fill}>
+      <Text color={color} style={!isStacked && layout.fill}>
         {message}
       </Text>
       {action}

@@ -35,7 +35,7 @@ export function PillSwitch<Value>({
               layout.center,
               styles.segment,
               isOnCard && styles.cardSegment,
-              isLargeText && styles.wrappingSegment,
+              isLargeText && [styles.wrappingSegment, options.length === 4 && styles.halfRowSegment],
               isSelected && styles.selected,
             ]}
           >
@@ -52,7 +52,8 @@ export function PillSwitch<Value>({
 const useStyles = createStyleHook((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADII.full, backgroundColor: colors.card },
   wrappingTrack: { flexWrap: 'wrap', borderRadius: TOUCH_TARGET / 2 },
-  wrappingSegment: { flexBasis: 'auto', minWidth: '30%', borderRadius: TOUCH_TARGET / 2 },
+  wrappingSegment: { flexBasis: 'auto', borderRadius: TOUCH_TARGET / 2 },
+  halfRowSegment: { minWidth: '50%' },
   cardTrack: { gap: SPACING.inner },
   cardSegment: { backgroundColor: colors.page },
   segment: {

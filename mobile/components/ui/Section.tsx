@@ -18,7 +18,7 @@ export function SectionHeading({ title, detail, action }: SectionHeadingProps): 
   const isLargeText = useIsLargeText();
   return (
     <View style={[layout.row, styles.heading, isLargeText && styles.wrapping]}>
-      <Text role="heading" variant="heading" style={isLargeText ? styles.wrappingTitle : layout.fill}>
+      <Text role="heading" variant="heading" style={isLargeText ? layout.grow : layout.fill}>
         {title}
       </Text>
       {Boolean(detail) && <Text color="secondary">{detail}</Text>}
@@ -38,6 +38,5 @@ export function Section({ children, ...heading }: SectionHeadingProps & { childr
 
 const useStyles = createStyleHook((colors) => ({
   wrapping: { flexWrap: 'wrap', rowGap: 0 },
-  wrappingTitle: { flexGrow: 1, flexShrink: 1 },
   heading: { paddingBottom: SPACING.tight, borderBottomWidth: 1, borderColor: colors.separator },
 }));

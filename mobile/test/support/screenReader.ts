@@ -48,8 +48,9 @@ export function findScreenReaderViolations(tree) {
     const label = getLabel(node);
     if (isControl(node) && label.trim() === '') return `unlabelled ${node.props.role ?? node.type}`;
     if (/\p{Private_Use}/u.test(label)) return `icon glyph in "${label}"`;
+    // React Native gives each link in a paragraph its own stop.
     return listDescendants(node)
-      .filter(isControl)
+      .filter((child) => isControl(child) && !(node.type === 'Text' && child.props.role === 'link'))
       .map((control) => `"${getLabel(control)}" is unreachable inside "${label}"`);
   });
 }
