@@ -131,8 +131,7 @@ export function BrowserDateTimePicker({ mode, value, onChange, ...sheet }: DateT
 
 const useStyles = createStyleHook((colors) => ({
   // The negative margin fits seven touch targets on a 320-point screen.
-  // The margin keeps seven columns at TOUCH_TARGET on a 320-wide screen.
-  grid: { marginHorizontal: -6, flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -10 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -10 },
   month: { minHeight: MAX_WEEKS_PER_MONTH * TOUCH_TARGET },
   disc: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: RADII.full },
   selected: { backgroundColor: colors.primary },

@@ -47,7 +47,6 @@ export const MIN_TWO_COLUMN_WIDTH = 700;
 /** Arrangements that do not depend on the theme. */
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
-  grow: { flexGrow: 1 },
   grow: { flexGrow: 1, flexShrink: 1 },
   shrink: { flexShrink: 1 },
   center: { alignItems: 'center', justifyContent: 'center' },
