@@ -84,7 +84,10 @@ test('the first user of a production server runs a season by taps alone', async 
     await pressButtons(captainPage, 'Sign in to accept');
     await submitSignInForm(captainPage, backend, createEmail());
     await fillField(captainPage, 'Your name', 'Callum Reid');
-    await pressButtons(captainPage, 'Accept invitation', 'Edit team', /^Roster/, 'Paste a list');
+    await pressButtons(captainPage, 'Accept invitation');
+    await openTab(captainPage, 'Games');
+    await getButton(captainPage, 'Leaders').waitFor();
+    await pressButtons(captainPage, 'Edit team', /^Roster/, 'Paste a list');
     await fillField(captainPage, 'Names and numbers', '7 Ana López');
     await pressButtons(captainPage, 'Add 1 player');
     await expect(getButton(captainPage, /Ana López/)).toBeVisible();

@@ -1,12 +1,19 @@
+import { groupBy } from '../common/collections.ts';
 import type { Game } from '../games/game.ts';
 import type { Team } from '../teams/team.ts';
 
-/** Teams with no table game inside their division, although that division has such games: late or moved entries. */
+/**
+ * Teams with no table game inside their division: late or moved entries. A division counts only once most of its
+ * teams have one, so a schedule that is being entered by hand reports nothing.
+ */
 export function listUnscheduledTeams(teams: readonly Team[], games: readonly Game[]): Team[] {
-  const divisionGames = games.filter(
-    ({ isKnockout, divisionId, awayDivisionId }) => !isKnockout && divisionId !== null && divisionId === awayDivisionId,
+  const scheduledTeamIds = new Set(
+    games
+      .filter(({ isKnockout, divisionId, awayDivisionId }) => !isKnockout && divisionId === awayDivisionId)
+      .flatMap(({ homeTeamId, awayTeamId }) => [homeTeamId, awayTeamId]),
   );
-  const scheduledDivisionIds = new Set(divisionGames.map(({ divisionId }) => divisionId));
-  const scheduledTeamIds = new Set(divisionGames.flatMap(({ homeTeamId, awayTeamId }) => [homeTeamId, awayTeamId]));
-  return teams.filter(({ id, divisionId }) => scheduledDivisionIds.has(divisionId) && !scheduledTeamIds.has(id));
+  return [...groupBy(teams, (team) => team.divisionId)].flatMap(([divisionId, divisionTeams]) => {
+    const unscheduledTeams = divisionTeams.filter(({ id }) => !scheduledTeamIds.has(id));
+    return divisionId !== null && unscheduledTeams.length < divisionTeams.length / 2 ? unscheduledTeams : [];
+  });
 }

@@ -4,7 +4,7 @@ import { createDivisionSeason } from '../../test/createDivisionSeason.ts';
 import { buildDivisionStandings } from './divisionStandings.ts';
 import { rankDivision } from './divisionSeason.ts';
 import { COMMON_TIEBREAKERS } from './standingsRules.ts';
-import { getZoneMark, zonesSchema } from './zones.ts';
+import { getZoneMark, suggestZone, zonesSchema } from './zones.ts';
 
 const TEAM_IDS = [...'ABCD'];
 const createZone = (kind, firstRank, lastRank) => ({ name: kind, kind, firstRank, lastRank });
@@ -111,4 +111,10 @@ test('zones are sorted by rank and cannot overlap', () => {
   expect(zonesSchema.safeParse([titleZone, createZone('playoffs', 1, 4)]).error.issues).toMatchObject([
     { path: [1, 'lastRank'], message: 'These positions overlap with title.' },
   ]);
+});
+
+test('a suggested playoff zone takes two positions, when both are free', () => {
+  const titleZone = suggestZone('title', [], 8);
+  expect(suggestZone('playoffs', [titleZone], 8)).toMatchObject({ firstRank: 2, lastRank: 3 });
+  expect(suggestZone('playoffs', [titleZone], 2)).toMatchObject({ firstRank: 2, lastRank: 2 });
 });

@@ -81,11 +81,12 @@ const DEFAULT_ZONE_NAMES: Record<Zone['kind'], string> = {
   relegation: 'Relegation',
 };
 
-/** A one-position zone at the highest free position, or at the lowest for relegation. */
+/** A zone at the highest free position, or at the lowest for relegation. Playoffs also take the next, if it is free. */
 export function suggestZone(kind: Zone['kind'], zones: readonly Zone[], teamCount: number): Zone {
   const freePositions = Array.from({ length: teamCount }, (_value, index) => index + 1).filter(
     (position) => !findZone(zones, position),
   );
   const position = freePositions.at(kind === 'relegation' ? -1 : 0) ?? 1;
-  return { name: DEFAULT_ZONE_NAMES[kind], kind, firstRank: position, lastRank: position };
+  const lastRank = kind === 'playoffs' && freePositions[1] === position + 1 ? position + 1 : position;
+  return { name: DEFAULT_ZONE_NAMES[kind], kind, firstRank: position, lastRank };
 }

@@ -29,7 +29,7 @@ export function TimeZoneField(field: TimeZoneFieldProps): ReactNode {
   return (
     <SelectField
       label="Time zone"
-      hint="That of your venues. Everyone sees start times in this zone."
+      hint="Where the venues are. Everyone sees start times in this zone."
       options={options}
       {...field}
     />

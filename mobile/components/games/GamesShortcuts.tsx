@@ -5,6 +5,7 @@ import { isLeagueStaff } from '@homestand/domain/users/user';
 import { BracketChip } from '@/components/brackets/BracketLinks';
 import { QualifiersPrompt } from '@/components/brackets/QualifiersPrompt';
 import { PastSeasonsChip } from '@/components/seasons/PastSeasonsChip';
+import { CaptainChips } from '@/components/teamEditing/CaptainChips';
 import { Chip } from '@/components/ui/Chip';
 import { HorizontalRow } from '@/components/ui/HorizontalRow';
 import { openLeaders } from '@/services/leaders';
@@ -17,6 +18,7 @@ export function GamesShortcuts({ league }: { league: LeagueDetail }): ReactNode 
     <>
       <HorizontalRow>
         {isStaff && <Chip icon="settings-outline" label="Manage" onPress={() => openManagePage(league.id)} />}
+        {!isStaff && <CaptainChips league={league} />}
         <BracketChip league={league} />
         <Chip icon="stats-chart-outline" label="Leaders" onPress={() => openLeaders(league.id)} />
         <Chip icon="people-outline" label="Pickup" onPress={() => router.push('/pickup')} />

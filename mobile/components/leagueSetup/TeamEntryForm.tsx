@@ -10,7 +10,7 @@ import type { Team } from '@homestand/domain/teams/team';
 import { FormBody } from '@/components/forms/FormBody';
 import { SelectField } from '@/components/forms/SelectField';
 import { SwitchRow } from '@/components/forms/SwitchRow';
-import { TeamTaskRows } from '@/components/teamEditing/ManageTeamButton';
+import { TeamTaskRows } from '@/components/teamEditing/TeamTasks';
 import { OwnerCard } from '@/components/teams/OwnerCard';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { FormBody } from '@/components/forms/FormBody';
@@ -64,6 +64,9 @@ export function VenuesForm({ league, onContinue }: SetupFormProps): ReactNode {
               name={`venues.${index}.note`}
               label="Note for visitors"
               placeholder="Parking, entrance, footwear"
+              multiline
+              submitBehavior="blurAndSubmit"
+              style={styles.note}
             />
           </ListItemPanel>
         ))}
@@ -72,3 +75,5 @@ export function VenuesForm({ league, onContinue }: SetupFormProps): ReactNode {
     </FormBody>
   );
 }
+
+const styles = StyleSheet.create({ note: { minHeight: 78 } });

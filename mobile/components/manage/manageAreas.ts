@@ -74,10 +74,15 @@ export function listManageAreas(league: LeagueDetail): ManageArea[] {
       section: 'Competition',
       icon: 'podium-outline',
       title: 'Table settings',
-      subtitle: hasCompetitors
-        ? `Medal table, tiebreaks and ${terms.game} format`
-        : `Points, tiebreaks, zones, withdrawals and ${terms.game} format`,
+      subtitle: hasCompetitors ? 'Medal table and tiebreaks' : 'Points, tiebreaks, zones and withdrawals',
       path: 'table-settings',
+    },
+    {
+      section: 'Competition',
+      icon: 'stopwatch-outline',
+      title: `${capitalizeText(terms.game)} format`,
+      subtitle: formatCount(league.settings.periodCount, terms.period, terms.periods),
+      path: 'table-settings/format',
     },
     {
       section: 'Competition',

@@ -43,20 +43,25 @@ export function FixtureRow({ league, game, start, onPress }: FixtureRowProps): R
             <TeamName name={getEntrantName(entrant)} />
           </View>
         ))}
-      </View>
-      <View style={styles.details}>
-        {start && (
-          <Text variant="bodyStrong" align="right">
-            {start.format('ddd D MMM · HH:mm')}
+        {details !== '' && (
+          <Text variant="caption" color="secondary" numberOfLines={2}>
+            {details}
           </Text>
         )}
-        <Text variant="caption" color="secondary" align="right" numberOfLines={2}>
-          {details}
-        </Text>
       </View>
+      {start && (
+        <View>
+          <Text variant="caption" color="secondary" align="right">
+            {start.format('ddd D MMM')}
+          </Text>
+          <Text variant="rowStrong" align="right">
+            {start.format('HH:mm')}
+          </Text>
+        </View>
+      )}
       {onPress && <Icon name="chevron-forward" size={18} color="tertiary" />}
     </Container>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: SPACING.inner }, details: { maxWidth: '45%' } });
+const styles = StyleSheet.create({ row: { paddingVertical: SPACING.inner } });

@@ -21,8 +21,10 @@ import { FormBody } from '@/components/forms/FormBody';
 import { StartFields } from '@/components/forms/StartFields';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { GameCard } from '@/components/games/GameCard';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScrollView } from '@/components/ui/Lists';
+import { Notice } from '@/components/ui/Notice';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Section, SectionHeading } from '@/components/ui/Section';
@@ -34,6 +36,7 @@ import { useApiForm } from '@/hooks/useApiForm';
 import { useField } from '@/hooks/useField';
 import { useLeagueGames } from '@/hooks/useLeague';
 import { useNowMs } from '@/hooks/useNowMs';
+import { openBracketForm } from '@/services/brackets';
 import { sendMutation } from '@/services/mutations';
 import { navigateBack, openGame } from '@/services/navigation';
 import { showToast } from '@/services/toasts';
@@ -117,6 +120,9 @@ function MatchdayForm({ league, matchday, laterMatchdays }: MatchdayFormProps): 
     .filter((game) => game.status === 'scheduled' && game.startAt !== null && isInDivision(game));
   const affectedGames = movesLaterGames.value ? [...games, ...laterGames] : games;
   const movedGames = isMoving && start.value !== null ? moveGames(affectedGames, start.value) : [];
+  const bracket = league.brackets.find(
+    ({ id, hasEntrants }) => !hasEntrants || games.some(({ bracketId }) => bracketId === id),
+  );
   const submitLabel = `${capitalizeText(action.value)} ${formatCount(affectedGames.length, terms.game, terms.games)}`;
   const divisionOptions = listDivisionOptions(league).filter(({ value }) =>
     matchday.games.some((game) => isGameInDivision(game, value)),
@@ -164,6 +170,14 @@ function MatchdayForm({ league, matchday, laterMatchdays }: MatchdayFormProps): 
             subtitle={`${formatCount(laterGames.length, `later ${terms.game}`, `later ${terms.games}`)}, by the same amount`}
             value={movesLaterGames.value}
             onChange={movesLaterGames.onChange}
+          />
+        )}
+        {isMoving && bracket && (
+          <Notice
+            message="Rounds that aren't drawn yet keep their times."
+            action={
+              <Button variant="text" label="Edit rounds" onPress={() => openBracketForm(league.id, bracket.id)} />
+            }
           />
         )}
         <ClashNotice league={league} proposals={movedGames} />

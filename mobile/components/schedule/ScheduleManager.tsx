@@ -47,6 +47,7 @@ export function ScheduleManager({ league }: { league: LeagueDetail }): ReactNode
         return (
           <ListRow
             title={title}
+            color={matchday.games.every(({ status }) => status === 'final') ? 'tertiary' : undefined}
             subtitle={joinDetails([detail, gameCount, ...listStatusCounts(matchday.games)])}
             onPress={() =>
               router.push({ pathname: getManagePath(league.id, 'matchday'), params: { matchdayKey: matchday.key } })

@@ -75,7 +75,7 @@ export function SponsorForm({ leagueId, sponsor }: { leagueId: string; sponsor: 
         kind={sponsorImageApi.kind}
         renderPreview={(imageUrl) => (
           <View style={styles.preview}>
-            <SponsorArtwork name={name} imageUrl={imageUrl} />
+            <SponsorArtwork name={name.trim() || "Your sponsor's name"} imageUrl={imageUrl} />
           </View>
         )}
       />

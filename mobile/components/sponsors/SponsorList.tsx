@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { SPONSOR_PLACEMENT_LABELS } from '@homestand/domain/content/sponsor';
+import { SPONSOR_PLACEMENT_LABELS, SPONSOR_PLACEMENTS, type SponsorPlacement } from '@homestand/domain/content/sponsor';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { Footer } from '@/components/forms/FormBody';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +10,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ScreenScrollView } from '@/components/ui/Lists';
 import { Touchable } from '@/components/ui/Touchable';
 import { SponsorArtwork } from './SponsorBanner';
+
+function describePlacements(placements: SponsorPlacement[]): string {
+  if (placements.length === SPONSOR_PLACEMENTS.length) return 'Shown everywhere';
+  return placements.map((placement) => SPONSOR_PLACEMENT_LABELS[placement]).join(', ') || 'Not shown anywhere';
+}
 
 export function SponsorList({ league }: { league: LeagueDetail }): ReactNode {
   const editorPath = `/league/${league.id}/sponsors/edit`;
@@ -21,9 +26,7 @@ export function SponsorList({ league }: { league: LeagueDetail }): ReactNode {
             <SponsorArtwork name={name} imageUrl={imageUrl} />
             <ListRow
               title={name}
-              subtitle={
-                placements.map((placement) => SPONSOR_PLACEMENT_LABELS[placement]).join(', ') || 'Not shown anywhere'
-              }
+              subtitle={describePlacements(placements)}
               trailing={<Icon name="create-outline" size={20} color="secondary" />}
             />
           </Touchable>

@@ -40,7 +40,7 @@ function ManualStatisticForm({ league, seasonId, table }: FormProps & { table?: 
   async function deleteStatistic({ key, label }: LeaderTable): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Delete ${label}?`,
-      message: "Its table and every player's values go too, in all seasons.",
+      message: 'Its table and all its values go too, in all seasons.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -50,7 +50,7 @@ function ManualStatisticForm({ league, seasonId, table }: FormProps & { table?: 
   const hasUnsavedChanges = form.hasUnsavedChanges && !deletion.isPending && !deletion.isSuccess;
   return (
     <FormBody form={{ ...form, hasUnsavedChanges }} submitLabel="Save">
-      <TextField control={form.control} name="name" label="Name" placeholder="Player of the match awards" />
+      <TextField control={form.control} name="name" label="Name" placeholder="Fair play awards" />
       <Field label="Order">
         <PillSwitch label="Order" options={ORDER_OPTIONS} value={order.value} onChange={order.onChange} />
       </Field>
