@@ -33,6 +33,11 @@ test('acceptance 10: a valid code opens the group, and an invalid one shows "Cod
   await expect(page.getByRole('heading', { name: group.name })).toBeVisible();
   await expect(page.getByRole('tab')).toHaveText(['Schedule', 'Standings', 'Leaders', 'Chat', 'Stories', 'Payments']);
   await expect(page.getByRole('textbox', { name: 'Your name' })).toBeVisible();
+
+  page.network.setOffline(true);
+  await page.restartApp();
+  await page.getByRole('button', { name: group.name }).click();
+  await expect(page.getByRole('heading', { name: group.name })).toBeVisible();
 });
 
 test('three users run a week', async ({ backend, openApp }) => {
@@ -69,7 +74,8 @@ test('three users run a week', async ({ backend, openApp }) => {
   await test.step('build teams', async () => {
     await openDate(page);
     await expect(getGroup(page, 'In')).toContainText(/Ana.*Ben/);
-    await getButton(page, 'Build teams').click();
+    for (const name of ['Build teams', 'Save teams']) await getButton(page, name).click();
+    await expect(page.getByText('Nobody is on a team yet.')).toBeVisible();
     for (const name of [
       'By record',
       'At random',

@@ -63,12 +63,13 @@ export function groupPlayersByStatus(group: Pick<PickupGroup, 'players'>, { rsvp
   };
 }
 
-/** "10 of 10 in · 1 waiting · 2 out · 4 silent". */
+/** "10 of 10 in · 1 waiting · 2 out · 4 yet to answer". */
 export function summarizeAttendance(players: PlayersByStatus, capacity: number | null): string {
   return joinDetails([
     `${players.in.length}${capacity === null ? '' : ` of ${capacity}`} in`,
     ...(['waiting', 'out', 'silent'] as const).map(
-      (status) => players[status].length > 0 && `${players[status].length} ${status}`,
+      (status) =>
+        players[status].length > 0 && `${players[status].length} ${status === 'silent' ? 'yet to answer' : status}`,
     ),
   ]);
 }

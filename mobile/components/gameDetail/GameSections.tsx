@@ -52,7 +52,11 @@ export function GameSections({ game, playback, isWide, fallback }: GameSectionsP
           {isPreview && <SeasonComparison game={game} />}
           <Timeline game={game} playback={playback} />
           <StatScopeContext value={{ seasonId: game.seasonId }}>
-            <BoxScore boxScore={game.boxScore} />
+            {/* A box score without columns lists the line-ups, which PickupPlayers already does. */}
+            {(!isPickup ||
+              game.boxScore.teams.some(({ tables }) => tables.some(({ columns }) => columns.length > 0))) && (
+              <BoxScore boxScore={game.boxScore} />
+            )}
           </StatScopeContext>
           <TablePositions game={game} />
           {!isPickup && <RecentResults game={game} />}

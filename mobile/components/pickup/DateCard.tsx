@@ -50,7 +50,7 @@ export function DateCard({ group, game, attendance }: DateCardProps): ReactNode 
         <View style={layout.fill}>
           <Text variant="rowStrong">{joinDetails([day.format('dddd'), start?.time, start?.zone])}</Text>
           {game.venue && (
-            <Text color="secondary" numberOfLines={1}>
+            <Text color="secondary" numberOfLines={2}>
               {game.venue.name}
             </Text>
           )}

@@ -1,3 +1,4 @@
+import { getLocales } from 'expo-localization';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useFormContext } from 'react-hook-form';
@@ -63,7 +64,12 @@ function GroupFields({ children }: { children?: ReactNode }): ReactNode {
 export function NewGroupForm(): ReactNode {
   const form = useApiForm({
     schema: pickupGroupsApi.createGroup.body,
-    defaultValues: { name: '', sport: PICKUP_SPORTS[0], timeZone: getDeviceTimeZone(), currency: 'EUR' },
+    defaultValues: {
+      name: '',
+      sport: PICKUP_SPORTS[0],
+      timeZone: getDeviceTimeZone(),
+      currency: currencySchema.catch('EUR').parse(getLocales()[0].currencyCode),
+    },
     async onSubmit(body) {
       if (await requireSignIn()) await enterGroup(await sendMutation(pickupGroupsApi.createGroup, { body }));
     },

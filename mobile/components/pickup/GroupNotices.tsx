@@ -6,7 +6,7 @@ import { usersApi } from '@homestand/domain/api/users';
 import { nameSchema } from '@homestand/domain/common/schemas';
 import { formatCount } from '@homestand/domain/common/text';
 import { formatMoney } from '@homestand/domain/money/amounts';
-import type { PickupGroup } from '@homestand/domain/pickup/group';
+import { listActivePlayers, type PickupGroup } from '@homestand/domain/pickup/group';
 import { getReportsPath } from '@homestand/domain/safety/report';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { TextField } from '@/components/forms/TextField';
@@ -78,7 +78,7 @@ export function GroupNotices({ group }: { group: PickupGroup }): ReactNode {
       {group.isArchived && <Notice message="This group is archived, so nobody new can join." />}
       {isOrganiser ? <ReportsNotice groupId={group.id} /> : <DebtNotice group={group} />}
       {user?.displayName === '' && <DisplayNamePrompt />}
-      {group.memberIds.length === 1 && !group.isArchived && <JoinCodeCard group={group} />}
+      {listActivePlayers(group).length === 1 && !group.isArchived && <JoinCodeCard group={group} />}
     </>
   );
 }

@@ -27,7 +27,7 @@ interface CodeFieldProps {
 function CodeField({ value, error, onChange, onSubmit }: CodeFieldProps): ReactNode {
   const styles = useStyles();
   return (
-    <Field label="Group code" hint="Anyone in the group can send you it." error={error}>
+    <Field label="Group code" hint="Ask anyone in the group for it." error={error}>
       <View>
         <View aria-hidden style={layout.row}>
           {Array.from({ length: JOIN_CODE_LENGTH }, (_value, index) => (

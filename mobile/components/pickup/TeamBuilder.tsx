@@ -8,6 +8,7 @@ import { groupPlayersByStatus, type Attendance } from '@homestand/domain/pickup/
 import { buildBalancedTeams, buildRandomTeams } from '@homestand/domain/pickup/buildTeams';
 import { listActivePlayers, type GroupPlayer, type PickupGroup } from '@homestand/domain/pickup/group';
 import { ChipGroup } from '@/components/forms/ChipsField';
+import { FieldError } from '@/components/forms/Field';
 import { FormBody } from '@/components/forms/FormBody';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -31,10 +32,20 @@ interface LineupsFormProps {
   attendance: Attendance;
 }
 
+function hasPlayers({ home, away }: Attendance['lineups']): boolean {
+  return home.length + away.length > 0;
+}
+
 function LineupsForm({ group, game, attendance }: LineupsFormProps): ReactNode {
   const records = usePlayerStandings(group.id).data?.rows;
   const form = useApiForm({
-    schema: z.object({ body: pickupGamesApi.saveLineups.body }),
+    // Saving empty teams is how saved ones are cleared.
+    schema: z.object({
+      body: pickupGamesApi.saveLineups.body.refine(
+        (body) => hasPlayers(body) || hasPlayers(attendance.lineups),
+        'Nobody is on a team yet.',
+      ),
+    }),
     defaultValues: { body: attendance.lineups },
     async onSubmit({ body }) {
       await sendMutation(pickupGamesApi.saveLineups, { params: { gameId: game.id }, body });
@@ -42,7 +53,7 @@ function LineupsForm({ group, game, attendance }: LineupsFormProps): ReactNode {
       navigateBack();
     },
   });
-  const { value: lineups, onChange: setLineups } = useField(form.control, 'body');
+  const { value: lineups, onChange: setLineups, error } = useField(form.control, 'body');
   const assignedIds = [...lineups.home, ...lineups.away];
   const isUnassigned = ({ id }: GroupPlayer): boolean => !assignedIds.includes(id);
   const attendees = groupPlayersByStatus(group, attendance).in.filter(isUnassigned);
@@ -120,6 +131,7 @@ function LineupsForm({ group, game, attendance }: LineupsFormProps): ReactNode {
             </>
           )}
         />
+        <FieldError message={error} />
         <Text variant="caption" color="secondary">
           {assignedIds.length > 0
             ? 'Tap a name to move it to the other team.'

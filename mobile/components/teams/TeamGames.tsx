@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { isStandaloneTeam, type TeamDetail } from '@homestand/domain/teams/teamDetail';
 import { splitTeamSchedule } from '@homestand/domain/teams/teamSchedule';
+import { isLeagueStaff } from '@homestand/domain/users/user';
 import { CalledOffNotice } from '@/components/games/CalledOffNotice';
 import { GameCard, GameCardSkeletons } from '@/components/games/GameCard';
 import { OwnTeamActions } from '@/components/myTeam/OwnTeamActions';
+import { SeasonRecord } from '@/components/myTeam/SeasonRecord';
 import { SeasonStrip } from '@/components/statistics/StatFilters';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/Lists';
@@ -17,11 +19,15 @@ import { layout, SPACING } from '@/constants/theme';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useTeamGames } from '@/hooks/useTeam';
+import { useCurrentUser } from '@/store/session';
 import { TeamGameRow } from './TeamGameRow';
 
 export function TeamGames({ team }: { team: TeamDetail }): ReactNode {
   const { terms } = getSportRules(team.league.sport);
-  const [seasonId, setSeasonId] = useState<string>();
+  const [selectedId, setSelectedId] = useState<string>();
+  // Undefined for the current season, and after the selected one is deleted.
+  const seasonId = team.seasons.find(({ id }) => id === selectedId && id !== team.currentSeasonId)?.id;
+  const canSchedule = isLeagueStaff(useCurrentUser(), team.leagueId) && isStandaloneTeam(team) && !seasonId;
   const [listKey, setListKey] = useState('results');
   const query = useTeamGames(team, seasonId);
   const { calledOffGame, featuredGame, pastGames, upcomingGames } = splitTeamSchedule(
@@ -44,11 +50,7 @@ export function TeamGames({ team }: { team: TeamDetail }): ReactNode {
       renderItem={({ item: game }) => <TeamGameRow game={game} teamId={team.id} isPast={list?.games === pastGames} />}
       ListHeaderComponent={
         <View style={[layout.stack, styles.header]}>
-          <SeasonStrip
-            seasons={team.seasons}
-            seasonId={seasonId ?? team.currentSeasonId}
-            onChange={(id) => setSeasonId(id === team.currentSeasonId ? undefined : id)}
-          />
+          <SeasonStrip seasons={team.seasons} seasonId={seasonId ?? team.currentSeasonId} onChange={setSelectedId} />
           {calledOffGame && <CalledOffNotice game={calledOffGame} teamId={team.id} />}
           {featuredGame && (
             <GameCard
@@ -56,7 +58,12 @@ export function TeamGames({ team }: { team: TeamDetail }): ReactNode {
               caption={featuredGame.status === 'live' ? 'Playing now' : `Next ${terms.game}`}
             />
           )}
-          {isStandaloneTeam(team) && <OwnTeamActions team={team} nextGame={featuredGame} />}
+          {isStandaloneTeam(team) &&
+            (seasonId ? (
+              <SeasonRecord team={team} seasonId={seasonId} />
+            ) : (
+              <OwnTeamActions team={team} nextGame={featuredGame} />
+            ))}
           {lists.length > 1 ? (
             <PillSwitch label="Show" options={lists} value={listKey} onChange={setListKey} />
           ) : (
@@ -71,7 +78,11 @@ export function TeamGames({ team }: { team: TeamDetail }): ReactNode {
               <EmptyState
                 icon="calendar-outline"
                 title={`No ${terms.games} scheduled`}
-                message={`They appear here as soon as the ${team.league.kind === 'league' ? 'league' : 'team'} publishes them.`}
+                message={
+                  canSchedule
+                    ? 'Add your next opponent, then score the game live or type its result.'
+                    : `They appear here as soon as the ${team.league.kind === 'league' ? 'league' : 'team'} publishes them.`
+                }
               />
             )
           }
