@@ -184,7 +184,7 @@ test('moving a game changes the tab, the alert, the reminder and the calendar fe
   expect(requestedUrls.join()).not.toContain('/leagues/');
 
   await getButton(page, 'Alerts, 1 unread').click();
-  await expect(getButton(page, /New time and venue/)).toContainText('Unread');
+  await expect(getButton(page, /New time and venue/)).toHaveAccessibleName(/^Unread/);
   await getButton(page, 'Back').click();
   await expect(getButton(page, 'Alerts')).toBeVisible();
   await tapLastNotification(page);

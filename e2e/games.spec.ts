@@ -1,6 +1,6 @@
 import { gamesApi } from '@homestand/domain/api/games';
 import { leaguesApi } from '@homestand/domain/api/leagues';
-import { getOfflineBar, getVisibleText } from './support/actions.ts';
+import { getOfflineBar, getVisibleText, openTab } from './support/actions.ts';
 import { createTestLeague, expect, getInstantFromNow, test } from './support/fixtures.ts';
 
 const getCard = (page, name) => page.getByRole('button', { name });
@@ -24,6 +24,26 @@ test('Games opens on the current matchday, with venue notes, and reaches the oth
   await expect(getCard(page, 'Alpha vs Bravo')).toBeVisible();
   await page.getByRole('radio', { name: 'Women' }).click();
   await expect(getCard(page, / vs /)).toHaveText([/Echo.*Foxtrot/]);
+});
+
+test('a tablet shows games in two columns, and pressing the open tab scrolls to the top', async ({
+  openApp,
+  backend,
+}) => {
+  const { league, addGame } = await createTestLeague(backend);
+  await addGame('Alpha', 'Bravo', { matchday: 1, startAt: getInstantFromNow(1) });
+  for (let matchday = 1; matchday <= 9; matchday++)
+    await addGame('Charlie', 'Delta', { matchday, startAt: getInstantFromNow(matchday) });
+  const page = await openApp({ leagueId: league.id, viewport: { width: 820, height: 700 } });
+  const getCardTop = async (name) => (await getCard(page, name).first().boundingBox()).y;
+  await expect.poll(async () => (await getCardTop('Alpha vs Bravo')) - (await getCardTop('Charlie vs Delta'))).toBe(0);
+
+  const title = page.getByRole('button', { name: /change league/ });
+  await title.hover();
+  await page.mouse.wheel(0, 800);
+  await expect(title).not.toBeInViewport();
+  await openTab(page, 'Games');
+  await expect(title).toBeInViewport();
 });
 
 test('acceptance 12: an offline start shows cached games under the offline bar', async ({ openApp, backend }) => {

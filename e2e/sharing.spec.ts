@@ -105,7 +105,7 @@ test('the public page of a live game follows the score and keeps its video playi
   expect(page.playerUrls).toEqual([]);
 
   const playerRequest = page.waitForRequest(/youtube\.com\/embed/);
-  await page.getByRole('link', { name: 'Play Full game' }).click();
+  await page.getByRole('link', { name: 'Play Full replay' }).click();
   await waitForPlayer(page);
   expect((await playerRequest).headers().referer).toBe(`${backend.url}/`);
 

@@ -33,9 +33,9 @@ for (const viewport of [
     const { addGoal, options } = await createVideoGame(backend);
     for (let minute = 1; minute <= 9; minute++) await addGoal(1, minute * 60);
     const page = await openApp({ ...options, viewport });
-    await getButton(page, 'Play Full game').waitFor();
+    await getButton(page, 'Play Full replay').waitFor();
     await expect(getPlayer(page)).toHaveCount(0);
-    await getButton(page, 'Play Full game').click();
+    await getButton(page, 'Play Full replay').click();
     const fullScreenButton = await waitForPlayer(page);
     const frameElement = await getPlayer(page).elementHandle();
 
@@ -93,7 +93,7 @@ test('staff mark the halves and correct an event, and a timeline tap starts just
   await expect(getPlayer(page)).toHaveCount(1);
 
   await getButton(page, 'Edit videos').click();
-  await getButton(page, /^Edit Full game/).click();
+  await getButton(page, /^Edit Full replay/).click();
   await page.getByRole('textbox', { name: 'YouTube link' }).fill('youtu.be/eRsGyueVLvQ');
   await expect(getVisibleText(page, 'clears the times you marked')).toBeVisible();
 });
@@ -120,7 +120,7 @@ test('staff add, rename, reorder and remove a video, and a viewer sees each chan
   await page.getByRole('textbox', { name: 'Title' }).fill('Late winner');
   await getButton(page, 'Save').click();
   await getButton(page, 'Move Late winner up').click();
-  await expect(viewerPage.getByRole('group', { name: 'Videos' })).toContainText(/Late winner.*Full game/);
+  await expect(viewerPage.getByRole('group', { name: 'Videos' })).toContainText(/Late winner.*Full replay/);
   await getButton(viewerPage, 'Play Late winner').click();
   await expect.poll(() => getLastStart(viewerPage)).toBe('75');
 
@@ -155,19 +155,19 @@ test("a team's video opens its game playing, and stops when the user leaves", as
   await getButton(page, /^Alpha vs Bravo.*has video/).click();
   await page.getByRole('link', { name: 'Alpha' }).click();
   await page.getByRole('tab', { name: 'Videos' }).click();
-  await getButton(page, /^Play Full game, Alpha vs Bravo/).click();
+  await getButton(page, /^Play Full replay, Alpha vs Bravo/).click();
   await waitForPlayer(page);
   await page.getByRole('link', { name: 'Bravo' }).click();
   await expect(getPlayer(page)).toHaveCount(0);
   await getButton(page, 'Back').click();
-  await expect(getButton(page, 'Play Full game')).toBeVisible();
+  await expect(getButton(page, 'Play Full replay')).toBeVisible();
 });
 
 test('a failed or offline video keeps its size and leads with "Open in YouTube"', async ({ openApp, backend }) => {
   const page = await openApp((await createVideoGame(backend)).options);
-  const { height } = await getButton(page, 'Play Full game').boundingBox();
+  const { height } = await getButton(page, 'Play Full replay').boundingBox();
   await page.route('https://www.youtube.com/embed/**', (route) => route.abort());
-  await getButton(page, 'Play Full game').click();
+  await getButton(page, 'Play Full replay').click();
   const failure = page.getByRole('group', { name: 'Video unavailable' });
   await expect(failure).toContainText("didn't load");
   const failureBox = await failure.boundingBox();

@@ -17,7 +17,10 @@ test('following', async ({ openApp, demo }) => {
   await clickButton('Account');
   await captureScreen(page, 'following-account');
   await page.restartApp('/alerts');
-  await page.getByText('Unread').first().waitFor();
+  await page
+    .getByRole('button', { name: /^Unread/ })
+    .first()
+    .waitFor();
   await captureScreen(page, 'following-inbox');
   await page.restartApp('/followed-teams');
   await clickButton('Reorder');

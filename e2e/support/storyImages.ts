@@ -10,7 +10,9 @@ export async function downloadStoryImages(page, leagueId, gameId, subjectNames =
       subjectName === 'game' ? `/game/${gameId}` : `/league/${leagueId}/${isMedals ? 'standings' : subjectName}`,
     );
     if (isMedals) await page.getByRole('radio', { name: 'Medal table' }).click();
-    await page.getByRole('button', { name: `Share ${subjectName}` }).click();
+    await page
+      .getByRole('button', { name: subjectName === 'game' ? /^Share (game|match|bout)$/ : `Share ${subjectName}` })
+      .click();
     for (const design of STORY_DESIGNS) {
       await page.getByRole('radio', { name: design }).click();
       const download = page.waitForEvent('download');

@@ -7,6 +7,7 @@ import { exportsApi } from '@homestand/domain/api/exports';
 import { followingApi } from '@homestand/domain/api/following';
 import { gamesApi } from '@homestand/domain/api/games';
 import { importsApi } from '@homestand/domain/api/imports';
+import { leaguesApi } from '@homestand/domain/api/leagues';
 import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
 import { rostersApi } from '@homestand/domain/api/rosters';
 import { seasonsApi } from '@homestand/domain/api/seasons';
@@ -129,6 +130,12 @@ async function playBracket(thirdPlaceName) {
   }
   return testLeague;
 }
+
+test('the league finder counts academies', async () => {
+  const { league } = await createCombatLeague(backend, 'mma', { Ana: 'Atlas', Ada: 'Atlas', Bea: 'Bravo' });
+  const { leagues } = await guest.call(leaguesApi.searchLeagues, { query: { query: league.name } });
+  expect(leagues.find(({ id }) => id === league.id).teamCount).toBe(2);
+});
 
 test('a bye is not a win, both losing semi-finalists take bronze, and the medal order is a setting', async () => {
   const { staff, params, competitors } = await playBracket(null);

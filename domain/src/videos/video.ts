@@ -12,7 +12,7 @@ export type VideoKind = z.infer<typeof videoKindSchema>;
 
 export const VIDEO_KIND_LABELS: Record<VideoKind, string> = {
   liveStream: 'Live stream',
-  fullGame: 'Full game',
+  fullGame: 'Full replay',
   highlights: 'Highlights',
   clip: 'Clip',
 };

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScreenActivityProvider } from '@/components/navigation/ScreenActivityProvider';
 import { usePreloadedTabs } from '@/hooks/usePreloadedTabs';
+import { TabNameContext } from '@/hooks/useTabReselection';
 
 export const unstable_settings = { anchor: 'games' };
 
@@ -14,7 +15,9 @@ export default function TabsLayout(): ReactNode {
       backBehavior="initialRoute"
       screenOptions={({ route }) => ({ headerShown: false, lazy: !preloadedTabs.includes(route.name) })}
       screenLayout={({ route, children }) => (
-        <ScreenActivityProvider isPreloaded={preloadedTabs.includes(route.name)}>{children}</ScreenActivityProvider>
+        <ScreenActivityProvider isPreloaded={preloadedTabs.includes(route.name)}>
+          <TabNameContext value={route.name}>{children}</TabNameContext>
+        </ScreenActivityProvider>
       )}
     />
   );

@@ -64,9 +64,12 @@ function findStepName(mode: AccountSheetMode, user: User | null): keyof typeof S
 /** Mounted once, in the root layout, so that signing in leaves the screen beneath it as it was. */
 export function AccountSheet(): ReactNode {
   const { isOpen, mode } = useAccountSheet();
-  const stepName = findStepName(mode, useCurrentUser());
+  const user = useCurrentUser();
+  const stepName = findStepName(mode, user);
   // The last step stays on screen while the sheet closes.
   const [shownStepName, setShownStepName] = useState(stepName ?? 'account');
   if (stepName && stepName !== shownStepName) setShownStepName(stepName);
-  return <Sheet isOpen={isOpen} onClose={closeAccountSheet} {...STEPS[shownStepName]} />;
+  const subtitle =
+    shownStepName === 'account' && !user ? 'Sign in for alerts, chat and your teams on every phone.' : undefined;
+  return <Sheet isOpen={isOpen} onClose={closeAccountSheet} subtitle={subtitle} {...STEPS[shownStepName]} />;
 }

@@ -1,21 +1,37 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { InboxAlert } from '@homestand/domain/alerts/alert';
 import { formatDeviceDateTime } from '@homestand/domain/common/deviceTime';
-import { Badge } from '@/components/ui/Badge';
+import { IconDisc } from '@/components/ui/DiscCell';
 import { EmptyState } from '@/components/ui/EmptyState';
+import type { IconName } from '@/components/ui/Icon';
 import { ScreenList } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Separator } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { layout, SPACING } from '@/constants/theme';
+import { layout, RADII, SPACING } from '@/constants/theme';
+import { createStyleHook } from '@/contexts/theme';
 import { useInbox, useMarkAlertsRead } from '@/hooks/useInbox';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useRefresh } from '@/hooks/useRefresh';
 import { requireSignIn } from '@/store/accountSheet';
 import { useCurrentUser } from '@/store/session';
+
+const ICONS_BY_PATH_PATTERN: [RegExp, IconName][] = [
+  [/[?&]video=/, 'play-circle-outline'],
+  [/chat/, 'chatbubble-outline'],
+  [/payment/, 'cash-outline'],
+  [/^\/game\//, 'calendar-outline'],
+  [/^\/pickup\//, 'people-outline'],
+  [/^\/following/, 'star-outline'],
+];
+
+/** The icon of the screen that the alert opens. */
+function getAlertIcon(path: string): IconName {
+  return ICONS_BY_PATH_PATTERN.find(([pattern]) => pattern.test(path))?.[1] ?? 'notifications-outline';
+}
 
 function AlertRow({
   alert: { title, body, path, createdAt },
@@ -24,19 +40,25 @@ function AlertRow({
   alert: InboxAlert;
   isNew: boolean;
 }): ReactNode {
-  const nowMs = useNowMs();
+  const styles = useStyles();
+  const time = formatDeviceDateTime(createdAt, useNowMs());
   return (
-    <Touchable onPress={() => router.push(path)} style={styles.row}>
-      <View style={layout.row}>
-        {isNew && <Badge color="blue" label="Unread" />}
-        <Text variant="rowStrong" style={layout.fill}>
-          {title}
-        </Text>
+    <Touchable
+      summary={[isNew && 'Unread', title, body, time].filter(Boolean).join(', ')}
+      onPress={() => router.push(path)}
+      style={styles.row}
+    >
+      <View>
+        <IconDisc icon={getAlertIcon(path)} />
+        {isNew && <View style={styles.unreadDot} />}
+      </View>
+      <View style={layout.fill}>
+        <Text variant={isNew ? 'rowStrong' : 'row'}>{title}</Text>
+        <Text color={isNew ? 'primary' : 'secondary'}>{body}</Text>
         <Text variant="caption" color="tertiary">
-          {formatDeviceDateTime(createdAt, nowMs)}
+          {time}
         </Text>
       </View>
-      <Text color={isNew ? 'primary' : 'secondary'}>{body}</Text>
     </Touchable>
   );
 }
@@ -81,4 +103,16 @@ export function Inbox(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: 2, paddingVertical: SPACING.gutter } });
+const useStyles = createStyleHook((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.gutter, paddingVertical: SPACING.gutter },
+  unreadDot: {
+    position: 'absolute',
+    right: 0,
+    width: 14,
+    height: 14,
+    borderRadius: RADII.full,
+    borderWidth: 2,
+    borderColor: colors.page,
+    backgroundColor: colors.blue,
+  },
+}));

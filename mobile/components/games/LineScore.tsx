@@ -20,6 +20,8 @@ const NAME_COLUMN_WIDTH = 104;
 const CREST_COLUMN_WIDTH = 44;
 /** The screen's gutters and the table's borders and padding. */
 const INSET_WIDTH = 36;
+/** Room for a second digit in two totals, such as runs and hits. */
+const TOTALS_EXTRA_WIDTH = 20;
 const PREFERRED_COLUMN_WIDTH = 30;
 
 function convertColumn({ label, name, isTotal, values, winner }: LineScoreColumn, minWidth: number): DataColumn<Side> {
@@ -28,7 +30,7 @@ function convertColumn({ label, name, isTotal, values, winner }: LineScoreColumn
     key: name,
     heading: label,
     title: name,
-    width: Math.max(minWidth, 12 + characterCount * 8),
+    width: Math.max(minWidth, (isTotal ? 12 : 10) + characterCount * 8),
     isEmphasized: isTotal,
     getText: (side) => values[side],
     getColor: (side) => (winner === null || winner === side ? 'primary' : 'tertiary'),
@@ -43,7 +45,7 @@ export function LineScore({ game, settings }: { game: Game; settings: GameSettin
   // Columns narrow before the table scrolls, so nine innings fit a small phone.
   const minWidth = Math.min(
     PREFERRED_COLUMN_WIDTH,
-    Math.floor((availableWidth - CREST_COLUMN_WIDTH) / lineScore.columns.length),
+    Math.floor((availableWidth - CREST_COLUMN_WIDTH - TOTALS_EXTRA_WIDTH) / lineScore.columns.length),
   );
   const columns = lineScore.columns.map((column) => convertColumn(column, minWidth));
   const hasNames = sumBy(columns, (column) => column.width) + NAME_COLUMN_WIDTH <= availableWidth;

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { HAIRLINE, layout, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { createStyleHook, useThemeName } from '@/contexts/theme';
+import { emitTabReselection } from '@/hooks/useTabReselection';
 import { navigateToTab } from '@/services/navigation';
 import { useIsTabBarHidden } from '@/store/tabBar';
 
@@ -42,7 +43,7 @@ export function TabBar(): ReactNode {
               key={name}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => navigateToTab(`/${name}`)}
+              onPress={() => (isSelected && group === '(tabs)' ? emitTabReselection(name) : navigateToTab(`/${name}`))}
               style={[layout.center, styles.tab]}
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />

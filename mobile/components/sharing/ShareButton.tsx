@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { buildSharedLink, type ShareSubject } from '@homestand/domain/links/sharedLink';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import { isStorySubject } from '@homestand/domain/storyImages/listStoryImages';
 import { IconButton } from '@/components/ui/IconButton';
 import type { ColorRole } from '@/constants/theme';
@@ -7,6 +8,11 @@ import { useScreenshotListener } from '@/hooks/useScreenshotListener';
 import { useShareLink } from '@/hooks/useShareLink';
 import { createShareUrl } from '@/services/links';
 import { ShareSheet } from './ShareSheet';
+
+function getSubjectTerm(subject: ShareSubject): string {
+  if (subject.type === 'game') return getSportRules(subject.game.sport).terms.game;
+  return subject.type === 'team' ? getSportRules(subject.team.league.sport).terms.team : subject.type;
+}
 
 /** Offers the link or a story image; a subject without images shares its link at once. A screenshot of a game opens it too. */
 export function ShareButton({ subject, color }: { subject: ShareSubject; color?: ColorRole }): ReactNode {
@@ -22,7 +28,7 @@ export function ShareButton({ subject, color }: { subject: ShareSubject; color?:
     shareLink(message, createShareUrl(path));
   }
 
-  const label = `Share ${subject.type}`;
+  const label = `Share ${getSubjectTerm(subject)}`;
   const hasImages = isStorySubject(subject);
   return (
     <>

@@ -6,7 +6,6 @@ import { findPastSeasonId, type LeagueDetail } from '@homestand/domain/leagues/l
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { isLeagueStaff } from '@homestand/domain/users/user';
 import { AcademyMedals } from '@/components/competitors/AcademyMedals';
-import { SwitchRow } from '@/components/forms/SwitchRow';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
 import { createAddEntrantsAction } from '@/components/leagueSetup/setupSteps';
 import { PastSeasonsChip } from '@/components/seasons/PastSeasonsChip';
@@ -19,7 +18,7 @@ import { ScreenScrollView } from '@/components/ui/Lists';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SelectorStrip } from '@/components/ui/SelectorStrip';
-import { Card } from '@/components/ui/Surfaces';
+import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
 import { useDivisionSelection, type DivisionSelection, type TableMode } from '@/hooks/useDivisionSelection';
 import { useRefresh } from '@/hooks/useRefresh';
@@ -75,6 +74,16 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
       <View>
         {title}
         <HorizontalRow>
+          {liveGameCount > 0 && (
+            <Chip
+              role="switch"
+              icon="radio-outline"
+              color="red"
+              label="Live table"
+              isSelected={view === 'live'}
+              onPress={() => setChosenView(view === 'live' ? 'overall' : 'live')}
+            />
+          )}
           <Chip
             icon="stats-chart-outline"
             label="Leaders"
@@ -123,17 +132,8 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
           onChange={setChosenView}
         />
       )}
-      {liveGameCount > 0 && (
-        <Card style={styles.liveCard}>
-          <SwitchRow
-            icon="radio-outline"
-            color="red"
-            title="Live table"
-            subtitle={`${formatCount(liveGameCount, terms.game, terms.games)} in play${view === 'live' ? ' · as it stands' : ''}`}
-            value={view === 'live'}
-            onChange={(isLive) => setChosenView(isLive ? 'live' : 'overall')}
-          />
-        </Card>
+      {view === 'live' && (
+        <Text color="red">As it stands, with {formatCount(liveGameCount, terms.game, terms.games)} in play</Text>
       )}
       <View style={layout.sections}>
         <QueryBoundary query={query} skeleton={<StandingsSkeleton />}>
@@ -192,5 +192,4 @@ export function StandingsTab({ league }: { league: LeagueDetail }): ReactNode {
 const styles = StyleSheet.create({
   content: { gap: SPACING.inner, paddingTop: 0 },
   viewSwitch: { paddingVertical: SPACING.inner },
-  liveCard: { paddingVertical: 0 },
 });

@@ -1,6 +1,8 @@
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatOrdinal } from '@homestand/domain/common/text';
+import { formatCount, formatOrdinal } from '@homestand/domain/common/text';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import type { Sport } from '@homestand/domain/sports/sport';
 import type { LeaderRow } from '@homestand/domain/statistics/leaders';
 import { Crest } from '@/components/teams/Crest';
 import { TeamName } from '@/components/teams/TeamName';
@@ -12,15 +14,21 @@ import { StatScopeContext } from '@/contexts/statScope';
 import { openPlayer } from '@/services/navigation';
 
 interface LeaderCardProps {
+  sport: Sport;
   row: LeaderRow;
   statisticLabel: string;
   showsTeam: boolean;
 }
 
-export function LeaderCard({ row, statisticLabel, showsTeam }: LeaderCardProps): ReactNode {
+function formatAppearances(count: number, sport: Sport): string {
+  const { hasCompetitors, terms } = getSportRules(sport);
+  return hasCompetitors ? formatCount(count, terms.game, terms.games) : `${count} played`;
+}
+
+export function LeaderCard({ sport, row, statisticLabel, showsTeam }: LeaderCardProps): ReactNode {
   const { rank, player, team, text, appearanceCount } = row;
   const scope = use(StatScopeContext);
-  const appearanceText = appearanceCount === null ? null : `${appearanceCount} played`;
+  const appearanceText = appearanceCount === null ? null : formatAppearances(appearanceCount, sport);
   return (
     <TouchableCard
       summary={[formatOrdinal(rank), player.name, showsTeam && team.name, `${statisticLabel} ${text}`, appearanceText]

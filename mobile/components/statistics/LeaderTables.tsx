@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatOmittedTies } from '@homestand/domain/common/rankings';
+import type { Sport } from '@homestand/domain/sports/sport';
 import type { LeaderRow, LeaderTable } from '@homestand/domain/statistics/leaders';
 import { Button } from '@/components/ui/Button';
 import { ScreenList } from '@/components/ui/Lists';
@@ -17,6 +18,7 @@ interface ListItem {
 }
 
 interface LeaderTablesProps {
+  sport: Sport;
   tables: LeaderTable[];
   /** The button in a table's heading. */
   getAction: (table: LeaderTable) => { label: string; onPress: () => void } | null;
@@ -27,6 +29,7 @@ interface LeaderTablesProps {
 }
 
 export function LeaderTables({
+  sport,
   tables,
   getAction,
   showsTeams,
@@ -64,7 +67,11 @@ export function LeaderTables({
       getItemType={({ row }) => (row ? 'row' : 'heading')}
       renderItem={({ item: { table, row } }) => (
         <View style={row ? styles.row : styles.heading}>
-          {row ? <LeaderCard row={row} statisticLabel={table.label} showsTeam={showsTeams} /> : renderHeading(table)}
+          {row ? (
+            <LeaderCard sport={sport} row={row} statisticLabel={table.label} showsTeam={showsTeams} />
+          ) : (
+            renderHeading(table)
+          )}
           {row === table.rows.at(-1) && Boolean(table.omittedTieCount) && (
             <Text variant="caption" color="secondary" style={styles.tieNote}>
               {formatOmittedTies(table)}

@@ -64,7 +64,7 @@ export function LeagueLeaders({ league, location, onEditStatistic }: LeagueLeade
   const noLeaders: EmptyStateProps = {
     icon: 'podium-outline',
     title: 'No leaders yet',
-    message: "They appear as soon as a result is entered with its players' numbers.",
+    message: 'They appear as soon as a result is entered with its statistics.',
     action: onEditStatistic && { label: 'Create a statistic', onPress: () => onEditStatistic() },
   };
 
@@ -82,6 +82,7 @@ export function LeagueLeaders({ league, location, onEditStatistic }: LeagueLeade
 
   return (
     <LeaderTables
+      sport={league.sport}
       refresh={useRefresh(query)}
       tables={tables}
       getAction={getAction}
@@ -150,7 +151,7 @@ export function LeadersScreen({ leagueId, location }: { leagueId: string; locati
     </>
   );
   return (
-    <Screen isWide header={<Header title={title} actions={actions} />}>
+    <Screen header={<Header title={title} actions={actions} />}>
       <QueryBoundary query={leagueQuery} notFound={{ title: 'League not found' }}>
         {(loadedLeague) => (
           <StatScopeContext value={location}>

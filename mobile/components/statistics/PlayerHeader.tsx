@@ -60,7 +60,7 @@ export function PlayerHeader({ player, team, isPickup }: PlayerHeaderProps): Rea
           <Icon name="chevron-forward" size={16} color="tertiary" />
         </Touchable>
       ) : (
-        <Text color="secondary">{isPickup ? 'Pickup player' : 'Not on a team'}</Text>
+        <Text color="secondary">{isPickup ? 'Pickup player' : 'Not on a roster'}</Text>
       )}
     </View>
   );

@@ -5,7 +5,7 @@ import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
 import { isStaffOrCaptain } from '@homestand/domain/users/user';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ScreenList } from '@/components/ui/Lists';
+import { ScreenGrid } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Separator } from '@/components/ui/Surfaces';
 import { useRoster } from '@/hooks/useTeam';
@@ -21,7 +21,7 @@ export function TeamRoster({ team }: { team: TeamDetail }): ReactNode {
   return (
     <QueryBoundary query={useRoster(team.id)}>
       {({ players }) => (
-        <ScreenList
+        <ScreenGrid
           data={players}
           keyExtractor={(player) => player.id}
           ItemSeparatorComponent={Separator}
@@ -33,7 +33,7 @@ export function TeamRoster({ team }: { team: TeamDetail }): ReactNode {
             <EmptyState
               icon="people-outline"
               title={`No ${terms.player}s yet`}
-              message="Whoever runs the team adds the roster."
+              message={`Whoever runs the ${terms.team} adds the roster.`}
               action={editAction}
             />
           }

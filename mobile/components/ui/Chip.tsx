@@ -1,23 +1,31 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { layout, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { layout, RADII, SPACING, TOUCH_TARGET, type ColorRole } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface ChipProps extends Pick<TouchableProps, 'aria-label' | 'summary'> {
+interface ChipProps extends Pick<TouchableProps, 'aria-label' | 'summary' | 'role'> {
   label: string;
   icon?: IconName;
+  /** Applies while the chip is not selected. */
+  color?: ColorRole;
   /** Makes the chip a toggle. */
   isSelected?: boolean;
   onPress: () => void;
 }
 
 /** An outlined pill, for a shortcut or a filter. */
-export function Chip({ label, icon, isSelected, ...touchProps }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  icon,
+  color: unselectedColor = 'primary',
+  isSelected,
+  ...touchProps
+}: ChipProps): ReactNode {
   const styles = useStyles();
-  const color = isSelected ? 'page' : 'primary';
+  const color = isSelected ? 'page' : unselectedColor;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}

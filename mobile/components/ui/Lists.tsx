@@ -1,10 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { layout, SPACING } from '@/constants/theme';
 import { useColumnCount } from '@/contexts/contentWidth';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import type { Refresh } from '@/hooks/useRefresh';
+import { useTabReselection } from '@/hooks/useTabReselection';
 import { RefreshShimmer } from './Skeleton';
 
 const KEYBOARD_PROPS = { keyboardShouldPersistTaps: 'handled', automaticallyAdjustKeyboardInsets: true } as const;
@@ -14,11 +15,15 @@ const CELL_PADDING = SPACING.gutter / 2;
 type ScreenListProps<Item> = FlashListProps<Item> & { refresh?: Refresh; ref?: Ref<FlashListRef<Item>> };
 
 /** A screen's virtualised list, with gutters and room for the tab bar. */
-export function ScreenList<Item>({ refresh, ...props }: ScreenListProps<Item>): ReactNode {
+export function ScreenList<Item>({ refresh, ref, ...props }: ScreenListProps<Item>): ReactNode {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => listRef.current as FlashListRef<Item>);
+  useTabReselection(() => listRef.current?.scrollToTop({ animated: true }));
   return (
     <>
       {refresh?.isSlow && <RefreshShimmer />}
       <FlashList
+        ref={listRef}
         {...KEYBOARD_PROPS}
         contentContainerStyle={{ paddingHorizontal: SPACING.gutter, paddingBottom: useBottomInset() }}
         // Filters replace the whole list, and holding the old position would scroll the header away.
@@ -60,11 +65,14 @@ export function ScreenScrollView({
   refresh,
   contentContainerStyle,
   ...props
-}: ScrollViewProps & { refresh?: Refresh; ref?: Ref<ScrollView> }): ReactNode {
+}: ScrollViewProps & { refresh?: Refresh }): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  useTabReselection(() => scrollRef.current?.scrollTo({ y: 0 }));
   return (
     <>
       {refresh?.isSlow && <RefreshShimmer />}
       <ScrollView
+        ref={scrollRef}
         {...KEYBOARD_PROPS}
         contentContainerStyle={[
           layout.sections,

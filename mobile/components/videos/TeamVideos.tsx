@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { videosApi } from '@homestand/domain/api/videos';
 import { getTeamSide } from '@homestand/domain/games/game';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ScreenList } from '@/components/ui/Lists';
+import { ScreenGrid } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Separator } from '@/components/ui/Surfaces';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -20,7 +20,7 @@ export function TeamVideos({ teamId }: { teamId: string }): ReactNode {
   return (
     <QueryBoundary query={query}>
       {({ videos }) => (
-        <ScreenList
+        <ScreenGrid
           refresh={refresh}
           data={videos}
           keyExtractor={(video) => video.id}
@@ -30,7 +30,7 @@ export function TeamVideos({ teamId }: { teamId: string }): ReactNode {
             <EmptyState
               icon="videocam-outline"
               title="No videos yet"
-              message="Whoever runs the team adds YouTube videos from a game's page."
+              message="Streams, replays and highlights appear here once they are added."
             />
           }
         />

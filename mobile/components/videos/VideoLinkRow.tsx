@@ -8,7 +8,8 @@ import { VideoRow } from './VideoRow';
 /** A video outside its game's screen. A tap opens the game with this video playing. */
 export function VideoLinkRow({ video }: { video: VideoWithGame }): ReactNode {
   const { game } = video;
-  const detail = [formatMatchup(game), useStartLabels(game)?.date].filter(Boolean).join(' · ');
+  const unbreakableDate = useStartLabels(game)?.date.replaceAll(' ', '\u00a0');
+  const detail = [formatMatchup(game), unbreakableDate].filter(Boolean).join(' · ');
   return (
     <VideoRow
       video={video}

@@ -3,10 +3,9 @@ import { TEAM_SEARCH_LIMIT } from '@homestand/domain/api/following';
 import { normalizeSearchText } from '@homestand/domain/common/text';
 import type { ListedTeam } from '@homestand/domain/following/feed';
 import type { GameSettings } from '@homestand/domain/sports/gameSettings';
-import { getSportRules } from '@homestand/domain/sports/registry';
-import { SPORTS } from '@homestand/domain/sports/sport';
 import type { Database } from '../database/database.ts';
 import { buildIndexedSearchCondition, buildSearchCondition } from '../database/fragments.ts';
+import { ACADEMY_SPORTS } from '../leagues/queries.ts';
 import { buildTeamVisibilityCondition } from './followQueries.ts';
 
 const TEAM_DETAIL_COLUMNS = sql`
@@ -42,8 +41,6 @@ export function listVisibleTeams(
 
 const MAX_CANDIDATE_COUNT = 1_000;
 const MAX_INDEXED_WORD_COUNT = 6;
-const ACADEMY_SPORTS = SPORTS.filter((sport) => getSportRules(sport).hasCompetitors);
-
 function listPublicTeams(database: Database, condition: Sql): Promise<ListedTeam[]> {
   return database.queryRows(sql`
     SELECT ${TEAM_DETAIL_COLUMNS} FROM ${TEAM_DETAIL_TABLES}

@@ -5,8 +5,17 @@ import { normalizeSearchText } from '@homestand/domain/common/text';
 import type { League, LeagueSummary, Season } from '@homestand/domain/leagues/league';
 import type { LeagueRules } from '@homestand/domain/leagues/leagueRules';
 import type { GameSettings } from '@homestand/domain/sports/gameSettings';
+import { getSportRules } from '@homestand/domain/sports/registry';
+import { SPORTS } from '@homestand/domain/sports/sport';
 import type { Database } from '../database/database.ts';
 import { buildIndexedSearchCondition, toJsonb } from '../database/fragments.ts';
+
+/** Their teams are academies, which enter no division. */
+export const ACADEMY_SPORTS = SPORTS.filter((sport) => getSportRules(sport).hasCompetitors);
+
+const TEAM_COUNT = sql`
+  CASE WHEN sport = ANY(${ACADEMY_SPORTS}) THEN (SELECT count(*) FROM teams WHERE league_id = leagues.id)
+  ELSE (SELECT count(*) FROM division_entries WHERE season_id = current_season_id) END`;
 
 const SUMMARY_COLUMNS = sql`id, name, sport, logo_url AS "logoUrl", is_flash AS "isFlash", kind`;
 const LEAGUE_COLUMNS = sql`
@@ -25,7 +34,7 @@ export function searchLeagues(
   { sport, query, type }: EndpointQuery<typeof leaguesApi.searchLeagues>,
 ): Promise<(LeagueSummary & { teamCount: number })[]> {
   return database.queryRows(sql`
-    SELECT ${SUMMARY_COLUMNS}, (SELECT count(*) FROM division_entries WHERE season_id = current_season_id) AS "teamCount"
+    SELECT ${SUMMARY_COLUMNS}, ${TEAM_COUNT} AS "teamCount"
     FROM leagues
     WHERE kind = 'league' AND NOT is_private AND NOT is_archived
       ${sport ? sql`AND sport = ${sport}` : empty}
