@@ -100,10 +100,10 @@ test('an 11-competitor jiu-jitsu division runs from set-up to its medal table', 
   }
   await page.getByRole('tab', { name: 'Final', exact: true }).click();
   await scoreBout(page, /^Final: Ana.*Bea/, async () => {
-    for (const key of ['Start Match', '4 points, Bea', 'Advantage, Ana', '4 points, Bea'])
+    for (const key of ['Start Match', '4 points, Bea', 'Adv (advantage), Ana', '4 points, Bea'])
       await getButton(page, key).click();
     await expect(page.getByRole('group', { name: 'Ana 0–8 Bea' })).toBeVisible();
-    await getButton(page, 'Submission win, Ana').click();
+    await getButton(page, 'Sub (submission win), Ana').click();
   });
   await expect(page.getByRole('group', { name: 'Champion: Ana' })).toBeVisible();
 

@@ -27,7 +27,7 @@ const CASES_BY_SPORT = {
   football: {
     async scoreGame(page) {
       await enterEvent(page, 'Start 1st half');
-      await enterEvent(page, 'Substitution, Alpha', 'Ana', 'Abe');
+      await enterEvent(page, 'Sub (substitution), Alpha', 'Ana', 'Abe');
       await getButton(page, 'Goal, Alpha').click();
       await page.getByRole('radio', { name: 'Own goal' }).click();
       await pickPlayers(page, 'Ben');

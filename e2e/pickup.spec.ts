@@ -96,7 +96,7 @@ test('three users run a week', async ({ backend, openApp }) => {
     await getButton(anaPage, 'Score live').click();
     await enterEvent(anaPage, 'Start 1st half');
     await enterEvent(anaPage, 'Goal, Reds', 'Ana');
-    await enterEvent(anaPage, 'Substitution, Blues', 'Ben', 'Olga');
+    await enterEvent(anaPage, 'Sub (substitution), Blues', 'Ben', 'Olga');
     await finishGame(anaPage);
     await getButton(anaPage, 'Done').click();
     await expect(getGroup(anaPage, 'Reds 1–0 Blues')).toBeVisible();

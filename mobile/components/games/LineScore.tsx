@@ -14,6 +14,7 @@ import { DataTable, type DataColumn } from '@/components/ui/DataTable';
 import { Panel } from '@/components/ui/Surfaces';
 import { layout, SPACING } from '@/constants/theme';
 import { useContentWidth } from '@/contexts/contentWidth';
+import { useFontScale } from '@/contexts/fontScale';
 
 /** The least width for a crest with a name, and for a crest alone. */
 const NAME_COLUMN_WIDTH = 104;
@@ -39,7 +40,7 @@ function convertColumn({ label, name, isTotal, values, winner }: LineScoreColumn
 
 /** The score by period with the sport's totals: innings, quarters, halves, sets or bowling games. */
 export function LineScore({ game, settings }: { game: Game; settings: GameSettings }): ReactNode {
-  const availableWidth = useContentWidth() - INSET_WIDTH;
+  const availableWidth = (useContentWidth() - INSET_WIDTH) / useFontScale();
   const lineScore = buildLineScore(game, settings);
   if (lineScore.columns.length === 0) return null;
   // Columns narrow before the table scrolls, so nine innings fit a small phone.

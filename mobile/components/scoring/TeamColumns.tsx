@@ -17,7 +17,7 @@ export interface TeamAction extends Omit<PadButtonProps, 'onPress' | 'fillColor'
 
 export const SUBSTITUTION_ACTION: TeamAction = {
   label: 'Sub',
-  'aria-label': 'Substitution',
+  'aria-label': 'Sub (substitution)',
   icon: 'swap-vertical',
   draft: { type: 'sub' },
 };

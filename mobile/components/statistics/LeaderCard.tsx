@@ -10,6 +10,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/contexts/fontScale';
 import { StatScopeContext } from '@/contexts/statScope';
 import { openPlayer } from '@/services/navigation';
 
@@ -28,6 +29,7 @@ function formatAppearances(count: number, sport: Sport): string {
 export function LeaderCard({ sport, row, statisticLabel, showsTeam }: LeaderCardProps): ReactNode {
   const { rank, player, team, text, appearanceCount } = row;
   const scope = use(StatScopeContext);
+  const hasPicture = !useIsLargeText();
   const appearanceText = appearanceCount === null ? null : formatAppearances(appearanceCount, sport);
   return (
     <TouchableCard
@@ -40,7 +42,12 @@ export function LeaderCard({ sport, row, statisticLabel, showsTeam }: LeaderCard
       <Text variant="rowStrong" color={rank === 1 ? 'gold' : 'secondary'} align="center" style={styles.rank}>
         {rank}
       </Text>
-      {showsTeam && player.photoUrl === null ? <Crest owner={team} size={40} /> : <Avatar person={player} size={40} />}
+      {hasPicture &&
+        (showsTeam && player.photoUrl === null ? (
+          <Crest owner={team} size={40} />
+        ) : (
+          <Avatar person={player} size={40} />
+        ))}
       <View style={layout.fill}>
         <Text variant={rank === 1 ? 'rowStrong' : 'row'} numberOfLines={2}>
           {player.name}

@@ -50,14 +50,16 @@ const JIUJITSU_ROWS: TeamAction[][] = [
     draft: { type: 'point', value },
   })),
   [
-    { label: 'Adv', 'aria-label': 'Advantage', icon: 'add-circle-outline', draft: { type: 'advantage' } },
-    { label: 'Pen', 'aria-label': 'Penalty', icon: 'warning-outline', draft: { type: 'penalty' } },
+    { label: 'Adv', 'aria-label': 'Adv (advantage)', icon: 'add-circle-outline', draft: { type: 'advantage' } },
+    { label: 'Pen', 'aria-label': 'Pen (penalty)', icon: 'warning-outline', draft: { type: 'penalty' } },
     { ...createWinAction('submission', 'Sub'), icon: 'hand-left-outline' },
   ],
 ];
 
 function createWinAction(method: BoutMethod, label: string): TeamAction {
-  return { label, 'aria-label': `${BOUT_METHOD_LABELS[method]} win`, draft: { type: 'ending', variant: method } };
+  const name = `${BOUT_METHOD_LABELS[method]} win`;
+  const spokenLabel = label === BOUT_METHOD_LABELS[method] ? name : `${label} (${name.toLowerCase()})`;
+  return { label, 'aria-label': spokenLabel, draft: { type: 'ending', variant: method } };
 }
 
 function createEndingForm(methods: readonly BoutMethod[]): EventForm {
