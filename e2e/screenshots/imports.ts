@@ -1,3 +1,4 @@
+import iconv from 'iconv-lite';
 import { getVisibleText } from '../support/actions.ts';
 import { createTestLeague } from '../support/fixtures.ts';
 import { chooseFile, chooseOption, previewCells } from '../support/imports.ts';
@@ -44,6 +45,18 @@ test('imports: source, columns, question, preview and export', async ({ openApp,
   await page.getByRole('button', { name: 'Change scores' }).click();
   await page.getByRole('heading', { name: 'Imported' }).waitFor();
   await captureScreen(page, 'import-done');
+
+  const rosterPage = await openApp({ path: `/league/${league.id}/import/rosters`, user: staff });
+  const roster = 'Nombre;Primer apellido;Segundo apellido;Dorsal\nJosé María;Muñoz;Fernández;7\nRaúl;García;;10';
+  await chooseFile(rosterPage, 'plantilla.csv', iconv.encode(roster, 'macintosh'));
+  await rosterPage.getByRole('button', { name: /^Spelling:/ }).waitFor();
+  await captureScreen(rosterPage, 'import-spelling');
+  await rosterPage.getByRole('button', { name: /^Spelling:/ }).click();
+  await captureScreen(rosterPage, 'import-spelling-options');
+  await rosterPage.getByRole('radio', { name: '(Mac)' }).click();
+  await chooseOption(rosterPage, 'Team', TEAM_NAMES[0]);
+  await rosterPage.getByRole('button', { name: /^Import 2 / }).waitFor();
+  await captureScreen(rosterPage, 'import-roster');
 
   const exportPage = await openApp({ path: `/league/${league.id}/export`, user: staff });
   await exportPage.getByRole('heading', { name: 'Save or share' }).waitFor();

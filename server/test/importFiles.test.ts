@@ -54,6 +54,11 @@ test.each([
     'football-data columns',
     'Div,Date,Time,HomeTeam,AwayTeam,FTHG,FTAG,FTR,HTHG,HS\nE0,06/03/2027,18:30,Atlético Peñón,Río Verde,2,1,H,0,9\nE0,17/04/2027,09:00,Unión Sur,Atlético Peñón',
   ],
+  ['time ranges', CLEAN_FILE.replace('18:30', '6:30 PM - 7:30 PM').replace('09:00', '9:00-10:00')],
+  ['one-letter meridiems', CLEAN_FILE.replace('18:30', '6:30p').replace('09:00', '9a')],
+  ['times after the date', replaceDates('6 Mar 2027 6.30pm', '17/4/2027 9h').replace(/,\d\d:\d\d,/g, ',,')],
+  ['a bye and footers', `${CLEAN_FILE},,Descansa: Río Verde\n\nPrinted 3 May 2027,,,,Page 1 of 1`],
+  ['N/A as a score', CLEAN_FILE.replace(/,\n$/, ',N/A')],
   ['a workbook with a notes sheet', await createWorkbook({ Notes: [['Bring bibs']], Games: WORKBOOK_ROWS })],
 ])('%s gives the same games', async (_name, content) => {
   const league = await createEmptyLeague(backend, { timeZone: 'Europe/Madrid' });
@@ -77,9 +82,19 @@ test.each([
   ['an unquoted comma', CLEAN_FILE.replace('Río Verde', 'Verde, Río'), 400, 'more cells than there are columns'],
   ['an unclosed quote', CLEAN_FILE.replace('Río', '"Río'), 400, 'Row 2 has a quotation mark'],
   ['unknown headers', CLEAN_FILE.replace('Home,Away', 'Heim,Gast'), 400, 'Home team, Away team'],
-  ['a repeated header', 'Date,Home,Score,Away,Score\n2027-03-06,A,2,B,1', 400, 'Several columns are called “Score”'],
+  [
+    'a repeated header',
+    'Date,Home,Away,Score,Score\n2027-03-06,A,B,1-0,2-1',
+    400,
+    'Several columns are called “Score”',
+  ],
   ['two sheets of games', await createWorkbook({ North: WORKBOOK_ROWS, South: WORKBOOK_ROWS }), 400, 'several sheets'],
   ['garbled accents', CLEAN_FILE.replace('Unión', 'UniÃ³n'), 400, 'unreadable characters'],
+  ['accents garbled on a Mac', CLEAN_FILE.replace('Unión', 'Uni√≥n'), 400, 'unreadable characters'],
+  ['a garbled apostrophe', CLEAN_FILE.replace('Unión', 'Oâ€™Brien'), 400, 'unreadable characters'],
+  ['a letter lost on saving', iconv.encode(CLEAN_FILE.replace('Unión', 'Wisła'), 'windows-1252'), 400, '“Wis?a Sur”'],
+  ['an afternoon time without PM', CLEAN_FILE.replace('18:30', '3:00'), 400, 'write it like 15:00'],
+  ['a time range with one meridiem', CLEAN_FILE.replace('18:30', '7:30-8:30 PM'), 400, 'is not a time'],
   ['an empty file', '\n', 400, 'empty'],
   ['a header alone', 'Date,Home,Away', 400, 'no rows'],
   ['an archive that is no workbook', zipSync({ 'notes.txt': Buffer.from('notes') }), 400, 'CSV or .xlsx'],
@@ -127,6 +142,7 @@ test.each([
   ['Saint-Étienne', 'Genève'],
   ['Brøndby', 'Næstved'],
   ['Cantù', 'Forlì'],
+  ['Santa Mònica', 'Sacré-Cœur'],
   ['O’Brien’s Café', 'Grün-Weiß – Süd'],
 ])('Windows-1252 text with %s and %s imports without a question', async (homeName, awayName) => {
   const league = await createEmptyLeague(backend, { timeZone: 'America/Chicago' });
@@ -137,6 +153,10 @@ test.each([
 
 test.each([
   ['macintosh', 'UTC', 'José', 'Muñoz'],
+  ['macintosh', 'UTC', 'García', 'Sur'],
+  ['macintosh', 'UTC', 'Raúl', 'Sur'],
+  ['macintosh', 'UTC', 'Müller', 'Ost'],
+  ['macintosh', 'UTC', 'O’Brien', 'Town'],
   ['cp850', 'UTC', 'Peñón', 'Atlético'],
   ['windows-1250', 'UTC', 'Wisła', 'Łódź'],
   ['windows-1250', 'UTC', 'Dvořák', 'Kučera'],
@@ -184,6 +204,57 @@ test('titles and names that contain delimiters do not change how a table splits'
 test.each([';', '\t'])('two unknown columns split on %j below a title with a comma', async (delimiter) => {
   const [sheet] = await readSheets(Buffer.from(`Kader, 2027\nSpieler${delimiter}Trikot\nGroß, Jan${delimiter}7`));
   expect(sheet.rows.at(-1).cells).toEqual(['Groß, Jan', '7']);
+});
+
+test.each([
+  ['Date,Home,Score,Away,Score', 'A,2,B,1', 'A 2-1 B'],
+  ['Fecha,Local,Goles,Goles,Visitante', 'A,2,1,B', 'A 2-1 B'],
+  ['Fecha,Local,Resultado,,Visitante', 'A,2,1,B', 'A 2-1 B'],
+  ['Date,Away,Runs,Home,Runs', 'B,1,A,2', 'A 2-1 B'],
+  ['Date,Home,,,,Away', 'A,2,-,1,B', 'A 2-1 B'],
+  ['Date,Home,,Away', 'A,2 - 1,B', 'A 2-1 B'],
+  ['Date,Home,Pts,Away,Pts', 'A,3,B,0', 'A scheduled B'],
+  ['Date,Home,Score,Away', 'A,P-P,B', 'A postponed B'],
+  ['Fecha,Local,Visitante,Resultado', 'A,B,Anulado', 'A cancelled B'],
+])('%s with the cells %s gives %s', async (header, cells, expectedGame) => {
+  const league = await createEmptyLeague(backend);
+  await league.importGames(`${header}\n2027-03-06 00:00:00,${cells}`);
+  expect(await league.describeGames()).toEqual([`2027-03-06T12:00 ${expectedGame}`]);
+});
+
+test('a score that a workbook stored as a duration keeps its hours', async () => {
+  const league = await createEmptyLeague(backend, { sport: 'basketball' });
+  const scoreCell = { ...createTimeCell(78 + 55 / 60), format: '[h]:mm:ss' };
+  await league.importGames(
+    await createWorkbook({
+      Games: [
+        ['Date', 'Home', 'Away', 'Score'],
+        ['2027-03-06', 'A', 'B', scoreCell],
+      ],
+    }),
+  );
+  expect(await league.describeGames()).toEqual(['2027-03-06T12:00 A 78-55 B']);
+});
+
+test.each([
+  ['text', 'Date,Time,Home,Away\n2027-03-06,7:30,A,B\n2027-03-06,8:30,C,D'],
+  ['a workbook', await createWorkbook({ Games: [WORKBOOK_ROWS[1], ['2027-03-06', createTimeCell(3), 'A', 'B']] })],
+])('the preview warns when times in %s may lack their PM', async (_name, content) => {
+  const league = await createEmptyLeague(backend);
+  expect((await league.importGames(content, { dryRun: true })).notices).toEqual([expect.stringContaining('morning')]);
+});
+
+test.each([
+  'Nombre;Primer apellido;Segundo apellido;Equipo\nAna;Pérez;Gil;Total 90\nAna;Ruiz;;Total 90\nTotal jugadoras: 2',
+  'Equipo,Apellido paterno,Apellido materno,Nombre(s)\nTotal 90,Pérez,Gil,Ana\nTotal 90,Ruiz,,Ana',
+  'First,Last,#,Team\nAna,Pérez Gil,N/A,Total 90\nAna,Ruiz,4,Total 90\n\nUpdated 3 May 2027,,,',
+])('a roster with split names and a footer gives full names: %j', async (content) => {
+  const league = await createEmptyLeague(backend);
+  const { rows } = await league.importRosters(content);
+  expect(rows.filter(({ status }) => status === 'created').map(({ title }) => title)).toEqual([
+    'Ana Pérez Gil',
+    'Ana Ruiz',
+  ]);
 });
 
 test('dateOrder answers the day and month question', async () => {

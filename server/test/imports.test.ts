@@ -245,3 +245,20 @@ describe('exports', () => {
     expect(rows[2]).toContain(-2);
   });
 });
+
+test('the preview warns of a new game whose teams have an unplayed game that the file lacks', async () => {
+  const league = await createEmptyLeague(backend);
+  const content = 'Date,Time,Home,Away\n2027-03-06,15:00,A,B\n';
+  const listNotices = async (file) => (await league.importGames(file, { dryRun: true })).notices;
+  await league.importGames(content);
+  expect(await listNotices(content.replace('03-06', '03-13'))).toEqual([expect.stringContaining('Row 2 adds A vs B')]);
+  expect(await listNotices(`${content}2027-03-13,15:00,A,B`)).toEqual([]);
+});
+
+test('a name in quotation marks keeps them through an import and an export', async () => {
+  const league = await createEmptyLeague(backend);
+  await league.importGames('Date,Home,Away\n2027-03-06,"""Los Pibes""", "Sur"');
+  expect(await league.describeGames()).toEqual(['2027-03-06T12:00 "Los Pibes" scheduled Sur']);
+  const report = await league.importGames(await league.downloadExport(exportsApi.exportGames));
+  expect(report.rowCounts).toMatchObject({ unchanged: 1, created: 0 });
+});

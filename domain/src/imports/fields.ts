@@ -84,10 +84,16 @@ export type GameField = keyof typeof GAME_FIELDS;
 export const ROSTER_FIELDS = {
   name: defineField(
     'Name',
-    'full name, player, player name, fighter, competitor, athlete, bowler, nombre completo, nombre y apellido, nombre y apellidos, apellido y nombre, jugador, jugadora, luchador, peleador, competidor, atleta, first name, given name, forename, nombre, nombres',
+    'full name, player, player name, fighter, competitor, athlete, bowler, nombre completo, nombre y apellido, nombre y apellidos, nombres y apellidos, apellido y nombre, apellidos y nombre, apellidos y nombres, nombre del jugador, jugador, jugadora, luchador, peleador, competidor, atleta, player first name, first name, first, given name, forename, nombre, nombres',
     { isRequired: true },
   ),
-  lastName: defineField('Last name', 'surname, family name, apellido, apellidos'),
+  lastName: defineField(
+    'Last name',
+    'player last name, last, surname, family name, apellido, apellidos, primer apellido, 1er apellido, apellido 1, apellido paterno',
+  ),
+  secondLastName: defineField('Second last name', 'segundo apellido, 2o apellido, apellido 2, apellido materno', {
+    isRare: true,
+  }),
   number: defineField(
     'Number',
     'shirt number, shirt no, shirt, jersey number, jersey #, jersey, squad number, dorsal, camiseta, numero, no, num, nro, n, #',

@@ -22,3 +22,7 @@ test('repeats are reported whatever their case and accents', () => {
     duplicateNames: ['ATLETICO', 'rovers'],
   });
 });
+
+test('a comma or semicolon at the end of a line is not part of the name', () => {
+  expect(parseTeamList('Rovers,\nUnited;\nCity', []).names).toEqual(['Rovers', 'United', 'City']);
+});

@@ -32,7 +32,10 @@ export function parseTeamList(text: string, existingNames: readonly string[], ke
   const searchNames = new Set(existingNames.map(normalizeSearchText));
   const list: TeamList = { names: [], duplicateNames: [] };
   for (const cell of cells) {
-    const name = cell.replace(marker, '').replace(/\s+/g, ' ');
+    const name = cell
+      .replace(marker, '')
+      .replace(/(?<=.)[,;]$/, '')
+      .replace(/\s+/g, ' ');
     const searchName = normalizeSearchText(name);
     (searchNames.has(searchName) ? list.duplicateNames : list.names).push(name);
     searchNames.add(searchName);

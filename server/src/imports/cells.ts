@@ -3,9 +3,9 @@ import { normalizeSearchText } from '@homestand/domain/common/text';
 import type { Player } from '@homestand/domain/teams/team';
 import { quoteText, RowError } from './errors.ts';
 
-const PLACEHOLDER_PATTERN = /^(?:[-–—:? ]*|vs?\.?|tb[acd]|(?:a|por) (?:confirmar|definir))$/i;
-/** Undecodable bytes, and UTF-8 that a spreadsheet read as Windows-1252 and saved again ("Ã±"). */
-const MISDECODED_TEXT_PATTERN = /[\p{Cc}\ufffd]|[ÂÃ][\u00a1-\u00bf]/u;
+const PLACEHOLDER_PATTERN = /^(?:[-–—:? ]*|vs?\.?|tb[acd]|n\/a|(?:a|por) (?:confirmar|definir))$/i;
+/** Undecodable bytes, and letters that a spreadsheet damaged before it saved the file: "Ã±", "√±", "Wi?niewski". */
+const MISDECODED_TEXT_PATTERN = /[\p{Cc}\ufffd]|[ÂÃ][\u00a1-\u00bf‰‘“]|â€|√\P{ASCII}|\?\p{Ll}/u;
 
 /** True for text that stands for an empty cell, such as "-", "vs" or "TBC". */
 export function isPlaceholder(text: string): boolean {

@@ -6,8 +6,14 @@ import { MissingOptionError, quoteText, RowError } from './errors.ts';
 
 const LOCALES = ['en', 'es'];
 const MAX_DATE_LENGTH = 80;
-const TRAILING_TIME_PATTERN = /(?:^|[ ,]|(?<=\d)t)(\d{1,2}(?:[:h]\d\d.*| ?[ap]\.? ?m\.?))$/;
-const TIME_PATTERN = /^(\d{1,2})(?:[:.h]?(\d\d)(?::\d\d(?:\.0+)?)?)? ?(?:([ap])\.? ?m|h|hs|hrs|horas)?\.?$/;
+const TRAILING_TIME_PATTERN = /(?:^|[ ,]|(?<=\d)t)(\d{1,2}(?:[:h]\d\d.*|(?:\.\d\d)? ?(?:[ap]\.? ?m|hs?)\.?))$/;
+const TIME_PATTERN = /^(\d{1,2})(?:[:.h]?(\d\d)(?::\d\d(?:\.0+)?)?)? ?(?:([ap])(?:\.? ?m)?|h|hs|hrs|horas)?\.?$/;
+/** The end of "18:00-19:00" or "6 pm - 7 pm", but not of "6-7 pm", whose start needs the end's meridiem. */
+const END_TIME_PATTERN = /(?<=:\d\d) ?[-–] ?\d\d?:\d\d$|(?<=m\.?) ?[-–] ?[\d:]+ ?[ap]\.?m\.?$/;
+/** From 1:00 to 6:59 with neither a leading zero nor a meridiem, which usually means the afternoon. */
+const AMBIGUOUS_TIME_PATTERN = /^[1-6](?:[:.]?\d\d)*$/;
+/** Spreadsheets and databases append this to a date that has no time. */
+const ZERO_TIME_PATTERN = / 0?0:00:00$/;
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\d(?:T[\d:.]+|\s\d\d:\d\d:[\d.]+)(?:Z|[+-]\d\d(?::?\d\d)?)$/;
 /** Spreadsheet day numbers from 1982 to 2064. */
 const SERIAL_PATTERN = /^[345]\d{4}(?:\.\d+)?$/;
@@ -75,7 +81,9 @@ export function isDateText(text: string): boolean {
 
 /** Returns HH:mm. `text` can start with a date. */
 export function parseTime(text: string): string {
-  const normalizedText = normalizeSearchText(text);
+  const normalizedText = normalizeSearchText(text)
+    .replace(END_TIME_PATTERN, '')
+    .replace(/^(?:12 )?noon$/, '12:00');
   const timeText = isDateText(text)
     ? (TRAILING_TIME_PATTERN.exec(normalizedText)?.[1] ?? normalizedText)
     : normalizedText;
@@ -84,6 +92,11 @@ export function parseTime(text: string): string {
   // "0.50" can be a spreadsheet's fraction of a day.
   const isValid = writtenHour <= (meridiem ? 12 : 23) && Number(minutes) < 60 && !timeText.startsWith('0.');
   if (!isValid) throw new RowError(`${quoteText(text)} is not a time. Write it like 18:30.`);
+  if (AMBIGUOUS_TIME_PATTERN.test(timeText)) {
+    throw new RowError(
+      `${quoteText(text)} could be morning or afternoon. Add AM or PM, or write it like ${writtenHour + 12}:${minutes}.`,
+    );
+  }
   const hour = meridiem ? (writtenHour % 12) + (meridiem === 'p' ? 12 : 0) : writtenHour;
   return `${String(hour).padStart(2, '0')}:${minutes}`;
 }
@@ -154,9 +167,7 @@ export function createDateParser(
       .join('-');
     if (!localDateTimeSchema.safeParse(`${date}T00:00`).success)
       throw new RowError(`The date ${quoteText(text)} does not exist.`);
-    return {
-      date,
-      time: TRAILING_TIME_PATTERN.test(normalizeSearchText(localText)) ? parseTime(localText) : undefined,
-    };
+    const hasTime = TRAILING_TIME_PATTERN.test(normalizeSearchText(localText)) && !ZERO_TIME_PATTERN.test(text);
+    return { date, time: hasTime ? parseTime(localText) : undefined };
   };
 }

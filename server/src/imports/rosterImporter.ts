@@ -40,7 +40,8 @@ function parseShirtNumber(text: string): number {
   return number;
 }
 
-function parsePlayer({ name = '', lastName = '', number }: TableRecord<RosterField>['values']): NewPlayer {
+function parsePlayer({ name = '', number, ...values }: TableRecord<RosterField>['values']): NewPlayer {
+  const lastName = [values.lastName, values.secondLastName].filter(Boolean).join(' ');
   const includesLastName = normalizeSearchText(name).endsWith(` ${normalizeSearchText(lastName)}`);
   const fullName = includesLastName ? name : `${name} ${lastName}`.trim();
   if (!fullName) throw new RowError('The name is missing.', number === undefined ? 'skipped' : 'problem');

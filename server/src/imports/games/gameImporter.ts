@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { GameImportOptions } from '@homestand/domain/api/imports';
 import { groupBy } from '@homestand/domain/common/collections';
+import { formatCount } from '@homestand/domain/common/text';
 import { formatVenueTime, getVenueDate } from '@homestand/domain/common/venueTime';
 import type { Game } from '@homestand/domain/games/game';
 import { getGameFields, type GameField } from '@homestand/domain/imports/fields';
@@ -13,9 +14,9 @@ import { mapRows, RowError } from '../errors.ts';
 import type { Importer, ImportPlan, PlanInput } from '../Importer.ts';
 import { matchRows } from '../matchRows.ts';
 import { listNewCompetitors, saveCompetitors } from './competitors.ts';
-import { getDayKey, KEY_FUNCTIONS } from './gameKeys.ts';
+import { getDayKey, getSidesKey, KEY_FUNCTIONS } from './gameKeys.ts';
 import { DEFAULT_START_TIME, planGame, type GamePlan, type StoredGame } from './planGame.ts';
-import { readGameRows } from './readGameRows.ts';
+import { readGameRows, type GameRow } from './readGameRows.ts';
 
 function addLocalStart(game: Game): StoredGame {
   const { startAt, utcOffsetMinutes } = game;
@@ -24,17 +25,42 @@ function addLocalStart(game: Game): StoredGame {
     : { ...game, date: getVenueDate(startAt, utcOffsetMinutes), time: formatVenueTime(startAt, utcOffsetMinutes) };
 }
 
+/** A row matches by date, so the row of a game that has since moved would add that game again. */
+function describePossibleDuplicates(newRows: GameRow[], unmatchedGames: StoredGame[]): string | undefined {
+  const unplayedKeys = new Set(
+    unmatchedGames.filter(({ status }) => status === 'scheduled' || status === 'postponed').map(getSidesKey),
+  );
+  const [row, ...otherRows] = newRows.filter((candidate) => unplayedKeys.has(getSidesKey(candidate)));
+  if (!row) return undefined;
+  const otherText = otherRows.length > 0 ? ` The same goes for ${formatCount(otherRows.length, 'other row')}.` : '';
+  return `Row ${row.label.rowNumber} adds ${row.label.title}, who already have another game to play.${otherText} If it is the same game, give it this date in Schedule first.`;
+}
+
+/** A workbook stores "3:00" as 3 AM, and "7:30" is doubtful when no game starts after noon. */
+function describeEarlyStart(newRows: GameRow[]): string | undefined {
+  const earliestUsualTime = newRows.some(({ time = '' }) => time >= '12:00') ? '07:00' : '08:00';
+  const row = newRows.find(({ time = '' }) => time >= '01:00' && time < earliestUsualTime);
+  return (
+    row && `Row ${row.label.rowNumber} starts at ${row.time} in the morning. Write later times like 7:30 PM or 19:30.`
+  );
+}
+
 async function listNotices(
   plans: GamePlan[],
+  storedGames: StoredGame[],
   { database, table: { columnsByField } }: PlanInput<GameField>,
 ): Promise<string[]> {
   const getIndex = (field: GameField): number => columnsByField.get(field)?.index ?? 0;
   const newRows = plans.filter(({ game, row }) => !game && row.date).map(({ row }) => row);
   const repeatedRows = [...groupBy(newRows, getDayKey).values()].find((rows) => rows.length > 1);
   const competitorNames = (await listNewCompetitors(database, newRows)).map(({ name }) => name);
+  const matchedGames = new Set(plans.map(({ game }) => game));
+  const unmatchedGames = storedGames.filter((game) => !matchedGames.has(game));
   return [
+    describePossibleDuplicates(newRows, unmatchedGames),
     competitorNames.length > 0 && `Added to their academies' rosters: ${competitorNames.join(', ')}.`,
     newRows.some((row) => !row.time) && `New games without a time start at ${DEFAULT_START_TIME}.`,
+    describeEarlyStart(newRows),
     repeatedRows &&
       `The same teams meet twice on one date, as in rows ${repeatedRows
         .slice(0, 2)
@@ -111,7 +137,7 @@ export function createGameImporter(options: GameImportOptions, userId: string): 
       });
       return {
         rows: plans.map((plan) => plan.report),
-        notices: await listNotices(plans, input),
+        notices: await listNotices(plans, games, input),
         save: (write) => savePlans(write, userId, plans),
       };
     },

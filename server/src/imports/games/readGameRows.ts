@@ -12,6 +12,9 @@ import type { TableRecord } from '../spreadsheet/table.ts';
 import { parseResult } from './parseResult.ts';
 
 const BYE_KEYWORDS = new Set(['bye', 'libre', 'descansa']);
+const POSTPONED_KEYWORDS = ['postponed', 'ppd', 'pp', 'aplazado', 'pospuesto', 'postergado', 'suspendido'];
+const CANCELLED_KEYWORDS = ['cancelled', 'canceled', 'cancelado', 'anulado'];
+const UNPLAYED_KEYWORDS = new Set([...POSTPONED_KEYWORDS, ...CANCELLED_KEYWORDS]);
 const MATCHDAY_WORD_PATTERN =
   /match ?day|(?:game|match)? ?week|round|jornada|fecha|ronda|semana|spieltag|journee|giornata|rodada|^(?:md|gw|wk|j|r|#)|(?<=\d)\.?(?:st|nd|rd|th|a|o)\b|\.(?!\d)/g;
 
@@ -39,8 +42,8 @@ export interface GameRow extends ParsedGame {
 const parseStatus = createKeywordParser<NonNullable<ScheduleChange['status']> | 'final'>(
   [
     ['scheduled', ['scheduled', 'upcoming', 'not played', 'programado', 'pendiente', 'por jugar']],
-    ['postponed', ['postponed', 'ppd', 'aplazado', 'pospuesto', 'postergado', 'suspendido']],
-    ['cancelled', ['cancelled', 'canceled', 'cancelado', 'anulado']],
+    ['postponed', POSTPONED_KEYWORDS],
+    ['cancelled', CANCELLED_KEYWORDS],
     ['final', ['final', 'ft', 'played', 'finished', 'complete', 'completed', 'jugado', 'finalizado', 'terminado']],
   ],
   'a status: Scheduled, Postponed, Cancelled or Final',
@@ -61,11 +64,21 @@ function parseMatchday(text: string): number {
   return matchday;
 }
 
+/** Fixture lists write "Postponed" or "P-P" in the score column. */
+function moveStatusFromScore(values: TableRecord<GameField>['values']): TableRecord<GameField>['values'] {
+  const { score, status = score } = values;
+  return score && UNPLAYED_KEYWORDS.has(getKeyword(score)) ? { ...values, score: undefined, status } : values;
+}
+
 function parseGame({ label, values }: TableRecord<GameField>, parseDate: (text: string) => LocalStart): ParsedGame {
   const { homeTeam, awayTeam } = values;
   const hasScoreCell = (values.score ?? values.homeScore ?? values.awayScore) !== undefined;
   if (!homeTeam && !awayTeam) throw new RowError('No teams in this row.', hasScoreCell ? 'problem' : 'skipped');
-  if (!hasScoreCell && !values.id && [homeTeam, awayTeam].some((name) => BYE_KEYWORDS.has(getKeyword(name ?? ''))))
+  if (
+    !hasScoreCell &&
+    !values.id &&
+    [homeTeam, awayTeam].some((name) => BYE_KEYWORDS.has(getKeyword(name?.split(':')[0] ?? '')))
+  )
     throw new RowError('A bye.', 'skipped');
   if (!homeTeam || !awayTeam) throw new RowError(`The ${homeTeam ? 'away' : 'home'} team is missing.`);
 
@@ -106,7 +119,7 @@ export function readGameRows(
   const dateTexts = records.flatMap(({ values }) => (values.homeTeam && values.date ? [values.date] : []));
   const parseDate = createDateParser(dateTexts, options, league.timeZone);
   const titledRecords = records.map(({ label, values }) => ({
-    values,
+    values: moveStatusFromScore(values),
     label:
       values.homeTeam && values.awayTeam
         ? {

@@ -14,13 +14,12 @@ const NON_ASCII_WORD_PATTERN = /(?<![a-z])[a-z]{0,20}[\x80-\xff][@-{}~\x80-\xff]
 const DISTINCTIVE_BYTE_PATTERN = /[^\p{ASCII}áâäçéëíîóôöúüß]/iu;
 /** Zones in which Windows does not save text as Windows-1252. */
 const OTHER_ENCODING_ZONE_PATTERN =
-  /^Asia\/(?!Kolkata|Calcutta|Jakarta|Kuala_Lumpur|Manila|Singapore)|^Africa\/(?:Algiers|Cairo|Casablanca|Khartoum|Tripoli|Tunis)|^Europe\/(?!Amsterdam|Andorra|Berlin|Brussels|Copenhagen|Dublin|Helsinki|Lisbon|London|Luxembourg|Madrid|Oslo|Paris|Rome|Stockholm|Vienna|Zurich)/i;
+  /^Asia\/(?!Kolkata|Calcutta|Jakarta|Kuala_Lumpur|Manila|Singapore)|^Africa\/(?:Algiers|Cairo|Casablanca|Khartoum|Tripoli|Tunis)|^Europe\/(?!Amsterdam|Andorra|Berlin|Brussels|Copenhagen|Dublin|Gibraltar|Helsinki|Lisbon|London|Luxembourg|Madrid|Malta|Oslo|Paris|Rome|Stockholm|Vienna|Zurich)/i;
 /** What Windows-1252 makes of other encodings. */
 const MISDECODED_PATTERNS = [
-  /[À-ÿ]{4}|\ufffd/, // "Äèíàìî" for "Динамо"
-  /[ðþýÐÞÝ]|[ìòùº]\p{Ll}|[èÈ][aeikou]|ø[áí]|iæ|ñs/u, // "Yýlmaz", "Nìmec", "Kuèera", "Dvoøák", "Modriæ"
-  /\p{L}[^\p{L}\p{ASCII}\s’´·–—…]\p{Ll}|[£¯]\p{L}|\p{Ll}{2}[³‡‚]/u, // "Wis³a", "£ódŸ", "Mu¤oz"
-  /\p{Ll}[ŽŸŠ]|\p{L}[–—]\p{Ll}/u, // "JosŽ", "Mu–oz"
+  /[À-ÿ]{4}|[\ufffdðþýÐÞÝŸƒ‡‚‰˜]/, // "Äèíàìî", "Yýlmaz", "MŸller"
+  /[ìùº]\p{Ll}|[èÈ][aeikou]|ø[áí]|iæ|ñsk|œ[^iu]|Õ[^E]/u, // "Nìmec", "Kuèera", "Raœl", "OÕBrien"
+  /\p{L}[^\p{L}\p{ASCII}\s’´·…]\p{Ll}|[£¯]\p{L}|\p{Ll}(?:[³ŽŠ]|’[agn])/u, // "Mu–oz", "JosŽ", "Garc’a"
 ];
 
 /** Undefined for a legacy code page, which chardet cannot tell from another in a short list of names. */

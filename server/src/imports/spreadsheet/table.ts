@@ -9,6 +9,7 @@ import { getKeyword, isPlaceholder } from '../cells.ts';
 import { isDateText } from '../dates.ts';
 import { mapRows, MissingOptionError, quoteText, RowError, truncateText, type RowLabel } from '../errors.ts';
 import { createRowLimitError, HEADER_SEARCH_ROW_COUNT } from './limits.ts';
+import { mapScoreColumns } from './scoreColumns.ts';
 import type { Sheet, SheetRow } from './sheet.ts';
 
 const SAMPLE_COUNT = 3;
@@ -16,8 +17,11 @@ const SAMPLE_COUNT = 3;
 const COMMENT_PATTERN = /^#(?:$|-| (?!\d+$))/;
 
 const TOTAL_ROW_PATTERN = /^ *total(?:e?s)?:?[\d., ]*$/i;
+/** "Total players: 14", "Page 1 of 2". Every value in the row must match, since a team can be called "Total 90". */
+const FOOTER_PATTERN =
+  /^(?:total(?:e?s)?|not[ae]s?|(?:last )?updated|printed|generated|exported|page|source|actualizado|impreso|generado|p[aá]gina|fuente)\b.*[:\d]/i;
 
-type Column = ImportReport['columns'][number] & { index: number; keyword: string };
+export type Column = ImportReport['columns'][number] & { index: number; keyword: string };
 
 export interface Table<Field extends string> {
   sheetName: string;
@@ -90,6 +94,7 @@ function mapColumns<Field extends string>(
     const column = candidates.find(({ samples }) => field === 'date' && samples.some(isDateText)) ?? candidates[0];
     if (column) columnsByField.set(field, column);
   }
+  mapScoreColumns(columns, columnsByField, mapping);
   return columnsByField;
 }
 
@@ -133,12 +138,14 @@ export function checkMapping<Field extends string>(
   fields: ImportFields<Field>,
   mapping: ColumnMapping = {},
 ): void {
+  const usedColumns = new Set(table.columnsByField.values());
+  const unusedColumns = table.columns.filter((column) => !usedColumns.has(column));
   for (const { field, label } of listFields(fields)) {
     const column = table.columnsByField.get(field);
     const mappedName = mapping[field];
     if (mappedName && !column)
       throw createValidationError({ columnMapping: `The file has no column called ${quoteText(mappedName)}.` });
-    if (!mappedName && column && table.columns.filter(({ keyword }) => keyword === column.keyword).length > 1) {
+    if (!mappedName && column?.keyword && unusedColumns.some(({ keyword }) => keyword === column.keyword)) {
       throw new MissingOptionError(
         'columnMapping',
         `Several columns are called ${quoteText(column.name)}. Choose the column for: ${label}.`,
@@ -166,6 +173,7 @@ export function readRecords<Field extends string>(
   return mapRows(labeledRows, rejectedRows, ({ label, cells }) => {
     if (COMMENT_PATTERN.test(cells[0] ?? '')) throw new RowError('A comment.', 'skipped');
     if (TOTAL_ROW_PATTERN.test(cells.join(' '))) throw new RowError('A total.', 'skipped');
+    if (cells.every((cell) => !cell || FOOTER_PATTERN.test(cell))) throw new RowError('A note.', 'skipped');
     if (header?.cells.every((heading, index) => heading === (cells[index] ?? '')))
       throw new RowError('Repeats the column names.', 'skipped');
     if (header && cells.slice(header.cells.length).some(Boolean)) {
