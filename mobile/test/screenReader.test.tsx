@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Text } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildScorecard } from '@homestand/domain/sports/bowling/frames';
 import { Field } from '@/components/forms/Field';
 import { SwitchRow } from '@/components/forms/SwitchRow';

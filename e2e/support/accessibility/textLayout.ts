@@ -67,10 +67,11 @@ function findViolations() {
       element,
       label: `"${element.textContent.slice(0, 40)}"`,
       lineBoxes: listLineBoxes(element),
-      scrollParent: findScrollParent(element),
+      // Watermarks and covered screens are aria-hidden, and lie behind other text by design.
+      layer: element.closest('[aria-hidden="true"]') ? element : findScrollParent(element),
     }));
 
-  return texts.flatMap(({ element, label, lineBoxes, scrollParent }, index) => {
+  return texts.flatMap(({ element, label, lineBoxes, layer }, index) => {
     if (isOverflowing(element, lineBoxes)) return `overflow: ${label}`;
     if (hasSplitWord(element)) return `split word: ${label}`;
     const { clientWidth, scrollWidth } = element;
@@ -78,7 +79,7 @@ function findViolations() {
     if (clientWidth < minWidth) return `collapsed: ${label}`;
     const overlappingText = texts
       .slice(index + 1)
-      .filter((other) => other.scrollParent === scrollParent)
+      .filter((other) => other.layer === layer)
       .find((other) => other.lineBoxes.some((otherBox) => lineBoxes.some((box) => areIntersecting(box, otherBox))));
     return overlappingText ? `overlap: ${label} and ${overlappingText.label}` : [];
   });

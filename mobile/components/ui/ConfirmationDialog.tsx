@@ -17,6 +17,7 @@ export function ConfirmationDialog(): ReactNode {
   return (
     <Modal
       transparent
+      aria-label={pending.title}
       statusBarTranslucent
       navigationBarTranslucent
       // iOS does not present a modal while another fades out, and one confirmation can follow another.

@@ -20,7 +20,7 @@ function describeScorecard({ frames, frameNumber, total }: Scorecard): string {
 /** One game's ten frames. The frame of the next ball is inverted. */
 export function BowlingScorecard({ scorecard }: { scorecard: Scorecard }): ReactNode {
   const styles = useStyles();
-  const { frames, frameNumber, standingPins, total } = scorecard;
+  const { frames, frameNumber, standingPins } = scorecard;
   return (
     <Panel accessible role="img" aria-label={describeScorecard(scorecard)} style={styles.card}>
       {Array.from({ length: FRAME_COUNT }, (_value, index) => {
