@@ -1,16 +1,22 @@
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import http from 'node:http';
+import os from 'node:os';
+import path from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { authApi } from '@homestand/domain/api/auth';
+import { buildRequest } from '@homestand/domain/api/endpoint';
 import { eventsApi } from '@homestand/domain/api/events';
 import { importsApi } from '@homestand/domain/api/imports';
 import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
+import { teamLogoApi } from '@homestand/domain/api/teams';
 import { ROUTES } from '../src/features.ts';
 import { createDirectChat } from './support/chat.ts';
 import { createScorer } from './support/events.ts';
 import { waitUntil } from './support/faults.ts';
-import { createEmptyLeague } from './support/imports.ts';
+import { createEmptyLeague, createWorkbook } from './support/imports.ts';
 import { createEmail, createTestLeague } from './support/leagues.ts';
 import { createDeployment } from './support/production.ts';
 import { createSamplesByKind } from './support/sampleLeagues.ts';
@@ -25,7 +31,9 @@ const PRINT_USAGE_ON_EXIT = "process.on('exit', () => console.log(JSON.stringify
 
 const deployment = await createDeployment();
 afterAll(deployment.close);
-const backend = await deployment.startServer({}, [
+const uploadDirectory = await mkdtemp(path.join(os.tmpdir(), 'homestand-limits-'));
+afterAll(() => rm(uploadDirectory, { recursive: true }));
+const backend = await deployment.startServer({ TMPDIR: uploadDirectory }, [
   process.execPath,
   `--max-old-space-size=${MAX_HEAP_MEGABYTES}`,
   `--import=data:text/javascript,${PRINT_USAGE_ON_EXIT}`,
@@ -92,6 +100,106 @@ test('an import refuses more than 5 MB, 50 MB unpacked or 20,000 rows', async ()
   await expectRefusal(importRosters('a,'.repeat(2_500_000)), 413, '702 columns');
 });
 
+function createImage(width, height) {
+  return sharp({ create: { width, height, channels: 3, background: 'teal' } });
+}
+
+async function createLogoUploader() {
+  const { staff, teams } = await createTestLeague(backend, { teamNames: ['Alpha'] });
+  const params = { teamId: teams.Alpha.id };
+  const uploadLogo = (content) => staff.call(teamLogoApi.uploadImage, { params, file: new Blob([content]) });
+  return { staff, params, uploadLogo };
+}
+
+/** A workbook whose one sheet holds rowsXml. */
+async function createRawWorkbook(rowsXml) {
+  const entries = unzipSync(await createWorkbook({ Sheet: [['a']] }));
+  const sheet = Buffer.from(`<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`);
+  return zipSync({ ...entries, 'xl/worksheets/sheet1.xml': sheet }, { level: 1 });
+}
+
+test('a small file that would decode into hundreds of megabytes is refused', async () => {
+  const { uploadLogo } = await createLogoUploader();
+  for (const [image, expectedText] of [
+    [createImage(5_001, 5_000).jpeg({ progressive: true }), '25 megapixels'],
+    [createImage(4_000, 3_300).avif({ effort: 0 }), '13 megapixels'],
+    [createImage(20_001, 10).png(), '20,000 pixels wide'],
+  ]) {
+    await expectRefusal(uploadLogo(await image.toBuffer()), 413, expectedText);
+  }
+
+  const { importRosters } = await createEmptyLeague(backend);
+  for (const [rowsXml, status, expectedText] of [
+    ['<row r="20000"><c r="ZZ20000"><v>1</v></c></row>', 413, '2,000,000 cells'],
+    ["<row r='20000'><c t='n' r = 'ZZ1'><v>1</v></c></row>", 413, '2,000,000 cells'],
+    ['<row r="999999999"/>', 413, '20,000 rows'],
+    ['<row/>'.repeat(1_100_000), 413, '20,000 rows'],
+    ['<row r="1e9"/>', 400, "can't be read"],
+  ]) {
+    await expectRefusal(importRosters(await createRawWorkbook(rowsXml)), status, expectedText, rowsXml.slice(0, 50));
+  }
+  await expectRefusal(importRosters(`a${','.repeat(700)}\n`.repeat(3_000)), 413, '2,000,000 cells');
+});
+
+test('pictures and imports of the maximum size, sent all at once, are each accepted', async () => {
+  const [largestPhoto, progressivePhoto] = await Promise.all(
+    [
+      createImage(11_000, 10_000).jpeg({ optimiseCoding: false }),
+      createImage(5_000, 5_000).jpeg({ progressive: true, chromaSubsampling: '4:4:4' }),
+    ].map(async (image) => new Blob([Buffer.concat([await image.toBuffer()], 20 * MEGABYTE)])),
+  );
+  const names = Array.from({ length: 20_000 }, (_value, index) => [`Team ${index % 500}`, `Player ${index}`]);
+  const rows = [['Team', 'Name'], ...names];
+  const csv = rows.map((cells) => [...cells, 'x'.repeat(235)].join()).join('\n');
+  const createCell = (text, address) => `<c r="${address}" t="inlineStr"><is><t>${text}</t></is></c>`;
+  const workbook = await createRawWorkbook(
+    rows
+      .map((cells) => [...cells, ...Array(8).fill('x'.repeat(245))])
+      .map((cells, rowIndex) => cells.map((text, index) => createCell(text, 'ABCDEFGHIJ'[index] + (rowIndex + 1))))
+      .map((cells) => `<row>${cells.join('')}</row>`)
+      .join(''),
+  );
+
+  const uploaders = [await createLogoUploader(), await createLogoUploader()];
+  const importers = await Promise.all([1, 2, 3, 4].map(() => createEmptyLeague(backend)));
+  const photos = [...Array(13).fill(largestPhoto), progressivePhoto, progressivePhoto];
+  const [logos, reports] = await Promise.all([
+    Promise.all(uploaders.flatMap(({ uploadLogo }) => photos.map(uploadLogo))),
+    Promise.all(importers.map(({ importRosters }, index) => importRosters(index % 2 ? csv : workbook))),
+  ]);
+  expect(new Set(logos.map(({ url }) => url)).size).toBe(30);
+  expect(reports.map(({ createdCount }) => createdCount)).toEqual(Array(4).fill(20_000));
+  expect(await readdir(uploadDirectory)).toEqual([]);
+}, 180_000);
+
+test('an account has at most 20 uploads in progress, and aborted ones leave no file and no longer count', async () => {
+  const [{ staff, params, uploadLogo }, otherUploader] = [await createLogoUploader(), await createLogoUploader()];
+  const logo = await createImage(8, 8).png().toBuffer();
+  const { method, url } = buildRequest(teamLogoApi.uploadImage, { params });
+  const headers = { Authorization: `Bearer ${staff.token}`, 'Content-Type': 'multipart/form-data; boundary=b' };
+  function startUpload(onSent) {
+    const request = http.request(backend.url + url, { method, headers, agent: false }).on('error', () => undefined);
+    request.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nabc', () =>
+      onSent?.(request),
+    );
+    return request;
+  }
+
+  // These end while the server is still authorising them.
+  for (let index = 0; index < 20; index++) (await new Promise(startUpload)).destroy();
+  await waitUntil(() => uploadLogo(logo));
+  await waitUntil(async () => expect(await readdir(uploadDirectory)).toEqual([]));
+
+  const stalledRequests = Array.from({ length: 20 }, () => startUpload());
+  await waitUntil(async () => expect(await readdir(uploadDirectory)).toHaveLength(20));
+  await expectRefusal(uploadLogo(logo), 429, '20 uploads at a time');
+  await otherUploader.uploadLogo(logo);
+
+  for (const request of stalledRequests) request.destroy();
+  await waitUntil(async () => expect(await readdir(uploadDirectory)).toEqual([]));
+  await uploadLogo(logo);
+});
+
 test('a request takes 500 events and refuses 501', async () => {
   const { staff, addGame } = await createTestLeague(backend, { sport: 'basketball' });
   const { addEvents } = createScorer(staff, await addGame('Alpha', 'Bravo'));
@@ -130,6 +238,5 @@ test('200 people sign in at once from one IP address, and an email address gets 
 test(`the server has stayed under ${MAX_RESIDENT_MEGABYTES} MB throughout`, async () => {
   expect(await backend.sendSignal('SIGTERM')).toBe(0);
   await waitUntil(() => expect(backend.logEntries.at(-1)).toHaveProperty('maxRSS'));
-  console.log(backend.logEntries.at(-1).maxRSS);
   expect(backend.logEntries.at(-1).maxRSS / 1024).toBeLessThan(MAX_RESIDENT_MEGABYTES);
 });

@@ -4,6 +4,7 @@ import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { followingApi } from '@homestand/domain/api/following';
 import { insertBulkLeagues } from '../../dev/backend/insertBulkLeagues.ts';
 import { startTemporaryBackend } from '../../dev/backend/startBackend.ts';
+import { createPool } from '../src/database/pool.ts';
 import { ROUTES } from '../src/features.ts';
 import { createTestLeague } from './support/leagues.ts';
 import { createSamplesByKind, SAMPLE_FACTORIES } from './support/sampleLeagues.ts';
@@ -16,8 +17,10 @@ const SETUP_TIMEOUT_MS = 300_000;
 
 const querySpy = vi.spyOn(pg.Client.prototype, 'query');
 const backend = await startTemporaryBackend();
-const { database, settings } = backend.context;
-const planClient = new pg.Client(settings.databaseUrl);
+const { database, logger, settings } = backend.context;
+// From createPool, so that it has the server's planner settings.
+const planPool = createPool(settings.databaseUrl, logger);
+const planClient = await planPool.connect();
 const explainedTexts = new Set();
 let samplesByKind, largeTableIndexes;
 
@@ -26,14 +29,14 @@ beforeAll(async () => {
   largeTableIndexes = await database.queryRows(sql`
     SELECT relname AS "tableName", indexrelid::regclass::text AS name, pg_get_indexdef(indexrelid, 1, false) AS "firstColumn"
     FROM pg_index JOIN pg_class ON pg_class.oid = indrelid WHERE reltuples >= ${MIN_LARGE_TABLE_ROWS} AND indpred IS NULL`);
-  await planClient.connect();
   await planClient.query('SET plan_cache_mode = force_generic_plan');
   querySpy.mockClear();
   samplesByKind = await createSamplesByKind(backend);
 }, SETUP_TIMEOUT_MS);
 
 afterAll(async () => {
-  await planClient.end();
+  planClient.release();
+  await planPool.end();
   await backend.close();
 });
 
@@ -90,7 +93,7 @@ test.each(SCOPED_ROUTES.map((route) => [`${route.endpoint.method} ${route.endpoi
       .filter(({ name }) => name?.startsWith('statement_'));
     querySpy.mockClear();
     for (const statement of statements) {
-      if (explainedTexts.has(statement.text) || statement.text.includes('SAVEPOINT')) continue;
+      if (explainedTexts.has(statement.text) || /SAVEPOINT|^SET /.test(statement.text)) continue;
       explainedTexts.add(statement.text);
       expect.soft((await listPlans(statement)).flatMap(listFullScans), statement.text).toEqual([]);
     }

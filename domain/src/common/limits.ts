@@ -6,9 +6,18 @@ export const LIMITS = {
   jsonValues: 50_000,
   imageBytes: 20 * MEGABYTE,
   imagePixels: 110_000_000,
+  /** A progressive JPEG, an interlaced PNG, a WebP or a GIF is decoded whole, at up to 10 bytes a pixel. */
+  bufferedImagePixels: 25_000_000,
+  /** The same at 18 bytes a pixel. */
+  avifPixels: 13_000_000,
+  /** Resizing holds about 1,000 rows. */
+  imageWidth: 20_000,
+  concurrentUploadsPerAccount: 20,
+  concurrentUploadsPerProcess: 200,
   importBytes: 5 * MEGABYTE,
   importUnpackedBytes: 50 * MEGABYTE,
   importRows: 20_000,
+  importCells: 2_000_000,
   importNewNames: 1000,
   eventsPerRequest: 500,
   addedMinutes: 30,

@@ -1,34 +1,22 @@
 import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
-import multer from 'multer';
 import type { z } from 'zod';
 import type { Endpoint, EndpointBody, EndpointParams, EndpointQuery } from '@homestand/domain/api/endpoint';
 import { getFieldErrors } from '@homestand/domain/api/errors';
-import { formatMegabytes, LIMITS } from '@homestand/domain/common/limits';
+import { LIMITS } from '@homestand/domain/common/limits';
 import { createTooLargeError, createValidationError } from './errors.ts';
+import type { UploadedFile } from './uploads.ts';
 
 export interface RouteInput<E extends Endpoint> {
   params: EndpointParams<E>;
   query: EndpointQuery<E>;
   body: EndpointBody<E>;
-  file: E extends { upload: object } ? Buffer : undefined;
+  file: E extends { upload: object } ? UploadedFile : undefined;
   ipAddress: string;
 }
 
 const parseJsonBody = promisify(express.json({ limit: LIMITS.jsonBodyBytes }));
 const parseFormBody = promisify(express.urlencoded({ limit: LIMITS.jsonBodyBytes }));
-
-async function parseMultipartBody(request: Request, response: Response, maxBytes: number): Promise<void> {
-  const middleware = multer({ limits: { fileSize: maxBytes, files: 1, fields: 20 } }).single('file');
-  try {
-    await promisify(middleware)(request, response);
-  } catch (error) {
-    const isTooLarge = error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE';
-    if (isTooLarge) throw createTooLargeError(`The file can be at most ${formatMegabytes(maxBytes)}.`);
-    throw createValidationError({ file: 'The upload could not be read. Try again.' });
-  }
-  if (!request.file) throw createValidationError({ file: 'Choose a file.' });
-}
 
 /** Validation allocates an issue per invalid value, so one megabyte of "{}," would take hundreds of megabytes. */
 function checkValueCount(body: object): void {
@@ -55,21 +43,21 @@ function omitEmptyFields(fields: object): object {
   return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== ''));
 }
 
+/** For an upload, call it inside receiveUpload. */
 export async function readInput<E extends Endpoint>(
   endpoint: E,
   request: Request,
   response: Response,
 ): Promise<RouteInput<E>> {
-  if (endpoint.upload) await parseMultipartBody(request, response, endpoint.upload.maxBytes);
-  else if (endpoint.isHtmlForm) await parseFormBody(request, response);
-  else if (endpoint.body) await parseJsonBody(request, response);
+  if (endpoint.isHtmlForm) await parseFormBody(request, response);
+  else if (endpoint.body && !endpoint.upload) await parseJsonBody(request, response);
   const body = (request.body ?? {}) as object;
   checkValueCount(body);
   return {
     params: request.params,
     query: endpoint.query && parseInput(endpoint.query, omitEmptyFields(request.query)),
     body: endpoint.body && parseInput(endpoint.body, endpoint.upload ? omitEmptyFields(body) : body),
-    file: request.file?.buffer,
+    file: request.file,
     ipAddress: request.ip ?? '',
   } as RouteInput<E>;
 }

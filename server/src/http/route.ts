@@ -10,6 +10,7 @@ import { createForbiddenError } from './errors.ts';
 import { serializeResponse, type RawResponse } from './RawResponse.ts';
 import { readInput, type RouteInput } from './readInput.ts';
 import type { ResponseCache } from './responseCache.ts';
+import { receiveUpload } from './uploads.ts';
 
 type Handler<E extends Endpoint, Grant> = (
   input: RouteInput<E> & Grant,
@@ -38,7 +39,7 @@ function readConfirmation(request: Request, { roles }: { roles?: LeagueRole[] })
   return isConfirmed;
 }
 
-/** The policy runs before the body is read, so a refused upload is never buffered. */
+/** The policy runs before the body is read, so a refused upload is never stored. */
 export function defineRoute<E extends Endpoint, Grant extends object>(
   endpoint: E,
   policy: Policy<Grant>,
@@ -51,13 +52,17 @@ export function defineRoute<E extends Endpoint, Grant extends object>(
       const grant = await policy.authorize(getAccessRequest(request), context);
       const { scope, roles, session }: Partial<LeagueGrant> = grant;
       if (scope && roles) requireLeagueKind(endpoint, scope.kind);
-      const input = await readInput(endpoint, request, response);
-      const isConfirmed = readConfirmation(request, grant);
-      const result = await runIdempotently(
-        { ...context, isConfirmed, authorId: session?.userId },
-        { ...grant, endpoint, request },
-        (handlerContext) => handler({ ...input, ...grant }, handlerContext),
-      );
+      async function runHandler(): Promise<unknown> {
+        const input = await readInput(endpoint, request, response);
+        const isConfirmed = readConfirmation(request, grant);
+        return runIdempotently(
+          { ...context, isConfirmed, authorId: session?.userId },
+          { ...grant, endpoint, request },
+          (handlerContext) => handler({ ...input, ...grant }, handlerContext),
+        );
+      }
+      const upload = endpoint.upload && { ...endpoint.upload, request, response, userId: session?.userId };
+      const result = await (upload ? receiveUpload(upload, runHandler) : runHandler());
       return serializeResponse(result, endpoint.status);
     },
   };

@@ -1,8 +1,9 @@
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { ApiError } from '@homestand/domain/api/errors';
 import { LIMITS } from '@homestand/domain/common/limits';
 import { getSourceEdge, IMAGE_PROFILES, type ImageKind, type ImageSize } from '@homestand/domain/images/image';
 import { createTooLargeError } from '../http/errors.ts';
+import { processUpload, type UploadedFile } from '../http/uploads.ts';
 
 export type EncodedImage = Record<ImageSize, Buffer>;
 
@@ -11,12 +12,32 @@ const SUPPORTED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP|.{4}ftypav
 const HEIC_SIGNATURE = /^.{4}ftyp(hei[cmsx]|hev[cmsx]|m[is]f1)/s;
 const SIGNATURE_LENGTH = 12;
 
+// No upload is decoded twice, so libvips's cache would only keep whole decoded images in memory.
+sharp.cache(false);
+
 function createImageError(code: string, message: string): ApiError {
   return new ApiError(415, { code, message, fieldErrors: { file: message } });
 }
 
 function throwDamagedError(): never {
   throw createImageError('image_damaged', 'That picture is damaged or incomplete. Choose it again, or use another.');
+}
+
+function checkDimensions({ width, height, format, isProgressive }: Metadata): void {
+  const pixelCount = width * height;
+  if (pixelCount > LIMITS.imagePixels) {
+    throw createTooLargeError(`A picture can be at most ${LIMITS.imagePixels / 1e6} megapixels.`);
+  }
+  if (width > LIMITS.imageWidth) {
+    throw createTooLargeError(`A picture can be at most ${LIMITS.imageWidth.toLocaleString('en')} pixels wide.`);
+  }
+  const isStreamed = (format === 'jpeg' || format === 'png') && !isProgressive;
+  const maxPixelCount = format === 'heif' ? LIMITS.avifPixels : LIMITS.bufferedImagePixels;
+  if (!isStreamed && pixelCount > maxPixelCount) {
+    throw createTooLargeError(
+      `This kind of picture can be at most ${maxPixelCount / 1e6} megapixels. Make it smaller and try again.`,
+    );
+  }
 }
 
 /** Decodes an upload: upright, in sRGB and without metadata. Throws a 413 or 415 that tells the user what is wrong. */
@@ -29,10 +50,7 @@ export async function decodeImage(file: Buffer, maxEdge: number): Promise<Sharp>
     throw createImageError('image_unsupported', "That file isn't a JPEG, PNG, WebP, GIF or AVIF picture.");
   }
 
-  const { width, height } = await sharp(file, { limitInputPixels: false }).metadata().catch(throwDamagedError);
-  if (width * height > LIMITS.imagePixels) {
-    throw createTooLargeError(`A picture can be at most ${LIMITS.imagePixels / 1e6} megapixels.`);
-  }
+  checkDimensions(await sharp(file, { limitInputPixels: false }).metadata().catch(throwDamagedError));
   // The default, "warning", refuses harmless faults that some phone cameras write.
   const { data, info } = await sharp(file, { autoOrient: true, failOn: 'error', limitInputPixels: LIMITS.imagePixels })
     .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
@@ -60,4 +78,8 @@ export async function encodeImage(file: Buffer, kind: ImageKind): Promise<Encode
 
   const [small, large] = await Promise.all([encodeSize('small'), encodeSize('large')]);
   return { small, large };
+}
+
+export function encodeUploadedImage(file: UploadedFile, kind: ImageKind): Promise<EncodedImage> {
+  return processUpload(file, (content) => encodeImage(content, kind));
 }

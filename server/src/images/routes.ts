@@ -4,7 +4,7 @@ import { allowAnyone, type LeagueGrant, type Policy } from '../access/policies.t
 import { createNotFoundError } from '../http/errors.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { writeLeague, type LeagueWrite } from '../leagues/writeLeague.ts';
-import { encodeImage } from './encodeImage.ts';
+import { encodeUploadedImage } from './encodeImage.ts';
 import { findImage, getImageUrl, insertImage } from './queries.ts';
 import { consumeUploadLimit, createImageResponse } from './service.ts';
 
@@ -31,7 +31,7 @@ export function defineImageFieldRoutes<Path extends string>(
     defineRoute(api.uploadImage, policy, async (input, context) => {
       await consumeUploadLimit(context, input);
       // Encoding is slow, so it runs before the league is locked.
-      const image = await encodeImage(input.file, api.kind);
+      const image = await encodeUploadedImage(input.file, api.kind);
       return writeLeague(context, input.scope.leagueId, async (write) => {
         const url = await insertImage(write.transaction, image);
         await saveUrl(write, input.params, url);

@@ -42,7 +42,8 @@ export function mapRows<Row extends { label: RowLabel }, Result>(
 const MAX_EXCERPT_LENGTH = 100;
 
 export function truncateText(text: string): string {
-  return text.length > MAX_EXCERPT_LENGTH ? `${text.slice(0, MAX_EXCERPT_LENGTH)}…` : text;
+  // A copy, because V8 keeps the whole text in memory while a slice of it exists.
+  return text.length > MAX_EXCERPT_LENGTH ? structuredClone(`${text.slice(0, MAX_EXCERPT_LENGTH)}…`) : text;
 }
 
 export function quoteText(text: string): string {

@@ -1,7 +1,7 @@
 import { platformPostImageApi, platformPostsApi, postImageApi, postsApi } from '@homestand/domain/api/posts';
 import { allowAnyone, allowOperators, allowRoles, allowSignedIn, allowViewers } from '../access/policies.ts';
 import { defineRoute, type Route } from '../http/route.ts';
-import { encodeImage } from '../images/encodeImage.ts';
+import { encodeUploadedImage } from '../images/encodeImage.ts';
 import { insertImage } from '../images/queries.ts';
 import { defineImageFieldRoutes } from '../images/routes.ts';
 import { consumeUploadLimit } from '../images/service.ts';
@@ -58,7 +58,7 @@ export const platformPostRoutes: Route[] = [
   defineRoute(platformPostsApi.deletePost, allowOperators, ({ params }, { database }) => deletePost(database, params)),
   defineRoute(platformPostImageApi.uploadImage, allowOperators, async (input, context) => {
     await consumeUploadLimit(context, input);
-    const image = await encodeImage(input.file, platformPostImageApi.kind);
+    const image = await encodeUploadedImage(input.file, platformPostImageApi.kind);
     return context.database.runTransaction(async (transaction) => {
       const url = await insertImage(transaction, image);
       await updatePost(transaction, input.params, { imageUrl: url });

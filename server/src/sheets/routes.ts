@@ -6,7 +6,8 @@ import type { ServerContext } from '../context.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import { RawResponse } from '../http/RawResponse.ts';
 import { defineRoute, type Route } from '../http/route.ts';
-import { decodeImage, encodeImage } from '../images/encodeImage.ts';
+import { processUpload } from '../http/uploads.ts';
+import { decodeImage, encodeUploadedImage } from '../images/encodeImage.ts';
 import { findImage } from '../images/queries.ts';
 import { consumeUploadLimit, createImageResponse } from '../images/service.ts';
 import { writeLeague, type LeagueWrite } from '../leagues/writeLeague.ts';
@@ -35,15 +36,16 @@ function changeSheet(
 export const sheetRoutes: Route[] = [
   defineRoute(sheetsApi.previewSheet, allowScorers, async (input, context) => {
     await consumeUploadLimit(context, input);
-    const photo = await decodeImage(input.file, getSourceEdge('photo'));
-    const page = await context.sheetReader.straightenPhoto(
-      await photo.flatten({ background: '#ffffff' }).jpeg({ quality: 95 }).toBuffer(),
-    );
+    const photo = await processUpload(input.file, async (content) => {
+      const image = await decodeImage(content, getSourceEdge('photo'));
+      return image.flatten({ background: '#ffffff' }).jpeg({ quality: 95 }).toBuffer();
+    });
+    const page = await context.sheetReader.straightenPhoto(photo);
     return createFileResponse(page.image, sheetsApi.previewSheet);
   }),
   defineRoute(sheetsApi.uploadSheet, allowScorers, async (input, context) => {
     await consumeUploadLimit(context, input);
-    const image = await encodeImage(input.file, 'photo');
+    const image = await encodeUploadedImage(input.file, 'photo');
     return changeSheet(context, input, (write) => replaceSheet(write, input, input.params.gameId, image));
   }),
   defineRoute(sheetsApi.getSheet, allowScorers, ({ params }, { database }) => getSheet(database, params.gameId)),

@@ -4,7 +4,8 @@ import { getStoryExpiry, MAX_LISTED_STORIES, type Story, type StoryFeed } from '
 import type { LeagueScope } from '../access/queries.ts';
 import type { ServerContext } from '../context.ts';
 import { createConflictError, createNotFoundError } from '../http/errors.ts';
-import { encodeImage } from '../images/encodeImage.ts';
+import type { UploadedFile } from '../http/uploads.ts';
+import { encodeUploadedImage } from '../images/encodeImage.ts';
 import { insertImage } from '../images/queries.ts';
 import { getLeague } from '../leagues/queries.ts';
 import { maskOffensiveWords } from '../safety/wordFilter.ts';
@@ -15,7 +16,7 @@ interface NewStory {
   authorId: string;
   leagueId: string;
   caption: string;
-  file: Buffer;
+  file: UploadedFile;
 }
 
 /** Throws a 404 for a story that userId may not see, as for one that does not exist. */
@@ -54,7 +55,7 @@ export async function createStory(
   const storedStory = await findStory(context.database, { userId: authorId, now }, id);
   if (storedStory?.author.id === authorId) return storedStory;
 
-  const image = await encodeImage(file, 'photo');
+  const image = await encodeUploadedImage(file, 'photo');
   const expiresAt = getStoryExpiry(now);
   await context.database.runTransaction(async (transaction) => {
     // Private for every story, so that only the story's own image route serves it.

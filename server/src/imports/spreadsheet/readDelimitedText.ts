@@ -7,6 +7,7 @@ import { createValidationError } from '../../http/errors.ts';
 import { getKeyword } from '../cells.ts';
 import { getUnicodeEncoding, listEncodingSamples } from './encodings.ts';
 import {
+  checkCellCount,
   createColumnLimitError,
   createRowLimitError,
   HEADER_SEARCH_ROW_COUNT,
@@ -47,6 +48,7 @@ export function readDelimitedText(file: Buffer, encoding: Encoding): Sheet {
   const rows: SheetRow[] = [];
   let rowNumber = 1;
   let offset = 0;
+  let cellCount = 0;
   Papa.parse<string[]>(text, {
     delimiter: selectDelimiter(text),
     skipEmptyLines: 'greedy',
@@ -62,6 +64,7 @@ export function readDelimitedText(file: Buffer, encoding: Encoding): Sheet {
           file: `Row ${rowNumber} has a quotation mark (") that is not closed at the end of its cell.`,
         });
       if (data.length > MAX_COLUMN_COUNT) throw createColumnLimitError();
+      checkCellCount((cellCount += data.length));
       if (rows.push({ rowNumber, cells: data.map(formatCell) }) > MAX_SHEET_ROW_COUNT) throw createRowLimitError();
     },
   });
