@@ -13,7 +13,7 @@ import {
   getButton,
   pickPlayers,
 } from './support/console.ts';
-import { expect, test } from './support/fixtures.ts';
+import { expect, getInstantFromNow, test } from './support/fixtures.ts';
 
 test('acceptance 5: staff start the clock, add a goal with an assist and finish; a second device shows final', async ({
   openApp,
@@ -73,6 +73,30 @@ test('a half scored offline survives a restart and arrives once, with its minute
     ["45+2'", 'Late Arrival'],
     [null, 'Half-time'],
   ]);
+});
+
+test("a captain without a signal scores a game that they never opened, with the roster's latest player", async ({
+  openApp,
+  backend,
+}) => {
+  const { appOptions, addTeamMember, addPlayer } = await createConsoleGame(backend, { startAt: getInstantFromNow(0) });
+  const page = await openApp({ ...appOptions, user: await addTeamMember('Alpha'), path: '/games' });
+  const waitForStoredPlayer = (name) =>
+    page.waitForFunction(
+      (text) =>
+        Object.entries(localStorage).some(([key, value]) => key.startsWith('scoring:v') && value.includes(text)),
+      name,
+    );
+  await waitForStoredPlayer('Ana');
+  await addPlayer('Alpha', 'Newcomer', 12);
+  await waitForStoredPlayer('Newcomer');
+  page.network.setOffline(true);
+  await page.restartApp('/games');
+  await page.getByRole('button', { name: /^Alpha vs Bravo/ }).click();
+  await getButton(page, 'Score live').click();
+  await enterEvent(page, 'Start 1st half');
+  await enterEvent(page, 'Goal, Alpha', 'Newcomer');
+  await expectScore(page, '1–0');
 });
 
 test('a scorer undoes, edits and removes events, and corrects a rejected one after signing in again', async ({

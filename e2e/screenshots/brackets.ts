@@ -1,4 +1,5 @@
 import { createTestBracket } from '../../server/test/support/brackets.ts';
+import { createCombatLeague } from '../../server/test/support/combat.ts';
 import { getVisibleText } from '../support/actions.ts';
 import { createTestLeague } from '../support/fixtures.ts';
 import { captureScreen, test } from '../support/screenshots.ts';
@@ -60,4 +61,21 @@ test('bracket: empty, loading and champion', async ({ openApp, backend }) => {
   await page.reload();
   await page.getByRole('heading', { name: 'Podium' }).waitFor();
   await captureScreen(page, 'bracket-champion');
+});
+
+test('bracket: competitors with long names', async ({ openApp, backend }) => {
+  const testLeague = await createCombatLeague(backend, 'jiujitsu', {
+    'Maximiliana Featherstonehaugh': 'Harbour Grappling Club',
+    'Kit Sato': 'Academia Fénix de los Andes',
+    'Valentina Fernández-Etxeberria': 'Ironworks',
+    'Aleksandra Wojciechowska': 'Ironworks',
+  });
+  const { findGame } = await createTestBracket(
+    { ...testLeague, teams: testLeague.competitors },
+    { divisionId: testLeague.light.id },
+  );
+  await testLeague.recordEnding(await findGame(2), { winner: 'home', method: 'points' }, [12, 4]);
+  const page = await openApp({ path: `/league/${testLeague.league.id}/bracket` });
+  await page.getByText('Kit Sato').first().waitFor();
+  await captureScreen(page, 'bracket-competitors');
 });

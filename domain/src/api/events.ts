@@ -46,6 +46,7 @@ export const gameLogSchema = gameSchema.extend({
   suspendedPlayerIds: z.array(z.string()).describe('Players with an active sanction from another game'),
   scorer: scorerSchema.nullable(),
   heldEventCount: z.number(),
+  leagueUpdatedAt: z.string().describe('The rosters and settings include every write to the league up to this one'),
 });
 export type GameLog = z.infer<typeof gameLogSchema>;
 

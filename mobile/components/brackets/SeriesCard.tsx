@@ -22,14 +22,15 @@ import { Text } from '@/components/ui/Text';
 import { HAIRLINE, layout, RADII, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
 import { useStartLabels } from '@/hooks/useStartLabels';
+import { CompetitorName } from './CompetitorName';
 import { useCellHeight } from './dimensions';
 
-/** Below this window width the name needs the crest's space. */
-const MIN_CREST_WINDOW_WIDTH = 360;
+/** Below these window widths the name needs the crest's space. A competitor's academy is named instead. */
+const MIN_CREST_WINDOW_WIDTHS = { team: 360, competitor: 600 };
 
 function ParticipantLine({ series, participant }: { series: Series; participant: Participant }): ReactNode {
   const styles = useStyles();
-  const hasCrest = useWindowDimensions().width >= MIN_CREST_WINDOW_WIDTH;
+  const windowWidth = useWindowDimensions().width;
   const name = getParticipantName(participant);
   if (!isEntrant(participant)) {
     return (
@@ -43,6 +44,8 @@ function ParticipantLine({ series, participant }: { series: Series; participant:
   const { seed, team, player } = participant;
   const isWinner = series.winner === participant;
   const color = isWinner || series.winner === 'pending' ? 'primary' : 'tertiary';
+  const nameProps = { name, color, variant: isWinner ? 'captionStrong' : 'caption' } as const;
+  const hasCrest = windowWidth >= MIN_CREST_WINDOW_WIDTHS[player ? 'competitor' : 'team'];
   return (
     <View style={[layout.tightRow, layout.fill]}>
       <Text variant="caption" color="tertiary" align="center" style={styles.seed}>
@@ -50,17 +53,7 @@ function ParticipantLine({ series, participant }: { series: Series; participant:
       </Text>
       {hasCrest && <Crest owner={team} size={24} />}
       <View style={layout.fill}>
-        <TeamName
-          name={name}
-          variant={isWinner ? 'captionStrong' : 'caption'}
-          color={color}
-          numberOfLines={player ? 1 : 2}
-        />
-        {player && (
-          <Text variant="caption" color="tertiary" numberOfLines={1}>
-            {team.name}
-          </Text>
-        )}
+        {player ? <CompetitorName {...nameProps} academyName={team.name} /> : <TeamName {...nameProps} />}
       </View>
       <FollowMark teamId={team.id} />
       <Text variant="rowStrong" color={isWinner ? 'gold' : color}>

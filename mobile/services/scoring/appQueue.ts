@@ -9,6 +9,7 @@ import { queryStorage } from '../queryStorage';
 import { showToast } from '../toasts';
 import { createUuid } from '../uuid';
 import { EventQueue } from './EventQueue';
+import { watchScorableGames } from './logPrefetch';
 
 const RETRY_INTERVAL_MS = 5_000;
 
@@ -43,6 +44,7 @@ export async function startEventQueue(): Promise<(() => void)[]> {
   flushQueue();
   return [
     () => clearInterval(timer),
+    ...watchScorableGames(eventQueue),
     useConnectivity.subscribe((state) => {
       if (!selectIsOffline(state)) flushQueue();
     }),

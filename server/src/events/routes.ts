@@ -15,8 +15,8 @@ export const eventRoutes: Route[] = [
   defineRoute(
     eventsApi.getGameLog,
     allowScorers,
-    ({ session: { userId }, params, query: { deviceId } }, { database }) =>
-      getGameLog(database, params.gameId, { userId, deviceId }),
+    ({ scope, session: { userId }, params, query: { deviceId } }, { database }) =>
+      getGameLog(database, params.gameId, { userId, deviceId }, scope.updatedAt),
   ),
   defineRoute(eventsApi.addEvents, allowScorers, ({ scope, session: { userId }, params, body }, context) =>
     writeLeague(context, scope.leagueId, (write) =>
@@ -33,7 +33,7 @@ export const eventRoutes: Route[] = [
     writeLeague(context, scope.leagueId, async (write) => {
       const device = { userId, deviceId: body.deviceId };
       await claimScorer(write, params.gameId, device, body.takeOver);
-      return getGameLog(write.transaction, params.gameId, device);
+      return getGameLog(write.transaction, params.gameId, device, write.updatedAt);
     }),
   ),
   defineRoute(eventsApi.correctEvents, allowStaff, ({ scope, session, params, body }, context) =>

@@ -72,7 +72,12 @@ export async function finishGame(
   return recordFinishedResult(write, { game, userId: device.userId, context, state: storedState });
 }
 
-export async function getGameLog(database: Database, gameId: string, device: ScoringDevice): Promise<GameLog> {
+export async function getGameLog(
+  database: Database,
+  gameId: string,
+  device: ScoringDevice,
+  leagueUpdatedAt: string,
+): Promise<GameLog> {
   const game = await getGame(database, gameId);
   const { settings } = await getLeague(database, game.leagueId, game.seasonId);
   const events = await listAppliedEvents(database, gameId);
@@ -89,5 +94,6 @@ export async function getGameLog(database: Database, gameId: string, device: Sco
     suspendedPlayerIds: await findSuspendedPlayerIds(database, game, players),
     scorer: await findScorer(database, gameId, device),
     heldEventCount: heldEvents.length,
+    leagueUpdatedAt,
   };
 }

@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, type TextProps } from '@/components/ui/Text';
+
+/** This many characters fit two lines of the narrowest card. */
+const MAX_FULL_NAME_LENGTH = 26;
+
+function shortenFirstName(name: string): string {
+  const [firstName = '', ...otherNames] = name.split(' ');
+  if (name.length <= MAX_FULL_NAME_LENGTH || otherNames.length === 0) return name;
+  return [`${[...firstName][0]}.`, ...otherNames].join(' ');
+}
+
+/** Two lines: the name over the academy, or the name alone when it needs both. */
+export function CompetitorName({
+  name,
+  academyName,
+  ...textProps
+}: TextProps & { name: string; academyName: string }): ReactNode {
+  const [nameHeight, setNameHeight] = useState(0);
+  const [lineHeight, setLineHeight] = useState(Infinity);
+  return (
+    <View>
+      <View onLayout={({ nativeEvent }) => setNameHeight(nativeEvent.layout.height)}>
+        <Text numberOfLines={2} {...textProps}>
+          {shortenFirstName(name)}
+        </Text>
+      </View>
+      <View
+        onLayout={({ nativeEvent }) => setLineHeight(nativeEvent.layout.height)}
+        style={nameHeight > lineHeight * 1.5 && styles.hidden}
+      >
+        <Text variant="caption" color="tertiary" numberOfLines={1}>
+          {academyName}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { position: 'absolute', left: 0, right: 0, opacity: 0 } });
