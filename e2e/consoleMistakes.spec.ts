@@ -128,3 +128,19 @@ test('bowling: an absent bowler without an average needs a score, which counts f
   await enterEvent(page, '7 pins');
   await expect(page.getByText('127–0')).toBeVisible();
 });
+
+test('bowling: a forgotten ball is inserted mid-game, and Undo removes that ball', async ({ openApp, backend }) => {
+  const page = await openApp((await createConsoleGame(backend, { sport: 'bowling' })).appOptions);
+  await enterEvent(page, 'Choose the bowler', 'Ana');
+  for (const keyName of ['4 pins', '2 pins']) await enterEvent(page, keyName);
+  await page.getByRole('button', { name: /^Edit .*4 pins/ }).click();
+  await getButton(page.getByRole('dialog'), 'Strike').click();
+  await getButton(page, 'Save').click();
+  await confirmDialog(page, 'Save');
+  await expect(page.getByText('22–0')).toBeVisible();
+  await expect(page.getByText('All sent')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('22–0')).toBeVisible();
+  await enterEvent(page, 'Undo');
+  await expect(page.getByText('6–0')).toBeVisible();
+});

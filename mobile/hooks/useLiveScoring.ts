@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { getFinishProblem } from '@homestand/domain/events/finishProblem';
+import { getLeagueKind } from '@homestand/domain/games/game';
 import { formatMatchup, getResultNote } from '@homestand/domain/games/gameLabels';
+import { STAFF_NAMES } from '@homestand/domain/leagues/leagueKind';
 import { getScorePair } from '@homestand/domain/results/scores';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { SportConsole } from '@/components/scoring/SportConsole';
@@ -30,6 +32,7 @@ export interface LiveScoring {
 /** Scores a game in play through the event queue. */
 export function useLiveScoring(record: QueueRecord, sportConsole: SportConsole): LiveScoring {
   const { log } = record;
+  const staffName = STAFF_NAMES[getLeagueKind(log)];
   const recordId = getRecordId(record);
   const pendingItems = useMemo(() => listPendingItems(record), [record]);
   const scoring = useScoring({
@@ -59,7 +62,7 @@ export function useLiveScoring(record: QueueRecord, sportConsole: SportConsole):
     const result = [formatMatchup(game), getResultNote(game)].filter(Boolean).join(', ');
     const isConfirmed = await requestConfirmation({
       title: `Finish this ${terms.game}?`,
-      message: `${result}\n\nThis publishes the result. After that, only league staff can change it.`,
+      message: `${result}\n\nThis publishes the result. After that, only ${staffName} can change it.`,
       confirmLabel: 'Publish',
       cancelLabel: 'Not yet',
     });
@@ -72,7 +75,7 @@ export function useLiveScoring(record: QueueRecord, sportConsole: SportConsole):
   async function confirmTakeOver(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Take over scoring?',
-      message: "The other phone stops scoring. Anything it hasn't sent yet goes to league staff for review.",
+      message: `The other phone stops scoring. Anything it hasn't sent yet goes to ${staffName} for review.`,
       confirmLabel: 'Take over',
     });
     if (isConfirmed) await eventQueue.takeOver(recordId);
@@ -81,8 +84,7 @@ export function useLiveScoring(record: QueueRecord, sportConsole: SportConsole):
   async function offerUnclaimedScoring(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'No connection',
-      message:
-        "You can't take over without a signal. You can still keep score here, and league staff will review what you enter.",
+      message: `You can't take over without a signal. You can still keep score here, and ${staffName} will review what you enter.`,
       confirmLabel: 'Keep score',
     });
     if (isConfirmed) setUnclaimedFetchMs(record.fetchedAtMs);

@@ -11,7 +11,7 @@ import { listStoredRows } from './support/tables.ts';
 
 const ACCOUNT_DOMAIN = '@homestand.test';
 /** Clients generate these UUIDs, so the caller's own rows may store any value. */
-const CLIENT_ID_FIELDS = ['id', 'targetId', 'eventSeconds'];
+const CLIENT_ID_FIELDS = ['id', 'targetId', 'beforeId', 'eventSeconds'];
 
 const backend = await startProductionBackend({ MAIL_FROM: 'contact@operator.test' });
 const { database } = backend.context;

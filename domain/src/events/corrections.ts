@@ -52,6 +52,16 @@ export function findRestorableEvent(
   return describeLog(restoredLog, context, players).find(({ event }) => event.id === removal.targetId);
 }
 
+/** The id of the most recently entered of describedEvents, which an insertion puts before the last one. */
+export function findUndoTargetId(
+  log: readonly GameEvent[],
+  describedEvents: readonly DescribedEvent[],
+): string | undefined {
+  return log.findLast(
+    (loggedEvent) => !isCorrection(loggedEvent) && describedEvents.findLast(({ event }) => event.id === loggedEvent.id),
+  )?.id;
+}
+
 /**
  * Sets, frames and half-innings end by their score, so a correction can move later events into another one. Returns
  * the labels of the first event that moves.

@@ -10,22 +10,37 @@ export function isCorrection(event: GameEvent): boolean {
   return event.type === 'void' || Boolean(event.targetId);
 }
 
+/** True for a correction or an insertion, which need a replay of the log. */
+export function changesHistory(event: GameEvent): boolean {
+  return isCorrection(event) || Boolean(event.beforeId);
+}
+
+interface EventSlot {
+  original: GameEvent;
+  current: GameEvent | null;
+}
+
 /**
- * The events that count, in log order. A replacement takes the id, position and occurredAt of its target, and
- * restores a target that was voided. Undo is a "void" that targets the last event returned here.
+ * The events that count, in order of play. A replacement takes the id, position and occurredAt of its target, and
+ * restores a target that was voided. An insertion takes the occurredAt of the event that it precedes.
  */
 export function resolveEvents(log: readonly GameEvent[]): GameEvent[] {
-  const slotsByEventId = new Map<string, { original: GameEvent; current: GameEvent | null }>();
+  const slots: EventSlot[] = [];
+  const slotsByEventId = new Map<string, EventSlot>();
   for (const event of log) {
     const slot = slotsByEventId.get(event.targetId ?? '');
     if (slot) {
       const { id, occurredAt } = slot.original;
       slot.current = event.type === 'void' ? null : { ...event, id, occurredAt, targetId: null };
-    } else if (!isCorrection(event)) {
-      slotsByEventId.set(event.id, { original: event, current: event });
+    } else if (!isCorrection(event) && !slotsByEventId.has(event.id)) {
+      const nextSlot = slotsByEventId.get(event.beforeId ?? '');
+      const original = nextSlot ? { ...event, occurredAt: nextSlot.original.occurredAt } : event;
+      const newSlot = { original, current: original };
+      slots.splice(nextSlot ? slots.indexOf(nextSlot) : slots.length, 0, newSlot);
+      slotsByEventId.set(event.id, newSlot);
     }
   }
-  return [...slotsByEventId.values()].flatMap((slot) => slot.current ?? []);
+  return slots.flatMap((slot) => slot.current ?? []);
 }
 
 /** An appearance means the same in every sport: the player took part, with or without any count. */
@@ -69,17 +84,19 @@ export function replayLog(log: readonly GameEvent[], context: ScoringContext): L
 }
 
 function applyCorrection(log: readonly GameEvent[], correction: GameEvent, context: ScoringContext): GameState {
-  if (!log.some((event) => event.id === correction.targetId && !isCorrection(event))) {
-    rejectEvent('targetId', 'The event to change is not in this game.');
+  const field = isCorrection(correction) ? 'targetId' : 'beforeId';
+  if (!log.some((event) => event.id === correction[field] && !isCorrection(event))) {
+    rejectEvent(field, 'The event to change is not in this game.');
   }
   const { state, rejectionsByEventId } = replayLog([...log, correction], context);
   if (rejectionsByEventId.size === 0) return state;
 
   const earlierRejections = replayLog(log, context).rejectionsByEventId;
   for (const [eventId, rejection] of rejectionsByEventId) {
-    if (eventId === correction.targetId) throw rejection;
+    if (eventId === (correction.targetId ?? correction.id)) throw rejection;
     if (!earlierRejections.has(eventId)) {
-      rejectEvent('targetId', `A later event depends on this one, so change that first. ${rejection.message}`);
+      const conflict = field === 'targetId' ? 'depends on this one' : 'would become impossible';
+      rejectEvent(field, `A later event ${conflict}, so change that first. ${rejection.message}`);
     }
   }
   return state;
@@ -87,7 +104,7 @@ function applyCorrection(log: readonly GameEvent[], correction: GameEvent, conte
 
 /**
  * The state after appending `event` to a log that replays to `state`; throws EventRejectionError. `log` is read only
- * for a correction, so any other event costs the same however long the game is.
+ * when changesHistory(event), so any other event costs the same however long the game is.
  */
 export function appendEvent(
   state: GameState,
@@ -95,5 +112,5 @@ export function appendEvent(
   event: GameEvent,
   context: ScoringContext,
 ): GameState {
-  return isCorrection(event) ? applyCorrection(log, event, context) : applyEvent(state, event, context);
+  return changesHistory(event) ? applyCorrection(log, event, context) : applyEvent(state, event, context);
 }

@@ -44,6 +44,7 @@ const eventFieldsSchema = z.object({
   id: z.uuid('Give the event a UUID.').toLowerCase(),
   type: z.enum(EVENT_TYPES, 'Choose what happened.'),
   targetId: idSchema.nullish().describe('An earlier event: "void" removes it, and any other type replaces it'),
+  beforeId: idSchema.nullish().describe('An earlier event that this forgotten one is inserted before'),
   teamId: idSchema.nullish().describe("The team of the event's players, also for an own goal or an error"),
   side: sideSchema.nullish().describe('Needed only when both competitors are from one team'),
   period: createIntegerSchema(1, 50).nullish(),
@@ -60,6 +61,7 @@ const eventFieldsSchema = z.object({
   card: z.enum(['yellow', 'red'], 'Choose yellow or red.').nullish(),
   scored: z.boolean('Say whether the kick was scored.').nullish(),
   value: createIntegerSchema(0, 300).nullish(),
+  nextValue: createIntegerSchema(0, 10).nullish().describe('Bowling: the pins of a second ball'),
   variant: z
     .string()
     .regex(/^[a-z][a-zA-Z]{0,39}$/, 'Choose one from the list.')

@@ -15,15 +15,16 @@ function shortenFirstName(name: string): string {
 export function CompetitorName({
   name,
   academyName,
+  isNarrow,
   ...textProps
-}: TextProps & { name: string; academyName: string }): ReactNode {
+}: TextProps & { name: string; academyName: string; isNarrow: boolean }): ReactNode {
   const [nameHeight, setNameHeight] = useState(0);
   const [lineHeight, setLineHeight] = useState(Infinity);
   return (
     <View>
       <View onLayout={({ nativeEvent }) => setNameHeight(nativeEvent.layout.height)}>
         <Text numberOfLines={2} {...textProps}>
-          {shortenFirstName(name)}
+          {isNarrow ? shortenFirstName(name) : name}
         </Text>
       </View>
       <View

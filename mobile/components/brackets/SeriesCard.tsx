@@ -25,8 +25,8 @@ import { useStartLabels } from '@/hooks/useStartLabels';
 import { CompetitorName } from './CompetitorName';
 import { useCellHeight } from './dimensions';
 
-/** Below these window widths the name needs the crest's space. A competitor's academy is named instead. */
-const MIN_CREST_WINDOW_WIDTHS = { team: 360, competitor: 600 };
+const SMALL_PHONE_WIDTH = 360;
+const TABLET_WIDTH = 600;
 
 function ParticipantLine({ series, participant }: { series: Series; participant: Participant }): ReactNode {
   const styles = useStyles();
@@ -45,15 +45,23 @@ function ParticipantLine({ series, participant }: { series: Series; participant:
   const isWinner = series.winner === participant;
   const color = isWinner || series.winner === 'pending' ? 'primary' : 'tertiary';
   const nameProps = { name, color, variant: isWinner ? 'captionStrong' : 'caption' } as const;
-  const hasCrest = windowWidth >= MIN_CREST_WINDOW_WIDTHS[player ? 'competitor' : 'team'];
+  // A surname cannot wrap, so a competitor's name gets the crest's space first, and then the seed's.
+  const hasCrest = windowWidth >= (player ? TABLET_WIDTH : SMALL_PHONE_WIDTH);
+  const hasSeed = !player || windowWidth >= SMALL_PHONE_WIDTH;
   return (
     <View style={[layout.tightRow, layout.fill]}>
-      <Text variant="caption" color="tertiary" align="center" style={styles.seed}>
-        {seed}
-      </Text>
+      {hasSeed && (
+        <Text variant="caption" color="tertiary" align="center" style={styles.seed}>
+          {seed}
+        </Text>
+      )}
       {hasCrest && <Crest owner={team} size={24} />}
       <View style={layout.fill}>
-        {player ? <CompetitorName {...nameProps} academyName={team.name} /> : <TeamName {...nameProps} />}
+        {player ? (
+          <CompetitorName {...nameProps} academyName={team.name} isNarrow={!hasCrest} />
+        ) : (
+          <TeamName {...nameProps} />
+        )}
       </View>
       <FollowMark teamId={team.id} />
       <Text variant="rowStrong" color={isWinner ? 'gold' : color}>

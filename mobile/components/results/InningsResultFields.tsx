@@ -13,21 +13,23 @@ import { PlayerLineFields } from './PlayerLineFields';
 
 export function InningsResultFields(props: ResultFieldsProps): ReactNode {
   const { storedResult, draft, onChange, fieldErrors } = props;
+  const filledScores = fillScorelessInnings(draft.periodScores, storedResult.settings);
+  const hasBlanks = filledScores.some((pair, index) =>
+    pair.some((runs, sideIndex) => runs !== (draft.periodScores[index]?.[sideIndex] ?? null)),
+  );
   return (
     <>
       <PeriodFields {...props} unplayedMark="X">
         <Text variant="caption" color="tertiary">
           Leave blank what was not played. A blank last half-inning shows as X.
         </Text>
-        <Button
-          variant="outlined"
-          label="Fill blank innings with 0"
-          onPress={() =>
-            onChange(
-              setDraftPeriods(draft, fillScorelessInnings(draft.periodScores, storedResult.settings), storedResult),
-            )
-          }
-        />
+        {hasBlanks && (
+          <Button
+            variant="outlined"
+            label="Fill blank innings with 0"
+            onPress={() => onChange(setDraftPeriods(draft, filledScores, storedResult))}
+          />
+        )}
         <View style={layout.tightStack}>
           {(['hits', 'errors'] as const).map((key) => (
             <PairField

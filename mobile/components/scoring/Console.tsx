@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { findUndoTargetId } from '@homestand/domain/events/corrections';
 import { Button } from '@/components/ui/Button';
 import { DeferredContent } from '@/components/ui/DeferredContent';
 import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
@@ -28,7 +29,7 @@ export function Console({ scoring, notices, status, submitButton, lock }: Consol
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.inner;
   const { Panel } = scoring.sportConsole;
-  const targetId = scoring.describedEvents.at(-1)?.event.id;
+  const targetId = findUndoTargetId(scoring.events, scoring.describedEvents);
   const header = (
     <>
       {notices}

@@ -57,6 +57,7 @@ function DraftContent({
 function getTitle({ sportConsole, game }: Scoring, request: SheetRequest): string {
   if (request.kind === 'boxScore') return formatMatchup(game);
   const form = getEventForm(sportConsole, request.draft);
+  if (request.draft.beforeId && !request.draft.targetId) return `Insert: ${form.title}`;
   const hasFixedOption = request.kind === 'prompt' && !form.asksOption;
   return (hasFixedOption && findOption(form, request.draft)?.label) || form.title;
 }

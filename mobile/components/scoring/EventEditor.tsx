@@ -15,6 +15,7 @@ import { getErrorMessage } from '@/services/errorMessages';
 import { requestConfirmation } from '@/store/confirmation';
 import { CountRow, OptionChoice, SideChoice } from './DraftChoices';
 import { getEventForm, listPrompts } from './eventForms';
+import { EventInsertions } from './EventInsertions';
 import type { DraftSheetProps } from './EventPrompt';
 import { EventTimeFields } from './EventTimeFields';
 import { PlayerPicker } from './PlayerPicker';
@@ -36,6 +37,7 @@ export function EventEditor({ scoring, request, onSubmit }: DraftSheetProps): Re
   const form = getEventForm(scoring.sportConsole, draft);
   const { periods } = getSportRules(scoring.game.sport).events;
   const sideLabel = form.getSideLabel?.(draft);
+  const counts = form.counts?.filter(({ field, isOptional }) => !isOptional || typeof draft[field] === 'number');
   const fieldProps = { scoring, draft, onChange: setDraft };
   useSheetDiscardGuard(draft !== request.draft);
 
@@ -104,7 +106,7 @@ export function EventEditor({ scoring, request, onSubmit }: DraftSheetProps): Re
             onPress={() => setOpenPrompt(prompt)}
           />
         ))}
-        {form.counts?.map((count) => (
+        {counts?.map((count) => (
           <CountRow key={count.field} {...fieldProps} count={count} />
         ))}
       </SeparatedRows>
@@ -117,6 +119,7 @@ export function EventEditor({ scoring, request, onSubmit }: DraftSheetProps): Re
           onProblemChange={setTimeProblem}
         />
       )}
+      <EventInsertions scoring={scoring} draft={request.draft} />
       {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
       <View style={layout.row}>
         {Boolean(draft.targetId) && (

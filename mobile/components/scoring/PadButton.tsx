@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { memoizePressable } from '@/components/ui/memoizePressable';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { layout, RADII, SPACING } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
+
+/** From this window height, as on a tablet, the keys take some of the log's room. */
+const TALL_WINDOW_HEIGHT = 1000;
 
 export interface PadButtonProps extends Pick<TouchableProps, 'aria-label' | 'disabled'> {
   label: string;
@@ -32,12 +35,13 @@ export const PadButton = memoizePressable(function PadButton({
   ...props
 }: PadButtonProps): ReactNode {
   const colors = useColors();
+  const minHeight = (isControl ? 48 : 64) * (useWindowDimensions().height >= TALL_WINDOW_HEIGHT ? 1.5 : 1);
   const color = fillColor ? 'white' : 'primary';
   const surface = isControl
     ? [styles.control, { borderColor: colors.outline }]
     : { backgroundColor: fillColor ?? colors.card };
   return (
-    <Touchable aria-label={label} {...props} style={[layout.center, styles.button, surface]}>
+    <Touchable aria-label={label} {...props} style={[layout.center, styles.button, { minHeight }, surface]}>
       {icon ? <Icon name={icon} size={18} color={color} /> : symbol}
       <Text
         variant={(fillColor || isLarge) && !icon ? 'largeTitle' : isControl ? 'captionStrong' : 'bodyStrong'}
@@ -58,6 +62,6 @@ export function PadRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.tight },
-  button: { flex: 1, minHeight: 64, gap: 2, borderRadius: RADII.button },
-  control: { minHeight: 48, gap: 0, borderWidth: 1 },
+  button: { flex: 1, gap: 2, borderRadius: RADII.button },
+  control: { gap: 0, borderWidth: 1 },
 });

@@ -26,10 +26,12 @@ export interface EventOption {
 }
 
 export interface EventCount {
-  field: 'value' | 'period';
+  field: 'value' | 'nextValue' | 'period';
   label: string;
   minimum: number;
   maximum: number;
+  /** Shown only when the draft has the field. */
+  isOptional?: boolean;
 }
 
 /** What can be entered for one event type. Both entering and editing are built from it. */
@@ -57,6 +59,8 @@ export interface SportConsole<State extends GameState = GameState> {
   /** The buttons at the bottom of the screen. At most about 240 high, to leave the log room on a small phone. */
   Panel(this: void, props: PanelProps<State>): ReactNode;
   forms: Partial<Record<EventType, EventForm>>;
+  /** Forgotten events that can be inserted before `draft`. A sport with a clock gives them a time instead. */
+  listInsertions?(draft: EventDraft): { label: string; draft: EventDraft }[];
   /** True when play has reached its normal end, which highlights Finish. */
   isPlayOver(state: State, context: ScoringContext): boolean;
   /** Shown under the player's name in pickers. */

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { listEventChanges } from '@homestand/domain/events/corrections';
 import { rejectEvent, requireTeam } from '@homestand/domain/events/eventChecks';
-import { appendEvent, isCorrection, replayLog, resolveEvents } from '@homestand/domain/events/eventLog';
+import { appendEvent, changesHistory, replayLog, resolveEvents } from '@homestand/domain/events/eventLog';
 import {
   listEventPlayerIds,
   MAX_EVENTS_PER_GAME,
@@ -43,7 +43,7 @@ export async function openLogWriter(write: LeagueWrite, game: Game, pendingEvent
   const snapshot = await findSnapshot(transaction, game.id);
   const context = await loadScoringContext(transaction, game, getGameSettings(write, game), snapshot);
   const isSnapshotStale = snapshot !== undefined && !isDeepStrictEqual(snapshot.context, context);
-  const requiresReplay = isSnapshotStale || pendingEvents.some(isCorrection);
+  const requiresReplay = isSnapshotStale || pendingEvents.some(changesHistory);
   const log = requiresReplay || game.status === 'final' ? await listAppliedEvents(transaction, game.id) : [];
   const storedState = snapshot && !isSnapshotStale ? snapshot.state : replayLog(log, context).state;
   const storedEventCount = snapshot?.eventCount ?? 0;

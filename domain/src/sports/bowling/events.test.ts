@@ -53,3 +53,16 @@ test('a night cannot finish in the middle of a game', () => {
   const events = [...createBalls(repeatPins(12, 10)), ...createBalls([3], 'Bea', 'B')];
   expect(scoreGame('bowling', events).finishProblem).toContain('middle of a game');
 });
+
+test('a forgotten ball or frame is inserted before a later ball, and can be edited and voided there', () => {
+  const scoreInsertion = (balls, fields, ...laterEvents) =>
+    scoreGame('bowling', [...createBalls(balls), { ...createBalls([0])[0], id: 'new', ...fields }, ...laterEvents])
+      .stats.Ana.game1;
+  expect(scoreInsertion([7, 3, 5], { beforeId: '1', value: 2 })).toBe(17);
+  expect(scoreInsertion([10, 10, 4, 2], { beforeId: '1', value: 7, nextValue: 3 })).toBe(20 + 20 + 16 + 6);
+  expect(scoreInsertion([4, 2], { beforeId: '0', value: 3 }, { ...createBalls([10])[0], targetId: 'new' })).toBe(22);
+  expect(scoreInsertion([4, 2], { beforeId: '0', value: 10 }, { type: 'void', targetId: 'new' })).toBe(6);
+  expect(() => scoreInsertion([10, 10], { beforeId: '1', value: 7 })).toThrow('A later event');
+  expect(() => scoreInsertion([7, 3], { beforeId: '1', value: 5 })).toThrow(/^This ball can take at most 3/);
+  expect(() => scoreInsertion([7], { beforeId: 'unknown' })).toThrow('not in this game');
+});

@@ -53,6 +53,17 @@ function addBall(bowler: Bowler, event: GameEvent, { settings }: ScoringContext)
   return { ...bowler, games };
 }
 
+/** A forgotten frame is one event, because the balls after it may be impossible with only half of it inserted. */
+function addBalls(bowler: Bowler, event: GameEvent, context: ScoringContext): Bowler {
+  const updatedBowler = addBall(bowler, event, context);
+  if (typeof event.nextValue !== 'number') return updatedBowler;
+  return addBall(
+    updatedBowler,
+    { ...event, period: getGameNumber(bowler.games, event), value: event.nextValue },
+    context,
+  );
+}
+
 function markAbsent(bowler: Bowler, event: GameEvent, { averagesByPlayerId }: ScoringContext): Bowler {
   if (bowler.games.length > 0) rejectEvent('playerId', 'This bowler has already bowled tonight.');
   if (typeof event.value === 'number') return { ...bowler, absentScore: event.value };
@@ -105,7 +116,11 @@ function describeBowlingEvent(
   if (standingPins === 0)
     return { ...game, ...describeAction(`Bowled ${total}`, names), kind: 'score', isKeyEvent: true };
   const markName = { X: 'Strike', '/': 'Spare' }[frames.at(-1)?.marks.at(-1) ?? ''];
-  const action = describeAction(markName ?? formatCount(event.value ?? 0, 'pin'), names);
+  const pinsLabel =
+    typeof event.nextValue === 'number'
+      ? `${event.value} and ${formatCount(event.nextValue, 'pin')}`
+      : formatCount(event.value ?? 0, 'pin');
+  const action = describeAction(markName ?? pinsLabel, names);
   return { ...game, ...action, kind: 'play', timeLabel: `F${frames.length}`, isLogOnly: !markName };
 }
 
@@ -121,7 +136,7 @@ export const bowlingEventRules: EventRules<BowlingState> = {
       games: [],
       absentScore: null,
     };
-    const bowler = (event.type === 'frame' ? addBall : markAbsent)(current, event, context);
+    const bowler = (event.type === 'frame' ? addBalls : markAbsent)(current, event, context);
     return {
       ...state,
       period: Math.max(state.period, bowler.games.length),

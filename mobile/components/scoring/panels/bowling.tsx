@@ -128,13 +128,25 @@ export const bowlingConsole: SportConsole<BowlingState> = {
     frame: {
       title: 'Ball',
       players: [BOWLER],
-      counts: [{ field: 'value', label: 'Pins', minimum: 0, maximum: PIN_COUNT }],
+      counts: [
+        { field: 'value', label: 'Pins', minimum: 0, maximum: PIN_COUNT },
+        { field: 'nextValue', label: 'Second ball', minimum: 0, maximum: PIN_COUNT, isOptional: true },
+      ],
     },
     absence: {
       title: 'Absent bowler',
       players: [BOWLER],
       counts: [{ field: 'value', label: 'Score per game', minimum: 0, maximum: 300 }],
     },
+  },
+  listInsertions({ type, side, playerId, period }) {
+    const draft = { type, side, playerId, period, value: 0 };
+    if (type !== 'frame') return [];
+    return [
+      { label: 'One ball', draft },
+      { label: 'Two balls', draft: { ...draft, nextValue: 0 } },
+      { label: 'Strike', draft: { ...draft, value: PIN_COUNT } },
+    ];
   },
   isPlayOver: ({ bowlers, period }, { settings }) =>
     period === settings.periodCount &&

@@ -121,6 +121,12 @@ export const inningsConsole: SportConsole<InningsState> = {
     error: { title: 'Error', players: [{ ...OPTIONAL_PLAYER, label: 'Fielder' }] },
     pitcher: { title: 'Pitcher', players: [{ ...REQUIRED_PLAYER, label: 'Now pitching' }] },
   },
+  listInsertions: ({ side, period }) =>
+    side && period
+      ? listActionRows({ period, battingSide: side })
+          .flat()
+          .map(({ label, draft }) => ({ label, draft: { side, ...draft } }))
+      : [],
   isPlayOver: isInningsGameDecided,
 };
 

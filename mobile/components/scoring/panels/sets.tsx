@@ -51,6 +51,7 @@ export const volleyballConsole: SportConsole = {
     },
     stat: { title: 'Dig', players: [REQUIRED_PLAYER] },
   },
+  listInsertions: ({ side }) => [{ label: 'Point', draft: { type: 'point', side: side ?? 'home' } }],
   isPlayOver: (state, { settings }) => isMatchDecided(state, settings),
 };
 
@@ -89,5 +90,6 @@ function PadelPanel({ scoring }: PanelProps<PadelState>): ReactNode {
 export const padelConsole: SportConsole<PadelState> = {
   Panel: PadelPanel,
   forms: { point: { title: 'Won by' }, ending: { title: 'Won by retirement' } },
+  listInsertions: ({ side }) => [{ label: 'Game or tiebreak point', draft: { type: 'point', side: side ?? 'home' } }],
   isPlayOver: (state, { settings }) => state.retirementWinner !== null || isMatchDecided(state, settings),
 };
