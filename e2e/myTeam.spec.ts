@@ -1,5 +1,5 @@
 import { getOperator, signInNamedUser } from '../server/test/support/pickup.ts';
-import { getVisibleText } from './support/actions.ts';
+import { getVisibleText, openTab } from './support/actions.ts';
 import { enterEvent, finishGame, getButton } from './support/console.ts';
 import { expect, test } from './support/fixtures.ts';
 import { pickDateNextMonth } from './support/pickup.ts';
@@ -47,7 +47,8 @@ test('My team runs from an invitation to a box score, a second season and its de
   await expect(page.getByRole('group', { name: 'Herons 3–2 Bears' })).toContainText('Final');
   await expect(page.getByRole('button', { name: /^Ana Ruiz.*points 3/i })).toBeVisible();
 
-  await page.goto('/');
+  await expect(page.getByRole('tablist', { name: 'Main' }).getByRole('tab')).toHaveText([/Home/, /Following/]);
+  await openTab(page, 'Home');
   await page.getByRole('button', { name: /Herons/ }).click();
   await getButton(page, 'Edit team').click();
   for (const name of [/^Team settings/, /^Seasons/, 'Start a new season'])

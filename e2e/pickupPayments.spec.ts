@@ -1,5 +1,5 @@
 import { pickupChargesApi } from '@homestand/domain/api/pickupCharges';
-import { createTestGroup, sendRsvp } from '../server/test/support/pickup.ts';
+import { createTestGroup, getLocalStartAt, sendRsvp } from '../server/test/support/pickup.ts';
 import { getButton } from './support/console.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -64,4 +64,12 @@ test('a member sees their debt on the schedule, and that a late yes left them wi
   await expect(page.getByRole('group', { name: 'You owe €8.00' })).toBeInViewport();
   await page.goto(`/game/${gameId}`);
   await expect(page.getByText('In, but not on a team yet: Ana.')).toBeVisible();
+});
+
+test('a past date without a score offers to split its cost, and asks for no answer', async ({ backend, openApp }) => {
+  const { organiser, addDate } = await createTestGroup(backend);
+  const gameId = await addDate({ localStartAt: getLocalStartAt(-2) });
+  const page = await openApp({ path: `/game/${gameId}`, user: organiser });
+  await expect(getButton(page, 'Split the cost')).toBeVisible();
+  await expect(page.getByRole('radio', { name: "Yes, I'm in" })).toBeHidden();
 });

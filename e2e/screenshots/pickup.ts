@@ -27,6 +27,7 @@ test('pickup: a running group', async ({ openApp, demo, backend }) => {
     ['chat', `${groupPath}?tab=chat`, 'Pitch 2'],
     ['payments', `${groupPath}?tab=payments`, 'To collect'],
     ['charge', `${groupPath}/charge?gameId=${games.findLast(({ status }) => status === 'final').id}`, 'Who pays'],
+    ['payment-history', `${groupPath}/payment-history`, 'Recorded'],
     ['members', `${groupPath}/members`, 'Organisers'],
     ['settings', `${groupPath}/settings`, 'Currency'],
     ['new-date', `${groupPath}/new-date`, 'Player limit'],
@@ -69,6 +70,11 @@ test('My team', async ({ openApp, demo, backend }) => {
   await captureWithText(page, 'my-team', 'Score live');
   await getButton(page, 'Schedule a game').click();
   await captureWithText(page, 'my-team-opponent', 'At home');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Edit team').click();
+  await page.getByRole('button', { name: 'Team settings' }).click();
+  await captureWithText(page, 'my-team-settings', 'Delete team');
 
   const fanPage = await openApp({ path: '/my-team', user: demo.fan });
   await captureWithText(fanPage, 'my-team-uninvited', 'By invitation');

@@ -11,6 +11,7 @@ import { HAIRLINE, layout, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { createStyleHook, useThemeName } from '@/contexts/theme';
 import { emitTabReselection } from '@/hooks/useTabReselection';
 import { navigateToTab } from '@/services/navigation';
+import { usePreferences } from '@/store/preferences';
 import { useIsTabBarHidden } from '@/store/tabBar';
 
 const TABS = [
@@ -21,11 +22,15 @@ const TABS = [
   { name: 'content', label: 'Content', icon: 'newspaper' },
 ] as const;
 
+/** Without a chosen league, Games redirects to the welcome screen, and so would the league's other tabs. */
+const LEAGUELESS_TABS = [{ name: 'games', label: 'Home', icon: 'home' }, TABS[1]] as const;
+
 /** Drawn over the stack, so that it stays on the screens of the (browse) group as well as on the tabs. */
 export function TabBar(): ReactNode {
   const styles = useStyles();
   const themeName = useThemeName();
   const insets = useSafeAreaInsets();
+  const tabs = usePreferences(({ leagueId }) => (leagueId === null ? LEAGUELESS_TABS : TABS));
   const isHidden = useIsTabBarHidden();
   const [group, routeName] = useSegments() as string[];
   const [selectedName, setSelectedName] = useState<string>(TABS[0].name);
@@ -35,7 +40,7 @@ export function TabBar(): ReactNode {
   return (
     <BlurView tint={themeName} intensity={60} style={styles.blur}>
       <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        {TABS.map(({ name, label, icon }) => {
+        {tabs.map(({ name, label, icon }) => {
           const isSelected = name === selectedName;
           const color = isSelected ? 'primary' : 'tertiary';
           return (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isComingGame } from '@homestand/domain/following/agenda';
 import type { Game } from '@homestand/domain/games/game';
 import { groupPlayersByStatus, type Attendance } from '@homestand/domain/pickup/attendance';
 import type { PickupGroup } from '@homestand/domain/pickup/group';
@@ -8,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
+import { useNowMs } from '@/hooks/useNowMs';
 import { useIsOrganiser, useOwnPlayer } from '@/hooks/usePickup';
 import { openGroupTask } from '@/services/pickup';
 import { LineupColumns } from './LineupColumns';
@@ -23,6 +25,9 @@ export function LineupsSection({
 }): ReactNode {
   const ownPlayer = useOwnPlayer(group);
   const isOrganiser = useIsOrganiser(group);
+  const nowMs = useNowMs();
+  // A group may play without keeping the score.
+  const isPlayed = game.status === 'final' || (game.status === 'scheduled' && !isComingGame(game, nowMs));
   const { lineups } = attendance;
   const assignedIds = [...lineups.home, ...lineups.away];
   const hasLineups = assignedIds.length > 0;
@@ -57,7 +62,7 @@ export function LineupsSection({
             onPress={() => openGroupTask(group.id, `teams/${game.id}`)}
             style={layout.fill}
           />
-          {game.status === 'final' && (
+          {isPlayed && (
             <Button
               variant="outlined"
               icon="cash-outline"

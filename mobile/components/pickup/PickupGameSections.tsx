@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { isComingGame } from '@homestand/domain/following/agenda';
 import type { Game } from '@homestand/domain/games/game';
 import type { Attendance } from '@homestand/domain/pickup/attendance';
 import type { PickupGroup } from '@homestand/domain/pickup/group';
 import { Card } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
+import { useNowMs } from '@/hooks/useNowMs';
 import { useAttendance, usePickupGroup } from '@/hooks/usePickup';
 import { AttendanceSection } from './AttendanceSection';
 import { LineupsSection } from './LineupsSection';
@@ -23,6 +25,8 @@ function PickupBoundary({ game, children }: PickupBoundaryProps): ReactNode {
 }
 
 export function PickupRsvp({ game }: { game: Game }): ReactNode {
+  const nowMs = useNowMs();
+  if (!isComingGame(game, nowMs)) return null;
   return (
     <PickupBoundary game={game}>
       {(group, attendance) => (

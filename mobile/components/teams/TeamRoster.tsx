@@ -33,7 +33,9 @@ export function TeamRoster({ team }: { team: TeamDetail }): ReactNode {
             <EmptyState
               icon="people-outline"
               title={`No ${terms.player}s yet`}
-              message={`Whoever runs the ${terms.team} adds the roster.`}
+              message={
+                canEdit ? 'Add them one by one, or paste a list.' : `Whoever runs the ${terms.team} adds the roster.`
+              }
               action={editAction}
             />
           }
