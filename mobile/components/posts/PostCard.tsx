@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getPostExcerpt, type Post } from '@homestand/domain/content/post';
+import { memoizePressable } from '@/components/ui/memoizePressable';
 import { SkeletonBlock, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Card, TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
@@ -10,7 +11,7 @@ import { layout, SPACING } from '@/constants/theme';
 import { resolveImageUrl } from '@/services/images';
 import { PostByline } from './PostByline';
 
-export function PostCard({
+export const PostCard = memoizePressable(function PostCard({
   post,
   leagueName,
   onPress,
@@ -45,7 +46,7 @@ export function PostCard({
       </View>
     </TouchableCard>
   );
-}
+});
 
 export function PostCardSkeletons(): ReactNode {
   return (

@@ -8,6 +8,7 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import { buildBoxScore } from '@homestand/domain/statistics/boxScore';
 import { LineScore } from '@/components/games/LineScore';
 import { BoxScore } from '@/components/statistics/BoxScore';
+import { RENDER_DELAY_MS } from '@/components/ui/DeferredContent';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
@@ -48,7 +49,10 @@ function DraftContent({
       isSubmittedRef.current = false;
       throw error;
     }
-    scoring.closeSheet();
+    // The new score is drawn before the sheet starts to close.
+    setTimeout(() => {
+      if (scoring.sheetStore.getState()?.request === request) scoring.closeSheet();
+    }, RENDER_DELAY_MS);
   }
 
   return <Content scoring={scoring} request={request} onSubmit={submitDraft} />;

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
-const RENDER_DELAY_MS = 32;
+/** Two frames. */
+export const RENDER_DELAY_MS = 32;
 
 /** Renders changed children once the rest of the screen has been drawn. Unlike a transition, it is never interrupted. */
 export function DeferredContent({ children }: { children: ReactNode }): ReactNode {

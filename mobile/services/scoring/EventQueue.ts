@@ -64,7 +64,8 @@ export class EventQueue {
       }
       return { ...record, items: [...removeItems(record, [replacedItemId]).items, item] };
     });
-    void this.flush();
+    // The item is stored, so its request can wait until the screen has drawn it.
+    setTimeout(() => void this.flush());
   }
 
   discardItem(recordId: RecordId, itemId: string): Promise<void> {
