@@ -106,6 +106,22 @@ test('holding a crest and dragging it reorders the followed teams, and a tap sti
   await expect(page.getByRole('dialog', { name: 'Bravo' })).toBeVisible();
 });
 
+test('a team whose schedule is not downloaded is not said to have no games', async ({ openApp, backend }) => {
+  const { league, teams } = await createTestLeague(backend);
+  let releaseFeed;
+  const feedRelease = new Promise((resolve) => (releaseFeed = resolve));
+  const page = await openApp({
+    leagueId: league.id,
+    user: await createFollower(backend, teams.Alpha),
+    prepare: (newPage) => newPage.route(/\/following\?/, (route) => feedRelease.then(() => route.continue())),
+  });
+  await getVisibleText(page, 'No games scheduled').waitFor();
+  await openTab(page, 'Following');
+  await expect(getVisibleText(page, "The schedule hasn't been downloaded yet.")).toBeVisible();
+  releaseFeed();
+  await expect(getVisibleText(page, 'No game scheduled')).toBeVisible();
+});
+
 test('offline from a cold start, games are one tap away, and changes sync on reconnect', async ({
   openApp,
   backend,

@@ -20,12 +20,11 @@ import { requireSignIn } from '@/store/accountSheet';
 import { useCurrentUser } from '@/store/session';
 
 const ICONS_BY_PATH_PATTERN: [RegExp, IconName][] = [
-  [/[?&]video=/, 'play-circle-outline'],
   [/chat/, 'chatbubble-outline'],
   [/payment/, 'cash-outline'],
-  [/^\/game\//, 'calendar-outline'],
+  [/^\/game\//, 'stopwatch-outline'],
   [/^\/pickup\//, 'people-outline'],
-  [/^\/following/, 'star-outline'],
+  [/^\/league\/[^/]+$/, 'star-outline'],
 ];
 
 /** The icon of the screen that the alert opens. */

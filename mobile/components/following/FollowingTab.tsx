@@ -70,7 +70,13 @@ function Feed(): ReactNode {
         return <Button variant="outlined" label={label} onPress={() => setIsExpanded(!isExpanded)} />;
       }
       case 'team':
-        return <TeamPanel team={item.team} keyGames={item.keyGames} />;
+        return (
+          <TeamPanel
+            team={item.team}
+            keyGames={item.keyGames}
+            isScheduleLoaded={Boolean(query.data?.teams.some(({ id }) => id === item.team.id))}
+          />
+        );
       case 'video':
         return <VideoLinkRow video={item.video} />;
     }

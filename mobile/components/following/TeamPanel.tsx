@@ -62,9 +62,11 @@ function KeyGameRow({ label, game, teamId }: { label: string; game: Game; teamId
 export function TeamPanel({
   team,
   keyGames: { lastResult, nextGame },
+  isScheduleLoaded,
 }: {
   team: FeedTeam;
   keyGames: KeyGames;
+  isScheduleLoaded: boolean;
 }): ReactNode {
   const { id, name, league, standing } = team;
   const sportRules = getSportRules(league.sport);
@@ -87,7 +89,9 @@ export function TeamPanel({
           <KeyGameRow label="Next" game={nextGame} teamId={id} />
         ) : (
           <View style={[layout.row, styles.row]}>
-            <Text color="secondary">{`No ${sportRules.terms.game} scheduled`}</Text>
+            <Text color="secondary">
+              {isScheduleLoaded ? `No ${sportRules.terms.game} scheduled` : "The schedule hasn't been downloaded yet."}
+            </Text>
           </View>
         )}
       </SeparatedRows>

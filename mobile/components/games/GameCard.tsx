@@ -21,6 +21,7 @@ import { Card, TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { VideoBadge } from '@/components/videos/VideoBadge';
 import { HAIRLINE, layout, RADII, SPACING } from '@/constants/theme';
+import { useColumnCount } from '@/contexts/contentWidth';
 import { useFontScale, useIsLargeText } from '@/contexts/fontScale';
 import { createStyleHook } from '@/contexts/theme';
 import { useStartLabels } from '@/hooks/useStartLabels';
@@ -122,20 +123,27 @@ export const GameCard = memo(function GameCard({ game, caption, onPress, style }
 });
 
 export function GameCardSkeletons({ count = 5 }: { count?: number }): ReactNode {
+  const columnCount = useColumnCount();
+  const card = (
+    <Card style={[layout.row, layout.fill]}>
+      <View style={[layout.fill, layout.stack]}>
+        {[140, 110].map((width) => (
+          <View key={width} style={layout.row}>
+            <SkeletonBlock width={24} height={24} radius={RADII.full} />
+            <SkeletonBlock width={width} />
+          </View>
+        ))}
+        <SkeletonBlock width={170} height={8} />
+      </View>
+      <SkeletonBlock width={52} height={28} />
+    </Card>
+  );
   return (
     <SkeletonGroup count={count}>
-      <Card style={layout.row}>
-        <View style={[layout.fill, layout.stack]}>
-          {[140, 110].map((width) => (
-            <View key={width} style={layout.row}>
-              <SkeletonBlock width={24} height={24} radius={RADII.full} />
-              <SkeletonBlock width={width} />
-            </View>
-          ))}
-          <SkeletonBlock width={170} height={8} />
-        </View>
-        <SkeletonBlock width={52} height={28} />
-      </Card>
+      <View style={[layout.row, layout.stack]}>
+        {card}
+        {columnCount > 1 && card}
+      </View>
     </SkeletonGroup>
   );
 }
