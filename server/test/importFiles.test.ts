@@ -70,6 +70,7 @@ test.each([
 test.each([
   ['an ambiguous date', replaceDates('6/3/2027', '7/4/2027'), 400, 'does the day or the month come first'],
   ['mixed date orders', replaceDates('3/16/2027', '17/4/2027'), 400, '“3/16/2027” has the month first'],
+  ['two-digit years first', replaceDates('27-03-06', '27-04-17'), 400, '“27-03-06” may start with the year'],
   ['a date without a year', replaceDates('6/3', '17/4'), 400, '“6/3” has no year'],
   [
     'an impossible date',
@@ -157,6 +158,7 @@ test.each([
   ['macintosh', 'UTC', 'Raúl', 'Sur'],
   ['macintosh', 'UTC', 'Müller', 'Ost'],
   ['macintosh', 'UTC', 'O’Brien', 'Town'],
+  ['macintosh', 'UTC', 'Álvaro', 'Óscar'],
   ['cp850', 'UTC', 'Peñón', 'Atlético'],
   ['windows-1250', 'UTC', 'Wisła', 'Łódź'],
   ['windows-1250', 'UTC', 'Dvořák', 'Kučera'],

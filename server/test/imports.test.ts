@@ -196,7 +196,10 @@ describe('exports', () => {
 
   test('exported games import again unchanged, and rebuild the season in an empty league', async () => {
     const timeZone = 'America/New_York';
-    const league = await createLeague({ timeZone, teamNames: [FORMULA_NAME, 'Bravo', 'TBD', 'Libre'] });
+    const league = await createLeague({
+      timeZone,
+      teamNames: [FORMULA_NAME, 'Bravo', 'TBD', 'Libre', 'Who?me', '#REF!'],
+    });
     await league.addDivision('West', ['Echo']);
     const getStart = (day) => ({ startAt: `2027-03-${day}T02:30:00Z` });
     await league.addResult(FORMULA_NAME, 'Bravo', 2, 1, {
@@ -209,6 +212,7 @@ describe('exports', () => {
     await league.addResult('Bravo', 'Echo', 1, 1, { ...getStart(12), isKnockout: true, shootoutScore: [4, 3] });
     await league.addResult('Echo', 'Bravo', 0, 0, { ...getStart(20), forfeitedBy: 'home' });
     await league.addGame('Libre', 'TBD', getStart(21));
+    await league.addGame('Who?me', '#REF!', getStart(22));
     await league.importGames('Date,Home,Away,Status\n,Bravo,Echo,Postponed\n2027-04-01,Echo,Bravo,Cancelled');
     const workbook = await league.downloadExport(exportsApi.exportGames);
     const games = await league.listGames();
@@ -216,7 +220,7 @@ describe('exports', () => {
     expect(await league.importGames(workbook)).toMatchObject({
       createdCount: 0,
       updatedCount: 0,
-      rowCounts: { unchanged: 6 },
+      rowCounts: { unchanged: 7 },
     });
     expect(await league.listGames()).toEqual(games);
     const emptyLeague = await createEmptyLeague(backend, { timeZone });

@@ -32,11 +32,16 @@ export function parseOptional<Value>(text: string | undefined, parseText: (text:
   return text === undefined ? undefined : parseText(text);
 }
 
-export function parseName(text: string): string {
+/** Throws for a formula's error value or damaged letters. */
+export function requireIntactText(text: string): string {
   if (/^#(?:N\/[AD]|[¡¿]?[A-Z/0]+[!?])$/.test(text))
-    throw new RowError(`${quoteText(text)} is a spreadsheet error, not a name.`);
+    throw new RowError(`${quoteText(text)} is a spreadsheet error. Correct its formula.`);
   if (MISDECODED_TEXT_PATTERN.test(text))
     throw new RowError(`${quoteText(text)} has unreadable characters. Check it, and save the file as .xlsx.`);
+  return text;
+}
+
+export function parseName(text: string): string {
   const issue = nameSchema.safeParse(text).error?.issues[0];
   if (issue) throw new RowError(`${quoteText(text)}: ${issue.message}`);
   return text;

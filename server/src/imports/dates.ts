@@ -127,6 +127,13 @@ function resolveYear(yearText: string | undefined, month: number, firstMonth = '
   return yearText.length === 2 ? year + (year < CENTURY_CUTOFF ? 2000 : 1900) : year;
 }
 
+/** True for "27-03-06, 27-03-20": one season's dates, which would span years if the last number were the year. */
+function hasShortYearFirst(dates: DateParts[]): boolean {
+  const shortDates = dates.filter(({ needsOrder, year }) => needsOrder && year?.length === 2);
+  const getRange = (values: number[]): number => Math.max(...values) - Math.min(...values);
+  return getRange(shortDates.map(({ year }) => Number(year))) > 1 && getRange(shortDates.map(({ day }) => day)) <= 1;
+}
+
 /** Rewrites a spreadsheet day number, or an instant with an offset, as a wall-clock time in timeZone. */
 function convertToLocalText(text: string, timeZone: string): string {
   if (INSTANT_PATTERN.test(text))
@@ -148,6 +155,7 @@ export function createDateParser(
     const parts = splitDate(convertToLocalText(text, timeZone));
     return parts ? [{ ...parts, text }] : [];
   });
+  const isYearFirst = hasShortYearFirst(dates);
   const dateOrder = options.dateOrder ?? inferDateOrder(dates);
   const yearlessDate = dates.find(({ year }) => year === undefined);
   if (yearlessDate && !options.firstMonth) {
@@ -161,6 +169,8 @@ export function createDateParser(
     const localText = convertToLocalText(text, timeZone);
     const parts = splitDate(localText);
     if (!parts) throw new RowError(`${quoteText(text)} is not a date. Write it like 25 Mar 2027.`);
+    if (isYearFirst && parts.needsOrder)
+      throw new RowError(`${quoteText(text)} may start with the year. Write the year with four digits.`);
     const [day, month] = parts.needsOrder && dateOrder === 'mdy' ? [parts.month, parts.day] : [parts.day, parts.month];
     const date = [resolveYear(parts.year, month, options.firstMonth), month, day]
       .map((value) => String(value).padStart(2, '0'))

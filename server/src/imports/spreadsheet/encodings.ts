@@ -17,7 +17,7 @@ const OTHER_ENCODING_ZONE_PATTERN =
   /^Asia\/(?!Kolkata|Calcutta|Jakarta|Kuala_Lumpur|Manila|Singapore)|^Africa\/(?:Algiers|Cairo|Casablanca|Khartoum|Tripoli|Tunis)|^Europe\/(?!Amsterdam|Andorra|Berlin|Brussels|Copenhagen|Dublin|Gibraltar|Helsinki|Lisbon|London|Luxembourg|Madrid|Malta|Oslo|Paris|Rome|Stockholm|Vienna|Zurich)/i;
 /** What Windows-1252 makes of other encodings. */
 const MISDECODED_PATTERNS = [
-  /[À-ÿ]{4}|[\ufffdðþýÐÞÝŸƒ‡‚‰˜]/, // "Äèíàìî", "Yýlmaz", "MŸller"
+  /[À-ÿ]{4}|[\ufffdðþýÐÞÝŸƒ‡‚‰˜]|^[çêîòµà]\p{Ll}/u, // "Äèíàìî", "Yýlmaz", "MŸller", "çlvaro"
   /[ìùº]\p{Ll}|[èÈ][aeikou]|ø[áí]|iæ|ñsk|œ[^iu]|Õ[^E]/u, // "Nìmec", "Kuèera", "Raœl", "OÕBrien"
   /\p{L}[^\p{L}\p{ASCII}\s’´·…]\p{Ll}|[£¯]\p{L}|\p{Ll}(?:[³ŽŠ]|’[agn])/u, // "Mu–oz", "JosŽ", "Garc’a"
 ];

@@ -5,7 +5,7 @@ import { joinDetails } from '@homestand/domain/common/text';
 import { GAME_FIELDS, listFields, type ImportFields } from '@homestand/domain/imports/fields';
 import type { ImportReport, RowReport } from '@homestand/domain/imports/importReport';
 import { createValidationError } from '../../http/errors.ts';
-import { getKeyword, isPlaceholder } from '../cells.ts';
+import { getKeyword, isPlaceholder, requireIntactText } from '../cells.ts';
 import { isDateText } from '../dates.ts';
 import { mapRows, MissingOptionError, quoteText, RowError, truncateText, type RowLabel } from '../errors.ts';
 import { createRowLimitError, HEADER_SEARCH_ROW_COUNT } from './limits.ts';
@@ -181,12 +181,12 @@ export function readRecords<Field extends string>(
         'This row has more cells than there are columns. Put quotation marks around a name with a comma in it.',
       );
     }
-    // Exports write no placeholders, so "TBD" beside an exported id is a real name.
+    // Exports write stored names, so "TBD" or "Who?me" beside an exported id is a real name.
     const isExported = Boolean(cells[idColumnIndex]) && idSchema.safeParse(cells[idColumnIndex]).success;
     const values: TableRecord<Field>['values'] = {};
     for (const [field, { index }] of columnsByField) {
       const cell = cells[index];
-      if (cell && (isExported || !isPlaceholder(cell))) values[field] = cell;
+      if (cell && (isExported || !isPlaceholder(cell))) values[field] = isExported ? cell : requireIntactText(cell);
     }
     return { label, values };
   });
