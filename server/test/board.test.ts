@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { gamesApi } from '@homestand/domain/api/games';
 import { buildBoard } from '@homestand/domain/games/board';
 import { startTestBackend } from './support/backend.ts';
+import { createCombatLeague } from './support/combat.ts';
 import { createScorer } from './support/events.ts';
 import { createTestLeague } from './support/leagues.ts';
 
@@ -58,4 +59,15 @@ test('basketball lists the leading scorers by points', async () => {
 
 test('baseball puts the away side first, and a game that has not started shows zeros', async () => {
   expect(await buildScoredBoard('baseball', [])).toEqual([['Bravo 0'], ['Alpha 0']]);
+});
+
+test("jiu-jitsu lists each competitor's academy and advantages", async () => {
+  const { staff, addBout } = await createCombatLeague(backend, 'jiujitsu', { Ana: 'Atlas', Bea: 'Boreal' });
+  const game = await addBout('Ana', 'Bea');
+  await createScorer(staff, game).addEvents({ type: 'advantage', side: 'away' });
+  const { sides } = buildBoard(await backend.guest.call(gamesApi.getGame, { params: { gameId: game.id } }), null);
+  expect(sides.map(({ scorers }) => scorers.map(({ name, detail }) => `${name} ${detail}`.trim()))).toEqual([
+    ['Atlas', 'Advantages 0'],
+    ['Boreal', 'Advantages 1'],
+  ]);
 });

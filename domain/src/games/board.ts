@@ -1,9 +1,11 @@
 import { groupBy } from '../common/collections.ts';
+import { shortenFirstName } from '../common/personNames.ts';
 import type { Side } from '../common/sides.ts';
-import { formatOrdinal } from '../common/text.ts';
+import { capitalizeText, formatOrdinal } from '../common/text.ts';
 import type { GameClock } from '../events/gameClock.ts';
 import type { TimelineKind } from '../events/timelineEntry.ts';
 import { buildLineScore } from '../results/lineScore.ts';
+import { getSideIndex } from '../results/scores.ts';
 import { getSportRules } from '../sports/registry.ts';
 import { sortStatTable } from '../statistics/statTable.ts';
 import type { TeamSummary } from '../teams/team.ts';
@@ -12,6 +14,8 @@ import { formatCompetition, type PartialGameDetail } from './gameDetail.ts';
 import { formatSideScore, getResultNote, getSideName, getStatusLabel, type StartLabels } from './gameLabels.ts';
 
 const MAX_SCORER_LINES = 3;
+/** A longer name does not fit a line beside its minutes. */
+const MAX_SCORER_NAME_LENGTH = 20;
 const MAX_PERIOD_COLUMNS = 9;
 const GOAL_SUFFIXES: Partial<Record<TimelineKind, string>> = { goal: '', penaltyGoal: ' pen', ownGoal: ' og' };
 
@@ -81,19 +85,38 @@ export function listScorers(game: PartialGameDetail, side: Side, maxCount: numbe
     : [...listGoalScorers(game, side, maxCount), ...listLeadingScorers(game, side, maxCount)];
 }
 
+/** A bout has no scorers. It lists the academy, and the counts that decide a level score. */
+function listBoutLines(game: Game, side: Side): BoardScorer[] {
+  const counts = (['advantages', 'penalties'] as const).flatMap((key) => {
+    const pair = game.resultDetails[key];
+    return pair?.some(Boolean) ? { name: capitalizeText(key), detail: String(pair[getSideIndex(side)]) } : [];
+  });
+  return [{ name: game[`${side}Team`].name, detail: '' }, ...counts];
+}
+
 function buildSide(game: PartialGameDetail, side: Side): BoardSide {
   return {
     team: game[`${side}Team`],
     name: getSideName(game, side),
     score: formatSideScore(game.status === 'scheduled' ? { ...game, status: 'live' } : game, side),
-    scorers: listScorers(game, side, MAX_SCORER_LINES),
+    scorers: game.homePlayer
+      ? listBoutLines(game, side)
+      : listScorers(game, side, MAX_SCORER_LINES).map(({ name, detail }) => ({
+          name: shortenFirstName(name, MAX_SCORER_NAME_LENGTH),
+          detail,
+        })),
   };
 }
 
 function buildStatus(game: Game, start: StartLabels | null): Omit<BoardStatus, 'isDetailMinor'> {
   const { liveStatus } = game;
-  if (liveStatus)
-    return { label: liveStatus.periodLabel || 'Live', clock: liveStatus.clock, detail: liveStatus.detail };
+  if (liveStatus) {
+    const { periodLabel, clock, detail } = liveStatus;
+    const label = periodLabel || 'Live';
+    return clock?.addedMinutes
+      ? { label, clock: { ...clock, addedMinutes: 0 }, detail: `+${clock.addedMinutes}` }
+      : { label, clock, detail };
+  }
   if (game.status === 'scheduled' && start) return { label: start.date, clock: null, detail: start.time };
   return { label: getStatusLabel(game), clock: null, detail: getResultNote(game) };
 }

@@ -1,15 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shortenFirstName } from '@homestand/domain/common/personNames';
 import { Text, type TextProps } from '@/components/ui/Text';
 
 /** This many characters fit two lines of the narrowest card. */
 const MAX_FULL_NAME_LENGTH = 26;
-
-function shortenFirstName(name: string): string {
-  const [firstName = '', ...otherNames] = name.split(' ');
-  if (name.length <= MAX_FULL_NAME_LENGTH || otherNames.length === 0) return name;
-  return [`${[...firstName][0]}.`, ...otherNames].join(' ');
-}
 
 /** Two lines: the name over the academy, or the name alone when it needs both. */
 export function CompetitorName({
@@ -24,7 +19,7 @@ export function CompetitorName({
     <View>
       <View onLayout={({ nativeEvent }) => setNameHeight(nativeEvent.layout.height)}>
         <Text numberOfLines={2} {...textProps}>
-          {isNarrow ? shortenFirstName(name) : name}
+          {isNarrow ? shortenFirstName(name, MAX_FULL_NAME_LENGTH) : name}
         </Text>
       </View>
       <View

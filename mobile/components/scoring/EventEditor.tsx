@@ -119,7 +119,6 @@ export function EventEditor({ scoring, request, onSubmit }: DraftSheetProps): Re
           onProblemChange={setTimeProblem}
         />
       )}
-      <EventInsertions scoring={scoring} draft={request.draft} />
       {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
       <View style={layout.row}>
         {Boolean(draft.targetId) && (
@@ -127,6 +126,7 @@ export function EventEditor({ scoring, request, onSubmit }: DraftSheetProps): Re
         )}
         <Button label="Save" onPress={() => void saveDraft()} style={layout.fill} />
       </View>
+      <EventInsertions scoring={scoring} draft={request.draft} />
     </View>
   );
 }
