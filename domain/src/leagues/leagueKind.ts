@@ -16,3 +16,8 @@ export const UNAVAILABLE_MESSAGES: Record<LeagueKind, string> = {
   pickup: "Pickup groups don't have this.",
   standalone: "Teams without a league don't have this.",
 };
+
+/** The line under a team's name. A standalone league has its team's name, which is not repeated. */
+export function formatLeagueCaption(teamName: string, league: { name: string; kind: LeagueKind }): string {
+  return league.kind === 'standalone' && league.name === teamName ? 'Independent team' : league.name;
+}

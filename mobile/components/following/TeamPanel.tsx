@@ -6,6 +6,7 @@ import type { KeyGames } from '@homestand/domain/following/agenda';
 import type { FeedTeam } from '@homestand/domain/following/feed';
 import { getTeamSide, type Game } from '@homestand/domain/games/game';
 import { formatOwnMatchup } from '@homestand/domain/games/gameLabels';
+import { formatLeagueCaption } from '@homestand/domain/leagues/leagueKind';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { useGameLabel } from '@/components/games/GameCard';
@@ -75,7 +76,7 @@ export function TeamPanel({
       <SeparatedRows style={layout.gutter}>
         <TeamRow
           team={team}
-          subtitle={`${sportRules.name} · ${league.name}`}
+          subtitle={`${sportRules.name} · ${formatLeagueCaption(team.name, league)}`}
           onPress={() => openTeam(id)}
           control={<TeamAlertsButton teamId={id} color="secondary" />}
         />

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { KeyGames } from '@homestand/domain/following/agenda';
 import type { FeedTeam } from '@homestand/domain/following/feed';
+import { formatLeagueCaption } from '@homestand/domain/leagues/leagueKind';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { TeamSummary } from '@homestand/domain/teams/team';
 import { CalledOffNotice } from '@/components/games/CalledOffNotice';
@@ -38,7 +39,12 @@ export function TeamPreviewSheet({
     ? 'Nothing else is scheduled yet.'
     : "This team's games haven't been downloaded yet.";
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={team.name} subtitle={team.league?.name}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={team.name}
+      subtitle={team.league && formatLeagueCaption(team.name, team.league)}
+    >
       {standing && standing.gamesPlayed > 0 && (
         <View style={layout.row}>
           <Crest owner={team} size={40} />

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { invitationsApi } from '@homestand/domain/api/invitations';
 import { usersApi } from '@homestand/domain/api/users';
 import { nameSchema } from '@homestand/domain/common/schemas';
+import { formatLeagueCaption } from '@homestand/domain/leagues/leagueKind';
 import { CLOSED_INVITATION_MESSAGES, type InvitationPreview } from '@homestand/domain/members/invitation';
 import { hasMemberRole } from '@homestand/domain/members/member';
 import { describeInvitation, getInvitationOwner, ROLE_TEXTS } from '@homestand/domain/members/roleTexts';
@@ -77,7 +78,7 @@ function AcceptanceForm({ token, invitation }: InvitationProps): ReactNode {
         </Text>
         {team && (
           <Text color="secondary" align="center">
-            {league?.name}
+            {league && formatLeagueCaption(team.name, league)}
           </Text>
         )}
         <Text variant="row" align="center" style={styles.spaced}>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { formatLeagueCaption } from '@homestand/domain/leagues/leagueKind';
 import { isLeagueStaff, isStaffOrCaptain } from '@homestand/domain/users/user';
 import { OwnerCard } from '@/components/teams/OwnerCard';
 import { ScreenScrollView } from '@/components/ui/Lists';
@@ -17,7 +18,7 @@ export function TeamMembers({ teamId }: { teamId: string }): ReactNode {
         <QueryBoundary query={membersQuery}>
           {(list) => (
             <ScreenScrollView>
-              <OwnerCard owner={team} subtitle={team.league.name} />
+              <OwnerCard owner={team} subtitle={formatLeagueCaption(team.name, team.league)} />
               <RoleSection role="captain" list={list} owner={team} canManage={isLeagueStaff(user, team.leagueId)} />
               <RoleSection
                 role="teamMember"
