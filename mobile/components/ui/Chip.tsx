@@ -44,7 +44,7 @@ export function Chip({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  target: { maxWidth: '100%', minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  target: { maxWidth: '100%', minHeight: TOUCH_TARGET, paddingVertical: SPACING.tight, justifyContent: 'center' },
   pill: {
     minHeight: 34,
     minWidth: TOUCH_TARGET,
