@@ -21,6 +21,7 @@ CREATE TABLE sessions (
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (user_id);
+CREATE INDEX ON sessions (expires_at);
 
 CREATE TABLE sign_in_codes (
   email text PRIMARY KEY,
@@ -28,6 +29,7 @@ CREATE TABLE sign_in_codes (
   attempt_count integer NOT NULL DEFAULT 0,
   expires_at timestamptz NOT NULL
 );
+CREATE INDEX ON sign_in_codes (expires_at);
 
 -- The layout that rate-limiter-flexible expects.
 CREATE UNLOGGED TABLE rate_limits (

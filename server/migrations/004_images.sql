@@ -18,10 +18,3 @@ BEGIN
   DELETE FROM images WHERE url = to_jsonb(OLD) ->> TG_ARGV[0] AND url IS DISTINCT FROM to_jsonb(NEW) ->> TG_ARGV[0];
   RETURN NULL;
 END $$;
-
-CREATE TRIGGER delete_replaced_logo AFTER UPDATE OF logo_url OR DELETE ON leagues
-  FOR EACH ROW EXECUTE FUNCTION delete_replaced_image('logo_url');
-CREATE TRIGGER delete_replaced_logo AFTER UPDATE OF logo_url OR DELETE ON teams
-  FOR EACH ROW EXECUTE FUNCTION delete_replaced_image('logo_url');
-CREATE TRIGGER delete_replaced_photo AFTER UPDATE OF photo_url OR DELETE ON players
-  FOR EACH ROW EXECUTE FUNCTION delete_replaced_image('photo_url');

@@ -12,6 +12,8 @@ CREATE TABLE outgoing_alerts (
   created_at timestamptz NOT NULL,
   UNIQUE (user_id, dedupe_key)
 );
+CREATE INDEX ON outgoing_alerts (created_at);
+CREATE INDEX ON outgoing_alerts (dedupe_key);
 
 CREATE TABLE inbox_alerts (
   id uuid PRIMARY KEY,
@@ -23,6 +25,7 @@ CREATE TABLE inbox_alerts (
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON inbox_alerts (user_id, created_at);
+CREATE INDEX ON inbox_alerts (created_at);
 
 -- A followed game as it was before the writes that its followers have not been told of. A trigger fills it, so no
 -- write path can omit its alerts.

@@ -15,9 +15,13 @@ CREATE TABLE leagues (
   payment_due_at date,
   payment_note text NOT NULL DEFAULT '',
   current_season_id uuid NOT NULL,
+  -- In a league of kind 'standalone', every other team is an opponent of this one.
+  standalone_team_id uuid UNIQUE,
   updated_at timestamptz(3) NOT NULL
 );
-CREATE INDEX ON leagues (sport, search_name) WHERE NOT is_private;
+CREATE INDEX ON leagues (payment_due_at) WHERE charges_for_app;
+CREATE TRIGGER delete_replaced_logo AFTER UPDATE OF logo_url OR DELETE ON leagues
+  FOR EACH ROW EXECUTE FUNCTION delete_replaced_image('logo_url');
 
 CREATE TABLE league_members (
   league_id uuid NOT NULL REFERENCES leagues ON DELETE CASCADE,
@@ -73,6 +77,9 @@ CREATE TABLE teams (
   updated_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON teams (league_id, search_name);
+ALTER TABLE leagues ADD FOREIGN KEY (standalone_team_id) REFERENCES teams DEFERRABLE INITIALLY DEFERRED;
+CREATE TRIGGER delete_replaced_logo AFTER UPDATE OF logo_url OR DELETE ON teams
+  FOR EACH ROW EXECUTE FUNCTION delete_replaced_image('logo_url');
 
 -- A team belongs to its league and is entered into one division each season.
 CREATE TABLE division_entries (
@@ -107,3 +114,5 @@ CREATE TABLE players (
 CREATE INDEX ON players (league_id, search_name);
 CREATE INDEX ON players (team_id);
 CREATE INDEX ON players (former_team_id);
+CREATE TRIGGER delete_replaced_photo AFTER UPDATE OF photo_url OR DELETE ON players
+  FOR EACH ROW EXECUTE FUNCTION delete_replaced_image('photo_url');

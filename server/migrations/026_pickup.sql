@@ -29,6 +29,7 @@ CREATE TABLE pickup_games (
   requested_at timestamptz(3)
 );
 CREATE INDEX ON pickup_games (series_id);
+CREATE INDEX ON pickup_games (game_id) WHERE requests_attendance AND requested_at IS NULL;
 
 CREATE TABLE rsvps (
   game_id uuid NOT NULL REFERENCES games ON DELETE CASCADE,

@@ -17,4 +17,5 @@ CREATE INDEX ON teams USING gin (list_ngrams(search_name)) WITH (fastupdate = of
 -- A search with many matches, or with no text, reads the first of them in name order.
 CREATE INDEX ON teams (search_name, id);
 CREATE INDEX ON leagues (search_name) WHERE NOT is_private;
+CREATE INDEX ON leagues (sport, search_name) WHERE NOT is_private;
 CREATE INDEX ON leagues (sport, search_name) WHERE is_flash;

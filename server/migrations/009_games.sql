@@ -30,6 +30,7 @@ CREATE TABLE games (
   live_status jsonb,
   is_knockout boolean NOT NULL DEFAULT false,
   round_name text,
+  bracket_id uuid REFERENCES brackets ON DELETE SET NULL,
   bracket_slot integer,
   series_game_number integer,
   video_ids jsonb NOT NULL DEFAULT '[]',
@@ -46,6 +47,8 @@ CREATE INDEX ON games (away_player_id) WHERE away_player_id IS NOT NULL;
 CREATE INDEX ON games (division_id);
 CREATE INDEX ON games (away_division_id);
 CREATE INDEX ON games (venue_id);
+CREATE UNIQUE INDEX ON games (bracket_id, bracket_slot, series_game_number) WHERE bracket_id IS NOT NULL;
+CREATE INDEX ON games (league_id) WHERE sheet_status = 'scoring';
 
 CREATE TABLE deleted_games (
   game_id uuid PRIMARY KEY,

@@ -26,9 +26,6 @@ CREATE TABLE bracket_entrants (
 CREATE INDEX ON bracket_entrants (team_id);
 CREATE INDEX ON bracket_entrants (player_id);
 
-ALTER TABLE games ADD bracket_id uuid REFERENCES brackets ON DELETE SET NULL;
-CREATE UNIQUE INDEX ON games (bracket_id, bracket_slot, series_game_number) WHERE bracket_id IS NOT NULL;
-
 -- What staff gave to a game that a correction removed. The next game in the same position gets it.
 CREATE TABLE removed_bracket_games (
   bracket_id uuid NOT NULL REFERENCES brackets ON DELETE CASCADE,

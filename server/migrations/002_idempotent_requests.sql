@@ -8,3 +8,4 @@ CREATE TABLE idempotent_requests (
   created_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, request_hash)
 );
+CREATE INDEX ON idempotent_requests (created_at);

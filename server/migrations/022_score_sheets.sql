@@ -15,7 +15,6 @@ CREATE TABLE game_sheets (
   earlier_sheet jsonb
 );
 CREATE INDEX ON game_sheets (confirmed_by);
-CREATE INDEX ON games (league_id) WHERE sheet_status = 'scoring';
 
 CREATE FUNCTION delete_unused_sheet_photos() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -74,4 +74,3 @@ END $$;
 
 CREATE TRIGGER delete_message_alerts AFTER DELETE ON messages REFERENCING OLD TABLE AS old_messages
   FOR EACH STATEMENT EXECUTE FUNCTION delete_message_alerts();
-CREATE INDEX ON outgoing_alerts (dedupe_key);
