@@ -21,12 +21,11 @@ export async function addTeamLogos({
   leagues,
 }: Pick<Demo, 'staff'> & { leagues: Pick<DemoLeague, 'league'>[] }): Promise<void> {
   const teams = leagues.flatMap(({ league }) => league.teams.filter((_team, index) => index % 2 === 0));
-  await Promise.all(
-    teams.map(async (team, index) => {
-      const file = new Blob([new Uint8Array(await drawCrest(team, index))]);
-      await staff.call(teamLogoApi.uploadImage, { params: { teamId: team.id }, file });
-    }),
-  );
+  // Sequential, because the server limits an account's concurrent uploads.
+  for (const [index, team] of teams.entries()) {
+    const file = new Blob([new Uint8Array(await drawCrest(team, index))]);
+    await staff.call(teamLogoApi.uploadImage, { params: { teamId: team.id }, file });
+  }
 }
 
 export async function addTeamMembers({ backend, staff, getLeague }: Demo): Promise<void> {
