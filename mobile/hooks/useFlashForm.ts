@@ -8,10 +8,10 @@ import type { Sport } from '@homestand/domain/sports/sport';
 import { getDeviceTimeZone } from '@/components/forms/TimeZoneField';
 import { sendMutation } from '@/services/mutations';
 import { openLeague } from '@/services/navigation';
+import { refreshCurrentUser } from '@/services/profile';
 import { showToast } from '@/services/toasts';
 import { useApiForm, type FormStatus } from './useApiForm';
 import { useNowMs } from './useNowMs';
-import { refreshCurrentUser } from './useUserRefresh';
 
 /** `entrants` is the pasted text. */
 type FlashFormValues = Omit<FlashTournament, 'entrants'> & { entrants: string };

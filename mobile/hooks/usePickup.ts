@@ -10,7 +10,7 @@ import type { PlayerStanding } from '@homestand/domain/pickup/playerStandings';
 import { findCachedAttendance } from '@/services/rsvpOutbox';
 import { useIsOffline } from '@/store/connectivity';
 import { useRsvpOutbox, type UnsentRsvp } from '@/store/rsvpOutbox';
-import { useCurrentUser, useSession } from '@/store/session';
+import { useAccountId, useCurrentUser } from '@/store/session';
 import { useApiQuery } from './useApiQuery';
 
 const IGNORE_GAMES = { meta: { isAffectedByGame: (): boolean => false } };
@@ -24,7 +24,7 @@ export function usePickupGroup(leagueId: string): UseQueryResult<PickupGroup> {
 }
 
 export function useOwnPlayer(group: PickupGroup): GroupPlayer | undefined {
-  const userId = useSession((state) => state.user?.id ?? state.cacheOwnerId ?? '');
+  const userId = useAccountId() ?? '';
   return group.players.find((player) => player.userId === userId);
 }
 

@@ -4,7 +4,7 @@ import { eventsApi } from '@homestand/domain/api/events';
 import type { Game } from '@homestand/domain/games/game';
 import { eventQueue } from '@/services/scoring/appQueue';
 import { getRecordKey, listPendingItems, type QueueRecord } from '@/services/scoring/queueRecord';
-import { useCurrentUser, useSession } from '@/store/session';
+import { useAccountId, useCurrentUser } from '@/store/session';
 import { useApiQuery } from './useApiQuery';
 
 interface QueueRecordQuery {
@@ -16,7 +16,7 @@ interface QueueRecordQuery {
 /** The game's log and queue as stored on the phone, also after the sign-in has expired. isEnabled keeps it current. */
 export function useQueueRecord(gameId: string, isEnabled = true): QueueRecordQuery {
   const isSignedIn = useCurrentUser() !== null;
-  const recordId = { gameId, userId: useSession((state) => state.user?.id ?? state.cacheOwnerId ?? '') };
+  const recordId = { gameId, userId: useAccountId() ?? '' };
   const record = useStore(eventQueue.records.store, (records) => records[getRecordKey(recordId)]);
 
   /** The response to pending items tells the queue whether anything else has changed. */

@@ -10,7 +10,7 @@ import { parseTopic, type ServerMessage } from '@homestand/domain/api/socketMess
 import { usersApi } from '@homestand/domain/api/users';
 import type { Notifier, ScheduledNotification } from '@/platform/Notifier';
 import { useNotificationPermission } from '@/store/notificationPermission';
-import { useSession } from '@/store/session';
+import { subscribeToSignOut } from '@/store/session';
 import { refreshQueries } from './queryClient';
 import { socketClient } from './SocketClient';
 import { showToast } from './toasts';
@@ -77,9 +77,6 @@ export function watchAlerts(notifier: Notifier): (() => void)[] {
     // The user may be returning from the system's settings.
     focusManager.subscribe(() => void refreshPermission(notifier)),
     socketClient.addListener((message) => handleUserMessage(notifier, message)),
-    useSession.subscribe(({ cacheOwnerId }, previous) => {
-      if (previous.cacheOwnerId !== null && cacheOwnerId !== previous.cacheOwnerId)
-        void notifier.clearDisplayedNotifications();
-    }),
+    subscribeToSignOut(() => void notifier.clearDisplayedNotifications()),
   ];
 }

@@ -19,6 +19,11 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 /** The request got no response from our server, so a write may or may not have been applied. */
 export class NetworkError extends Error {}
 
+/** True when no retry of the request can succeed. */
+export function isPermanentFailure(error: unknown): boolean {
+  return error instanceof ApiError && error.status < 500 && ![401, 429].includes(error.status);
+}
+
 export interface CallOptions {
   /** By default a 401 opens sign-in and then repeats the call. Background work passes false. */
   canPromptSignIn?: boolean;

@@ -1,6 +1,6 @@
 import { MAX_DISMISSALS_PER_REQUEST, postsApi } from '@homestand/domain/api/posts';
 import { useDismissals } from '@/store/dismissals';
-import { useSession } from '@/store/session';
+import { subscribeToSignOut, useSession } from '@/store/session';
 import { callApi } from './apiClient';
 import { refreshQueries } from './queryClient';
 
@@ -28,9 +28,5 @@ export async function syncDismissals(): Promise<null> {
 
 /** Clears an account's dismissals at sign-out. A guest's are kept, and join the account at sign-in. */
 export function watchDismissals(): () => void {
-  return useSession.subscribe(({ cacheOwnerId }, previous) => {
-    if (previous.cacheOwnerId !== null && cacheOwnerId !== previous.cacheOwnerId) {
-      useDismissals.setState(useDismissals.getInitialState());
-    }
-  });
+  return subscribeToSignOut(() => useDismissals.setState(useDismissals.getInitialState()));
 }

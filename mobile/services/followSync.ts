@@ -1,16 +1,13 @@
-import { ApiError } from '@homestand/domain/api/errors';
 import { followingApi } from '@homestand/domain/api/following';
 import { applyFollowChange, createMergeChanges, type FollowChange } from '@homestand/domain/following/follows';
 import { useFollows } from '@/store/follows';
 import { useSession } from '@/store/session';
-import { callApi } from './apiClient';
+import { callApi, isPermanentFailure } from './apiClient';
 import { hasErrorCode } from './errorMessages';
 import { refreshQueries } from './queryClient';
 import { showErrorToast } from './toasts';
 
 const CALL_OPTIONS = { canPromptSignIn: false };
-/** A change refused with one of these statuses can never succeed. */
-const PERMANENT_FAILURE_STATUSES = [400, 403, 404, 413];
 
 function sendChange(change: FollowChange): Promise<void> {
   switch (change.type) {
@@ -29,7 +26,7 @@ async function flushPendingChanges(): Promise<void> {
   const [change] = useFollows.getState().pendingChanges;
   if (!change) return;
   await sendChange(change).catch((error: unknown) => {
-    if (!(error instanceof ApiError && PERMANENT_FAILURE_STATUSES.includes(error.status))) throw error;
+    if (!isPermanentFailure(error)) throw error;
     if (!hasErrorCode(error, 'not_found')) showErrorToast(error);
   });
   useFollows.setState(({ pendingChanges }) => ({ pendingChanges: pendingChanges.filter((other) => other !== change) }));

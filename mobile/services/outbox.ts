@@ -1,5 +1,5 @@
-import { ApiError } from '@homestand/domain/api/errors';
-import { useSession } from '@/store/session';
+import { subscribeToSignOut } from '@/store/session';
+import { isPermanentFailure } from './apiClient';
 import { socketClient } from './SocketClient';
 
 const RETRY_INTERVAL_MS = 10_000;
@@ -19,10 +19,6 @@ interface Outbox {
   flushItems: () => Promise<void>;
   /** Retries in the background. Returns the functions that stop doing so. */
   watchItems: () => (() => void)[];
-}
-
-function isPermanentFailure(error: unknown): boolean {
-  return error instanceof ApiError && error.status < 500 && ![401, 429].includes(error.status);
 }
 
 /** Sends the writes that a persisted store holds for the signed-in user. */
@@ -52,10 +48,7 @@ export function createOutbox<Item>({ findNextItem, deliverItem, rejectItem, clea
       socketClient.addListener(({ type }) => {
         if (type === 'subscribed') void flushItems();
       }),
-      // An expired token keeps cacheOwnerId, so the outbox waits for the same user to sign in again.
-      useSession.subscribe((session, previousSession) => {
-        if (session.cacheOwnerId !== previousSession.cacheOwnerId) clearItems();
-      }),
+      subscribeToSignOut(clearItems),
     ];
   }
 

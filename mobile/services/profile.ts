@@ -1,9 +1,16 @@
 import type { EndpointBody } from '@homestand/domain/api/endpoint';
 import { usersApi } from '@homestand/domain/api/users';
-import { useSession } from '@/store/session';
+import type { User } from '@homestand/domain/users/user';
+import { updateSessionUser } from '@/store/session';
+import { callApi } from './apiClient';
 import { sendMutation } from './mutations';
 
 export async function saveProfile(body: EndpointBody<typeof usersApi.updateCurrentUser>): Promise<void> {
-  const user = await sendMutation(usersApi.updateCurrentUser, { body });
-  if (useSession.getState().user?.id === user.id) useSession.setState({ user });
+  updateSessionUser(await sendMutation(usersApi.updateCurrentUser, { body }));
+}
+
+export async function refreshCurrentUser(): Promise<User> {
+  const user = await callApi(usersApi.getCurrentUser, {});
+  updateSessionUser(user);
+  return user;
 }

@@ -65,3 +65,10 @@ export async function refreshQueries(endpoint?: Endpoint): Promise<void> {
       .map(refreshQuery),
   );
 }
+
+/** Drops the data of `queries`, and fetches those that are on screen again. */
+export function eraseQueries(queries: Query[]): void {
+  void queryClient.resetQueries({ predicate: (query) => queries.includes(query) });
+  // A reset restores initialData, which was copied from other queries and can be private.
+  for (const query of queries) query.setState({ data: undefined, status: 'pending' });
+}

@@ -5,7 +5,7 @@ import type { TokenStorage } from '@/platform/PlatformAdapters';
 import { usePreferences } from '@/store/preferences';
 import { useSession, useToken } from '@/store/session';
 import { callApi } from './apiClient';
-import { queryClient } from './queryClient';
+import { eraseQueries, queryClient } from './queryClient';
 import { queryStorage } from './queryStorage';
 
 /** Loads the stored token and keeps storage in step with it. Returns the function that stops doing so. */
@@ -21,7 +21,7 @@ export async function restoreSession(tokenStorage: TokenStorage): Promise<() => 
 }
 
 export async function clearCachedData(): Promise<void> {
-  void queryClient.resetQueries();
+  eraseQueries(queryClient.getQueryCache().getAll());
   await queryStorage.clear();
 }
 

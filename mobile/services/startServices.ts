@@ -16,13 +16,14 @@ import { useSeenStories } from '@/store/seenStories';
 import { useServerTime } from '@/store/serverTime';
 import { expireSession, useSession, useToken } from '@/store/session';
 import { watchAlerts } from './alerts';
+import { cancelAnnouncements } from './announcements';
 import { resolveApiUrl, setApiUrl } from './apiClient';
 import { watchChatHistories } from './chat/history';
 import { watchChatOutbox } from './chat/outbox';
 import { watchDismissals } from './dismissals';
 import { watchFollows } from './followSync';
+import { watchGroupMemberships } from './groupMemberships';
 import { handleLeagueMessage, refreshAfterResume } from './liveUpdates';
-import { watchGroupMemberships } from './pickup';
 import { queryStorage } from './queryStorage';
 import { watchRsvpOutbox } from './rsvpOutbox';
 import { startEventQueue } from './scoring/appQueue';
@@ -104,6 +105,7 @@ export async function startServices(apiUrl: string, adapters: PlatformAdapters):
       onTokenRejected: expireSession,
     }),
     useToken.subscribe(() => socketClient.reconnect()),
+    cancelAnnouncements,
   ];
   return () => cleanups.forEach((cleanup) => cleanup());
 }

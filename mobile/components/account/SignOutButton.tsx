@@ -4,16 +4,20 @@ import { Button } from '@/components/ui/Button';
 import { signOut } from '@/services/session';
 import { useChatOutbox } from '@/store/chatOutbox';
 import { requestConfirmation } from '@/store/confirmation';
+import { useRsvpOutbox } from '@/store/rsvpOutbox';
 
 async function confirmAndSignOut(): Promise<void> {
-  const unsentCount = useChatOutbox.getState().unsentMessages.length;
+  const unsentTexts = Object.entries({
+    'unsent message': useChatOutbox.getState().unsentMessages.length,
+    'unsent pickup answer': useRsvpOutbox.getState().unsentRsvps.length,
+  }).flatMap(([noun, count]) => (count > 0 ? formatCount(count, noun) : []));
   const confirmation = {
     title: 'Sign out?',
-    message: `${formatCount(unsentCount, 'unsent message')} will be deleted from this phone.`,
+    message: `${unsentTexts.join(' and ')} will be deleted from this phone.`,
     confirmLabel: 'Sign out',
     isDestructive: true,
   };
-  if (unsentCount === 0 || (await requestConfirmation(confirmation))) await signOut();
+  if (unsentTexts.length === 0 || (await requestConfirmation(confirmation))) await signOut();
 }
 
 export function SignOutButton(): ReactNode {

@@ -3,12 +3,10 @@ import { usersApi } from '@homestand/domain/api/users';
 import type { User } from '@homestand/domain/users/user';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { useSession } from '@/store/session';
+import { updateSessionUser } from '@/store/session';
 
 export function EmailAlertsSwitch({ user }: { user: User }): ReactNode {
-  const { mutate, isPending, variables } = useApiMutation(usersApi.updateCurrentUser, (savedUser) =>
-    useSession.setState((state) => (state.user?.id === savedUser.id ? { user: savedUser } : state)),
-  );
+  const { mutate, isPending, variables } = useApiMutation(usersApi.updateCurrentUser, updateSessionUser);
   return (
     <SwitchRow
       title="Email alerts"

@@ -12,12 +12,10 @@ import { RemovableFormBody } from '@/components/forms/RemovableFormBody';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { NumberField, TextField } from '@/components/forms/TextField';
 import { NotEnoughEntrants } from '@/components/leagueSetup/NotEnoughEntrants';
-import { ScreenScrollView } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Section } from '@/components/ui/Section';
-import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useBracket } from '@/hooks/useBracket';
+import { useEditedBracket } from '@/hooks/useBracket';
 import { useBracketForm, type BracketFormSource } from '@/hooks/useBracketForm';
 import { sendMutation } from '@/services/mutations';
 import { openLeague } from '@/services/navigation';
@@ -89,14 +87,7 @@ function BracketFields(source: BracketFormSource): ReactNode {
 }
 
 function StoredBracketFields({ bracketId, ...source }: BracketFormSource & { bracketId: string }): ReactNode {
-  // Saving replaces the whole bracket, so the form must not start from an old copy.
-  const query = useBracket(source.league.id, bracketId, { refetchOnMount: 'always' });
-  if (!query.isFetchedAfterMount)
-    return (
-      <ScreenScrollView>
-        <SkeletonRows />
-      </ScreenScrollView>
-    );
+  const query = useEditedBracket(source.league.id, bracketId);
   return (
     <QueryBoundary query={query} notFound={{ title: 'Bracket not found' }}>
       {(bracket) => <BracketFields {...source} bracket={bracket} />}

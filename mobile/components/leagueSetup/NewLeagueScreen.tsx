@@ -16,9 +16,9 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useSaveImage } from '@/hooks/useSaveImage';
-import { refreshCurrentUser } from '@/hooks/useUserRefresh';
 import { sendMutation } from '@/services/mutations';
 import { openLeague } from '@/services/navigation';
+import { refreshCurrentUser } from '@/services/profile';
 import { LeagueFields, leagueFormSchema } from './LeagueFields';
 import { openSetupStep, SETUP_STEP_COUNT } from './setupSteps';
 

@@ -28,7 +28,7 @@ import { sendMutation } from '@/services/mutations';
 import { openLeagueHome } from '@/services/navigation';
 import { showToast } from '@/services/toasts';
 import { requireSignIn } from '@/store/accountSheet';
-import { useCurrentUser, useSession } from '@/store/session';
+import { updateSessionUser, useCurrentUser, useSession } from '@/store/session';
 import { formatExpiry } from './InvitationCard';
 
 const CLOSED_STATES = {
@@ -63,7 +63,7 @@ function AcceptanceForm({ token, invitation }: InvitationProps): ReactNode {
       if (!(await requireSignIn())) return;
       if (needsName) await sendMutation(usersApi.updateCurrentUser, { body });
       else if (!useSession.getState().user?.displayName) return;
-      useSession.setState({ user: await sendMutation(invitationsApi.acceptInvitation, { params: { token } }) });
+      updateSessionUser(await sendMutation(invitationsApi.acceptInvitation, { params: { token } }));
       showToast(`You're now ${roleName}`);
       openInvitationOwner(invitation);
     },

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { usersApi } from '@homestand/domain/api/users';
 import { nameSchema } from '@homestand/domain/common/schemas';
 import { formatCount } from '@homestand/domain/common/text';
 import { formatMoney } from '@homestand/domain/money/amounts';
@@ -18,7 +17,7 @@ import { SelectPageContext } from '@/contexts/pageSelection';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useIsOrganiser, useOwnBalanceMinor } from '@/hooks/usePickup';
 import { useReportQueue } from '@/hooks/useReports';
-import { sendMutation } from '@/services/mutations';
+import { saveProfile } from '@/services/profile';
 import { useCurrentUser } from '@/store/session';
 import { JoinCodeCard } from './JoinCodeCard';
 
@@ -26,7 +25,7 @@ function DisplayNamePrompt(): ReactNode {
   const form = useApiForm({
     schema: z.object({ displayName: nameSchema }),
     defaultValues: { displayName: '' },
-    onSubmit: (body) => sendMutation(usersApi.updateCurrentUser, { body }),
+    onSubmit: saveProfile,
   });
   return (
     <View style={layout.stack}>

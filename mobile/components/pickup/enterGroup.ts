@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { pickupGroupsApi } from '@homestand/domain/api/pickupGroups';
 import { getGroupPath } from '@homestand/domain/links/paths';
 import type { PickupGroup } from '@homestand/domain/pickup/group';
-import { refreshCurrentUser } from '@/hooks/useUserRefresh';
 import { callApi } from '@/services/apiClient';
+import { refreshCurrentUser } from '@/services/profile';
 import { getQueryKey, queryClient } from '@/services/queryClient';
 
 /** The stored list is the only way to a group after an offline start. */

@@ -12,8 +12,8 @@ interface ShareSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title
 
 export function ShareSheet({ subject, onShareLink, ...sheetProps }: ShareSheetProps): ReactNode {
   const images = listStoryImages(subject);
-  // Pickup groups and standalone teams have no public pages.
-  const hasLink = ((subject.type === 'game' ? subject.game : subject).league?.kind ?? 'league') === 'league';
+  // A pickup group has no public pages, and a standalone team has none for its tables.
+  const hasLink = subject.type === 'game' ? !subject.game.pickupGroupId : subject.league.kind === 'league';
   const missingData = subject.type === 'game' ? 'the game has loaded' : 'the table has something to show';
   return (
     <Sheet {...sheetProps}>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { User } from '@homestand/domain/users/user';
 import { requireSignIn } from '@/store/accountSheet';
-import { useCurrentUser } from '@/store/session';
+import { useAccountId, useCurrentUser } from '@/store/session';
 import { EmptyState } from './EmptyState';
 
 interface AccessBoundaryProps {
@@ -13,10 +13,11 @@ interface AccessBoundaryProps {
 
 export function AccessBoundary({ isAllowed, message, children }: AccessBoundaryProps): ReactNode {
   const user = useCurrentUser();
-  // Access is kept while user is null, so that an expired session does not unmount a half-filled form.
+  const isGuest = useAccountId() === null;
+  // An expired session keeps its access, so that a half-filled form stays mounted.
   const [hasAccess, setHasAccess] = useState(false);
   if (user !== null && isAllowed(user) !== hasAccess) setHasAccess(!hasAccess);
-  if (hasAccess) return children;
+  if (hasAccess && !isGuest) return children;
   const action = user ? undefined : { label: 'Sign in', onPress: () => void requireSignIn() };
   return <EmptyState icon="lock-closed-outline" title="No access" message={message} action={action} />;
 }

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import { selectIsOffline, useConnectivity } from '@/store/connectivity';
 import { getServerNowMs } from '@/store/serverTime';
-import { useSession } from '@/store/session';
+import { subscribeToSignOut, useSession } from '@/store/session';
 import { callApi } from '../apiClient';
 import { applyGameUpdate } from '../liveUpdates';
 import { queryStorage } from '../queryStorage';
@@ -48,10 +48,7 @@ export async function startEventQueue(): Promise<(() => void)[]> {
     useConnectivity.subscribe((state) => {
       if (!selectIsOffline(state)) flushQueue();
     }),
-    useSession.subscribe(({ cacheOwnerId }, previousState) => {
-      const hasOwnerLeft = previousState.cacheOwnerId !== null && cacheOwnerId !== previousState.cacheOwnerId;
-      if (hasOwnerLeft) void eventQueue.evictEmptyRecords(0);
-      flushQueue();
-    }),
+    subscribeToSignOut(() => void eventQueue.evictEmptyRecords(0)),
+    useSession.subscribe(flushQueue),
   ];
 }

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
-import { queryClient } from '@/services/queryClient';
 import { usePendingPick } from '@/store/pendingPick';
 import { DEMO, getPathname, renderApp } from './renderApp';
 
@@ -16,10 +15,6 @@ jest.mock('expo-image-manipulator', () => {
     SaveFormat: { JPEG: 'jpeg' },
   };
 });
-
-// A finished mutation's garbage-collection timer would keep Jest running for five minutes.
-const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({ queries, mutations: { ...mutations, gcTime: Infinity } });
 
 const [{ params }] = DEMO.leagues;
 const sheetPath = `/game/${params.gameId[1]}/sheet`;

@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { WebSocket } from 'ws';
 
 // Node has these and Hermes does not, so code that uses one must fail here as it would on a phone.
@@ -23,3 +24,11 @@ for (const [owner, names] of MISSING_PROPERTIES) {
 }
 
 globalThis.WebSocket = WebSocket;
+
+// The garbage-collection timers of finished queries and mutations would keep Jest running for up to five minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
