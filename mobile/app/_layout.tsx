@@ -18,7 +18,7 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { layout } from '@/constants/theme';
 import { useColors, useThemeName } from '@/contexts/theme';
 import { useDismissalSync } from '@/hooks/useDismissalSync';
-import { usePickRecovery } from '@/hooks/useImagePicker';
+import { usePickRecovery } from '@/hooks/usePickRecovery';
 import { useUserRefresh } from '@/hooks/useUserRefresh';
 import { clearCachedData } from '@/services/session';
 

@@ -3,7 +3,7 @@ import type { Endpoint, EndpointInput, EndpointResponse } from '@homestand/domai
 import { getLeagueTopic } from '@homestand/domain/api/socketMessages';
 import { useScreenActivity } from '@/contexts/screenActivity';
 import { callApi } from '@/services/apiClient';
-import { getLeagueIds, getQueryKey, type ApiQueryMeta } from '@/services/queryClient';
+import { getLeagueIds, getQueryKey, UNSTORED_META, type ApiQueryMeta } from '@/services/queryClient';
 import { useTopics } from './useTopics';
 
 export type ApiQueryOptions<Data> = Omit<UseQueryOptions<Data>, 'queryKey' | 'meta'> & { meta?: ApiQueryMeta<Data> };
@@ -12,7 +12,7 @@ export type ApiQueryOptions<Data> = Omit<UseQueryOptions<Data>, 'queryKey' | 'me
 export const SEARCH_QUERY_OPTIONS = {
   placeholderData: <Data>(previousData: Data): Data => previousData,
   gcTime: 60_000,
-  meta: { selectStoredData: (): undefined => undefined },
+  meta: UNSTORED_META,
 };
 
 /** Reads an endpoint: stored data first, then the network. A league's data is kept current over the socket. */

@@ -8,7 +8,7 @@ import { useAttentionGames } from './useAttentionGames';
 import { useLeagueGames } from './useLeague';
 import { useReportQueue } from './useReports';
 
-export interface AttentionItem {
+interface AttentionItem {
   icon: IconName;
   title: string;
   /** The item is hidden at 0. */

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { chatApi } from '@homestand/domain/api/chat';
 import { getChatPath, type Channel } from '@homestand/domain/chat/channel';
 import { hasErrorCode } from '@/services/errorMessages';
+import { UNSTORED_META } from '@/services/queryClient';
 import { requireProfile } from '@/store/accountSheet';
 import { useCurrentUser } from '@/store/session';
 import { useApiMutation } from './useApiMutation';
@@ -17,7 +18,7 @@ export function useChannel(channelId: string): Channel | undefined {
   const { data, error } = useApiQuery(
     chatApi.getChannel,
     { params: { channelId } },
-    { enabled: useCurrentUser() !== null, staleTime: 0, meta: { selectStoredData: () => undefined } },
+    { enabled: useCurrentUser() !== null, staleTime: 0, meta: UNSTORED_META },
   );
   return hasErrorCode(error, 'forbidden') ? undefined : (data ?? listedChannel);
 }

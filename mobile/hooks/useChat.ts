@@ -5,7 +5,7 @@ import { getChannelTopic } from '@homestand/domain/api/socketMessages';
 import type { Message } from '@homestand/domain/chat/channel';
 import type { User } from '@homestand/domain/users/user';
 import { IsPageSelectedContext } from '@/contexts/pageSelection';
-import { callApi } from '@/services/apiClient';
+import { BACKGROUND_CALL_OPTIONS, callApi } from '@/services/apiClient';
 import { fetchHistory, fetchOlderMessages, selectNewestPage, type CachedHistory } from '@/services/chat/history';
 import { refreshQueries } from '@/services/queryClient';
 import { useChatOutbox } from '@/store/chatOutbox';
@@ -28,11 +28,7 @@ function useMarkChannelRead(channelId: string, readUntil: string | undefined): v
   const canMarkRead = use(IsPageSelectedContext) && isScreenActive && !isOffline;
   useEffect(() => {
     if (!canMarkRead || readUntil === undefined) return;
-    callApi(
-      chatApi.updateChannelState,
-      { params: { channelId }, body: { readUntil } },
-      { canPromptSignIn: false },
-    ).then(
+    callApi(chatApi.updateChannelState, { params: { channelId }, body: { readUntil } }, BACKGROUND_CALL_OPTIONS).then(
       () => refreshQueries(chatApi.listChannels),
       // The messages stay unread until the next visit.
       () => undefined,

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { router, useLocalSearchParams, usePathname, useSegments } from 'expo-router';
+import { useLocalSearchParams, usePathname, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import type { ImageKind } from '@homestand/domain/images/image';
-import { pickImage, recoverPickedImage, type ImageSource } from '@/services/imagePicker';
-import { showErrorToast } from '@/services/toasts';
+import { pickImage, type ImageSource } from '@/services/imagePicker';
 import { usePendingPick, useRecoveredPick } from '@/store/pendingPick';
 
 export const CAMERA_DENIED_MESSAGE =
@@ -48,18 +47,4 @@ export function useImagePicker(kind: ImageKind, onPick: (uri: string) => void): 
     isCameraDenied: picking.data?.status === 'cameraDenied',
     errorMessage: picking.isError ? FAILURE_MESSAGES[picking.variables] : undefined,
   };
-}
-
-/** At start, reopens the screen that was waiting for the picker when the app ended, and hands it the image. */
-export function usePickRecovery(): void {
-  useEffect(() => {
-    const { origin } = usePendingPick.getState();
-    if (!origin) return;
-    usePendingPick.setState({ origin: null });
-    recoverPickedImage(origin.kind).then((uri) => {
-      if (uri === null) return;
-      useRecoveredPick.setState({ pick: { ...origin, uri } });
-      router.navigate({ pathname: origin.pathname, params: origin.params });
-    }, showErrorToast);
-  }, []);
 }

@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { InboxAlert } from '@homestand/domain/alerts/alert';
 import { alertsApi } from '@homestand/domain/api/alerts';
-import { callApi } from '@/services/apiClient';
+import { BACKGROUND_CALL_OPTIONS, callApi } from '@/services/apiClient';
 import { refreshQueries } from '@/services/queryClient';
 import { useCurrentUser } from '@/store/session';
 import { useApiQuery } from './useApiQuery';
@@ -26,7 +26,7 @@ export function useMarkAlertsRead(alerts: InboxAlert[]): string[] {
   const until = useIsFocused() ? unreadAlerts[0]?.createdAt : undefined;
   useEffect(() => {
     if (until === undefined) return;
-    callApi(alertsApi.markAlertsRead, { body: { until } }).then(
+    callApi(alertsApi.markAlertsRead, { body: { until } }, BACKGROUND_CALL_OPTIONS).then(
       () => refreshQueries(alertsApi.listAlerts),
       // The alerts stay unread until the next visit.
       () => undefined,

@@ -10,6 +10,7 @@ import {
   shrinkLeagueGames,
   type LeagueGames,
 } from '@/services/leagueGames';
+import { GAME_INDEPENDENT_META } from '@/services/queryClient';
 import { useApiQuery } from './useApiQuery';
 
 /** With the divisions and teams of one season (default: the current one). */
@@ -33,7 +34,7 @@ export function useLeagueGames(leagueId: string, seasonId?: string): UseQueryRes
       queryFn: () => fetchLeagueGames(leagueId, seasonId),
       // Merging already keeps the identity of unchanged games.
       structuralSharing: false,
-      meta: { isAffectedByGame: () => false, applyGame: applyLeagueGame, shrinkStoredData: shrinkLeagueGames },
+      meta: { ...GAME_INDEPENDENT_META, applyGame: applyLeagueGame, shrinkStoredData: shrinkLeagueGames },
     },
   );
 }

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
+import { joinPhrases } from '@homestand/domain/common/text';
 import { getFinishProblem } from '@homestand/domain/events/finishProblem';
 import { getLeagueKind } from '@homestand/domain/games/game';
 import { formatMatchup, getResultNote } from '@homestand/domain/games/gameLabels';
@@ -59,7 +60,7 @@ export function useLiveScoring(record: QueueRecord, sportConsole: SportConsole):
     if (problem) return showToast(problem, 'error');
     const { events, terms } = getSportRules(log.sport);
     const game = { ...scoring.game, ...events.getResult(state, context, true) };
-    const result = [formatMatchup(game), getResultNote(game)].filter(Boolean).join(', ');
+    const result = joinPhrases([formatMatchup(game), getResultNote(game)]);
     const isConfirmed = await requestConfirmation({
       title: `Finish this ${terms.game}?`,
       message: `${result}\n\nThis publishes the result. After that, only ${staffName} can change it.`,

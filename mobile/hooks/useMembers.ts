@@ -3,12 +3,13 @@ import { invitationsApi } from '@homestand/domain/api/invitations';
 import { membersApi, type MemberList } from '@homestand/domain/api/members';
 import { standaloneTeamsApi } from '@homestand/domain/api/standaloneTeams';
 import type { InvitationPreview } from '@homestand/domain/members/invitation';
+import { GAME_INDEPENDENT_META, UNSTORED_META } from '@/services/queryClient';
 import { useApiQuery } from './useApiQuery';
 
 /** These queries hold invitation tokens, so they are never stored on the phone. */
 const QUERY_OPTIONS = {
   staleTime: 0,
-  meta: { selectStoredData: (): undefined => undefined, isAffectedByGame: (): boolean => false },
+  meta: { ...UNSTORED_META, ...GAME_INDEPENDENT_META },
 };
 
 export function useLeagueMembers(leagueId: string): UseQueryResult<MemberList> {

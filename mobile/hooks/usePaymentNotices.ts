@@ -1,6 +1,7 @@
 import { paymentDueApi } from '@homestand/domain/api/paymentDue';
 import type { PaymentNotice } from '@homestand/domain/paymentDue/paymentNotice';
-import { callApi } from '@/services/apiClient';
+import { BACKGROUND_CALL_OPTIONS, callApi } from '@/services/apiClient';
+import { GAME_INDEPENDENT_META } from '@/services/queryClient';
 import { useCurrentUser } from '@/store/session';
 import { useApiQuery } from './useApiQuery';
 
@@ -14,8 +15,8 @@ export function usePaymentNotices(): PaymentNotice[] {
     {},
     {
       enabled: hasRole,
-      queryFn: () => callApi(paymentDueApi.listNotices, {}, { canPromptSignIn: false }),
-      meta: { isAffectedByGame: () => false },
+      queryFn: () => callApi(paymentDueApi.listNotices, {}, BACKGROUND_CALL_OPTIONS),
+      meta: GAME_INDEPENDENT_META,
     },
   );
   return hasRole && data ? data.notices : NO_NOTICES;

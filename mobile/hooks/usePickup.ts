@@ -7,13 +7,14 @@ import { applyRsvpChange, type Attendance } from '@homestand/domain/pickup/atten
 import type { GroupPlayer, PickupGroup } from '@homestand/domain/pickup/group';
 import { getBalanceMinor, type Receipt } from '@homestand/domain/pickup/ledger';
 import type { PlayerStanding } from '@homestand/domain/pickup/playerStandings';
+import { GAME_INDEPENDENT_META } from '@/services/queryClient';
 import { findCachedAttendance } from '@/services/rsvpOutbox';
 import { useIsOffline } from '@/store/connectivity';
 import { useRsvpOutbox, type UnsentRsvp } from '@/store/rsvpOutbox';
 import { useAccountId, useCurrentUser } from '@/store/session';
 import { useApiQuery } from './useApiQuery';
 
-const IGNORE_GAMES = { meta: { isAffectedByGame: (): boolean => false } };
+const IGNORE_GAMES = { meta: GAME_INDEPENDENT_META };
 
 export function usePickupGroups(): UseQueryResult<EndpointResponse<typeof pickupGroupsApi.listGroups>> {
   return useApiQuery(pickupGroupsApi.listGroups, {}, { enabled: useCurrentUser() !== null });

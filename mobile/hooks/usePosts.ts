@@ -10,9 +10,8 @@ import {
 import type { Post } from '@homestand/domain/content/post';
 import { callApi } from '@/services/apiClient';
 import { findCachedPost } from '@/services/posts';
+import { GAME_INDEPENDENT_META, UNSTORED_META } from '@/services/queryClient';
 import { useApiQuery } from './useApiQuery';
-
-const QUERY_META = { isAffectedByGame: (): boolean => false };
 
 interface PostFeed {
   query: UseQueryResult<PostList>;
@@ -27,7 +26,7 @@ export function usePostFeed(leagueId: string | null): PostFeed {
   const limitRef = useRef(DEFAULT_POST_LIMIT);
   const query = useApiQuery(listPosts, input, {
     queryFn: () => callApi(listPosts, { ...input, query: { limit: limitRef.current } }),
-    meta: QUERY_META,
+    meta: GAME_INDEPENDENT_META,
   });
 
   function loadMore(): void {
@@ -43,7 +42,7 @@ export function usePost(leagueId: string, postId: string): UseQueryResult<Post> 
   return useApiQuery(
     postsApi.getPost,
     { params: { leagueId, postId } },
-    { initialData: () => findCachedPost(postId), initialDataUpdatedAt: 0, meta: QUERY_META },
+    { initialData: () => findCachedPost(postId), initialDataUpdatedAt: 0, meta: GAME_INDEPENDENT_META },
   );
 }
 
@@ -55,6 +54,6 @@ export function useEditedPost(leagueId: string | null, postId: string): UseQuery
     queryFn: () => callApi(getPost, { params: { leagueId: leagueId ?? '', postId } }),
     staleTime: 'static',
     gcTime: 0,
-    meta: { selectStoredData: () => undefined },
+    meta: UNSTORED_META,
   });
 }

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { eventsApi } from '@homestand/domain/api/events';
 import type { Game } from '@homestand/domain/games/game';
+import { UNSTORED_META } from '@/services/queryClient';
 import { eventQueue } from '@/services/scoring/appQueue';
 import { getRecordKey, listPendingItems, type QueueRecord } from '@/services/scoring/queueRecord';
 import { useAccountId, useCurrentUser } from '@/store/session';
@@ -35,7 +36,7 @@ export function useQueueRecord(gameId: string, isEnabled = true): QueueRecordQue
         await eventQueue.refreshLog(recordId);
         return { leagueId: eventQueue.records.findRecord(recordId)?.log.leagueId };
       },
-      meta: { isAffectedByGame, selectStoredData: () => undefined },
+      meta: { isAffectedByGame, ...UNSTORED_META },
     },
   );
   return { record, query };

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanst
 import { reportsApi } from '@homestand/domain/api/reports';
 import type { ReportAction, ReportedItem } from '@homestand/domain/safety/report';
 import { sendMutation } from '@/services/mutations';
+import { UNSTORED_META } from '@/services/queryClient';
 import { showErrorToast, showToast } from '@/services/toasts';
 import { requestConfirmation, type Confirmation } from '@/store/confirmation';
 import { useApiQuery } from './useApiQuery';
@@ -16,7 +17,7 @@ const RESULT_MESSAGES: Record<ReportAction, string> = {
 export function useReportQueue(leagueId: string | null): UseQueryResult<{ items: ReportedItem[] }> {
   const endpoint = leagueId === null ? reportsApi.listAllReports : reportsApi.listLeagueReports;
   const params = { leagueId: leagueId ?? '' };
-  return useApiQuery(endpoint, { params }, { meta: { selectStoredData: () => undefined } });
+  return useApiQuery(endpoint, { params }, { meta: UNSTORED_META });
 }
 
 function describeAction(action: ReportAction, { kind, author }: ReportedItem): Confirmation {

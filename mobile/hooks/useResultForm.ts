@@ -6,6 +6,7 @@ import { resultsApi, type StoredResult } from '@homestand/domain/api/results';
 import { createResultDraft, validateResultDraft, type ResultDraft } from '@homestand/domain/results/resultDraft';
 import type { ResultInput } from '@homestand/domain/results/resultInput';
 import type { Bowler } from '@homestand/domain/sports/bowling/bowler';
+import { UNSTORED_META } from '@/services/queryClient';
 import { useApiForm, type FormStatus } from './useApiForm';
 import { useApiQuery } from './useApiQuery';
 
@@ -22,7 +23,7 @@ const UNCACHED_QUERY_OPTIONS = {
   gcTime: 0,
   staleTime: 'static',
   subscribed: true,
-  meta: { selectStoredData: (): undefined => undefined },
+  meta: UNSTORED_META,
 } as const;
 
 export function useStoredResult(gameId: string): UseQueryResult<StoredResult> {

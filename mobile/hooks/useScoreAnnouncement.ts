@@ -1,3 +1,4 @@
+import { joinPhrases } from '@homestand/domain/common/text';
 import type { Game } from '@homestand/domain/games/game';
 import { formatMatchup, getStatusLabel } from '@homestand/domain/games/gameLabels';
 import { useChangeAnnouncement } from './useAnnouncement';
@@ -7,5 +8,5 @@ import { useIsScreenActive } from './useIsScreenActive';
 export function useScoreAnnouncement(game: Game): void {
   // `detail` is the score within a set, or the outs.
   const status = game.status === 'live' ? game.liveStatus?.detail : getStatusLabel(game);
-  useChangeAnnouncement([formatMatchup(game), status].filter(Boolean).join(', '), useIsScreenActive());
+  useChangeAnnouncement(joinPhrases([formatMatchup(game), status]), useIsScreenActive());
 }

@@ -4,12 +4,11 @@ import { sheetsApi } from '@homestand/domain/api/sheets';
 import { isSheetProcessing, SHEET_REPLACED_MESSAGE, type ScoreSheet } from '@homestand/domain/sheets/sheet';
 import { usePlatform } from '@/contexts/platform';
 import { callApi } from '@/services/apiClient';
-import { getQueryKey, queryClient } from '@/services/queryClient';
+import { getQueryKey, queryClient, UNSTORED_META } from '@/services/queryClient';
 import { showToast } from '@/services/toasts';
 import { useApiQuery } from './useApiQuery';
 
 const POLL_INTERVAL_MS = 600;
-const UNSTORED_META = { selectStoredData: (): undefined => undefined };
 
 /** Polls while the server works on the sheet. */
 export function useScoreSheet(gameId: string): UseQueryResult<ScoreSheet> {

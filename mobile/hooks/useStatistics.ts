@@ -1,6 +1,7 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import type { EndpointQuery, EndpointResponse } from '@homestand/domain/api/endpoint';
 import { statisticsApi } from '@homestand/domain/api/statistics';
+import { GAME_INDEPENDENT_META, UNSTORED_META } from '@/services/queryClient';
 import { useApiQuery } from './useApiQuery';
 
 type Api = typeof statisticsApi;
@@ -47,6 +48,6 @@ export function useEditableTable(
   return useApiQuery(
     statisticsApi.getManualStatistic,
     { params: { leagueId, statisticId }, query: { seasonId } },
-    { gcTime: 0, meta: { selectStoredData: () => undefined, isAffectedByGame: () => false } },
+    { gcTime: 0, meta: { ...UNSTORED_META, ...GAME_INDEPENDENT_META } },
   );
 }

@@ -8,7 +8,7 @@ import type { LocalFile } from '@/platform/PlatformAdapters';
 import { callApi } from '@/services/apiClient';
 import { playHaptic } from '@/services/haptics';
 import { sendMutation } from '@/services/mutations';
-import { refreshQueries } from '@/services/queryClient';
+import { GAME_INDEPENDENT_META, refreshQueries } from '@/services/queryClient';
 import { updateStoryFeeds } from '@/services/stories';
 import { showErrorToast, showToast } from '@/services/toasts';
 import { requireProfile } from '@/store/accountSheet';
@@ -25,7 +25,7 @@ export function useStoryFeed(leagueId: string, sport?: Sport): UseQueryResult<St
     { params: { leagueId }, query: { sport } },
     {
       refetchInterval: (query) => (query.state.error ? false : REFETCH_INTERVAL_MS),
-      meta: { isAffectedByGame: () => false, selectStoredData: (feed) => (feed.isPrivate ? undefined : feed) },
+      meta: { ...GAME_INDEPENDENT_META, selectStoredData: (feed) => (feed.isPrivate ? undefined : feed) },
     },
   );
 }

@@ -4,6 +4,7 @@ import { teamsApi } from '@homestand/domain/api/teams';
 import { getTeamSide } from '@homestand/domain/games/game';
 import type { Team } from '@homestand/domain/teams/team';
 import type { TeamDetail } from '@homestand/domain/teams/teamDetail';
+import { GAME_INDEPENDENT_META } from '@/services/queryClient';
 import { findCachedTeam, findCachedTeamGames } from '@/services/teams';
 import { useApiQuery } from './useApiQuery';
 
@@ -38,6 +39,6 @@ export function useRoster(
   return useApiQuery(
     teamsApi.listPlayers,
     { params: { teamId }, query: pickupGameId ? { pickupGameId } : undefined },
-    { meta: { isAffectedByGame: () => false } },
+    { meta: GAME_INDEPENDENT_META },
   );
 }

@@ -16,7 +16,7 @@ export type TeamSearchItem = { key: string } & (
   | { type: 'player'; player: Player; teamName: string | undefined }
 );
 
-export interface TeamSearch {
+interface TeamSearch {
   items: TeamSearchItem[];
   playerCount: number;
   /** "idle" without search text. */

@@ -11,7 +11,7 @@ const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 15_000;
 export const HEARTBEAT_INTERVAL_MS = 20_000;
 
-export interface SocketOptions {
+interface SocketOptions {
   apiUrl: string;
   getToken(): string | null;
   onOpen(): void;

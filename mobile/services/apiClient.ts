@@ -25,13 +25,15 @@ export function isPermanentFailure(error: unknown): boolean {
 }
 
 export interface CallOptions {
-  /** By default a 401 opens sign-in and then repeats the call. Background work passes false. */
+  /** By default a 401 opens sign-in and then repeats the call. */
   canPromptSignIn?: boolean;
   idempotencyKey?: string;
   /** Aborting rejects the call without marking the server unreachable. */
   signal?: AbortSignal;
   onUploadProgress?: (event: AxiosProgressEvent) => void;
 }
+
+export const BACKGROUND_CALL_OPTIONS: CallOptions = { canPromptSignIn: false };
 
 const httpClient = axios.create({ validateStatus: () => true });
 

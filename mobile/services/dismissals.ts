@@ -1,10 +1,8 @@
 import { MAX_DISMISSALS_PER_REQUEST, postsApi } from '@homestand/domain/api/posts';
 import { useDismissals } from '@/store/dismissals';
 import { subscribeToSignOut, useSession } from '@/store/session';
-import { callApi } from './apiClient';
+import { BACKGROUND_CALL_OPTIONS, callApi } from './apiClient';
 import { refreshQueries } from './queryClient';
-
-const CALL_OPTIONS = { canPromptSignIn: false };
 
 export function dismissPost(postId: string): void {
   useDismissals.setState(({ pendingPostIds }) => ({ pendingPostIds: [...pendingPostIds, postId] }));
@@ -15,8 +13,8 @@ export function dismissPost(postId: string): void {
 export async function syncDismissals(): Promise<null> {
   const { cacheOwnerId } = useSession.getState();
   const sentIds = useDismissals.getState().pendingPostIds.slice(0, MAX_DISMISSALS_PER_REQUEST);
-  if (sentIds.length > 0) await callApi(postsApi.dismissPosts, { body: { postIds: sentIds } }, CALL_OPTIONS);
-  const { postIds } = await callApi(postsApi.listDismissals, {}, CALL_OPTIONS);
+  if (sentIds.length > 0) await callApi(postsApi.dismissPosts, { body: { postIds: sentIds } }, BACKGROUND_CALL_OPTIONS);
+  const { postIds } = await callApi(postsApi.listDismissals, {}, BACKGROUND_CALL_OPTIONS);
   if (useSession.getState().cacheOwnerId === cacheOwnerId) {
     useDismissals.setState(({ pendingPostIds }) => ({
       syncedPostIds: postIds,

@@ -2,23 +2,21 @@ import { followingApi } from '@homestand/domain/api/following';
 import { applyFollowChange, createMergeChanges, type FollowChange } from '@homestand/domain/following/follows';
 import { useFollows } from '@/store/follows';
 import { useSession } from '@/store/session';
-import { callApi, isPermanentFailure } from './apiClient';
+import { BACKGROUND_CALL_OPTIONS, callApi, isPermanentFailure } from './apiClient';
 import { hasErrorCode } from './errorMessages';
 import { refreshQueries } from './queryClient';
 import { showErrorToast } from './toasts';
 
-const CALL_OPTIONS = { canPromptSignIn: false };
-
 function sendChange(change: FollowChange): Promise<void> {
   switch (change.type) {
     case 'follow':
-      return callApi(followingApi.followTeam, { params: { teamId: change.team.id } }, CALL_OPTIONS);
+      return callApi(followingApi.followTeam, { params: { teamId: change.team.id } }, BACKGROUND_CALL_OPTIONS);
     case 'unfollow':
-      return callApi(followingApi.unfollowTeam, { params: change }, CALL_OPTIONS);
+      return callApi(followingApi.unfollowTeam, { params: change }, BACKGROUND_CALL_OPTIONS);
     case 'mute':
-      return callApi(followingApi.setMutedKinds, { params: change, body: change }, CALL_OPTIONS);
+      return callApi(followingApi.setMutedKinds, { params: change, body: change }, BACKGROUND_CALL_OPTIONS);
     case 'reorder':
-      return callApi(followingApi.reorderFollows, { body: change }, CALL_OPTIONS);
+      return callApi(followingApi.reorderFollows, { body: change }, BACKGROUND_CALL_OPTIONS);
   }
 }
 
@@ -37,7 +35,7 @@ async function flushPendingChanges(): Promise<void> {
 export async function syncFollows(): Promise<null> {
   const { cacheOwnerId } = useSession.getState();
   await flushPendingChanges();
-  const { follows } = await callApi(followingApi.listFollows, {}, CALL_OPTIONS);
+  const { follows } = await callApi(followingApi.listFollows, {}, BACKGROUND_CALL_OPTIONS);
   if (useSession.getState().cacheOwnerId === cacheOwnerId) {
     useFollows.setState(({ pendingChanges }) => ({ follows: pendingChanges.reduce(applyFollowChange, follows) }));
   }

@@ -6,7 +6,7 @@ import type { LocalFile } from '@/platform/PlatformAdapters';
 const JPEG_QUALITY = 0.85;
 
 export type ImageSource = 'camera' | 'library';
-export type PickResult = { status: 'picked'; uri: string } | { status: 'cancelled' | 'cameraDenied' };
+type PickResult = { status: 'picked'; uri: string } | { status: 'cancelled' | 'cameraDenied' };
 
 function getSaveFormat(kind: ImageKind): SaveFormat {
   return IMAGE_PROFILES[kind].keepsTransparency ? SaveFormat.PNG : SaveFormat.JPEG;

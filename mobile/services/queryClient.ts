@@ -13,6 +13,9 @@ export type ApiQueryMeta<Data = never> = {
   shrinkStoredData?: (data: Data) => Data;
 };
 
+export const UNSTORED_META = { selectStoredData: (): undefined => undefined };
+export const GAME_INDEPENDENT_META = { isAffectedByGame: (): boolean => false };
+
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: ApiQueryMeta;

@@ -4,7 +4,7 @@ import type { ThemePreference } from '@homestand/domain/users/user';
 import type { TokenStorage } from '@/platform/PlatformAdapters';
 import { usePreferences } from '@/store/preferences';
 import { useSession, useToken } from '@/store/session';
-import { callApi } from './apiClient';
+import { BACKGROUND_CALL_OPTIONS, callApi } from './apiClient';
 import { eraseQueries, queryClient } from './queryClient';
 import { queryStorage } from './queryStorage';
 
@@ -29,7 +29,7 @@ export function changeTheme(theme: ThemePreference): void {
   usePreferences.setState({ theme });
   if (!useSession.getState().user) return;
   // The account's copy only seeds other devices, so a failed save is not reported.
-  callApi(usersApi.updateCurrentUser, { body: { theme } }, { canPromptSignIn: false }).catch(() => undefined);
+  callApi(usersApi.updateCurrentUser, { body: { theme } }, BACKGROUND_CALL_OPTIONS).catch(() => undefined);
 }
 
 export async function signIn(email: string, code: string): Promise<void> {
@@ -43,7 +43,7 @@ export async function signIn(email: string, code: string): Promise<void> {
 
 /** Signs out at once. Offline the token cannot be revoked, but the device no longer holds it. */
 export async function signOut(): Promise<void> {
-  callApi(authApi.signOut, {}, { canPromptSignIn: false }).catch(() => undefined);
+  callApi(authApi.signOut, {}, BACKGROUND_CALL_OPTIONS).catch(() => undefined);
   useToken.setState({ token: null });
   useSession.setState({ user: null, cacheOwnerId: null });
   // Private screens unmount first; otherwise their refetch would open the sign-in sheet.

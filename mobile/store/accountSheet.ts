@@ -32,6 +32,8 @@ export async function requireSignIn(): Promise<boolean> {
   return useToken.getState().token !== null;
 }
 
+export const SIGN_IN_ACTION = { label: 'Sign in', onPress: (): void => void requireSignIn() };
+
 function hasProfile(level: ProfileLevel): boolean {
   const { user } = useSession.getState();
   return user !== null && findMissingProfileStep(user, level) === null;

@@ -3,7 +3,7 @@ import type { ImageKind } from '@homestand/domain/images/image';
 import { createPersistedStore } from './createPersistedStore';
 
 /** The screen that opened the picker. */
-export interface PickOrigin {
+interface PickOrigin {
   pathname: string;
   /** The query parameters. */
   params: Record<string, string | string[]>;

@@ -39,3 +39,8 @@ export function formatOrdinal(value: number): string {
 export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** "Ana López, number 7", without the absent parts. */
+export function joinPhrases(parts: Parameters<typeof joinDetails>[0]): string {
+  return parts.filter(Boolean).join(', ');
+}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { InboxAlert } from '@homestand/domain/alerts/alert';
 import { formatDeviceDateTime } from '@homestand/domain/common/deviceTime';
+import { joinPhrases } from '@homestand/domain/common/text';
 import { IconDisc } from '@/components/ui/DiscCell';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { IconName } from '@/components/ui/Icon';
@@ -16,7 +17,7 @@ import { createStyleHook } from '@/contexts/theme';
 import { useInbox, useMarkAlertsRead } from '@/hooks/useInbox';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useRefresh } from '@/hooks/useRefresh';
-import { requireSignIn } from '@/store/accountSheet';
+import { SIGN_IN_ACTION } from '@/store/accountSheet';
 import { useCurrentUser } from '@/store/session';
 
 const ICONS_BY_PATH_PATTERN: [RegExp, IconName][] = [
@@ -43,7 +44,7 @@ function AlertRow({
   const time = formatDeviceDateTime(createdAt, useNowMs());
   return (
     <Touchable
-      summary={[isNew && 'Unread', title, body, time].filter(Boolean).join(', ')}
+      summary={joinPhrases([isNew && 'Unread', title, body, time])}
       onPress={() => router.push(path)}
       style={styles.row}
     >
@@ -97,7 +98,7 @@ export function Inbox(): ReactNode {
       icon="notifications-outline"
       title="Never miss a change"
       message="Sign in to hear when a game starts, ends, moves or is called off. Reminders before a game work without an account."
-      action={{ label: 'Sign in', onPress: () => void requireSignIn() }}
+      action={SIGN_IN_ACTION}
     />
   );
 }

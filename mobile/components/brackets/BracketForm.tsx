@@ -19,6 +19,7 @@ import { useEditedBracket } from '@/hooks/useBracket';
 import { useBracketForm, type BracketFormSource } from '@/hooks/useBracketForm';
 import { sendMutation } from '@/services/mutations';
 import { openLeague } from '@/services/navigation';
+import { UNSTORED_META } from '@/services/queryClient';
 import { showToast } from '@/services/toasts';
 import { RoundFields } from './RoundFields';
 import { SeedFields } from './SeedFields';
@@ -100,7 +101,7 @@ export function BracketForm({ league, bracketId }: { league: LeagueDetail; brack
   const query = useApiQuery(
     bracketsApi.listCandidates,
     { params: { leagueId: league.id } },
-    { gcTime: 0, meta: { selectStoredData: () => undefined } },
+    { gcTime: 0, meta: UNSTORED_META },
   );
   return (
     <QueryBoundary query={query}>

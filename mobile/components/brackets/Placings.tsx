@@ -9,7 +9,7 @@ import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { Text } from '@/components/ui/Text';
 import { layout, RADII, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
-import { openPlayer, openTeam } from '@/services/navigation';
+import { openEntrant } from '@/services/navigation';
 import { EntrantMark } from './EntrantMark';
 
 export function ChampionCard({ champion }: { champion: Entrant | undefined }): ReactNode {
@@ -59,7 +59,7 @@ export function Placings({ placings }: { placings: Placing[] }): ReactNode {
                   {PLACING_LABELS[rank]}
                 </Text>
               }
-              onPress={() => (entrant.player ? openPlayer : openTeam)(entrant.id)}
+              onPress={() => openEntrant(entrant)}
             />
           ))}
         </SeparatedRows>

@@ -4,7 +4,7 @@ import { listSplitTies, selectQualifiers } from '@homestand/domain/brackets/seed
 import { countRounds } from '@homestand/domain/brackets/slots';
 import { sumBy } from '@homestand/domain/common/collections';
 import { formatCount, formatOrdinal, joinDetails } from '@homestand/domain/common/text';
-import { getDivisionLabel } from '@homestand/domain/leagues/league';
+import { listDivisionOptions } from '@homestand/domain/leagues/league';
 import { findDivisionLabel } from '@homestand/domain/links/linkTexts';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { FieldError } from '@/components/forms/Field';
@@ -78,13 +78,7 @@ export function SeedFields({ form, ...source }: BracketFormSource & { form: Brac
       {league.divisions.length > 1 && (
         <SelectField
           label="Division"
-          options={[
-            ...league.divisions.map((division) => ({
-              value: division.id,
-              label: getDivisionLabel(division, league.divisions),
-            })),
-            { value: null, label: 'All divisions' },
-          ]}
+          options={[...listDivisionOptions(league), { value: null, label: 'All divisions' }]}
           value={divisionId}
           onChange={selectDivision}
         />

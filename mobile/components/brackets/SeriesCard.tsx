@@ -10,7 +10,7 @@ import {
   getSeriesScore,
 } from '@homestand/domain/brackets/seriesLabels';
 import { FINAL_SLOT, THIRD_PLACE_SLOT } from '@homestand/domain/brackets/slots';
-import { joinDetails } from '@homestand/domain/common/text';
+import { joinDetails, joinPhrases } from '@homestand/domain/common/text';
 import type { Game } from '@homestand/domain/games/game';
 import { getStatusLabel } from '@homestand/domain/games/gameLabels';
 import { FollowMark } from '@/components/following/FollowMark';
@@ -110,7 +110,7 @@ export function SeriesCard({ series, plan, onPress }: SeriesCardProps): ReactNod
   const isLive = game?.status === 'live';
   return (
     <SummaryView
-      summary={[describeSeries(series), status, context].filter(Boolean).join(', ')}
+      summary={joinPhrases([describeSeries(series), status, context])}
       onPress={game && (() => onPress(series))}
       style={[
         styles.card,

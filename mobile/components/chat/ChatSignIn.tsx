@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { requireSignIn } from '@/store/accountSheet';
+import { SIGN_IN_ACTION } from '@/store/accountSheet';
 
 export function ChatSignIn(): ReactNode {
   return (
@@ -8,7 +8,7 @@ export function ChatSignIn(): ReactNode {
       icon="chatbubbles-outline"
       title="Talk to your team"
       message="Sign in to chat with your team, your pickup group or anyone by @username."
-      action={{ label: 'Sign in', onPress: () => void requireSignIn() }}
+      action={SIGN_IN_ACTION}
     />
   );
 }

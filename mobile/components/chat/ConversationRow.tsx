@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getChatPath, MAX_UNREAD_COUNT, type Channel } from '@homestand/domain/chat/channel';
 import { formatDeviceDate, formatDeviceTime } from '@homestand/domain/common/deviceTime';
+import { joinPhrases } from '@homestand/domain/common/text';
 import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
@@ -37,7 +38,7 @@ export function ConversationRow({ channel, userId, nowMs }: ConversationRowProps
   const preview = formatPreview(channel, userId);
   return (
     <Touchable
-      summary={[name, isUnread && `${countLabel} unread`, isMuted && 'muted', preview].filter(Boolean).join(', ')}
+      summary={joinPhrases([name, isUnread && `${countLabel} unread`, isMuted && 'muted', preview])}
       onPress={() => router.push(getChatPath(channel.id))}
       style={[layout.row, styles.row]}
     >

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { sanctionsApi } from '@homestand/domain/api/sanctions';
 import { capitalizeText } from '@homestand/domain/common/text';
@@ -20,6 +20,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { useApiForm } from '@/hooks/useApiForm';
+import { useField } from '@/hooks/useField';
 import { sendMutation } from '@/services/mutations';
 import { navigateBack, openGame } from '@/services/navigation';
 
@@ -45,10 +46,7 @@ export function SanctionForm({ team, players, terms, teamSanctions, sanction }: 
     },
   });
   const { control } = form;
-  const {
-    field: { value: playerId, onChange: setPlayerId },
-    fieldState,
-  } = useController({ control, name: 'playerId' });
+  const { value: playerId, onChange: setPlayerId, error } = useField(control, 'playerId');
   const [gameCount = 1, isLifted] = useWatch({ control, name: ['gameCount', 'isLifted'] });
   const playerHint = listSuspendedPlayerIds(teamSanctions).includes(playerId)
     ? 'Already suspended. Two sanctions count down together, so edit the first to make it longer.'
@@ -83,7 +81,7 @@ export function SanctionForm({ team, players, terms, teamSanctions, sanction }: 
           value={playerId}
           onChange={setPlayerId}
           hint={playerHint}
-          error={fieldState.error?.message}
+          error={error}
         />
       )}
       <TextField

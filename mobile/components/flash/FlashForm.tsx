@@ -16,7 +16,7 @@ import { StepperField } from '@/components/forms/StepperField';
 import { SwitchField } from '@/components/forms/SwitchField';
 import { NumberField, TextField } from '@/components/forms/TextField';
 import { TimeZoneField } from '@/components/forms/TimeZoneField';
-import { SPORT_OPTIONS } from '@/components/leagueSetup/LeagueFields';
+import { SPORT_OPTIONS } from '@/components/sports/sportOptions';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { Section } from '@/components/ui/Section';
 import { useField } from '@/hooks/useField';

@@ -11,7 +11,7 @@ import { useTopics } from '@/hooks/useTopics';
 import { requestNotificationPermission, scheduleNotifications } from '@/services/alerts';
 import { syncFollows } from '@/services/followSync';
 import { navigateFromAccountSheet } from '@/services/navigation';
-import { refreshQueries } from '@/services/queryClient';
+import { refreshQueries, UNSTORED_META } from '@/services/queryClient';
 import { useFollows, useMyTeamIds } from '@/store/follows';
 import { useNotificationPermission } from '@/store/notificationPermission';
 import { useCurrentUser } from '@/store/session';
@@ -23,7 +23,7 @@ function useFollowSync(): void {
   useApiQuery<typeof followingApi.listFollows, null>(
     followingApi.listFollows,
     {},
-    { enabled: user !== null, queryFn: syncFollows, staleTime: 0, meta: { selectStoredData: () => undefined } },
+    { enabled: user !== null, queryFn: syncFollows, staleTime: 0, meta: UNSTORED_META },
   );
 }
 

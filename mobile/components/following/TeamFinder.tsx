@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '@homestand/domain/common/text';
 import { SearchField } from '@/components/forms/SearchField';
 import { TeamRow } from '@/components/teams/TeamRow';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -23,7 +24,7 @@ export function TeamFinder({ introduction }: { introduction?: ReactNode }): Reac
       renderItem={({ item: team }) => (
         <TeamRow
           team={team}
-          subtitle={[team.division?.name, team.league.name].filter(Boolean).join(' · ')}
+          subtitle={joinDetails([team.division?.name, team.league.name])}
           onPress={() => openTeam(team.id)}
           control={<FollowButton team={team} />}
         />

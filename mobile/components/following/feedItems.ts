@@ -1,3 +1,4 @@
+import { joinDetails } from '@homestand/domain/common/text';
 import { findKeyGames, findOverlaps, isComingGame, type KeyGames } from '@homestand/domain/following/agenda';
 import type { FeedTeam } from '@homestand/domain/following/feed';
 import type { Game } from '@homestand/domain/games/game';
@@ -58,7 +59,7 @@ export function buildFeedItems({ teams, games, videos }: FeedContent, nowMs: num
       type: game.status === 'live' || nextGames.has(game) ? 'featuredGame' : 'game',
       key: game.id,
       game,
-      caption: captionParts.filter(Boolean).join(' · '),
+      caption: joinDetails(captionParts),
       // Once a game is live it is too late to plan around it.
       overlappingGames: game.status === 'live' ? [] : (overlapsByGameId.get(game.id) ?? []),
     };

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 
 interface EditedItemBoundaryProps<Item> {
   items: readonly Item[];
   /** Undefined for a new item. */
   itemId: string | undefined;
+  /** Replaces the default state of an unknown itemId. */
+  notFound?: EmptyStateProps;
   children: (item: Item | undefined) => ReactNode;
 }
 
@@ -12,11 +14,12 @@ interface EditedItemBoundaryProps<Item> {
 export function EditedItemBoundary<Item extends { id: string }>({
   items,
   itemId,
+  notFound,
   children,
 }: EditedItemBoundaryProps<Item>): ReactNode {
   const [item, setItem] = useState<Item>();
   const listedItem = items.find(({ id }) => id === itemId);
   if (listedItem && listedItem !== item) setItem(listedItem);
   if (item || itemId === undefined) return children(item);
-  return <EmptyState icon="search-outline" title="Not found" message="It may have been deleted." />;
+  return <EmptyState icon="search-outline" title="Not found" message="It may have been deleted." {...notFound} />;
 }

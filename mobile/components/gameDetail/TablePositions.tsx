@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getSideEntrant } from '@homestand/domain/brackets/bracket';
-import { formatCount, formatOrdinal } from '@homestand/domain/common/text';
+import { formatCount, formatOrdinal, joinDetails } from '@homestand/domain/common/text';
 import type { GameDetail } from '@homestand/domain/games/gameDetail';
 import { getSideName } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
@@ -43,9 +43,11 @@ export function TablePositions({ game }: { game: GameDetail }): ReactNode {
                 <TeamName name={getSideName(game, side)} />
                 <View style={layout.row}>
                   <Text variant="caption" color="secondary" style={layout.fill}>
-                    {[points !== undefined && formatCount(points, 'pt'), record, !isOneDivision && divisionName]
-                      .filter(Boolean)
-                      .join(' · ')}
+                    {joinDetails([
+                      points !== undefined && formatCount(points, 'pt'),
+                      record,
+                      !isOneDivision && divisionName,
+                    ])}
                   </Text>
                   <FormBadges form={form} />
                 </View>

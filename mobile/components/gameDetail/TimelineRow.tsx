@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getEntrantCrest, getSideEntrant } from '@homestand/domain/brackets/bracket';
+import { joinPhrases } from '@homestand/domain/common/text';
 import type { TimelineEntry, TimelineKind } from '@homestand/domain/events/timelineEntry';
 import type { Game } from '@homestand/domain/games/game';
 import { formatScorePair } from '@homestand/domain/results/resultLabels';
@@ -62,7 +63,7 @@ export function TimelineRow({ game, entry, control }: TimelineRowProps): ReactNo
       <View
         accessible
         role="group"
-        aria-label={[timeLabel, title, detail, team?.name, score].filter(Boolean).join(', ')}
+        aria-label={joinPhrases([timeLabel, title, detail, team?.name, score])}
         style={[layout.row, styles.content]}
       >
         {timeLabel !== null && (

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { getSideEntrant } from '@homestand/domain/brackets/bracket';
 import type { Side } from '@homestand/domain/common/sides';
+import { joinPhrases } from '@homestand/domain/common/text';
 import { hasScore, type Game } from '@homestand/domain/games/game';
 import {
   formatMatchup,
@@ -71,9 +72,13 @@ export function useGameLabel(game: Game): string {
   const status =
     game.status === 'scheduled' ? [start?.date, start?.time, start?.zone] : [getStatusLabel(game), getResultNote(game)];
   if (game.status === 'live') status.push(game.liveStatus?.periodLabel, game.liveStatus?.detail);
-  return [formatMatchup(game), ...status, game.venue?.name, game.venue?.note, game.videoIds.length > 0 && 'has video']
-    .filter(Boolean)
-    .join(', ');
+  return joinPhrases([
+    formatMatchup(game),
+    ...status,
+    game.venue?.name,
+    game.venue?.note,
+    game.videoIds.length > 0 && 'has video',
+  ]);
 }
 
 interface GameCardProps {

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { joinDetails } from '@homestand/domain/common/text';
 import { describeMatchday, type MatchdaySummary } from '@homestand/domain/games/matchdays';
 import { Icon } from '@/components/ui/Icon';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -67,7 +68,7 @@ export function MatchdayNavigator({
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={layout.shrink}
         >
-          {[description.title, description.detail].filter(Boolean).join(' · ')}
+          {joinDetails([description.title, description.detail])}
         </Text>
         <Icon name="chevron-down" size={14} color="page" />
       </NavigatorButton>

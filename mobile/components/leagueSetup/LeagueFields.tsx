@@ -3,19 +3,17 @@ import { useWatch, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { leagueDetailsSchema, leagueLogoApi } from '@homestand/domain/api/leagueSetup';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import { SPORTS } from '@homestand/domain/sports/sport';
 import { ImageField } from '@/components/forms/ImageField';
 import { SelectField } from '@/components/forms/SelectField';
 import { TextField } from '@/components/forms/TextField';
 import { TimeZoneField } from '@/components/forms/TimeZoneField';
+import { SPORT_OPTIONS } from '@/components/sports/sportOptions';
 import { Crest } from '@/components/teams/Crest';
 import { useField } from '@/hooks/useField';
 import { IMAGE_FIELD_SHAPE } from '@/hooks/useSaveImage';
 
 export const leagueFormSchema = leagueDetailsSchema.extend(IMAGE_FIELD_SHAPE);
 type LeagueFormValues = z.infer<typeof leagueFormSchema>;
-
-export const SPORT_OPTIONS = SPORTS.map((sport) => ({ value: sport, label: getSportRules(sport).name }));
 
 interface LeagueFieldsProps {
   control: Control<LeagueFormValues, unknown, LeagueFormValues>;

@@ -3,9 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LEAGUE_SEARCH_LIMIT, leaguesApi } from '@homestand/domain/api/leagues';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import { SPORTS, type Sport } from '@homestand/domain/sports/sport';
+import type { Sport } from '@homestand/domain/sports/sport';
 import { formatTeamCount } from '@homestand/domain/teams/teamGroups';
 import { SearchField } from '@/components/forms/SearchField';
+import { SPORT_OPTIONS } from '@/components/sports/sportOptions';
 import { Crest } from '@/components/teams/Crest';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -22,10 +23,7 @@ import { SEARCH_QUERY_OPTIONS, useApiQuery } from '@/hooks/useApiQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { openLeague } from '@/services/navigation';
 
-const SPORT_OPTIONS = [
-  { value: undefined, label: 'All' },
-  ...SPORTS.map((sport) => ({ value: sport, label: getSportRules(sport).name })),
-];
+const FILTER_OPTIONS = [{ value: undefined, label: 'All' }, ...SPORT_OPTIONS];
 
 export function LeagueFinder({ initialSport }: { initialSport: Sport | undefined }): ReactNode {
   const [sport, setSport] = useState(initialSport);
@@ -47,7 +45,7 @@ export function LeagueFinder({ initialSport }: { initialSport: Sport | undefined
           </View>
           <Chip icon="flash" label="Flash" isSelected={isFlashOnly} onPress={() => setIsFlashOnly(!isFlashOnly)} />
         </View>
-        <SelectorStrip label="Sport" options={SPORT_OPTIONS} value={sport} onChange={setSport} />
+        <SelectorStrip label="Sport" options={FILTER_OPTIONS} value={sport} onChange={setSport} />
       </View>
       <QueryBoundary query={query}>
         {({ leagues }) => (

@@ -3,7 +3,7 @@ import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { IconName } from '@/components/ui/Icon';
 
-export interface ManageArea {
+interface ManageArea {
   section: 'Competition' | 'People' | 'Publishing' | 'League' | 'Spreadsheets';
   icon: IconName;
   title: string;

@@ -23,7 +23,7 @@ import { useOwnTeams } from '@/hooks/useOwnTeams';
 import { resolveApiUrl } from '@/services/apiClient';
 import { openExternalUrl } from '@/services/externalLinks';
 import { sendMutation } from '@/services/mutations';
-import { requireSignIn } from '@/store/accountSheet';
+import { SIGN_IN_ACTION } from '@/store/accountSheet';
 import { useCurrentUser } from '@/store/session';
 import { OwnTeamCard } from './OwnTeamCard';
 
@@ -53,7 +53,7 @@ function NewTeamForm(): ReactNode {
 }
 
 function InvitationNeeded(): ReactNode {
-  const signInAction = useCurrentUser() ? undefined : { label: 'Sign in', onPress: () => void requireSignIn() };
+  const signInAction = useCurrentUser() ? undefined : SIGN_IN_ACTION;
   return (
     <ScreenScrollView>
       <EmptyState

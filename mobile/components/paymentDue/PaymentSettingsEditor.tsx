@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { paymentDueApi, type PaymentSettings } from '@homestand/domain/api/paymentDue';
 import { formatDueDate, PAYMENT_NOTICE_DAYS } from '@homestand/domain/paymentDue/paymentNotice';
 import { DateField } from '@/components/forms/DateTimeFields';
@@ -10,6 +10,7 @@ import { TextField } from '@/components/forms/TextField';
 import { Notice } from '@/components/ui/Notice';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useApiForm } from '@/hooks/useApiForm';
+import { useField } from '@/hooks/useField';
 import { useNowMs } from '@/hooks/useNowMs';
 import { usePaymentSettings } from '@/hooks/usePaymentSettings';
 import { sendMutation } from '@/services/mutations';
@@ -39,10 +40,7 @@ function PaymentSettingsForm({ leagueId, settings }: { leagueId: string; setting
   });
   const { control } = form;
   const chargesForApp = useWatch({ control, name: 'chargesForApp' });
-  const {
-    field: { value: paymentDueAt = null, onChange: setPaymentDueAt },
-    fieldState,
-  } = useController({ control, name: 'paymentDueAt' });
+  const { value: paymentDueAt = null, onChange: setPaymentDueAt, error } = useField(control, 'paymentDueAt');
   return (
     <FormBody form={form} submitLabel="Save">
       <SwitchField
@@ -53,12 +51,7 @@ function PaymentSettingsForm({ leagueId, settings }: { leagueId: string; setting
       />
       {chargesForApp && (
         <>
-          <DateField
-            label="Due date"
-            value={paymentDueAt}
-            onChange={setPaymentDueAt}
-            error={fieldState.error?.message}
-          />
+          <DateField label="Due date" value={paymentDueAt} onChange={setPaymentDueAt} error={error} />
           {paymentDueAt !== null && <AlertPreview paymentDueAt={paymentDueAt} />}
           <TextField
             control={control}

@@ -18,7 +18,7 @@ import { SelectField } from '@/components/forms/SelectField';
 import { TextField } from '@/components/forms/TextField';
 import { getDeviceTimeZone, TimeZoneField } from '@/components/forms/TimeZoneField';
 import { ArchiveLeagueButton } from '@/components/leagueSetup/ArchiveLeagueButton';
-import { SPORT_OPTIONS } from '@/components/leagueSetup/LeagueFields';
+import { SPORT_OPTIONS } from '@/components/sports/sportOptions';
 import { ListRow } from '@/components/ui/ListRow';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { layout, SPACING } from '@/constants/theme';

@@ -10,12 +10,13 @@ import { RemovableFormBody } from '@/components/forms/RemovableFormBody';
 import { SwitchField } from '@/components/forms/SwitchField';
 import { TextField } from '@/components/forms/TextField';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { InlineVideo } from '@/components/videos/InlineVideo';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useEditedPost } from '@/hooks/usePosts';
 import { IMAGE_FIELD_SHAPE, useSaveImage } from '@/hooks/useSaveImage';
 import { navigateBack } from '@/services/navigation';
 import { deletePost, savePost, type PostEditorParams } from '@/services/posts';
-import { PostImage, PostVideo } from './PostMedia';
+import { PostImage } from './PostImage';
 
 const formSchema = leaguePostFieldsSchema.extend(IMAGE_FIELD_SHAPE);
 
@@ -89,7 +90,7 @@ function PostForm({ league, post, source }: PostEditorProps & { post?: Post }): 
         autoCapitalize="none"
         autoCorrect={false}
       />
-      {link && <PostVideo key={link.videoId} source={link} />}
+      {link && <InlineVideo key={link.videoId} source={link} title="Video" />}
       {league && (
         <SwitchField
           control={control}

@@ -9,6 +9,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ScreenScrollView } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Text } from '@/components/ui/Text';
+import { InlineVideo } from '@/components/videos/InlineVideo';
 import { createTextStyle, FONTS, layout } from '@/constants/theme';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useDefaultLeague } from '@/hooks/useDefaultLeague';
@@ -19,7 +20,7 @@ import { openPostEditor } from '@/services/posts';
 import { showToast } from '@/services/toasts';
 import { useCurrentUser } from '@/store/session';
 import { PostByline } from './PostByline';
-import { PostImage, PostVideo } from './PostMedia';
+import { PostImage } from './PostImage';
 
 function PostActions({ post: { id: postId, leagueId, pinned } }: { post: Post }): ReactNode {
   const { mutate } = useApiMutation(postsApi.updatePost, (post) =>
@@ -78,7 +79,7 @@ export function PostReader({ leagueId, postId }: { leagueId: string; postId: str
               {canEditPost(user, post) && <PostActions post={post} />}
             </View>
             {post.imageUrl !== null && <PostImage url={post.imageUrl} maxHeight={560} />}
-            {post.video && <PostVideo source={post.video} />}
+            {post.video && <InlineVideo source={post.video} title="Video" />}
             {post.body !== '' && <PostBody body={post.body} />}
             {league && <SponsorBanner sponsors={league.sponsors} placement="content" />}
           </ScreenScrollView>

@@ -17,7 +17,7 @@ import {
 } from '@homestand/domain/sports/combat/methods';
 import { ClockField } from '@/components/forms/ClockField';
 import { Field } from '@/components/forms/Field';
-import { ChoiceGroup } from '@/components/scoring/DraftChoices';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Notice } from '@/components/ui/Notice';
 import type { Option } from '@/components/ui/options';
 import { Text } from '@/components/ui/Text';

@@ -9,8 +9,9 @@ import { getScorePair, sortScorePair } from '@homestand/domain/results/scores';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { FieldError } from '@/components/forms/Field';
+import { RadioRow } from '@/components/forms/RadioRow';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import type { ListRowProps } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
@@ -38,18 +39,10 @@ export function ForfeitFields({ storedResult, draft, onChange, fieldErrors }: Re
     <Section title="Who forfeited?">
       <SeparatedRows role="radiogroup" aria-label="Who forfeited?">
         {choices.map((forfeitedBy) => (
-          <ListRow
+          <RadioRow
             key={forfeitedBy}
             {...describeForfeit(forfeitedBy, storedResult)}
-            role="radio"
-            aria-checked={forfeitedBy === draft.forfeitedBy}
-            trailing={
-              forfeitedBy === draft.forfeitedBy ? (
-                <Icon name="radio-button-on" color="blue" />
-              ) : (
-                <Icon name="radio-button-off" color="outline" />
-              )
-            }
+            isSelected={forfeitedBy === draft.forfeitedBy}
             onPress={() => onChange({ ...draft, forfeitedBy })}
           />
         ))}

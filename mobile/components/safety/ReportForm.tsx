@@ -3,10 +3,9 @@ import { reportsApi } from '@homestand/domain/api/reports';
 import { createTextSchema } from '@homestand/domain/common/schemas';
 import { REPORT_REASONS, type ReportKind } from '@homestand/domain/safety/report';
 import { FieldError } from '@/components/forms/Field';
+import { RadioRow } from '@/components/forms/RadioRow';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { TextField } from '@/components/forms/TextField';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { useSheetDiscardGuard } from '@/components/ui/Sheet';
 import { useApiForm } from '@/hooks/useApiForm';
@@ -43,12 +42,10 @@ export function ReportForm({ subject, onSent }: { subject: ReportSubject; onSent
     <>
       <SeparatedRows role="radiogroup" aria-label="Reason">
         {REPORT_REASONS.map((reason) => (
-          <ListRow
+          <RadioRow
             key={reason}
-            role="radio"
-            aria-checked={reason === reasonField.value}
+            isSelected={reason === reasonField.value}
             title={reason}
-            trailing={<Icon name={reason === reasonField.value ? 'radio-button-on' : 'radio-button-off'} />}
             onPress={() => reasonField.onChange(reason)}
           />
         ))}

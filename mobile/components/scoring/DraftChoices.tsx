@@ -5,32 +5,17 @@ import { getSideName } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { CountInput } from '@/components/forms/CountInput';
 import { Stepper } from '@/components/forms/Stepper';
-import { Chip } from '@/components/ui/Chip';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import type { SelectionProps } from '@/components/ui/options';
 import { PillSwitch } from '@/components/ui/PillSwitch';
-import { SPACING } from '@/constants/theme';
 import { applyOption, applySide, findOption, getEventForm } from './eventForms';
 import type { EventCount, PanelProps } from './SportConsole';
 
-const MAX_SEGMENT_COUNT = 4;
 const MAX_STEPPER_VALUE = 50;
 
 export interface DraftFieldProps extends PanelProps {
   draft: EventDraft;
   onChange: (draft: EventDraft) => void;
-}
-
-/** A segmented control, or wrapping chips when there are too many options for one. */
-export function ChoiceGroup<Value>(props: SelectionProps<Value>): ReactNode {
-  if (props.options.length <= MAX_SEGMENT_COUNT) return <PillSwitch {...props} />;
-  return (
-    <View role="group" aria-label={props.label} style={styles.chips}>
-      {props.options.map(({ label, value }) => (
-        <Chip key={label} label={label} isSelected={value === props.value} onPress={() => props.onChange(value)} />
-      ))}
-    </View>
-  );
 }
 
 export function OptionChoice({ scoring, draft, onChange }: DraftFieldProps): ReactNode {
@@ -84,5 +69,4 @@ export function CountRow({
 
 const styles = StyleSheet.create({
   count: { width: 72 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.inner },
 });

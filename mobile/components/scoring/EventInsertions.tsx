@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { EventDraft } from '@homestand/domain/events/eventDraft';
-import { Field } from '@/components/forms/Field';
+import { ChipGroup } from '@/components/forms/ChipsField';
 import { Chip } from '@/components/ui/Chip';
-import { SPACING } from '@/constants/theme';
 import type { PanelProps } from './SportConsole';
 
 /** Opens the editor for a forgotten event, to go before the event that `draft` replaces. */
@@ -11,21 +9,15 @@ export function EventInsertions({ scoring, draft }: PanelProps & { draft: EventD
   const insertions = draft.targetId ? (scoring.sportConsole.listInsertions?.(draft) ?? []) : [];
   if (insertions.length === 0) return null;
   return (
-    <Field label="Missed something before this?">
-      <View style={styles.chips}>
-        {insertions.map((insertion) => (
-          <Chip
-            key={insertion.label}
-            icon="add"
-            label={insertion.label}
-            onPress={() =>
-              scoring.openSheet({ kind: 'editor', draft: { ...insertion.draft, beforeId: draft.targetId } })
-            }
-          />
-        ))}
-      </View>
-    </Field>
+    <ChipGroup label="Missed something before this?">
+      {insertions.map((insertion) => (
+        <Chip
+          key={insertion.label}
+          icon="add"
+          label={insertion.label}
+          onPress={() => scoring.openSheet({ kind: 'editor', draft: { ...insertion.draft, beforeId: draft.targetId } })}
+        />
+      ))}
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.inner } });

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { createClockInput, parseClockInput, type ClockInput } from '@homestand/domain/events/clockInput';
 import type { PeriodRules } from '@homestand/domain/events/timedPeriods';
 import { ClockField } from '@/components/forms/ClockField';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { layout } from '@/constants/theme';
-import { ChoiceGroup, type DraftFieldProps } from './DraftChoices';
+import type { DraftFieldProps } from './DraftChoices';
 
 interface EventTimeFieldsProps extends DraftFieldProps {
   periods: PeriodRules;

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
 import { useLiveScoring } from '@/hooks/useLiveScoring';
 import { suppressQueueToasts } from '@/services/scoring/appQueue';
-import { requireSignIn } from '@/store/accountSheet';
+import { SIGN_IN_ACTION } from '@/store/accountSheet';
 import { useCurrentUser } from '@/store/session';
 import { Console } from './Console';
 import { ConsoleLock } from './ConsoleLock';
@@ -60,7 +60,7 @@ export function LiveConsole({ record, sportConsole }: ScoringContentProps): Reac
             <ConsoleNotice
               tone="warning"
               message="You're signed out. Keep scoring: it's all saved here."
-              action={{ label: 'Sign in', onPress: () => void requireSignIn() }}
+              action={SIGN_IN_ACTION}
             />
           )}
           <RejectedItems scoring={scoring} record={record} />

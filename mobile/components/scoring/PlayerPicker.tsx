@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { NewPlayer } from '@homestand/domain/api/rosters';
 import type { Side } from '@homestand/domain/common/sides';
-import { normalizeSearchText } from '@homestand/domain/common/text';
+import { joinPhrases, normalizeSearchText } from '@homestand/domain/common/text';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { Player } from '@homestand/domain/teams/team';
 import { Button } from '@/components/ui/Button';
@@ -29,7 +29,7 @@ const PlayerTile = memoizePressable(function PlayerTile({
   note: string | null;
   onPress: () => void;
 }): ReactNode {
-  const label = [player.name, player.number !== null && `number ${player.number}`, note].filter(Boolean).join(', ');
+  const label = joinPhrases([player.name, player.number !== null && `number ${player.number}`, note]);
   return (
     <View style={[styles.cell, useIsLargeText() && styles.fullRowCell]}>
       <TouchableCard summary={label} onPress={onPress} style={[layout.row, styles.tile]}>

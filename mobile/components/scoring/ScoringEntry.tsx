@@ -3,18 +3,13 @@ import type { ReactNode } from 'react';
 import { formatCount } from '@homestand/domain/common/text';
 import type { Game } from '@homestand/domain/games/game';
 import { canScoreGame, isLeagueStaff, type User } from '@homestand/domain/users/user';
-import { SPORT_COMPONENTS } from '@/components/sports/sportComponents';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useQueueRecord } from '@/hooks/useQueueRecord';
 import { useCurrentUser } from '@/store/session';
 
 export function canScoreLive(user: User | null, game: Game): boolean {
-  return (
-    (game.status === 'scheduled' || game.status === 'live') &&
-    SPORT_COMPONENTS[game.sport].console !== undefined &&
-    canScoreGame(user, game)
-  );
+  return (game.status === 'scheduled' || game.status === 'live') && canScoreGame(user, game);
 }
 
 export function formatHeldMessage(heldEventCount: number): string {

@@ -8,7 +8,7 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useQueueRecord } from '@/hooks/useQueueRecord';
 import { hasErrorCode } from '@/services/errorMessages';
 import type { QueueRecord } from '@/services/scoring/queueRecord';
-import { requireSignIn } from '@/store/accountSheet';
+import { SIGN_IN_ACTION } from '@/store/accountSheet';
 import { useCurrentUser } from '@/store/session';
 import type { SportConsole } from './SportConsole';
 
@@ -53,7 +53,7 @@ export function ScoringScreen({ gameId, title, headerActions, Content }: Scoring
           icon="person-outline"
           title="Sign in needed"
           message="League staff and the two teams' captains keep the score."
-          action={{ label: 'Sign in', onPress: () => void requireSignIn() }}
+          action={SIGN_IN_ACTION}
         />
       )}
     </Screen>

@@ -1,24 +1,21 @@
 import { useState, type ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { sponsorImageApi, sponsorInputSchema, sponsorsApi } from '@homestand/domain/api/sponsors';
-import {
-  SPONSOR_PLACEMENT_LABELS,
-  SPONSOR_PLACEMENTS,
-  type Sponsor,
-  type SponsorPlacement,
-} from '@homestand/domain/content/sponsor';
-import { Field } from '@/components/forms/Field';
+import { SPONSOR_PLACEMENT_LABELS, SPONSOR_PLACEMENTS, type Sponsor } from '@homestand/domain/content/sponsor';
+import { ChipsField } from '@/components/forms/ChipsField';
 import { ImageField } from '@/components/forms/ImageField';
 import { RemovableFormBody } from '@/components/forms/RemovableFormBody';
 import { TextField } from '@/components/forms/TextField';
-import { Chip } from '@/components/ui/Chip';
 import { SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useApiForm } from '@/hooks/useApiForm';
+import { useField } from '@/hooks/useField';
 import { IMAGE_FIELD_SHAPE, useSaveImage } from '@/hooks/useSaveImage';
 import { sendMutation } from '@/services/mutations';
 import { navigateBack } from '@/services/navigation';
 import { SponsorArtwork } from './SponsorBanner';
+
+const PLACEMENT_OPTIONS = SPONSOR_PLACEMENTS.map((value) => ({ value, label: SPONSOR_PLACEMENT_LABELS[value] }));
 
 const formSchema = sponsorInputSchema.extend(IMAGE_FIELD_SHAPE);
 
@@ -47,7 +44,7 @@ export function SponsorForm({ leagueId, sponsor }: { leagueId: string; sponsor: 
   });
   const { control } = form;
   const name = useWatch({ control, name: 'name' });
-  const { value: placements = [], onChange: setPlacements } = useController({ control, name: 'placements' }).field;
+  const { value: placements = [], onChange: setPlacements } = useField(control, 'placements');
   const removal = sponsor && {
     label: 'Delete sponsor',
     confirmation: {
@@ -57,12 +54,6 @@ export function SponsorForm({ leagueId, sponsor }: { leagueId: string; sponsor: 
     },
     sendRequest: () => sendMutation(sponsorsApi.deleteSponsor, { params: { leagueId, sponsorId: sponsor.id } }),
   };
-
-  function togglePlacement(placement: SponsorPlacement): void {
-    setPlacements(
-      placements.includes(placement) ? placements.filter((other) => other !== placement) : [...placements, placement],
-    );
-  }
 
   return (
     <RemovableFormBody form={form} submitLabel="Save sponsor" removal={removal}>
@@ -89,18 +80,13 @@ export function SponsorForm({ leagueId, sponsor }: { leagueId: string; sponsor: 
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Field label="Show on" hint="Sponsors that share a screen get an equal share of its views.">
-        <View style={styles.placements}>
-          {SPONSOR_PLACEMENTS.map((placement) => (
-            <Chip
-              key={placement}
-              label={SPONSOR_PLACEMENT_LABELS[placement]}
-              isSelected={placements.includes(placement)}
-              onPress={() => togglePlacement(placement)}
-            />
-          ))}
-        </View>
-      </Field>
+      <ChipsField
+        label="Show on"
+        hint="Sponsors that share a screen get an equal share of its views."
+        options={PLACEMENT_OPTIONS}
+        value={placements}
+        onChange={setPlacements}
+      />
     </RemovableFormBody>
   );
 }
@@ -108,5 +94,4 @@ export function SponsorForm({ leagueId, sponsor }: { leagueId: string; sponsor: 
 const styles = StyleSheet.create({
   // The margin clears the field's remove button.
   preview: { alignSelf: 'stretch', marginTop: TOUCH_TARGET - SPACING.gutter },
-  placements: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.inner },
 });

@@ -7,7 +7,7 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import { isLeagueStaff } from '@homestand/domain/users/user';
 import { AcademyMedals } from '@/components/competitors/AcademyMedals';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
-import { createAddEntrantsAction } from '@/components/leagueSetup/setupSteps';
+import { createAddEntrantsAction, getEntrantsTerm } from '@/components/leagueSetup/setupSteps';
 import { PastSeasonsChip } from '@/components/seasons/PastSeasonsChip';
 import { SponsorBanner } from '@/components/sponsors/SponsorBanner';
 import { BowlingNight } from '@/components/statistics/BowlingNight';
@@ -164,7 +164,7 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
               <EmptyState
                 icon="podium-outline"
                 title="No table yet"
-                message={`It appears here as soon as the league adds ${hasCompetitors ? `${terms.player}s` : terms.teams}.`}
+                message={`It appears here as soon as the league adds ${getEntrantsTerm(getSportRules(league.sport))}.`}
                 action={canEditTable && league.kind === 'league' ? createAddEntrantsAction(league) : undefined}
               />
             );

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import isEqual from 'react-fast-compare';
 import { View } from 'react-native';
 import { getEntrantName } from '@homestand/domain/brackets/bracket';
-import { capitalizeText, formatOrdinal } from '@homestand/domain/common/text';
+import { capitalizeText, formatOrdinal, joinPhrases } from '@homestand/domain/common/text';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import {
   findTiedRows,
@@ -58,9 +58,7 @@ function describeTeam(row: TableRow): string {
   const { rank, medal, movement, zone, mark } = row;
   const movementText = movement !== 0 && `${movement > 0 ? 'up' : 'down'} ${Math.abs(movement)}`;
   const zoneText = mark ? describeZoneMark(mark).description : zone?.name;
-  return [formatOrdinal(rank), getEntrantName(row), getStatusText(row), medal, movementText, zoneText]
-    .filter(Boolean)
-    .join(', ');
+  return joinPhrases([formatOrdinal(rank), getEntrantName(row), getStatusText(row), medal, movementText, zoneText]);
 }
 
 const TeamCell = memo(function TeamCell({ row }: { row: TableRow }): ReactNode {

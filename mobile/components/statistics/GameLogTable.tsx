@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '@homestand/domain/common/text';
 import { formatVenueDate } from '@homestand/domain/common/venueTime';
 import type { GameLog } from '@homestand/domain/statistics/playerStatistics';
 import { FORM_STYLES } from '@/components/standings/FormBadges';
@@ -21,7 +22,7 @@ function formatOpponent({ side, opponent }: GameLogRow): string {
 
 function formatDate({ startAt, utcOffsetMinutes, isKnockout }: GameLogRow, nowMs: number): string {
   const date = startAt && formatVenueDate(startAt, utcOffsetMinutes, nowMs);
-  return [date, isKnockout && 'Playoff'].filter(Boolean).join(' · ');
+  return joinDetails([date, isKnockout && 'Playoff']);
 }
 
 function GameCell({ row, nowMs }: { row: GameLogRow; nowMs: number }): ReactNode {

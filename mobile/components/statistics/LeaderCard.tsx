@@ -1,6 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount, formatOrdinal } from '@homestand/domain/common/text';
+import { formatCount, formatOrdinal, joinPhrases } from '@homestand/domain/common/text';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { Sport } from '@homestand/domain/sports/sport';
 import type { LeaderRow } from '@homestand/domain/statistics/leaders';
@@ -33,9 +33,13 @@ export function LeaderCard({ sport, row, statisticLabel, showsTeam }: LeaderCard
   const appearanceText = appearanceCount === null ? null : formatAppearances(appearanceCount, sport);
   return (
     <TouchableCard
-      summary={[formatOrdinal(rank), player.name, showsTeam && team.name, `${statisticLabel} ${text}`, appearanceText]
-        .filter(Boolean)
-        .join(', ')}
+      summary={joinPhrases([
+        formatOrdinal(rank),
+        player.name,
+        showsTeam && team.name,
+        `${statisticLabel} ${text}`,
+        appearanceText,
+      ])}
       onPress={() => openPlayer(player.id, scope)}
       style={[layout.row, styles.card]}
     >

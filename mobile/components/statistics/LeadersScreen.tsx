@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { getDivisionLabel, type LeagueDetail } from '@homestand/domain/leagues/league';
+import { listDivisionOptions, type LeagueDetail } from '@homestand/domain/leagues/league';
 import type { LeaderTable } from '@homestand/domain/statistics/leaders';
 import type { LeadersLocation } from '@homestand/domain/statistics/leadersPath';
 import { isLeagueStaff } from '@homestand/domain/users/user';
@@ -57,10 +57,7 @@ export function LeagueLeaders({ league, location, onEditStatistic }: LeagueLeade
     if (loadedSeasonId !== shownSeasonId) updateLocation({ seasonId: loadedSeasonId });
   }, [loadedSeasonId, shownSeasonId]);
 
-  const divisionOptions = league.divisions.map((division) => ({
-    value: division.id,
-    label: getDivisionLabel(division, league.divisions),
-  }));
+  const divisionOptions = listDivisionOptions(league);
   const noLeaders: EmptyStateProps = {
     icon: 'podium-outline',
     title: 'No leaders yet',

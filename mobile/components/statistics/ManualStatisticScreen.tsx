@@ -1,22 +1,20 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import { statisticsApi } from '@homestand/domain/api/statistics';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import type { LeaderTable } from '@homestand/domain/statistics/leaders';
 import { getLeadersPath } from '@homestand/domain/statistics/leadersPath';
 import { Field } from '@/components/forms/Field';
-import { FormBody } from '@/components/forms/FormBody';
+import { RemovableFormBody } from '@/components/forms/RemovableFormBody';
 import { TextField } from '@/components/forms/TextField';
 import { LeagueStaffScreen } from '@/components/leagues/LeagueStaffScreen';
-import { Button } from '@/components/ui/Button';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { useField } from '@/hooks/useField';
 import { useStatisticForm } from '@/hooks/useStatisticForm';
 import { useEditableTable } from '@/hooks/useStatistics';
+import { sendMutation } from '@/services/mutations';
 import { showToast } from '@/services/toasts';
-import { requestConfirmation } from '@/store/confirmation';
 import { ManualValueFields } from './ManualValueFields';
 
 const ORDER_OPTIONS = [
@@ -31,39 +29,29 @@ interface FormProps {
 
 function ManualStatisticForm({ league, seasonId, table }: FormProps & { table?: LeaderTable }): ReactNode {
   const form = useStatisticForm(league.id, seasonId, table);
-  const { field: order } = useController({ control: form.control, name: 'isLowestFirst' });
-  const deletion = useApiMutation(statisticsApi.deleteManualStatistic, () => {
-    showToast('Statistic deleted');
-    router.dismissTo(getLeadersPath(league.id, { seasonId }));
-  });
-
-  async function deleteStatistic({ key, label }: LeaderTable): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${label}?`,
+  const order = useField(form.control, 'isLowestFirst');
+  const removal = table && {
+    label: 'Delete statistic',
+    confirmation: {
+      title: `Delete ${table.label}?`,
       message: 'Its table and all its values go too, in all seasons.',
       confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate({ params: { leagueId: league.id, statisticId: key } });
-  }
-
-  const hasUnsavedChanges = form.hasUnsavedChanges && !deletion.isPending && !deletion.isSuccess;
+    },
+    sendRequest: () =>
+      sendMutation(statisticsApi.deleteManualStatistic, { params: { leagueId: league.id, statisticId: table.key } }),
+    onRemoved(): void {
+      showToast('Statistic deleted');
+      router.dismissTo(getLeadersPath(league.id, { seasonId }));
+    },
+  };
   return (
-    <FormBody form={{ ...form, hasUnsavedChanges }} submitLabel="Save">
+    <RemovableFormBody form={form} removal={removal} submitLabel="Save">
       <TextField control={form.control} name="name" label="Name" placeholder="Fair play awards" />
       <Field label="Order">
         <PillSwitch label="Order" options={ORDER_OPTIONS} value={order.value} onChange={order.onChange} />
       </Field>
       <ManualValueFields league={league} form={form} rows={table?.rows ?? []} />
-      {table && (
-        <Button
-          variant="destructiveText"
-          label="Delete statistic"
-          isLoading={deletion.isPending}
-          onPress={() => void deleteStatistic(table)}
-        />
-      )}
-    </FormBody>
+    </RemovableFormBody>
   );
 }
 

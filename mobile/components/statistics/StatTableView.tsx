@@ -1,5 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinPhrases } from '@homestand/domain/common/text';
 import type { StatCell, StatColumn } from '@homestand/domain/statistics/statTable';
 import type { Player } from '@homestand/domain/teams/team';
 import { DataTable, type DataColumn, type DataTableProps } from '@/components/ui/DataTable';
@@ -67,7 +68,7 @@ export function PlayerStatTable({ heading, ...tableProps }: PlayerStatTableProps
       leadingColumn={{
         heading,
         width: 124,
-        getText: ({ player, note }) => [player?.name ?? 'Total', note].filter(Boolean).join(', '),
+        getText: ({ player, note }) => joinPhrases([player?.name ?? 'Total', note]),
         renderCell: (row) => <PlayerCell {...row} />,
       }}
       getRowKey={({ player }) => player?.id ?? 'total'}

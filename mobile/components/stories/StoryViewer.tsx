@@ -3,10 +3,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { getSportRules } from '@homestand/domain/sports/registry';
-import { SPORTS, type Sport } from '@homestand/domain/sports/sport';
+import type { Sport } from '@homestand/domain/sports/sport';
 import type { Story, StoryFeed } from '@homestand/domain/stories/story';
 import { ReportSheet } from '@/components/safety/ReportSheet';
+import { SPORT_OPTIONS } from '@/components/sports/sportOptions';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { isRefused, QueryBoundary } from '@/components/ui/QueryBoundary';
@@ -24,9 +24,9 @@ import { StoryPhoto } from './StoryPhoto';
 import { StorySlide } from './StorySlide';
 
 function SportStrip({ feed, onChange }: { feed: StoryFeed; onChange: (sport: Sport) => void }): ReactNode {
-  const options = SPORTS.filter(
-    (sport) => sport === feed.sport || feed.latestStories.some((story) => story.sport === sport),
-  ).map((sport) => ({ value: sport, label: getSportRules(sport).name }));
+  const options = SPORT_OPTIONS.filter(
+    ({ value: sport }) => sport === feed.sport || feed.latestStories.some((story) => story.sport === sport),
+  );
   return options.length > 1 && <SelectorStrip label="Sport" options={options} value={feed.sport} onChange={onChange} />;
 }
 

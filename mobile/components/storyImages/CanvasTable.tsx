@@ -15,7 +15,7 @@ const MIN_COMMON_NAME_SIZE = 14;
 const ROW_PADDING = 6;
 const CAPTION_HEIGHT = 14;
 
-export interface RowAppearance {
+interface RowAppearance {
   style: StyleProp<ViewStyle>;
   /** Set for a row whose fill inverts the design's. */
   theme?: ThemeName;

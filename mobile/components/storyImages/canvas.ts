@@ -28,7 +28,7 @@ const CHARACTER_WIDTH_RATIO = 0.5;
 const WRAPPED_FILL_RATIO = 0.8;
 const MIN_FONT_SIZE = 10;
 
-export interface TextBox {
+interface TextBox {
   width: number;
   lineCount?: number;
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { tableSettingsApi } from '@homestand/domain/api/tableSettings';
 import { idSchema } from '@homestand/domain/common/schemas';
@@ -9,6 +9,7 @@ import { TextField } from '@/components/forms/TextField';
 import { Notice } from '@/components/ui/Notice';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { useApiForm } from '@/hooks/useApiForm';
+import { useField } from '@/hooks/useField';
 import { sendMutation } from '@/services/mutations';
 import { navigateBack } from '@/services/navigation';
 import type { TableSettingsProps } from './TableSettingsScreen';
@@ -54,9 +55,7 @@ export function AdjustmentForm({ divisions, adjustmentId }: TableSettingsProps &
     },
   });
   const { control } = form;
-  const {
-    field: { value: sign, onChange: setSign },
-  } = useController({ control, name: 'sign' });
+  const { value: sign, onChange: setSign } = useField(control, 'sign');
   const [teamId, pointsText] = useWatch({ control, name: ['teamId', 'points'] });
   const row = divisions.flatMap(({ rows }) => rows).find((candidate) => candidate.teamId === teamId);
   const magnitude = formSchema.shape.points.safeParse(pointsText).data;

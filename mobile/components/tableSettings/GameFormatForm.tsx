@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import type { League } from '@homestand/domain/leagues/league';
 import { describeSetting, type LeagueRules } from '@homestand/domain/leagues/leagueRules';
 import type { GameSettings } from '@homestand/domain/sports/gameSettings';
@@ -11,6 +11,7 @@ import { SwitchRow } from '@/components/forms/SwitchRow';
 import { NumberField } from '@/components/forms/TextField';
 import { Notice } from '@/components/ui/Notice';
 import { PillSwitch } from '@/components/ui/PillSwitch';
+import { useField } from '@/hooks/useField';
 import { useLeagueRulesForm } from '@/hooks/useLeagueRulesForm';
 
 interface SettingFieldProps {
@@ -21,9 +22,7 @@ interface SettingFieldProps {
 
 function SettingField({ control, sport, settingKey }: SettingFieldProps): ReactNode {
   const name = `settings.${settingKey}` as const;
-  const {
-    field: { value, onChange },
-  } = useController({ control, name });
+  const { value, onChange } = useField(control, name);
   const { label, hint } = describeSetting(sport, settingKey);
   const { periodCountOptions } = getSportRules(sport);
   if (typeof value === 'boolean') return <SwitchRow title={label} subtitle={hint} value={value} onChange={onChange} />;

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import { capitalizeText } from '@homestand/domain/common/text';
 import { DEFAULT_MEDAL_ORDERING, MEDAL_ORDERING_NOTES } from '@homestand/domain/competitors/medals';
 import type { League } from '@homestand/domain/leagues/league';
@@ -30,10 +29,7 @@ const MEDAL_ORDERING_OPTIONS = [
 export function RankingForm({ league }: { league: League }): ReactNode {
   const { sport } = league;
   const form = useLeagueRulesForm(league, 'standingsRules');
-  const {
-    field: { value: tiebreakers, onChange },
-    fieldState,
-  } = useController({ control: form.control, name: 'standingsRules.tiebreakers' });
+  const { value: tiebreakers, onChange, error } = useField(form.control, 'standingsRules.tiebreakers');
   const { value: medalOrdering = DEFAULT_MEDAL_ORDERING, onChange: setMedalOrdering } = useField(
     form.control,
     'standingsRules.medalOrdering',
@@ -80,7 +76,7 @@ export function RankingForm({ league }: { league: League }): ReactNode {
           position.
         </Text>
         <OrderedList values={tiebreakers} getLabel={getLabel} onChange={onChange} isRemovable />
-        <FieldError message={fieldState.error?.message} />
+        <FieldError message={error} />
         {unusedTiebreakers.length > 0 && (
           <Button variant="outlined" icon="add" label="Add a tiebreaker" onPress={() => setIsPickerOpen(true)} />
         )}
@@ -89,7 +85,7 @@ export function RankingForm({ league }: { league: League }): ReactNode {
         label="Add a tiebreaker"
         options={unusedTiebreakers.map((value) => ({ value, label: getLabel(value) }))}
         value={null}
-        onChange={(tiebreaker) => onChange([...tiebreakers, tiebreaker])}
+        onChange={(tiebreaker) => tiebreaker && onChange([...tiebreakers, tiebreaker])}
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
       />

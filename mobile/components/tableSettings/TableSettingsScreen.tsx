@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { getDivisionLabel, type LeagueDetail } from '@homestand/domain/leagues/league';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
+import { findDivisionLabel } from '@homestand/domain/links/linkTexts';
 import type { DivisionStandings } from '@homestand/domain/standings/standings';
 import { LeagueStaffScreen } from '@/components/leagues/LeagueStaffScreen';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
@@ -14,12 +15,9 @@ export interface TableSettingsProps {
 type RenderContent = (props: TableSettingsProps) => ReactNode;
 
 function StandingsBoundary({ league, children }: { league: LeagueDetail; children: RenderContent }): ReactNode {
-  const labels = new Map(
-    league.divisions.map((division) => [division.id, getDivisionLabel(division, league.divisions)]),
-  );
   const addLabel = (division: DivisionStandings): DivisionStandings => ({
     ...division,
-    name: labels.get(division.divisionId) ?? division.name,
+    name: findDivisionLabel(league, division.divisionId) ?? division.name,
   });
   return (
     <QueryBoundary query={useStandings(league.id)}>

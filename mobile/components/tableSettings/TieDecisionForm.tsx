@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import { tableSettingsApi } from '@homestand/domain/api/tableSettings';
 import { listSharedRankGroups } from '@homestand/domain/standings/standings';
 import { Field } from '@/components/forms/Field';
@@ -8,6 +7,7 @@ import { OrderedList } from '@/components/forms/OrderedList';
 import { TextField } from '@/components/forms/TextField';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useApiForm } from '@/hooks/useApiForm';
+import { useField } from '@/hooks/useField';
 import { sendMutation } from '@/services/mutations';
 import { navigateBack } from '@/services/navigation';
 import type { TableSettingsProps } from './TableSettingsScreen';
@@ -28,9 +28,7 @@ export function TieDecisionForm({ league, divisions, teamId }: TableSettingsProp
       navigateBack();
     },
   });
-  const {
-    field: { value: teamIds, onChange },
-  } = useController({ control: form.control, name: 'teamIds' });
+  const { value: teamIds, onChange } = useField(form.control, 'teamIds');
   if (!tiedRows[0])
     return (
       <EmptyState icon="podium-outline" title="No tie to settle" message="This team doesn't share its position." />

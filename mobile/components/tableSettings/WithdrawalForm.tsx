@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { tableSettingsApi } from '@homestand/domain/api/tableSettings';
 import { idSchema } from '@homestand/domain/common/schemas';
 import { WITHDRAWAL_TEXTS } from '@homestand/domain/standings/footnotes';
 import { withdrawalModeSchema, type StandingsRow } from '@homestand/domain/standings/standings';
 import { Field } from '@/components/forms/Field';
 import { FormBody } from '@/components/forms/FormBody';
+import { RadioRow } from '@/components/forms/RadioRow';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { useField } from '@/hooks/useField';
 import { sendMutation } from '@/services/mutations';
 import { navigateBack } from '@/services/navigation';
 import { requestConfirmation } from '@/store/confirmation';
@@ -41,9 +41,7 @@ export function WithdrawalForm({
     },
   });
   const { control } = form;
-  const {
-    field: { value: mode, onChange: setMode },
-  } = useController({ control, name: 'mode' });
+  const { value: mode, onChange: setMode } = useField(control, 'mode');
   const row = findRow(useWatch({ control, name: 'teamId' }));
 
   async function confirmWithdrawal({ teamName }: StandingsRow): Promise<void> {
@@ -79,13 +77,11 @@ export function WithdrawalForm({
       <Field label={MODE_LABEL}>
         <SeparatedRows role="radiogroup" aria-label={MODE_LABEL}>
           {withdrawalModeSchema.options.map((option) => (
-            <ListRow
+            <RadioRow
               key={option}
-              role="radio"
-              aria-checked={option === mode}
+              isSelected={option === mode}
               title={WITHDRAWAL_TEXTS[option].label}
               subtitle={WITHDRAWAL_TEXTS[option].description}
-              trailing={<Icon name={option === mode ? 'radio-button-on' : 'radio-button-off'} />}
               onPress={() => setMode(option)}
             />
           ))}

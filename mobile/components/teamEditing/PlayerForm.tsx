@@ -7,11 +7,11 @@ import { divisionIdsSchema } from '@homestand/domain/competitors/competitor';
 import { describeNumberConflict } from '@homestand/domain/teams/rosterPreview';
 import type { Player } from '@homestand/domain/teams/team';
 import { DivisionsField } from '@/components/competitors/DivisionsField';
+import { EditedItemBoundary } from '@/components/forms/EditedItemBoundary';
 import { ImageField } from '@/components/forms/ImageField';
 import { RemovableFormBody } from '@/components/forms/RemovableFormBody';
 import { NumberField, TextField } from '@/components/forms/TextField';
 import { Avatar } from '@/components/ui/Avatar';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useField } from '@/hooks/useField';
 import { IMAGE_FIELD_SHAPE, useSaveImage } from '@/hooks/useSaveImage';
@@ -107,16 +107,14 @@ export function PlayerForm({
 }
 
 export function ExistingPlayerForm({ playerId, ...editor }: TeamEditorProps & { playerId: string }): ReactNode {
-  // Remembered, so that the form stays while its screen closes after a removal.
-  const [player, setPlayer] = useState<Player>();
-  const listedPlayer = editor.players.find(({ id }) => id === playerId);
-  if (listedPlayer && listedPlayer !== player) setPlayer(listedPlayer);
-  if (player) return <PlayerForm {...editor} player={player} />;
+  const message = `They were removed, or moved to another ${editor.terms.team}.`;
   return (
-    <EmptyState
-      icon="person-outline"
-      title="Not on the roster"
-      message={`They were removed, or moved to another ${editor.terms.team}.`}
-    />
+    <EditedItemBoundary
+      items={editor.players}
+      itemId={playerId}
+      notFound={{ icon: 'person-outline', title: 'Not on the roster', message }}
+    >
+      {(player) => <PlayerForm {...editor} player={player} />}
+    </EditedItemBoundary>
   );
 }

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getSideEntrant } from '@homestand/domain/brackets/bracket';
 import { getOpposingSide, type Side } from '@homestand/domain/common/sides';
-import { capitalizeText } from '@homestand/domain/common/text';
+import { capitalizeText, joinDetails } from '@homestand/domain/common/text';
 import { hasScore, type Game } from '@homestand/domain/games/game';
 import {
   formatOwnMatchup,
@@ -93,7 +93,7 @@ export const TeamGameRow = memo(function TeamGameRow({ game, teamId, isPast }: T
           variant="row"
         />
       }
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={renderStatus()}
       onPress={() => openGame(game.id)}
     />

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { User } from '@homestand/domain/users/user';
-import { requireSignIn } from '@/store/accountSheet';
+import { SIGN_IN_ACTION } from '@/store/accountSheet';
 import { useAccountId, useCurrentUser } from '@/store/session';
 import { EmptyState } from './EmptyState';
 
@@ -18,6 +18,6 @@ export function AccessBoundary({ isAllowed, message, children }: AccessBoundaryP
   const [hasAccess, setHasAccess] = useState(false);
   if (user !== null && isAllowed(user) !== hasAccess) setHasAccess(!hasAccess);
   if (hasAccess && !isGuest) return children;
-  const action = user ? undefined : { label: 'Sign in', onPress: () => void requireSignIn() };
+  const action = user ? undefined : SIGN_IN_ACTION;
   return <EmptyState icon="lock-closed-outline" title="No access" message={message} action={action} />;
 }

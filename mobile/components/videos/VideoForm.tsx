@@ -1,11 +1,10 @@
 import * as Clipboard from 'expo-clipboard';
-import { useState, type ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import type { EndpointInput } from '@homestand/domain/api/endpoint';
 import { ApiError } from '@homestand/domain/api/errors';
 import { videosApi } from '@homestand/domain/api/videos';
-import type { Game } from '@homestand/domain/games/game';
 import type { GameDetail } from '@homestand/domain/games/gameDetail';
 import { getVideoLabels, VIDEO_KIND_LABELS, VIDEO_KINDS, type Video } from '@homestand/domain/videos/video';
 import { formatVideoTime } from '@homestand/domain/videos/videoTime';
@@ -17,20 +16,13 @@ import { Button } from '@/components/ui/Button';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { layout } from '@/constants/theme';
 import { useApiForm } from '@/hooks/useApiForm';
+import { useField } from '@/hooks/useField';
 import { sendMutation } from '@/services/mutations';
 import { navigateBack } from '@/services/navigation';
 import { showErrorToast, showToast } from '@/services/toasts';
-import { VideoPlayer } from './VideoPlayer';
-import { VideoPoster } from './VideoPoster';
+import { InlineVideo } from './InlineVideo';
 
 const KIND_OPTIONS = VIDEO_KINDS.map((value) => ({ value, label: VIDEO_KIND_LABELS[value] }));
-
-function VideoPreview({ game, draft }: { game: Game; draft: YouTubeLink & { title: string } }): ReactNode {
-  const [isPlaying, setIsPlaying] = useState(false);
-  const titleBar = { ...getVideoLabels(draft), source: draft };
-  if (isPlaying) return <VideoPlayer {...titleBar} onClose={() => setIsPlaying(false)} />;
-  return <VideoPoster {...titleBar} game={game} onPlay={() => setIsPlaying(true)} />;
-}
 
 function getLinkHint(link: YouTubeLink | undefined, video: Video | undefined): string {
   if (!link) return 'In YouTube, tap Share and then Copy link.';
@@ -63,7 +55,7 @@ export function VideoForm({ game, video }: { game: GameDetail; video?: Video }):
   });
   const { control } = form;
   const [url, title = ''] = useWatch({ control, name: ['url', 'title'] });
-  const { value: chosenKind, onChange: chooseKind } = useController({ control, name: 'kind' }).field;
+  const { value: chosenKind, onChange: chooseKind } = useField(control, 'kind');
   const { link } = parseYouTubeLink(url);
   const kind = chosenKind ?? link?.kind ?? 'fullGame';
 
@@ -95,7 +87,12 @@ export function VideoForm({ game, video }: { game: GameDetail; video?: Video }):
           onChangeText={(text) => changeUrl(text)}
         />
         {link ? (
-          <VideoPreview key={buildWatchUrl(link)} game={game} draft={{ ...link, kind, title: title.trim() }} />
+          <InlineVideo
+            key={buildWatchUrl(link)}
+            game={game}
+            source={link}
+            {...getVideoLabels({ kind, title: title.trim() })}
+          />
         ) : (
           <Button
             variant="outlined"

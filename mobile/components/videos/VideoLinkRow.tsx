@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { joinDetails } from '@homestand/domain/common/text';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import type { VideoWithGame } from '@homestand/domain/videos/video';
 import { useStartLabels } from '@/hooks/useStartLabels';
@@ -9,7 +10,7 @@ import { VideoRow } from './VideoRow';
 export function VideoLinkRow({ video }: { video: VideoWithGame }): ReactNode {
   const { game } = video;
   const unbreakableDate = useStartLabels(game)?.date.replaceAll(' ', '\u00a0');
-  const detail = [formatMatchup(game), unbreakableDate].filter(Boolean).join(' · ');
+  const detail = joinDetails([formatMatchup(game), unbreakableDate]);
   return (
     <VideoRow
       video={video}

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { videosApi } from '@homestand/domain/api/videos';
+import { joinDetails } from '@homestand/domain/common/text';
 import type { TimelineEntry } from '@homestand/domain/events/timelineEntry';
 import { listPeriodNames, type GameDetail } from '@homestand/domain/games/gameDetail';
 import { getSportRules } from '@homestand/domain/sports/registry';
@@ -138,7 +139,7 @@ export function VideoMarksForm({ game, video }: { game: GameDetail; video: Video
               .map((entry) => ({
                 value: entry.eventId,
                 label: formatMomentLabel(entry),
-                subtitle: [entry.periodLabel, entry.detail].filter(Boolean).join(' · '),
+                subtitle: joinDetails([entry.periodLabel, entry.detail]),
               }))}
             value={null}
             onChange={startCorrection}

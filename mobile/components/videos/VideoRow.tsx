@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinPhrases } from '@homestand/domain/common/text';
 import { getVideoLabels, type Video } from '@homestand/domain/videos/video';
 import type { Matchup } from '@/components/games/MatchupBackdrop';
 import { Text } from '@/components/ui/Text';
@@ -21,7 +22,7 @@ export function VideoRow({ video, game, detail, actionLabel = 'Play', onPress, t
   const { title, overline } = getVideoLabels(video);
   return (
     <Touchable
-      summary={[`${actionLabel} ${title}`, overline, detail].filter(Boolean).join(', ')}
+      summary={joinPhrases([`${actionLabel} ${title}`, overline, detail])}
       onPress={onPress}
       style={[layout.row, styles.target]}
     >

@@ -11,7 +11,7 @@ import {
 } from '@/store/chatOutbox';
 import { getServerNowMs } from '@/store/serverTime';
 import { useSession } from '@/store/session';
-import { callApi } from '../apiClient';
+import { BACKGROUND_CALL_OPTIONS, callApi } from '../apiClient';
 import { getErrorMessage } from '../errorMessages';
 import { createOutbox } from '../outbox';
 import { refreshQueries } from '../queryClient';
@@ -26,7 +26,7 @@ function isCurrentSender({ sender }: UnsentMessage): boolean {
 async function deliverMessage(message: UnsentMessage): Promise<void> {
   const { id, channelId, text } = message;
   const input = { params: { channelId }, body: { id, text } };
-  const sentMessage = await callApi(chatApi.sendMessage, input, { canPromptSignIn: false });
+  const sentMessage = await callApi(chatApi.sendMessage, input, BACKGROUND_CALL_OPTIONS);
   if (isCurrentSender(message)) {
     cacheMessage(sentMessage);
     void refreshQueries(chatApi.listChannels);

@@ -20,7 +20,7 @@ import { sendItems, type CallApi, type Sender } from './sendItems';
 /** Records without items, which are kept so that their consoles open offline. */
 const MAX_EMPTY_RECORDS = 30;
 
-export interface QueueDependencies {
+interface QueueDependencies {
   storage: KeyValueStorage;
   /** Called after a failed write, before its one retry. */
   freeStorage: () => Promise<void>;

@@ -3,7 +3,7 @@ import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import { selectIsOffline, useConnectivity } from '@/store/connectivity';
 import { getServerNowMs } from '@/store/serverTime';
 import { subscribeToSignOut, useSession } from '@/store/session';
-import { callApi } from '../apiClient';
+import { BACKGROUND_CALL_OPTIONS, callApi } from '../apiClient';
 import { applyGameUpdate } from '../liveUpdates';
 import { queryStorage } from '../queryStorage';
 import { showToast } from '../toasts';
@@ -24,7 +24,7 @@ export function suppressQueueToasts(gameId: string): () => void {
 export const eventQueue = new EventQueue({
   storage: AsyncStorage,
   freeStorage: () => queryStorage.clear(),
-  callApi: (endpoint, input) => callApi(endpoint, input, { canPromptSignIn: false }),
+  callApi: (endpoint, input) => callApi(endpoint, input, BACKGROUND_CALL_OPTIONS),
   getUserId: () => useSession.getState().user?.id ?? null,
   getNowMs: getServerNowMs,
   createUuid,

@@ -21,7 +21,7 @@ export interface Sender {
   isItemQueued: (itemId: string) => boolean;
 }
 
-export interface SendOutcome {
+interface SendOutcome {
   /** Applied to the current record, which may have gained items during the request. */
   update: (record: QueueRecord) => QueueRecord;
   game?: Game;
