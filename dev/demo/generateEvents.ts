@@ -1,5 +1,5 @@
+import { MINUTE_MS } from '@homestand/domain/common/durations';
 import { SIDES, type BySide } from '@homestand/domain/common/sides';
-import { MINUTE_MS } from '@homestand/domain/events/gameClock';
 import type { GameEventInput } from '@homestand/domain/events/gameEvent';
 import type { Player } from '@homestand/domain/teams/team';
 import type { Random } from './random.ts';

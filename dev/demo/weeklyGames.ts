@@ -1,6 +1,7 @@
 import { gamesApi } from '@homestand/domain/api/games';
 import { resultsApi } from '@homestand/domain/api/results';
 import { usersApi } from '@homestand/domain/api/users';
+import { DAY_MS } from '@homestand/domain/common/durations';
 import { normalizeSearchText } from '@homestand/domain/common/text';
 import { getVenueDate } from '@homestand/domain/common/venueTime';
 import type { Game } from '@homestand/domain/games/game';
@@ -11,8 +12,6 @@ import type { Backend } from '../backend/startBackend.ts';
 import { generateResult } from './generateResult.ts';
 import { generateStatLines } from './generateStatLines.ts';
 import type { Random } from './random.ts';
-
-const DAY_MS = 86_400_000;
 
 export const DEMO_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eventsApi } from '@homestand/domain/api/events';
 import { scheduleApi } from '@homestand/domain/api/schedule';
-import { MINUTE_MS } from '@homestand/domain/events/gameClock';
+import { MINUTE_MS } from '@homestand/domain/common/durations';
 import type { Game } from '@homestand/domain/games/game';
 import type { Sport } from '@homestand/domain/sports/sport';
 import type { ApiClient } from '../../backend/ApiClient.ts';

@@ -1,10 +1,11 @@
 import { followingApi } from '@homestand/domain/api/following';
 import { scheduleApi } from '@homestand/domain/api/schedule';
+import { HOUR_MS } from '@homestand/domain/common/durations';
 import type { Game } from '@homestand/domain/games/game';
 import { NEXT_MATCHDAY, type DemoLeague } from '../createDemoLeague.ts';
 import type { Demo } from '../loadDemoData.ts';
 
-const OVERLAP_OFFSET_MS = 60 * 60_000;
+const OVERLAP_OFFSET_MS = HOUR_MS;
 
 function getNextGame({ league, games }: DemoLeague, index: number): Game {
   const game = games.filter(({ matchday }) => matchday === NEXT_MATCHDAY).at(index);

@@ -1,14 +1,14 @@
 import { groupBy } from '../common/collections.ts';
-import { formatCount } from '../common/text.ts';
+import { WEEK_MS } from '../common/durations.ts';
+import { formatCount, joinDetails } from '../common/text.ts';
 import { getVenueTime } from '../common/venueTime.ts';
 import { STARTED_GAME_GRACE_MS } from '../following/agenda.ts';
 import type { TeamAlertKind } from '../following/follows.ts';
 import { hasScore, type Game } from '../games/game.ts';
 import { formatMatchup, getResultNote, getStatusLabel } from '../games/gameLabels.ts';
+import { getGamePath, getLeaguePath } from '../links/paths.ts';
 import { getSportRules } from '../sports/registry.ts';
 import type { AlertContent } from './alert.ts';
-
-const WEEK_MS = 7 * 24 * 60 * 60_000;
 
 export interface GameAlert extends AlertContent {
   kind: Exclude<TeamAlertKind, 'reminder'>;
@@ -41,8 +41,8 @@ export function mergeReplacedGames(changes: readonly GameChange[]): GameChange[]
 }
 
 function createAlert(kind: GameAlert['kind'], game: Game, title: string, details: (string | null)[] = []): GameAlert {
-  const body = [formatMatchup(game), ...details].filter(Boolean).join(' · ');
-  return { kind, game, title, body, path: `/game/${game.id}`, dedupeKey: `${kind}:${game.id}`, priority: 'normal' };
+  const body = joinDetails([formatMatchup(game), ...details]);
+  return { kind, game, title, body, path: getGamePath(game.id), dedupeKey: `${kind}:${game.id}`, priority: 'normal' };
 }
 
 /** NaN, for which every comparison is false, when there is no game or no date. */
@@ -59,7 +59,7 @@ function describeScheduleChange({ previous, current }: GameChange): GameAlert | 
   if (!current) {
     if (previous?.status !== 'scheduled') return null;
     const alert = createAlert('schedule', previous, 'Removed from the schedule', [formatStart(previous)]);
-    return { ...alert, path: `/league/${previous.leagueId}` };
+    return { ...alert, path: getLeaguePath(previous.leagueId) };
   }
   if (hasScore(current)) return null;
   if (current.status !== 'scheduled') {

@@ -19,7 +19,7 @@ const eventListSchema = z
   .array(gameEventInputSchema.or(z.unknown()) as z.ZodType<unknown, GameEventInput>, 'Send a list of events.')
   .min(1, 'Send at least one event.');
 
-export const eventResultSchema = z
+const eventResultSchema = z
   .object({
     id: z.string().nullable().describe('Null when the event had no valid id'),
     status: z.enum(['applied', 'rejected', 'held', 'dismissed']),
@@ -29,7 +29,7 @@ export const eventResultSchema = z
   .meta({ id: 'EventResult' });
 export type EventResult = z.infer<typeof eventResultSchema>;
 
-export const scorerSchema = z
+const scorerSchema = z
   .object({
     userId: z.string(),
     displayName: z.string(),
@@ -50,7 +50,7 @@ export const gameLogSchema = gameSchema.extend({
 });
 export type GameLog = z.infer<typeof gameLogSchema>;
 
-export const heldEventSchema = z
+const heldEventSchema = z
   .object({
     event: gameEventSchema,
     reason: z.string(),

@@ -9,7 +9,7 @@ import { defineEndpoint } from './endpoint.ts';
 import { invitationsApi } from './invitations.ts';
 import { leaguesApi } from './leagues.ts';
 
-export const STANDALONE_SPORT = 'basketball';
+const STANDALONE_SPORT = 'basketball';
 
 const opponentGameSchema = z.object({
   opponentName: nameSchema,

@@ -1,5 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
+import { MINUTE_MS } from './durations.ts';
 
 dayjs.extend(utc);
 
@@ -10,7 +11,7 @@ export function getVenueTime(instant: string | number, utcOffsetMinutes: number)
 
 /** The venue's calendar date as YYYY-MM-DD. */
 export function getVenueDate(instant: string | number, utcOffsetMinutes: number): string {
-  return new Date(new Date(instant).getTime() + utcOffsetMinutes * 60_000).toISOString().slice(0, 10);
+  return new Date(new Date(instant).getTime() + utcOffsetMinutes * MINUTE_MS).toISOString().slice(0, 10);
 }
 
 const RELATIVE_DAY_LABELS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };

@@ -4,7 +4,7 @@ import { idSchema, nameSchema } from '../common/schemas.ts';
 import { normalizeSearchText } from '../common/text.ts';
 import { playerSchema, teamSummarySchema } from '../teams/team.ts';
 
-export const DEFAULT_ACADEMY_NAME = 'Independent';
+const DEFAULT_ACADEMY_NAME = 'Independent';
 export const MAX_COMPETITORS_PER_REQUEST = 1000;
 const MAX_DIVISIONS_PER_COMPETITOR = 50;
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { getItemAt, groupBy, sumBy } from '../common/collections.ts';
 import { capitalizeText } from '../common/text.ts';
 import { teamSummarySchema, type TeamSummary } from '../teams/team.ts';
-import { DEFAULT_ACADEMY_NAME, getAcademyKey } from './competitor.ts';
+import { isDefaultAcademy } from './competitor.ts';
 
 export const medalSchema = z.enum(['gold', 'silver', 'bronze']);
 export type Medal = z.infer<typeof medalSchema>;
@@ -42,8 +42,7 @@ export function computeMedalTable(awards: readonly MedalAward[], ordering = DEFA
     ordering === 'points'
       ? second.points - first.points
       : second.gold - first.gold || second.silver - first.silver || second.bronze - first.bronze;
-  // Competitors without an academy share one team row, and their medals must not be pooled.
-  const academyAwards = awards.filter(({ team }) => getAcademyKey(team.name) !== getAcademyKey(DEFAULT_ACADEMY_NAME));
+  const academyAwards = awards.filter(({ team }) => !isDefaultAcademy(team));
   const rows = [...groupBy(academyAwards, ({ team }) => team.id).values()]
     .map((teamAwards): UnrankedRow => {
       const countMedals = (medal: Medal): number => teamAwards.filter((award) => award.medal === medal).length;

@@ -1,4 +1,5 @@
-import { formatClockTime, MINUTE_MS } from './gameClock.ts';
+import { MINUTE_MS } from '../common/durations.ts';
+import { formatClockTime } from './gameClock.ts';
 import { MAX_ADDED_MINUTES } from './gameEvent.ts';
 import type { PeriodRules } from './timedPeriods.ts';
 

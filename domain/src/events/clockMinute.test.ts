@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
+import { MINUTE_MS } from '../common/durations.ts';
 import { formatClockMinute } from './clockMinute.ts';
-import { MINUTE_MS } from './gameClock.ts';
 
 test.each([
   [false, 21.5, "67'"],

@@ -1,4 +1,5 @@
-import { getClockElapsedMs, MINUTE_MS, type GameClock } from './gameClock.ts';
+import { MINUTE_MS } from '../common/durations.ts';
+import { getClockElapsedMs, type GameClock } from './gameClock.ts';
 
 /** "23'" or "45+2'". */
 export function formatGameMinute(

@@ -1,8 +1,7 @@
 import type { z } from 'zod';
+import { MINUTE_MS } from '../common/durations.ts';
 import { LIMITS } from '../common/limits.ts';
 import type { gameClockSchema } from './liveStatus.ts';
-
-export const MINUTE_MS = 60_000;
 
 // This module imports no zod at run time, because the board page's script bundles it.
 export type GameClock = z.infer<typeof gameClockSchema>;

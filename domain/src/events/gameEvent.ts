@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DAY_MS, HOUR_MS } from '../common/durations.ts';
 import { LIMITS } from '../common/limits.ts';
 import { createIntegerSchema, idSchema } from '../common/schemas.ts';
 import { sideSchema } from '../common/sides.ts';
@@ -7,8 +8,8 @@ import { resultDetailsSchema } from '../results/gameResult.ts';
 export const MAX_EVENTS_PER_GAME = 5000;
 export const MAX_ADDED_MINUTES = LIMITS.addedMinutes;
 export const ADDED_TIME_MESSAGE = `Added time can be from 0 to ${MAX_ADDED_MINUTES} minutes.`;
-const MAX_ELAPSED_MS = 3 * 3_600_000;
-const MAX_AGE_MS = 365 * 86_400_000;
+const MAX_ELAPSED_MS = 3 * HOUR_MS;
+const MAX_AGE_MS = 365 * DAY_MS;
 
 /** docs/live-scoring.md lists the types and fields that each sport uses. */
 export const EVENT_TYPES = [

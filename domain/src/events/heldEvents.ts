@@ -1,8 +1,8 @@
 import type { HeldEvent } from '../api/events.ts';
 import { groupBy } from '../common/collections.ts';
+import { MINUTE_MS } from '../common/durations.ts';
 import { findEventSide } from './eventChecks.ts';
 import { isCorrection } from './eventLog.ts';
-import { MINUTE_MS } from './gameClock.ts';
 import type { GameEvent } from './gameEvent.ts';
 import type { ScoringContext } from './scoringContext.ts';
 import type { DescribedEvent } from './timeline.ts';

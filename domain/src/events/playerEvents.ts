@@ -1,3 +1,4 @@
+import { joinDetails } from '../common/text.ts';
 import { rejectEvent, requirePlayerId, requireTeam, requireVariant } from './eventChecks.ts';
 import type { EventDescription, EventPlayerNames } from './EventRules.ts';
 import type { GameEvent } from './gameEvent.ts';
@@ -11,7 +12,7 @@ export function describeAction(
   assistLabel = 'Assist',
 ): Pick<EventDescription, 'title' | 'detail'> {
   const details = [names.playerId && action, names.assistId && `${assistLabel}: ${names.assistId}`];
-  return { title: names.playerId ?? action, detail: details.filter(Boolean).join(' · ') || null };
+  return { title: names.playerId ?? action, detail: joinDetails(details) || null };
 }
 
 export function applyAssist<State extends GameState>(state: State, event: GameEvent, teamId: string): State {

@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '../common/durations.ts';
 import type { GameSettings } from '../sports/gameSettings.ts';
 import { rejectEvent, rejectEventType } from './eventChecks.ts';
 import type { EventDescription, EventTransition } from './EventRules.ts';
-import { formatClockTime, getClockElapsedMs, MINUTE_MS, type GameClock } from './gameClock.ts';
+import { formatClockTime, getClockElapsedMs, type GameClock } from './gameClock.ts';
 import type { EventType, GameEvent } from './gameEvent.ts';
 import type { GameState } from './gameState.ts';
 import { UNTIMED_LIVE_STATUS, type LiveStatus } from './liveStatus.ts';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { sideSchema } from '../common/sides.ts';
 
-export const timelineKindSchema = z.enum([
+const timelineKindSchema = z.enum([
   'goal',
   'penaltyGoal',
   'ownGoal',

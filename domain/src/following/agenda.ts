@@ -1,7 +1,8 @@
+import { HOUR_MS, MINUTE_MS } from '../common/durations.ts';
 import { getTeamSide, hasScore, type Game } from '../games/game.ts';
 
 /** A game that nobody scores live stays among the coming games for this long after its start. */
-export const STARTED_GAME_GRACE_MS = 3 * 60 * 60_000;
+export const STARTED_GAME_GRACE_MS = 3 * HOUR_MS;
 
 export function involvesAnyTeam(game: Game, teamIds: readonly string[]): boolean {
   return teamIds.some((teamId) => getTeamSide(game, teamId) !== null);
@@ -52,7 +53,7 @@ export function findOverlaps(games: readonly Game[], getGameMinutes: (game: Game
       overlapsByGameId.set(game.id, [...(overlapsByGameId.get(game.id) ?? []), other]);
       overlapsByGameId.set(other.id, [...(overlapsByGameId.get(other.id) ?? []), game]);
     }
-    runningGames.push({ game, endMs: startMs + getGameMinutes(game) * 60_000 });
+    runningGames.push({ game, endMs: startMs + getGameMinutes(game) * MINUTE_MS });
   }
   return overlapsByGameId;
 }

@@ -1,11 +1,13 @@
 import type { AlertContent } from '../alerts/alert.ts';
+import { HOUR_MS } from '../common/durations.ts';
+import { joinDetails } from '../common/text.ts';
 import { formatVenueTime } from '../common/venueTime.ts';
 import type { Game } from '../games/game.ts';
 import { formatMatchup } from '../games/gameLabels.ts';
 import { involvesAnyTeam } from './agenda.ts';
 import type { Follow } from './follows.ts';
 
-const REMINDER_LEAD_MS = 60 * 60_000;
+const REMINDER_LEAD_MS = HOUR_MS;
 /** Android keeps at most 50 pending triggers, and iOS 64. */
 const MAX_REMINDER_COUNT = 40;
 /** A trigger time must still be in the future when the system receives it. */
@@ -30,7 +32,7 @@ export function planGameReminders(games: readonly Game[], follows: readonly Foll
       return {
         id: `reminder:${game.id}`,
         title: formatMatchup(game),
-        body: [start, game.venue?.name, game.venue?.note].filter(Boolean).join(' · '),
+        body: joinDetails([start, game.venue?.name, game.venue?.note]),
         path: `/game/${game.id}`,
         triggerAtMs: Date.parse(game.startAt) - REMINDER_LEAD_MS,
       };

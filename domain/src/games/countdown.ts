@@ -1,8 +1,9 @@
+import { MINUTE_MS } from '../common/durations.ts';
 import { formatCount } from '../common/text.ts';
 
 /** "3 days", "1 day 4 hours", "2 hours 5 minutes" or "12 minutes". Returns null once startAt has passed. */
 export function formatCountdown(startAt: string, nowMs: number): string | null {
-  const totalMinutes = Math.ceil((Date.parse(startAt) - nowMs) / 60_000);
+  const totalMinutes = Math.ceil((Date.parse(startAt) - nowMs) / MINUTE_MS);
   if (totalMinutes <= 0) return null;
   const [days, hours, minutes] = [
     Math.floor(totalMinutes / 1440),

@@ -7,7 +7,7 @@ import { gameResultSchema, outcomeSchema } from '../results/gameResult.ts';
 import { sportSchema } from '../sports/sport.ts';
 import { playerSummarySchema, teamSummarySchema } from '../teams/team.ts';
 
-export const gameStatusSchema = z.enum(['scheduled', 'live', 'final', 'postponed', 'cancelled']);
+const gameStatusSchema = z.enum(['scheduled', 'live', 'final', 'postponed', 'cancelled']);
 export type GameStatus = z.infer<typeof gameStatusSchema>;
 
 /** Self-contained, so a card can be drawn from a socket message or without its league. */

@@ -1,10 +1,9 @@
 import { groupBy } from '../common/collections.ts';
+import { DAY_MS } from '../common/durations.ts';
 import { capitalizeText } from '../common/text.ts';
 import { formatVenueDate, getVenueDate } from '../common/venueTime.ts';
 import { getSportRules } from '../sports/registry.ts';
 import type { Game } from './game.ts';
-
-const DAY_MS = 86_400_000;
 
 type MatchdayGame = Pick<Game, 'sport' | 'roundName' | 'matchday' | 'startAt' | 'utcOffsetMinutes'>;
 type DatedGame = Pick<Game, 'utcOffsetMinutes'> & { startAt: string };

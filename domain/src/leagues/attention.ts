@@ -1,9 +1,10 @@
+import { HOUR_MS, MINUTE_MS } from '../common/durations.ts';
 import type { Game } from '../games/game.ts';
 import { estimateGameMinutes } from '../games/gameDuration.ts';
 import type { League } from './league.ts';
 
 /** A live game with no event for this long was left unfinished by its scorer. */
-const LIVE_TIMEOUT_MS = 3 * 3_600_000;
+const LIVE_TIMEOUT_MS = 3 * HOUR_MS;
 
 /** True when the game should have ended by nowMs and is not final. */
 export function isResultOverdue(
@@ -13,5 +14,5 @@ export function isResultOverdue(
 ): boolean {
   if (status === 'live') return nowMs - Date.parse(updatedAt) > LIVE_TIMEOUT_MS;
   if (status !== 'scheduled' || startAt === null) return false;
-  return Date.parse(startAt) + estimateGameMinutes(sport, settings) * 60_000 < nowMs;
+  return Date.parse(startAt) + estimateGameMinutes(sport, settings) * MINUTE_MS < nowMs;
 }

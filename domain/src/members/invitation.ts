@@ -4,7 +4,7 @@ import { teamSummarySchema } from '../teams/team.ts';
 import { memberRoleSchema } from './member.ts';
 
 /** "teamAdmin" comes from an operator, belongs to no league, and lets its holder create a standalone team. */
-export const invitationRoleSchema = z.enum([...memberRoleSchema.options, 'teamAdmin']);
+const invitationRoleSchema = z.enum([...memberRoleSchema.options, 'teamAdmin']);
 export type InvitationRole = z.infer<typeof invitationRoleSchema>;
 
 export const INVITATION_RULES: Record<InvitationRole, { isSingleUse: boolean; lifetimeDays: number }> = {
@@ -14,7 +14,7 @@ export const INVITATION_RULES: Record<InvitationRole, { isSingleUse: boolean; li
   teamAdmin: { isSingleUse: true, lifetimeDays: 30 },
 };
 
-export const invitationStatusSchema = z.enum(['open', 'used', 'expired', 'revoked']);
+const invitationStatusSchema = z.enum(['open', 'used', 'expired', 'revoked']);
 export type InvitationStatus = z.infer<typeof invitationStatusSchema>;
 
 export const CLOSED_INVITATION_MESSAGES: Record<Exclude<InvitationStatus, 'open'>, string> = {

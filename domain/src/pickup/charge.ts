@@ -6,7 +6,7 @@ const amountShape = {
   amountMinor: z.number().describe("The same in the currency's minor unit"),
 };
 
-export const paymentSchema = z
+const paymentSchema = z
   .object({
     playerId: z.string(),
     ...amountShape,

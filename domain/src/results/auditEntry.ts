@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { gameResultSchema } from './gameResult.ts';
 
-export const resultSourceSchema = z.enum([
+const resultSourceSchema = z.enum([
   'form',
   'liveScoring',
   'eventCorrection',

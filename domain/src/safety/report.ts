@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { profileSchema } from '../users/profile.ts';
 
-export const reportKindSchema = z.enum(['message', 'story', 'user']);
+const reportKindSchema = z.enum(['message', 'story', 'user']);
 export type ReportKind = z.infer<typeof reportKindSchema>;
 
 /** The reasons that the app offers. The API accepts any text. */

@@ -1,10 +1,9 @@
 import { groupBy } from '../common/collections.ts';
+import { DAY_MS, MINUTE_MS } from '../common/durations.ts';
 import { getVenueDate } from '../common/venueTime.ts';
 import type { Game } from '../games/game.ts';
 import type { Pairing, PlannedGame, ScheduleSettings } from './scheduleSettings.ts';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 /** No game is planned further than this from the start date. */
 const MAX_DAY_COUNT = 730;
 

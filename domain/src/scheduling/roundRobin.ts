@@ -20,9 +20,3 @@ export function createRoundRobin<Entrant>(entrants: readonly Entrant[]): BySide<
     });
   });
 }
-
-/** A round robin followed by the same matchdays with home and away exchanged. */
-export function createDoubleRoundRobin<Entrant>(entrants: readonly Entrant[]): BySide<Entrant>[][] {
-  const firstHalf = createRoundRobin(entrants);
-  return [...firstHalf, ...firstHalf.map((pairings) => pairings.map(({ home, away }) => ({ home: away, away: home })))];
-}

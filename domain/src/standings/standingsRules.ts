@@ -14,7 +14,7 @@ export const COMMON_TIEBREAKERS = [
   'headToHeadScoreFor',
 ] as const;
 
-export const tiebreakerSchema = z.enum(
+const tiebreakerSchema = z.enum(
   [...COMMON_TIEBREAKERS, 'scoreRatio', 'periodScoreFor', 'periodScoreDifference', 'periodScoreRatio'],
   'Choose a tiebreaker from the list.',
 );

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { sportSchema } from '../sports/sport.ts';
 import { profileSchema } from '../users/profile.ts';
 
-export const STORY_LIFETIME_HOURS = 24;
+const STORY_LIFETIME_HOURS = 24;
 export const MAX_CAPTION_LENGTH = 140;
 export const MAX_LISTED_STORIES = 200;
 

@@ -33,8 +33,12 @@ function describeRoles(roles: LeagueRole[], { kind, isPrivate }: LeagueScope): s
   return roles.flatMap((role) => labels[role] || []).join(' or ');
 }
 
-async function requireSession({ token }: AccessRequest, context: ServerContext): Promise<Session> {
-  const session = token === null ? null : await authenticateToken(context, token);
+async function findRequestSession({ token }: AccessRequest, context: ServerContext): Promise<Session | null> {
+  return token === null ? null : authenticateToken(context, token);
+}
+
+async function requireSession(request: AccessRequest, context: ServerContext): Promise<Session> {
+  const session = await findRequestSession(request, context);
   if (!session) throw createUnauthenticatedError();
   return session;
 }
@@ -59,6 +63,29 @@ export const allowSignedIn: Policy<{ session: Session }> = {
   audience: ['signedIn'],
   authorize: async (request, context) => ({ session: await requireSession(request, context) }),
 };
+
+/** Anyone. userId is null without a valid token, and the handler must filter private data itself. */
+export const allowOptionalSession: Policy<{ userId: string | null }> = {
+  audience: ['anyone'],
+  authorize: async (request, context) => ({ userId: (await findRequestSession(request, context))?.userId ?? null }),
+};
+
+/** Adds the check of allowViewers to `policy`. */
+function restrictToViewers<Grant>(
+  policy: Policy<Grant>,
+  audience: Policy<Grant>['audience'],
+): Policy<Grant & { scope: LeagueScope }> {
+  return {
+    audience,
+    authorize: async (request, context) => ({
+      ...(await policy.authorize(request, context)),
+      ...(await allowViewers.authorize(request, context)),
+    }),
+  };
+}
+
+export const allowViewersWithOptionalSession = restrictToViewers(allowOptionalSession, ['viewer']);
+export const allowSignedInViewers = restrictToViewers(allowSignedIn, ['signedIn']);
 
 export const allowOperators: Policy<{ session: Session }> = {
   audience: ['operator'],

@@ -28,7 +28,7 @@ const SCOPE_SOURCES = {
   gameId: {
     resourceName: 'Game',
     buildQuery: (id: string) => sql`
-      SELECT ${SCOPE_COLUMNS}, array_remove(ARRAY[home_team_id, away_team_id], NULL) AS "teamIds"
+      SELECT ${SCOPE_COLUMNS}, ARRAY[home_team_id, away_team_id] AS "teamIds"
       FROM games JOIN leagues ON leagues.id = league_id WHERE games.id = ${id}`,
   },
   teamId: {

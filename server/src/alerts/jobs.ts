@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { alertsApi } from '@homestand/domain/api/alerts';
 import { buildRequest } from '@homestand/domain/api/endpoint';
+import { DAY_MS } from '@homestand/domain/common/durations';
 import type { ServerContext } from '../context.ts';
 import type { Job } from '../jobs/job.ts';
 import { deleteInboxAlerts } from './inboxQueries.ts';
@@ -12,7 +13,7 @@ import {
   type OutgoingAlert,
 } from './outboxQueries.ts';
 
-const RETENTION_MS = 60 * 24 * 60 * 60_000;
+const RETENTION_MS = 60 * DAY_MS;
 
 async function deliverPush(alert: OutgoingAlert, { database, pushSender }: ServerContext): Promise<void> {
   const { id, userId, title, body, path } = alert;

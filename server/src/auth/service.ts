@@ -1,6 +1,7 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import { CODE_LENGTH } from '@homestand/domain/api/auth';
 import { ApiError } from '@homestand/domain/api/errors';
+import { MINUTE_MS } from '@homestand/domain/common/durations';
 import type { User } from '@homestand/domain/users/user';
 import type { ServerContext } from '../context.ts';
 import type { RateLimit } from '../http/rateLimiter.ts';
@@ -42,7 +43,7 @@ export async function sendCode(context: ServerContext, request: CodeRequest): Pr
   await context.rateLimiter.consume(CODES_PER_EMAIL, email);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const expiresAt = new Date(context.clock.now().getTime() + CODE_LIFETIME_MINUTES * 60_000);
+  const expiresAt = new Date(context.clock.now().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS);
   await replaceSignInCode(context.database, email, hashCode(context, request, code), expiresAt);
   try {
     await context.mailer.sendMail({

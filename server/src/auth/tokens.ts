@@ -1,10 +1,11 @@
 import type { IncomingMessage } from 'node:http';
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { DAY_MS } from '@homestand/domain/common/durations';
 import type { ServerContext } from '../context.ts';
 import type { Database } from '../database/database.ts';
 import { findSession, insertSession } from './queries.ts';
 
-const SESSION_LIFETIME_MS = 180 * 24 * 60 * 60_000;
+const SESSION_LIFETIME_MS = 180 * DAY_MS;
 const ALGORITHM = 'HS256';
 
 export interface Session {

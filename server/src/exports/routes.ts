@@ -1,6 +1,6 @@
 import { exportsApi } from '@homestand/domain/api/exports';
 import { allowRoles } from '../access/policies.ts';
-import { RawResponse } from '../http/RawResponse.ts';
+import { createFileResponse } from '../http/RawResponse.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { getLeagueDetail } from '../leagues/service.ts';
 import { writeWorkbook, type Worksheet } from './workbook.ts';
@@ -21,11 +21,7 @@ function defineExportRoute(
     async ({ scope, query: { seasonId = scope.currentSeasonId } }, { database }) => {
       const league = await getLeagueDetail(database, scope.leagueId, seasonId);
       const worksheet = await buildWorksheet({ database, league, seasonId });
-      return new RawResponse(await writeWorkbook(worksheet), {
-        'Content-Type': endpoint.download.type,
-        'Content-Disposition': `attachment; filename="${worksheet.name}.xlsx"`,
-        'Cache-Control': 'private, no-store',
-      });
+      return createFileResponse(await writeWorkbook(worksheet), endpoint, `${worksheet.name}.xlsx`);
     },
   );
 }

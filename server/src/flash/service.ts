@@ -13,8 +13,8 @@ import { addCompetitors } from '../competitors/service.ts';
 import type { ServerContext } from '../context.ts';
 import { insertGames } from '../games/queries.ts';
 import { createValidationError } from '../http/errors.ts';
-import { createLeague, getLeagueDetail } from '../leagues/service.ts';
-import { writeLeague, type LeagueWrite } from '../leagues/writeLeague.ts';
+import { createInitializedLeague, getLeagueDetail } from '../leagues/service.ts';
+import { type LeagueWrite } from '../leagues/writeLeague.ts';
 import { saveDivisions, saveVenues } from '../leagueSetup/lists.ts';
 import { updateDivisionTable } from '../standings/queries.ts';
 import { createTeams } from '../teams/service.ts';
@@ -127,11 +127,11 @@ export function createFlashTournament(
   userId: string,
   tournament: FlashTournament,
 ): Promise<LeagueDetail> {
-  return context.database.runTransaction(async (database) => {
-    const league = { ...tournament, settings: fitGameSettings(tournament.sport, tournament.gameMinutes) };
-    const { id, currentSeasonId } = await createLeague({ ...context, database }, userId, league);
-    await database.execute(sql`UPDATE leagues SET is_flash = true WHERE id = ${id}`);
-    await writeLeague({ ...context, database }, id, (write) => createSchedule(write, tournament));
-    return getLeagueDetail(database, id, currentSeasonId);
+  const input = { ...tournament, settings: fitGameSettings(tournament.sport, tournament.gameMinutes) };
+  return createInitializedLeague(context, userId, input, async (write) => {
+    const { transaction, league } = write;
+    await transaction.execute(sql`UPDATE leagues SET is_flash = true WHERE id = ${league.id}`);
+    await createSchedule(write, tournament);
+    return getLeagueDetail(transaction, league.id, league.currentSeasonId);
   });
 }

@@ -3,6 +3,7 @@ import { groupBy } from '@homestand/domain/common/collections';
 import { getTeamSide } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import { compareBySchedule } from '@homestand/domain/games/gameLists';
+import { getLeaguePath } from '@homestand/domain/links/paths';
 import type { NewAlert } from '../alerts/outboxQueries.ts';
 import type { Follower } from './followQueries.ts';
 import type { AnnouncedLeague } from './gameChangeQueries.ts';
@@ -32,7 +33,7 @@ function buildSummary(alerts: GameAlert[], league: AnnouncedLeague): Unaddressed
   return {
     title: league.name,
     body: [summarizeGameAlerts(alerts), ...urgentLines.slice(0, MAX_SUMMARY_LINE_COUNT)].join('\n'),
-    path: `/league/${league.id}`,
+    path: getLeaguePath(league.id),
     dedupeKey: `summary:${league.id}:${league.updatedAt}`,
     email: urgentLines.length > 0 ? email : undefined,
   };

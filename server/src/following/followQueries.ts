@@ -13,7 +13,7 @@ export function buildTeamVisibilityCondition(userId: string | null | Sql): Sql {
 }
 
 /** A FROM clause that omits follows of private teams which the follower may no longer see. */
-export const VISIBLE_FOLLOWS: Sql = sql`
+const VISIBLE_FOLLOWS: Sql = sql`
   follows JOIN teams ON teams.id = follows.team_id
   JOIN leagues ON leagues.id = teams.league_id AND ${buildTeamVisibilityCondition(sql`follows.user_id`)}`;
 

@@ -1,12 +1,11 @@
 import { followingApi } from '@homestand/domain/api/following';
-import { allowAnyone, allowSignedIn } from '../access/policies.ts';
+import { allowAnyone, allowOptionalSession, allowSignedIn, allowSignedInViewers } from '../access/policies.ts';
 import { RawResponse } from '../http/RawResponse.ts';
 import { defineCachedRoute, defineRoute, type Route } from '../http/route.ts';
 import { deleteFollow, listFollows, updateFollowOrder, updateMutedKinds } from './followQueries.ts';
-import { allowOptionalSession, allowSignedInViewers } from './policies.ts';
 import { followTeam, getFollowingFeed, writeFollows } from './service.ts';
 import { buildTeamCalendar } from './teamCalendar.ts';
-import { searchPublicTeams } from './teamQueries.ts';
+import { searchPublicTeams } from './teamSearch.ts';
 
 export const followingRoutes: Route[] = [
   defineRoute(followingApi.followTeam, allowSignedInViewers, ({ session: { userId }, params }, { database }) =>
@@ -24,8 +23,8 @@ export const followingRoutes: Route[] = [
   defineRoute(followingApi.reorderFollows, allowSignedIn, ({ session: { userId }, body }, { database }) =>
     writeFollows(database, userId, (transaction) => updateFollowOrder(transaction, userId, body.teamIds)),
   ),
-  defineRoute(followingApi.getFeed, allowOptionalSession, ({ session, query }, context) =>
-    getFollowingFeed(context, query.teamIds, session?.userId ?? null),
+  defineRoute(followingApi.getFeed, allowOptionalSession, ({ userId, query }, context) =>
+    getFollowingFeed(context, query.teamIds, userId),
   ),
   defineRoute(followingApi.searchTeams, allowAnyone, async ({ query }, { database }) => ({
     teams: await searchPublicTeams(database, query.query),

@@ -1,8 +1,10 @@
 import ical, { ICalEventStatus, type ICalEventData } from 'ical-generator';
+import { MINUTE_MS } from '@homestand/domain/common/durations';
 import type { Game } from '@homestand/domain/games/game';
 import { estimateGameMinutes } from '@homestand/domain/games/gameDuration';
 import { formatMatchup, getStatusLabel } from '@homestand/domain/games/gameLabels';
 import type { League } from '@homestand/domain/leagues/league';
+import { getGamePath } from '@homestand/domain/links/paths';
 import type { LeagueScope } from '../access/queries.ts';
 import type { ServerContext } from '../context.ts';
 import { getLeague } from '../leagues/queries.ts';
@@ -21,13 +23,13 @@ function removeControlCharacters(text: string): string {
 }
 
 function buildEvent(game: CalendarGame, league: League, publicUrl: string): ICalEventData {
-  const url = `${publicUrl}/game/${game.id}`;
+  const url = publicUrl + getGamePath(game.id);
   return {
     id: game.id,
     sequence: game.scheduleRevision,
     stamp: game.updatedAt,
     start: game.startAt,
-    end: new Date(Date.parse(game.startAt) + estimateGameMinutes(league.sport, league.settings) * 60_000),
+    end: new Date(Date.parse(game.startAt) + estimateGameMinutes(league.sport, league.settings) * MINUTE_MS),
     // Some calendars ignore STATUS, so the title says it too.
     summary: isCalledOff(game) ? `${getStatusLabel(game)}: ${formatMatchup(game)}` : formatMatchup(game),
     status: isCalledOff(game) ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,

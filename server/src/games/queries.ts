@@ -8,6 +8,9 @@ import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { buildPlayerSummaryJson } from '../players/queries.ts';
 import { buildTeamSummaryJson } from '../teams/queries.ts';
 
+/** A game embeds its teams and venue, so a change to one of them is a change to the game. */
+const CHANGED_AT = sql`greatest(games.updated_at, home_team.updated_at, away_team.updated_at, venues.updated_at)`;
+
 /** Selects rows of type Game. Append WHERE and ORDER BY; the tables are games, home_team, away_team and venues. */
 export const SELECT_GAMES: Sql = sql`
   SELECT games.id, games.league_id AS "leagueId", games.season_id AS "seasonId", leagues.sport,
@@ -29,7 +32,7 @@ export const SELECT_GAMES: Sql = sql`
     games.is_knockout AS "isKnockout", games.round_name AS "roundName", games.bracket_slot AS "bracketSlot",
     games.bracket_id AS "bracketId", games.series_game_number AS "seriesGameNumber",
     games.video_ids AS "videoIds", games.sheet_status AS "sheetStatus",
-    greatest(games.updated_at, home_team.updated_at, away_team.updated_at, venues.updated_at) AS "updatedAt"
+    ${CHANGED_AT} AS "updatedAt"
   FROM games
   JOIN leagues ON leagues.id = games.league_id
   JOIN teams home_team ON home_team.id = games.home_team_id
@@ -52,13 +55,11 @@ export function listSeasonGames(
   database: Database,
   { leagueId, seasonId, divisionId, since, after, limit }: SeasonGamesFilter,
 ): Promise<Game[]> {
-  // A game embeds its teams and venue, so a change to one of them is a change to the game.
-  const changedAt = sql`greatest(games.updated_at, home_team.updated_at, away_team.updated_at, venues.updated_at)`;
   return database.queryRows(sql`
     ${SELECT_GAMES}
     WHERE games.league_id = ${leagueId} AND games.season_id = ${seasonId}
       ${divisionId ? sql`AND ${divisionId} IN (games.division_id, games.away_division_id)` : empty}
-      ${since ? sql`AND ${changedAt} > ${since}` : empty}
+      ${since ? sql`AND ${CHANGED_AT} > ${since}` : empty}
       ${after ? sql`AND (${SCHEDULE_ORDER}) > (${after.startAt ?? 'infinity'}, ${after.id})` : empty}
     ORDER BY ${SCHEDULE_ORDER} LIMIT ${limit ?? null}`);
 }

@@ -8,11 +8,12 @@ import type { LeagueScope } from '../access/queries.ts';
 import type { Database } from '../database/database.ts';
 import { decodeCursor, encodeCursor } from '../http/cursor.ts';
 import { createValidationError } from '../http/errors.ts';
+import { requireKnownIds } from '../http/requireKnownIds.ts';
 import { convertLocalStartAt } from '../leagues/timeZones.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { applyWithdrawalsToNewGames } from '../standings/withdrawals.ts';
 import { listEnteredTeamIds } from '../teams/queries.ts';
-import { findVenue } from '../venues/queries.ts';
+import { listVenues } from '../venues/queries.ts';
 import { getGame, insertGames, listDeletedGameIds, listSeasonGames, type NewGame } from './queries.ts';
 
 // The cursor carries the first page's updatedAt, so a write between two pages is found by the next `since` request.
@@ -51,9 +52,8 @@ export async function scheduleGame(
   input: EndpointBody<typeof gamesApi.createGame> & Pick<NewGame, 'divisionId' | 'homePlayerId' | 'awayPlayerId'>,
 ): Promise<string> {
   const { transaction, league } = write;
-  if (input.venueId && !(await findVenue(transaction, league.id, input.venueId))) {
-    throw createValidationError({ venueId: "Choose one of this league's venues." });
-  }
+  const venues = await listVenues(transaction, league.id);
+  requireKnownIds([input.venueId], venues, { venueId: "Choose one of this league's venues." });
   const id = randomUUID();
   const startAt = input.localStartAt
     ? convertLocalStartAt(input.localStartAt, league.timeZone)

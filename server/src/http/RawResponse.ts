@@ -16,3 +16,15 @@ export function serializeResponse(result: unknown, status = 200): RawResponse {
   if (result === undefined) return new RawResponse('', {}, 204);
   return new RawResponse(JSON.stringify(result), { 'Content-Type': 'application/json; charset=utf-8' }, status);
 }
+
+/** With fileName, a browser saves the file and does not display it. */
+export function createFileResponse(
+  content: Buffer,
+  { download }: { download: { type: string } },
+  fileName?: string,
+): RawResponse {
+  return new RawResponse(content, {
+    'Content-Type': download.type,
+    ...(fileName && { 'Content-Disposition': `attachment; filename="${fileName}"` }),
+  });
+}

@@ -1,6 +1,7 @@
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from '@homestand/domain/api/errors';
+import { MINUTE_MS } from '@homestand/domain/common/durations';
 import { formatCount } from '@homestand/domain/common/text';
 import { rethrowDriverError } from '../database/errors.ts';
 
@@ -37,7 +38,7 @@ export function createRateLimiter(pool: Pool): RateLimiter {
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) rethrowDriverError(rejection);
         const window = formatCount(limit.windowMinutes, 'minute');
-        const delay = formatCount(Math.ceil(rejection.msBeforeNext / 60_000), 'minute');
+        const delay = formatCount(Math.ceil(rejection.msBeforeNext / MINUTE_MS), 'minute');
         const message = `The limit is ${limit.maxCount} ${limit.name} in ${window}. Try again in ${delay}.`;
         throw new ApiError(429, { code: 'rate_limited', message });
       }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@homestand/domain/api/errors';
 import type { CreatedInvitation } from '@homestand/domain/api/invitations';
+import { DAY_MS } from '@homestand/domain/common/durations';
 import { leagueSummarySchema } from '@homestand/domain/leagues/league';
 import {
   CLOSED_INVITATION_MESSAGES,
@@ -35,8 +36,6 @@ import {
   type NewInvitation,
 } from './queries.ts';
 import { buildInvitationUrl, deriveToken, hashToken } from './tokens.ts';
-
-const DAY_MS = 86_400_000;
 
 export async function issueInvitation(
   { database, clock, settings }: ServerContext,

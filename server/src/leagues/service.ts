@@ -60,7 +60,7 @@ export function createLeague(
 }
 
 /** Creates the league and runs `initialize` on it, in one transaction. */
-export function createLeagueOfKind<Result>(
+export function createInitializedLeague<Result>(
   context: ServerContext,
   userId: string,
   input: NewLeague,

@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { getItemAt, groupBy } from '@homestand/domain/common/collections';
+import { getItemAt, groupBy, sumBy } from '@homestand/domain/common/collections';
 import { formatCount } from '@homestand/domain/common/text';
 import type { Game } from '@homestand/domain/games/game';
 import type { Venue } from '@homestand/domain/leagues/league';
@@ -18,21 +18,19 @@ export function buildIsComing({ now }: LeagueWrite): Sql {
   return sql`coalesce(games.start_at, 'infinity') > ${now}::timestamptz - interval '2 hours'`;
 }
 
-/** Omits the write's author. */
-export function enqueueGroupAlerts(
+/** Omits the write's author. Returns the number of recipients. */
+export async function enqueueGroupAlerts(
   { transaction, league, updatedAt, now, authorId }: LeagueWrite,
   alerts: Pick<NewAlert, 'userIds' | 'body' | 'path'>[],
-): Promise<void> {
-  return enqueueAlerts(
-    transaction,
-    alerts.map((alert) => ({
-      ...alert,
-      userIds: alert.userIds.filter((userId) => userId !== authorId),
-      title: league.name,
-      dedupeKey: `${alert.path} ${updatedAt}`,
-    })),
-    now,
-  );
+): Promise<number> {
+  const newAlerts = alerts.map((alert) => ({
+    ...alert,
+    userIds: alert.userIds.filter((userId) => userId !== authorId),
+    title: league.name,
+    dedupeKey: `${alert.path} ${updatedAt}`,
+  }));
+  await enqueueAlerts(transaction, newAlerts, now);
+  return sumBy(newAlerts, ({ userIds }) => userIds.length);
 }
 
 /**

@@ -48,20 +48,16 @@ export async function saveRsvp(
   return getAttendance(transaction, gameId);
 }
 
-export async function requestAttendance(
-  write: LeagueWrite,
-  gameId: string,
-  callerId: string | null,
-): Promise<{ recipientCount: number }> {
+export async function requestAttendance(write: LeagueWrite, gameId: string): Promise<{ recipientCount: number }> {
   const { transaction, league, now } = write;
   const game = await getScheduledGame(write, gameId);
   const attendance = await getAttendance(transaction, gameId);
   const { silent } = groupPlayersByStatus(await getGroup(transaction, league.id), attendance);
-  const userIds = listUserIds(silent).filter((userId) => userId !== callerId);
+  const userIds = listUserIds(silent);
   const question = `Are you in for ${formatGameDate(game)}${game.venue ? ` at ${game.venue.name}` : ''}?`;
-  await enqueueGroupAlerts(write, [
+  const recipientCount = await enqueueGroupAlerts(write, [
     { userIds, path: getGamePath(gameId), body: attendance.requestedAt ? `Reminder: ${question}` : question },
   ]);
   await transaction.execute(sql`UPDATE pickup_games SET requested_at = ${now} WHERE game_id = ${gameId}`);
-  return { recipientCount: userIds.length };
+  return { recipientCount };
 }

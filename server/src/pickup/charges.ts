@@ -1,20 +1,19 @@
 import sql from 'sql-template-tag';
-import { z } from 'zod';
 import type { EndpointBody } from '@homestand/domain/api/endpoint';
 import type { pickupChargesApi } from '@homestand/domain/api/pickupCharges';
 import { getItemAt } from '@homestand/domain/common/collections';
 import { getGroupPath } from '@homestand/domain/links/paths';
-import { createAmountSchema, formatMoney } from '@homestand/domain/money/amounts';
+import { formatMoney } from '@homestand/domain/money/amounts';
 import { computeShares } from '@homestand/domain/pickup/charge';
 import { listUserIds, type PickupGroup } from '@homestand/domain/pickup/group';
 import { getBalanceMinor } from '@homestand/domain/pickup/ledger';
 import { listGamesByIds } from '../games/queries.ts';
 import { createValidationError } from '../http/errors.ts';
 import type { RateLimit } from '../http/rateLimiter.ts';
-import { parseInput } from '../http/readInput.ts';
 import { requireKnownIds } from '../http/requireKnownIds.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { enqueueGroupAlerts } from './alerts.ts';
+import { parseAmountMinor } from './amounts.ts';
 import { getGroup } from './groupQueries.ts';
 import { getLedger } from './ledgerQueries.ts';
 
@@ -31,7 +30,7 @@ async function validateCharge(
   input: ChargeInput,
 ): Promise<{ group: PickupGroup; amountMinor: number; shares: number[] }> {
   const group = await getGroup(transaction, league.id);
-  const { amount: amountMinor } = parseInput(z.object({ amount: createAmountSchema(group.currency) }), input);
+  const amountMinor = parseAmountMinor(input.amount, group.currency);
   requireKnownIds(input.playerIds, group.players, { playerIds: "Choose among this group's players." });
   if (input.gameId && (await listGamesByIds(transaction, [input.gameId]))[0]?.leagueId !== league.id) {
     throw createValidationError({ gameId: "Choose one of this group's games." });
@@ -84,15 +83,14 @@ export async function deleteCharge({ transaction, league }: LeagueWrite, chargeI
   await transaction.queryRow(sql`DELETE FROM charges WHERE id = ${chargeId} AND league_id = ${league.id} RETURNING id`);
 }
 
-export async function sendPaymentReminders(write: LeagueWrite, callerId: string): Promise<{ recipientCount: number }> {
+export async function sendPaymentReminders(write: LeagueWrite): Promise<{ recipientCount: number }> {
   const { id: groupId, players, currency } = await getGroup(write.transaction, write.league.id);
   const { accounts } = await getLedger(write.transaction, groupId);
   const alerts = players.flatMap(({ id, userId }) => {
     const balanceMinor = getBalanceMinor(accounts, id);
-    if (userId === null || userId === callerId || balanceMinor <= 0) return [];
+    if (userId === null || balanceMinor <= 0) return [];
     const body = `Reminder: you owe ${formatMoney(balanceMinor, currency)}.`;
     return { userIds: [userId], body, path: getPaymentsPath(groupId) };
   });
-  await enqueueGroupAlerts(write, alerts);
-  return { recipientCount: alerts.length };
+  return { recipientCount: await enqueueGroupAlerts(write, alerts) };
 }

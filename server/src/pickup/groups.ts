@@ -7,7 +7,7 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import { insertGroupChannel } from '../chat/channelQueries.ts';
 import type { ServerContext } from '../context.ts';
 import { createValidationError } from '../http/errors.ts';
-import { createLeagueOfKind } from '../leagues/service.ts';
+import { createInitializedLeague } from '../leagues/service.ts';
 import { writeLeague, type LeagueWrite } from '../leagues/writeLeague.ts';
 import { updateLeagueDetails } from '../leagueSetup/leagueDetails.ts';
 import { insertTeams } from '../teams/queries.ts';
@@ -26,7 +26,7 @@ export function createGroup(
   const tiebreakers = getSportRules(input.sport).defaultStandingsRules.tiebreakers.filter(
     (key) => !key.startsWith('headToHead'),
   );
-  return createLeagueOfKind(
+  return createInitializedLeague(
     context,
     userId,
     { ...input, kind: 'pickup', standingsRules: { tiebreakers } },

@@ -23,7 +23,7 @@ export const requestAttendanceJob: Job = {
       await writeLeague(context, groupId, async (write) => {
         // Read again under the lock: an organiser may have sent the request or changed the date.
         const rowCount = await write.transaction.execute(sql`${selectDueGames(write.now)} AND games.id = ${gameId}`);
-        if (rowCount > 0) await requestAttendance(write, gameId, null);
+        if (rowCount > 0) await requestAttendance(write, gameId);
       });
     }
   },

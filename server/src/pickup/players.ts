@@ -109,13 +109,13 @@ export async function deactivatePlayer(write: LeagueWrite, playerId: string): Pr
   await reconcileWaitingLists(write);
 }
 
-export async function removeGroupPlayer(write: LeagueWrite, key: PlayerKey, callerId: string): Promise<void> {
+export async function removeGroupPlayer(write: LeagueWrite, key: PlayerKey): Promise<void> {
   const { id, userId } = await getActivePlayer(write, key);
   await deactivatePlayer(write, id);
   if (userId === null) return;
   await deleteMember(write.transaction, { leagueId: write.league.id, teamId: null }, userId);
   await requireOrganiser(write);
   // A removed member knows the code, which would let them back in.
-  if (userId !== callerId) await replaceCode(write);
+  if (userId !== write.authorId) await replaceCode(write);
   await publishMembershipChange(write, userId);
 }

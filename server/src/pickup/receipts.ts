@@ -1,13 +1,12 @@
 import sql from 'sql-template-tag';
-import { z } from 'zod';
 import type { EndpointBody } from '@homestand/domain/api/endpoint';
 import { UNTICK_REFUSED, type pickupChargesApi } from '@homestand/domain/api/pickupCharges';
-import { createAmountSchema, formatMoney } from '@homestand/domain/money/amounts';
+import { formatMoney } from '@homestand/domain/money/amounts';
 import type { Currency } from '@homestand/domain/money/currencies';
 import { allocateReceipts, sumAmountsMinor, type AllocatedShare } from '@homestand/domain/pickup/ledger';
 import { createConflictError, createNotFoundError, createValidationError } from '../http/errors.ts';
-import { parseInput } from '../http/readInput.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
+import { parseAmountMinor } from './amounts.ts';
 import { getLedger, type Account } from './ledgerQueries.ts';
 
 /** A former member has an account too. */
@@ -54,7 +53,7 @@ export async function createReceipt(
   input: EndpointBody<typeof pickupChargesApi.createReceipt>,
 ): Promise<{ id: string }> {
   const { currency, balanceMinor } = await getAccount(write, playerId);
-  const { amount: amountMinor } = parseInput(z.object({ amount: createAmountSchema(currency) }), input);
+  const amountMinor = parseAmountMinor(input.amount, currency);
   if (input.isRefund && amountMinor > -balanceMinor) {
     throw createValidationError({
       amount: `Their credit is only ${formatMoney(Math.max(-balanceMinor, 0), currency)}.`,

@@ -31,7 +31,6 @@ function countDaysBetween(first: Game, second: Game): number {
 
 export async function scheduleGames(
   write: LeagueWrite,
-  callerId: string,
   { localStartAt, venueName, capacity, weekCount, requestsAttendance }: EndpointBody<Api['scheduleGames']>,
 ): Promise<{ gameIds: string[] }> {
   const { transaction, league } = write;
@@ -50,7 +49,7 @@ export async function scheduleGames(
   await transaction.execute(sql`
     INSERT INTO pickup_games (game_id, series_id, capacity, requests_attendance)
     SELECT unnest(${gameIds}::uuid[]), ${randomUUID()}, ${capacity}, ${requestsAttendance}`);
-  if (requestsAttendance) await requestAttendance(write, getItemAt(gameIds, 0), callerId);
+  if (requestsAttendance) await requestAttendance(write, getItemAt(gameIds, 0));
   return { gameIds };
 }
 

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@homestand/domain/common/durations';
 import { getReportsPath } from '@homestand/domain/safety/report';
 import { enqueueAlerts } from '../alerts/enqueueAlerts.ts';
 import type { NewAlert } from '../alerts/outboxQueries.ts';
@@ -20,7 +21,7 @@ export const escalateReportsJob: Job = {
   schedule: '23 * * * *',
   async run(_payload, context) {
     const { database, clock, settings } = context;
-    const createdBefore = new Date(clock.now().getTime() - ESCALATION_HOURS * 3_600_000);
+    const createdBefore = new Date(clock.now().getTime() - ESCALATION_HOURS * HOUR_MS);
     const report = await findNewestOpenReport(database, createdBefore);
     if (!report) return;
     await alertModerators(context, {

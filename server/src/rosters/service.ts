@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { NewPlayer } from '@homestand/domain/api/rosters';
-import { groupBy } from '@homestand/domain/common/collections';
+import { getItemAt, groupBy } from '@homestand/domain/common/collections';
 import { normalizeSearchText } from '@homestand/domain/common/text';
 import type { Player } from '@homestand/domain/teams/team';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
@@ -20,5 +20,5 @@ export async function addPlayers(write: LeagueWrite, teamId: string, players: Ne
 }
 
 export async function addPlayer(write: LeagueWrite, teamId: string, player: NewPlayer): Promise<Player> {
-  return (await addPlayers(write, teamId, [player]))[0] as Player;
+  return getItemAt(await addPlayers(write, teamId, [player]), 0);
 }

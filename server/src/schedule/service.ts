@@ -3,6 +3,7 @@ import type { GameChange } from '@homestand/domain/scheduling/matchdayChanges';
 import type { ScheduleChange } from '@homestand/domain/scheduling/scheduleChange';
 import { listGamesByIds } from '../games/queries.ts';
 import { createConflictError, createNotFoundError, createValidationError } from '../http/errors.ts';
+import { requireKnownIds } from '../http/requireKnownIds.ts';
 import { convertLocalStartAt } from '../leagues/timeZones.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { announceNewSchedules } from '../pickup/alerts.ts';
@@ -45,15 +46,13 @@ function resolveSchedule({ game, change }: ScheduleEntry, timeZone: string): Gam
 export async function updateGameSchedules(write: LeagueWrite, entries: ScheduleEntry[]): Promise<void> {
   const { transaction, league } = write;
   const venues = await listVenues(transaction, league.id);
-  const venueIds = new Set(venues.map((venue) => venue.id));
-  if (entries.some(({ change }) => change.venueId && !venueIds.has(change.venueId))) {
-    throw createValidationError({ venueId: "Choose one of this league's venues." });
-  }
+  const venueIds = entries.map(({ change }) => change.venueId);
+  requireKnownIds(venueIds, venues, { venueId: "Choose one of this league's venues." });
 
-  const changes = entries
-    .map((entry) => ({ previousGame: entry.game, schedule: resolveSchedule(entry, league.timeZone) }))
-    .filter(({ previousGame, schedule }) => SCHEDULE_FIELDS.some((field) => schedule[field] !== previousGame[field]));
-  const schedules = changes.map(({ schedule }) => schedule);
+  const schedules = entries.flatMap((entry) => {
+    const schedule = resolveSchedule(entry, league.timeZone);
+    return SCHEDULE_FIELDS.some((field) => schedule[field] !== entry.game[field]) ? schedule : [];
+  });
   if (league.kind === 'pickup') await announceNewSchedules(write, schedules, venues);
   await propagateChanges(write, schedules, () => saveGameSchedules(write, schedules));
 }

@@ -4,7 +4,7 @@ import type { ScoreSheet } from '@homestand/domain/sheets/sheet';
 import { allowRoles, type LeagueGrant } from '../access/policies.ts';
 import type { ServerContext } from '../context.ts';
 import { createNotFoundError } from '../http/errors.ts';
-import { RawResponse } from '../http/RawResponse.ts';
+import { createFileResponse } from '../http/RawResponse.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { processUpload } from '../http/uploads.ts';
 import { decodeImage, encodeUploadedImage } from '../images/encodeImage.ts';
@@ -16,10 +16,6 @@ import { findGameSheet, getSheet, listGamesWithProposals } from './queries.ts';
 import { confirmSheet, rejectProposal, removeSheet, replaceSheet } from './service.ts';
 
 const allowScorers = allowRoles('staff', 'captain');
-
-function createFileResponse(content: Buffer, { download }: { download: { type: string } }): RawResponse {
-  return new RawResponse(content, { 'Content-Type': download.type, 'Cache-Control': 'private, no-store' });
-}
 
 /** Returns the sheet as `callback` leaves it. */
 function changeSheet(

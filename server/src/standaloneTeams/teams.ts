@@ -7,7 +7,7 @@ import type { Database } from '../database/database.ts';
 import { insertDivision } from '../divisions/queries.ts';
 import { followJoinedTeam } from '../following/service.ts';
 import { createForbiddenError } from '../http/errors.ts';
-import { createLeagueOfKind } from '../leagues/service.ts';
+import { createInitializedLeague } from '../leagues/service.ts';
 import { publishAccessChange } from '../realtime/publish.ts';
 import { buildTeamSummaryJson } from '../teams/queries.ts';
 import { createTeam } from '../teams/service.ts';
@@ -39,7 +39,7 @@ export function createStandaloneTeam(
   userId: string,
   input: EndpointBody<Api['createTeam']>,
 ): Promise<Team> {
-  return createLeagueOfKind(context, userId, { ...input, kind: 'standalone' }, async (write) => {
+  return createInitializedLeague(context, userId, { ...input, kind: 'standalone' }, async (write) => {
     const { transaction, league } = write;
     if ((await transaction.execute(sql`DELETE FROM standalone_team_grants WHERE user_id = ${userId}`)) === 0) {
       throw createForbiddenError('My team is by invitation. Ask the people who run Homestand for one.');

@@ -19,6 +19,7 @@ import { getCompetitorProfile } from '../competitors/records.ts';
 import type { Database } from '../database/database.ts';
 import { findDivision } from '../divisions/queries.ts';
 import { createNotFoundError, createValidationError } from '../http/errors.ts';
+import { requireKnownIds } from '../http/requireKnownIds.ts';
 import { getLeague, listSeasons } from '../leagues/queries.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
 import { listLeagueTeams } from '../teams/queries.ts';
@@ -168,9 +169,7 @@ export async function saveManualValues(
   { seasonId = write.league.currentSeasonId, values }: EndpointBody<Api['updateManualStatistic']>,
 ): Promise<ManualStatistic> {
   const seasons = await listSeasons(write.transaction, write.league.id);
-  if (!seasons.some(({ id }) => id === seasonId)) {
-    throw createValidationError({ seasonId: "Choose one of this league's seasons." });
-  }
+  requireKnownIds([seasonId], seasons, { seasonId: "Choose one of this league's seasons." });
   const savedCount = await writeManualValues(write, statistic.id, seasonId, values);
   if (savedCount < values.filter(({ value }) => value !== null).length) {
     throw createValidationError({ values: "Choose players from this league's teams." });

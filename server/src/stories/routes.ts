@@ -1,23 +1,27 @@
 import sql from 'sql-template-tag';
 import { storiesApi } from '@homestand/domain/api/stories';
-import { allowSignedIn } from '../access/policies.ts';
+import {
+  allowOptionalSession,
+  allowSignedIn,
+  allowSignedInViewers,
+  allowViewersWithOptionalSession,
+} from '../access/policies.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import type { RateLimit } from '../http/rateLimiter.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { findImage } from '../images/queries.ts';
 import { consumeUploadLimit, createImageResponse } from '../images/service.ts';
 import { requireProfile } from '../users/profiles.ts';
-import { allowOptionalSession, allowStoryAuthors, allowStoryReaders } from './policies.ts';
 import { deleteLike, deleteStories, findImageReference, insertLike } from './queries.ts';
 import { createStory, getStory, getStoryFeed } from './service.ts';
 
 export const STORIES_PER_ACCOUNT: RateLimit = { name: 'stories from one account', maxCount: 20, windowMinutes: 60 };
 
 export const storyRoutes: Route[] = [
-  defineRoute(storiesApi.listStories, allowStoryReaders, ({ scope, userId, query }, context) =>
+  defineRoute(storiesApi.listStories, allowViewersWithOptionalSession, ({ scope, userId, query }, context) =>
     getStoryFeed(context, scope, userId, query.sport),
   ),
-  defineRoute(storiesApi.createStory, allowStoryAuthors, async (input, context) => {
+  defineRoute(storiesApi.createStory, allowSignedInViewers, async (input, context) => {
     const { session, scope, body, file } = input;
     await requireProfile(context, session.userId, 'posting');
     await context.rateLimiter.consume(STORIES_PER_ACCOUNT, session.userId);

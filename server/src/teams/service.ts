@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { EndpointBody } from '@homestand/domain/api/endpoint';
 import type { teamsApi } from '@homestand/domain/api/teams';
-import { groupBy } from '@homestand/domain/common/collections';
+import { getItemAt, groupBy } from '@homestand/domain/common/collections';
 import { normalizeSearchText } from '@homestand/domain/common/text';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { selectLeastUsedColor } from '@homestand/domain/teams/identity';
@@ -80,7 +80,7 @@ export async function createTeams(write: LeagueWrite, inputs: NewTeam[]): Promis
 }
 
 export async function createTeam(write: LeagueWrite, input: NewTeam): Promise<Team> {
-  return (await createTeams(write, [input]))[0] as Team;
+  return getItemAt(await createTeams(write, [input]), 0);
 }
 
 export async function getLeagueTeam({ transaction, league }: LeagueWrite, teamId: string): Promise<Team> {

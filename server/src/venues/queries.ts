@@ -8,12 +8,6 @@ export function listVenues(database: Database, leagueId: string): Promise<Venue[
   return database.queryRows(sql`SELECT id, name, note FROM venues WHERE league_id = ${leagueId} ORDER BY search_name`);
 }
 
-export function findVenue(database: Database, leagueId: string, venueId: string): Promise<Venue | undefined> {
-  return database.queryOptionalRow(
-    sql`SELECT id, name, note FROM venues WHERE league_id = ${leagueId} AND id = ${venueId}`,
-  );
-}
-
 export function insertVenue(
   { transaction, league, updatedAt }: LeagueWrite,
   { name, note }: Omit<Venue, 'id'>,

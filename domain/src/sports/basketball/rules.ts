@@ -1,5 +1,6 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
+import { BASE_TERMS } from '../terms.ts';
 import { basketballEventRules } from './events.ts';
 import { basketballResultRules } from './results.ts';
 import { basketballStatistics } from './statistics.ts';
@@ -8,16 +9,9 @@ import { basketballStandings } from './standings.ts';
 export const basketballRules: SportRules = {
   name: 'Basketball',
   terms: {
-    game: 'game',
-    games: 'games',
-    score: 'point',
-    scores: 'points',
+    ...BASE_TERMS,
     period: 'quarter',
     periods: 'quarters',
-    player: 'player',
-    team: 'team',
-    teams: 'teams',
-    matchday: 'matchday',
     playingArea: 'court',
     playingAreas: 'courts',
   },

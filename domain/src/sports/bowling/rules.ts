@@ -1,5 +1,6 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
+import { BASE_TERMS } from '../terms.ts';
 import { bowlingEventRules } from './events.ts';
 import { bowlingResultRules } from './results.ts';
 import { bowlingStatistics } from './statistics.ts';
@@ -8,15 +9,12 @@ import { bowlingStandings } from './standings.ts';
 export const bowlingRules: SportRules = {
   name: 'Bowling',
   terms: {
+    ...BASE_TERMS,
     game: 'match',
     games: 'matches',
-    score: 'point',
-    scores: 'points',
     period: 'game',
     periods: 'games',
     player: 'bowler',
-    team: 'team',
-    teams: 'teams',
     matchday: 'night',
     playingArea: 'lane pair',
     playingAreas: 'lane pairs',

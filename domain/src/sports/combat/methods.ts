@@ -58,7 +58,7 @@ export const BOUT_METHOD_ABBREVIATIONS: Record<Exclude<BoutMethod, 'points'>, st
 };
 
 /** These end a bout before its time, whatever the score or the judges' cards say. */
-export const STOPPAGE_METHODS: readonly BoutMethod[] = [
+const STOPPAGE_METHODS: readonly BoutMethod[] = [
   'knockout',
   'technicalKnockout',
   'submission',

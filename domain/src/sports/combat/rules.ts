@@ -1,23 +1,27 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
+import { BASE_TERMS } from '../terms.ts';
 import { jiujitsuEventRules, mmaEventRules } from './events.ts';
 import { jiujitsuResultRules, mmaResultRules } from './results.ts';
 import { jiujitsuStatistics, mmaStatistics } from './statistics.ts';
 import { combatStandings } from './standings.ts';
 
+const COMBAT_TERMS = {
+  ...BASE_TERMS,
+  period: 'round',
+  periods: 'rounds',
+  team: 'academy',
+  teams: 'academies',
+  matchday: 'event',
+};
+
 export const mmaRules: SportRules = {
   name: 'MMA',
   terms: {
+    ...COMBAT_TERMS,
     game: 'bout',
     games: 'bouts',
-    score: 'point',
-    scores: 'points',
-    period: 'round',
-    periods: 'rounds',
     player: 'fighter',
-    team: 'academy',
-    teams: 'academies',
-    matchday: 'event',
     playingArea: 'cage',
     playingAreas: 'cages',
   },
@@ -41,16 +45,10 @@ export const mmaRules: SportRules = {
 export const jiujitsuRules: SportRules = {
   name: 'Jiu-Jitsu',
   terms: {
+    ...COMBAT_TERMS,
     game: 'match',
     games: 'matches',
-    score: 'point',
-    scores: 'points',
-    period: 'round',
-    periods: 'rounds',
     player: 'competitor',
-    team: 'academy',
-    teams: 'academies',
-    matchday: 'event',
     playingArea: 'mat',
     playingAreas: 'mats',
   },

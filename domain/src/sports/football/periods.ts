@@ -1,8 +1,8 @@
 import { sumBy } from '../../common/collections.ts';
+import { MINUTE_MS } from '../../common/durations.ts';
 import { formatOrdinal } from '../../common/text.ts';
 import { formatGameMinute } from '../../events/clockMinute.ts';
 import type { EventDescription } from '../../events/EventRules.ts';
-import { MINUTE_MS } from '../../events/gameClock.ts';
 import type { GameEvent } from '../../events/gameEvent.ts';
 import { type GameState } from '../../events/gameState.ts';
 import type { ScoringContext } from '../../events/scoringContext.ts';

@@ -1,5 +1,6 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
+import { BASE_TERMS } from '../terms.ts';
 import { footballEventRules } from './events.ts';
 import { EXTRA_PERIOD_COUNT, footballResultRules } from './results.ts';
 import { footballStatistics } from './statistics.ts';
@@ -8,16 +9,11 @@ import { footballStandings } from './standings.ts';
 export const footballRules: SportRules = {
   name: 'Football',
   terms: {
-    game: 'game',
-    games: 'games',
+    ...BASE_TERMS,
     score: 'goal',
     scores: 'goals',
     period: 'half',
     periods: 'halves',
-    player: 'player',
-    team: 'team',
-    teams: 'teams',
-    matchday: 'matchday',
     playingArea: 'pitch',
     playingAreas: 'pitches',
   },

@@ -1,5 +1,6 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
+import { BASE_TERMS } from '../terms.ts';
 import { inningsEventRules } from './events.ts';
 import { inningsResultRules } from './results.ts';
 import { inningsStatistics } from './statistics.ts';
@@ -8,16 +9,11 @@ import { inningsStandings } from './standings.ts';
 export const baseballRules: SportRules = {
   name: 'Baseball',
   terms: {
-    game: 'game',
-    games: 'games',
+    ...BASE_TERMS,
     score: 'run',
     scores: 'runs',
     period: 'inning',
     periods: 'innings',
-    player: 'player',
-    team: 'team',
-    teams: 'teams',
-    matchday: 'matchday',
     playingArea: 'field',
     playingAreas: 'fields',
   },

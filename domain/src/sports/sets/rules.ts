@@ -1,26 +1,26 @@
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
-import type { SportRules } from '../SportRules.ts';
+import type { SportRules, SportTerms } from '../SportRules.ts';
+import { BASE_TERMS } from '../terms.ts';
 import { padelEventRules, volleyballEventRules } from './events.ts';
 import { padelResultRules, volleyballResultRules } from './results.ts';
 import { padelStatistics, volleyballStatistics } from './statistics.ts';
 import { padelStandings, volleyballStandings } from './standings.ts';
 
+const TERMS: SportTerms = {
+  ...BASE_TERMS,
+  game: 'match',
+  games: 'matches',
+  score: 'set',
+  scores: 'sets',
+  period: 'set',
+  periods: 'sets',
+  playingArea: 'court',
+  playingAreas: 'courts',
+};
+
 export const volleyballRules: SportRules = {
   name: 'Volleyball',
-  terms: {
-    game: 'match',
-    games: 'matches',
-    score: 'set',
-    scores: 'sets',
-    period: 'set',
-    periods: 'sets',
-    player: 'player',
-    team: 'team',
-    teams: 'teams',
-    matchday: 'matchday',
-    playingArea: 'court',
-    playingAreas: 'courts',
-  },
+  terms: TERMS,
   sideOrder: ['home', 'away'],
   results: volleyballResultRules,
   statistics: volleyballStatistics,
@@ -40,20 +40,7 @@ export const volleyballRules: SportRules = {
 
 export const padelRules: SportRules = {
   name: 'Padel',
-  terms: {
-    game: 'match',
-    games: 'matches',
-    score: 'set',
-    scores: 'sets',
-    period: 'set',
-    periods: 'sets',
-    player: 'player',
-    team: 'team',
-    teams: 'teams',
-    matchday: 'matchday',
-    playingArea: 'court',
-    playingAreas: 'courts',
-  },
+  terms: TERMS,
   sideOrder: ['home', 'away'],
   results: padelResultRules,
   statistics: padelStatistics,

@@ -1,7 +1,6 @@
+import { HOUR_MS, MINUTE_MS } from '@homestand/domain/common/durations';
 import type { ImportReport } from '@homestand/domain/imports/importReport';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 /** A cell with a time or a duration counts from the workbook's epoch, in 1899 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
 const EPOCH_1899_MS = Date.UTC(1899, 11, 30);
