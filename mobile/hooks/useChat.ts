@@ -11,7 +11,7 @@ import { refreshQueries } from '@/services/queryClient';
 import { useChatOutbox } from '@/store/chatOutbox';
 import { useIsOffline } from '@/store/connectivity';
 import { useApiQuery } from './useApiQuery';
-import { useIsScreenActive } from './useIsScreenActive';
+import { useIsScreenVisible } from './useIsScreenVisible';
 import { useTopics } from './useTopics';
 
 export interface Chat {
@@ -23,9 +23,9 @@ export interface Chat {
 
 /** Marks the channel as read up to readUntil while the user can see it. */
 function useMarkChannelRead(channelId: string, readUntil: string | undefined): void {
-  const isScreenActive = useIsScreenActive();
+  const isScreenVisible = useIsScreenVisible();
   const isOffline = useIsOffline();
-  const canMarkRead = use(IsPageSelectedContext) && isScreenActive && !isOffline;
+  const canMarkRead = use(IsPageSelectedContext) && isScreenVisible && !isOffline;
   useEffect(() => {
     if (!canMarkRead || readUntil === undefined) return;
     callApi(chatApi.updateChannelState, { params: { channelId }, body: { readUntil } }, BACKGROUND_CALL_OPTIONS).then(

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
+import { MINUTE_MS } from '@homestand/domain/common/durations';
 import { useScreenActivity } from '@/contexts/screenActivity';
 import { refreshQueries } from '@/services/queryClient';
 import { showToast } from '@/services/toasts';
@@ -7,7 +8,7 @@ import { useDebouncedValue } from './useDebouncedValue';
 
 const SLOW_REFRESH_MS = 700;
 /** Refreshes of data newer than this come from live updates, and are not announced. */
-const ANNOUNCED_AGE_MS = 5 * 60_000;
+const ANNOUNCED_AGE_MS = 5 * MINUTE_MS;
 const APP_START_MS = Date.now();
 
 export interface Refresh {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@homestand/domain/common/durations';
 import { joinDetails } from '@homestand/domain/common/text';
 import { findKeyGames, findOverlaps, isComingGame, type KeyGames } from '@homestand/domain/following/agenda';
 import type { FeedTeam } from '@homestand/domain/following/feed';
@@ -9,7 +10,7 @@ import type { VideoWithGame } from '@homestand/domain/videos/video';
 import type { FeedContent } from '@/hooks/useFollowingFeed';
 
 /** Until the list is expanded it has each team's next game, and the other games that start within this time. */
-const COLLAPSED_RANGE_MS = 6 * 24 * 60 * 60_000;
+const COLLAPSED_RANGE_MS = 6 * DAY_MS;
 
 export type FeedItem = { key: string } & (
   | { type: 'heading'; title: string }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useFormContext } from 'react-hook-form';
 import { MAX_WEEK_COUNT, pickupGamesApi } from '@homestand/domain/api/pickupGames';
+import { WEEK_MS } from '@homestand/domain/common/durations';
 import { formatCount } from '@homestand/domain/common/text';
 import type { Game } from '@homestand/domain/games/game';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
@@ -26,7 +27,6 @@ import { navigateBack } from '@/services/navigation';
 import { showToast } from '@/services/toasts';
 
 const DEFAULT_WEEK_COUNT = 10;
-const WEEK_MS = 7 * 86_400_000;
 
 function DateFields({ league }: { league: LeagueDetail }): ReactNode {
   const { control } = useFormContext<{ capacity: number | null }>();

@@ -8,7 +8,7 @@ import { ChatView } from '@/components/chat/ChatView';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { GroupPayments } from '@/components/pickupPayments/GroupPayments';
-import { LeagueLeaders } from '@/components/statistics/LeadersScreen';
+import { LeagueLeaders } from '@/components/statistics/LeagueLeaders';
 import { GroupStories } from '@/components/stories/GroupStories';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';

@@ -4,7 +4,7 @@ import { ProfileAvatar } from '@/components/account/ProfileAvatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
-import { useIsScreenActive } from '@/hooks/useIsScreenActive';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useStoryDeletion } from '@/hooks/useStories';
 import type { StoryPlaylist } from '@/hooks/useStoryPlaylist';
 import { navigateBack } from '@/services/navigation';
@@ -21,7 +21,7 @@ import { StoryStage, type PhotoStatus } from './StoryStage';
 function useIsUncovered(): boolean {
   const isAccountSheetOpen = useAccountSheet((state) => state.isOpen);
   const isDialogOpen = useConfirmation((state) => state.pending !== null);
-  return useIsScreenActive() && !isAccountSheetOpen && !isDialogOpen;
+  return useIsScreenVisible() && !isAccountSheetOpen && !isDialogOpen;
 }
 
 interface StorySlideProps {

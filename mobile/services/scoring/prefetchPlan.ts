@@ -1,8 +1,8 @@
+import { HOUR_MS, WEEK_MS } from '@homestand/domain/common/durations';
 import type { Game } from '@homestand/domain/games/game';
 import type { QueueRecord } from './queueRecord';
 
-const HOUR_MS = 3_600_000;
-const MAX_LEAD_MS = 7 * 24 * HOUR_MS;
+const MAX_LEAD_MS = WEEK_MS;
 const MAX_DELAY_MS = 6 * HOUR_MS;
 /** Below the number of logs that EventQueue keeps. A log without events is a few kilobytes. */
 const MAX_GAME_COUNT = 20;

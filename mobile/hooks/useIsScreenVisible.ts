@@ -7,7 +7,7 @@ function subscribeToAppFocus(listener: () => void): () => void {
 }
 
 /** False while the app is in the background or another screen is on top. */
-export function useIsScreenActive(): boolean {
+export function useIsScreenVisible(): boolean {
   const isAppActive = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
   return useIsFocused() && isAppActive;
 }
