@@ -3,20 +3,24 @@ import { leaguesApi } from '@homestand/domain/api/leagues';
 import { scheduleGeneratorApi } from '@homestand/domain/api/scheduleGenerator';
 import { seasonsApi } from '@homestand/domain/api/seasons';
 import { teamsApi } from '@homestand/domain/api/teams';
-import { getStandingsPath } from '@homestand/domain/links/paths';
+import { createTestBracket } from '../server/test/support/brackets.ts';
 import { createCombatLeague } from '../server/test/support/combat.ts';
 import { createScheduleSettings } from '../server/test/support/schedules.ts';
 import { getVisibleText } from './support/actions.ts';
 import { confirmDialog, getButton, pickOption, pressButtons } from './support/controls.ts';
 import { createTestLeague, expect, getInstantFromNow, test } from './support/fixtures.ts';
+import { recordShares, shareSubject } from './support/sharing.ts';
 
-test("a fan browses a past season's table, leaders, games and team page", async ({ openApp, backend }) => {
-  const { staff, league, params, division, teams, addPlayer, addResult } = await createTestLeague(backend);
+test("a fan shares a past season's table, and browses its leaders, games and team page", async ({
+  openApp,
+  backend,
+}) => {
+  const { staff, league, params, teams, addPlayer, addResult } = await createTestLeague(backend);
   const player = await addPlayer('Alpha', 'Ana López');
   await addResult('Alpha', 'Bravo', 2, 0, {
     statLines: [{ playerId: player.id, teamId: player.teamId, stats: { goals: 2 } }],
   });
-  const page = await openApp({ leagueId: league.id });
+  const page = await openApp({ leagueId: league.id, prepare: recordShares });
   const gameCard = getButton(page, /Alpha 2.*Bravo/);
   await gameCard.waitFor();
   await staff.call(seasonsApi.startSeason, {
@@ -27,6 +31,7 @@ test("a fan browses a past season's table, leaders, games and team page", async 
 
   await getButton(page, 'Past seasons').click();
   await expect(getVisibleText(page, 'Alpha').first()).toBeVisible();
+  const { path } = await shareSubject(page, 'standings');
   await getButton(page, 'Leaders').click();
   await expect(getVisibleText(page, 'Ana López').first()).toBeVisible();
   await getButton(page, 'Back').click();
@@ -39,7 +44,7 @@ test("a fan browses a past season's table, leaders, games and team page", async 
   await page.getByRole('tab', { name: 'Stats' }).click();
   await page.getByRole('radio', { name: league.seasons[0].name, checked: false }).click();
   await expect(getVisibleText(page, 'Ana López').first()).toBeVisible();
-  await page.restartApp(getStandingsPath(league.id, division.id));
+  await page.restartApp(path);
   await expect(getVisibleText(page, 'Alpha').first()).toBeVisible();
 });
 
@@ -159,6 +164,26 @@ test('a matchday of bouts lists the fighters, and moves with the rest of the sch
   await getButton(page, 'Add a bout').waitFor();
   const { games } = await staff.call(gamesApi.listLeagueGames, { params });
   expect(games.map(({ startAt }) => startAt.slice(0, 16)).sort()).toEqual(['2041-03-16T18:30', '2041-03-23T20:00']);
+});
+
+test('a final that is not drawn yet moves with its semi-finals', async ({ openApp, backend }) => {
+  const testLeague = await createTestLeague(backend);
+  const { staff, league } = testLeague;
+  const { findGame, recordScore } = await createTestBracket(testLeague, {
+    rounds: [
+      { name: 'Semi-finals', localStartAt: '2041-03-09T10:00' },
+      { name: 'Final', localStartAt: '2041-03-10T12:00' },
+    ],
+  });
+  const page = await openApp({ leagueId: league.id, user: staff, path: `/league/${league.id}/manage/schedule` });
+  await getButton(page, /^Semi-finals/).click();
+  await pickOption(page, 'Date:', /^16 /);
+  await expect(page.getByText("Rounds that aren't drawn yet keep their times.")).toBeVisible();
+  await page.getByRole('switch', { name: 'Move the rest of the schedule too' }).click();
+  await pressButtons(page, 'Move 2 games');
+  await getButton(page, 'Add a game').waitFor();
+  for (const slot of [2, 3]) await recordScore(slot, 1, 0);
+  expect((await findGame(1)).startAt).toBe('2041-03-17T12:00:00.000Z');
 });
 
 test('a form that needs teams leads to adding them', async ({ openApp, backend }) => {

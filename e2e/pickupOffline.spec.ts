@@ -34,4 +34,10 @@ test('answers given offline survive a restart, and are sent although an earlier 
     .poll(async () => (await organiser.call(pickupGamesApi.listAttendances, { params })).attendances[0].rsvps)
     .toMatchObject([organiser.playerId, guest.id].map((playerId) => ({ playerId, status: 'in' })));
   await expect(getVisibleText(page, 'Saved on this phone')).toHaveCount(0);
+
+  await page.restartApp(`/pickup/${group.id}`);
+  const refusal = page.getByText(/^Your “yes” for .*, 19:00 wasn't saved. .* deleted/);
+  await expect(refusal).toBeVisible();
+  await page.getByRole('button', { name: 'Dismiss' }).click();
+  await expect(refusal).toBeHidden();
 });

@@ -1,29 +1,11 @@
-import { isStorySubject } from '@homestand/domain/storyImages/listStoryImages';
 import { videosApi } from '@homestand/domain/api/videos';
 import { createScorer } from '../server/test/support/events.ts';
 import { getVisibleText, openTab } from './support/actions.ts';
 import { createTestLeague, expect, test } from './support/fixtures.ts';
+import { recordShares, shareSubject } from './support/sharing.ts';
 import { getPlayer, routeYouTube, waitForPlayer } from './support/youtube.ts';
 
 const MARKUP_NAME = '<b>"A&B"</b>';
-
-function recordShares(page) {
-  return page.addInitScript(() => {
-    navigator.share = async (data) => void (window.lastShare = data);
-  });
-}
-
-/** Taps the share button and returns the message and the link's path. */
-async function shareSubject(page, subjectName) {
-  await page.getByRole('button', { name: `Share ${subjectName}` }).click();
-  if (isStorySubject({ type: subjectName })) {
-    await page.getByRole('button', { name: 'Share link' }).click();
-    await expect(page.getByRole('dialog')).toBeHidden();
-  }
-  const { text, url } = await page.evaluate(() => window.lastShare);
-  expect(new URL(url).origin).toBe(page.network.url);
-  return { text, path: url.slice(page.network.url.length) };
-}
 
 async function createScoredLeague(backend) {
   const testLeague = await createTestLeague(backend);

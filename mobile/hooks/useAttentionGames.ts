@@ -44,6 +44,14 @@ export function useAttentionGames(league: League): [AttentionGames, ...Attention
       games: games.filter((game) => game.status === 'postponed'),
     },
     {
+      key: 'undated',
+      icon: 'time-outline',
+      title: 'No date yet',
+      gamePage: 'schedule',
+      query: gamesQuery,
+      games: games.filter((game) => game.status === 'scheduled' && game.startAt === null),
+    },
+    {
       key: 'heldEvents',
       icon: 'hourglass-outline',
       title: 'Late events to review',

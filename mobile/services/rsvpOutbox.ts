@@ -1,6 +1,13 @@
 import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
 import type { Attendance } from '@homestand/domain/pickup/attendance';
-import { addUnsentRsvp, removeUnsentRsvp, useRsvpOutbox, type UnsentRsvp } from '@/store/rsvpOutbox';
+import {
+  addUnsentRsvp,
+  clearRsvpOutbox,
+  markRsvpRefused,
+  removeUnsentRsvp,
+  useRsvpOutbox,
+  type UnsentRsvp,
+} from '@/store/rsvpOutbox';
 import { useSession } from '@/store/session';
 import { callApi } from './apiClient';
 import { getErrorMessage } from './errorMessages';
@@ -49,10 +56,10 @@ const outbox = createOutbox<UnsentRsvp>({
   findNextItem: () => (useSession.getState().user ? useRsvpOutbox.getState().unsentRsvps[0] : undefined),
   deliverItem: deliverRsvp,
   rejectItem(rsvp, error) {
-    removeUnsentRsvp(rsvp);
-    showToast(`An answer for a pickup date wasn't saved. ${getErrorMessage(error)}`, 'error');
+    markRsvpRefused(rsvp, getErrorMessage(error));
+    showToast("An answer for a pickup date wasn't saved.", 'error');
   },
-  clearItems: () => useRsvpOutbox.setState({ unsentRsvps: [] }),
+  clearItems: clearRsvpOutbox,
 });
 
 export const watchRsvpOutbox = outbox.watchItems;

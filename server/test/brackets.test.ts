@@ -87,6 +87,58 @@ test("games take their round's name, venues and local time, and follow a change 
   expect(slotPlans).toEqual([{ slot: 1, startAt: '2031-04-12T10:00:00.000Z', utcOffsetMinutes: 120, venue: null }]);
 });
 
+const DATED_ROUNDS = [
+  { name: 'Semi-finals', localStartAt: '2031-03-15T10:00' },
+  { name: 'Final', localStartAt: '2031-03-22T12:00' },
+];
+
+test('later rounds move with the rest of the schedule, by wall-clock time and once per repeated request', async () => {
+  const { staff, params, listGames, findGame, recordScore } = await createPlayoffs(
+    { rounds: DATED_ROUNDS },
+    { timeZone: 'Europe/Madrid' },
+  );
+  const changes = (await listGames()).map(({ id }) => ({ gameId: id, change: { localStartAt: '2031-03-29T11:00' } }));
+  const moveSchedule = () => staff.call(scheduleApi.updateGames, { params, body: { changes, movesLaterRounds: true } });
+  await moveSchedule();
+  await moveSchedule();
+  for (const slot of [2, 3]) await recordScore(slot, 1, 0);
+  expect((await findGame(2)).startAt).toBe('2031-03-29T10:00:00.000Z');
+  expect((await findGame(1)).startAt).toBe('2031-04-05T11:00:00.000Z');
+});
+
+test("moving a schedule leaves earlier rounds and another division's bracket", async () => {
+  const testLeague = await createTestLeague(backend);
+  const { staff, division, addDivision, addGame } = testLeague;
+  const { params } = await createTestBracket(testLeague, { rounds: DATED_ROUNDS, divisionId: division.id });
+  const otherDivision = await addDivision('Second Division', ['Echo', 'Foxtrot']);
+  const game = await addGame('Echo', 'Foxtrot', { startAt: '2031-03-16T10:00:00Z' });
+  for (const [localStartAt, divisionId, expectedFinalStart] of [
+    ['2031-03-17T10:00', otherDivision.id, '2031-03-22T12:00'],
+    ['2031-03-18T10:00', null, '2031-03-23T12:00'],
+  ]) {
+    const changes = [{ gameId: game.id, change: { localStartAt } }];
+    await staff.call(scheduleApi.updateGames, { params, body: { changes, divisionId, movesLaterRounds: true } });
+    const { rounds } = await staff.call(bracketsApi.getBracket, { params });
+    expect(rounds.map((round) => round.localStartAt)).toEqual(['2031-03-15T10:00', expectedFinalStart]);
+  }
+});
+
+test('a final that a moved semi-final overtakes has no date until its round gets a new one', async () => {
+  const { staff, params, findGame, recordScore, updateBracket } = await createPlayoffs({
+    rounds: DATED_ROUNDS,
+    thirdPlaceName: 'Bronze',
+  });
+  const body = { localStartAt: '2031-03-29T10:00' };
+  await staff.call(scheduleApi.updateGame, { params: { gameId: (await findGame(3)).id }, body });
+  const { slotPlans } = await staff.call(bracketsApi.getBracket, { params });
+  expect(slotPlans.map(({ startAt }) => startAt)).toEqual([null, null]);
+
+  for (const slot of [2, 3]) await recordScore(slot, 1, 0);
+  for (const slot of [0, 1]) expect(await findGame(slot)).toMatchObject({ status: 'scheduled', startAt: null });
+  await updateBracket({ rounds: [DATED_ROUNDS[0], { name: 'Final', localStartAt: '2031-04-05T12:00' }] });
+  expect((await findGame(1)).startAt).toBe('2031-04-05T12:00:00.000Z');
+});
+
 test('competitors enter with their academies, and teammates are kept apart', async () => {
   const testLeague = await createTestLeague(backend, { sport: 'jiujitsu' });
   const entrantIds = [];

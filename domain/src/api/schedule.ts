@@ -16,6 +16,10 @@ export const scheduleApi = {
     method: 'PATCH',
     path: '/leagues/:leagueId/games',
     summary: 'Move, postpone, cancel or reinstate several games, such as a matchday, all or none.',
-    body: z.object({ changes: z.array(z.object({ gameId: idSchema, change: scheduleChangeSchema })) }),
+    body: z.object({
+      changes: z.array(z.object({ gameId: idSchema, change: scheduleChangeSchema })),
+      movesLaterRounds: z.boolean().default(false).describe('Bracket rounds after the first game move by as much'),
+      divisionId: idSchema.nullable().default(null).describe("Limits movesLaterRounds to one division's brackets"),
+    }),
   }),
 };

@@ -27,6 +27,12 @@ export function getNextSlot(slot: number): number | null {
   return slot > FINAL_SLOT ? Math.floor(slot / 2) : null;
 }
 
+/** Whether the series in earlierSlot must end before the one in `slot` can begin. */
+export function isFeederSlot(earlierSlot: number, slot: number): boolean {
+  const nextSlot = getNextSlot(earlierSlot);
+  return nextSlot !== null && (nextSlot === Math.max(slot, FINAL_SLOT) || isFeederSlot(nextSlot, slot));
+}
+
 /** The two seeds that meet in `slot` when the better seed always wins. */
 export function getSlotSeeds(slot: number): [number, number] {
   const nextSlot = getNextSlot(slot);

@@ -2,7 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
 import { formatCount } from '@homestand/domain/common/text';
-import { groupPlayersByStatus, type Attendance, type RsvpAnswer } from '@homestand/domain/pickup/attendance';
+import type { Game } from '@homestand/domain/games/game';
+import {
+  formatGameDate,
+  groupPlayersByStatus,
+  type Attendance,
+  type RsvpAnswer,
+} from '@homestand/domain/pickup/attendance';
 import type { GroupPlayer, PickupGroup } from '@homestand/domain/pickup/group';
 import type { ColorRole } from '@homestand/domain/theme/colors';
 import { Avatar } from '@/components/ui/Avatar';
@@ -55,8 +61,14 @@ function PlayerGrid({ label, color, players, onSelect }: PlayerGridProps): React
   );
 }
 
+interface AttendanceSectionProps {
+  group: PickupGroup;
+  game: Game;
+  attendance: Attendance;
+}
+
 /** Who is in, waiting, out and silent. An organiser can answer for anyone. */
-export function AttendanceSection({ group, attendance }: { group: PickupGroup; attendance: Attendance }): ReactNode {
+export function AttendanceSection({ group, game, attendance }: AttendanceSectionProps): ReactNode {
   const { gameId, leagueId, rsvps, capacity, requestedAt } = attendance;
   const ownPlayer = useOwnPlayer(group);
   const isOrganiser = useIsOrganiser(group);
@@ -70,7 +82,14 @@ export function AttendanceSection({ group, attendance }: { group: PickupGroup; a
   const findAnswer = (id: string | undefined): RsvpAnswer | undefined =>
     rsvps.find(({ playerId }) => playerId === id)?.answer;
   const saveAnswer = ({ id }: GroupPlayer, answer: RsvpAnswer): void =>
-    submitRsvp({ leagueId, gameId, playerId: id, answer, isOwn: id === ownPlayer?.id });
+    submitRsvp({
+      leagueId,
+      gameId,
+      playerId: id,
+      answer,
+      isOwn: id === ownPlayer?.id,
+      dateLabel: formatGameDate(game),
+    });
   const recipientCount = players.silent.filter((player) => player !== ownPlayer).length;
   const closeSheet = (): void => setOpenSheetName(undefined);
 

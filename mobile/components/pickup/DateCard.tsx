@@ -62,7 +62,7 @@ export function DateCard({ group, game, attendance }: DateCardProps): ReactNode 
         </View>
         <Icon name="chevron-forward" size={18} color="tertiary" />
       </Touchable>
-      {attendance && <RsvpControl group={group} attendance={attendance} />}
+      {attendance && <RsvpControl group={group} game={game} attendance={attendance} />}
     </Card>
   );
 }

@@ -19,6 +19,7 @@ import { openGroupTask } from '@/services/pickup';
 import { DateCard } from './DateCard';
 import { GroupNotices } from './GroupNotices';
 import { GroupSeasonStrip, usePastSeasonId } from './GroupSeasonStrip';
+import { RefusedRsvpNotices } from './RefusedRsvpNotices';
 
 const LIST_OPTIONS = [
   { value: false, label: 'Upcoming' },
@@ -73,6 +74,7 @@ export function GroupSchedule({ group }: { group: PickupGroup }): ReactNode {
         )}
         ListHeaderComponent={
           <View style={[layout.stack, styles.header]}>
+            <RefusedRsvpNotices group={group} />
             <GroupNotices group={group} />
             {(games.length > 0 || showsResults || hasPastSeasons) && (
               <PillSwitch label="Show" options={LIST_OPTIONS} value={showsResults} onChange={setShowsResults} />

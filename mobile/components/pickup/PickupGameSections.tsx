@@ -10,6 +10,7 @@ import { useNowMs } from '@/hooks/useNowMs';
 import { useAttendance, usePickupGroup } from '@/hooks/usePickup';
 import { AttendanceSection } from './AttendanceSection';
 import { LineupsSection } from './LineupsSection';
+import { RefusedRsvpNotices } from './RefusedRsvpNotices';
 import { RsvpControl } from './RsvpControl';
 
 interface PickupBoundaryProps {
@@ -34,7 +35,7 @@ export function PickupRsvp({ game }: { game: Game }): ReactNode {
           <Text variant="label" color="secondary" align="center">
             Are you playing?
           </Text>
-          <RsvpControl group={group} attendance={attendance} />
+          <RsvpControl group={group} game={game} attendance={attendance} />
         </Card>
       )}
     </PickupBoundary>
@@ -46,7 +47,8 @@ export function PickupPlayers({ game }: { game: Game }): ReactNode {
     <PickupBoundary game={game}>
       {(group, attendance) => (
         <>
-          {game.status === 'scheduled' && <AttendanceSection group={group} attendance={attendance} />}
+          <RefusedRsvpNotices group={group} gameId={game.id} />
+          {game.status === 'scheduled' && <AttendanceSection group={group} game={game} attendance={attendance} />}
           {game.status !== 'cancelled' && <LineupsSection group={group} game={game} attendance={attendance} />}
         </>
       )}

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatOrdinal } from '@homestand/domain/common/text';
-import { groupPlayersByStatus, type Attendance, type RsvpAnswer } from '@homestand/domain/pickup/attendance';
+import type { Game } from '@homestand/domain/games/game';
+import {
+  formatGameDate,
+  groupPlayersByStatus,
+  type Attendance,
+  type RsvpAnswer,
+} from '@homestand/domain/pickup/attendance';
 import type { PickupGroup } from '@homestand/domain/pickup/group';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { Text } from '@/components/ui/Text';
@@ -10,8 +16,14 @@ import { useHasOfflineRsvp, useOwnPlayer } from '@/hooks/usePickup';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { submitRsvp } from '@/services/rsvpOutbox';
 
+interface RsvpControlProps {
+  group: PickupGroup;
+  game: Game;
+  attendance: Attendance;
+}
+
 /** The user's own answer. It is drawn for a card's fill. */
-export function RsvpControl({ group, attendance }: { group: PickupGroup; attendance: Attendance }): ReactNode {
+export function RsvpControl({ group, game, attendance }: RsvpControlProps): ReactNode {
   const { gameId, leagueId, rsvps, capacity } = attendance;
   const playerId = useOwnPlayer(group)?.id;
   const isUnsent = useHasOfflineRsvp((rsvp) => rsvp.gameId === gameId && rsvp.isOwn);
@@ -35,7 +47,11 @@ export function RsvpControl({ group, attendance }: { group: PickupGroup; attenda
           { value: 'no', label: "No, I'm out" },
         ]}
         value={ownRsvp?.answer}
-        onChange={(answer) => answer && playerId && submitRsvp({ leagueId, gameId, playerId, answer, isOwn: true })}
+        onChange={(answer) =>
+          answer &&
+          playerId &&
+          submitRsvp({ leagueId, gameId, playerId, answer, isOwn: true, dateLabel: formatGameDate(game) })
+        }
       />
       {note && (
         <Text variant="caption" color="orange" align="center">

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { scheduleApi } from '@homestand/domain/api/schedule';
+import { FINAL_SLOT } from '@homestand/domain/brackets/slots';
 import { capitalizeText, formatCount } from '@homestand/domain/common/text';
 import { getVenueTime } from '@homestand/domain/common/venueTime';
 import { hasScore, type Game } from '@homestand/domain/games/game';
@@ -120,9 +121,14 @@ function MatchdayForm({ league, matchday, laterMatchdays }: MatchdayFormProps): 
     .filter((game) => game.status === 'scheduled' && game.startAt !== null && isInDivision(game));
   const affectedGames = movesLaterGames.value ? [...games, ...laterGames] : games;
   const movedGames = isMoving && start.value !== null ? moveGames(affectedGames, start.value) : [];
-  const bracket = league.brackets.find(
-    ({ id, hasEntrants }) => !hasEntrants || games.some(({ bracketId }) => bracketId === id),
+  const feederGames = [...games, ...laterGames].filter(({ bracketSlot }) => (bracketSlot ?? FINAL_SLOT) > FINAL_SLOT);
+  const pendingBracket = (isMoving && firstStart ? league.brackets : []).find(({ id, divisionId, hasEntrants }) =>
+    hasEntrants ? feederGames.some(({ bracketId }) => bracketId === id) : [null, divisionId].includes(division.value),
   );
+  const laterItemLabels = [
+    laterGames.length > 0 && formatCount(laterGames.length, `later ${terms.game}`, `later ${terms.games}`),
+    pendingBracket && "the rounds that aren't drawn yet",
+  ].filter(Boolean);
   const submitLabel = `${capitalizeText(action.value)} ${formatCount(affectedGames.length, terms.game, terms.games)}`;
   const divisionOptions = listDivisionOptions(league).filter(({ value }) =>
     matchday.games.some((game) => isGameInDivision(game, value)),
@@ -141,7 +147,8 @@ function MatchdayForm({ league, matchday, laterMatchdays }: MatchdayFormProps): 
     };
     if (values.action === 'cancel' && !(await requestConfirmation(confirmation))) return;
     const changes = buildGameChanges(values.action === 'move' ? movedGames : games, values.action);
-    await sendMutation(scheduleApi.updateGames, { params: { leagueId: league.id }, body: { changes } });
+    const body = { changes, divisionId: values.divisionId, movesLaterRounds: isMoving && values.movesLaterGames };
+    await sendMutation(scheduleApi.updateGames, { params: { leagueId: league.id }, body });
     showToast('Schedule updated');
     navigateBack();
   }
@@ -164,19 +171,23 @@ function MatchdayForm({ league, matchday, laterMatchdays }: MatchdayFormProps): 
         <Text color="secondary">
           {ACTION_HINTS[action.value]} To change only one {terms.game}, tap it.
         </Text>
-        {laterGames.length > 0 && (
+        {laterItemLabels.length > 0 && (
           <SwitchRow
             title="Move the rest of the schedule too"
-            subtitle={`${formatCount(laterGames.length, `later ${terms.game}`, `later ${terms.games}`)}, by the same amount`}
+            subtitle={`${capitalizeText(laterItemLabels.join(' and '))}, by the same amount`}
             value={movesLaterGames.value}
             onChange={movesLaterGames.onChange}
           />
         )}
-        {isMoving && bracket && (
+        {pendingBracket && !movesLaterGames.value && (
           <Notice
             message="Rounds that aren't drawn yet keep their times."
             action={
-              <Button variant="text" label="Edit rounds" onPress={() => openBracketForm(league.id, bracket.id)} />
+              <Button
+                variant="text"
+                label="Edit rounds"
+                onPress={() => openBracketForm(league.id, pendingBracket.id)}
+              />
             }
           />
         )}

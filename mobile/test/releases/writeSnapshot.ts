@@ -19,6 +19,7 @@ import { useNotificationPermission } from '@/store/notificationPermission';
 import { usePendingPick } from '@/store/pendingPick';
 import { savePendingSignIn } from '@/store/pendingSignIn';
 import { usePreferences } from '@/store/preferences';
+import { addUnsentRsvp } from '@/store/rsvpOutbox';
 import { markStorySeen } from '@/store/seenStories';
 import { useServerTime } from '@/store/serverTime';
 import { useSession, useToken } from '@/store/session';
@@ -67,6 +68,7 @@ test('writes the storage of a phone that has used every store', async () => {
   changeFollows({ type: 'follow', team });
   addUnsentMessage({ id: randomUUID(), channelId, sender, text: 'On my way', sentAt: now });
   saveDraft(channelId, 'Who has the');
+  addUnsentRsvp({ leagueId, gameId, playerId, answer: 'yes', isOwn: true, dateLabel: 'Thu 14 Jan, 19:00' });
   markStorySeen({ id: storyId, expiresAt: now });
 
   const expectedKeys = [

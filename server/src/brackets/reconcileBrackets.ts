@@ -14,7 +14,7 @@ import { reviseLaterNights } from '../results/laterNights.ts';
 import { listVenues } from '../venues/queries.ts';
 import { listBracketGames, listBrackets } from './queries.ts';
 import { listRemovedGames, restoreRemovedVideos, saveRemovedGames, type RemovedGame } from './removedGames.ts';
-import { applyPlanChange, createSlotPlanner, pickSchedule, type SlotPlanner } from './slotPlans.ts';
+import { applyPlanChange, createSlotPlanner, getFeasibleStart, pickSchedule, type SlotPlanner } from './slotPlans.ts';
 
 function requireConfirmation({ isConfirmed }: LeagueWrite, obsoleteGames: Game[]): void {
   const [firstGame, ...otherGames] = obsoleteGames.filter(hasScore);
@@ -28,10 +28,17 @@ function requireConfirmation({ isConfirmed }: LeagueWrite, obsoleteGames: Game[]
   );
 }
 
+interface PlanningContext {
+  planSlot: SlotPlanner;
+  keptGames: Game[];
+  removedGames: RemovedGame[];
+  venues: Venue[];
+}
+
 function buildNewGames(
   bracket: Bracket,
   missingGames: GameChanges['missingGames'],
-  { planSlot, removedGames, venues }: { planSlot: SlotPlanner; removedGames: RemovedGame[]; venues: Venue[] },
+  { planSlot, keptGames, removedGames, venues }: PlanningContext,
 ): NewGame[] {
   return missingGames.map(({ series: { slot, roundName }, gameNumber, home, away }) => {
     const plan = pickSchedule(planSlot(slot, gameNumber));
@@ -47,7 +54,7 @@ function buildNewGames(
       awayTeamId: away.team.id,
       homePlayerId: home.player?.id,
       awayPlayerId: away.player?.id,
-      startAt,
+      startAt: getFeasibleStart(startAt, slot, keptGames),
       venueId: venues.some(({ id }) => id === venueId) ? venueId : null,
       matchday: null,
       isKnockout: true,
@@ -75,12 +82,14 @@ export async function reconcileBrackets(write: LeagueWrite, bracketIds?: string[
   const obsoleteGames: Game[] = [];
   const newGames: NewGame[] = [];
   for (const bracket of brackets) {
-    const changes = computeGameChanges(bracket, gamesByBracketId.get(bracket.id) ?? []);
+    const bracketGames = gamesByBracketId.get(bracket.id) ?? [];
+    const changes = computeGameChanges(bracket, bracketGames);
+    const keptGames = bracketGames.filter((game) => !changes.obsoleteGames.includes(game));
     const planSlot = createSlotPlanner(bracket, venues, league.timeZone);
     await saveRemovedGames(transaction, changes.obsoleteGames, planSlot);
     const removedGames = changes.missingGames.length > 0 ? await listRemovedGames(transaction, bracket.id) : [];
     obsoleteGames.push(...changes.obsoleteGames);
-    newGames.push(...buildNewGames(bracket, changes.missingGames, { planSlot, removedGames, venues }));
+    newGames.push(...buildNewGames(bracket, changes.missingGames, { planSlot, keptGames, removedGames, venues }));
   }
   requireConfirmation(write, obsoleteGames);
   const revisedGames = await reviseLaterNights(write, obsoleteGames, async () => {

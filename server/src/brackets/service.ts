@@ -27,7 +27,7 @@ import {
   saveBracket,
 } from './queries.ts';
 import { reconcileBrackets } from './reconcileBrackets.ts';
-import { applyPlanChange, createSlotPlanner, pickSchedule } from './slotPlans.ts';
+import { applyPlanChange, createSlotPlanner, getFeasibleStart, pickSchedule } from './slotPlans.ts';
 
 export async function getBracketDetail(database: Database, league: League, bracketId: string): Promise<BracketDetail> {
   const bracket = await getBracket(database, league.id, bracketId);
@@ -35,7 +35,8 @@ export async function getBracketDetail(database: Database, league: League, brack
   const planSlot = createSlotPlanner(bracket, await listVenues(database, league.id), league.timeZone);
   const slotPlans = [...computeSeries(bracket, games).values()]
     .filter(({ participants }) => participants.includes('pending'))
-    .map(({ slot }) => planSlot(slot, 1));
+    .map(({ slot }) => planSlot(slot, 1))
+    .map((plan) => ({ ...plan, startAt: getFeasibleStart(plan.startAt, plan.slot, games) }));
   return { ...bracket, games, slotPlans };
 }
 

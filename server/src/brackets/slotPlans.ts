@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import type { Bracket, SlotPlan } from '@homestand/domain/brackets/bracket';
-import { listPlayedSlots } from '@homestand/domain/brackets/slots';
+import { isFeederSlot, listPlayedSlots } from '@homestand/domain/brackets/slots';
+import type { Game } from '@homestand/domain/games/game';
 import type { Venue } from '@homestand/domain/leagues/league';
 
 /** Returns the time and venue of game gameNumber of the series in `slot`. */
@@ -21,6 +22,15 @@ export function applyPlanChange(schedule: Schedule, previousPlan: Schedule, plan
     startAt: (plan.startAt === previousPlan.startAt ? schedule : plan).startAt,
     venueId: (plan.venueId === previousPlan.venueId ? schedule : plan).venueId,
   };
+}
+
+/** Returns null in place of a startAt that is earlier than one of the bracket's `games` that lead to `slot`. */
+export function getFeasibleStart(startAt: string | null, slot: number, games: readonly Game[]): string | null {
+  const isLaterFeeder = (game: Game): boolean =>
+    game.bracketSlot !== null &&
+    isFeederSlot(game.bracketSlot, slot) &&
+    Date.parse(game.startAt ?? '') > Date.parse(startAt ?? '');
+  return games.some(isLaterFeeder) ? null : startAt;
 }
 
 /** A round's series take its venues in turn, one batch after another. Without venues they all start together. */

@@ -1,5 +1,6 @@
 import { scheduleApi } from '@homestand/domain/api/schedule';
 import { allowRoles } from '../access/policies.ts';
+import { moveLaterRounds } from '../brackets/moveLaterRounds.ts';
 import { getGame } from '../games/queries.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { writeLeague } from '../leagues/writeLeague.ts';
@@ -13,6 +14,11 @@ export const scheduleRoutes: Route[] = [
     }),
   ),
   defineRoute(scheduleApi.updateGames, allowRoles('staff'), ({ scope, body }, context) =>
-    writeLeague(context, scope.leagueId, (write) => applyGameChanges(write, body.changes)),
+    writeLeague(context, scope.leagueId, async (write) => {
+      const { changes, movesLaterRounds, divisionId } = body;
+      const previousGame = movesLaterRounds && changes[0] && (await getGame(write.transaction, changes[0].gameId));
+      await applyGameChanges(write, changes);
+      if (previousGame) await moveLaterRounds(write, previousGame, divisionId);
+    }),
   ),
 ];
