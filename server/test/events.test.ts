@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { gamesApi } from '@homestand/domain/api/games';
 import { resultsApi } from '@homestand/domain/api/results';
 import { formatClock } from '@homestand/domain/events/gameClock';
+import { countQueries } from '../../dev/backend/countQueries.ts';
 import { getGameTimeline } from '../src/events/timeline.ts';
 import { listGameStatLines } from '../src/results/statLines.ts';
 import { startTestBackend } from './support/backend.ts';
@@ -24,12 +25,6 @@ const createGoal = (fields) => ({ type: 'goal', teamId: teams.Alpha.id, ...field
 async function createScoredGame(gameFields) {
   const game = await addGame('Alpha', 'Bravo', gameFields);
   return { game, params: { gameId: game.id }, ...createScorer(staff, game) };
-}
-
-async function countQueries(operation) {
-  const initialCount = backend.getQueryCount();
-  await operation();
-  return backend.getQueryCount() - initialCount;
 }
 
 describe('adding events', () => {
@@ -106,7 +101,7 @@ describe('adding events', () => {
     await expect(addEvents(...events)).rejects.toMatchObject({ status: 413, message: expect.stringContaining('500') });
     expect((await addEvents(...events.slice(1))).homeScore).toBe(500);
     expect((await getGameLog()).events).toMatchObject(events.slice(1));
-    expect(await countQueries(() => getGameTimeline(database, game.id))).toBe(3);
+    expect(await countQueries(backend, () => getGameTimeline(database, game.id))).toBe(3);
   });
 
   test('a half scored offline keeps its clock and minutes', async () => {

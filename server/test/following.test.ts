@@ -5,6 +5,7 @@ import { leaguesApi } from '@homestand/domain/api/leagues';
 import { scheduleApi } from '@homestand/domain/api/schedule';
 import { videosApi } from '@homestand/domain/api/videos';
 import { MAX_FOLLOWED_TEAMS } from '@homestand/domain/following/follows';
+import { countQueries } from '../../dev/backend/countQueries.ts';
 import { startTestBackend } from './support/backend.ts';
 import { createFollower, fetchCalendarText, getFollowedTeamIds } from './support/follows.ts';
 import { createTestLeague, getInstantFromNow } from './support/leagues.ts';
@@ -83,11 +84,7 @@ describe('the Following feed', () => {
   test('runs as many statements for twelve teams in three leagues as for one', async () => {
     const testLeagues = await Promise.all([1, 2, 3].map(() => createTestLeague(backend)));
     const teams = testLeagues.flatMap((testLeague) => Object.values(testLeague.teams));
-    async function countStatements(feedTeams) {
-      const initialCount = backend.getQueryCount();
-      await getFeed(backend.guest, feedTeams);
-      return backend.getQueryCount() - initialCount;
-    }
+    const countStatements = (feedTeams) => countQueries(backend, () => getFeed(backend.guest, feedTeams));
     expect(await countStatements(teams)).toBe(await countStatements(teams.slice(0, 1)));
   });
 

@@ -1,7 +1,7 @@
 import { groupBy } from '../common/collections.ts';
 import { WEEK_MS } from '../common/durations.ts';
 import { formatCount, joinDetails } from '../common/text.ts';
-import { getVenueTime } from '../common/venueTime.ts';
+import { formatVenueDateTime } from '../common/venueTime.ts';
 import { STARTED_GAME_GRACE_MS } from '../following/agenda.ts';
 import type { TeamAlertKind } from '../following/follows.ts';
 import { hasScore, type Game } from '../games/game.ts';
@@ -50,9 +50,8 @@ function getMsUntilStart(game: Game | undefined, nowMs: number): number {
   return Date.parse(game?.startAt ?? '') - nowMs;
 }
 
-/** Never "Today" or "Tomorrow": an alert may be read days later. */
 function formatStart({ startAt, utcOffsetMinutes }: Game): string {
-  return startAt === null ? 'Date to be confirmed' : getVenueTime(startAt, utcOffsetMinutes).format('ddd D MMM, HH:mm');
+  return startAt === null ? 'Date to be confirmed' : formatVenueDateTime(startAt, utcOffsetMinutes);
 }
 
 function describeScheduleChange({ previous, current }: GameChange): GameAlert | null {

@@ -27,6 +27,11 @@ export function formatVenueTime(instant: string, utcOffsetMinutes: number): stri
   return getVenueTime(instant, utcOffsetMinutes).format('HH:mm');
 }
 
+/** "Sat 9 Jan, 15:00". Never "Today", so it suits text that is stored or read days later. */
+export function formatVenueDateTime(instant: string, utcOffsetMinutes: number): string {
+  return getVenueTime(instant, utcOffsetMinutes).format('ddd D MMM, HH:mm');
+}
+
 /** "UTC", "UTC+1" or "UTC−3:30". */
 export function formatUtcOffset(utcOffsetMinutes: number): string {
   if (utcOffsetMinutes === 0) return 'UTC';

@@ -4,6 +4,7 @@ import { joinDetails } from '../common/text.ts';
 import { formatVenueTime } from '../common/venueTime.ts';
 import type { Game } from '../games/game.ts';
 import { formatMatchup } from '../games/gameLabels.ts';
+import { getGamePath } from '../links/paths.ts';
 import { involvesAnyTeam } from './agenda.ts';
 import type { Follow } from './follows.ts';
 
@@ -33,7 +34,7 @@ export function planGameReminders(games: readonly Game[], follows: readonly Foll
         id: `reminder:${game.id}`,
         title: formatMatchup(game),
         body: joinDetails([start, game.venue?.name, game.venue?.note]),
-        path: `/game/${game.id}`,
+        path: getGamePath(game.id),
         triggerAtMs: Date.parse(game.startAt) - REMINDER_LEAD_MS,
       };
     })

@@ -41,7 +41,7 @@ export function getResultNote(game: Game): string | null {
 }
 
 export function hasLost({ outcome }: Pick<Game, 'outcome'>, side: Side): boolean {
-  return outcome === 'doubleLoss' || outcome === (side === 'home' ? 'away' : 'home');
+  return outcome === 'doubleLoss' || outcome === getOpposingSide(side);
 }
 
 /** The competitor's name in a bout, otherwise the team's. */

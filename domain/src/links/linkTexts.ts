@@ -1,6 +1,6 @@
 import { formatOmittedTies, truncateRanking, type Ranking } from '../common/rankings.ts';
 import { formatOrdinal, joinDetails } from '../common/text.ts';
-import { formatVenueTime, getVenueTime } from '../common/venueTime.ts';
+import { formatVenueDateTime } from '../common/venueTime.ts';
 import { MEDALS, type MedalTable } from '../competitors/medals.ts';
 import type { Game } from '../games/game.ts';
 import { formatMatchup, getResultNote, getStatusLabel } from '../games/gameLabels.ts';
@@ -26,10 +26,7 @@ export function formatGameHeadline(game: Game): string {
 
 /** "Sat 9 Jan, 15:00 · Mill Park". A postponed game's old date is omitted. */
 export function formatStartAndVenue({ status, startAt, utcOffsetMinutes, venue }: Game): string {
-  const start =
-    startAt !== null &&
-    status !== 'postponed' &&
-    `${getVenueTime(startAt, utcOffsetMinutes).format('ddd D MMM')}, ${formatVenueTime(startAt, utcOffsetMinutes)}`;
+  const start = startAt !== null && status !== 'postponed' && formatVenueDateTime(startAt, utcOffsetMinutes);
   return joinDetails([start, venue?.name]);
 }
 

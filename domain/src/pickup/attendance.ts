@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { joinDetails } from '../common/text.ts';
-import { getVenueTime } from '../common/venueTime.ts';
+import { formatVenueDateTime } from '../common/venueTime.ts';
 import type { Game } from '../games/game.ts';
 import { listActivePlayers, type GroupPlayer, type PickupGroup } from './group.ts';
 
@@ -74,7 +74,6 @@ export function summarizeAttendance(players: PlayersByStatus, capacity: number |
   ]);
 }
 
-/** "Thu 14 Jan, 19:00". Never relative, because alerts and charges store it. */
 export function formatGameDate({ startAt, utcOffsetMinutes }: Pick<Game, 'startAt' | 'utcOffsetMinutes'>): string {
-  return startAt === null ? 'a date to be set' : getVenueTime(startAt, utcOffsetMinutes).format('ddd D MMM, HH:mm');
+  return startAt === null ? 'a date to be set' : formatVenueDateTime(startAt, utcOffsetMinutes);
 }
