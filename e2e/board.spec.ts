@@ -1,5 +1,6 @@
 import { createScorer } from '../server/test/support/events.ts';
-import { createConsoleGame, enterEvent, getButton } from './support/console.ts';
+import { createConsoleGame, enterEvent } from './support/console.ts';
+import { getButton } from './support/controls.ts';
 import { createTestLeague, expect, test } from './support/fixtures.ts';
 
 async function startGame(backend) {

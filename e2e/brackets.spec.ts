@@ -1,14 +1,11 @@
 import { createTestBracket } from '../server/test/support/brackets.ts';
 import { createScorer } from '../server/test/support/events.ts';
 import { getVisibleText, openTab } from './support/actions.ts';
+import { getButton } from './support/controls.ts';
 import { createEmail, createTestLeague, expect, test } from './support/fixtures.ts';
 import { chooseGameAction, getScoreInput, submitResult } from './support/resultForm.ts';
 
 const TEAM_NAMES = ['Alpha', 'Bravo', 'Charlie', 'Delta', 'Echo', 'Foxtrot', 'Golf', 'Hotel'];
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** From a game's card or series to its result form. The winner gets 2 goals and the loser 1. */
 async function submitWinner(page, cardName, winnerName, loserName) {

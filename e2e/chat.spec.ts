@@ -3,7 +3,7 @@ import { membersApi } from '@homestand/domain/api/members';
 import { createDirectChat, createPoster, createTeamChat } from '../server/test/support/chat.ts';
 import { getVisibleText, submitSignInForm } from './support/actions.ts';
 import { getBubble, longPressMessage, submitMessage } from './support/chat.ts';
-import { confirmDialog } from './support/console.ts';
+import { confirmDialog } from './support/controls.ts';
 import { createEmail, expect, test } from './support/fixtures.ts';
 
 const readStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));

@@ -1,5 +1,6 @@
 import { getVisibleText, openTab } from './support/actions.ts';
-import { finishGame, getButton } from './support/console.ts';
+import { finishGame } from './support/console.ts';
+import { getButton } from './support/controls.ts';
 import { createEmail, expect, test } from './support/fixtures.ts';
 import { getScoreInput, submitResult } from './support/resultForm.ts';
 

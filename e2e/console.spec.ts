@@ -4,15 +4,8 @@ import { rostersApi } from '@homestand/domain/api/rosters';
 import { usersApi } from '@homestand/domain/api/users';
 import { createScorer } from '../server/test/support/events.ts';
 import { getVisibleText, submitSignInForm } from './support/actions.ts';
-import {
-  confirmDialog,
-  createConsoleGame,
-  enterEvent,
-  expectScore,
-  finishGame,
-  getButton,
-  pickPlayers,
-} from './support/console.ts';
+import { createConsoleGame, enterEvent, expectScore, finishGame, pickPlayers } from './support/console.ts';
+import { confirmDialog, getButton } from './support/controls.ts';
 import { expect, getInstantFromNow, test } from './support/fixtures.ts';
 
 test('acceptance 5: staff start the clock, add a goal with an assist and finish; a second device shows final', async ({

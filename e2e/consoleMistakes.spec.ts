@@ -1,13 +1,6 @@
 import { createScorer } from '../server/test/support/events.ts';
-import {
-  confirmDialog,
-  createConsoleGame,
-  enterEvent,
-  expectScore,
-  finishGame,
-  getButton,
-  pickPlayers,
-} from './support/console.ts';
+import { createConsoleGame, enterEvent, expectScore, finishGame, pickPlayers } from './support/console.ts';
+import { confirmDialog, getButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('offline, a scorer restores two undone goals, opens the board and withdraws Finish', async ({

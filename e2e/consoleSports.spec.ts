@@ -1,6 +1,7 @@
 import { tableSettingsApi } from '@homestand/domain/api/tableSettings';
 import { openTab } from './support/actions.ts';
-import { createConsoleGame, enterEvent, finishGame, getButton, pickPlayers } from './support/console.ts';
+import { createConsoleGame, enterEvent, finishGame, pickPlayers } from './support/console.ts';
+import { getButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
 async function repeatEvent(page, count, ...names) {

@@ -3,7 +3,7 @@ import { postsApi } from '@homestand/domain/api/posts';
 import { drawCrest } from '../dev/demo/drawCrest.ts';
 import { TEST_LOGINS } from '../dev/testLogins.ts';
 import { getOfflineBar, getVisibleText, openTab } from './support/actions.ts';
-import { getButton } from './support/console.ts';
+import { getButton } from './support/controls.ts';
 import { createEmail, createTestLeague, expect, test } from './support/fixtures.ts';
 import { chooseImage } from './support/images.ts';
 import { getScheduledNotifications, stubNotifications } from './support/notifications.ts';

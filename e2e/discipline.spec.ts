@@ -1,7 +1,8 @@
 import { sanctionsApi } from '@homestand/domain/api/sanctions';
 import { createScorer } from '../server/test/support/events.ts';
 import { getVisibleText } from './support/actions.ts';
-import { createConsoleGame, getButton } from './support/console.ts';
+import { createConsoleGame } from './support/console.ts';
+import { getButton } from './support/controls.ts';
 import { createTestLeague, expect, getInstantFromNow, test } from './support/fixtures.ts';
 
 test('a red card shows on the team page, and staff lengthen, lift, add and delete sanctions', async ({

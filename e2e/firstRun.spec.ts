@@ -4,7 +4,7 @@ import { leaguesApi } from '@homestand/domain/api/leagues';
 import buildServer from '../server/test/support/buildServer.ts';
 import { createDeployment } from '../server/test/support/production.ts';
 import { getVisibleText, openTab, submitSignInForm } from './support/actions.ts';
-import { confirmDialog, getButton, pickOption, pressButtons } from './support/controls.ts';
+import { confirmDialog, getButtonContaining, pickOption, pressButtons } from './support/controls.ts';
 import { createEmail, expect, test as base } from './support/fixtures.ts';
 import { chooseImage } from './support/images.ts';
 import { completeSetupSteps } from './support/leagueSetup.ts';
@@ -56,10 +56,10 @@ test('the first user of a production server runs a season by taps alone', async 
       if (step !== 'details') return;
       const logo = sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } });
       await chooseImage(page, await logo.png().toBuffer());
-      await getButton(page, 'Remove logo').waitFor();
+      await getButtonContaining(page, 'Remove logo').waitFor();
     });
     await pressButtons(page, 'Publish 218 games');
-    await expect(getButton(page, /Park behind the clubhouse/).first()).toBeVisible();
+    await expect(getButtonContaining(page, /Park behind the clubhouse/).first()).toBeVisible();
     expect(await page.evaluate(() => window.tapCount)).toBeLessThanOrEqual(30);
     return { leagueId: (await backend.guest.call(leaguesApi.searchLeagues, {})).leagues[0].id };
   });
@@ -86,11 +86,11 @@ test('the first user of a production server runs a season by taps alone', async 
     await fillField(captainPage, 'Your name', 'Callum Reid');
     await pressButtons(captainPage, 'Accept invitation');
     await openTab(captainPage, 'Games');
-    await getButton(captainPage, 'Leaders').waitFor();
+    await getButtonContaining(captainPage, 'Leaders').waitFor();
     await pressButtons(captainPage, 'Edit team', /^Roster/, 'Paste a list');
     await fillField(captainPage, 'Names and numbers', '7 Ana López');
     await pressButtons(captainPage, 'Add 1 player');
-    await expect(getButton(captainPage, /Ana López/)).toBeVisible();
+    await expect(getButtonContaining(captainPage, /Ana López/)).toBeVisible();
     await captainPage.close();
     await pressButtons(page, 'Back', 'Back');
   });
@@ -103,16 +103,16 @@ test('the first user of a production server runs a season by taps alone', async 
     await fillField(page, 'Text', 'Bring both kits.');
     await page.getByRole('switch', { name: 'Pin to the top' }).click();
     await pressButtons(page, 'Publish');
-    await getButton(page, /Welcome to the league/).waitFor();
+    await getButtonContaining(page, /Welcome to the league/).waitFor();
     await pressButtons(page, 'Back', /^Sponsors/, 'Add sponsor');
     await fillField(page, 'Name', 'Quay Bakery');
     await pressButtons(page, 'Save sponsor');
-    await getButton(page, 'Add sponsor').waitFor();
+    await getButtonContaining(page, 'Add sponsor').waitFor();
     await pressButtons(page, 'Back', /^Statistics/, 'Create a statistic');
     await fillField(page, 'Name', 'Fair play awards');
     await fillField(page, 'Ana López', '2');
     await pressButtons(page, 'Save');
-    await getButton(page, 'New statistic').waitFor();
+    await getButtonContaining(page, 'New statistic').waitFor();
     await pressButtons(page, 'Back', /^Discipline/);
     await pickOption(page, 'Add sanction', 'Brook Rovers');
     await pressButtons(page, 'Add players');
@@ -138,9 +138,9 @@ test('the first user of a production server runs a season by taps alone', async 
     await page.getByRole('radio', { name: 'First' }).click();
     await page.getByRole('radio', { name: 'Postpone' }).click();
     await pressButtons(page, 'Postpone 4 games');
-    await expect(getButton(page, /Matchday 2 /)).toContainText('4 postponed');
+    await expect(getButtonContaining(page, /Matchday 2 /)).toContainText('4 postponed');
     await pressButtons(page, 'Back');
-    await expect(getButton(page, /Postponed, no new date/)).toContainText('4');
+    await expect(getButtonContaining(page, /Postponed, no new date/)).toContainText('4');
   });
 
   await test.step('a playoff result shows under the name of its round', async () => {
@@ -152,7 +152,7 @@ test('the first user of a production server runs a season by taps alone', async 
     await pressButtons(page, 'Save result');
     await openTab(fanPage, 'Teams');
     await pressButtons(fanPage, 'View bracket');
-    await expect(getButton(fanPage, /Harbour Four.*Ashford Town.*winner/)).toBeVisible();
+    await expect(getButtonContaining(fanPage, /Harbour Four.*Ashford Town.*winner/)).toBeVisible();
   });
 
   await test.step('the next season starts with promotion, and can be taken back', async () => {
@@ -161,14 +161,14 @@ test('the first user of a production server runs a season by taps alone', async 
     await pickOption(page, /Ashford Town/, 'First');
     await pickOption(page, /Lakeside/, 'Premier');
     await pressButtons(page, 'Start season');
-    await expect(getButton(page, 'Generate a schedule')).toBeVisible();
+    await expect(getButtonContaining(page, 'Generate a schedule')).toBeVisible();
     const { divisions, teams } = await getLeague();
     expect(divisions.map(({ id }) => teams.filter(({ divisionId }) => divisionId === id).length)).toEqual([9, 9, 9]);
     expect(teams.find(({ name }) => name === 'Lakeside').divisionId).toBe(divisions[0].id);
 
     await pressButtons(page, 'Manage', /^Seasons/, /Current season/, 'Delete season');
     await confirmDialog(page, 'Delete');
-    await getButton(page, 'Start a new season').waitFor();
+    await getButtonContaining(page, 'Start a new season').waitFor();
     expect(await getLeague()).toMatchObject({
       seasons: [{ id: games[0].seasonId }],
       brackets: [{ name: 'Premier playoffs' }],

@@ -4,6 +4,7 @@ import { scheduleApi } from '@homestand/domain/api/schedule';
 import { createScorer } from '../server/test/support/events.ts';
 import { createFollower, fetchCalendarText, getFollowedTeamIds } from '../server/test/support/follows.ts';
 import { getOfflineBar, getVisibleText, openTab, submitSignInForm } from './support/actions.ts';
+import { getButton } from './support/controls.ts';
 import { createTestLeague, expect, getInstantFromNow, test } from './support/fixtures.ts';
 import {
   getScheduledNotifications,
@@ -13,7 +14,6 @@ import {
 } from './support/notifications.ts';
 import { chooseGameAction } from './support/resultForm.ts';
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
 const getAccountSheet = (page) => page.getByRole('dialog', { name: 'Account' });
 const getRowButtons = (page) => page.getByRole('group', { name: 'Followed teams' }).first().getByRole('button');
 const getInstantAt = (dayCount, time) => `${getInstantFromNow(dayCount).slice(0, 10)}T${time}:00.000Z`;

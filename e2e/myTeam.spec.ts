@@ -1,6 +1,7 @@
 import { getOperator, signInNamedUser } from '../server/test/support/pickup.ts';
 import { getVisibleText, openTab } from './support/actions.ts';
-import { enterEvent, finishGame, getButton } from './support/console.ts';
+import { enterEvent, finishGame } from './support/console.ts';
+import { getButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { pickDateNextMonth } from './support/pickup.ts';
 

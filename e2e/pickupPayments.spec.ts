@@ -1,6 +1,6 @@
 import { pickupChargesApi } from '@homestand/domain/api/pickupCharges';
 import { createTestGroup, getLocalStartAt, sendRsvp } from '../server/test/support/pickup.ts';
-import { getButton } from './support/console.ts';
+import { getButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('an organiser merges a guest into a member, sends a reminder, and records and corrects payments', async ({

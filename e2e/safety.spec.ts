@@ -5,7 +5,7 @@ import { TEST_LOGINS } from '../dev/testLogins.ts';
 import { createDirectChat, createPoster, createTeamChat } from '../server/test/support/chat.ts';
 import { getVisibleText } from './support/actions.ts';
 import { getBubble, longPressMessage, submitMessage } from './support/chat.ts';
-import { confirmDialog } from './support/console.ts';
+import { confirmDialog } from './support/controls.ts';
 import { createTestLeague, expect, test } from './support/fixtures.ts';
 
 const getAccountStatus = async (client) => (await client.sendRequest(usersApi.getCurrentUser, {})).status;

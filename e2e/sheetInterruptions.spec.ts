@@ -1,7 +1,7 @@
 import { readSheetPhoto } from '../dev/sheets/uploadSheet.ts';
 import { BASKETBALL_ENTRIES, createSheetPhoto, pauseNextCall } from '../server/test/support/sheets.ts';
 import { getVisibleText } from './support/actions.ts';
-import { getButton } from './support/console.ts';
+import { getButton } from './support/controls.ts';
 import { createTestLeague, expect, test } from './support/fixtures.ts';
 import { chooseImage } from './support/images.ts';
 import { chooseGameAction } from './support/resultForm.ts';

@@ -15,7 +15,7 @@ import {
   pauseNextCall,
 } from '../server/test/support/sheets.ts';
 import { getVisibleText } from './support/actions.ts';
-import { getButton } from './support/console.ts';
+import { getButton } from './support/controls.ts';
 import { createTestLeague, expect as baseExpect, test } from './support/fixtures.ts';
 import { chooseImage } from './support/images.ts';
 import { chooseGameAction, fillScores, getScoreInput } from './support/resultForm.ts';

@@ -1,14 +1,14 @@
 import { createScorer } from '../server/test/support/events.ts';
 import { getVisibleText, openTab } from './support/actions.ts';
+import { getButtonContaining } from './support/controls.ts';
 import { createTestLeague, expect, getInstantFromNow, test } from './support/fixtures.ts';
 import { fillScores, submitResult } from './support/resultForm.ts';
 
-const getButton = (page, name) => page.getByRole('button', { name });
-const getRows = (page) => getButton(page, /^\d+(st|nd|rd|th), /);
+const getRows = (page) => getButtonContaining(page, /^\d+(st|nd|rd|th), /);
 const expectTeamOrder = (page, ...teamNames) => expect(getRows(page)).toContainText(teamNames);
 
 async function clickButtons(page, ...names) {
-  for (const name of names) await getButton(page, name).click();
+  for (const name of names) await getButtonContaining(page, name).click();
 }
 
 test("acceptance 1: a 1–1 entered on one device gives each team a point and a draw on another's table", async ({
@@ -24,20 +24,22 @@ test("acceptance 1: a 1–1 entered on one device gives each team a point and a 
   const fanPage = await openApp();
   await clickButtons(fanPage, 'Football', 'Level Pegging League');
   await openTab(fanPage, 'Standings');
-  await expect(getButton(fanPage, 'Alpha, points 0, played 0')).toBeVisible();
+  await expect(getButtonContaining(fanPage, 'Alpha, points 0, played 0')).toBeVisible();
 
   const staffPage = await openApp({ path: `/game/${game.id}`, user: staff });
-  await getButton(staffPage, 'Enter result').click();
+  await getButtonContaining(staffPage, 'Enter result').click();
   await fillScores(staffPage, game, { 'Final score': [1, 1] });
   await submitResult(staffPage);
 
   for (const teamName of ['Alpha', 'Bravo']) {
-    await expect(getButton(fanPage, `${teamName}, points 1, played 1, wins 0, draws 1, losses 0`)).toBeVisible();
+    await expect(
+      getButtonContaining(fanPage, `${teamName}, points 1, played 1, wins 0, draws 1, losses 0`),
+    ).toBeVisible();
   }
   await getRows(fanPage).first().click();
   await expect(fanPage).toHaveURL(`/team/${game.homeTeamId}`);
   await openTab(fanPage, 'Games');
-  await expect(getButton(fanPage, 'Bravo vs Alpha')).toContainText(/Bravo0-1-0.*Alpha0-1-0/);
+  await expect(getButtonContaining(fanPage, 'Bravo vs Alpha')).toContainText(/Bravo0-1-0.*Alpha0-1-0/);
 });
 
 test('acceptance 2: bowling teams level on points rank by pins, which show at 320 wide', async ({
@@ -52,7 +54,7 @@ test('acceptance 2: bowling teams level on points rank by pins, which show at 32
   const table = page.getByRole('group', { name: 'First Division table' });
   for (const text of ['Pts', 'Pins', '1,800', '1,702'])
     await expect(table.getByText(text)).toBeInViewport({ ratio: 1 });
-  await getButton(page, 'Why Bravo is 1st').click();
+  await getButtonContaining(page, 'Why Bravo is 1st').click();
   await expect(page.getByRole('dialog')).toContainText('Level on 2 points. Ahead on total pins, 1,800 to 1,702.');
 });
 
@@ -78,9 +80,9 @@ test('the live table moves with the score, and earlier tables stay as they were'
   await expectTeamOrder(page, 'Bravo', 'Alpha');
   await expect(liveSwitch).toBeHidden();
 
-  await getButton(page, 'Season so far').click();
+  await getButtonContaining(page, 'Season so far').click();
   await expect(page.getByRole('img', { name: 'Positions of Bravo: 2nd, 1st' })).toBeVisible();
-  await getButton(page, 'Previous matchday').click();
+  await getButtonContaining(page, 'Previous matchday').click();
   await expectTeamOrder(page, 'Alpha', 'Bravo');
 });
 
@@ -105,7 +107,7 @@ test('staff set rules, zones, an adjustment, a withdrawal and a tie, and undo th
   await fillField('Minutes per half', '25');
   await clickButtons(page, 'Save format', /^Zones/, 'Champions', 'Save zones');
   await page.getByRole('switch', { name: 'Schedule complete' }).click();
-  await expect(getButton(fanPage, 'Alpha, Champions: clinched')).toBeVisible();
+  await expect(getButtonContaining(fanPage, 'Alpha, Champions: clinched')).toBeVisible();
 
   await clickButtons(page, "Adjust a team's points", 'Team: not chosen');
   await chooseOption('Alpha');

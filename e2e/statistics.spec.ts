@@ -1,8 +1,8 @@
 import { createStatisticsLeague } from '../server/test/support/statistics.ts';
 import { getVisibleText } from './support/actions.ts';
+import { getButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getInput = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 test('a fan opens a whole leader table, sees it change, and goes on to a player and a game', async ({

@@ -6,6 +6,7 @@ import { createPoster } from '../server/test/support/chat.ts';
 import { createTestGroup } from '../server/test/support/pickup.ts';
 import { createSolidImage, HOUR_MS, postStory } from '../server/test/support/stories.ts';
 import { getVisibleText } from './support/actions.ts';
+import { getButton } from './support/controls.ts';
 import { createEmail, createTestLeague, expect, test as base } from './support/fixtures.ts';
 import { chooseImage } from './support/images.ts';
 
@@ -21,7 +22,6 @@ const test = base.extend({
   },
 });
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const readStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 async function openPausedViewer(page) {

@@ -3,11 +3,10 @@ import { invitationsApi } from '@homestand/domain/api/invitations';
 import { teamsApi } from '@homestand/domain/api/teams';
 import { drawCrest } from '../dev/demo/drawCrest.ts';
 import { getVisibleText, openTab, submitSignInForm } from './support/actions.ts';
+import { confirmDialog, getButton } from './support/controls.ts';
 import { createEmail, createTestLeague, expect, getInstantFromNow, test } from './support/fixtures.ts';
 import { chooseImage } from './support/images.ts';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const confirmDialog = (page, label) => getButton(page.getByRole('alertdialog'), label).click();
 const createPicture = async () =>
   sharp(await drawCrest({ name: 'Harbour', color: '#0369a1' }, 0))
     .resize(800)

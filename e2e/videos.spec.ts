@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { eventsApi } from '@homestand/domain/api/events';
 import { videosApi } from '@homestand/domain/api/videos';
 import { getVisibleText } from './support/actions.ts';
+import { getButton } from './support/controls.ts';
 import { createTestLeague, expect, test } from './support/fixtures.ts';
 import { getPlayer, routeYouTube, waitForPlayer } from './support/youtube.ts';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getScore = (page, name) => page.getByRole('group', { name, exact: true });
 const getLastStart = (page) => page.playerUrls.at(-1)?.searchParams.get('start');
 

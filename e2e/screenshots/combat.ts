@@ -1,7 +1,7 @@
 import { gamesApi } from '@homestand/domain/api/games';
 import { leaguesApi } from '@homestand/domain/api/leagues';
 import { openTab } from '../support/actions.ts';
-import { confirmDialog, getButton } from '../support/console.ts';
+import { confirmDialog, getButton } from '../support/controls.ts';
 import { expect } from '../support/fixtures.ts';
 import { captureScreen, test } from '../support/screenshots.ts';
 

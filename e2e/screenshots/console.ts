@@ -1,6 +1,7 @@
 import { rostersApi } from '@homestand/domain/api/rosters';
 import { createScorer } from '../../server/test/support/events.ts';
-import { createConsoleGame, enterEvent, getButton } from '../support/console.ts';
+import { createConsoleGame, enterEvent } from '../support/console.ts';
+import { getButton } from '../support/controls.ts';
 import { createTestLeague } from '../support/fixtures.ts';
 import { captureScreen, test } from '../support/screenshots.ts';
 

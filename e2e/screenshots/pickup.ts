@@ -4,7 +4,7 @@ import { standaloneTeamsApi } from '@homestand/domain/api/standaloneTeams';
 import { TEST_LOGINS } from '../../dev/testLogins.ts';
 import { createTestGroup, getOperator } from '../../server/test/support/pickup.ts';
 import { getVisibleText } from '../support/actions.ts';
-import { getButton } from '../support/console.ts';
+import { getButton } from '../support/controls.ts';
 import { captureScreen, test } from '../support/screenshots.ts';
 
 async function captureWithText(page, name, expectedText) {

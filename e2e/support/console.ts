@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { createTestLeague } from '../../server/test/support/leagues.ts';
+import { confirmDialog, getButton } from './controls.ts';
 
 /** A league with one game of Alpha (Ana 7, Abe 9) at home to Bravo (Bea 4, Ben 5). */
 export async function createConsoleGame(backend, { sport = 'football', ...gameFields } = {}) {
@@ -18,10 +19,6 @@ export async function createConsoleGame(backend, { sport = 'football', ...gameFi
   return { ...testLeague, game, players, appOptions };
 }
 
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
 /** Presses a key of the panel, then the named players or "No player" in its sheet. */
 export async function enterEvent(page, keyName, ...playerNames) {
   await getButton(page, keyName).click();
@@ -36,10 +33,6 @@ export async function pickPlayers(page, ...playerNames) {
 
 export function expectScore(page, score) {
   return expect(page.getByRole('group', { name: `Alpha ${score} Bravo` })).toBeVisible();
-}
-
-export async function confirmDialog(page, label) {
-  await getButton(page.getByRole('alertdialog'), label).click();
 }
 
 export async function finishGame(page) {

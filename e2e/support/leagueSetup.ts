@@ -1,4 +1,5 @@
 import { submitSignInForm } from './actions.ts';
+import { pressButtons } from './controls.ts';
 import { createEmail } from './fixtures.ts';
 
 const TEAM_LISTS = [
@@ -10,41 +11,40 @@ const VENUE_NAMES = ['Mill Park 1', 'Mill Park 2', 'Harbour Field'];
 
 /** From the welcome screen to the preview of a three-division schedule. onStep runs on each filled-in step. */
 export async function completeSetupSteps(page, backend, onStep) {
-  const pressButton = (name) => page.getByRole('button', { name }).click();
   const getItemField = (item, name) => page.getByRole('group', { name: item }).getByRole('textbox', { name });
 
-  await pressButton('Create a league');
+  await pressButtons(page, 'Create a league');
   await page.getByRole('heading', { name: 'What does your league play?' }).waitFor();
   await onStep('sport');
-  await pressButton('Football');
+  await pressButtons(page, 'Football');
   await page.getByRole('textbox', { name: 'League name' }).fill('Harbour Sunday League');
   await onStep('details');
-  await pressButton('Create league');
+  await pressButtons(page, 'Create league');
   await submitSignInForm(page, backend, createEmail());
 
   for (const [index, name] of ['Premier', 'First', 'Second'].entries()) {
-    if (index > 0) await pressButton('Add a division');
+    if (index > 0) await pressButtons(page, 'Add a division');
     await getItemField(`Division ${index + 1}`, 'Name').fill(name);
   }
   await onStep('divisions');
-  await pressButton('Continue');
+  await pressButtons(page, 'Continue');
 
   for (const [index, list] of TEAM_LISTS.entries())
     await page.getByRole('textbox', { name: 'Teams in' }).nth(index).fill(list);
   await onStep('teams');
-  await pressButton('Add 27 teams');
+  await pressButtons(page, 'Add 27 teams');
 
   for (const [index, name] of VENUE_NAMES.entries()) {
-    if (index > 0) await pressButton('Add a venue');
+    if (index > 0) await pressButtons(page, 'Add a venue');
     await getItemField(`Venue ${index + 1}`, 'Name').fill(name);
   }
   await getItemField('Venue 3', 'Note').fill('Park behind the clubhouse');
   await onStep('venues');
-  await pressButton('Continue');
+  await pressButtons(page, 'Continue');
 
   await page.getByRole('heading', { name: 'Days and times' }).waitFor();
   await onStep('schedule');
-  await pressButton('Preview schedule');
+  await pressButtons(page, 'Preview schedule');
   await page.getByRole('button', { name: 'Publish' }).waitFor();
   await onStep('preview');
 }

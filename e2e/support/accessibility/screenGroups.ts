@@ -5,7 +5,7 @@ import { SPORTS } from '@homestand/domain/sports/sport';
 import { createRouteParams } from '../../../dev/routes/createRouteParams.ts';
 import { getUrlPattern, isRouteFile, listAppFiles, listUrls } from '../../../dev/routes/routeCases.ts';
 import { TEST_LOGINS } from '../../../dev/testLogins.ts';
-import { getButton } from '../console.ts';
+import { getButton } from '../controls.ts';
 import { expect } from '../fixtures.ts';
 import { test as base } from '../screenshots.ts';
 import { navigateInApp, trackRequests, waitUntilLoaded } from './navigation.ts';

@@ -7,8 +7,8 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useDefaultLeague } from '@/hooks/useDefaultLeague';
 import { useDivisionSelection } from '@/hooks/useDivisionSelection';
 import { useDivisionLeague } from '@/hooks/useLeague';
+import { LeagueStandings } from './LeagueStandings';
 import { StandingsShareButton } from './StandingsShareButton';
-import { LeagueStandings } from './StandingsTab';
 
 function LoadedScreen({ league, divisionId }: { league: LeagueDetail; divisionId?: string }): ReactNode {
   const selection = useDivisionSelection(league, divisionId);
