@@ -47,9 +47,9 @@ export function applyRsvpChange(attendance: Attendance, { gameId, playerId, answ
   return { ...attendance, rsvps };
 }
 
-export type PlayersByStatus = Record<RsvpStatus | 'silent', GroupPlayer[]>;
+export type PlayersByStatus = Record<RsvpStatus | 'unanswered', GroupPlayer[]>;
 
-/** Only members are silent: a guest cannot answer. */
+/** Only members are unanswered: a guest cannot answer. */
 export function groupPlayersByStatus(group: Pick<PickupGroup, 'players'>, { rsvps }: Attendance): PlayersByStatus {
   const playersById = new Map(group.players.map((player) => [player.id, player]));
   const answeredIds = new Set(rsvps.map(({ playerId }) => playerId));
@@ -59,7 +59,7 @@ export function groupPlayersByStatus(group: Pick<PickupGroup, 'players'>, { rsvp
     in: listPlayers('in'),
     waiting: listPlayers('waiting'),
     out: listPlayers('out'),
-    silent: listActivePlayers(group).filter(({ id, userId }) => userId !== null && !answeredIds.has(id)),
+    unanswered: listActivePlayers(group).filter(({ id, userId }) => userId !== null && !answeredIds.has(id)),
   };
 }
 
@@ -67,9 +67,9 @@ export function groupPlayersByStatus(group: Pick<PickupGroup, 'players'>, { rsvp
 export function summarizeAttendance(players: PlayersByStatus, capacity: number | null): string {
   return joinDetails([
     `${players.in.length}${capacity === null ? '' : ` of ${capacity}`} in`,
-    ...(['waiting', 'out', 'silent'] as const).map(
+    ...(['waiting', 'out', 'unanswered'] as const).map(
       (status) =>
-        players[status].length > 0 && `${players[status].length} ${status === 'silent' ? 'yet to answer' : status}`,
+        players[status].length > 0 && `${players[status].length} ${status === 'unanswered' ? 'yet to answer' : status}`,
     ),
   ]);
 }

@@ -67,7 +67,7 @@ interface AttendanceSectionProps {
   attendance: Attendance;
 }
 
-/** Who is in, waiting, out and silent. An organiser can answer for anyone. */
+/** Who is in, waiting, out and unanswered. An organiser can answer for anyone. */
 export function AttendanceSection({ group, game, attendance }: AttendanceSectionProps): ReactNode {
   const { gameId, leagueId, rsvps, capacity, requestedAt } = attendance;
   const ownPlayer = useOwnPlayer(group);
@@ -90,7 +90,7 @@ export function AttendanceSection({ group, game, attendance }: AttendanceSection
       isOwn: id === ownPlayer?.id,
       dateLabel: formatGameDate(game),
     });
-  const recipientCount = players.silent.filter((player) => player !== ownPlayer).length;
+  const recipientCount = players.unanswered.filter((player) => player !== ownPlayer).length;
   const closeSheet = (): void => setOpenSheetName(undefined);
 
   function selectPlayer(player: GroupPlayer): void {
@@ -100,7 +100,7 @@ export function AttendanceSection({ group, game, attendance }: AttendanceSection
 
   return (
     <Section title="Who's playing" detail={capacity === null ? null : `${players.in.length} of ${capacity} spots`}>
-      {(['in', 'waiting', 'out', 'silent'] as const).map((status) => (
+      {(['in', 'waiting', 'out', 'unanswered'] as const).map((status) => (
         <PlayerGrid
           key={status}
           {...RSVP_STYLES[status]}

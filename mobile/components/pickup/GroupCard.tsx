@@ -49,7 +49,7 @@ export function GroupCard({ group }: { group: ListedGroup }): ReactNode {
         {hasOfflineRsvp ? (
           <Badge label="Not sent yet" color="orange" />
         ) : (
-          nextGame && <Badge {...RSVP_STYLES[nextGame.rsvpStatus ?? 'silent']} />
+          nextGame && <Badge {...RSVP_STYLES[nextGame.rsvpStatus ?? 'unanswered']} />
         )}
       </View>
     </TouchableCard>

@@ -5,5 +5,5 @@ export const RSVP_STYLES: Record<keyof PlayersByStatus, { label: string; color: 
   in: { label: 'In', color: 'green' },
   waiting: { label: 'Waiting list', color: 'orange' },
   out: { label: 'Out', color: 'red' },
-  silent: { label: 'No answer', color: 'secondary' },
+  unanswered: { label: 'No answer', color: 'secondary' },
 };

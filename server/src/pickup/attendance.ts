@@ -52,8 +52,8 @@ export async function requestAttendance(write: LeagueWrite, gameId: string): Pro
   const { transaction, league, now } = write;
   const game = await getScheduledGame(write, gameId);
   const attendance = await getAttendance(transaction, gameId);
-  const { silent } = groupPlayersByStatus(await getGroup(transaction, league.id), attendance);
-  const userIds = listUserIds(silent);
+  const { unanswered } = groupPlayersByStatus(await getGroup(transaction, league.id), attendance);
+  const userIds = listUserIds(unanswered);
   const question = `Are you in for ${formatGameDate(game)}${game.venue ? ` at ${game.venue.name}` : ''}?`;
   const recipientCount = await enqueueGroupAlerts(write, [
     { userIds, path: getGamePath(gameId), body: attendance.requestedAt ? `Reminder: ${question}` : question },

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { invitationsApi } from '@homestand/domain/api/invitations';
 import { leaguesApi } from '@homestand/domain/api/leagues';
@@ -14,9 +15,9 @@ export function getLocalStartAt(dayCount) {
 }
 
 export async function signInNamedUser(backend, displayName) {
-  const email = createEmail();
-  const user = await backend.signIn(email);
-  const username = email.split('@')[0].replace('-', '_');
+  const user = await backend.signIn(createEmail());
+  // Decimal, because the word filter refuses some hexadecimal strings.
+  const username = `user_${randomInt(1e12)}`;
   await user.call(usersApi.updateCurrentUser, { body: { displayName, username, hasAcceptedTerms: true } });
   return user;
 }
