@@ -8,6 +8,7 @@ import { browserSharing } from './browserSharing';
 import { BrowserVideoEmbed } from './BrowserVideoEmbed';
 
 const TOKEN_KEY = 'token';
+const temporaryUris: string[] = [];
 
 function BrowserPager({ selectedIndex, children }: PagerProps): ReactNode {
   return children.map((page, index) => (
@@ -30,11 +31,12 @@ export const browserAdapters: PlatformAdapters = {
   // Set by e2e/support/accessibility/fontScale.ts, which also enlarges the text.
   getFontScale: () => Number(document.documentElement.dataset.fontScale ?? 1),
   createUploadPart: async ({ uri, name, type }) => new File([await (await fetch(uri)).blob()], name, { type }),
-  createTemporaryFile: (content, { name, type }) => ({
-    name,
-    type,
-    uri: URL.createObjectURL(new Blob([content], { type })),
-  }),
+  createTemporaryFile(content, { name, type }) {
+    const uri = URL.createObjectURL(new Blob([content], { type }));
+    temporaryUris.push(uri);
+    return { name, type, uri };
+  },
+  deleteTemporaryFiles: () => temporaryUris.splice(0).forEach((uri) => URL.revokeObjectURL(uri)),
   captureView: captureBrowserView,
   addScreenshotListener: addBrowserScreenshotListener,
   // A browser window cannot be rotated, so the request is only recorded.

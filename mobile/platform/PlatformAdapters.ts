@@ -51,6 +51,8 @@ export interface PlatformAdapters {
   createUploadPart: (file: LocalFile) => Promise<Blob>;
   /** Replaces an earlier temporary file of the same name. A string is written as UTF-8. */
   createTemporaryFile: (content: string | Uint8Array<ArrayBuffer>, metadata: Omit<LocalFile, 'uri'>) => LocalFile;
+  /** Deletes every file that createTemporaryFile wrote. */
+  deleteTemporaryFiles: () => void;
   /** Draws a mounted view into a temporary PNG file and returns its URI. */
   captureView: (view: View, size: PixelSize) => Promise<string>;
   /** Returns the function that removes the listener. */

@@ -14,7 +14,7 @@ import { usePreferences } from '@/store/preferences';
 import { useRsvpOutbox } from '@/store/rsvpOutbox';
 import { useSeenStories } from '@/store/seenStories';
 import { useServerTime } from '@/store/serverTime';
-import { expireSession, useSession, useToken } from '@/store/session';
+import { expireSession, subscribeToSignOut, useSession, useToken } from '@/store/session';
 import { watchAlerts } from './alerts';
 import { cancelAnnouncements } from './announcements';
 import { resolveApiUrl, setApiUrl } from './apiClient';
@@ -97,6 +97,7 @@ export async function startServices(apiUrl: string, adapters: PlatformAdapters):
     ...watchRsvpOutbox(),
     ...watchStories(),
     ...watchAlerts(adapters.notifier),
+    subscribeToSignOut(adapters.deleteTemporaryFiles),
     socketClient.addListener(handleLeagueMessage),
     socketClient.start({
       apiUrl,

@@ -71,7 +71,7 @@ test('an overpayment is credit, which lowers the next share and the reminder', a
     await createChargedGroup({ amount: '12,50' });
   await markPayment(true);
   await updateCharge({ amount: '10' });
-  await expect(markPayment(false)).rejects.toMatchObject({ code: 'untick_refused' });
+  await expect(markPayment(false)).rejects.toMatchObject({ code: 'payment_amount_mismatch' });
   expect(await getBalanceMinor()).toBe(-250);
 
   const { id } = await organiser.call(pickupChargesApi.createCharge, { params, body: { ...body, amount: '8' } });

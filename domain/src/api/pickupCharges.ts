@@ -6,7 +6,7 @@ import { balanceSchema, receiptSchema } from '../pickup/ledger.ts';
 import { defineEndpoint } from './endpoint.ts';
 
 /** The error code for marking a share as unpaid when marking it as paid would not restore the same receipt. */
-export const UNTICK_REFUSED = 'untick_refused';
+export const PAYMENT_AMOUNT_MISMATCH = 'payment_amount_mismatch';
 
 const amountSchema = createTextSchema(30).describe('A decimal with a point or a comma, such as "12,50"');
 

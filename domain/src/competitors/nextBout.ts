@@ -1,5 +1,5 @@
 import { getVenueTime } from '../common/venueTime.ts';
-import { isComingGame } from '../following/agenda.ts';
+import { isUpcomingGame } from '../following/agenda.ts';
 import type { Game } from '../games/game.ts';
 import { estimateGameMinutes } from '../games/gameDuration.ts';
 import type { League } from '../leagues/league.ts';
@@ -14,7 +14,7 @@ interface BoutSchedule extends Pick<Game, 'venueId' | 'matchday'> {
 /** A card is entered in running order, so a new bout follows the last coming one. `games` must be in schedule order. */
 export function suggestNextBout({ sport, settings }: League, games: readonly Game[], nowMs: number): BoutSchedule {
   const lastBout = games
-    .filter((game) => game.bracketId === null && game.startAt !== null && isComingGame(game, nowMs))
+    .filter((game) => game.bracketId === null && game.startAt !== null && isUpcomingGame(game, nowMs))
     .at(-1);
   if (!lastBout?.startAt) return { date: null, time: null, venueId: null, matchday: null };
   const { startAt, utcOffsetMinutes, venueId, matchday } = lastBout;

@@ -14,7 +14,7 @@ function isAdvanceForfeit({ forfeitedBy, startAt }: Game, nowMs: number): boolea
 }
 
 /** Includes games that are called off, so that nobody travels to one. */
-export function isComingGame(game: Game, nowMs: number): boolean {
+export function isUpcomingGame(game: Game, nowMs: number): boolean {
   if (hasScore(game)) return isAdvanceForfeit(game, nowMs);
   return game.startAt === null ? game.status === 'scheduled' : Date.parse(game.startAt) > nowMs - STARTED_GAME_GRACE_MS;
 }
@@ -30,11 +30,11 @@ export interface KeyGames {
 /** `games` must be in schedule order. */
 export function findKeyGames(games: readonly Game[], teamId: string, nowMs: number): KeyGames {
   const teamGames = games.filter((game) => getTeamSide(game, teamId) !== null);
-  const comingGames = teamGames.filter((game) => isComingGame(game, nowMs));
+  const upcomingGames = teamGames.filter((game) => isUpcomingGame(game, nowMs));
   return {
     liveGame: teamGames.find((game) => game.status === 'live'),
-    calledOffGame: comingGames[0]?.status === 'scheduled' ? undefined : comingGames[0],
-    nextGame: comingGames.find((game) => game.status === 'scheduled'),
+    calledOffGame: upcomingGames[0]?.status === 'scheduled' ? undefined : upcomingGames[0],
+    nextGame: upcomingGames.find((game) => game.status === 'scheduled'),
     lastResult: teamGames.filter((game) => game.status === 'final' && !isAdvanceForfeit(game, nowMs)).at(-1),
   };
 }

@@ -1,4 +1,4 @@
-import { findKeyGames, isComingGame, type KeyGames } from '../following/agenda.ts';
+import { findKeyGames, isUpcomingGame, type KeyGames } from '../following/agenda.ts';
 import type { Game } from '../games/game.ts';
 
 export interface TeamSchedule extends Pick<KeyGames, 'calledOffGame'> {
@@ -15,7 +15,7 @@ export function splitTeamSchedule(games: readonly Game[], teamId: string, nowMs:
   const { liveGame, calledOffGame, nextGame } = findKeyGames(games, teamId, nowMs);
   const featuredGame = liveGame ?? nextGame;
   const isUpcoming = (game: Game): boolean =>
-    game.status === 'live' || game.status === 'postponed' || isComingGame(game, nowMs);
+    game.status === 'live' || game.status === 'postponed' || isUpcomingGame(game, nowMs);
   return {
     calledOffGame,
     featuredGame,

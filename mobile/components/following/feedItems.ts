@@ -1,6 +1,6 @@
 import { DAY_MS } from '@homestand/domain/common/durations';
 import { joinDetails } from '@homestand/domain/common/text';
-import { findKeyGames, findOverlaps, isComingGame, type KeyGames } from '@homestand/domain/following/agenda';
+import { findKeyGames, findOverlaps, isUpcomingGame, type KeyGames } from '@homestand/domain/following/agenda';
 import type { FeedTeam } from '@homestand/domain/following/feed';
 import type { Game } from '@homestand/domain/games/game';
 import { estimateGameMinutes } from '@homestand/domain/games/gameDuration';
@@ -40,11 +40,11 @@ export function buildFeedItems({ teams, games, videos }: FeedContent, nowMs: num
   }));
   const nextGames = new Set(teamItems.map(({ keyGames }) => keyGames.nextGame));
   const liveGames = games.filter((game) => game.status === 'live');
-  const comingGames = games.filter((game) => isComingGame(game, nowMs));
-  const nearGames = comingGames.filter(
+  const upcomingGames = games.filter((game) => isUpcomingGame(game, nowMs));
+  const nearGames = upcomingGames.filter(
     (game) => nextGames.has(game) || Date.parse(game.startAt ?? '') < nowMs + COLLAPSED_RANGE_MS,
   );
-  const laterCount = comingGames.length - nearGames.length;
+  const laterCount = upcomingGames.length - nearGames.length;
   const overlapsByGameId = findOverlaps(
     games,
     (game) => teamsByLeagueId.get(game.leagueId)?.gameMinutes ?? estimateGameMinutes(game.sport),
@@ -66,13 +66,13 @@ export function buildFeedItems({ teams, games, videos }: FeedContent, nowMs: num
     };
   }
 
-  const comingItems = (isExpanded ? comingGames : nearGames).map(buildGameItem);
+  const comingItems = (isExpanded ? upcomingGames : nearGames).map(buildGameItem);
   if (laterCount > 0)
     comingItems.push({
       type: 'laterGamesToggle',
       key: 'laterGamesToggle',
       laterCount,
-      terms: getSharedTerms(comingGames.filter((game) => !nearGames.includes(game))),
+      terms: getSharedTerms(upcomingGames.filter((game) => !nearGames.includes(game))),
     });
   return [
     ...buildSection('Live now', liveGames.map(buildGameItem)),

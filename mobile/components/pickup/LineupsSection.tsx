@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isComingGame } from '@homestand/domain/following/agenda';
+import { isUpcomingGame } from '@homestand/domain/following/agenda';
 import type { Game } from '@homestand/domain/games/game';
 import { groupPlayersByStatus, type Attendance } from '@homestand/domain/pickup/attendance';
 import type { PickupGroup } from '@homestand/domain/pickup/group';
@@ -27,7 +27,7 @@ export function LineupsSection({
   const isOrganiser = useIsOrganiser(group);
   const nowMs = useNowMs();
   // A group may play without keeping the score.
-  const isPlayed = game.status === 'final' || (game.status === 'scheduled' && !isComingGame(game, nowMs));
+  const isPlayed = game.status === 'final' || (game.status === 'scheduled' && !isUpcomingGame(game, nowMs));
   const { lineups } = attendance;
   const assignedIds = [...lineups.home, ...lineups.away];
   const hasLineups = assignedIds.length > 0;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { isComingGame } from '@homestand/domain/following/agenda';
+import { isUpcomingGame } from '@homestand/domain/following/agenda';
 import type { Game } from '@homestand/domain/games/game';
 import type { Attendance } from '@homestand/domain/pickup/attendance';
 import type { PickupGroup } from '@homestand/domain/pickup/group';
@@ -27,7 +27,7 @@ function PickupBoundary({ game, children }: PickupBoundaryProps): ReactNode {
 
 export function PickupRsvp({ game }: { game: Game }): ReactNode {
   const nowMs = useNowMs();
-  if (!isComingGame(game, nowMs)) return null;
+  if (!isUpcomingGame(game, nowMs)) return null;
   return (
     <PickupBoundary game={game}>
       {(group, attendance) => (

@@ -5,7 +5,7 @@ import type { EndpointBody } from '@homestand/domain/api/endpoint';
 import { pickupChargesApi } from '@homestand/domain/api/pickupCharges';
 import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
 import { groupBy, sumBy } from '@homestand/domain/common/collections';
-import { isComingGame } from '@homestand/domain/following/agenda';
+import { isUpcomingGame } from '@homestand/domain/following/agenda';
 import type { Game } from '@homestand/domain/games/game';
 import { createAmountSchema, formatMoney } from '@homestand/domain/money/amounts';
 import type { Currency } from '@homestand/domain/money/currencies';
@@ -89,7 +89,7 @@ function ChargeForm({ group, chargeId, initialValues }: ChargeFormProps): ReactN
   const payers = useField(control, 'playerIds');
   const [amount, gameId] = useWatch({ control, name: ['amount', 'gameId'] });
   const playedGames = (useLeagueGames(group.id).data?.games ?? [])
-    .filter((game) => !isComingGame(game, nowMs))
+    .filter((game) => !isUpcomingGame(game, nowMs))
     .slice(-MAX_GAME_OPTIONS)
     .reverse();
   const payerOptions = group.players

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { pickupChargesApi, UNTICK_REFUSED } from '@homestand/domain/api/pickupCharges';
+import { pickupChargesApi, PAYMENT_AMOUNT_MISMATCH } from '@homestand/domain/api/pickupCharges';
 import { joinDetails } from '@homestand/domain/common/text';
 import { formatMoney } from '@homestand/domain/money/amounts';
 import type { Currency } from '@homestand/domain/money/currencies';
@@ -61,7 +61,7 @@ interface PaymentCheckboxProps {
 
 function PaymentCheckbox({ group, chargeId, playerName, payment, onToggle }: PaymentCheckboxProps): ReactNode {
   const { send, pendingInput } = usePendingMutation(pickupChargesApi.markPayment, (error, { params }) => {
-    if (!hasErrorCode(error, UNTICK_REFUSED)) return showErrorToast(error);
+    if (!hasErrorCode(error, PAYMENT_AMOUNT_MISMATCH)) return showErrorToast(error);
     openPaymentHistory(group.id, params.playerId);
     showToast(error.message);
   });

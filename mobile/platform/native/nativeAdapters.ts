@@ -1,5 +1,4 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { File, Paths } from 'expo-file-system';
 import { AccessibilityInfo, Appearance } from 'react-native';
 import type { PlatformAdapters } from '../PlatformAdapters';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -8,6 +7,7 @@ import { NativeVideoEmbed } from './NativeVideoEmbed';
 import { lockNativeOrientation } from './orientation';
 import { addNativeScreenshotListener, captureNativeView } from './screenCapture';
 import { nativeSharing } from './sharing';
+import { nativeTemporaryFiles } from './temporaryFiles';
 import { secureTokenStorage } from './tokenStorage';
 
 /** The entry point adds the notifier, whose native module exists only in the app's own binary. */
@@ -21,12 +21,7 @@ export const nativeAdapters: Omit<PlatformAdapters, 'notifier'> = {
   getFontScale: ({ fontScale }) => fontScale,
   // React Native's FormData takes { uri, name, type } in place of a Blob and streams the file from disk.
   createUploadPart: (file) => Promise.resolve(file as unknown as Blob),
-  createTemporaryFile(content, metadata) {
-    const file = new File(Paths.cache, metadata.name);
-    file.create({ overwrite: true });
-    file.write(content);
-    return { ...metadata, uri: file.uri };
-  },
+  ...nativeTemporaryFiles,
   captureView: captureNativeView,
   addScreenshotListener: addNativeScreenshotListener,
   lockOrientation: lockNativeOrientation,

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import type { EndpointBody } from '@homestand/domain/api/endpoint';
-import { UNTICK_REFUSED, type pickupChargesApi } from '@homestand/domain/api/pickupCharges';
+import { PAYMENT_AMOUNT_MISMATCH, type pickupChargesApi } from '@homestand/domain/api/pickupCharges';
 import { formatMoney } from '@homestand/domain/money/amounts';
 import type { Currency } from '@homestand/domain/money/currencies';
 import { allocateReceipts, sumAmountsMinor, type AllocatedShare } from '@homestand/domain/pickup/ledger';
@@ -42,7 +42,10 @@ export async function unsettleShare(write: LeagueWrite, playerId: string, charge
   const receipt = receipts.findLast((candidate) => candidate.chargeId === chargeId);
   const otherReceipts = receipts.filter((candidate) => candidate !== receipt);
   if (receipt?.amountMinor !== getShare(allocateReceipts(shares, otherReceipts), chargeId).owedMinor) {
-    throw createConflictError(UNTICK_REFUSED, 'A different amount paid for this. Remove the payment that is wrong.');
+    throw createConflictError(
+      PAYMENT_AMOUNT_MISMATCH,
+      'A different amount paid for this. Remove the payment that is wrong.',
+    );
   }
   await deleteReceipt(write, receipt.id);
 }
