@@ -90,6 +90,15 @@ test("a captain without a signal scores a game that they never opened, with the 
   await enterEvent(page, 'Start 1st half');
   await enterEvent(page, 'Goal, Alpha', 'Newcomer');
   await expectScore(page, '1–0');
+
+  await page.restartApp('/games');
+  const notice = page.getByText('Your score for Alpha vs Bravo is only on this phone.');
+  await expect(notice).toBeVisible();
+  for (const name of ['Account', 'Sign out']) await getButton(page, name).click();
+  await expect(page.getByRole('alertdialog')).toContainText("won't be sent until you sign in again");
+  await confirmDialog(page, 'Cancel');
+  page.network.setOffline(false);
+  await expect(notice).toHaveCount(0);
 });
 
 test('a scorer undoes, edits and removes events, and corrects a rejected one after signing in again', async ({

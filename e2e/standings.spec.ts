@@ -1,4 +1,5 @@
 import { createScorer } from '../server/test/support/events.ts';
+import { createStatisticsLeague } from '../server/test/support/statistics.ts';
 import { getVisibleText, openTab } from './support/actions.ts';
 import { getButtonContaining } from './support/controls.ts';
 import { createTestLeague, expect, getInstantFromNow, test } from './support/fixtures.ts';
@@ -134,4 +135,23 @@ test('staff set rules, zones, an adjustment, a withdrawal and a tie, and undo th
   await expectTeamOrder(fanPage, 'Bravo', 'Alpha', 'Charlie');
   await clickButtons(page, 'Remove decision', /^Remove$/);
   await expectTeamOrder(fanPage, 'Alpha', 'Bravo', 'Charlie');
+});
+
+test("a bowling table has last night's points, the player of the night and the averages", async ({
+  openApp,
+  backend,
+}) => {
+  const { league, addResult, createLines } = await createStatisticsLeague(backend, 'bowling', {
+    Alpha: ['Ana'],
+    Bravo: ['Ida'],
+  });
+  const createSeries = (pins) => ({ game1: pins, game2: pins, game3: pins });
+  await addResult('Alpha', 'Bravo', 4, 0, {
+    periodScores: Array(3).fill([180, 150]),
+    statLines: createLines({ Ana: createSeries(180), Ida: createSeries(150) }),
+  });
+  const page = await openApp({ path: '/standings', leagueId: league.id });
+  await expect(getRows(page).first()).toHaveAccessibleName(/^1st, Alpha.*last night's points 4/);
+  await expect(getButtonContaining(page, /^Ana, Alpha, series 540: 180, 180, 180/)).toBeVisible();
+  await expect(getButtonContaining(page, /^Ida.*average 150/i)).toBeVisible();
 });

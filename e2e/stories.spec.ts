@@ -115,6 +115,22 @@ test('the viewer advances by time and by tap, pauses while held and remembers wh
   await expect(getButton(page, `Stories by @${author.username}, seen`)).toBeVisible();
 });
 
+test("another sport's stories open from the row and from the viewer", async ({
+  openApp,
+  backend,
+  storyLeague: { leagueId, author },
+}) => {
+  const { league: padelLeague } = await createTestLeague(backend, { sport: 'padel', teamNames: [] });
+  await postStory(author, leagueId, { caption: 'What a goal' });
+  await postStory(author, padelLeague.id, { caption: 'What a smash' });
+  const page = await openApp({ leagueId });
+  await getButton(page, 'Padel stories, new').click();
+  await getButton(page, 'Pause').click();
+  await expect(page.getByText('What a smash')).toBeVisible();
+  await page.getByRole('radio', { name: 'Football' }).click();
+  await expect(page.getByText('What a goal')).toBeVisible();
+});
+
 test('a failed post keeps the picture and caption, and the author can delete the story', async ({
   openApp,
   storyLeague: { leagueId, author },
@@ -137,13 +153,16 @@ test('a failed post keeps the picture and caption, and the author can delete the
   await expect(page.getByText('No stories right now')).toBeVisible();
 });
 
-test("a group's story is never stored on the phone, and its report shows the organiser the picture", async ({
+test("a group's story appears at once and is never stored on the phone, and its report shows the organiser the picture", async ({
   openApp,
   backend,
 }) => {
   const { group, organiser, addMember } = await createTestGroup(backend);
-  const story = await postStory(await addMember('Mia'), group.id);
-  const page = await openApp({ path: `/league/${group.id}/stories`, user: await addMember('Noa') });
+  const author = await addMember('Mia');
+  const page = await openApp({ path: `/pickup/${group.id}?tab=stories`, user: await addMember('Noa') });
+  await page.getByText('No stories right now').waitFor();
+  const story = await postStory(author, group.id);
+  await getButton(page, `Stories by @${story.author.username}, new`).click();
   await getButton(page, 'Pause').click();
   await expect(page.getByRole('img', { name: 'Story by' })).toHaveJSProperty('naturalWidth', 90);
   await getButton(page, 'Report or block').click();

@@ -7,12 +7,14 @@ import { pickupGroupsApi } from '@homestand/domain/api/pickupGroups';
 import { resultsApi } from '@homestand/domain/api/results';
 import { seasonsApi } from '@homestand/domain/api/seasons';
 import { statisticsApi } from '@homestand/domain/api/statistics';
+import { tableSettingsApi } from '@homestand/domain/api/tableSettings';
 import { teamsApi } from '@homestand/domain/api/teams';
 import { PICKUP_SPORTS } from '@homestand/domain/pickup/group';
 import { generateResult } from '../../dev/demo/generateResult.ts';
 import { createRandom } from '../../dev/demo/random.ts';
 import { requestAttendanceJob } from '../src/pickup/jobs.ts';
 import { startTestBackend } from './support/backend.ts';
+import { createScorer } from './support/events.ts';
 import { createTestGroup, getLocalStartAt, listUserAlertBodies, sendRsvp } from './support/pickup.ts';
 
 const backend = await startTestBackend();
@@ -170,6 +172,15 @@ test.each(PICKUP_SPORTS)('a %s line-up without stat lines has standings and vali
     expect(JSON.stringify(await organiser.call(endpoint, { params }))).not.toMatch(/NaN|Infinity/);
   }
   expect((await organiser.call(resultsApi.listBowlers, { params })).bowlers).toHaveLength(2);
+});
+
+test('a volleyball match finishes after one set once the group plays best of 1', async () => {
+  const { organiser, params, addDate } = await createTestGroup(backend, { sport: 'volleyball' });
+  const { addEvents, finishGame } = createScorer(organiser, { id: await addDate() });
+  await addEvents({ type: 'point', side: 'away', value: 20 }, { type: 'point', side: 'home', value: 25 });
+  await expect(finishGame()).rejects.toThrow('best of 5');
+  await organiser.call(tableSettingsApi.updateRules, { params, body: { settings: { periodCount: 1 } } });
+  expect(await finishGame()).toMatchObject({ status: 'final', homeScore: 1, periodScores: [[25, 20]] });
 });
 
 test('a new season starts the standings again and keeps the coming dates with their answers', async () => {

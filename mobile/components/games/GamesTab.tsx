@@ -3,6 +3,7 @@ import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { ChatsButton } from '@/components/chat/ChatButtons';
 import { LeagueTitle } from '@/components/leagues/LeagueTitle';
 import { PaymentBanner } from '@/components/paymentDue/PaymentBanner';
+import { UnsentScoreNotice } from '@/components/scoring/UnsentScoreNotice';
 import { Notice } from '@/components/ui/Notice';
 import { GamesDiscRow } from './GamesDiscRow';
 import { GamesShortcuts } from './GamesShortcuts';
@@ -14,6 +15,7 @@ export const GamesTab = memo(function GamesTab({ league }: { league: LeagueDetai
     <SeasonGames league={league}>
       <LeagueTitle league={league} actions={<ChatsButton />} />
       {league.isArchived && <Notice message="This league is archived. Its results stay here to read." />}
+      <UnsentScoreNotice />
       <PaymentBanner leagueId={league.id} />
       <GamesDiscRow leagueId={league.id} />
       <GamesShortcuts league={league} />

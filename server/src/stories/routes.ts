@@ -26,7 +26,7 @@ export const storyRoutes: Route[] = [
     await requireProfile(context, session.userId, 'posting');
     await context.rateLimiter.consume(STORIES_PER_ACCOUNT, session.userId);
     await consumeUploadLimit(context, input);
-    return createStory(context, { ...body, file, authorId: session.userId, leagueId: scope.leagueId });
+    return createStory(context, scope, { ...body, file, authorId: session.userId });
   }),
   defineRoute(storiesApi.getStoryImage, allowOptionalSession, async ({ userId, params, query }, context) => {
     const { database, clock, settings } = context;

@@ -3,18 +3,19 @@ import type { Sport } from '@homestand/domain/sports/sport';
 import { getStoryExpiry, MAX_LISTED_STORIES, type Story, type StoryFeed } from '@homestand/domain/stories/story';
 import type { LeagueScope } from '../access/queries.ts';
 import type { ServerContext } from '../context.ts';
+import type { Database } from '../database/database.ts';
 import { createConflictError, createNotFoundError } from '../http/errors.ts';
 import type { UploadedFile } from '../http/uploads.ts';
 import { encodeUploadedImage } from '../images/encodeImage.ts';
 import { insertImage } from '../images/queries.ts';
 import { getLeague } from '../leagues/queries.ts';
+import { writeLeague } from '../leagues/writeLeague.ts';
 import { maskOffensiveWords } from '../safety/wordFilter.ts';
 import { findStory, insertStory, listLatestStories, listLeagueStories, listPublicStories } from './queries.ts';
 
 interface NewStory {
   id?: string;
   authorId: string;
-  leagueId: string;
   caption: string;
   file: UploadedFile;
 }
@@ -46,10 +47,11 @@ export async function getStoryFeed(
   return { sport, isPrivate, stories: [...ownStories, ...otherStories], latestStories };
 }
 
-/** Does not use writeLeague: no cached response holds stories, and any member's post would expire them all. */
+/** Only a group's story runs in writeLeague, which notifies its members. In a league it would expire every cached response. */
 export async function createStory(
   context: ServerContext,
-  { id = randomUUID(), authorId, leagueId, caption, file }: NewStory,
+  { leagueId, isPrivate }: LeagueScope,
+  { id = randomUUID(), authorId, caption, file }: NewStory,
 ): Promise<Story> {
   const now = context.clock.now();
   const storedStory = await findStory(context.database, { userId: authorId, now }, id);
@@ -57,13 +59,16 @@ export async function createStory(
 
   const image = await encodeUploadedImage(file, 'photo');
   const expiresAt = getStoryExpiry(now);
-  await context.database.runTransaction(async (transaction) => {
+  async function saveStory(transaction: Database): Promise<void> {
     // Private for every story, so that only the story's own image route serves it.
     const imageUrl = await insertImage(transaction, image, { isPrivate: true, expiresAt });
     const story = { id, authorId, leagueId, imageUrl, caption: maskOffensiveWords(caption), expiresAt };
     if (!(await insertStory(transaction, story, now))) {
       throw createConflictError('story_exists', 'This story has already been posted.');
     }
-  });
+  }
+  await (isPrivate
+    ? writeLeague(context, leagueId, ({ transaction }) => saveStory(transaction))
+    : context.database.runTransaction(saveStory));
   return getStory(context, authorId, id);
 }

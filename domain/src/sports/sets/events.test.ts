@@ -31,7 +31,7 @@ describe('volleyball', () => {
   test('25-24 does not end a set', () => {
     const { liveStatus, finishProblem } = scoreGame('volleyball', createPoints([25, 24]));
     expect(liveStatus).toMatchObject({ periodLabel: 'Set 1', detail: '25–24' });
-    expect(finishProblem).toContain('enough sets');
+    expect(finishProblem).toContain('enough sets for a best of 5');
   });
 
   test('no set follows the deciding one', () => {

@@ -64,7 +64,7 @@ export const volleyballEventRules: EventRules = {
   },
   getResult: ({ score, periodScores }) => createResult(score, { periodScores }),
   getFinishProblem: (state, { settings }) =>
-    isMatchDecided(state, settings) ? null : 'Neither team has won enough sets yet.',
+    isMatchDecided(state, settings) ? null : `Neither team has won enough sets for a best of ${settings.periodCount}.`,
   deriveStatLines: (state) => state.statLines,
   getLiveStatus: getSetLiveStatus,
   describeEvent: (transition, names, context) =>

@@ -28,7 +28,7 @@ export const volleyballRules: SportRules = {
   sheet: { periodDigitCount: 2, finalDigitCount: 1, finalLabel: 'Sets' },
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 5 },
   editableSettings: ['periodCount', 'qualifyingPercent'],
-  periodCountOptions: [3, 5],
+  periodCountOptions: [1, 3, 5],
   standings: volleyballStandings,
   defaultStandingsRules: {
     pointsForWin: 3,
