@@ -1,14 +1,9 @@
 import { SCREEN_GROUPS, test } from '../support/accessibility/screenGroups.ts';
-import { captureLargeText } from '../support/screenshots.ts';
+import { captureLargeText, getScreenFileName } from '../support/screenshots.ts';
 
 for (const [groupName, group] of Object.entries(SCREEN_GROUPS)) {
   test(`large text: ${groupName}`, async ({ visitScreens }) => {
     test.slow();
-    await visitScreens(group, (page, name) =>
-      captureLargeText(
-        page,
-        `${group.login ?? ''} ${name.replace(/\[\w+\]/g, '')}`.match(/\w+/g)?.join('-') ?? 'index',
-      ),
-    );
+    await visitScreens(group, (page, name) => captureLargeText(page, getScreenFileName(name, group.login)));
   });
 }

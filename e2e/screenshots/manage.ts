@@ -63,3 +63,11 @@ test('manage: a running league', async ({ openApp, demo }) => {
     await page.close();
   }
 });
+
+test('manage: a playoff round', async ({ openApp, demo }) => {
+  const leagueId = demo.getLeague('volleyball').league.id;
+  const page = await openApp({ leagueId, user: demo.staff, path: `/league/${leagueId}/manage/schedule` });
+  await pressButton(page, /^Halbfinale/);
+  await page.getByRole('button', { name: 'Edit rounds' }).waitFor();
+  await captureScreen(page, 'manage-playoff-round');
+});

@@ -45,6 +45,11 @@ async function captureViewports(page, name, viewports, variants = THEME_VARIANTS
     .toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
 }
 
+/** Converts a screen name such as "/team/[teamId] Roster" to "team-teamId-Roster", prefixed with `login`. */
+export function getScreenFileName(screenName, login = '') {
+  return `${login} ${screenName}`.match(/\w+/g)?.join('-') ?? 'index';
+}
+
 /** Writes screenshots/large-text-<name>.png: the current screen on both phones, at font scales 1.3 and 2. */
 export function captureLargeText(page, name) {
   return captureViewports(page, `large-text-${name}`, [LARGE_PHONE, SMALL_PHONE], FONT_SCALE_VARIANTS);

@@ -60,6 +60,9 @@ body > footer {
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;
 }
+.board-teams > :last-child h2 {
+  order: 1;
+}
 .board-teams strong {
   flex: none;
 }

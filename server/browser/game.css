@@ -29,6 +29,12 @@
   font-size: min(1rem, 4vw);
   line-height: 1.2;
 }
+.matchup .winner {
+  padding: 2px 8px;
+  border-radius: 4px;
+  background: var(--page);
+  color: var(--primary);
+}
 .result {
   flex: none;
   min-width: 104px;
@@ -171,7 +177,7 @@ iframe,
   }
   #details tr:has(> :nth-child(7)) > * + * {
     width: auto;
-    min-width: 20px;
+    min-width: 18px;
     padding-inline: 2px;
   }
 }

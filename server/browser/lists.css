@@ -40,12 +40,20 @@ nav a {
 .game .row {
   min-height: 36px;
 }
+.game p + p {
+  margin-top: 4px;
+}
 .game > small {
   margin-top: 4px;
 }
 .value {
   flex: none;
   font-size: 1.25rem;
+}
+.code {
+  font-size: 2rem;
+  font-weight: 700;
+  letter-spacing: 0.2em;
 }
 .lost {
   color: var(--tertiary);

@@ -5,11 +5,13 @@ import { expect, test } from 'vitest';
 import { invitationsApi } from '@homestand/domain/api/invitations';
 import { leaguesApi } from '@homestand/domain/api/leagues';
 import { seasonsApi } from '@homestand/domain/api/seasons';
+import { tableSettingsApi } from '@homestand/domain/api/tableSettings';
 import { videosApi } from '@homestand/domain/api/videos';
 import { sportSchema } from '@homestand/domain/sports/sport';
 import { drawCard } from '../src/previews/drawCard.ts';
 import { drawText } from '../src/previews/text.ts';
 import { startTestBackend } from './support/backend.ts';
+import { createCombatLeague } from './support/combat.ts';
 import { createScorer } from './support/events.ts';
 import { createTestLeague } from './support/leagues.ts';
 import { createTestGroup } from './support/pickup.ts';
@@ -120,6 +122,24 @@ test('a table link shows its division, and damaged filters fall back to the firs
   const page = await fetchText(`/league/${league.id}/standings?divisionId=${division.id}`);
   expect([page.includes('Echo'), page.includes('Alpha')]).toEqual([true, false]);
   expect(await fetchText(`/league/${league.id}/standings?divisionId=12`)).toContain('Alpha');
+});
+
+test("a table marks only the adjusted team with its footnote's asterisk", async () => {
+  const { league, staff, teams } = await createTestLeague(backend);
+  await staff.call(tableSettingsApi.createAdjustment, {
+    params: { teamId: teams.Alpha.id },
+    body: { points: -3, reason: 'Late fees' },
+  });
+  const page = await fetchText(`/league/${league.id}/standings`);
+  expect(page.match(/\w+\*(?=<)/g)).toEqual(['Alpha*']);
+});
+
+test('a bout page labels the winner of a submission from behind', async () => {
+  const { addBout, recordEnding } = await createCombatLeague(backend, 'jiujitsu', { Ana: 'Atlas', Bea: 'Lotus' });
+  const ending = { method: 'submission', winner: 'away', elapsedSeconds: 185 };
+  const bout = await recordEnding(await addBout('Ana', 'Bea'), ending, [4, 2]);
+  const page = await fetchText(`/game/${bout.id}`);
+  expect(page.match(/<b>(Ana|Bea)<|>Winner</g)).toEqual(['<b>Ana<', '<b>Bea<', '>Winner<']);
 });
 
 test("a past season's table link keeps that table, and names the season", async () => {

@@ -4,8 +4,10 @@ import { OrderedList } from '@/components/forms/OrderedList';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScrollView } from '@/components/ui/Lists';
 import { Text } from '@/components/ui/Text';
+import { useFollowedTeamRows } from '@/hooks/useFollowedTeamRows';
 import { useFollows } from '@/store/follows';
 import { FollowedTeamList } from './FollowedTeamList';
 import { reorderFollows } from './reorderFollows';
@@ -25,13 +27,25 @@ function ReorderList(): ReactNode {
   );
 }
 
+function TeamList(): ReactNode {
+  if (useFollowedTeamRows().length > 0) return <FollowedTeamList onNavigate={(path) => router.push(path)} />;
+  return (
+    <EmptyState
+      icon="star-outline"
+      title="No teams yet"
+      message="Follow a team to have its games, results and alerts at hand."
+      action={{ label: 'Follow a team', onPress: () => router.push('/find-teams') }}
+    />
+  );
+}
+
 export function FollowedTeamsEditor(): ReactNode {
   const [isReordering, setIsReordering] = useState(false);
   const canReorder = useFollows(({ follows }) => follows.length > 1);
   return (
     <Screen header={<Header title="Followed teams" />}>
       <ScreenScrollView>
-        {isReordering ? <ReorderList /> : <FollowedTeamList onNavigate={(path) => router.push(path)} />}
+        {isReordering ? <ReorderList /> : <TeamList />}
         {isReordering ? (
           <Button label="Done" onPress={() => setIsReordering(false)} />
         ) : (

@@ -23,6 +23,7 @@ export function ClockField({ title, error, value, onChange }: ClockFieldProps): 
           label={label}
           placeholder={label.slice(0, 3).toLowerCase()}
           maxLength={maxLength}
+          minDigitCount={field === 'seconds' ? 2 : 1}
           isInvalid={error !== undefined}
           value={value[field]}
           onChange={(count) => onChange({ ...value, [field]: count })}

@@ -9,6 +9,12 @@ export function getDeviceTimeZone(): string {
   return getCalendars()[0].timeZone ?? 'UTC';
 }
 
+/** Splits "America/New_York" into city "New York" and regions ["America"]. */
+export function parseTimeZoneName(name: string): { city: string; regions: string[] } {
+  const [city = name, ...regions] = name.replaceAll('_', ' ').split('/').reverse();
+  return { city, regions };
+}
+
 interface TimeZoneFieldProps {
   value: string;
   onChange: (timeZone: string) => void;
@@ -22,7 +28,7 @@ export function TimeZoneField(field: TimeZoneFieldProps): ReactNode {
     ? timeZones
     : [{ name: field.value }, ...timeZones];
   const options = listedZones.map(({ name, utcOffsetMinutes }) => {
-    const [city = name, ...regions] = name.replaceAll('_', ' ').split('/').reverse();
+    const { city, regions } = parseTimeZoneName(name);
     const offset = utcOffsetMinutes !== undefined && formatUtcOffset(utcOffsetMinutes);
     return { value: name, label: city, subtitle: joinDetails([...regions, offset]) };
   });

@@ -17,12 +17,11 @@ import { FollowMark } from '@/components/following/FollowMark';
 import { TeamRecord } from '@/components/standings/TeamRecords';
 import { TeamName } from '@/components/teams/TeamName';
 import { Icon } from '@/components/ui/Icon';
-import { SkeletonBlock, SkeletonGroup } from '@/components/ui/Skeleton';
+import { SkeletonBlock, SkeletonGrid } from '@/components/ui/Skeleton';
 import { Card, TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { VideoBadge } from '@/components/videos/VideoBadge';
 import { HAIRLINE, layout, RADII, SPACING } from '@/constants/theme';
-import { useColumnCount } from '@/contexts/contentWidth';
 import { useFontScale, useIsLargeText } from '@/contexts/fontScale';
 import { createStyleHook } from '@/contexts/theme';
 import { useStartLabels } from '@/hooks/useStartLabels';
@@ -128,28 +127,21 @@ export const GameCard = memo(function GameCard({ game, caption, onPress, style }
 });
 
 export function GameCardSkeletons({ count = 5 }: { count?: number }): ReactNode {
-  const columnCount = useColumnCount();
-  const card = (
-    <Card style={[layout.row, layout.fill]}>
-      <View style={[layout.fill, layout.stack]}>
-        {[140, 110].map((width) => (
-          <View key={width} style={layout.row}>
-            <SkeletonBlock width={24} height={24} radius={RADII.full} />
-            <SkeletonBlock width={width} />
-          </View>
-        ))}
-        <SkeletonBlock width={170} height={8} />
-      </View>
-      <SkeletonBlock width={52} height={28} />
-    </Card>
-  );
   return (
-    <SkeletonGroup count={count}>
-      <View style={[layout.row, layout.stack]}>
-        {card}
-        {columnCount > 1 && card}
-      </View>
-    </SkeletonGroup>
+    <SkeletonGrid rowCount={count}>
+      <Card style={layout.row}>
+        <View style={[layout.fill, layout.stack]}>
+          {[140, 110].map((width) => (
+            <View key={width} style={layout.row}>
+              <SkeletonBlock width={24} height={24} radius={RADII.full} />
+              <SkeletonBlock width={width} />
+            </View>
+          ))}
+          <SkeletonBlock width={170} height={8} />
+        </View>
+        <SkeletonBlock width={52} height={28} />
+      </Card>
+    </SkeletonGrid>
   );
 }
 

@@ -26,7 +26,12 @@ function ExampleSheet({ rows }: { rows: string[][] }): ReactNode {
         {rows.map((cells, rowIndex) => (
           <View key={rowIndex} style={[layout.tightRow, styles.row, rowIndex === 0 && styles.header]}>
             {cells.map((cell, columnIndex) => (
-              <Text key={columnIndex} variant={rowIndex === 0 ? 'label' : 'body'} color="secondary" style={layout.fill}>
+              <Text
+                key={columnIndex}
+                variant={rowIndex === 0 ? 'label' : 'body'}
+                color="secondary"
+                style={columnIndex === 0 ? styles.firstCell : layout.fill}
+              >
                 {cell}
               </Text>
             ))}
@@ -82,5 +87,6 @@ export function SourceStep({ controller, profile, text, onChangeText }: SourceSt
 const useStyles = createStyleHook((colors) => ({
   input: { height: 150 },
   row: { padding: SPACING.inner },
+  firstCell: { flex: 1.25 },
   header: { backgroundColor: colors.card },
 }));

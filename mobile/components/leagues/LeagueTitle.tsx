@@ -46,5 +46,5 @@ export function LeagueTitle({ league, actions }: { league: LeagueSummary; action
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.inner },
-  name: { flex: 1, minHeight: HEADER_HEIGHT, paddingVertical: SPACING.tight, paddingRight: SPACING.tight },
+  name: { flex: 1, minHeight: HEADER_HEIGHT, paddingVertical: SPACING.tight },
 });

@@ -40,4 +40,6 @@ export function PaymentBanner({ leagueId }: { leagueId: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ banner: { minHeight: TOUCH_TARGET, paddingVertical: SPACING.tight } });
+const styles = StyleSheet.create({
+  banner: { minHeight: TOUCH_TARGET, marginBottom: SPACING.inner, paddingVertical: SPACING.tight },
+});

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getPostExcerpt, type Post } from '@homestand/domain/content/post';
 import { memoizePressable } from '@/components/ui/memoizePressable';
-import { SkeletonBlock, SkeletonGroup } from '@/components/ui/Skeleton';
+import { SkeletonBlock, SkeletonGrid } from '@/components/ui/Skeleton';
 import { Card, TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { VideoThumbnail } from '@/components/videos/VideoThumbnail';
@@ -50,14 +50,14 @@ export const PostCard = memoizePressable(function PostCard({
 
 export function PostCardSkeletons(): ReactNode {
   return (
-    <SkeletonGroup count={4}>
+    <SkeletonGrid rowCount={4}>
       <Card style={layout.stack}>
         <SkeletonBlock width={200} height={16} />
         <SkeletonBlock width={260} />
         <SkeletonBlock width={230} />
         <SkeletonBlock width={110} />
       </Card>
-    </SkeletonGroup>
+    </SkeletonGrid>
   );
 }
 

@@ -9,6 +9,7 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import { DateField, TimeField } from '@/components/forms/DateTimeFields';
 import { SelectField } from '@/components/forms/SelectField';
 import { NumberField } from '@/components/forms/TextField';
+import { parseTimeZoneName } from '@/components/forms/TimeZoneField';
 import { layout } from '@/constants/theme';
 import { useField } from '@/hooks/useField';
 import { ClashNotice } from './ClashNotice';
@@ -44,7 +45,7 @@ export function GameTimeFields({ league, game }: GameTimeFieldsProps): ReactNode
       <DateField label="Date" {...useField(control, 'date')} />
       <TimeField
         label="Start time"
-        hint={`At the venue (${league.timeZone.replaceAll('_', ' ')})`}
+        hint={`At the venue (${parseTimeZoneName(league.timeZone).city} time)`}
         {...useField(control, 'time')}
       />
       <SelectField label="Venue" options={venueOptions} {...useField(control, 'venueId')} />

@@ -52,7 +52,7 @@ export function ScheduleSettingsFields({ league, control }: ScheduleSettingsFiel
         )}
       </View>
       <Section title="Days and times">
-        <ChipsField label="Playing days" options={WEEKDAY_OPTIONS} {...weekdays} />
+        <ChipsField label="Playing days" options={WEEKDAY_OPTIONS} isSingleRow {...weekdays} />
         {weekdays.value.length > 1 && (
           <Field label="Each team plays">
             <PillSwitch label="Each team plays" options={CADENCE_OPTIONS} {...cadence} />

@@ -42,7 +42,11 @@ export const PadButton = memoizePressable(function PadButton({
     : { backgroundColor: fillColor ?? colors.card };
   return (
     <Touchable aria-label={label} {...props} style={[layout.center, styles.button, { minHeight }, surface]}>
-      {icon ? <Icon name={icon} size={18} color={color} /> : symbol}
+      {Boolean(icon ?? symbol) && (
+        <View style={[layout.center, styles.symbol]}>
+          {icon ? <Icon name={icon} size={18} color={color} /> : symbol}
+        </View>
+      )}
       <Text
         variant={(fillColor || isLarge) && !icon ? 'largeTitle' : isControl ? 'captionStrong' : 'bodyStrong'}
         color={color}
@@ -63,5 +67,6 @@ export function PadRow({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.tight },
   button: { flex: 1, gap: 2, borderRadius: RADII.button },
+  symbol: { minHeight: 20 },
   control: { gap: 0, borderWidth: 1 },
 });

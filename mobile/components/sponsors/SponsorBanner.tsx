@@ -14,7 +14,7 @@ const BANNER_HEIGHT = TOUCH_TARGET;
 export function SponsorArtwork({ name, imageUrl }: Pick<Sponsor, 'name' | 'imageUrl'>): ReactNode {
   const styles = useStyles();
   const nameText = (
-    <Text variant="rowStrong" numberOfLines={2} style={layout.gutter}>
+    <Text variant="bodyStrong" numberOfLines={2} style={layout.gutter}>
       {name}
     </Text>
   );

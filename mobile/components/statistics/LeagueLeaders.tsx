@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { listDivisionOptions, type LeagueDetail } from '@homestand/domain/leagues/league';
 import type { LeaderTable } from '@homestand/domain/statistics/leaders';
 import type { LeadersLocation } from '@homestand/domain/statistics/leadersPath';
@@ -10,7 +10,7 @@ import { HorizontalRow } from '@/components/ui/HorizontalRow';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SelectorStrip } from '@/components/ui/SelectorStrip';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { layout } from '@/constants/theme';
+import { layout, SPACING } from '@/constants/theme';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useLeaders } from '@/hooks/useStatistics';
 import { openLeaders } from '@/services/leaders';
@@ -75,7 +75,7 @@ export function LeagueLeaders({ league, location, onEditStatistic }: LeagueLeade
       getAction={getAction}
       showsTeams={league.kind !== 'pickup'}
       header={
-        <View style={layout.tightStack}>
+        <View style={[layout.tightStack, styles.filters]}>
           <SeasonStrip
             seasons={league.seasons}
             seasonId={shownSeasonId}
@@ -107,3 +107,5 @@ export function LeagueLeaders({ league, location, onEditStatistic }: LeagueLeade
     />
   );
 }
+
+const styles = StyleSheet.create({ filters: { paddingTop: SPACING.tight } });

@@ -58,8 +58,11 @@ function TeamLines({ teamId, roster, group, fieldErrors, value, onChange }: Team
   if (playerIds.length === 0)
     return <Notice message="This team has no roster yet. Add its players on the team page." />;
 
+  const findLineIndex = (playerId: string): number =>
+    value.findIndex((line) => line.playerId === playerId && isLineInGroup(line.stats, group));
+
   function renderRow(playerId: string): ReactNode {
-    const lineIndex = value.findIndex((line) => line.playerId === playerId && isLineInGroup(line.stats, group));
+    const lineIndex = findLineIndex(playerId);
     const counts = value[lineIndex]?.stats;
     const isSelected = playerId === selectedPlayerId && counts !== undefined;
     const rowProps: Omit<StatLineRowProps, 'player'> = {
@@ -93,7 +96,9 @@ function TeamLines({ teamId, roster, group, fieldErrors, value, onChange }: Team
     <Panel>
       <SeparatedRows>
         {playerIds.map(renderRow)}
-        <Button variant="text" icon="checkmark-done" label="Tick everyone" onPress={addAllPlayers} />
+        {playerIds.some((playerId) => findLineIndex(playerId) < 0) && (
+          <Button variant="text" icon="checkmark-done" label="Tick everyone" onPress={addAllPlayers} />
+        )}
       </SeparatedRows>
     </Panel>
   );

@@ -19,7 +19,7 @@ import { SeasonStrip, StageSwitch } from './StatFilters';
 
 function formatGameCount({ gameCount, forfeitCount }: TeamStatisticsData, terms: SportTerms): string {
   const playedText = formatCount(gameCount, terms.game, terms.games);
-  return forfeitCount === 0 ? playedText : `${playedText}, without ${formatCount(forfeitCount, 'forfeit')}`;
+  return forfeitCount === 0 ? playedText : `${playedText} · ${formatCount(forfeitCount, 'forfeit')} left out`;
 }
 
 function TeamSections({ data }: { data: TeamStatisticsData }): ReactNode {

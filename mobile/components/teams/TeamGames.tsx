@@ -5,7 +5,7 @@ import { isStandaloneTeam, type TeamDetail } from '@homestand/domain/teams/teamD
 import { splitTeamSchedule } from '@homestand/domain/teams/teamSchedule';
 import { isLeagueStaff } from '@homestand/domain/users/user';
 import { CalledOffNotice } from '@/components/games/CalledOffNotice';
-import { GameCard, GameCardSkeletons } from '@/components/games/GameCard';
+import { GameCard } from '@/components/games/GameCard';
 import { OwnTeamActions } from '@/components/myTeam/OwnTeamActions';
 import { SeasonRecord } from '@/components/myTeam/SeasonRecord';
 import { SeasonStrip } from '@/components/statistics/StatFilters';
@@ -13,6 +13,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/Lists';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { SkeletonRows } from '@/components/ui/Skeleton';
 import { SectionHeading } from '@/components/ui/Section';
 import { Separator } from '@/components/ui/Surfaces';
 import { layout, SPACING } from '@/constants/theme';
@@ -72,7 +73,7 @@ export function TeamGames({ team }: { team: TeamDetail }): ReactNode {
         </View>
       }
       ListEmptyComponent={
-        <QueryBoundary query={query} skeleton={<GameCardSkeletons count={3} />}>
+        <QueryBoundary query={query} skeleton={<SkeletonRows />}>
           {() =>
             !featuredGame && (
               <EmptyState

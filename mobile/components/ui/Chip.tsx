@@ -13,6 +13,8 @@ interface ChipProps extends Pick<TouchableProps, 'aria-label' | 'summary' | 'rol
   color?: ColorRole;
   /** Makes the chip a toggle. */
   isSelected?: boolean;
+  /** Shares one row equally with its siblings, instead of taking its label's width. */
+  isCompact?: boolean;
   onPress: () => void;
 }
 
@@ -22,6 +24,7 @@ export function Chip({
   icon,
   color: unselectedColor = 'primary',
   isSelected,
+  isCompact,
   ...touchProps
 }: ChipProps): ReactNode {
   const styles = useStyles();
@@ -31,9 +34,9 @@ export function Chip({
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       {...touchProps}
-      style={styles.target}
+      style={[styles.target, isCompact && styles.compactTarget]}
     >
-      <View style={[layout.row, styles.pill, isSelected && styles.selected]}>
+      <View style={[layout.row, styles.pill, isCompact && styles.compactPill, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text color={color} numberOfLines={1} style={layout.shrink}>
           {label}
@@ -55,5 +58,7 @@ const useStyles = createStyleHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.outline,
   },
+  compactTarget: { flex: 1, maxWidth: 60, paddingHorizontal: SPACING.tight },
+  compactPill: { minWidth: 0, paddingHorizontal: 0 },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
 }));

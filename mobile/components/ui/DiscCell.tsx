@@ -31,7 +31,7 @@ export function DiscCell({ caption, captionSuffix, children, ...props }: DiscCel
   return (
     <Touchable style={styles.cell} {...props}>
       <View style={layout.center}>{children}</View>
-      <View style={styles.caption}>
+      <View style={[styles.caption, Boolean(captionSuffix) && styles.suffixedCaption]}>
         <Text {...textProps} style={layout.shrink}>
           {caption}
         </Text>
@@ -72,6 +72,8 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', paddingTop: 2 },
   cell: { width: DISC_CELL_WIDTH, gap: CAPTION_GAP, paddingHorizontal: SPACING.tight },
   caption: { flexDirection: 'row', justifyContent: 'center', gap: 2 },
+  // Keeps the suffix closer to its own caption than to the next cell's.
+  suffixedCaption: { marginHorizontal: SPACING.tight },
   suffix: { flexShrink: 0 },
   disc: { width: DISC_SIZE, height: DISC_SIZE, borderRadius: RADII.full },
 });

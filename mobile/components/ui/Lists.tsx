@@ -7,10 +7,9 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import type { Refresh } from '@/hooks/useRefresh';
 import { useTabReselection } from '@/hooks/useTabReselection';
 import { RefreshShimmer } from './Skeleton';
+import { Separator } from './Surfaces';
 
 const KEYBOARD_PROPS = { keyboardShouldPersistTaps: 'handled', automaticallyAdjustKeyboardInsets: true } as const;
-
-const CELL_PADDING = SPACING.gutter / 2;
 
 type ScreenListProps<Item> = FlashListProps<Item> & { refresh?: Refresh; ref?: Ref<FlashListRef<Item>> };
 
@@ -36,7 +35,7 @@ export function ScreenList<Item>({ refresh, ref, ...props }: ScreenListProps<Ite
   );
 }
 
-/** A ScreenList with two columns and no separators on a tablet. An item for which isFullWidth returns true spans both. */
+/** A ScreenList with two columns on a tablet. An item for which isFullWidth returns true spans both. */
 export function ScreenGrid<Item>({
   isFullWidth,
   ...props
@@ -44,6 +43,9 @@ export function ScreenGrid<Item>({
   const columnCount = useColumnCount();
   const paddingBottom = useBottomInset();
   if (columnCount === 1 || !props.data?.length) return <ScreenList {...props} masonry={false} />;
+  // Rows have no fill, so their columns need more space between them than cards do.
+  const hasSeparators = Boolean(props.ItemSeparatorComponent);
+  const cellStyle = { paddingHorizontal: hasSeparators ? SPACING.gutter : SPACING.gutter / 2 };
   return (
     <ScreenList
       {...props}
@@ -52,10 +54,15 @@ export function ScreenGrid<Item>({
         itemLayout.span = isFullWidth?.(item) ? columnCount : 1;
       }}
       ItemSeparatorComponent={undefined}
-      renderItem={(itemInfo) => <View style={[styles.cell, layout.grow]}>{props.renderItem?.(itemInfo)}</View>}
-      contentContainerStyle={{ paddingHorizontal: CELL_PADDING, paddingBottom }}
-      ListHeaderComponentStyle={styles.cell}
-      ListFooterComponentStyle={styles.cell}
+      renderItem={(itemInfo) => (
+        <View style={[cellStyle, layout.grow, styles.cell]}>
+          {props.renderItem?.(itemInfo)}
+          {hasSeparators && !isFullWidth?.(itemInfo.item) && <Separator />}
+        </View>
+      )}
+      contentContainerStyle={{ paddingHorizontal: SPACING.gutter - cellStyle.paddingHorizontal, paddingBottom }}
+      ListHeaderComponentStyle={cellStyle}
+      ListFooterComponentStyle={cellStyle}
     />
   );
 }
@@ -87,4 +94,4 @@ export function ScreenScrollView({
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: SPACING.gutter }, cell: { paddingHorizontal: CELL_PADDING } });
+const styles = StyleSheet.create({ content: { padding: SPACING.gutter }, cell: { justifyContent: 'space-between' } });

@@ -34,6 +34,7 @@ export function PillSwitch<Value>({
             style={[
               layout.center,
               styles.segment,
+              options.length > 2 ? styles.narrowSegment : styles.wideSegment,
               isOnCard && styles.cardSegment,
               isLargeText && [styles.wrappingSegment, options.length === 4 && styles.halfRowSegment],
               isSelected && styles.selected,
@@ -54,6 +55,9 @@ const useStyles = createStyleHook((colors) => ({
   wrappingTrack: { flexWrap: 'wrap', borderRadius: TOUCH_TARGET / 2 },
   wrappingSegment: { flexBasis: 'auto', borderRadius: TOUCH_TARGET / 2 },
   halfRowSegment: { minWidth: '50%' },
+  // The padding keeps a two-line team name clear of the rounded ends.
+  wideSegment: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.tight },
+  narrowSegment: { flexBasis: 'auto', minWidth: TOUCH_TARGET },
   cardTrack: { gap: SPACING.inner },
   cardSegment: { backgroundColor: colors.page },
   segment: {

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createShimmerPlaceholder } from 'react-native-shimmer-placeholder';
 import { layout, RADII, SPACING } from '@/constants/theme';
+import { useColumnCount } from '@/contexts/contentWidth';
 import { useScreenActivity } from '@/contexts/screenActivity';
 import { useColors } from '@/contexts/theme';
 
@@ -38,6 +39,19 @@ export function SkeletonGroup({ count, children }: { count: number; children: Re
         <View key={index}>{children}</View>
       ))}
     </View>
+  );
+}
+
+/** A SkeletonGroup with the columns of a ScreenGrid. */
+export function SkeletonGrid({ rowCount, children }: { rowCount: number; children: ReactNode }): ReactNode {
+  const cell = <View style={layout.fill}>{children}</View>;
+  return (
+    <SkeletonGroup count={rowCount}>
+      <View style={[layout.row, layout.stack]}>
+        {cell}
+        {useColumnCount() > 1 && cell}
+      </View>
+    </SkeletonGroup>
   );
 }
 

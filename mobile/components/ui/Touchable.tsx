@@ -11,14 +11,25 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children?: ReactNode;
 }
 
+const FLEX_CONTAINER_KEYS = new Set([
+  'flexDirection',
+  'flexWrap',
+  'alignItems',
+  'alignContent',
+  'justifyContent',
+  'gap',
+  'rowGap',
+  'columnGap',
+]);
+
 function SummarizedContent({ summary, style, children }: TouchableProps): ReactNode {
-  const { flexDirection, flexWrap, alignItems, justifyContent, gap } = StyleSheet.flatten([style]);
+  const flexStyle = Object.entries(StyleSheet.flatten([style])).filter(([key]) => FLEX_CONTAINER_KEYS.has(key));
   return (
     <View
       aria-label={summary}
       // A flattened view would lose its label.
       collapsable={false}
-      style={[styles.content, { flexDirection, flexWrap, alignItems, justifyContent, gap }]}
+      style={[styles.content, Object.fromEntries(flexStyle)]}
     >
       {children}
     </View>

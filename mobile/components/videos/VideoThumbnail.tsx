@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { buildThumbnailUrl } from '@homestand/domain/videos/youtubeLinks';
@@ -24,6 +24,7 @@ interface VideoThumbnailProps {
 /** YouTube's still over a poster in the team colours, which shows while the still loads and when it fails. */
 export function VideoThumbnail({ videoId, game, size, style }: VideoThumbnailProps): ReactNode {
   const { crestSize, ringWidth, discSize } = DIMENSIONS[size];
+  const [failedVideoId, setFailedVideoId] = useState<string>();
   return (
     <View aria-hidden style={[layout.center, styles.frame, style]}>
       {game && (
@@ -38,14 +39,17 @@ export function VideoThumbnail({ videoId, game, size, style }: VideoThumbnailPro
           </View>
         </>
       )}
-      <Image
-        source={buildThumbnailUrl(videoId)}
-        accessibilityLabel=""
-        recyclingKey={videoId}
-        contentFit="cover"
-        transition={150}
-        style={StyleSheet.absoluteFill}
-      />
+      {failedVideoId !== videoId && (
+        <Image
+          source={buildThumbnailUrl(videoId)}
+          accessibilityLabel=""
+          recyclingKey={videoId}
+          contentFit="cover"
+          transition={150}
+          onError={() => setFailedVideoId(videoId)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <View
         style={[layout.center, styles.ring, styles.disc, { width: discSize, height: discSize, borderWidth: ringWidth }]}
       >

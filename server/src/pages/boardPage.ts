@@ -15,8 +15,12 @@ import { createGamePreview } from './gamePage.ts';
 const REFRESH_SECONDS = 10;
 const DARK_COLORS = Object.entries(COLORS_BY_THEME.dark).map(([role, color]) => `--${role}:${color};`);
 
+/** A longer name may be truncated at two lines, so its suffix gets an element of its own. */
+const MAX_UNSPLIT_NAME_LENGTH = 26;
+
 function renderTeam({ team, name }: BoardSide): SafeHtml {
-  const { baseName, suffix } = splitNameSuffix(name);
+  const { baseName, suffix } =
+    name.length > MAX_UNSPLIT_NAME_LENGTH ? splitNameSuffix(name) : { baseName: name, suffix: null };
   return html`<div class="fill">
     ${renderCrest(team, 160)}
     <h2>${baseName}</h2>

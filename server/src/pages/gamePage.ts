@@ -23,7 +23,13 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import type { CrestOwner } from '@homestand/domain/teams/identity';
 import { getGameDetail } from '../games/detail.ts';
 import type { Preview } from '../previews/preview.ts';
-import { getRefreshSeconds, renderDetails, renderGameStatus, renderScore } from './components/games.ts';
+import {
+  getRefreshSeconds,
+  renderDetails,
+  renderGameStatus,
+  renderScore,
+  renderWinnerLabel,
+} from './components/games.ts';
 import { getEntrantPath, renderCrest, renderEntrantCrest } from './components/identity.ts';
 import { renderPanel, renderSection } from './components/layout.ts';
 import { renderSponsors } from './components/sponsors.ts';
@@ -38,6 +44,7 @@ function renderScoreboard(game: GameDetail, nowMs: number): SafeHtml {
   const renderTeam = (side: Side): SafeHtml =>
     html`<a class="fill" href="${getEntrantPath(getSideEntrant(game, side))}">
       ${renderEntrantCrest(getSideEntrant(game, side), 64)}<b>${getSideName(game, side)}</b>${renderDetails([formatStanding(game, side)])}
+      ${renderWinnerLabel(game, side)}
     </a>`;
   return html`<div id="score" data-region class="hero scoreboard">
     <a class="row label" href="${game.teamId ? getTeamPath(game.teamId) : getLeaguePath(game.leagueId)}"

@@ -17,7 +17,7 @@ export const joinPageRoutes = defineSecretPage(pagesApi.getJoinPage, async ({ pa
     html`<small>${description}</small>
       <div class="card center">
         <small class="label center">Group code</small>
-        <p class="value center">${normalizeJoinCode(params.code)}</p>
+        <p class="code center">${normalizeJoinCode(params.code)}</p>
       </div>
       <p>
         Tap Open in the app to join. If you don't have Homestand yet, install it, open Pickup groups and enter this

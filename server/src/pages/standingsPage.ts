@@ -35,6 +35,7 @@ function renderDivision(league: League, division: DivisionStandings): SafeHtml {
     return {
       ...row,
       zoneColor: zone && ZONE_COLORS[zone.kind],
+      hasAdjustment: division.adjustments.some(({ teamId }) => teamId === row.teamId),
       values: columns.map(({ key }) => formatColumnValue(key, row)),
     };
   });

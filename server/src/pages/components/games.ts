@@ -18,7 +18,9 @@ const LIVE_REFRESH_SECONDS = 5;
 const SCHEDULED_REFRESH_SECONDS = 30;
 
 /** A submission can win a bout from behind, so its score does not show the winner. */
-const WINNER_LABEL = html`<small class="label">Winner</small>`;
+export function renderWinnerLabel(game: Game, side: Side): SafeHtml | null {
+  return game.resultDetails.winner === side ? html`<small class="label winner">Winner</small>` : null;
+}
 
 /** Returns undefined when none of the games is in play or still to start. */
 export function getRefreshSeconds(games: readonly Game[]): number | undefined {
@@ -59,7 +61,7 @@ function renderGameCard(game: Game, nowMs: number): SafeHtml {
     (side) =>
       html`<p class="row">
         ${renderEntrantCrest(getSideEntrant(game, side), 28)}${renderEntrantName(getSideEntrant(game, side))}
-        ${game.resultDetails.winner === side ? WINNER_LABEL : null}
+        ${renderWinnerLabel(game, side)}
         ${hasScore(game) ? html`<span class="value">${renderScore(game, side)}</span>` : null}
       </p>`,
   );

@@ -26,8 +26,10 @@ export function renderEntrantCrest(entrant: EntrantIdentity, size: number): Safe
 }
 
 /** A competitor's name has the academy's under it. */
-export function renderEntrantName({ team, player }: EntrantIdentity): SafeHtml {
-  return html`<span class="fill">${player ? html`${player.name} <small>${team.name}</small>` : team.name}</span>`;
+export function renderEntrantName({ team, player }: EntrantIdentity, suffix = ''): SafeHtml {
+  return html`<span class="fill"
+    >${player ? html`${player.name} <small>${team.name}</small>` : team.name}${suffix}</span
+  >`;
 }
 
 export function getEntrantPath({ team, player }: EntrantIdentity): string {

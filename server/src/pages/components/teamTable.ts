@@ -12,15 +12,17 @@ interface TeamColumn {
 interface TeamRow extends EntrantIdentity {
   rank?: number;
   zoneColor?: ColorRole;
+  /** Marks the name with the asterisk of its footnote. */
+  hasAdjustment?: boolean;
   /** One per column. */
   values: string[];
 }
 
-function renderRow({ rank, zoneColor, values, ...entrant }: TeamRow, columns: TeamColumn[]): SafeHtml {
+function renderRow({ rank, zoneColor, hasAdjustment, values, ...entrant }: TeamRow, columns: TeamColumn[]): SafeHtml {
   return html`<tr>
     <th scope="row" style="${zoneColor && `--zone:var(--${zoneColor})`}">
       <a class="row" href="${getEntrantPath(entrant)}"
-        >${rank && html`<b class="rank">${rank}</b>`}${renderEntrantCrest(entrant, 28)}${renderEntrantName(entrant)}</a
+        >${rank && html`<b class="rank">${rank}</b>`}${renderEntrantCrest(entrant, 28)}${renderEntrantName(entrant, hasAdjustment ? '*' : '')}</a
       >
     </th>
     ${values.map((value, index) => (columns[index]?.isEmphasized ? html`<td class="strong">${value}</td>` : html`<td>${value}</td>`))}
