@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { layout, SPACING } from '@/constants/theme';
@@ -6,6 +6,7 @@ import { useColumnCount } from '@/contexts/contentWidth';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import type { Refresh } from '@/hooks/useRefresh';
 import { useTabReselection } from '@/hooks/useTabReselection';
+import { GuardedFlashList } from './GuardedFlashList';
 import { RefreshShimmer } from './Skeleton';
 import { Separator } from './Surfaces';
 
@@ -21,7 +22,7 @@ export function ScreenList<Item>({ refresh, ref, ...props }: ScreenListProps<Ite
   return (
     <>
       {refresh?.isSlow && <RefreshShimmer />}
-      <FlashList
+      <GuardedFlashList
         ref={listRef}
         {...KEYBOARD_PROPS}
         contentContainerStyle={{ paddingHorizontal: SPACING.gutter, paddingBottom: useBottomInset() }}
