@@ -37,16 +37,18 @@ CREATE TABLE unannounced_game_changes (
   -- The league's updated_at in the first of those writes.
   recorded_at timestamptz(3) NOT NULL,
   -- The user who made all of those writes, as lockLeague names them. Otherwise NULL.
-  author_id uuid
+  author_id uuid REFERENCES users ON DELETE SET NULL
 );
 CREATE INDEX ON unannounced_game_changes (league_id, recorded_at);
+CREATE INDEX ON unannounced_game_changes (author_id);
 
 CREATE FUNCTION record_unannounced_game_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   IF EXISTS (SELECT FROM follows WHERE team_id IN (NEW.home_team_id, NEW.away_team_id, OLD.home_team_id, OLD.away_team_id)) THEN
     -- Selects no row while the league itself is being deleted.
     INSERT INTO unannounced_game_changes (game_id, league_id, previous_row, recorded_at, author_id)
-    SELECT coalesce(NEW.id, OLD.id), id, to_jsonb(OLD), updated_at, nullif(current_setting('homestand.author_id', true), '')::uuid
+    SELECT coalesce(NEW.id, OLD.id), id, to_jsonb(OLD), updated_at,
+      (SELECT id FROM users WHERE id = nullif(current_setting('homestand.author_id', true), '')::uuid)
     FROM leagues WHERE id = coalesce(NEW.league_id, OLD.league_id)
     ON CONFLICT (game_id) DO UPDATE SET author_id = NULL
     WHERE unannounced_game_changes.author_id IS DISTINCT FROM excluded.author_id;

@@ -63,7 +63,7 @@ test('a game added in venue time keeps that time when its matchday moves into su
   expect(game.startAt).toBe('2031-03-22T09:00:00.000Z');
   await staff.call(scheduleApi.updateGames, {
     params,
-    body: { changes: buildGameChanges(moveGames([game], '2031-04-05'), 'move') },
+    body: { changes: buildGameChanges(moveGames([game], '2031-04-05T10:00'), 'move') },
   });
   expect((await listGames(params)).games[0].startAt).toBe('2031-04-05T08:00:00.000Z');
 });
