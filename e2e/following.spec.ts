@@ -94,8 +94,13 @@ test('holding a crest and dragging it reorders the followed teams, and a tap sti
   await expect(getRowButtons(page)).toHaveText([/Alpha/, /Bravo/, /Edit/]);
   await getRowButtons(page).first().hover();
   const { x, y, width } = await getRowButtons(page).first().boundingBox();
-  await page.mouse.down();
-  await expect.poll(async () => (await getRowButtons(page).first().boundingBox()).width).toBeGreaterThan(width);
+  const getWidth = async () => (await getRowButtons(page).first().boundingBox()).width;
+  // A press immediately after the row mounts may not start a drag.
+  await expect(async () => {
+    await page.mouse.up();
+    await page.mouse.down();
+    await expect.poll(getWidth, { timeout: 5_000 }).toBeGreaterThan(width);
+  }).toPass({ timeout: 20_000 });
   await page.mouse.move(x + 1.9 * width, y + width / 2, { steps: 10 });
   await page.mouse.up();
   await expect.poll(() => getFollowedTeamIds(user)).toEqual([teams.Bravo.id, teams.Alpha.id]);
