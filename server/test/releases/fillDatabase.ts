@@ -7,6 +7,7 @@ import { followingApi } from '@homestand/domain/api/following';
 import { gamesApi } from '@homestand/domain/api/games';
 import { invitationsApi } from '@homestand/domain/api/invitations';
 import { postsApi } from '@homestand/domain/api/posts';
+import { resultsApi } from '@homestand/domain/api/results';
 import { safetyApi } from '@homestand/domain/api/safety';
 import { sheetsApi } from '@homestand/domain/api/sheets';
 import { standaloneTeamsApi } from '@homestand/domain/api/standaloneTeams';
@@ -15,13 +16,22 @@ import { tableSettingsApi } from '@homestand/domain/api/tableSettings';
 import { teamsApi } from '@homestand/domain/api/teams';
 import { waitForSheet } from '../../../dev/sheets/uploadSheet.ts';
 import { retainSuspension } from '../../src/safety/suspensions.ts';
+import { createTestBracket } from '../support/brackets.ts';
 import { createPoster } from '../support/chat.ts';
-import { createEmail, getInstantFromNow } from '../support/leagues.ts';
+import { createEmail, createTestLeague, getInstantFromNow } from '../support/leagues.ts';
 import { getOperator } from '../support/pickup.ts';
 import { createSamplesByKind, SAMPLE_IMAGE } from '../support/sampleLeagues.ts';
 import { listStoredRows, listTableNames } from '../support/tables.ts';
 
 const POLL_INTERVAL_MS = 100;
+
+/** Resetting a semi-final removes the final that its result created. */
+async function removeBracketGame(server) {
+  const testLeague = await createTestLeague(server);
+  const { recordScore, findGame } = await createTestBracket(testLeague);
+  for (const slot of [2, 3]) await recordScore(slot, 1, 0);
+  await testLeague.staff.call(resultsApi.resetGame, { params: { gameId: (await findGame(2)).id } });
+}
 
 /** Adds to the sample leagues until every table has a row, except the one that stopFilledServer fills. */
 export async function fillDatabase(server) {
@@ -45,6 +55,7 @@ export async function fillDatabase(server) {
     params: { teamId: awayTeamId },
     body: { mode: 'forfeitRemaining' },
   });
+  await removeBracketGame(server);
   const invitation = await (await getOperator(server)).call(standaloneTeamsApi.createInvitation, {});
   await member.call(invitationsApi.acceptInvitation, { params: invitation });
   const suspendedUser = await createPoster(server);
