@@ -5,6 +5,7 @@ import { ScreenActivityProvider } from '@/components/navigation/ScreenActivityPr
 import { DeferredMount } from '@/components/ui/DeferredContent';
 import { layout } from '@/constants/theme';
 import { useColors } from '@/contexts/theme';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePreloadedTabs } from '@/hooks/usePreloadedTabs';
 import { TabNameContext } from '@/hooks/useTabReselection';
 
@@ -15,6 +16,7 @@ const LAUNCH_ROUTES = ['index', 'games'];
 // The root layout draws the tab bar. Each tab's route is memoised, because the router renders it on a change of focus.
 export default function TabsLayout(): ReactNode {
   const preloadedTabs = usePreloadedTabs();
+  const isFirstTabMounted = useDebouncedValue(true, 0, false);
   const spinner = <ActivityIndicator aria-label="Loading" color={useColors().secondary} style={layout.fill} />;
   return (
     <Tabs
@@ -24,7 +26,10 @@ export default function TabsLayout(): ReactNode {
       screenLayout={({ route, children }) => (
         <ScreenActivityProvider isPreloaded={preloadedTabs.includes(route.name)}>
           {/* A tap that comes before the preload switches at once, instead of waiting for the tab to mount. */}
-          <DeferredMount isDeferred={![...LAUNCH_ROUTES, ...preloadedTabs].includes(route.name)} placeholder={spinner}>
+          <DeferredMount
+            isDeferred={isFirstTabMounted && ![...LAUNCH_ROUTES, ...preloadedTabs].includes(route.name)}
+            placeholder={spinner}
+          >
             <TabNameContext value={route.name}>{children}</TabNameContext>
           </DeferredMount>
         </ScreenActivityProvider>
