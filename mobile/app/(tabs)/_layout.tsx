@@ -15,13 +15,14 @@ const LAUNCH_ROUTES = ['index', 'games'];
 
 // The root layout draws the tab bar. Each tab's route is memoised, because the router renders it on a change of focus.
 export default function TabsLayout(): ReactNode {
-  const preloadedTabs = usePreloadedTabs();
+  const { preloadedTabs, postponePreload } = usePreloadedTabs();
   const isFirstTabMounted = useDebouncedValue(true, 0, false);
   const spinner = <ActivityIndicator aria-label="Loading" color={useColors().secondary} style={layout.fill} />;
   return (
     <Tabs
       tabBar={() => null}
       backBehavior="initialRoute"
+      screenListeners={{ blur: postponePreload }}
       screenOptions={({ route }) => ({ headerShown: false, lazy: !preloadedTabs.includes(route.name) })}
       screenLayout={({ route, children }) => (
         <ScreenActivityProvider isPreloaded={preloadedTabs.includes(route.name)}>

@@ -30,24 +30,28 @@ const PlayerTile = memoizePressable(function PlayerTile({
   onPress: () => void;
 }): ReactNode {
   const label = joinPhrases([player.name, player.number !== null && `number ${player.number}`, note]);
+  const style = [layout.row, styles.tile, useIsLargeText() && styles.fullRowTile];
   return (
-    <View style={[styles.cell, useIsLargeText() && styles.fullRowCell]}>
-      <TouchableCard summary={label} onPress={onPress} style={[layout.row, styles.tile]}>
-        {player.number !== null && (
-          <Text variant="title" align="center" style={styles.number}>
-            {player.number}
-          </Text>
-        )}
+    <TouchableCard summary={label} onPress={onPress} style={style}>
+      {player.number !== null && (
+        <Text variant="title" align="center" style={styles.number}>
+          {player.number}
+        </Text>
+      )}
+      {/* A roster mounts at every tap, so a tile has as few views as it can. */}
+      {note === null ? (
+        <Text numberOfLines={2} style={layout.fill}>
+          {player.name}
+        </Text>
+      ) : (
         <View style={layout.fill}>
           <Text numberOfLines={2}>{player.name}</Text>
-          {note !== null && (
-            <Text variant="captionStrong" color="orange">
-              {note}
-            </Text>
-          )}
+          <Text variant="captionStrong" color="orange">
+            {note}
+          </Text>
         </View>
-      </TouchableCard>
-    </View>
+      )}
+    </TouchableCard>
   );
 });
 
@@ -122,9 +126,8 @@ export function PlayerPicker({ scoring, side, prompt, excludedPlayerId, onPick }
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.tight },
-  cell: { width: '50%', padding: SPACING.tight },
-  fullRowCell: { width: '100%' },
-  tile: { flexGrow: 1, minHeight: 52, paddingVertical: SPACING.tight, paddingHorizontal: SPACING.inner },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.inner },
+  tile: { width: '49%', minHeight: 52, paddingVertical: SPACING.tight, paddingHorizontal: SPACING.inner },
+  fullRowTile: { width: '100%' },
   number: { minWidth: 24 },
 });
