@@ -71,7 +71,7 @@ test('staff choose the spelling of a file that is not Unicode, and a double tap 
   await expect(page.getByRole('button', { name: 'Answer to see the preview' })).toBeDisabled();
   await chooseOption(page, 'Spelling', 'Baltic');
   await expect(getVisibleText(page, 'Plzeņ · Tųinec')).toBeVisible();
-  await chooseOption(page, 'Spelling', 'Plzeň, Třinec');
+  await chooseOption(page, 'Spelling', 'Třinec, Plzeň');
   await expect(getVisibleText(page, 'Plzeň · Třinec')).toBeVisible();
   await page.getByRole('button', { name: /^Import 1 / }).evaluate((button) => {
     button.click();
