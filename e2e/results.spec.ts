@@ -175,12 +175,25 @@ test('bowling: the grid applies handicap and absent scores from earlier nights, 
   await submitResult(page);
   await expect(getVisibleText(page, /^Game 2 can be at most 300/)).toBeVisible();
   await getScoreInput(page, 'Game 2', 'Ana').fill('201');
+  for (const name of ['Ana', 'Ben']) await getScoreInput(page, 'Handicap', name).fill('4');
+  await getScoreInput(page, 'Handicap', 'Ana').fill('48');
+  await page.getByRole('button', { name: 'Recalculate, Ben' }).click();
   await expect(page.getByRole('button', { name: 'Save result 2.5–1.5' })).toBeVisible();
   expect(await saveAndReadResult(page, backend, game)).toMatchObject({
     periodScores: parseScores('204-204 249-204 198-204'),
     statLines: [
       { stats: { game1: 156, handicap: 48, isAbsent: 1 } },
-      { stats: { game2: 201, handicap: 48, isAbsent: 0 } },
+      { stats: { game2: 201, handicap: 48, isAbsent: 0, isHandicapManual: 1 } },
     ],
   });
+});
+
+test('bowling: a level knockout game asks who won the tiebreak', async ({ openApp, backend }) => {
+  const { game, formOptions } = await createGameInLeague(backend, { sport: 'bowling' }, { isKnockout: true });
+  const page = await openApp(formOptions);
+  await fillScores(page, game, { 'Game 1': [500, 490], 'Game 2': [500, 490], 'Game 3': [400, 490] });
+  await submitResult(page);
+  await expect(getVisibleText(page, 'A knockout match needs a winner')).toBeVisible();
+  await page.getByRole('radio', { name: 'Bravo' }).click();
+  expect(await saveAndReadResult(page, backend, game)).toMatchObject({ homeScore: 2, awayScore: 2, outcome: 'away' });
 });

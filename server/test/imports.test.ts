@@ -228,6 +228,16 @@ describe('exports', () => {
     expect(await emptyLeague.describeGames()).toEqual(await league.describeGames());
   });
 
+  test('a level bowling knockout game keeps its tiebreak winner', async () => {
+    const league = await createLeague({ sport: 'bowling' });
+    await league.addResult('Alpha', 'Bravo', 2, 2, { isKnockout: true, resultDetails: { winner: 'away' } });
+    const workbook = await league.downloadExport(exportsApi.exportGames);
+    expect(await league.importGames(workbook)).toMatchObject({ rowCounts: { unchanged: 1 } });
+    const emptyLeague = await createEmptyLeague(backend, { sport: 'bowling' });
+    await emptyLeague.importGames(workbook);
+    expect(await emptyLeague.listGames()).toMatchObject([{ homeScore: 2, awayScore: 2, outcome: 'away' }]);
+  });
+
   test.each(Object.entries(exportsApi))('%s keeps a name that starts with = as text', async (_name, endpoint) => {
     const league = await createLeague({ teamNames: [FORMULA_NAME, 'Bravo'] });
     await league.addGame(FORMULA_NAME, 'Bravo');

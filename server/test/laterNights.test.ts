@@ -6,6 +6,7 @@ import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
 import { resultsApi } from '@homestand/domain/api/results';
 import { scheduleApi } from '@homestand/domain/api/schedule';
 import { tableSettingsApi } from '@homestand/domain/api/tableSettings';
+import { getResultNote } from '@homestand/domain/games/gameLabels';
 import { computeNightResult } from '@homestand/domain/sports/bowling/night';
 import { startTestBackend } from './support/backend.ts';
 import { createTestBracket } from './support/brackets.ts';
@@ -78,6 +79,14 @@ test('an absent score follows the corrected average, and an overtyped handicap i
   });
 });
 
+test('a manual handicap is kept when it equals the computed one', async () => {
+  const { firstNight, secondNight, recordNight, getFirstGamePins } = await createFixture();
+  await recordNight(firstNight, createStats(166, 0), createStats(166, 0));
+  await recordNight(secondNight, { ...createStats(160, 48), isHandicapManual: 1 }, createStats(150, 48));
+  await recordNight(firstNight, createStats(200, 0), createStats(200, 0));
+  expect(await getFirstGamePins(secondNight)).toEqual([160 + 48, 150 + 18]);
+});
+
 test.each([
   ['resetting', resultsApi.resetGame],
   ['deleting', gamesApi.deleteGame],
@@ -136,6 +145,42 @@ test('a recalculated knockout game sends its new winner through', async () => {
   expect((await findGame(1)).awayTeam.name).toBe('Alpha');
   await recordNight(firstNight, createStats(216, 0), createStats(200, 0));
   expect((await findGame(1)).awayTeam.name).toBe('Bravo');
+});
+
+test('a knockout game that becomes level keeps its winner, until staff or a later correction change it', async () => {
+  const fixture = await createFixture('Charlie');
+  const { firstNight, recordNight, recordResult, callForGame, teams } = fixture;
+  await recordNight(firstNight, createStats(116, 0), createStats(200, 0));
+  const { findGame } = await createTestBracket(fixture, {
+    entrantIds: [teams.Charlie.id, teams.Alpha.id, teams.Bravo.id],
+  });
+  const semiFinal = await findGame(3);
+  await recordNight(semiFinal, createStats(152, 93), createStats(200, 0));
+
+  await recordNight(firstNight, createStats(166, 0), createStats(200, 0));
+  const levelScore = { homeScore: 2, awayScore: 2 };
+  expect(await callForGame(resultsApi.getResultHistory, semiFinal)).toMatchObject({
+    mismatches: [],
+    entries: [{ source: 'averageChange', result: { ...levelScore, resultDetails: { winner: 'home' } } }, {}],
+  });
+  expect(getResultNote(await findGame(3))).toBe('Tiebreak');
+  expect((await findGame(1)).awayTeam.name).toBe('Alpha');
+
+  await expect(recordResult(semiFinal, { ...levelScore, resultDetails: {} })).rejects.toThrow('needs a winner');
+  await recordResult(semiFinal, { ...levelScore, resultDetails: { winner: 'away' } });
+  expect((await findGame(1)).awayTeam.name).toBe('Bravo');
+
+  await recordNight(firstNight, createStats(160, 0), createStats(200, 0));
+  expect(await findGame(3)).toMatchObject({ homeScore: 4, periodScores: Array(3).fill([152 + 54, 200]) });
+  expect(getResultNote(await findGame(3))).toBeNull();
+  expect((await findGame(1)).awayTeam.name).toBe('Alpha');
+});
+
+test('a league night may be level, and takes no tiebreak winner', async () => {
+  const { firstNight, recordResult } = await createFixture();
+  const levelScore = { homeScore: 2, awayScore: 2 };
+  expect((await recordResult(firstNight, levelScore)).outcome).toBe('draw');
+  await expect(recordResult(firstNight, { ...levelScore, resultDetails: { winner: 'home' } })).rejects.toThrow('only');
 });
 
 test('a night that was scored live is recalculated, and a timeline edit keeps the new values', async () => {

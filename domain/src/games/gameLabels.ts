@@ -37,6 +37,7 @@ export function getStatusLabel(game: Game): string {
 /** How a final game was decided when its score does not say: "4–3 pens", "KO · R2 1:14". */
 export function getResultNote(game: Game): string | null {
   if (game.shootoutScore) return `${game.shootoutScore.join('–')} pens`;
+  if (game.resultDetails.winner && !getSportRules(game.sport).hasCompetitors) return 'Tiebreak';
   return game.resultDetails.hasExtraTime ? 'Extra time' : formatBoutEnding(game);
 }
 

@@ -72,6 +72,7 @@ export const GAME_FIELDS = {
   status: defineField('Status', 'estado', { isRare: true }),
   periodScores: defineField('Period scores', 'set scores, line score, parciales', { isRare: true }),
   shootoutScore: defineField('Shootout', 'penalties, pens, penales, penaltis', { isRare: true }),
+  tiebreakWinner: defineField('Tiebreak winner', 'roll off winner, ganador del desempate', { isRare: true }),
   forfeitedBy: defineField('Forfeited by', 'forfeit, incomparecencia', { isRare: true }),
   winner: defineField('Winner', 'ganador', { isRare: true }),
   method: defineField('Method', 'metodo', { isRare: true }),

@@ -27,7 +27,7 @@ export const resultDetailsSchema = z
     hasExtraTime: z.boolean().optional(),
     hits: createCountPairSchema(99).optional(),
     errors: createCountPairSchema(99).optional(),
-    winner: sideSchema.optional().describe('Of a bout, whatever its score'),
+    winner: sideSchema.optional().describe('Of a bout, whatever its score, or of a level knockout game in bowling'),
     method: boutMethodSchema.optional(),
     round: createIntegerSchema(1, 15).optional().describe('In which the bout ended'),
     elapsedSeconds: createIntegerSchema(0, 5400).optional().describe('Into that round'),

@@ -1,6 +1,6 @@
 import { getFieldErrors, type FieldErrors } from '../api/errors.ts';
 import type { StoredResult } from '../api/results.ts';
-import type { BySide } from '../common/sides.ts';
+import type { BySide, Side } from '../common/sides.ts';
 import { hasScore } from '../games/game.ts';
 import { buildBoutResult, createBoutDraft, validateBoutDraft, type BoutDraft } from '../sports/combat/boutDraft.ts';
 import { getSportRules } from '../sports/registry.ts';
@@ -21,6 +21,8 @@ export interface ResultDraft {
   scoreTexts: BySide<string>;
   periodScores: PeriodScore[];
   shootoutScore: PeriodScore;
+  /** Of a level knockout game in bowling. */
+  tiebreakWinner: Side | null;
   hasExtraTime: boolean;
   hits: PeriodScore;
   errors: PeriodScore;
@@ -52,7 +54,7 @@ function isSameJson(first: unknown, second: unknown): boolean {
 
 export function createResultDraft({ game, statLines }: StoredResult): ResultDraft {
   const isPlayed = hasScore(game) && game.forfeitedBy === null;
-  const { hasExtraTime = false, hits = BLANK_PAIR, errors = BLANK_PAIR } = game.resultDetails;
+  const { hasExtraTime = false, hits = BLANK_PAIR, errors = BLANK_PAIR, winner = null } = game.resultDetails;
   return {
     isForfeit: game.forfeitedBy !== null,
     forfeitedBy: game.forfeitedBy,
@@ -60,6 +62,7 @@ export function createResultDraft({ game, statLines }: StoredResult): ResultDraf
       isPlayed && !getSportRules(game.sport).isScoreless ? formatScoreTexts(getScorePair(game)) : BLANK_SCORE_TEXTS,
     periodScores: isPlayed ? game.periodScores : [],
     shootoutScore: game.shootoutScore ?? BLANK_PAIR,
+    tiebreakWinner: winner,
     hasExtraTime,
     hits,
     errors,
@@ -105,10 +108,11 @@ function buildRequestBody(draft: ResultDraft, storedResult: StoredResult): Parti
     shootoutScore: isDraftLevel(draft) && !isBlank(draft.shootoutScore) ? draft.shootoutScore : null,
     periodScores: omitUnchanged(({ periodScores }) => periodScores),
     statLines: omitUnchanged(({ statLines }) => statLines),
-    resultDetails: omitUnchanged(({ hasExtraTime, hits, errors }) => ({
-      hasExtraTime: hasExtraTime || undefined,
-      hits: omitBlank(hits),
-      errors: omitBlank(errors),
+    resultDetails: omitUnchanged((source) => ({
+      hasExtraTime: source.hasExtraTime || undefined,
+      hits: omitBlank(source.hits),
+      errors: omitBlank(source.errors),
+      winner: isDraftLevel(source) ? (source.tiebreakWinner ?? undefined) : undefined,
     })),
   };
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { capitalizeText } from '@homestand/domain/common/text';
 import type { Bowler } from '@homestand/domain/sports/bowling/bowler';
 import {
   ABSENT_PENALTY_PINS,
@@ -8,16 +9,22 @@ import {
   sumPins,
   type BowlerStats,
 } from '@homestand/domain/sports/bowling/night';
-import { createAbsentStats, createBowlerStats } from '@homestand/domain/sports/bowling/nightDraft';
+import {
+  createAbsentStats,
+  createBowlerStats,
+  resetManualValues,
+  setBowlerCount,
+} from '@homestand/domain/sports/bowling/nightDraft';
 import { bowlingResultRules } from '@homestand/domain/sports/bowling/results';
 import type { GameSettings } from '@homestand/domain/sports/gameSettings';
 import { CountInput } from '@/components/forms/CountInput';
 import { FieldError } from '@/components/forms/Field';
+import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { layout, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { requestConfirmation } from '@/store/confirmation';
 
 interface BowlerRowProps {
@@ -30,7 +37,7 @@ interface BowlerRowProps {
 }
 
 function describeBowler({ average }: Bowler, stats: BowlerStats): string {
-  if (stats.isAbsent)
+  if (stats.isAbsent && !stats.isAbsentScoreManual)
     return average === null
       ? 'No average yet. Enter the absent score.'
       : `Average ${average} minus ${ABSENT_PENALTY_PINS}`;
@@ -50,11 +57,13 @@ export function BowlerRow({ bowler, settings, value, onChange, getError }: Bowle
     ...(hasHandicap ? [{ key: 'handicap', label: 'Handicap' }] : []),
   ];
 
-  function changeCell(key: string, count: number | null): void {
-    const { [key]: _previousCount, ...newStats } = stats;
-    if (count !== null) newStats[key] = count;
-    const isUntouched =
-      !newStats.isAbsent && getBowledGames(newStats).length === 0 && newStats.handicap === initialStats.handicap;
+  const manualValueNames = [
+    stats.isHandicapManual && 'handicap',
+    stats.isAbsentScoreManual && bowler.average !== null && 'absent score',
+  ].filter(Boolean);
+
+  function changeStats(newStats: BowlerStats): void {
+    const isUntouched = !newStats.isAbsent && !newStats.isHandicapManual && getBowledGames(newStats).length === 0;
     onChange(isUntouched ? null : newStats);
   }
 
@@ -94,13 +103,26 @@ export function BowlerRow({ bowler, settings, value, onChange, getError }: Bowle
                 maxLength={3}
                 isInvalid={getError(key) !== undefined}
                 value={stats[key] ?? null}
-                onChange={(count) => changeCell(key, count)}
+                onChange={(count) => changeStats(setBowlerCount(stats, key, count))}
               />
             </View>
           ))}
         </View>
       </FontScaleLimit>
       <FieldError message={cells.map(({ key }) => getError(key)).find(Boolean)} />
+      {manualValueNames.length > 0 && (
+        <View style={layout.tightRow}>
+          <Text variant="caption" color="secondary" style={layout.fill}>
+            {capitalizeText(manualValueNames.join(' and '))} set by hand, so never recalculated.
+          </Text>
+          <Button
+            variant="text"
+            label="Recalculate"
+            aria-label={`Recalculate, ${bowler.name}`}
+            onPress={() => changeStats(resetManualValues(stats, bowler.average, settings))}
+          />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { SIDES, type Side } from '@homestand/domain/common/sides';
+import { isDraftLevel } from '@homestand/domain/results/resultDraft';
 import { getSideIndex, sumPeriodScores } from '@homestand/domain/results/scores';
 import type { Bowler } from '@homestand/domain/sports/bowling/bowler';
 import { computeNightPoints } from '@homestand/domain/sports/bowling/night';
 import { setDraftBowler } from '@homestand/domain/sports/bowling/nightDraft';
 import { getStatFieldPath } from '@homestand/domain/statistics/validateStatLines';
+import { Field } from '@/components/forms/Field';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Section } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
@@ -51,6 +54,20 @@ function TeamBowlers({
   );
 }
 
+function TiebreakField({ storedResult: { game }, draft, onChange, fieldErrors }: ResultFieldsProps): ReactNode {
+  const label = 'Who won the tiebreak?';
+  return (
+    <Field label={label} error={fieldErrors['resultDetails.winner']}>
+      <ChoiceGroup
+        label={label}
+        options={SIDES.map((side) => ({ value: side, label: game[`${side}Team`].name }))}
+        value={draft.tiebreakWinner}
+        onChange={(tiebreakWinner) => onChange({ ...draft, tiebreakWinner })}
+      />
+    </Field>
+  );
+}
+
 export function BowlingResultFields(props: ResultFieldsProps): ReactNode {
   const { game, settings } = props.storedResult;
   const { periodScores } = props.draft;
@@ -79,6 +96,7 @@ export function BowlingResultFields(props: ResultFieldsProps): ReactNode {
             />
           ))}
       </PeriodFields>
+      {game.isKnockout && isDraftLevel(props.draft) && <TiebreakField {...props} />}
     </>
   );
 }

@@ -40,6 +40,7 @@ function formatPair(score: PeriodScore): string {
 }
 
 function getResultCells({
+  homePlayer,
   homeScore,
   awayScore,
   periodScores,
@@ -53,7 +54,7 @@ function getResultCells({
     periodScores: periodScores.map(formatPair).join(', '),
     shootoutScore: shootoutScore && formatPair(shootoutScore),
     forfeitedBy: forfeitedBy && capitalizeText(forfeitedBy),
-    winner: winner && capitalizeText(winner),
+    [homePlayer ? 'winner' : 'tiebreakWinner']: winner && capitalizeText(winner),
     method: method && BOUT_METHOD_LABELS[method],
   };
 }

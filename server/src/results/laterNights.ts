@@ -26,19 +26,14 @@ async function saveRevisedLines(write: LeagueWrite, revisedLines: RevisedLine[])
   const gameIds = [...new Set(revisedLines.map(({ gameId }) => gameId))];
   const games = await listGamesByIds(transaction, gameIds);
   const voidedResultsByGameId = await getVoidedResultsByGameId(transaction, gameIds);
-  const changes = games.flatMap((game) => {
+  const changes = games.map((game) => {
     const previousResult = voidedResultsByGameId.get(game.id) ?? pickGameResult(game);
     const result = reviseNightResult({ ...game, ...previousResult }, revisedLines, getGameSettings(write, game));
-    const outcome = rules.getOutcome(result);
-    // A knockout game needs a winner, so one that would become a tie stays as it was played.
-    return game.isKnockout && outcome === 'draw' ? [] : { gameId: game.id, previousResult, result, outcome };
+    return { gameId: game.id, previousResult, result, outcome: rules.getOutcome(result) };
   });
   const finalChanges = changes.filter(({ gameId }) => !voidedResultsByGameId.has(gameId));
 
-  await updateRevisedLines(
-    transaction,
-    revisedLines.filter((line) => changes.some(({ gameId }) => gameId === line.gameId)),
-  );
+  await updateRevisedLines(transaction, revisedLines);
   await updateVoidedResults(
     transaction,
     changes.filter(({ gameId }) => voidedResultsByGameId.has(gameId)),

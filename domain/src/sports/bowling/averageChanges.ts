@@ -1,6 +1,7 @@
 import { groupBy, sumBy } from '../../common/collections.ts';
 import type { Game } from '../../games/game.ts';
 import { pickGameResult, type GameResult, type ScorePair } from '../../results/gameResult.ts';
+import { getLeadingSide, getScorePair } from '../../results/scores.ts';
 import type { StatLine } from '../../statistics/statLine.ts';
 import type { GameSettings } from '../gameSettings.ts';
 import {
@@ -28,7 +29,7 @@ export interface RevisedLine extends NightLine {
   average: number | null;
 }
 
-/** A handicap or absent score that previousAverage does not give was typed by hand, and is kept. */
+/** Keeps a manual value, and one that previousAverage does not give, such as a handicap under earlier settings. */
 export function reviseStats(
   stats: BowlerStats,
   previousAverage: number | null,
@@ -37,8 +38,9 @@ export function reviseStats(
 ): BowlerStats {
   const revisedStats = { ...stats };
   const [previousHandicap, handicap] = [computeHandicap(previousAverage, settings), computeHandicap(average, settings)];
-  if ((stats.handicap ?? 0) === previousHandicap && handicap !== previousHandicap) revisedStats.handicap = handicap;
-  if (stats.isAbsent && previousAverage !== null && average !== null) {
+  const isHandicapComputed = !stats.isHandicapManual && (stats.handicap ?? 0) === previousHandicap;
+  if (isHandicapComputed && handicap !== previousHandicap) revisedStats.handicap = handicap;
+  if (stats.isAbsent && !stats.isAbsentScoreManual && previousAverage !== null && average !== null) {
     for (const key of listGameKeys(settings)) {
       if (stats[key] === computeAbsentScore(previousAverage)) revisedStats[key] = computeAbsentScore(average);
     }
@@ -75,7 +77,10 @@ export function listRevisedLines(
   });
 }
 
-/** Adds the change in revisedLines to the game's team pins. A result without team pins is returned unchanged. */
+/**
+ * Adds the change in revisedLines to the game's team pins. A result without team pins is returned unchanged. A knockout
+ * game that becomes level keeps its winner.
+ */
 export function reviseNightResult(
   game: Game,
   revisedLines: readonly RevisedLine[],
@@ -92,5 +97,7 @@ export function reviseNightResult(
     (awayPins ?? 0) + sumPinChanges(game.awayTeamId, getGameKey(gameIndex)),
   ]);
   const [homeScore, awayScore] = computeNightPoints(periodScores, settings);
-  return { ...pickGameResult(game), homeScore, awayScore, periodScores };
+  const winner = game.resultDetails.winner ?? getLeadingSide(getScorePair(game));
+  const resultDetails = game.isKnockout && homeScore === awayScore && winner ? { winner } : {};
+  return { ...pickGameResult(game), homeScore, awayScore, periodScores, resultDetails };
 }

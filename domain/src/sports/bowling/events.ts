@@ -151,10 +151,13 @@ export const bowlingEventRules: EventRules<BowlingState> = {
       computeNightResult({ home: listStats('home'), away: listStats('away') }, context.settings),
     );
   },
-  getFinishProblem({ bowlers, period }) {
+  getFinishProblem(state, context) {
+    const { bowlers, period } = state;
     if (period === 0 || new Set(bowlers.map((bowler) => bowler.side)).size < 2) return 'Both teams need a score first.';
-    return bowlers.some((bowler) => bowler.games.some(isGameInPlay))
-      ? 'A bowler is still in the middle of a game.'
+    if (bowlers.some((bowler) => bowler.games.some(isGameInPlay))) return 'A bowler is still in the middle of a game.';
+    const { homeScore, awayScore } = bowlingEventRules.getResult(state, context, true);
+    return context.isKnockout && homeScore === awayScore
+      ? 'The points are level. Enter the result on the match page, and choose who won the tiebreak.'
       : null;
   },
   deriveStatLines: (state, context) =>

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createSettings } from '../../../test/results.ts';
+import { reviseStats } from './averageChanges.ts';
 import { computeAverage, computeHandicap, computeNightPoints, computeNightResult, getBowledGames } from './night.ts';
-import { createAbsentStats } from './nightDraft.ts';
+import { createAbsentStats, createBowlerStats, resetManualValues, setBowlerCount } from './nightDraft.ts';
 
 test('an average truncates: 500 pins in 3 games is 166', () => {
   expect([computeAverage(500, 3), computeAverage(0, 0)]).toEqual([166, null]);
@@ -46,4 +47,20 @@ test('every point of a night is awarded', () => {
       expect(home + away).toBe(3 * pointsPerGame + pointsForTotalPins);
     }),
   );
+});
+
+test.each([
+  ['a handicap', createBowlerStats, 'handicap', 48, 18],
+  ['an absent score', createAbsentStats, 'game1', 156, 190],
+])('%s that is typed as computed is kept until it is reset', (_name, createStats, key, count, revisedCount) => {
+  const settings = createSettings('bowling', { handicapPercent: 90 });
+  const stats = setBowlerCount(createStats(166, settings), key, count);
+  expect(reviseStats(stats, 166, 200, settings)[key]).toBe(count);
+  expect(reviseStats(resetManualValues(stats, 166, settings), 166, 200, settings)[key]).toBe(revisedCount);
+});
+
+test('typed pins do not make the handicap manual', () => {
+  const settings = createSettings('bowling', { handicapPercent: 90 });
+  const stats = setBowlerCount(createBowlerStats(166, settings), 'game1', 150);
+  expect(reviseStats(stats, 166, 200, settings)).toEqual({ game1: 150, handicap: 18, isAbsent: 0 });
 });

@@ -8,7 +8,10 @@ import type { GameSettings } from '../gameSettings.ts';
 export const MAX_GAME_PINS = 300;
 export const ABSENT_PENALTY_PINS = 10;
 
-/** Keys: game1..gameN (scratch pins, or the absent score), handicap (per game) and isAbsent (0 or 1). */
+/**
+ * Keys: game1..gameN (scratch pins, or the absent score), handicap (per game) and the flags (0 or 1) isAbsent,
+ * isHandicapManual and isAbsentScoreManual.
+ */
 export type BowlerStats = StatLine['stats'];
 
 export function getGameKey(gameIndex: number): string {

@@ -18,6 +18,21 @@ export function createAbsentStats(average: number | null, settings: GameSettings
   return { ...createBowlerStats(average, settings), ...Object.fromEntries(games), isAbsent: 1 };
 }
 
+/** Sets one typed cell, or clears it when count is null. A typed handicap or absent score is flagged as manual. */
+export function setBowlerCount(stats: BowlerStats, key: string, count: number | null): BowlerStats {
+  const { [key]: _previousCount, ...newStats } = stats;
+  if (count !== null) newStats[key] = count;
+  if (key === 'handicap') newStats.isHandicapManual = 1;
+  else if (stats.isAbsent) newStats.isAbsentScoreManual = 1;
+  return newStats;
+}
+
+/** Returns the handicap and absent score to those of `average`. Without an average, a typed absent score stays. */
+export function resetManualValues(stats: BowlerStats, average: number | null, settings: GameSettings): BowlerStats {
+  const { isHandicapManual: _handicapFlag, isAbsentScoreManual: _absentScoreFlag, ...counts } = stats;
+  return { ...counts, ...(stats.isAbsent ? createAbsentStats : createBowlerStats)(average, settings) };
+}
+
 /** Replaces one bowler's line, or removes it when stats is null, and recomputes that team's pins. */
 export function setDraftBowler(
   draft: ResultDraft,

@@ -1,13 +1,7 @@
 import { SIDES } from '../../common/sides.ts';
 import { formatCount } from '../../common/text.ts';
-import { defineResultRules } from '../../results/defineResultRules.ts';
-import {
-  allowDetails,
-  refuseShootout,
-  requireCompletePeriods,
-  requireKnockoutWinner,
-  type ResultCheck,
-} from '../../results/resultChecks.ts';
+import { defineResultRules, getOutcomeByScore } from '../../results/defineResultRules.ts';
+import { allowDetails, refuseShootout, requireCompletePeriods, type ResultCheck } from '../../results/resultChecks.ts';
 import { getScorePair, isSameScore, sumPeriodScores } from '../../results/scores.ts';
 import { computeNightPoints, getPointsPerNight } from './night.ts';
 
@@ -33,8 +27,19 @@ const checkPins: ResultCheck = (result, { settings }) => {
     : { periodScores: `These pins make it ${points.join('–')} in points, not ${getScorePair(result).join('–')}.` };
 };
 
+const checkTiebreakWinner: ResultCheck = ({ homeScore, awayScore, resultDetails: { winner } }, { isKnockout }) => {
+  const needsWinner = isKnockout && homeScore === awayScore;
+  if (needsWinner === (winner !== undefined)) return null;
+  return {
+    'resultDetails.winner': needsWinner
+      ? 'A knockout match needs a winner. Choose who won the tiebreak.'
+      : 'Choose a winner only when a knockout match is level.',
+  };
+};
+
 export const bowlingResultRules = defineResultRules({
-  checks: [checkPoints, requireKnockoutWinner, refuseShootout, allowDetails(), requireCompletePeriods, checkPins],
+  checks: [checkPoints, checkTiebreakWinner, refuseShootout, allowDetails('winner'), requireCompletePeriods, checkPins],
+  getPlayedOutcome: (result) => result.resultDetails.winner ?? getOutcomeByScore(result),
   getForfeitAward: (settings) => ({ score: getPointsPerNight(settings), periodScores: [] }),
   computeScore: computeNightPoints,
   getPeriodLabel: (gameIndex) => `G${gameIndex + 1}`,

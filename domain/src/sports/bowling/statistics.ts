@@ -22,7 +22,11 @@ function countBowledGames(nights: readonly StatCounts[]): number {
 }
 
 const handicap = defineField('handicap', 'Handicap per game', 'HCP', { maximum: MAX_GAME_PINS, isOptional: true });
-const isAbsent = defineField('isAbsent', 'Absent', 'ABS', { maximum: 1, isOptional: true });
+const flagFields = [
+  defineField('isAbsent', 'Absent', 'ABS', { maximum: 1, isOptional: true }),
+  defineField('isHandicapManual', 'Handicap set by hand', 'MH', { maximum: 1, isOptional: true }),
+  defineField('isAbsentScoreManual', 'Absent score set by hand', 'MA', { maximum: 1, isOptional: true }),
+];
 const markFields = [
   defineField('strikes', 'Strikes', 'X', { maximum: 200, isOptional: true }),
   defineField('spares', 'Spares', 'SP', { maximum: 200, isOptional: true }),
@@ -59,7 +63,7 @@ function getGroups({ periodCount, handicapPercent }: GameSettings): StatGroup[] 
     {
       key: 'bowlers',
       label: 'Bowlers',
-      fields: [...gameFields, handicap, isAbsent, ...markFields],
+      fields: [...gameFields, handicap, ...flagFields, ...markFields],
       gameColumns: [...gameFields, series, handicap, ...(handicapPercent > 0 ? [handicapSeries] : []), ...markFields],
       boardColumnKey: series.key,
       seasonColumns: [average, highGame, highSeries, currentHandicap, gameCount, totalPins, ...markFields],

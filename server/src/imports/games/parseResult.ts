@@ -79,9 +79,10 @@ function parseFinalScore(values: GameValues): ScorePair | undefined {
   return score;
 }
 
-function parseBoutDetails(values: GameValues): ResultDetails | undefined {
-  if (values.winner === undefined && values.method === undefined) return undefined;
-  const winner = parseOptional(values.winner, (text) => parseSide(text, values));
+function parseResultDetails(values: GameValues): ResultDetails | undefined {
+  const winnerText = values.winner ?? values.tiebreakWinner;
+  if (winnerText === undefined && values.method === undefined) return undefined;
+  const winner = parseOptional(winnerText, (text) => parseSide(text, values));
   if (winner === 'both') throw new RowError('Only one side can be the winner.');
   return { winner, method: parseOptional(values.method, parseMethod) };
 }
@@ -95,7 +96,7 @@ export function parseResult(values: GameValues): ResultInput | undefined {
     periodScores: parseOptional(values.periodScores, parsePeriodScores),
     shootoutScore: parseOptional(values.shootoutScore, parseScorePair),
     forfeitedBy: parseOptional(values.forfeitedBy, (text) => parseSide(text, values)),
-    resultDetails: parseBoutDetails(values),
+    resultDetails: parseResultDetails(values),
   };
   if (Object.values(input).every((value) => value === undefined)) return undefined;
   // A bout with a declared winner needs no score.
