@@ -7,7 +7,7 @@ import { findCurrentSeries } from './currentSeries.ts';
 import { listPlacings } from './placings.ts';
 import { resolveRounds } from './rounds.ts';
 import { listSplitTies, selectQualifiers, separateEntrants } from './seeding.ts';
-import { formatSeriesStatus } from './seriesLabels.ts';
+import { formatSeriesGameName, formatSeriesStatus } from './seriesLabels.ts';
 import { getSlotSeeds, listPlayedSlots } from './slots.ts';
 
 /** An in-memory bracket whose team ids are "S1", "S2" and so on, reconciled after each result as on the server. */
@@ -186,4 +186,13 @@ test('listSplitTies returns only the ties that the selection divides', () => {
   const tables = [{ entrantIds: [...'ABCDEF'], ranks: [1, 1, 3, 3, 5, 5] }];
   expect(listSplitTies(tables, [...'ABC'])).toEqual([['C', 'D']]);
   expect(listSplitTies(tables, [...'ABCD'])).toEqual([]);
+});
+
+test.each([
+  ['basketball', 'Game 2'],
+  ['volleyball', 'Match 2'],
+  ['bowling', 'Match 2'],
+  ['mma', 'Bout 2'],
+])('the second game of a %s series is "%s"', (sport, expectedName) => {
+  expect(formatSeriesGameName(createGame({ sport, seriesGameNumber: 2 }))).toBe(expectedName);
 });

@@ -1,6 +1,8 @@
 import { SIDES } from '../common/sides.ts';
+import { capitalizeText } from '../common/text.ts';
 import { hasScore, type Game } from '../games/game.ts';
 import { formatSideScore, getResultNote } from '../games/gameLabels.ts';
+import { getSportRules } from '../sports/registry.ts';
 import { getEntrantId, getEntrantName, type SeededEntrant } from './bracket.ts';
 import { countWins, isEntrant, listStoredGames, type Participant, type Series } from './computeSeries.ts';
 
@@ -28,6 +30,11 @@ export function getSeriesResultNote({ participants: [upper] }: Series, game: Gam
 export function findCurrentGame(series: Series): Game | undefined {
   const games = listStoredGames(series);
   return games.find(({ status }) => status === 'live') ?? games.find(({ outcome }) => !outcome) ?? games.at(-1);
+}
+
+/** "Game 2", "Match 2" or "Bout 2". */
+export function formatSeriesGameName({ sport, seriesGameNumber }: Game): string {
+  return `${capitalizeText(getSportRules(sport).terms.game)} ${seriesGameNumber}`;
 }
 
 /** "Best of 3", "Rovers lead 1–0", "Series level 1–1" or "Rovers won 2–1". Null for a single game. */

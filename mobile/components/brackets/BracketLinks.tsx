@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { computeSeries } from '@homestand/domain/brackets/computeSeries';
-import { formatSeriesStatus } from '@homestand/domain/brackets/seriesLabels';
+import { formatSeriesGameName, formatSeriesStatus } from '@homestand/domain/brackets/seriesLabels';
 import { joinDetails } from '@homestand/domain/common/text';
 import type { Game } from '@homestand/domain/games/game';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
@@ -49,7 +49,7 @@ export function GameBracketLink({ game, bracketId }: { game: Game; bracketId: st
   const seriesStatus = series && formatSeriesStatus(series);
   return (
     <BracketRow
-      subtitle={joinDetails([game.roundName, seriesStatus && `Game ${game.seriesGameNumber}`, seriesStatus])}
+      subtitle={joinDetails([game.roundName, seriesStatus && formatSeriesGameName(game), seriesStatus])}
       onPress={() => openBracket(game.leagueId, { bracketId, gameId: game.id })}
     />
   );

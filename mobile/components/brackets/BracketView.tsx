@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import type { BracketDetail } from '@homestand/domain/brackets/bracket';
 import { computeSeries, listStoredGames, type Series } from '@homestand/domain/brackets/computeSeries';
 import { findCurrentSeries } from '@homestand/domain/brackets/currentSeries';
-import { formatSeriesStatus } from '@homestand/domain/brackets/seriesLabels';
+import { formatSeriesGameName, formatSeriesStatus } from '@homestand/domain/brackets/seriesLabels';
 import { FINAL_SLOT, getRoundIndex, getSlotPosition } from '@homestand/domain/brackets/slots';
 import { GameCard } from '@/components/games/GameCard';
 import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
@@ -71,7 +71,7 @@ export function BracketView({ bracket, gameId, isCached }: BracketViewProps): Re
             <GameCard
               key={game.id}
               game={game}
-              caption={`Game ${game.seriesGameNumber}`}
+              caption={formatSeriesGameName(game)}
               onPress={() => {
                 closeSheet();
                 openGame(game.id);

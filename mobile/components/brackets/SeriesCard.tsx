@@ -5,6 +5,7 @@ import { isEntrant, type Participant, type Series } from '@homestand/domain/brac
 import {
   describeSeries,
   findCurrentGame,
+  formatSeriesGameName,
   getParticipantName,
   getSeriesResultNote,
   getSeriesScore,
@@ -82,7 +83,7 @@ function useStatusLines(series: Series, game: Game | undefined, plan: SlotPlan |
   const isSeries = bestOf > 1;
   const progress =
     game && winner === 'pending'
-      ? `Game ${game.seriesGameNumber} of ${series.seriesGames.length}`
+      ? `${formatSeriesGameName(game)} of ${series.seriesGames.length}`
       : `Best of ${bestOf}`;
   const context = joinDetails([title, isSeries ? progress : schedule.venue?.name]);
   if (!game || game.status === 'scheduled') {

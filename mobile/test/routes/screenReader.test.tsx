@@ -59,7 +59,7 @@ test('a bracket reads one sentence per series', async () => {
   // A round renders its cards once it has a height.
   for (const view of screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.onLayout))
     view.props.onLayout({ persist: () => undefined, nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 600 } } });
-  await expectSentences(/^Halbfinale: .+ \(seed \d\).+ \(seed \d\).*, Game 2 of 3$/);
+  await expectSentences(/^Halbfinale: .+ \(seed \d\).+ \(seed \d\).*, Match 2 of 3$/);
 });
 
 test('an open sheet hides the screen and the tab bar, and announces its field errors', async () => {
