@@ -1,10 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
 import type { z } from 'zod';
 import { ApiError } from '@homestand/domain/api/errors';
 import { getErrorMessage } from '@/services/errorMessages';
 import { playHaptic } from '@/services/haptics';
+import { useDirtyFormRegistration } from '@/store/dirtyForms';
+import { useStoredValueSync } from './useStoredValueSync';
 
 /** What FormBody and SubmitButton need from a form. */
 export interface FormStatus {
@@ -18,6 +21,8 @@ export interface FormStatus {
 interface ApiFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
   defaultValues: DefaultValues<NoInfer<Input>>;
+  /** True when defaultValues are the stored values that saving replaces. The form then follows their changes. */
+  isEditing?: boolean;
   /** Saves, and navigates afterwards if it should. The fieldErrors of a thrown ApiError go to their fields. */
   onSubmit(values: Output): Promise<unknown>;
 }
@@ -31,9 +36,12 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
     defaultValues: options.defaultValues,
   });
   const { isDirty, isSubmitting } = form.formState;
+  const syncStoredValues = useStoredValueSync(form, options.isEditing ? options.defaultValues : undefined);
+  const [isSyncing, setIsSyncing] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   // A ref, because a second tap can come before the next render.
   const isSavingRef = useRef(false);
+  useDirtyFormRegistration(isDirty);
 
   function showError(error: unknown): void {
     playHaptic('error');
@@ -45,22 +53,37 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
     if (!fieldErrors.some(([name]) => form.getValues(name) !== undefined)) setErrorMessage(getErrorMessage(error));
   }
 
-  async function saveValues(values: Output): Promise<void> {
+  // The latest onSubmit, because it can compare the values with data that the sync has just replaced.
+  const saveValues = useLatestCallback(async (values: Output): Promise<void> => {
     await options.onSubmit(values);
     form.reset(form.getValues());
+  });
+
+  async function syncAndSave(): Promise<void> {
+    if (options.isEditing && (await form.trigger())) {
+      setIsSyncing(true);
+      if (!(await syncStoredValues().finally(() => setIsSyncing(false)))) return;
+    }
+    await form.handleSubmit(
+      (values) => saveValues(values).catch(showError),
+      () => playHaptic('error'),
+    )();
   }
 
   function submit(): void {
     if (isSavingRef.current) return;
     isSavingRef.current = true;
     setErrorMessage(null);
-    void form
-      .handleSubmit(
-        (values) => saveValues(values).catch(showError),
-        () => playHaptic('error'),
-      )()
+    void syncAndSave()
+      .catch(showError)
       .finally(() => (isSavingRef.current = false));
   }
 
-  return { ...form, submit, isSubmitting, errorMessage, hasUnsavedChanges: isDirty && !isSubmitting };
+  return {
+    ...form,
+    submit,
+    isSubmitting: isSyncing || isSubmitting,
+    errorMessage,
+    hasUnsavedChanges: isDirty && !isSubmitting,
+  };
 }

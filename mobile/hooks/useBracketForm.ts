@@ -85,6 +85,7 @@ export function useBracketForm(source: BracketFormSource): BracketFormState {
   return useApiForm({
     schema: bracketInputSchema as z.ZodType<BracketInput, BracketInput>,
     defaultValues: getDefaultValues(source),
+    isEditing: bracket !== undefined,
     async onSubmit(body) {
       if (bracket) {
         await sendMutation(bracketsApi.updateBracket, { params: { ...params, bracketId: bracket.id }, body });

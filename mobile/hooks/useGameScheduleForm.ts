@@ -42,6 +42,7 @@ export function useGameScheduleForm(game: Game, isPostponing: boolean): UseFormR
       venueId,
       matchday,
     },
+    isEditing: true,
     async onSubmit(values) {
       await sendMutation(scheduleApi.updateGame, {
         params: { gameId: game.id },

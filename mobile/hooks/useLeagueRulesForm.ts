@@ -14,6 +14,7 @@ export function useLeagueRulesForm(
   return useApiForm({
     schema: createLeagueRulesSchema(sport),
     defaultValues: { settings, standingsRules },
+    isEditing: true,
     async onSubmit(rules) {
       await sendMutation(tableSettingsApi.updateRules, { params: { leagueId: id }, body: { [part]: rules[part] } });
       navigateBack();

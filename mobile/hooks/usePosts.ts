@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 import {
   DEFAULT_POST_LIMIT,
@@ -10,7 +10,7 @@ import {
 import type { Post } from '@homestand/domain/content/post';
 import { callApi } from '@/services/apiClient';
 import { findCachedPost } from '@/services/posts';
-import { GAME_INDEPENDENT_META, UNSTORED_META } from '@/services/queryClient';
+import { GAME_INDEPENDENT_META } from '@/services/queryClient';
 import { useApiQuery } from './useApiQuery';
 
 interface PostFeed {
@@ -46,14 +46,8 @@ export function usePost(leagueId: string, postId: string): UseQueryResult<Post> 
   );
 }
 
-/** Never a cached copy: saving a form that began from one would revert a newer edit. */
+/** A league's post, or with a null leagueId a platform-wide one. */
 export function useEditedPost(leagueId: string | null, postId: string): UseQueryResult<Post> {
   const { getPost } = leagueId === null ? platformPostsApi : postsApi;
-  return useQuery({
-    queryKey: ['editedPost', postId],
-    queryFn: () => callApi(getPost, { params: { leagueId: leagueId ?? '', postId } }),
-    staleTime: 'static',
-    gcTime: 0,
-    meta: UNSTORED_META,
-  });
+  return useApiQuery(getPost, { params: { leagueId: leagueId ?? '', postId } }, { meta: GAME_INDEPENDENT_META });
 }

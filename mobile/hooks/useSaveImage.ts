@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { z } from 'zod';
 import type { EndpointParams } from '@homestand/domain/api/endpoint';
 import type { ImageFieldApi } from '@homestand/domain/api/images';
@@ -19,11 +18,9 @@ export function useSaveImage<Path extends string>(
   storedUrl: string | null,
 ): (params: EndpointParams<ImageFieldApi<Path>['deleteImage']>, value: string | null) => Promise<void> {
   const { createUploadPart } = usePlatform();
-  // Like the form's default value, so that an image that arrives in a later refresh is not taken for a removal.
-  const [initialUrl] = useState(storedUrl);
   const { kind, uploadImage, deleteImage }: ImageFieldApi<string> = api;
   return async (params, value) => {
-    if (value === null && initialUrl !== null) await sendMutation(deleteImage, { params });
+    if (value === null && storedUrl !== null) await sendMutation(deleteImage, { params });
     if (value === null || isStoredImage(value)) return;
     const input = { params, file: await createUploadPart(getImageFile(value, kind)) };
     await sendMutation(uploadImage, input);

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { z } from 'zod';
 import { statisticsApi } from '@homestand/domain/api/statistics';
 import type { LeaderTable } from '@homestand/domain/statistics/leaders';
@@ -20,20 +19,21 @@ export function useStatisticForm(
   seasonId: string | undefined,
   table: LeaderTable | undefined,
 ): StatisticForm {
-  const [initialRows] = useState(table?.rows ?? []);
+  const storedRows = table?.rows ?? [];
   return useApiForm({
     schema: formSchema,
     defaultValues: {
       name: table?.label ?? '',
       isLowestFirst: table?.isLowestFirst ?? false,
-      valuesByPlayerId: Object.fromEntries(initialRows.map(({ player, text }) => [player.id, text])),
+      valuesByPlayerId: Object.fromEntries(storedRows.map(({ player, text }) => [player.id, text])),
     },
+    isEditing: table !== undefined,
     async onSubmit({ valuesByPlayerId, ...fields }) {
       // Only changed values are sent, so that two people can fill in different teams at once.
-      const initialValues = new Map(initialRows.map(({ player, value }) => [player.id, value]));
+      const storedValues = new Map(storedRows.map(({ player, value }) => [player.id, value]));
       const values = Object.entries(valuesByPlayerId)
         .map(([playerId, value = null]) => ({ playerId, value }))
-        .filter(({ playerId, value }) => value !== (initialValues.get(playerId) ?? null));
+        .filter(({ playerId, value }) => value !== (storedValues.get(playerId) ?? null));
       const body = { ...fields, seasonId, values };
       await (table
         ? sendMutation(statisticsApi.updateManualStatistic, { params: { leagueId, statisticId: table.key }, body })

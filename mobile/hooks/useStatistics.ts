@@ -39,7 +39,7 @@ export function usePlayerStatistics(
   return useApiQuery(statisticsApi.getPlayerStatistics, { params: { playerId }, query }, KEEP_PREVIOUS);
 }
 
-/** A manual statistic's whole table. It is never cached, because a form reads its initial values once. */
+/** A manual statistic's whole table. Only its form reads it, so it is not cached. */
 export function useEditableTable(
   leagueId: string,
   statisticId: string,

@@ -7,9 +7,9 @@ import {
 } from '@homestand/domain/api/endpoint';
 import { ApiError, CONFIRMATION_REQUIRED } from '@homestand/domain/api/errors';
 import { requestConfirmation } from '@/store/confirmation';
-import { callApi, type CallOptions } from './apiClient';
+import { callApi, isPermanentFailure, type CallOptions } from './apiClient';
 import { getErrorMessage, hasErrorCode } from './errorMessages';
-import { refreshQueries } from './queryClient';
+import { queryClient, refreshQueries } from './queryClient';
 import { createUuid } from './uuid';
 
 /** Kept until a write succeeds, so that saving again after a lost response does not create a second copy. */
@@ -24,6 +24,15 @@ async function confirmConflict(error: unknown): Promise<void> {
     isDestructive: true,
   });
   if (!isConfirmed) throw new ApiError(409, { code: CONFIRMATION_REQUIRED, message: 'Nothing was changed.' });
+}
+
+/** Throws when one of the screen's own queries, which have path parameters, may still be stale afterwards. */
+export async function refetchVisibleQueries(): Promise<void> {
+  await queryClient.refetchQueries({ type: 'active' });
+  for (const { queryKey, state } of queryClient.getQueryCache().findAll({ type: 'active' })) {
+    const input = queryKey[1] as UntypedEndpointInput | undefined;
+    if (input?.params && state.error && !isPermanentFailure(state.error)) throw state.error;
+  }
 }
 
 /** Sends a write, then marks every query stale, so each screen shows the change even with the socket down. */

@@ -16,6 +16,7 @@ export function DisplayNameForm({ displayName, onDone }: { displayName: string; 
   const form = useApiForm({
     schema: usersApi.updateCurrentUser.body,
     defaultValues: { displayName },
+    isEditing: true,
     onSubmit: (body) => saveProfile(body).then(onDone),
   });
   return (

@@ -12,9 +12,11 @@ import { useCurrentUser } from '@/store/session';
 
 /** onDone runs after a save, and adds a Cancel button. */
 export function UsernameForm({ onDone }: { onDone?: () => void }): ReactNode {
+  const username = useCurrentUser()?.username ?? '';
   const form = useApiForm({
     schema: usersApi.updateCurrentUser.body,
-    defaultValues: { username: useCurrentUser()?.username ?? '' },
+    defaultValues: { username },
+    isEditing: username !== '',
     onSubmit: (body) => saveProfile(body).then(onDone),
   });
   return (

@@ -15,7 +15,7 @@ import { NotEnoughEntrants } from '@/components/leagueSetup/NotEnoughEntrants';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Section } from '@/components/ui/Section';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useEditedBracket } from '@/hooks/useBracket';
+import { useBracket } from '@/hooks/useBracket';
 import { useBracketForm, type BracketFormSource } from '@/hooks/useBracketForm';
 import { sendMutation } from '@/services/mutations';
 import { openLeague } from '@/services/navigation';
@@ -88,7 +88,7 @@ function BracketFields(source: BracketFormSource): ReactNode {
 }
 
 function StoredBracketFields({ bracketId, ...source }: BracketFormSource & { bracketId: string }): ReactNode {
-  const query = useEditedBracket(source.league.id, bracketId);
+  const query = useBracket(source.league.id, bracketId);
   return (
     <QueryBoundary query={query} notFound={{ title: 'Bracket not found' }}>
       {(bracket) => <BracketFields {...source} bracket={bracket} />}

@@ -38,6 +38,7 @@ export function SanctionForm({ team, players, terms, teamSanctions, sanction }: 
   const form = useApiForm({
     schema: formSchema,
     defaultValues: sanction ? formSchema.parse(sanction) : { playerId: '', reason: '', gameCount: 1, isLifted: false },
+    isEditing: sanction !== undefined,
     async onSubmit(body) {
       await (params
         ? sendMutation(sanctionsApi.updateSanction, { params, body })

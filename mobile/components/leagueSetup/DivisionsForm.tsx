@@ -23,6 +23,7 @@ export function DivisionsForm({ league, onContinue }: SetupFormProps): ReactNode
   const form = useApiForm({
     schema: leagueSetupApi.saveDivisions.body,
     defaultValues: { divisions: league.divisions.length > 0 ? league.divisions : [createDivisionDraft(0)] },
+    isEditing: true,
     async onSubmit(body) {
       // The response has the new ids, which a return to this step needs.
       form.reset(await sendMutation(leagueSetupApi.saveDivisions, { params: { leagueId: league.id }, body }));

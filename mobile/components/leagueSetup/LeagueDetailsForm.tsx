@@ -29,6 +29,7 @@ export function LeagueDetailsForm({ league }: { league: LeagueDetail }): ReactNo
   const form = useApiForm({
     schema: leagueFormSchema,
     defaultValues: { name, sport, timeZone, keepsLocalTimes: true, file: logoUrl },
+    isEditing: true,
     async onSubmit({ file, ...body }) {
       await sendMutation(leagueSetupApi.updateLeague, { params, body });
       await saveLogo(params, file);

@@ -29,6 +29,7 @@ export function TeamEntryForm({ league, team }: { league: LeagueDetail; team: Te
   const form = useApiForm({
     schema: leagueSetupApi.moveTeam.body,
     defaultValues: { divisionId: team.divisionId, deletesUnplayedGames: false },
+    isEditing: true,
     async onSubmit(body) {
       await sendMutation(leagueSetupApi.moveTeam, { params: { teamId: team.id }, body });
       navigateBack();

@@ -21,6 +21,7 @@ export function VenuesForm({ league, onContinue }: SetupFormProps): ReactNode {
   const form = useApiForm({
     schema: leagueSetupApi.saveVenues.body,
     defaultValues: { venues: league.venues.length > 0 ? league.venues : [BLANK_VENUE] },
+    isEditing: true,
     async onSubmit(body) {
       form.reset(await sendMutation(leagueSetupApi.saveVenues, { params: { leagueId: league.id }, body }));
       (onContinue ?? navigateBack)();

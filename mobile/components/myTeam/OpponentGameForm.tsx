@@ -28,6 +28,7 @@ export function OpponentGameForm({ league, game }: { league: LeagueDetail; game?
       opponentName: game?.opponentName ?? '',
       side: game && game.teamId === game.awayTeamId ? 'away' : 'home',
     },
+    isEditing: game !== undefined,
     async onSubmit(body) {
       if (game) await sendMutation(standaloneTeamsApi.updateGame, { params: { gameId: game.id }, body });
       else await sendMutation(standaloneTeamsApi.scheduleGame, { params: { leagueId: league.id }, body });

@@ -33,6 +33,7 @@ function PaymentSettingsForm({ leagueId, settings }: { leagueId: string; setting
   const form = useApiForm({
     schema: paymentDueApi.updateSettings.body,
     defaultValues: settings,
+    isEditing: true,
     async onSubmit(body) {
       await sendMutation(paymentDueApi.updateSettings, { params: { leagueId }, body });
       navigateBack();

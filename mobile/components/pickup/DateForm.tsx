@@ -125,6 +125,7 @@ function ExistingDateForm({
   const form = useApiForm({
     schema: pickupGamesApi.updateGame.body,
     defaultValues: { ...getStartAndPlaceValues(game), capacity: attendance.capacity, includesLaterDates: false },
+    isEditing: true,
     async onSubmit(body) {
       await sendMutation(pickupGamesApi.updateGame, { params, body });
       showToast('Saved');

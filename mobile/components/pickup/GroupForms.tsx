@@ -94,7 +94,13 @@ export function GroupSettingsForm({ group, league }: { group: PickupGroup; leagu
   const params = { leagueId: group.id };
   const form = useApiForm({
     schema: pickupGroupsApi.updateGroup.body.extend({ teams: z.array(z.object({ id: z.string(), name: nameSchema })) }),
-    defaultValues: { name: group.name, currency: group.currency, timeZone: league.timeZone, teams: league.teams },
+    defaultValues: {
+      name: group.name,
+      currency: group.currency,
+      timeZone: league.timeZone,
+      teams: league.teams.map(({ id, name }) => ({ id, name })),
+    },
+    isEditing: true,
     async onSubmit({ teams, ...body }) {
       await sendMutation(pickupGroupsApi.updateGroup, { params, body });
       for (const { id, name } of teams) {

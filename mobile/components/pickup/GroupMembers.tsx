@@ -171,7 +171,7 @@ export function GroupMembers({ group }: { group: PickupGroup }): ReactNode {
           <PlayerActions
             key={selectedPlayer.id}
             groupId={group.id}
-            player={selectedPlayer}
+            player={group.players.find(({ id }) => id === selectedPlayer.id) ?? selectedPlayer}
             onDone={closeSheet}
             onMerge={() => setOpenSheetName('merge')}
           />

@@ -16,7 +16,12 @@ interface GuestNameFormProps {
 }
 
 export function GuestNameForm({ name, submitLabel, onSubmit }: GuestNameFormProps): ReactNode {
-  const form = useApiForm({ schema: pickupGroupsApi.addGuest.body, defaultValues: { name }, onSubmit });
+  const form = useApiForm({
+    schema: pickupGroupsApi.addGuest.body,
+    defaultValues: { name },
+    isEditing: name !== '',
+    onSubmit,
+  });
   return (
     <View style={layout.stack}>
       <TextField

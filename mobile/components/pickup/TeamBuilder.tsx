@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
-import { getOpposingSide, type Side } from '@homestand/domain/common/sides';
+import { getOpposingSide, SIDES, sideSchema, type Side } from '@homestand/domain/common/sides';
 import type { Game } from '@homestand/domain/games/game';
 import { groupPlayersByStatus, type Attendance } from '@homestand/domain/pickup/attendance';
 import { buildBalancedTeams, buildRandomTeams } from '@homestand/domain/pickup/buildTeams';
@@ -32,28 +32,38 @@ interface LineupsFormProps {
   attendance: Attendance;
 }
 
-function hasPlayers({ home, away }: Attendance['lineups']): boolean {
-  return home.length + away.length > 0;
+/** One field per player, so that a merge with a newer edit cannot put anyone on both teams. */
+function getSidesByPlayerId(lineups: Attendance['lineups']): Record<string, Side> {
+  return Object.fromEntries(SIDES.flatMap((side) => lineups[side].map((playerId) => [playerId, side])));
+}
+
+function buildLineups(sidesByPlayerId: Record<string, Side>): Attendance['lineups'] {
+  const listIds = (side: Side): string[] => Object.keys(sidesByPlayerId).filter((id) => sidesByPlayerId[id] === side);
+  return { home: listIds('home'), away: listIds('away') };
 }
 
 function LineupsForm({ group, game, attendance }: LineupsFormProps): ReactNode {
   const records = usePlayerStandings(group.id).data?.rows;
+  const storedSides = getSidesByPlayerId(attendance.lineups);
   const form = useApiForm({
     // Saving empty teams is how saved ones are cleared.
     schema: z.object({
-      body: pickupGamesApi.saveLineups.body.refine(
-        (body) => hasPlayers(body) || hasPlayers(attendance.lineups),
-        'Nobody is on a team yet.',
-      ),
+      sidesByPlayerId: z
+        .record(z.string(), sideSchema)
+        .refine((sides) => Object.keys({ ...sides, ...storedSides }).length > 0, 'Nobody is on a team yet.'),
     }),
-    defaultValues: { body: attendance.lineups },
-    async onSubmit({ body }) {
+    defaultValues: { sidesByPlayerId: storedSides },
+    isEditing: true,
+    async onSubmit({ sidesByPlayerId }) {
+      const body = buildLineups(sidesByPlayerId);
       await sendMutation(pickupGamesApi.saveLineups, { params: { gameId: game.id }, body });
       showToast('Teams saved');
       navigateBack();
     },
   });
-  const { value: lineups, onChange: setLineups, error } = useField(form.control, 'body');
+  const { value, onChange, error } = useField(form.control, 'sidesByPlayerId');
+  const lineups = buildLineups(value);
+  const setLineups = (newLineups: Attendance['lineups']): void => onChange(getSidesByPlayerId(newLineups));
   const assignedIds = [...lineups.home, ...lineups.away];
   const isUnassigned = ({ id }: GroupPlayer): boolean => !assignedIds.includes(id);
   const attendees = groupPlayersByStatus(group, attendance).in.filter(isUnassigned);

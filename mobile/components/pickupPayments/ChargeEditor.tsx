@@ -46,6 +46,10 @@ function getGameValues(game: Game, { lineups, rsvps }: Attendance): Omit<ChargeV
   return { isSplit: true, gameId: game.id, period: formatGameDate(game), playerIds };
 }
 
+function getChargeValues({ period, amount, isSplit, gameId, payments }: Charge): ChargeValues {
+  return { period, amount, isSplit, gameId, playerIds: payments.map(({ playerId }) => playerId) };
+}
+
 function describeShares(
   { amount, isSplit, playerIds }: Pick<ChargeValues, 'amount' | 'isSplit' | 'playerIds'>,
   currency: Currency,
@@ -78,6 +82,7 @@ function ChargeForm({ group, chargeId, initialValues }: ChargeFormProps): ReactN
       playerIds: group.players.filter(({ userId }) => userId).map(({ id }) => id),
       ...initialValues,
     },
+    isEditing: initialValues !== undefined,
     async onSubmit(body) {
       await sendMutation(chargeId ? pickupChargesApi.updateCharge : pickupChargesApi.createCharge, { params, body });
       showToast(chargeId ? 'Saved' : 'Added to Payments');
@@ -138,13 +143,13 @@ function ChargeForm({ group, chargeId, initialValues }: ChargeFormProps): ReactN
   );
 }
 
-function GameChargeForm({ group, gameId }: { group: PickupGroup; gameId: string }): ReactNode {
+function GameChargeForm({ gameId, initialValues, ...props }: ChargeFormProps & { gameId: string }): ReactNode {
   const attendanceQuery = useAttendance(gameId);
   return (
     <QueryBoundary query={useGame(gameId)}>
       {(game) => (
         <QueryBoundary query={attendanceQuery}>
-          {(attendance) => <ChargeForm group={group} initialValues={getGameValues(game, attendance)} />}
+          {(attendance) => <ChargeForm {...props} initialValues={initialValues ?? getGameValues(game, attendance)} />}
         </QueryBoundary>
       )}
     </QueryBoundary>
@@ -164,17 +169,16 @@ function LoadedChargeEditor({
   gameId,
   charges,
 }: ChargeEditorProps & { charges: Charge[] }): ReactNode {
-  const [editedId] = useState(chargeId ?? charges.find((charge) => charge.gameId === gameId)?.id);
-  if (!editedId) return gameId ? <GameChargeForm group={group} gameId={gameId} /> : <ChargeForm group={group} />;
+  const [editedId, setEditedId] = useState(chargeId);
+  // Another organiser's split can arrive while the form is open, and saving must not add a second one.
+  const gameCharge = charges.find((charge) => charge.gameId === gameId);
+  if (!editedId && gameCharge) setEditedId(gameCharge.id);
   return (
     <EditedItemBoundary items={charges} itemId={editedId}>
-      {(charge) => (
-        <ChargeForm
-          group={group}
-          chargeId={editedId}
-          initialValues={{ ...charge, playerIds: charge?.payments.map(({ playerId }) => playerId) }}
-        />
-      )}
+      {(charge) => {
+        const props = { group, chargeId: charge?.id, initialValues: charge && getChargeValues(charge) };
+        return gameId ? <GameChargeForm {...props} gameId={gameId} /> : <ChargeForm {...props} />;
+      }}
     </EditedItemBoundary>
   );
 }

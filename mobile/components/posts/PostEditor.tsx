@@ -39,6 +39,7 @@ function PostForm({ league, post, source }: PostEditorProps & { post?: Post }): 
       pinned: post?.pinned ?? false,
       file: storedImageUrl,
     },
+    isEditing: post !== undefined,
     async onSubmit({ file, videoUrl, ...fields }) {
       const { id, leagueId } = await savePost(league?.id ?? null, postId, {
         ...fields,

@@ -22,6 +22,7 @@ export function SeasonForm({
   const form = useApiForm({
     schema: seasonsApi.renameSeason.body,
     defaultValues: { name },
+    isEditing: true,
     async onSubmit(body) {
       await sendMutation(seasonsApi.renameSeason, { params: { leagueId: league.id, seasonId }, body });
       navigateBack();

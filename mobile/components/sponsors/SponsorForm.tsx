@@ -33,6 +33,7 @@ export function SponsorForm({ leagueId, sponsor }: { leagueId: string; sponsor: 
       placements: sponsor?.placements ?? [...SPONSOR_PLACEMENTS],
       file: storedImageUrl,
     },
+    isEditing: sponsor !== undefined,
     async onSubmit({ file, ...body }) {
       const { id } = sponsorId
         ? await sendMutation(sponsorsApi.updateSponsor, { params: { leagueId, sponsorId }, body })

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useController, useFormState } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { Platform, StyleSheet, View } from 'react-native';
 import { capitalizeText } from '@homestand/domain/common/text';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
@@ -23,10 +23,13 @@ import type { StatisticForm } from '@/hooks/useStatisticForm';
 import { useRoster } from '@/hooks/useTeam';
 
 function ValueRow({ form, player }: { form: StatisticForm; player: Player }): ReactNode {
+  const binding = { control: form.control, name: `valuesByPlayerId.${player.id}` } as const;
   const {
-    field: { ref, value, onChange },
+    field: { ref, onChange },
     fieldState,
-  } = useController({ control: form.control, name: `valuesByPlayerId.${player.id}` });
+  } = useController(binding);
+  // field.value falls back to its initial value when a newer edit removes the key.
+  const value = useWatch(binding);
   const input = (
     <Input
       ref={ref}

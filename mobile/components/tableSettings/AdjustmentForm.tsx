@@ -1,9 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { tableSettingsApi } from '@homestand/domain/api/tableSettings';
 import { idSchema } from '@homestand/domain/common/schemas';
 import { formatNumber } from '@homestand/domain/standings/metrics';
+import type { DivisionStandings } from '@homestand/domain/standings/standings';
+import { EditedItemBoundary } from '@/components/forms/EditedItemBoundary';
 import { RemovableFormBody } from '@/components/forms/RemovableFormBody';
 import { TextField } from '@/components/forms/TextField';
 import { Notice } from '@/components/ui/Notice';
@@ -31,12 +33,12 @@ const formSchema = bodySchema.extend({
     .pipe(bodySchema.shape.points),
 });
 
-/** Edits the adjustment with adjustmentId, or adds a new one. */
-export function AdjustmentForm({ divisions, adjustmentId }: TableSettingsProps & { adjustmentId?: string }): ReactNode {
-  // Read once, so that the form does not change while its screen closes after a removal.
-  const [adjustment] = useState(
-    divisions.flatMap(({ adjustments }) => adjustments).find(({ id }) => id === adjustmentId),
-  );
+interface AdjustmentFieldsProps {
+  divisions: DivisionStandings[];
+  adjustment: DivisionStandings['adjustments'][number] | undefined;
+}
+
+function AdjustmentFields({ divisions, adjustment }: AdjustmentFieldsProps): ReactNode {
   const params = adjustment && { teamId: adjustment.teamId, adjustmentId: adjustment.id };
   const form = useApiForm({
     schema: formSchema,
@@ -46,6 +48,7 @@ export function AdjustmentForm({ divisions, adjustmentId }: TableSettingsProps &
       points: adjustment ? String(Math.abs(adjustment.points)) : '',
       reason: adjustment?.reason ?? '',
     },
+    isEditing: adjustment !== undefined,
     async onSubmit({ teamId, sign, points, reason }) {
       const body = { points: sign * points, reason };
       await (params
@@ -83,5 +86,14 @@ export function AdjustmentForm({ divisions, adjustmentId }: TableSettingsProps &
         />
       )}
     </RemovableFormBody>
+  );
+}
+
+/** Edits the adjustment with adjustmentId, or adds a new one. */
+export function AdjustmentForm({ divisions, adjustmentId }: TableSettingsProps & { adjustmentId?: string }): ReactNode {
+  return (
+    <EditedItemBoundary items={divisions.flatMap(({ adjustments }) => adjustments)} itemId={adjustmentId}>
+      {(adjustment) => <AdjustmentFields divisions={divisions} adjustment={adjustment} />}
+    </EditedItemBoundary>
   );
 }

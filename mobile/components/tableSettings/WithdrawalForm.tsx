@@ -35,6 +35,7 @@ export function WithdrawalForm({
       teamId: withdrawnTeamId ?? '',
       mode: findRow(withdrawnTeamId)?.withdrawalMode ?? 'forfeitRemaining',
     },
+    isEditing: withdrawnTeamId !== undefined,
     async onSubmit({ teamId, mode }) {
       await sendMutation(tableSettingsApi.withdrawTeam, { params: { teamId }, body: { mode } });
       navigateBack();

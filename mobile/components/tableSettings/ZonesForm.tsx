@@ -23,6 +23,7 @@ export function ZonesForm({ leagueId, division }: { leagueId: string; division: 
   const form = useApiForm({
     schema: tableSettingsApi.updateDivisionTable.body,
     defaultValues: { zones: division.zones },
+    isEditing: true,
     async onSubmit(body) {
       await sendMutation(tableSettingsApi.updateDivisionTable, { params: { leagueId, divisionId }, body });
       navigateBack();

@@ -41,6 +41,7 @@ export function PlayerForm({
       file: storedPhotoUrl,
       divisionIds: competitors?.find(({ id }) => id === player?.id)?.divisionIds ?? [],
     },
+    isEditing: player !== undefined,
     async onSubmit({ file, divisionIds, ...body }) {
       const { id } = playerId
         ? await sendMutation(rostersApi.updatePlayer, { params: { playerId }, body })

@@ -24,6 +24,7 @@ export function TeamForm({ team }: { team: TeamDetail }): ReactNode {
   const form = useApiForm({
     schema: teamFormSchema,
     defaultValues: { name: team.name, color: team.color, file: team.logoUrl },
+    isEditing: true,
     async onSubmit({ file, ...body }) {
       await sendMutation(teamsApi.updateTeam, { params, body });
       await saveLogo(params, file);

@@ -5,6 +5,7 @@ import { SPACING } from '@/constants/theme';
 import { NetworkError } from '@/services/apiClient';
 import { getErrorMessage, hasErrorCode } from '@/services/errorMessages';
 import { navigateToTab } from '@/services/navigation';
+import { useDirtyFormCount } from '@/store/dirtyForms';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { SkeletonRows } from './Skeleton';
 
@@ -69,7 +70,9 @@ export function QueryBoundary<Data>({
   children,
   ...errorStates
 }: QueryBoundaryProps<Data>): ReactNode {
-  if (query.data !== undefined && !isRefused(query)) return children(query.data);
+  // A form with unsaved input stays mounted, and reports the refusal when it saves.
+  const hidesData = useDirtyFormCount((count) => count === 0 && isRefused(query));
+  if (query.data !== undefined && !hidesData) return children(query.data);
   if (query.error) return <QueryError query={query} {...errorStates} />;
   return (
     skeleton ?? (

@@ -42,6 +42,7 @@ export function VideoForm({ game, video }: { game: GameDetail; video?: Video }):
   const form = useApiForm({
     schema: videosApi.addVideo.body,
     defaultValues: { url: video ? buildWatchUrl(video) : '', title: video?.title ?? '', kind: video?.kind },
+    isEditing: video !== undefined,
     async onSubmit({ url, ...fields }) {
       if (game.videos.some((other) => other.id !== video?.id && buildWatchUrl(other) === buildWatchUrl(url))) {
         // The API treats a repeated link as a retry, and would overwrite that video's kind and title.

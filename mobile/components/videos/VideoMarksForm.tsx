@@ -34,6 +34,7 @@ export function VideoMarksForm({ game, video }: { game: GameDetail; video: Video
   const form = useApiForm({
     schema: videosApi.setVideoMarks.body,
     defaultValues: { periodStartSeconds: video.periodStartSeconds, eventSeconds: video.eventSeconds },
+    isEditing: true,
     async onSubmit(body) {
       await sendMutation(videosApi.setVideoMarks, { params: { gameId: game.id, gameVideoId: video.id }, body });
       showToast('Times saved');
