@@ -71,3 +71,10 @@ test("jiu-jitsu lists each competitor's academy and advantages", async () => {
     ['Boreal', 'Advantages 1'],
   ]);
 });
+
+test('a bout that is won from behind shows its winner in place of the points', async () => {
+  const { addBout, recordEnding } = await createCombatLeague(backend, 'jiujitsu', { Ana: 'Atlas', Bea: 'Lotus' });
+  const bout = await recordEnding(await addBout('Ana', 'Bea'), { method: 'submission', winner: 'away' }, [8, 0]);
+  const board = buildBoard(await backend.guest.call(gamesApi.getGame, { params: { gameId: bout.id } }), null);
+  expect(board.sides.map(({ name, score }) => `${name} ${score}`)).toEqual(['Ana L', 'Bea W']);
+});

@@ -79,6 +79,19 @@ test('a knockout of competitors creates each academy once, uses mats and can be 
   await expect(staff.call(leaguesApi.getLeague, { params })).rejects.toMatchObject({ status: 404 });
 });
 
+test('entrants can share a name only as competitors of different academies', async () => {
+  const createEntrants = (...academyNames) => academyNames.map((academyName) => ({ name: 'Ana Silva', academyName }));
+  const { games } = await createTournament({ sport: 'jiujitsu', entrants: createEntrants('Atlas', 'Lotus') });
+  expect(games.map(({ homeTeam, awayTeam }) => [homeTeam.name, awayTeam.name])).toEqual([['Atlas', 'Lotus']]);
+  for (const fields of [
+    { sport: 'jiujitsu', entrants: createEntrants('Atlas', 'ATLAS') },
+    { sport: 'jiujitsu', entrants: createEntrants('Independent', undefined) },
+    { sport: 'basketball', entrants: createEntrants('Atlas', 'Lotus') },
+  ]) {
+    await expect(createTournament(fields)).rejects.toMatchObject({ fieldErrors: { entrants: 'List each name once.' } });
+  }
+});
+
 test('a round robin has no bracket, and the finder marks and filters it', async () => {
   await createTestLeague(backend, { sport: 'padel' });
   const { league, games } = await createTournament({ sport: 'padel', format: 'roundRobin' });

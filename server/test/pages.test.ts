@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
+import { gamesApi } from '@homestand/domain/api/games';
 import { invitationsApi } from '@homestand/domain/api/invitations';
 import { leaguesApi } from '@homestand/domain/api/leagues';
 import { seasonsApi } from '@homestand/domain/api/seasons';
 import { tableSettingsApi } from '@homestand/domain/api/tableSettings';
 import { videosApi } from '@homestand/domain/api/videos';
 import { sportSchema } from '@homestand/domain/sports/sport';
+import { createGamePreview } from '../src/pages/gamePage.ts';
 import { drawCard } from '../src/previews/drawCard.ts';
 import { drawText } from '../src/previews/text.ts';
 import { startTestBackend } from './support/backend.ts';
@@ -134,12 +136,14 @@ test("a table marks only the adjusted team with its footnote's asterisk", async 
   expect(page.match(/\w+\*(?=<)/g)).toEqual(['Alpha*']);
 });
 
-test('a bout page labels the winner of a submission from behind', async () => {
+test('a bout page and its preview image show the winner of a submission from behind', async () => {
   const { addBout, recordEnding } = await createCombatLeague(backend, 'jiujitsu', { Ana: 'Atlas', Bea: 'Lotus' });
   const ending = { method: 'submission', winner: 'away', elapsedSeconds: 185 };
   const bout = await recordEnding(await addBout('Ana', 'Bea'), ending, [4, 2]);
   const page = await fetchText(`/game/${bout.id}`);
   expect(page.match(/<b>(Ana|Bea)<|>Winner</g)).toEqual(['<b>Ana<', '<b>Bea<', '>Winner<']);
+  const detail = await backend.guest.call(gamesApi.getGame, { params: { gameId: bout.id } });
+  expect(createGamePreview(detail).card).toMatchObject({ headline: 'L–W', status: 'Final · Submission · 3:05' });
 });
 
 test("a past season's table link keeps that table, and names the season", async () => {

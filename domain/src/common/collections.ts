@@ -19,3 +19,7 @@ export function getItemAt<Item>(items: readonly Item[], index: number): Item {
   if (item === undefined) throw new RangeError(`index must be in [0, ${items.length}), received ${index}`);
   return item;
 }
+
+export function hasUniqueItems(items: readonly unknown[]): boolean {
+  return new Set(items).size === items.length;
+}

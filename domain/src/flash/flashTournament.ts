@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { gameMinutesSchema } from '../brackets/bracket.ts';
 import { MAX_ROUND_VENUES } from '../brackets/rounds.ts';
+import { hasUniqueItems } from '../common/collections.ts';
 import { createIntegerSchema, createTextSchema, nameSchema } from '../common/schemas.ts';
 import { normalizeSearchText } from '../common/text.ts';
+import { getCompetitorKey } from '../competitors/competitor.ts';
 import { localDateTimeSchema } from '../scheduling/scheduleChange.ts';
+import { getSportRules } from '../sports/registry.ts';
 import { sportSchema } from '../sports/sport.ts';
 
 const MAX_FLASH_ENTRANTS = 128;
@@ -60,14 +63,17 @@ export const flashTournamentSchema = flashSettingsSchema
       .array(flashEntrantSchema)
       .min(2, 'List at least two entrants.')
       .max(MAX_FLASH_ENTRANTS, `List at most ${MAX_FLASH_ENTRANTS} entrants.`)
-      .refine(
-        (entrants) => new Set(entrants.map(({ name }) => normalizeSearchText(name))).size === entrants.length,
-        'List each name once.',
-      )
       .describe('Best seed first'),
   })
   .superRefine((tournament, context) => {
-    const problem = findFormatProblem(tournament.entrants.length, tournament);
+    const { entrants, sport } = tournament;
+    const { hasCompetitors } = getSportRules(sport);
+    const keys = entrants.map(({ name, academyName }) =>
+      hasCompetitors ? getCompetitorKey(name, academyName) : normalizeSearchText(name),
+    );
+    if (!hasUniqueItems(keys))
+      context.addIssue({ code: 'custom', path: ['entrants'], message: 'List each name once.' });
+    const problem = findFormatProblem(entrants.length, tournament);
     if (problem) context.addIssue({ code: 'custom', path: [problem.field], message: problem.message });
   });
 export type FlashTournament = z.infer<typeof flashTournamentSchema>;

@@ -5,13 +5,14 @@ import { capitalizeText, formatOrdinal } from '../common/text.ts';
 import type { GameClock } from '../events/gameClock.ts';
 import type { TimelineKind } from '../events/timelineEntry.ts';
 import { buildLineScore } from '../results/lineScore.ts';
+import { formatSideResult } from '../results/resultLabels.ts';
 import { getSideIndex } from '../results/scores.ts';
 import { getSportRules } from '../sports/registry.ts';
 import { sortStatTable } from '../statistics/statTable.ts';
 import type { TeamSummary } from '../teams/team.ts';
 import { hasScore, type Game } from './game.ts';
 import { formatCompetition, type PartialGameDetail } from './gameDetail.ts';
-import { formatSideScore, getResultNote, getSideName, getStatusLabel, type StartLabels } from './gameLabels.ts';
+import { getResultNote, getSideName, getStatusLabel, type StartLabels } from './gameLabels.ts';
 
 const MAX_SCORER_LINES = 3;
 /** A longer name does not fit a line beside its minutes. */
@@ -98,7 +99,7 @@ function buildSide(game: PartialGameDetail, side: Side): BoardSide {
   return {
     team: game[`${side}Team`],
     name: getSideName(game, side),
-    score: formatSideScore(game.status === 'scheduled' ? { ...game, status: 'live' } : game, side),
+    score: formatSideResult(game.status === 'scheduled' ? { ...game, status: 'live' } : game, side),
     scorers: game.homePlayer
       ? listBoutLines(game, side)
       : listScorers(game, side, MAX_SCORER_LINES).map(({ name, detail }) => ({

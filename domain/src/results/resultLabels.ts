@@ -1,5 +1,6 @@
+import type { Side } from '../common/sides.ts';
 import type { Game } from '../games/game.ts';
-import { getSideName } from '../games/gameLabels.ts';
+import { formatSideScore, getSideName } from '../games/gameLabels.ts';
 import { formatBoutEnding } from '../sports/combat/boutLabels.ts';
 import type { Decision } from '../sports/combat/decisions.ts';
 import { BOUT_METHOD_LABELS } from '../sports/combat/methods.ts';
@@ -15,6 +16,13 @@ export function formatScorePair(score: PeriodScore, sport: Sport): string {
   return getSportRules(sport)
     .sideOrder.map((side) => score[getSideIndex(side)] ?? 'X')
     .join('–');
+}
+
+/** As formatSideScore, but "W" or "L" in a bout that has a winner, who can be behind on points. */
+export function formatSideResult(game: Game, side: Side): string {
+  const { winner } = game.resultDetails;
+  if (!winner) return formatSideScore(game, side);
+  return side === winner ? 'W' : 'L';
 }
 
 export function getBothSidesLabel({ sport, homePlayer }: Matchup): string {

@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createGame } from '../../test/createGame.ts';
+import { createSettings, parseScores } from '../../test/results.ts';
 import { getLastNightGames } from '../games/lastNight.ts';
 import { battingGroup } from '../sports/innings/batting.ts';
 import { formatInningsPitched, parseInningsPitched, pitchingGroup } from '../sports/innings/pitching.ts';
 import { getSportRules } from '../sports/registry.ts';
 import { SPORTS } from '../sports/sport.ts';
+import { listTeamGames } from './appearances.ts';
 import { formatStatistic } from './definitions.ts';
 import { removeFromGroup, upsertStatLine } from './editStatLines.ts';
 import { manualValueTextSchema } from './manualStatistic.ts';
@@ -149,6 +151,15 @@ test('a player who bats and pitches has one line, which lasts until both parts a
   expect(pitchingLines).toEqual([{ ...owner, stats: { outsPitched: 0 } }]);
   expect(removeFromGroup(pitchingLines, 'player', pitchingGroup)).toEqual([]);
 });
+
+test.each([true, false])(
+  'a super tiebreak is one padel game, as in the table (hasSuperTiebreak %s)',
+  (hasSuperTiebreak) => {
+    const league = { sport: 'padel', settings: createSettings('padel', { hasSuperTiebreak }) };
+    const game = createGame({ periodScores: parseScores('6-4 3-6 10-8'), statLines: [] });
+    expect(listTeamGames([game], league)[0].resultCounts).toMatchObject({ unitsFor: 10, unitsAgainst: 10 });
+  },
+);
 
 test('last night is the latest league date with a played game', () => {
   const [earlier, early, late, ...ignored] = [

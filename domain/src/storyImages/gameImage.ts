@@ -3,10 +3,11 @@ import { joinDetails } from '../common/text.ts';
 import { listScorers } from '../games/board.ts';
 import { hasScore } from '../games/game.ts';
 import type { GameDetail } from '../games/gameDetail.ts';
-import { formatSideScore, getResultNote, getStatusLabel, hasLost } from '../games/gameLabels.ts';
+import { getResultNote, getStatusLabel, hasLost } from '../games/gameLabels.ts';
 import { getMatchdayName } from '../games/matchdays.ts';
 import { formatStartAndVenue } from '../links/linkTexts.ts';
 import { buildLineScore } from '../results/lineScore.ts';
+import { formatSideResult } from '../results/resultLabels.ts';
 import { getSportRules } from '../sports/registry.ts';
 import { buildIdentity, type GameImage, type GameImageSide } from './storyImage.ts';
 
@@ -19,14 +20,11 @@ export function buildGameImage(game: GameDetail): GameImage {
   const { name: sportName, sideOrder } = getSportRules(game.sport);
   const columns = hasScore(game) ? buildLineScore(game, league.settings).columns.slice(-MAX_LINE_SCORE_COLUMNS) : [];
   const isScheduled = game.status === 'scheduled';
-  // A submission can win a bout from behind on points, so its score would mislead.
-  const { winner } = game.resultDetails;
 
   function buildSide(side: Side): GameImageSide {
-    const resultLetter = side === winner ? 'W' : 'L';
     return {
       ...buildIdentity(game[`${side}Team`], game[`${side}Player`]),
-      score: winner ? resultLetter : formatSideScore(game, side),
+      score: formatSideResult(game, side),
       hasLost: hasLost(game, side),
       scorers: listScorers(game, side, MAX_SCORER_COUNT),
       lineScoreValues: columns.map(({ values }) => values[side]),

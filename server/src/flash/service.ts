@@ -12,7 +12,6 @@ import { createBracket, saveBracketSettings } from '../brackets/service.ts';
 import { addCompetitors } from '../competitors/service.ts';
 import type { ServerContext } from '../context.ts';
 import { insertGames } from '../games/queries.ts';
-import { createValidationError } from '../http/errors.ts';
 import { createInitializedLeague, getLeagueDetail } from '../leagues/service.ts';
 import { type LeagueWrite } from '../leagues/writeLeague.ts';
 import { saveDivisions, saveVenues } from '../leagueSetup/lists.ts';
@@ -32,9 +31,6 @@ async function createCompetitors(write: LeagueWrite, entrants: GroupedEntrant[])
     write,
     entrants.map((entrant) => ({ ...entrant, divisionIds: [entrant.divisionId] })),
   );
-  if (new Set(competitors.map(({ id }) => id)).size < entrants.length) {
-    throw createValidationError({ entrants: 'List each entrant once.' });
-  }
   return competitors.map(({ id, team, divisionIds }) => ({
     playerId: id,
     teamId: team.id,

@@ -18,7 +18,7 @@ import { buildTimelineSections } from '@homestand/domain/games/timelineSections'
 import { formatGameHeadline, formatStartAndVenue } from '@homestand/domain/links/linkTexts';
 import { getLeaguePath, getTeamPath } from '@homestand/domain/links/paths';
 import { buildLineScore } from '@homestand/domain/results/lineScore';
-import { formatScorePair } from '@homestand/domain/results/resultLabels';
+import { formatScorePair, formatSideResult } from '@homestand/domain/results/resultLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { CrestOwner } from '@homestand/domain/teams/identity';
 import { getGameDetail } from '../games/detail.ts';
@@ -110,7 +110,7 @@ export function createGamePreview(detail: GameDetail): Preview {
   const game: GameDetail = detail.status === 'live' ? { ...detail, status: 'scheduled' } : detail;
   const [leftSide, rightSide] = getSportRules(game.sport).sideOrder;
   const getOwner = (side: Side): CrestOwner => ({ ...game[`${side}Team`], name: getSideName(game, side) });
-  const scores = [leftSide, rightSide].map((side) => formatSideScore(game, side));
+  const scores = [leftSide, rightSide].map((side) => formatSideResult(game, side));
   const startAndVenue = formatStartAndVenue(game);
   return {
     title: formatGameHeadline(game),

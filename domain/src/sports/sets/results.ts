@@ -11,14 +11,7 @@ import {
   type ResultCheck,
 } from '../../results/resultChecks.ts';
 import type { ResultRules } from '../../results/ResultRules.ts';
-import {
-  countPeriodWins,
-  getLeadingSide,
-  getScorePair,
-  getSideIndex,
-  isSameScore,
-  sumPeriodScores,
-} from '../../results/scores.ts';
+import { countPeriodWins, getLeadingSide, getScorePair, getSideIndex, isSameScore } from '../../results/scores.ts';
 import type { GameSettings } from '../gameSettings.ts';
 import {
   getPadelSetFormat,
@@ -32,13 +25,6 @@ interface MatchFormat {
   getSetFormat: (setIndex: number, settings: GameSettings) => SetFormat;
   /** True when a time limit or a retirement can end the match before a side has won enough sets. */
   canEndEarly: boolean;
-}
-
-/** Volleyball points or padel games over all sets. A super tiebreak counts as one game. */
-export function countSetUnits(periodScores: readonly PeriodScore[], settings: GameSettings): ScorePair {
-  return sumPeriodScores(
-    periodScores.map((score, index) => (isSuperTiebreak(index, settings) ? countPeriodWins([score]) : score)),
-  );
 }
 
 function requireWinningSetCount({ canEndEarly }: MatchFormat): ResultCheck {

@@ -1,8 +1,6 @@
-import type { PeriodScore, ScorePair } from '../../results/gameResult.ts';
+import { sumPeriodScores } from '../../results/scores.ts';
 import type { StandingsFormat } from '../../standings/StandingsFormat.ts';
-import type { GameSettings } from '../gameSettings.ts';
-import { countSetUnits } from './results.ts';
-import { getPadelSetFormat } from './setFormats.ts';
+import { countPadelGames } from './padelGames.ts';
 
 const EXTRA_TIEBREAKERS = ['scoreRatio', 'periodScoreRatio', 'periodScoreDifference', 'periodScoreFor'] as const;
 
@@ -21,17 +19,8 @@ export const volleyballStandings: StandingsFormat = {
   ],
   extraTiebreakers: EXTRA_TIEBREAKERS,
   hasRegularDraws: false,
-  sumPeriodScores: countSetUnits,
+  sumPeriodScores,
 };
-
-/** A match that was played before hasSuperTiebreak changed is counted in the format that its last set fits. */
-function countPadelGames(periodScores: PeriodScore[], settings: GameSettings): ScorePair {
-  const otherSettings = { ...settings, hasSuperTiebreak: !settings.hasSuperTiebreak };
-  const lastSet = periodScores.at(-1);
-  const fitsOtherFormat =
-    lastSet && getPadelSetFormat(periodScores.length - 1, otherSettings).getStatus(lastSet) === 'finished';
-  return countSetUnits(periodScores, fitsOtherFormat ? otherSettings : settings);
-}
 
 export const padelStandings: StandingsFormat = {
   primaryCriterion: 'wins',

@@ -1,5 +1,6 @@
 import type { Side } from '../../common/sides.ts';
-import type { GameResult } from '../../results/gameResult.ts';
+import type { ScorePair } from '../../results/gameResult.ts';
+import { sumPeriodScores } from '../../results/scores.ts';
 import {
   APPEARANCES,
   checkCountLimits,
@@ -13,12 +14,10 @@ import {
   WINS,
 } from '../../statistics/definitions.ts';
 import type { StatCounts, StatGroup, StatisticsRules } from '../../statistics/StatisticsRules.ts';
-import type { GameSettings } from '../gameSettings.ts';
-import { countSetUnits } from './results.ts';
+import { countPadelGames } from './padelGames.ts';
 
 /** A unit is a volleyball point or a padel game. */
-function getResultCounts({ periodScores }: GameResult, side: Side, settings: GameSettings): StatCounts {
-  const [home, away] = countSetUnits(periodScores, settings);
+function getUnitCounts([home, away]: ScorePair, side: Side): StatCounts {
   return side === 'home' ? { unitsFor: home, unitsAgainst: away } : { unitsFor: away, unitsAgainst: home };
 }
 
@@ -61,7 +60,7 @@ export const volleyballStatistics: StatisticsRules = {
     defineTotal('unitsAgainst', 'Points lost', 'PL', { isOptional: true }),
     WIN_RATE,
   ],
-  getResultCounts,
+  getResultCounts: ({ periodScores }, side) => getUnitCounts(sumPeriodScores(periodScores), side),
   validateCounts: (counts) =>
     checkCountLimits(counts, [
       {
@@ -90,5 +89,5 @@ const PADEL_GROUPS: StatGroup[] = [
 export const padelStatistics: StatisticsRules = {
   getGroups: () => PADEL_GROUPS,
   teamStatistics: [setsWon, setsLost, straightSetWins, gamesWon, gamesLost, WIN_RATE],
-  getResultCounts,
+  getResultCounts: ({ periodScores }, side, settings) => getUnitCounts(countPadelGames(periodScores, settings), side),
 };
