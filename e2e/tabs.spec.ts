@@ -25,3 +25,24 @@ test('a tab loads once ahead of its first visit, and catches up only when it is 
   await openTab(page, 'Content');
   await expect(getVisibleText(page, 'Pitch closed')).toBeVisible();
 });
+
+test('the last of several quick tab taps wins, and Back returns to Games', async ({ openApp, backend }) => {
+  const { league } = await createTestLeague(backend);
+  const page = await openApp({ leagueId: league.id });
+  const tabBar = page.getByRole('tablist', { name: 'Main' });
+  const selectedTab = tabBar.getByRole('tab', { selected: true });
+  await expect(page).toHaveURL(/\/games$/);
+
+  await tabBar.getByRole('tab').evaluateAll(async (tabs) => {
+    for (const index of [1, 0, 4, 2, 3]) {
+      tabs[index].click();
+      await new Promise(requestAnimationFrame);
+    }
+  });
+  await expect(page).toHaveURL(/\/teams$/);
+  await expect(selectedTab).toHaveAccessibleName('Teams');
+  await expect(getVisibleText(page, 'Alpha')).toBeVisible();
+
+  await page.goBack();
+  await expect(selectedTab).toHaveAccessibleName('Games');
+});

@@ -45,13 +45,18 @@ function renderScreenLayout({ children }: { children: ReactNode }): ReactElement
   return <ScreenActivityProvider>{children}</ScreenActivityProvider>;
 }
 
+/** A component of its own, so that a response does not render every navigator. */
+function AccountServices(): ReactNode {
+  useUserRefresh();
+  useDismissalSync();
+  return null;
+}
+
 export default function RootLayout(): ReactNode {
   const { page } = useColors();
   const isDark = useThemeName() === 'dark';
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
-  useUserRefresh();
   usePickRecovery();
-  useDismissalSync();
   useEffect(() => SplashScreen.hide(), []);
   useEffect(() => void SystemUI.setBackgroundColorAsync(page), [page]);
 
@@ -70,6 +75,7 @@ export default function RootLayout(): ReactNode {
         </BottomSheetModalProvider>
         <ConfirmationDialog />
         <ToastHost />
+        <AccountServices />
         <FollowingServices />
       </ThemeProvider>
     </GestureHandlerRootView>

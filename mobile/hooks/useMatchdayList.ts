@@ -21,7 +21,8 @@ export function useMatchdayList(games: Game[]): MatchdayList {
   const [pickedKey, setPickedKey] = useState<string>();
   const matchdays = useMemo(() => groupByMatchday(games), [games]);
   const pickedIndex = matchdays.findIndex(({ key }) => key === pickedKey);
-  const selectedIndex = pickedIndex >= 0 ? pickedIndex : findCurrentMatchdayIndex(matchdays, nowMs);
+  const currentIndex = useMemo(() => findCurrentMatchdayIndex(matchdays, nowMs), [matchdays, nowMs]);
+  const selectedIndex = pickedIndex >= 0 ? pickedIndex : currentIndex;
 
   const items = useMemo(
     () =>

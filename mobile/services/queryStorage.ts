@@ -11,9 +11,9 @@ const MAX_TOTAL_CHARACTERS = 3_000_000;
 const MAX_ENTRY_CHARACTERS = 900_000;
 const MIN_PACKED_GAME_COUNT = 20;
 const WRITE_DELAY_MS = 200;
-/** Serialising a larger entry after each live score would drop frames, so its patches are written together. */
+/** Serialising a larger entry after each live score or refresh would drop frames, so its changes are written together. */
 const LARGE_ENTRY_CHARACTERS = 100_000;
-export const LARGE_PATCH_DELAY_MS = 60_000;
+export const LARGE_WRITE_DELAY_MS = 60_000;
 
 interface StoredQuery {
   version: number;
@@ -67,8 +67,8 @@ export class QueryStorage {
     const unsubscribe = this.queryClient.getQueryCache().subscribe((event) => {
       if (event.type !== 'updated' || event.action.type !== 'success') return;
       const query = event.query as Query;
-      const isLargePatch = event.action.manual && (this.sizesByHash.get(query.queryHash) ?? 0) > LARGE_ENTRY_CHARACTERS;
-      const dueMs = Date.now() + (isLargePatch ? LARGE_PATCH_DELAY_MS : WRITE_DELAY_MS);
+      const isLarge = (this.sizesByHash.get(query.queryHash) ?? 0) > LARGE_ENTRY_CHARACTERS;
+      const dueMs = Date.now() + (isLarge ? LARGE_WRITE_DELAY_MS : WRITE_DELAY_MS);
       this.dueMsByQuery.set(query, Math.min(dueMs, this.dueMsByQuery.get(query) ?? dueMs));
       this.scheduleWrite();
     });

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
-const useTabBarStore = create(() => ({ hideRequestCount: 0 }));
+const useTabBarStore = create(() => ({ hideRequestCount: 0, pendingTabName: null as string | null }));
 
 function changeHideRequestCount(delta: number): void {
   useTabBarStore.setState(({ hideRequestCount }) => ({ hideRequestCount: hideRequestCount + delta }));
@@ -17,4 +17,13 @@ export function useHiddenTabBar(isHidden: boolean): void {
 
 export function useIsTabBarHidden(): boolean {
   return useTabBarStore(({ hideRequestCount }) => hideRequestCount > 0);
+}
+
+export function setPendingTabName(pendingTabName: string | null): void {
+  useTabBarStore.setState({ pendingTabName });
+}
+
+/** A pressed tab that is on screen, but that the router has not focused yet. */
+export function usePendingTabName(): string | null {
+  return useTabBarStore(({ pendingTabName }) => pendingTabName);
 }

@@ -1,7 +1,7 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, QueryClient } from '@tanstack/react-query';
-import { LARGE_PATCH_DELAY_MS, QueryStorage } from '@/services/queryStorage';
+import { LARGE_WRITE_DELAY_MS, QueryStorage } from '@/services/queryStorage';
 
 beforeEach(() => AsyncStorage.clear());
 afterEach(() => jest.useRealTimers());
@@ -79,7 +79,7 @@ test('a packed list keeps absent fields, and values that have the same text but 
   expect((await runApp()).getQueryData(['list'])).toEqual({ games, seasonId: 'season' });
 });
 
-test('patches of a large entry are written after a delay or on leaving the app, and delay no other entry', async () => {
+test('changes to a large entry are written after a delay or on leaving the app, and delay no other entry', async () => {
   const padding = 'x'.repeat(200_000);
   await runApp({ large: { padding, score: 0 } });
   jest.useFakeTimers();
@@ -94,7 +94,7 @@ test('patches of a large entry are written after a delay or on leaving the app, 
   queryClient.setQueryData(['large'], { padding, score: 1 });
   queryClient.setQueryData(['small'], { score: 1 });
   expect(await listScoresAfter(1_000)).toEqual([0, 1]);
-  expect(await listScoresAfter(LARGE_PATCH_DELAY_MS)).toEqual([1, 1]);
+  expect(await listScoresAfter(LARGE_WRITE_DELAY_MS)).toEqual([1, 1]);
 
   queryClient.setQueryData(['large'], { padding, score: 2 });
   focusManager.setFocused(false);

@@ -7,6 +7,8 @@ test('a merge keeps the newest copy whatever the arrival order, and applies dele
   const newer = { ...older, homeScore: 1, updatedAt: '2027-01-02T00:00:00.000Z' };
   expect(mergeGames([older, deleted], [newer], [deleted.id])).toEqual([newer]);
   expect(mergeGames([newer], [older, { ...newer }])[0]).toBe(newer);
+  const games = [newer];
+  expect(mergeGames(games, [])).toBe(games);
 });
 
 test('the nearest games surround the current time and stop at the ends of the season', () => {

@@ -13,12 +13,9 @@ export function compareLiveFirst(first: Game, second: Game): number {
   return Number(second.status === 'live') - Number(first.status === 'live');
 }
 
-/** Keeps the newest copy of each game, in schedule order. An unchanged game keeps its identity. */
-export function mergeGames(
-  games: readonly Game[],
-  changedGames: readonly Game[],
-  deletedIds: readonly string[] = [],
-): Game[] {
+/** Keeps the newest copy of each game, in schedule order. An unchanged game, or list, keeps its identity. */
+export function mergeGames(games: Game[], changedGames: readonly Game[], deletedIds: readonly string[] = []): Game[] {
+  if (changedGames.length + deletedIds.length === 0) return games;
   const gamesById = new Map(games.map((game) => [game.id, game]));
   for (const game of changedGames) {
     if (game.updatedAt > (gamesById.get(game.id)?.updatedAt ?? '')) gamesById.set(game.id, game);

@@ -8,14 +8,14 @@ import { queryClient } from '@/services/queryClient';
 const ACTIVITY_DELAY_MS = 100;
 
 interface ScreenActivityProviderProps {
-  /** Read at mount only. */
-  isPreloaded?: boolean;
+  /** For a tab, whether it is the current one. A tab that mounts while it is not loads its data once. */
+  isSelected?: boolean;
   children: ReactNode;
 }
 
-export function ScreenActivityProvider({ isPreloaded = false, children }: ScreenActivityProviderProps): ReactNode {
-  const [hiddenActivity, setHiddenActivity] = useState<ScreenActivity>(isPreloaded ? 'preloading' : 'inactive');
-  const activity = useDebouncedValue(useIsFocused() ? 'active' : hiddenActivity, ACTIVITY_DELAY_MS);
+export function ScreenActivityProvider({ isSelected = true, children }: ScreenActivityProviderProps): ReactNode {
+  const [hiddenActivity, setHiddenActivity] = useState<ScreenActivity>(isSelected ? 'inactive' : 'preloading');
+  const activity = useDebouncedValue(useIsFocused() && isSelected ? 'active' : hiddenActivity, ACTIVITY_DELAY_MS);
 
   useEffect(() => {
     if (hiddenActivity !== 'preloading') return;

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { UnreadAlertsDot } from '@/components/alerts/UnreadAlertsDot';
 import { Icon } from '@/components/ui/Icon';
+import { memoizePressable } from '@/components/ui/memoizePressable';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { HAIRLINE, layout, TAB_BAR_HEIGHT } from '@/constants/theme';
@@ -12,7 +13,7 @@ import { createStyleHook, useThemeName } from '@/contexts/theme';
 import { emitTabReselection } from '@/hooks/useTabReselection';
 import { navigateToTab } from '@/services/navigation';
 import { usePreferences } from '@/store/preferences';
-import { useIsTabBarHidden } from '@/store/tabBar';
+import { setPendingTabName, useIsTabBarHidden, usePendingTabName } from '@/store/tabBar';
 
 const TABS = [
   { name: 'games', label: 'Games', icon: 'calendar' },
@@ -25,6 +26,27 @@ const TABS = [
 /** Without a chosen league, Games redirects to the welcome screen, and so would the league's other tabs. */
 const LEAGUELESS_TABS = [{ name: 'games', label: 'Home', icon: 'home' }, TABS[1]] as const;
 
+const TabButton = memoizePressable(function TabButton({
+  tab: { name, label, icon },
+  isSelected,
+  onPress,
+}: {
+  tab: (typeof TABS | typeof LEAGUELESS_TABS)[number];
+  isSelected: boolean;
+  onPress: () => void;
+}): ReactNode {
+  const color = isSelected ? 'primary' : 'tertiary';
+  return (
+    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={[layout.center, useStyles().tab]}>
+      <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+      <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+      {name === 'following' && <UnreadAlertsDot />}
+    </Touchable>
+  );
+});
+
 /** Drawn over the stack, so that it stays on the screens of the (browse) group as well as on the tabs. */
 export function TabBar(): ReactNode {
   const styles = useStyles();
@@ -33,32 +55,28 @@ export function TabBar(): ReactNode {
   const tabs = usePreferences(({ leagueId }) => (leagueId === null ? LEAGUELESS_TABS : TABS));
   const isHidden = useIsTabBarHidden();
   const [group, routeName] = useSegments() as string[];
-  const [selectedName, setSelectedName] = useState<string>(TABS[0].name);
-  if (group === '(tabs)' && routeName && routeName !== selectedName) setSelectedName(routeName);
+  const [focusedName, setFocusedName] = useState<string>(TABS[0].name);
+  const selectedName = usePendingTabName() ?? focusedName;
+  if (group === '(tabs)' && routeName && routeName !== focusedName) setFocusedName(routeName);
   if (isHidden || (group !== '(tabs)' && group !== '(browse)')) return null;
+
+  function selectTab(name: string): void {
+    if (group !== '(tabs)') navigateToTab(`/${name}`);
+    else if (name === selectedName) emitTabReselection(name);
+    else setPendingTabName(name);
+  }
 
   return (
     <BlurView tint={themeName} intensity={60} style={styles.blur}>
       <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        {tabs.map(({ name, label, icon }) => {
-          const isSelected = name === selectedName;
-          const color = isSelected ? 'primary' : 'tertiary';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => (isSelected && group === '(tabs)' ? emitTabReselection(name) : navigateToTab(`/${name}`))}
-              style={[layout.center, styles.tab]}
-            >
-              <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
-              <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-                {label}
-              </Text>
-              {name === 'following' && <UnreadAlertsDot />}
-            </Touchable>
-          );
-        })}
+        {tabs.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            isSelected={tab.name === selectedName}
+            onPress={() => selectTab(tab.name)}
+          />
+        ))}
       </View>
     </BlurView>
   );

@@ -7,9 +7,9 @@ import { RadioRow } from '@/components/forms/RadioRow';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { TextField } from '@/components/forms/TextField';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
-import { useSheetDiscardGuard } from '@/components/ui/Sheet';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useField } from '@/hooks/useField';
+import { useSheetDiscardGuard } from '@/hooks/useSheetClosing';
 import { callApi } from '@/services/apiClient';
 import { showToast } from '@/services/toasts';
 

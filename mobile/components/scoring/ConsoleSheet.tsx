@@ -8,11 +8,12 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import { buildBoxScore } from '@homestand/domain/statistics/boxScore';
 import { LineScore } from '@/components/games/LineScore';
 import { BoxScore } from '@/components/statistics/BoxScore';
-import { RENDER_DELAY_MS } from '@/components/ui/DeferredContent';
+import { PrerenderedSheet } from '@/components/ui/PrerenderedSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
 import type { Scoring, SheetRequest } from '@/hooks/useScoring';
+import { runAfterPaint } from '@/services/runAfterPaint';
 import { EventEditor } from './EventEditor';
 import { findOption, getEventForm } from './eventForms';
 import { EventPrompt } from './EventPrompt';
@@ -32,32 +33,6 @@ function ConsoleBoxScore({ scoring: { game, state, context, players } }: PanelPr
   );
 }
 
-function DraftContent({
-  scoring,
-  request,
-}: PanelProps & { request: Exclude<SheetRequest, { kind: 'boxScore' }> }): ReactNode {
-  // The content can be tapped again while its sheet closes, which must not record a second event.
-  const isSubmittedRef = useRef(false);
-  const Content = request.kind === 'prompt' ? EventPrompt : EventEditor;
-
-  async function submitDraft(draft: EventDraft): Promise<void> {
-    if (isSubmittedRef.current) return;
-    isSubmittedRef.current = true;
-    try {
-      await (request.onSubmit ?? scoring.saveEvent)(draft);
-    } catch (error) {
-      isSubmittedRef.current = false;
-      throw error;
-    }
-    // The new score is drawn before the sheet starts to close.
-    setTimeout(() => {
-      if (scoring.sheetStore.getState()?.request === request) scoring.closeSheet();
-    }, RENDER_DELAY_MS);
-  }
-
-  return <Content scoring={scoring} request={request} onSubmit={submitDraft} />;
-}
-
 function getTitle({ sportConsole, game }: Scoring, request: SheetRequest): string {
   if (request.kind === 'boxScore') return formatMatchup(game);
   const form = getEventForm(sportConsole, request.draft);
@@ -70,15 +45,44 @@ export function ConsoleSheet({ scoring }: PanelProps): ReactNode {
   // A box score links to player pages, which the sheet would cover.
   const isFocused = useIsFocused();
   const sheet = useStore(scoring.sheetStore);
-  if (!sheet) return null;
-  const { request, key, isOpen } = sheet;
+  const request = sheet?.request;
+  const isOpen = Boolean(sheet?.isOpen) && isFocused;
+  const isPrompt = request?.kind === 'prompt';
+  const sheetProps = { title: request ? getTitle(scoring, request) : '', onClose: scoring.closeSheet };
+  // The content can be tapped again while its sheet closes, which must not record a second event.
+  const submittedRequestRef = useRef<SheetRequest>(null);
+
+  async function submitDraft(draft: EventDraft): Promise<void> {
+    if (!request || request.kind === 'boxScore' || submittedRequestRef.current === request) return;
+    submittedRequestRef.current = request;
+    try {
+      await (request.onSubmit ?? scoring.saveEvent)(draft);
+    } catch (error) {
+      submittedRequestRef.current = null;
+      throw error;
+    }
+    // The new score is drawn before the sheet starts to close.
+    runAfterPaint(() => {
+      if (scoring.sheetStore.getState()?.request === request) scoring.closeSheet();
+    });
+  }
+
   return (
-    <Sheet isOpen={isOpen && isFocused} onClose={scoring.closeSheet} title={getTitle(scoring, request)}>
-      {request.kind === 'boxScore' ? (
-        <ConsoleBoxScore scoring={scoring} />
-      ) : (
-        <DraftContent key={key} scoring={scoring} request={request} />
-      )}
-    </Sheet>
+    <>
+      <PrerenderedSheet {...sheetProps} isOpen={isOpen && isPrompt}>
+        <EventPrompt
+          scoring={scoring}
+          request={isPrompt ? request : undefined}
+          isOpen={isOpen}
+          onSubmit={submitDraft}
+        />
+      </PrerenderedSheet>
+      <Sheet {...sheetProps} isOpen={isOpen && !isPrompt}>
+        {request?.kind === 'boxScore' && <ConsoleBoxScore scoring={scoring} />}
+        {request?.kind === 'editor' && (
+          <EventEditor key={sheet?.key} scoring={scoring} request={request} onSubmit={submitDraft} />
+        )}
+      </Sheet>
+    </>
   );
 }

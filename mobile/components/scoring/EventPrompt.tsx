@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { Activity, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { SIDES } from '@homestand/domain/common/sides';
 import type { EventDraft } from '@homestand/domain/events/eventDraft';
 import { Crest } from '@/components/teams/Crest';
 import { Text } from '@/components/ui/Text';
@@ -8,7 +9,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { DraftRequest } from '@/hooks/useScoring';
 import { showErrorToast } from '@/services/toasts';
 import { OptionChoice, SideChoice } from './DraftChoices';
-import { getEventForm, listEntryPrompts } from './eventForms';
+import { getEventForm, listEntryPrompts, OPTIONAL_PLAYER } from './eventForms';
 import { PlayerPicker } from './PlayerPicker';
 import type { PanelProps } from './SportConsole';
 
@@ -18,28 +19,47 @@ export interface DraftSheetProps extends PanelProps {
   onSubmit: (draft: EventDraft) => Promise<void>;
 }
 
-/** Asks for a new event's players, one tap each. The last tap records the event. */
-export function EventPrompt({ scoring, request, onSubmit }: DraftSheetProps): ReactNode {
-  const [draft, setDraft] = useState(request.draft);
-  const [promptIndex, setPromptIndex] = useState(0);
+interface PromptProgress {
+  request: DraftRequest;
+  draft: EventDraft;
+  promptIndex: number;
+}
+
+/** Has no side and no prompts. */
+const IDLE_REQUEST: DraftRequest = { draft: { type: 'void' } };
+
+/**
+ * Asks for a new event's players, one tap each. The last tap records the event. Both rosters stay mounted between
+ * requests, so that a key shows its roster without rendering the tiles.
+ */
+export function EventPrompt({
+  scoring,
+  request = IDLE_REQUEST,
+  isOpen,
+  onSubmit,
+}: Omit<DraftSheetProps, 'request'> & { request?: DraftRequest; isOpen: boolean }): ReactNode {
+  const [progress, setProgress] = useState<PromptProgress>();
+  const { draft, promptIndex } = progress?.request === request ? progress : { draft: request.draft, promptIndex: 0 };
   const form = getEventForm(scoring.sportConsole, draft);
   const prompts = listEntryPrompts(form, draft);
-  const prompt = prompts[promptIndex];
-  useAnnouncement(promptIndex > 0 && prompt?.label);
-  if (!prompt || !draft.side) return null;
-  const team = scoring.game[`${draft.side}Team`];
+  const prompt = prompts[promptIndex] ?? OPTIONAL_PLAYER;
+  const team = scoring.game[`${draft.side ?? 'home'}Team`];
   const isFirstPrompt = promptIndex === 0;
+  useAnnouncement(!isFirstPrompt && prompt.label);
+
+  function changeDraft(changedDraft: EventDraft): void {
+    setProgress({ request, draft: changedDraft, promptIndex });
+  }
 
   function advancePrompt(answeredDraft: EventDraft): void {
-    if (promptIndex === prompts.length - 1) return void onSubmit(answeredDraft).catch(showErrorToast);
-    setDraft(answeredDraft);
-    setPromptIndex(promptIndex + 1);
+    if (promptIndex >= prompts.length - 1) onSubmit(answeredDraft).catch(showErrorToast);
+    else setProgress({ request, draft: answeredDraft, promptIndex: promptIndex + 1 });
   }
 
   return (
     <View style={layout.stack}>
-      {isFirstPrompt && form.asksOption && <OptionChoice scoring={scoring} draft={draft} onChange={setDraft} />}
-      {isFirstPrompt && request.canChangeSide && <SideChoice scoring={scoring} draft={draft} onChange={setDraft} />}
+      {isFirstPrompt && form.asksOption && <OptionChoice scoring={scoring} draft={draft} onChange={changeDraft} />}
+      {isFirstPrompt && request.canChangeSide && <SideChoice scoring={scoring} draft={draft} onChange={changeDraft} />}
       <View style={layout.row}>
         <Crest owner={team} size={24} />
         <Text variant="rowStrong">{prompt.label}</Text>
@@ -47,14 +67,18 @@ export function EventPrompt({ scoring, request, onSubmit }: DraftSheetProps): Re
           {team.name}
         </Text>
       </View>
-      <PlayerPicker
-        key={promptIndex}
-        scoring={scoring}
-        side={draft.side}
-        prompt={prompt}
-        excludedPlayerId={isFirstPrompt ? null : draft.playerId}
-        onPick={(playerId) => advancePrompt({ ...draft, [prompt.field]: playerId })}
-      />
+      {SIDES.map((side) => (
+        <Activity key={side} mode={side === draft.side ? 'visible' : 'hidden'}>
+          <PlayerPicker
+            scoring={scoring}
+            side={side}
+            prompt={prompt}
+            excludedPlayerId={isFirstPrompt ? null : draft.playerId}
+            isActive={isOpen && side === draft.side}
+            onPick={(playerId) => advancePrompt({ ...draft, [prompt.field]: playerId })}
+          />
+        </Activity>
+      ))}
     </View>
   );
 }

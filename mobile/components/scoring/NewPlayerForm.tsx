@@ -4,10 +4,10 @@ import { newPlayerSchema, type NewPlayer } from '@homestand/domain/api/rosters';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { NumberField, TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
-import { useSheetDiscardGuard } from '@/components/ui/Sheet';
 import { layout, SPACING } from '@/constants/theme';
 import { useApiForm } from '@/hooks/useApiForm';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
+import { useSheetDiscardGuard } from '@/hooks/useSheetClosing';
 
 interface NewPlayerFormProps {
   onSubmit: (player: NewPlayer) => Promise<void>;

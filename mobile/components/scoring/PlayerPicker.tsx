@@ -38,19 +38,14 @@ const PlayerTile = memoizePressable(function PlayerTile({
           {player.number}
         </Text>
       )}
-      {/* A roster mounts at every tap, so a tile has as few views as it can. */}
-      {note === null ? (
-        <Text numberOfLines={2} style={layout.fill}>
-          {player.name}
-        </Text>
-      ) : (
-        <View style={layout.fill}>
-          <Text numberOfLines={2}>{player.name}</Text>
+      <View style={layout.fill}>
+        <Text numberOfLines={2}>{player.name}</Text>
+        {note !== null && (
           <Text variant="captionStrong" color="orange">
             {note}
           </Text>
-        </View>
-      )}
+        )}
+      </View>
     </TouchableCard>
   );
 });
@@ -60,12 +55,22 @@ interface PlayerPickerProps extends PanelProps {
   prompt: PlayerPrompt;
   /** The player that the event already names in another field. */
   excludedPlayerId?: string | null;
+  /** False while it stays mounted out of sight, which closes its form. */
+  isActive?: boolean;
   onPick: (playerId: string | null) => void;
 }
 
 /** One team's roster as large tiles, with a form for a player who is missing from it. */
-export function PlayerPicker({ scoring, side, prompt, excludedPlayerId, onPick }: PlayerPickerProps): ReactNode {
+export function PlayerPicker({
+  scoring,
+  side,
+  prompt,
+  excludedPlayerId,
+  isActive = true,
+  onPick,
+}: PlayerPickerProps): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
+  if (isAdding && !isActive) setIsAdding(false);
   const { unassignedPlayers } = scoring;
   const roster = scoring.listRoster(side);
   const candidates = [...roster, ...unassignedPlayers];
@@ -77,6 +82,7 @@ export function PlayerPicker({ scoring, side, prompt, excludedPlayerId, onPick }
         normalizeSearchText(name) === normalizeSearchText(player.name) && (player.number ?? number) === number,
     );
     onPick(existingPlayer?.id ?? (await scoring.addPlayer(side, player)));
+    setIsAdding(false);
   }
 
   function renderTiles(players: Player[]): ReactNode {

@@ -4,6 +4,7 @@ import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { SPORT_COMPONENTS } from '@/components/sports/sportComponents';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { PrerenderedSheetHost } from '@/components/ui/PrerenderedSheet';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useQueueRecord } from '@/hooks/useQueueRecord';
 import { hasErrorCode } from '@/services/errorMessages';
@@ -37,9 +38,11 @@ export function ScoringScreen({ gameId, title, headerActions, Content }: Scoring
   // A refused scorer still sees what became of the entries that they made.
   if (record && sportConsole && (!isRefused || record.items.length > 0)) {
     return (
-      <Screen header={<MemoizedGameHeader game={record.log} actions={headerActions} />}>
-        <Content key={record.userId} record={record} sportConsole={sportConsole} />
-      </Screen>
+      <PrerenderedSheetHost>
+        <Screen header={<MemoizedGameHeader game={record.log} actions={headerActions} />}>
+          <Content key={record.userId} record={record} sportConsole={sportConsole} />
+        </Screen>
+      </PrerenderedSheetHost>
     );
   }
   return (

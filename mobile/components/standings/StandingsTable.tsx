@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import isEqual from 'react-fast-compare';
 import { View } from 'react-native';
 import { getEntrantName } from '@homestand/domain/brackets/bracket';
@@ -38,6 +38,9 @@ const FORM_VIEW_LEADING_WIDTH = 136;
 
 /** For a full name and a medal. */
 const COMPETITOR_EXTRA_WIDTH = 24;
+
+/** One phone screen. The other rows follow in the background. */
+const INITIAL_ROW_COUNT = 11;
 
 export const FORM_COLUMN: DataColumn<Pick<StandingsRow, 'form'>> = {
   key: 'form',
@@ -113,6 +116,7 @@ export function StandingsTable({
   onRowPress,
 }: StandingsTableProps): ReactNode {
   const styles = useStyles();
+  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   const rows = division.rows.map((row, index): TableRow => ({
     ...row,
     zone: findZone(division.zones, index + 1),
@@ -125,7 +129,7 @@ export function StandingsTable({
   return (
     <DataTable
       label={`${division.name} table`}
-      rows={rows}
+      rows={rows.slice(0, rowLimit)}
       getRowKey={getRowEntrantId}
       leadingColumn={{
         heading: capitalizeText(rows[0]?.player ? terms.player : terms.team),

@@ -2,6 +2,9 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { createContext, use, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
+/** FlashList's default on a phone. In a browser it would mount twice as far ahead. */
+const DRAW_DISTANCE = 250;
+
 const ItemCountContext = createContext({ current: 0 });
 
 function GuardedCell({ index, onLayout, ...props }: ViewProps & { index: number; ref?: Ref<View> }): ReactNode {
@@ -21,7 +24,7 @@ export function GuardedFlashList<Item>(props: FlashListProps<Item> & { ref?: Ref
   }, [itemCount]);
   return (
     <ItemCountContext value={itemCountRef}>
-      <FlashList CellRendererComponent={GuardedCell} {...props} />
+      <FlashList CellRendererComponent={GuardedCell} drawDistance={DRAW_DISTANCE} {...props} />
     </ItemCountContext>
   );
 }

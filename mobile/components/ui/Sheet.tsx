@@ -1,31 +1,17 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, use, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, MAX_WIDTHS, SPACING } from '@/constants/theme';
 import { usePlatform } from '@/contexts/platform';
-import { confirmDiscard } from '@/hooks/useDiscardGuard';
+import { GuardCountContext, useSheetClosing } from '@/hooks/useSheetClosing';
 import { useSheetStacking } from '@/store/openSheets';
 import { CoverableView } from './CoverableView';
-import { IconButton } from './IconButton';
-import { Backdrop, InertBackdrop, SheetBackground, SheetHandle } from './SheetParts';
-import { Text } from './Text';
+import { Backdrop, InertBackdrop, SheetBackground, SheetHandle, SheetHeader, useSheetStyles } from './SheetParts';
 
 const PAN_ACTIVATION_RANGE: [number, number] = [-10, 10];
 
 export const IsInsideSheetContext = createContext(false);
-
-const GuardCountContext = createContext<(update: (guardCount: number) => number) => void>(() => undefined);
-
-/** With hasUnsavedChanges, the enclosing Sheet ignores swipes and backdrop taps, and its Close button asks first. */
-export function useSheetDiscardGuard(hasUnsavedChanges: boolean): void {
-  const setGuardCount = use(GuardCountContext);
-  useEffect(() => {
-    if (!hasUnsavedChanges) return;
-    setGuardCount((guardCount) => guardCount + 1);
-    return () => setGuardCount((guardCount) => guardCount - 1);
-  }, [hasUnsavedChanges, setGuardCount]);
-}
 
 export interface SheetProps {
   isOpen: boolean;
@@ -38,6 +24,7 @@ export interface SheetProps {
 
 /** A bottom sheet as tall as its content, which scrolls when it does not fit. */
 export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps): ReactNode {
+  const styles = useSheetStyles();
   const { screenReader } = usePlatform();
   const { isCovered } = useSheetStacking(isOpen);
   const insets = useSafeAreaInsets();
@@ -46,14 +33,7 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
   const titleRef = useRef<View>(null);
   // Dismissing a modal that is not presented stops it from opening again.
   const phaseRef = useRef<'closed' | 'open' | 'closing'>('closed');
-
-  const [guardCount, setGuardCount] = useState(0);
-  const isGuarded = isOpen && guardCount > 0;
-
-  const requestClose = useCallback(
-    () => (isGuarded ? void confirmDiscard().then((isConfirmed) => isConfirmed && onClose()) : onClose()),
-    [isGuarded, onClose],
-  );
+  const { isGuarded, requestClose, setGuardCount } = useSheetClosing(isOpen, onClose);
 
   function presentModal(): void {
     phaseRef.current = 'open';
@@ -69,15 +49,6 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
       modalRef.current?.dismiss();
     }
   }, [isOpen]);
-
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, requestClose]);
 
   // The library calls the handler from the render that started the animation, so current props come from a ref.
   const propsRef = useRef({ isOpen, onClose });
@@ -127,17 +98,9 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
           aria-modal
           aria-label={title}
           onAccessibilityEscape={requestClose}
-          style={[layout.stack, styles.content, { paddingBottom: insets.bottom + SPACING.section }]}
+          style={[layout.stack, styles.gutter, { paddingBottom: insets.bottom + SPACING.section }]}
         >
-          <View style={layout.row}>
-            <View style={layout.fill}>
-              <View ref={titleRef} accessible role="heading">
-                <Text variant="title">{title}</Text>
-              </View>
-              {Boolean(subtitle) && <Text color="secondary">{subtitle}</Text>}
-            </View>
-            <IconButton icon="close" label="Close" onPress={requestClose} style={styles.closeButton} />
-          </View>
+          <SheetHeader title={title} subtitle={subtitle} titleRef={titleRef} onClose={requestClose} />
           <IsInsideSheetContext value>
             <GuardCountContext value={setGuardCount}>{children}</GuardCountContext>
           </IsInsideSheetContext>
@@ -146,8 +109,3 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
     </BottomSheetModal>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: 16 },
-  closeButton: { alignSelf: 'flex-start', marginRight: -SPACING.inner },
-});

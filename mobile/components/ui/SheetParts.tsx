@@ -3,22 +3,26 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
-import { RADII } from '@/constants/theme';
+import { layout, RADII, SPACING } from '@/constants/theme';
 import { createStyleHook } from '@/contexts/theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export const BACKDROP_OPACITY = 0.6;
 
 // The library's own parts are screen reader stops, two of them sliders that cannot be adjusted.
 
 export function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactNode {
   return (
-    <View aria-hidden style={useStyles().backdrop}>
+    <View aria-hidden style={useSheetStyles().backdrop}>
       <BottomSheetBackdrop
         {...props}
         accessibilityRole="none"
         appearsOnIndex={0}
         disappearsOnIndex={-1}
-        opacity={0.6}
+        opacity={BACKDROP_OPACITY}
       />
     </View>
   );
@@ -29,21 +33,39 @@ export function InertBackdrop(props: BottomSheetBackdropProps): ReactNode {
 }
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <View style={[style, useStyles().background]} />;
+  const styles = useSheetStyles();
+  return <View style={[style, styles.panel, styles.background]} />;
 }
 
 export function SheetHandle(): ReactNode {
-  return <View style={useStyles().handle} />;
+  return <View style={useSheetStyles().handle} />;
 }
 
-const useStyles = createStyleHook((colors) => ({
+interface SheetHeaderProps {
+  title: string;
+  subtitle?: string;
+  titleRef: Ref<View>;
+  onClose: () => void;
+}
+
+export function SheetHeader({ title, subtitle, titleRef, onClose }: SheetHeaderProps): ReactNode {
+  return (
+    <View style={layout.row}>
+      <View style={layout.fill}>
+        <View ref={titleRef} accessible role="heading">
+          <Text variant="title">{title}</Text>
+        </View>
+        {Boolean(subtitle) && <Text color="secondary">{subtitle}</Text>}
+      </View>
+      <IconButton icon="close" label="Close" onPress={onClose} style={useSheetStyles().closeButton} />
+    </View>
+  );
+}
+
+export const useSheetStyles = createStyleHook((colors) => ({
   backdrop: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  background: {
-    backgroundColor: colors.page,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-    pointerEvents: 'none',
-  },
+  panel: { backgroundColor: colors.page, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  background: { pointerEvents: 'none' },
   handle: {
     alignSelf: 'center',
     width: 36,
@@ -52,4 +74,6 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADII.full,
     backgroundColor: colors.separator,
   },
+  gutter: { paddingHorizontal: 16 },
+  closeButton: { alignSelf: 'flex-start', marginRight: -SPACING.inner },
 }));

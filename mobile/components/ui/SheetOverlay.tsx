@@ -1,0 +1,125 @@
+import { memo, useEffect, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
+import { useOfflineBarHeight } from '@/components/navigation/OfflineBar';
+import { layout, MAX_WIDTHS, SPACING } from '@/constants/theme';
+import { usePlatform } from '@/contexts/platform';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { GuardCountContext, useSheetClosing } from '@/hooks/useSheetClosing';
+import type { SheetProps } from './Sheet';
+import { BACKDROP_OPACITY, SheetHandle, SheetHeader, useSheetStyles } from './SheetParts';
+
+const TIMING = { duration: 160 };
+/** Short, so that the content can be read while it still moves. */
+const OPENING_DISTANCE = 64;
+const MIN_CLOSING_DRAG = 64;
+
+/** The backdrop and panel of a PrerenderedSheet. They stay mounted while it is closed. */
+export const SheetOverlay = memo(function SheetOverlay({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  children,
+}: SheetProps): ReactNode {
+  const sheetStyles = useSheetStyles();
+  const { screenReader } = usePlatform();
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const { isGuarded, requestClose, setGuardCount } = useSheetClosing(isOpen, onClose);
+  const closeSheet = useLatestCallback(onClose);
+  const titleRef = useRef<View>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const wasOpen = useDebouncedValue(isOpen, TIMING.duration);
+  const isShown = isOpen || wasOpen;
+  const offset = useSharedValue(OPENING_DISTANCE);
+  const opacity = useSharedValue(0);
+  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useLayoutEffect(() => {
+    offset.set(isShown ? withTiming(isOpen ? 0 : windowHeight, TIMING) : OPENING_DISTANCE);
+    opacity.set(withTiming(isOpen ? BACKDROP_OPACITY : 0, TIMING));
+  }, [isOpen, isShown, windowHeight, offset, opacity]);
+
+  useEffect(() => {
+    if (!isOpen) return;
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    return () => Keyboard.dismiss();
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (wasOpen && titleRef.current) screenReader.moveFocus(titleRef.current);
+  }, [wasOpen, screenReader]);
+
+  const panGesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .enabled(!isGuarded)
+        .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+        .onEnd(({ translationY }) =>
+          translationY < MIN_CLOSING_DRAG ? offset.set(withTiming(0, TIMING)) : closeSheet(),
+        ),
+    [isGuarded, offset, closeSheet],
+  );
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={useOfflineBarHeight()}
+      style={[styles.overlay, !isShown && styles.hidden]}
+    >
+      <Animated.View aria-hidden style={[styles.backdrop, backdropStyle]}>
+        <Pressable tabIndex={-1} onPress={isGuarded ? undefined : onClose} style={layout.fill} />
+      </Animated.View>
+      <Animated.View
+        role="dialog"
+        aria-modal={isOpen}
+        aria-label={title}
+        onAccessibilityEscape={requestClose}
+        style={[sheetStyles.panel, styles.panel, { marginTop: insets.top + SPACING.section }, panelStyle]}
+      >
+        <GestureDetector gesture={panGesture}>
+          <View style={sheetStyles.gutter}>
+            <SheetHandle />
+            <SheetHeader title={title} subtitle={subtitle} titleRef={titleRef} onClose={requestClose} />
+          </View>
+        </GestureDetector>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={[
+            sheetStyles.gutter,
+            styles.content,
+            { paddingBottom: insets.bottom + SPACING.section },
+          ]}
+        >
+          <GuardCountContext value={setGuardCount}>{children}</GuardCountContext>
+        </ScrollView>
+      </Animated.View>
+      {/* While the panel moves, the second tap of a double tap reaches neither it nor the screen. */}
+      {isOpen !== wasOpen && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    </KeyboardAvoidingView>
+  );
+});
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end', overflow: 'hidden' },
+  hidden: { display: 'none' },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: 'black' },
+  panel: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTHS.sheet },
+  content: { paddingTop: SPACING.gutter },
+});
