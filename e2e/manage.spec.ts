@@ -166,6 +166,26 @@ test('a matchday of bouts lists the fighters, and moves with the rest of the sch
   expect(games.map(({ startAt }) => startAt.slice(0, 16)).sort()).toEqual(['2041-03-16T18:30', '2041-03-23T20:00']);
 });
 
+test('the rest of a generated schedule moves around its skipped dates', async ({ openApp, backend }) => {
+  const { staff, league, params, division } = await createTestLeague(backend);
+  await staff.call(scheduleGeneratorApi.createSchedule, {
+    params,
+    body: createScheduleSettings([division], {
+      meetingCount: 1,
+      startDate: '2041-03-09',
+      skippedDates: ['2041-03-23'],
+    }),
+  });
+  const page = await openApp({ leagueId: league.id, user: staff, path: `/league/${league.id}/manage/schedule` });
+  await getButtonContaining(page, /^Matchday 1/).click();
+  await pickOption(page, 'Date:', /^16 /);
+  await page.getByRole('switch', { name: 'Move the rest of the schedule too' }).click();
+  await pressButtons(page, 'Move 6 games');
+  await getButtonContaining(page, 'Add a game').waitFor();
+  const { games } = await staff.call(gamesApi.listLeagueGames, { params });
+  expect([...new Set(games.map(({ startAt }) => startAt.slice(5, 10)))].sort()).toEqual(['03-16', '03-30', '04-06']);
+});
+
 test('a final that is not drawn yet moves with its semi-finals', async ({ openApp, backend }) => {
   const testLeague = await createTestLeague(backend);
   const { staff, league } = testLeague;

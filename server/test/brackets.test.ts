@@ -8,6 +8,7 @@ import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
 import { resultsApi } from '@homestand/domain/api/results';
 import { scheduleApi } from '@homestand/domain/api/schedule';
 import { videosApi } from '@homestand/domain/api/videos';
+import { buildGameChanges, moveGames } from '@homestand/domain/scheduling/matchdayChanges';
 import { startTestBackend } from './support/backend.ts';
 import { createTestBracket } from './support/brackets.ts';
 import { createCombatLeague } from './support/combat.ts';
@@ -104,6 +105,23 @@ test('later rounds move with the rest of the schedule, by wall-clock time and on
   for (const slot of [2, 3]) await recordScore(slot, 1, 0);
   expect((await findGame(2)).startAt).toBe('2031-03-29T10:00:00.000Z');
   expect((await findGame(1)).startAt).toBe('2031-04-05T11:00:00.000Z');
+});
+
+test('moved rounds avoid skipped dates, and stay after the games that moved past one', async () => {
+  const testLeague = await createTestLeague(backend);
+  const { staff, addGame } = testLeague;
+  const { params } = await createTestBracket(testLeague, { rounds: DATED_ROUNDS });
+  const games = await Promise.all(
+    ['07', '14'].map((day) => addGame('Alpha', 'Bravo', { startAt: `2031-03-${day}T10:00:00Z` })),
+  );
+  const skippedDates = ['2031-03-21', '2031-04-05'];
+  const changes = buildGameChanges(moveGames(games, '2031-03-14T10:00', skippedDates), 'move');
+  const input = { params, body: { changes, movesLaterRounds: true, skippedDates } };
+  await staff.call(scheduleApi.updateGames, input);
+  await staff.call(scheduleApi.updateGames, input);
+  const { rounds } = await staff.call(bracketsApi.getBracket, { params });
+  expect(changes[1].change.localStartAt).toBe('2031-03-28T10:00');
+  expect(rounds.map((round) => round.localStartAt)).toEqual(['2031-03-29T10:00', '2031-04-12T12:00']);
 });
 
 test("moving a schedule leaves earlier rounds and another division's bracket", async () => {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../common/schemas.ts';
 import { gameSchema } from '../games/game.ts';
 import { scheduleChangeSchema } from '../scheduling/scheduleChange.ts';
+import { dateSchema } from '../scheduling/scheduleSettings.ts';
 import { defineEndpoint } from './endpoint.ts';
 
 export const scheduleApi = {
@@ -20,6 +21,7 @@ export const scheduleApi = {
       changes: z.array(z.object({ gameId: idSchema, change: scheduleChangeSchema })),
       movesLaterRounds: z.boolean().default(false).describe('Bracket rounds after the first game move by as much'),
       divisionId: idSchema.nullable().default(null).describe("Limits movesLaterRounds to one division's brackets"),
+      skippedDates: z.array(dateSchema).max(1_000).default([]).describe('Dates that movesLaterRounds keeps free'),
     }),
   }),
 };

@@ -8,6 +8,8 @@ const generatedScheduleSchema = z
   .object({
     id: z.string(),
     createdAt: z.string(),
+    divisionIds: z.array(z.string()),
+    skippedDates: z.array(z.string()),
     unplayedCount: z.number().describe('Games that undoing the schedule deletes'),
     playedCount: z.number().describe('Games that undoing the schedule keeps'),
   })

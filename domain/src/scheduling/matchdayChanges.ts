@@ -1,6 +1,8 @@
+import type { Dayjs } from 'dayjs';
 import { getVenueTime } from '../common/venueTime.ts';
 import { hasScore, type Game } from '../games/game.ts';
 import type { ScheduleChange } from './scheduleChange.ts';
+import { createStartMover } from './scheduleMove.ts';
 
 export const MATCHDAY_ACTIONS = ['move', 'postpone', 'cancel', 'reinstate'] as const;
 export type MatchdayAction = (typeof MATCHDAY_ACTIONS)[number];
@@ -9,6 +11,8 @@ export interface GameChange {
   gameId: string;
   change: ScheduleChange;
 }
+
+export type MovedGame = Game & { localStartAt: string };
 
 const UNAFFECTED_STATUSES: Record<MatchdayAction, Game['status'][]> = {
   move: ['cancelled'],
@@ -21,19 +25,30 @@ export function selectAffectedGames(games: readonly Game[], action: MatchdayActi
   return games.filter((game) => !hasScore(game) && !UNAFFECTED_STATUSES[action].includes(game.status));
 }
 
+export function getLocalStart({ startAt, utcOffsetMinutes }: Game): Dayjs | undefined {
+  return startAt === null ? undefined : getVenueTime(startAt, utcOffsetMinutes).startOf('minute');
+}
+
 /**
- * Moves the first of `games` (in schedule order) to localStartAt, and the others by the same wall-clock difference.
+ * Moves the first of `games` (in schedule order) to localStartAt, and the others along with it.
  * A game without a date starts at localStartAt.
  */
-export function moveGames(games: readonly Game[], localStartAt: string): (Game & { localStartAt: string })[] {
-  const starts = games.map(({ startAt, utcOffsetMinutes }) =>
-    startAt === null ? null : getVenueTime(startAt, utcOffsetMinutes).startOf('minute'),
-  );
+export function moveGames(
+  games: readonly Game[],
+  localStartAt: string,
+  skippedDates: readonly string[] = [],
+): MovedGame[] {
+  const starts = games.map(getLocalStart);
   const newStart = getVenueTime(localStartAt, 0);
-  const shiftMinutes = newStart.diff(starts[0] ?? newStart, 'minute');
+  const moveStart = createStartMover({
+    previousStart: starts[0] ?? newStart,
+    newStart,
+    starts: starts.filter((start) => start !== undefined),
+    skippedDates,
+  });
   return games.map((game, index) => ({
     ...game,
-    localStartAt: (starts[index]?.add(shiftMinutes, 'minute') ?? newStart).format('YYYY-MM-DDTHH:mm'),
+    localStartAt: (starts[index] ? moveStart(starts[index]) : newStart).format('YYYY-MM-DDTHH:mm'),
   }));
 }
 

@@ -3,7 +3,7 @@ import { idSchema } from '../common/schemas.ts';
 
 export const MAX_START_TIMES = 24;
 
-const dateSchema = z.iso.date('Choose a date.').regex(/^2[01]/, 'Choose a year from 2000 to 2199.');
+export const dateSchema = z.iso.date('Choose a date.').regex(/^2[01]/, 'Choose a year from 2000 to 2199.');
 
 export const scheduleSettingsSchema = z
   .object({

@@ -1,8 +1,11 @@
+import type { Dayjs } from 'dayjs';
 import sql from 'sql-template-tag';
 import { computeSeries } from '@homestand/domain/brackets/computeSeries';
 import { getVenueTime } from '@homestand/domain/common/venueTime';
 import type { Game } from '@homestand/domain/games/game';
+import { getLocalStart } from '@homestand/domain/scheduling/matchdayChanges';
 import { localDateTimeSchema } from '@homestand/domain/scheduling/scheduleChange';
+import { createStartMover } from '@homestand/domain/scheduling/scheduleMove';
 import { getGame } from '../games/queries.ts';
 import { createValidationError } from '../http/errors.ts';
 import type { LeagueWrite } from '../leagues/writeLeague.ts';
@@ -10,29 +13,29 @@ import { listVenues } from '../venues/queries.ts';
 import { listBrackets, saveBracket } from './queries.ts';
 import { createSlotPlanner } from './slotPlans.ts';
 
-function shiftLocalStart(localStartAt: string, shiftMinutes: number): string {
-  const shiftedStartAt = getVenueTime(localStartAt, 0).add(shiftMinutes, 'minute').format('YYYY-MM-DDTHH:mm');
-  if (localDateTimeSchema.safeParse(shiftedStartAt).success) return shiftedStartAt;
+function formatLocalStart(start: Dayjs): string {
+  const localStartAt = start.format('YYYY-MM-DDTHH:mm');
+  if (localDateTimeSchema.safeParse(localStartAt).success) return localStartAt;
   throw createValidationError({ localStartAt: 'Choose a nearer date.' });
 }
 
 /**
- * Call it after previousGame was moved. Each bracket round that has a series planned at or after that game's old start
- * moves by the same wall-clock difference. No stored game changes. A null divisionId selects every division.
+ * Call it after previousGames were moved. Each bracket round that has a series planned at or after the first game's old
+ * start moves along with them. No stored game changes. A null divisionId selects every division.
  */
 export async function moveLaterRounds(
   write: LeagueWrite,
-  previousGame: Game,
-  divisionId: string | null,
+  previousGames: Game[],
+  { divisionId, skippedDates }: { divisionId: string | null; skippedDates: string[] },
 ): Promise<void> {
   const { transaction, league } = write;
+  const [previousGame] = previousGames;
+  if (!previousGame?.startAt) return;
   const game = await getGame(transaction, previousGame.id);
-  if (previousGame.startAt === null || game.startAt === null) return;
+  const [previousStart, newStart] = [previousGame, game].map(getLocalStart);
+  if (!previousStart || !newStart) return;
   const previousStartMs = Date.parse(previousGame.startAt);
-  const shiftMinutes = getVenueTime(game.startAt, game.utcOffsetMinutes).diff(
-    getVenueTime(previousGame.startAt, previousGame.utcOffsetMinutes).startOf('minute'),
-    'minute',
-  );
+  const gameStarts = previousGames.map(getLocalStart);
   const divisionCondition =
     divisionId === null ? sql`true` : sql`(division_id = ${divisionId} OR id = ${game.bracketId})`;
   const brackets = await listBrackets(
@@ -46,11 +49,15 @@ export async function moveLaterRounds(
     const laterRoundIndexes = [...computeSeries(bracket, []).values()]
       .filter(({ slot }) => Date.parse(planSlot(slot, 1).startAt ?? '') >= previousStartMs)
       .map(({ roundIndex }) => roundIndex);
-    const rounds = bracket.rounds.map((round, roundIndex) =>
-      round.localStartAt !== null && laterRoundIndexes.includes(roundIndex)
-        ? { ...round, localStartAt: shiftLocalStart(round.localStartAt, shiftMinutes) }
-        : round,
+    const roundStarts = bracket.rounds.map(({ localStartAt }, roundIndex) =>
+      localStartAt !== null && laterRoundIndexes.includes(roundIndex) ? getVenueTime(localStartAt, 0) : undefined,
     );
+    const starts = [...gameStarts, ...roundStarts].filter((start) => start !== undefined);
+    const moveStart = createStartMover({ previousStart, newStart, starts, skippedDates });
+    const rounds = bracket.rounds.map((round, roundIndex) => {
+      const start = roundStarts[roundIndex];
+      return start ? { ...round, localStartAt: formatLocalStart(moveStart(start)) } : round;
+    });
     if (laterRoundIndexes.length > 0) await saveBracket(write, { ...bracket, rounds });
   }
 }

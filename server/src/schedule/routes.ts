@@ -15,10 +15,8 @@ export const scheduleRoutes: Route[] = [
   ),
   defineRoute(scheduleApi.updateGames, allowRoles('staff'), ({ scope, body }, context) =>
     writeLeague(context, scope.leagueId, async (write) => {
-      const { changes, movesLaterRounds, divisionId } = body;
-      const previousGame = movesLaterRounds && changes[0] && (await getGame(write.transaction, changes[0].gameId));
-      await applyGameChanges(write, changes);
-      if (previousGame) await moveLaterRounds(write, previousGame, divisionId);
+      const previousGames = await applyGameChanges(write, body.changes);
+      if (body.movesLaterRounds) await moveLaterRounds(write, previousGames, body);
     }),
   ),
 ];

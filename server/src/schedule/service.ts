@@ -57,7 +57,8 @@ export async function updateGameSchedules(write: LeagueWrite, entries: ScheduleE
   await propagateChanges(write, schedules, () => saveGameSchedules(write, schedules));
 }
 
-export async function applyGameChanges(write: LeagueWrite, changes: GameChange[]): Promise<void> {
+/** Returns the games as they were before, in the order of `changes`. */
+export async function applyGameChanges(write: LeagueWrite, changes: GameChange[]): Promise<Game[]> {
   const gameIds = changes.map(({ gameId }) => gameId);
   const gamesById = new Map((await listGamesByIds(write.transaction, gameIds)).map((game) => [game.id, game]));
   const entries = changes.map(({ gameId, change }) => {
@@ -66,4 +67,5 @@ export async function applyGameChanges(write: LeagueWrite, changes: GameChange[]
     return { game, change };
   });
   await updateGameSchedules(write, entries);
+  return entries.map(({ game }) => game);
 }

@@ -30,7 +30,8 @@ export async function insertSchedule(
 
 export function listUndoableSchedules(database: Database, seasonId: string): Promise<GeneratedSchedule[]> {
   return database.queryRows(sql`
-    SELECT id, created_at AS "createdAt", "unplayedCount", game_count - "unplayedCount" AS "playedCount"
+    SELECT id, created_at AS "createdAt", "unplayedCount", game_count - "unplayedCount" AS "playedCount",
+      settings -> 'divisionIds' AS "divisionIds", settings -> 'skippedDates' AS "skippedDates"
     FROM generated_schedules, LATERAL (
       SELECT count(*) AS game_count, count(*) FILTER (WHERE ${IS_UNPLAYED}) AS "unplayedCount"
       FROM games WHERE games.id = ANY(game_ids)

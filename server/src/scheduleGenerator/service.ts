@@ -56,7 +56,8 @@ export async function createSchedule(write: LeagueWrite, settings: ScheduleSetti
   if (settings.meetingCount === 2 && unscheduledPairings.length === 0) {
     await setScheduleComplete(write, [...new Set(games.map((game) => game.divisionId))], true);
   }
-  return { id, createdAt: write.updatedAt, unplayedCount: games.length, playedCount: 0 };
+  const { divisionIds, skippedDates } = settings;
+  return { id, createdAt: write.updatedAt, divisionIds, skippedDates, unplayedCount: games.length, playedCount: 0 };
 }
 
 export async function undoSchedule(write: LeagueWrite, scheduleId: string): Promise<void> {
