@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { buildEmbedUrl, EMBED_FRAME_ATTRIBUTES } from '@homestand/domain/videos/youtubeLinks';
+import { buildEmbedUrl, EMBED_FRAME_ATTRIBUTES } from '@homestand/domain/videos/youtubeUrls';
 import type { VideoEmbedProps } from '@/platform/VideoEmbed';
 
 export function BrowserVideoEmbed({ onLoad, onError, ...source }: VideoEmbedProps): ReactNode {

@@ -4,7 +4,7 @@ import type { Game } from '@homestand/domain/games/game';
 import { getSideIndex, sumPeriodScores } from '@homestand/domain/results/scores';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import type { Sport } from '@homestand/domain/sports/sport';
-import { sumCounts } from '@homestand/domain/statistics/definitions';
+import { addCounts, sumCounts } from '@homestand/domain/statistics/definitions';
 import type { StatLine } from '@homestand/domain/statistics/statLine';
 import type { Player } from '@homestand/domain/teams/team';
 import type { Random } from './random.ts';
@@ -20,10 +20,6 @@ interface SideContext {
   lineup: Stats[];
   opposingLineup: Stats[];
   random: Random;
-}
-
-function addCounts(stats: Stats, counts: Stats): void {
-  for (const [key, count] of Object.entries(counts)) stats[key] = (stats[key] ?? 0) + count;
 }
 
 /** Favours the start of the list, so that the same players lead all season. */
@@ -80,15 +76,15 @@ function fillBattingLines({ game, side, lineup, random }: SideContext, outCount:
   for (let turnIndex = 0; turnIndex < outCount + hitCount; turnIndex++) {
     const batter = lineup[turnIndex % lineup.length] ?? {};
     const isHit = random.nextFloat() * (outCount + hitCount - turnIndex) < remainingHitCount;
-    const roll = random.nextFloat();
-    addCounts(batter, { atBats: 1, hits: Number(isHit), strikeouts: Number(!isHit && roll < 0.25) });
+    const sample = random.nextFloat();
+    addCounts(batter, { atBats: 1, hits: Number(isHit), strikeouts: Number(!isHit && sample < 0.25) });
     if (random.nextFloat() < 0.08) addCounts(batter, { walks: 1 });
     if (!isHit) continue;
     remainingHitCount--;
-    if (roll < 0.08 && sumCounts(lineup, 'runs') < runCount)
+    if (sample < 0.08 && sumCounts(lineup, 'runs') < runCount)
       addCounts(batter, { homeRuns: 1, runs: 1, runsBattedIn: 1 });
-    else if (roll < 0.28) addCounts(batter, { doubles: 1 });
-    else if (roll > 0.88) addCounts(batter, { stolenBases: 1 });
+    else if (sample < 0.28) addCounts(batter, { doubles: 1 });
+    else if (sample > 0.88) addCounts(batter, { stolenBases: 1 });
   }
   const baserunners = lineup.filter((stats) => sumCounts([stats], 'hits', 'walks') > 0);
   const candidates = baserunners.length > 0 ? baserunners : lineup;

@@ -1,14 +1,11 @@
 import { gamesApi } from '@homestand/domain/api/games';
 import { resultsApi } from '@homestand/domain/api/results';
-import { usersApi } from '@homestand/domain/api/users';
 import { DAY_MS } from '@homestand/domain/common/durations';
-import { normalizeSearchText } from '@homestand/domain/common/text';
 import { getVenueDate } from '@homestand/domain/common/venueTime';
 import type { Game } from '@homestand/domain/games/game';
 import type { League } from '@homestand/domain/leagues/league';
 import type { Player } from '@homestand/domain/teams/team';
 import type { ApiClient } from '../backend/ApiClient.ts';
-import type { Backend } from '../backend/startBackend.ts';
 import { generateResult } from './generateResult.ts';
 import { generateStatLines } from './generateStatLines.ts';
 import type { Random } from './random.ts';
@@ -18,13 +15,6 @@ export const DEMO_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 /** `time` (HH:mm) on the day that is dayCount days from today, in DEMO_TIME_ZONE. */
 export function getLocalStartAt(dayCount: number, time: string): string {
   return `${getVenueDate(Date.now() + dayCount * DAY_MS, -new Date().getTimezoneOffset())}T${time}`;
-}
-
-export async function signInWithProfile(backend: Backend, displayName: string, email?: string): Promise<ApiClient> {
-  const username = normalizeSearchText(displayName).replace(/\W/g, '_').slice(0, 20);
-  const user = await backend.signIn(email ?? `${username}@homestand.test`);
-  await user.call(usersApi.updateCurrentUser, { body: { displayName, username, hasAcceptedTerms: true } });
-  return user;
 }
 
 export async function recordRandomResult(

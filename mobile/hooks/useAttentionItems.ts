@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
-import { getReportsPath } from '@homestand/domain/safety/report';
+import { getReportsPath } from '@homestand/domain/links/paths';
 import { listUnscheduledTeams } from '@homestand/domain/scheduling/unscheduledTeams';
 import type { IconName } from '@/components/ui/Icon';
 import { getManagePath } from '@/services/management';

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { chatApi } from '@homestand/domain/api/chat';
-import { getChatPath, type Channel } from '@homestand/domain/chat/channel';
+import type { Channel } from '@homestand/domain/chat/channel';
+import { getChatPath } from '@homestand/domain/links/paths';
 import { hasErrorCode } from '@/services/errorMessages';
 import { UNSTORED_META } from '@/services/queryClient';
 import { requireProfile } from '@/store/accountSheet';

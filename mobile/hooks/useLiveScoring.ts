@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { joinPhrases } from '@homestand/domain/common/text';
 import { getFinishProblem } from '@homestand/domain/events/finishProblem';
-import { getLeagueKind } from '@homestand/domain/games/game';
+import { getLeagueKind, isPostponedOrCancelled } from '@homestand/domain/games/game';
 import { formatMatchup, getResultNote } from '@homestand/domain/games/gameLabels';
 import { STAFF_NAMES } from '@homestand/domain/leagues/leagueKind';
 import { getScorePair } from '@homestand/domain/results/scores';
@@ -48,7 +48,7 @@ export function useLiveScoring(record: QueueRecord, sportConsole: SportConsole):
 
   function getLockReason(): LockReason | null {
     if (log.status === 'final') return 'final';
-    if (log.status === 'postponed' || log.status === 'cancelled') return 'notScheduled';
+    if (isPostponedOrCancelled(log)) return 'notScheduled';
     if (pendingFinish) return 'finishPending';
     const isScoringUnclaimed = pendingItems.length > 0 || unclaimedFetchMs === record.fetchedAtMs;
     return log.scorer?.isThisDevice === false && !isScoringUnclaimed ? 'otherScorer' : null;

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { getLeadersPath, type LeadersLocation } from '@homestand/domain/statistics/leadersPath';
+import { getLeadersPath, type LeadersLocation } from '@homestand/domain/links/paths';
 
 export function openLeaders(leagueId: string, location: LeadersLocation = {}): void {
   router.push(getLeadersPath(leagueId, location));

@@ -31,6 +31,10 @@ const SCORED_LEAGUES: ScoredLeague[] = [
 
 const START_TIME_STEP_MS = 5 * MINUTE_MS;
 
+export function isLastMatchdayScoredLive(sport: Sport): boolean {
+  return SCORED_LEAGUES.some((league) => league.sport === sport && league.playsLastMatchday);
+}
+
 async function sendEvents(staff: ApiClient, gameId: string, startMs: number, timedEvents: TimedEvent[]): Promise<void> {
   const gameAgeMs = Date.now() - startMs;
   const events = timedEvents.map(({ offsetMs, ...event }) => ({

@@ -11,8 +11,9 @@ import type { PickupGroup } from '@homestand/domain/pickup/group';
 import type { ApiClient } from '../../backend/ApiClient.ts';
 import { TEST_LOGINS } from '../../testLogins.ts';
 import type { Demo } from '../loadDemoData.ts';
+import { signInWithProfile } from '../profiles.ts';
 import { createRandom } from '../random.ts';
-import { DEMO_TIME_ZONE, getLocalStartAt, recordRandomResult, signInWithProfile } from '../weeklyGames.ts';
+import { DEMO_TIME_ZONE, getLocalStartAt, recordRandomResult } from '../weeklyGames.ts';
 
 const MEMBER_NAMES = [
   'Jonas Berg',

@@ -1,11 +1,7 @@
-import { usersApi } from '@homestand/domain/api/users';
 import type { Demo } from '../loadDemoData.ts';
+import { saveProfile } from '../profiles.ts';
 
 export async function addProfiles({ staff, fan }: Demo): Promise<void> {
-  await staff.call(usersApi.updateCurrentUser, {
-    body: { displayName: 'Marta Ibáñez', username: 'marta_ibanez', hasAcceptedTerms: true },
-  });
-  await fan.call(usersApi.updateCurrentUser, {
-    body: { displayName: 'Sam Whitlock', username: 'sam_whitlock', hasAcceptedTerms: true },
-  });
+  await saveProfile(staff, { displayName: 'Marta Ibáñez', username: 'marta_ibanez' });
+  await saveProfile(fan, { displayName: 'Sam Whitlock', username: 'sam_whitlock' });
 }

@@ -12,9 +12,7 @@ import { NEXT_MATCHDAY, type DemoLeague } from '../createDemoLeague.ts';
 import { generateResult } from '../generateResult.ts';
 import { generateStatLines } from '../generateStatLines.ts';
 import type { Demo } from '../loadDemoData.ts';
-
-/** Their latest matchday is played through the event log by a later step. */
-const LIVE_SCORED_SPORTS: Sport[] = ['football', 'basketball'];
+import { isLastMatchdayScoredLive } from './events.ts';
 
 /** Each applies to the second game of its matchday. */
 const UNPLAYED_GAMES: { sport: Sport; matchday: number; result?: ResultInput; change?: ScheduleChange }[] = [
@@ -62,7 +60,7 @@ async function addLeagueResults(staff: ApiClient, demoLeague: DemoLeague): Promi
     return { ...result, statLines: generateStatLines({ ...game, ...result }, players, random) };
   }
 
-  const lastMatchday = NEXT_MATCHDAY - (LIVE_SCORED_SPORTS.includes(league.sport) ? 2 : 1);
+  const lastMatchday = NEXT_MATCHDAY - (isLastMatchdayScoredLive(league.sport) ? 2 : 1);
   for (let matchday = 1; matchday <= lastMatchday; matchday++) {
     const unplayedGame = UNPLAYED_GAMES.find((entry) => entry.sport === league.sport && entry.matchday === matchday);
     for (const [gameIndex, game] of games.filter((candidate) => candidate.matchday === matchday).entries()) {

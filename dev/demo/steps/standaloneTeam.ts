@@ -5,8 +5,9 @@ import { standaloneTeamsApi } from '@homestand/domain/api/standaloneTeams';
 import { TEST_LOGINS } from '../../testLogins.ts';
 import type { Demo } from '../loadDemoData.ts';
 import { createPlayerNames } from '../playerNames.ts';
+import { signInWithProfile } from '../profiles.ts';
 import { createRandom } from '../random.ts';
-import { DEMO_TIME_ZONE, getLocalStartAt, recordRandomResult, signInWithProfile } from '../weeklyGames.ts';
+import { DEMO_TIME_ZONE, getLocalStartAt, recordRandomResult } from '../weeklyGames.ts';
 
 const OPPONENT_NAMES = [
   'Quarry Lane Giants',

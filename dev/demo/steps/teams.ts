@@ -1,18 +1,20 @@
 import { invitationsApi } from '@homestand/domain/api/invitations';
 import { teamLogoApi } from '@homestand/domain/api/teams';
-import { usersApi } from '@homestand/domain/api/users';
 import { TEST_LOGINS } from '../../testLogins.ts';
 import type { DemoLeague } from '../createDemoLeague.ts';
 import { drawCrest } from '../drawCrest.ts';
 import type { Demo } from '../loadDemoData.ts';
+import { saveProfile } from '../profiles.ts';
 
 /** The team of the captain's test login. */
 export const CAPTAIN_TEAM_NAME = 'Harbour Rovers';
 
+export const MEMBER_EMAILS = { idris: 'idris@homestand.test', tomas: 'tomas@homestand.test' };
+
 const TEAM_MEMBERS = [
   { email: TEST_LOGINS.captain, displayName: 'Callum Reid', username: 'callum_reid', role: 'captain' },
-  { email: 'idris@homestand.test', displayName: 'Idris Mensah', username: 'idris_m', role: 'teamMember' },
-  { email: 'tomas@homestand.test', displayName: 'Tomás Quiroga', username: 'tomas_quiroga', role: 'teamMember' },
+  { email: MEMBER_EMAILS.idris, displayName: 'Idris Mensah', username: 'idris_m', role: 'teamMember' },
+  { email: MEMBER_EMAILS.tomas, displayName: 'Tomás Quiroga', username: 'tomas_quiroga', role: 'teamMember' },
 ] as const;
 
 /** Every second team gets a logo, so that screens show generated crests too. */
@@ -33,7 +35,7 @@ export async function addTeamMembers({ backend, staff, getLeague }: Demo): Promi
   if (!team) throw new Error(`No demo team has name "${CAPTAIN_TEAM_NAME}"`);
   for (const { email, role, ...profile } of TEAM_MEMBERS) {
     const member = await backend.signIn(email);
-    await member.call(usersApi.updateCurrentUser, { body: { ...profile, hasAcceptedTerms: true } });
+    await saveProfile(member, profile);
     const { token } = await staff.call(invitationsApi.createTeamInvitation, {
       params: { teamId: team.id },
       body: { role },

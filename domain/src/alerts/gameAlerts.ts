@@ -4,7 +4,7 @@ import { formatCount, joinDetails } from '../common/text.ts';
 import { formatVenueDateTime } from '../common/venueTime.ts';
 import { STARTED_GAME_GRACE_MS } from '../following/agenda.ts';
 import type { TeamAlertKind } from '../following/follows.ts';
-import { hasScore, type Game } from '../games/game.ts';
+import { hasScore, isPostponedOrCancelled, type Game } from '../games/game.ts';
 import { formatMatchup, getResultNote, getStatusLabel } from '../games/gameLabels.ts';
 import { getGamePath, getLeaguePath } from '../links/paths.ts';
 import { getSportRules } from '../sports/registry.ts';
@@ -78,8 +78,7 @@ function describeScheduleChange({ previous, current }: GameChange): GameAlert | 
     ...(previous.venueId === current.venueId ? [] : ['venue']),
   ];
   if (changedParts.length > 0) return createAlert('schedule', current, `New ${changedParts.join(' and ')}`, details);
-  const wasCalledOff = previous.status === 'postponed' || previous.status === 'cancelled';
-  return wasCalledOff ? createAlert('schedule', current, 'Back on', details) : null;
+  return isPostponedOrCancelled(previous) ? createAlert('schedule', current, 'Back on', details) : null;
 }
 
 function detectScheduleAlert(change: GameChange, nowMs: number): GameAlert | null {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../common/limits.ts';
-import { createTextSchema, idSchema, nameSchema, noteSchema } from '../common/schemas.ts';
+import { createTextSchema, idSchema, nameSchema, noteSchema, timeZoneSchema } from '../common/schemas.ts';
 import { divisionSchema, leagueDetailSchema, leagueSummarySchema, venueSchema } from '../leagues/league.ts';
 import { leagueRulesChangeSchema } from '../leagues/leagueRules.ts';
 import { sportSchema } from '../sports/sport.ts';
@@ -27,7 +27,7 @@ export const leaguesApi = {
     body: z.object({
       name: nameSchema,
       sport: sportSchema,
-      timeZone: createTextSchema(64).describe('IANA name, such as Europe/Madrid'),
+      timeZone: timeZoneSchema,
       ...leagueRulesChangeSchema.shape,
     }),
     response: leagueDetailSchema,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hasUniqueItems } from '../common/collections.ts';
 import { LIMITS } from '../common/limits.ts';
 import { createTextSchema, idSchema } from '../common/schemas.ts';
 import { chargeSchema } from '../pickup/charge.ts';
@@ -14,10 +15,7 @@ const chargeInputSchema = z.object({
   period: createTextSchema(LIMITS.nameLength).min(1, 'Say what it is for.'),
   amount: amountSchema,
   isSplit: z.boolean().default(false).describe('Divides the amount among the players'),
-  playerIds: z
-    .array(idSchema)
-    .min(1, 'Choose who pays.')
-    .refine((ids) => new Set(ids).size === ids.length, 'List each player once.'),
+  playerIds: z.array(idSchema).min(1, 'Choose who pays.').refine(hasUniqueItems, 'List each player once.'),
   gameId: idSchema.nullable().default(null),
 });
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hasUniqueItems } from '../common/collections.ts';
 import { createIntegerSchema, idSchema } from '../common/schemas.ts';
 import { ATTENDANCE_REQUEST_LEAD_DAYS, attendanceSchema, rsvpAnswerSchema } from '../pickup/attendance.ts';
 import { MAX_GROUP_PLAYERS } from '../pickup/group.ts';
@@ -79,7 +80,7 @@ export const pickupGamesApi = {
     summary: "Set the players of a date's two sides.",
     body: z
       .object({ home: lineupSchema, away: lineupSchema })
-      .refine(({ home, away }) => new Set([...home, ...away]).size === home.length + away.length, {
+      .refine(({ home, away }) => hasUniqueItems([...home, ...away]), {
         path: ['lineups'],
         error: 'List each player once.',
       }),

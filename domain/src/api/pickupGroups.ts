@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { idSchema, nameSchema, noteSchema } from '../common/schemas.ts';
+import { idSchema, nameSchema, noteSchema, timeZoneSchema } from '../common/schemas.ts';
 import { currencySchema } from '../money/currencies.ts';
 import { rsvpStatusSchema } from '../pickup/attendance.ts';
 import { groupPlayerSchema, groupSummarySchema, PICKUP_SPORTS, pickupGroupSchema } from '../pickup/group.ts';
 import { playerStandingSchema } from '../pickup/playerStandings.ts';
 import { defineEndpoint } from './endpoint.ts';
-import { leaguesApi } from './leagues.ts';
 
 /** A group's id is also a league id, for games, leaders and deletion, and the id of its chat channel. */
 export const pickupGroupsApi = {
@@ -32,7 +31,7 @@ export const pickupGroupsApi = {
     body: z.object({
       name: nameSchema,
       sport: z.enum(PICKUP_SPORTS, 'Choose a sport that is played between two sides.'),
-      timeZone: leaguesApi.createLeague.body.shape.timeZone,
+      timeZone: timeZoneSchema,
       currency: currencySchema,
     }),
     response: pickupGroupSchema,
@@ -55,9 +54,7 @@ export const pickupGroupsApi = {
     method: 'PATCH',
     path: '/pickup-groups/:leagueId',
     summary: "Change a group's name, time zone or currency. The currency is fixed while there are charges.",
-    body: z
-      .object({ name: nameSchema, timeZone: leaguesApi.createLeague.body.shape.timeZone, currency: currencySchema })
-      .partial(),
+    body: z.object({ name: nameSchema, timeZone: timeZoneSchema, currency: currencySchema }).partial(),
   }),
   changeCode: defineEndpoint({
     method: 'POST',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { nameSchema } from '../common/schemas.ts';
+import { nameSchema, timeZoneSchema } from '../common/schemas.ts';
 import { sideSchema } from '../common/sides.ts';
 import { gameSchema } from '../games/game.ts';
 import { invitationSchema } from '../members/invitation.ts';
@@ -7,7 +7,6 @@ import { localDateTimeSchema, venueNameSchema } from '../scheduling/scheduleChan
 import { teamSchema, teamSummarySchema } from '../teams/team.ts';
 import { defineEndpoint } from './endpoint.ts';
 import { invitationsApi } from './invitations.ts';
-import { leaguesApi } from './leagues.ts';
 
 const STANDALONE_SPORT = 'basketball';
 
@@ -53,7 +52,7 @@ export const standaloneTeamsApi = {
     body: z.object({
       name: nameSchema,
       sport: z.literal(STANDALONE_SPORT, 'My team is for basketball only for now.').default(STANDALONE_SPORT),
-      timeZone: leaguesApi.createLeague.body.shape.timeZone,
+      timeZone: timeZoneSchema,
     }),
     response: teamSchema,
     status: 201,

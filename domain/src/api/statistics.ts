@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hasUniqueItems } from '../common/collections.ts';
 import { idSchema, nameSchema } from '../common/schemas.ts';
 import { gameSchema } from '../games/game.ts';
 import { leagueSummarySchema, seasonSchema } from '../leagues/league.ts';
@@ -7,7 +8,7 @@ import { stageSchema, stageSelectionSchema } from '../statistics/appearances.ts'
 import { leaderTableSchema } from '../statistics/leaders.ts';
 import { manualStatisticSchema, manualValueSchema } from '../statistics/manualStatistic.ts';
 import { nightWinnerSchema } from '../statistics/nightAward.ts';
-import { gameLogSchema, playerTotalsSchema } from '../statistics/playerStatistics.ts';
+import { playerGameLogSchema, playerTotalsSchema } from '../statistics/playerStatistics.ts';
 import { figureSchema, playerTableSchema } from '../statistics/statTable.ts';
 import { playerSchema, teamSummarySchema } from '../teams/team.ts';
 import { defineEndpoint } from './endpoint.ts';
@@ -29,10 +30,7 @@ const manualChangesSchema = z.object({
   seasonId: seasonIdSchema,
   values: z
     .array(z.object({ playerId: idSchema, value: manualValueSchema.nullable().describe('Null removes the value') }))
-    .refine(
-      (values) => new Set(values.map(({ playerId }) => playerId)).size === values.length,
-      'List each player once.',
-    )
+    .refine((values) => hasUniqueItems(values.map(({ playerId }) => playerId)), 'List each player once.')
     .default([])
     .describe('Players who are not listed keep their values'),
 });
@@ -83,7 +81,7 @@ export const statisticsApi = {
       team: teamSummarySchema.nullable(),
       totals: z.array(playerTotalsSchema),
       manualFigures: z.array(figureSchema),
-      gameLogs: z.array(gameLogSchema).describe('Of both stages'),
+      gameLogs: z.array(playerGameLogSchema).describe('Of both stages'),
       records: z
         .array(standingsRowSchema.extend({ divisionId: z.string(), divisionName: z.string() }))
         .describe("A competitor's row in each division"),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hasUniqueItems } from '../common/collections.ts';
 import { createIntegerSchema, idSchema, nameSchema } from '../common/schemas.ts';
 import type { Side } from '../common/sides.ts';
 import { gameSchema, type Game } from '../games/game.ts';
@@ -55,7 +56,7 @@ export const bracketInputSchema = z.object({
     .array(idSchema)
     .min(2, 'Add at least two entrants.')
     .max(MAX_BRACKET_ENTRANTS, `Use at most ${MAX_BRACKET_ENTRANTS} entrants.`)
-    .refine((ids) => new Set(ids).size === ids.length, 'List each entrant once.')
+    .refine(hasUniqueItems, 'List each entrant once.')
     .describe('Team ids or player ids, best seed first'),
   separatesTeammates: z.boolean().default(false).describe('Exchanges seeds so that teammates miss each other at first'),
   rounds: z

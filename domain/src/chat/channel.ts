@@ -31,10 +31,6 @@ export const channelSchema = z
   .meta({ id: 'Channel' });
 export type Channel = z.infer<typeof channelSchema>;
 
-export function getChatPath(channelId: string): string {
-  return `/chat/${channelId}`;
-}
-
 export function createExcerpt(text: string): string {
   // By code point: PostgreSQL refuses half of a surrogate pair in jsonb.
   const characters = Array.from(text);

@@ -22,6 +22,8 @@ export const nameSchema = createTextSchema(LIMITS.nameLength).min(1, 'Enter a na
 
 export const noteSchema = createTextSchema(LIMITS.noteLength);
 
+export const timeZoneSchema = createTextSchema(64).describe('IANA name, such as Europe/Madrid');
+
 export function createIntegerSchema(minimum: number, maximum: number): z.ZodNumber {
   const message = `Enter a whole number from ${minimum} to ${maximum}.`;
   return z.number(message).int(message).min(minimum, message).max(maximum, message);

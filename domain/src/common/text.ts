@@ -44,3 +44,9 @@ export function joinDetails(parts: readonly (string | false | null | undefined)[
 export function joinPhrases(parts: Parameters<typeof joinDetails>[0]): string {
   return parts.filter(Boolean).join(', ');
 }
+
+/** "3 players, 2 games and 1 result", without the absent parts. */
+export function joinWithAnd(parts: Parameters<typeof joinDetails>[0]): string {
+  const items = parts.filter(Boolean);
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+}

@@ -1,3 +1,4 @@
+import { joinPhrases } from '../common/text.ts';
 import type { Game } from '../games/game.ts';
 import { getSideName } from '../games/gameLabels.ts';
 import type { EventChange } from '../results/auditEntry.ts';
@@ -10,7 +11,7 @@ import type { TimelineEntry } from './timelineEntry.ts';
 
 /** For example "12', Ana, Goal, Alpha". */
 export function formatEventSummary({ timeLabel, title, detail, side }: TimelineEntry, game: Game): string {
-  return [timeLabel, title, detail, side && getSideName(game, side)].filter(Boolean).join(', ');
+  return joinPhrases([timeLabel, title, detail, side && getSideName(game, side)]);
 }
 
 function indexEntries(
@@ -30,7 +31,7 @@ export function listEventChanges(
   const previousEntries = indexEntries(log, context, players);
   const entries = indexEntries([...log, ...newEvents], context, players);
   const formatEntry = (entry: TimelineEntry | undefined): string | null =>
-    entry ? [entry.periodLabel, formatEventSummary(entry, game)].filter(Boolean).join(', ') : null;
+    entry ? joinPhrases([entry.periodLabel, formatEventSummary(entry, game)]) : null;
   return [...new Set(newEvents.map(({ id, targetId }) => targetId ?? id))]
     .map((id) => ({ previousSummary: formatEntry(previousEntries.get(id)), summary: formatEntry(entries.get(id)) }))
     .filter(({ previousSummary, summary }) => previousSummary !== summary);

@@ -1,6 +1,7 @@
 import type { Side } from '../common/sides.ts';
 import { EMPTY_RESULT, type GameResult, type ScorePair } from '../results/gameResult.ts';
 import { isSameScore, sumPeriodScores } from '../results/scores.ts';
+import { addCounts } from '../statistics/definitions.ts';
 import type { StatLine } from '../statistics/statLine.ts';
 import type { GameClock } from './gameClock.ts';
 
@@ -70,7 +71,7 @@ export function addPlayerStats<State extends GameState>(
 ): State {
   if (!playerId) return state;
   const stats = { ...getPlayerStats(state, playerId) };
-  for (const [key, increment] of Object.entries(increments)) stats[key] = (stats[key] ?? 0) + increment;
+  addCounts(stats, increments);
   return { ...state, statLines: upsertByPlayerId(state.statLines, { playerId, teamId, stats }) };
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { gameMinutesSchema } from '../brackets/bracket.ts';
 import { MAX_ROUND_VENUES } from '../brackets/rounds.ts';
 import { hasUniqueItems } from '../common/collections.ts';
-import { createIntegerSchema, createTextSchema, nameSchema } from '../common/schemas.ts';
+import { createIntegerSchema, nameSchema, timeZoneSchema } from '../common/schemas.ts';
 import { normalizeSearchText } from '../common/text.ts';
 import { getCompetitorKey } from '../competitors/competitor.ts';
 import { localDateTimeSchema } from '../scheduling/scheduleChange.ts';
@@ -57,7 +57,7 @@ export const flashTournamentSchema = flashSettingsSchema
   .extend({
     name: nameSchema,
     sport: sportSchema,
-    timeZone: createTextSchema(64).describe('IANA name, such as Europe/Madrid'),
+    timeZone: timeZoneSchema,
     localStartAt: localDateTimeSchema,
     entrants: z
       .array(flashEntrantSchema)

@@ -58,6 +58,10 @@ export function hasScore(game: Pick<Game, 'status'>): boolean {
   return game.status === 'live' || game.status === 'final';
 }
 
+export function isPostponedOrCancelled({ status }: Pick<Game, 'status'>): boolean {
+  return status === 'postponed' || status === 'cancelled';
+}
+
 /** Returns null when teamId is not one of the game's teams. */
 export function getTeamSide(game: Pick<Game, 'homeTeamId' | 'awayTeamId'>, teamId: string): Side | null {
   if (teamId === game.homeTeamId) return 'home';

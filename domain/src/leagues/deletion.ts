@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { capitalizeText, formatCount } from '../common/text.ts';
+import { capitalizeText, formatCount, joinWithAnd } from '../common/text.ts';
 import type { SportRules } from '../sports/SportRules.ts';
 
 export const deletionImpactSchema = z
@@ -23,13 +23,12 @@ export function describeDeletion(
       : `${games} will be left without a venue. Dates and results stay.`;
   }
 
-  const deletedParts = [
+  const deletedText = joinWithAnd([
     kind === 'league' && teamCount > 0 && formatCount(teamCount, terms.team, terms.teams),
     playerCount > 0 && formatCount(playerCount, terms.player),
     gameCount > 0 && games,
     resultCount > 0 && formatCount(resultCount, 'result'),
-  ].filter(Boolean);
-  const deletedText = deletedParts.join(', ').replace(/, ([^,]+)$/, ' and $1');
+  ]);
   return [
     deletedText ? `This also deletes ${deletedText}.` : `It has no ${terms.games}.`,
     kind === 'division' &&

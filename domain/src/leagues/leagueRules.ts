@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hasUniqueItems } from '../common/collections.ts';
 import { capitalizeText } from '../common/text.ts';
 import { gameSettingsSchema, type GameSettings } from '../sports/gameSettings.ts';
 import { getSportRules } from '../sports/registry.ts';
@@ -40,8 +41,7 @@ export function createLeagueRulesSchema(sport: Sport): typeof leagueRulesSchema 
     if (pointsForWin <= pointsForDraw) addIssue('standingsRules.pointsForWin', 'A win must be worth more than a draw.');
     if (pointsForDraw < pointsForLoss)
       addIssue('standingsRules.pointsForLoss', "A loss can't be worth more than a draw.");
-    if (new Set(tiebreakers).size < tiebreakers.length)
-      addIssue('standingsRules.tiebreakers', 'Use each tiebreaker once.');
+    if (!hasUniqueItems(tiebreakers)) addIssue('standingsRules.tiebreakers', 'Use each tiebreaker once.');
     if (tiebreakers.some((tiebreaker) => !listAllowedTiebreakers(sport).includes(tiebreaker))) {
       addIssue('standingsRules.tiebreakers', `${name} has no such tiebreaker.`);
     }

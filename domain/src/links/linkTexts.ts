@@ -87,6 +87,16 @@ export function summarizeMedals(table: MedalTable): string[] {
   });
 }
 
-export function formatLeadersTitle(table: LeaderTable | undefined): string {
-  return table ? `Leaders: ${table.label}` : 'Leaders';
+export function formatStandingsTitle(league: LeagueDetail, divisionId: string | undefined): string {
+  return joinDetails(['Standings', findDivisionLabel(league, divisionId), formatLeagueSeason(league)]);
+}
+
+/** `table` is undefined for the overview of all tables. */
+export function formatLeadersTitle(
+  league: LeagueDetail,
+  divisionId: string | undefined,
+  table: LeaderTable | undefined,
+): string {
+  const subject = table ? `Leaders: ${table.label}` : 'Leaders';
+  return joinDetails([subject, findDivisionLabel(league, divisionId), formatLeagueSeason(league)]);
 }

@@ -31,6 +31,12 @@ export function getSeasonStandingsPath(league: LeagueDetail): string {
   return getStandingsPath(league.id, findPastSeasonId(league) && league.divisions[0]?.id);
 }
 
+export type LeadersLocation = EndpointQuery<typeof pagesApi.getLeadersPage>;
+
+export function getLeadersPath(leagueId: string, query: LeadersLocation): string {
+  return buildRequest(pagesApi.getLeadersPage, { params: { leagueId }, query }).url;
+}
+
 export type BracketLocation = EndpointQuery<typeof pagesApi.getBracketPage>;
 
 export function getBracketPath(leagueId: string, query: BracketLocation = {}): string {
@@ -44,4 +50,15 @@ export function getJoinPath(code: string): string {
 /** A route of the app only: a group has no public page. */
 export function getGroupPath(groupId: string): string {
   return `/pickup/${groupId}`;
+}
+
+export function getChatPath(channelId: string): string {
+  return `/chat/${channelId}`;
+}
+
+/** The moderation screen of a league or, for null, of operators. */
+export function getReportsPath(leagueId: string | null): string {
+  return leagueId === null
+    ? pagesApi.getOperatorReportsPage.path
+    : buildRequest(pagesApi.getLeagueReportsPage, { params: { leagueId } }).url;
 }

@@ -6,13 +6,12 @@ import { formatCompetition, type PartialGameDetail } from '../games/gameDetail.t
 import type { LeagueDetail } from '../leagues/league.ts';
 import type { DivisionStandings } from '../standings/standings.ts';
 import type { LeaderTable } from '../statistics/leaders.ts';
-import { getLeadersPath, type LeadersLocation } from '../statistics/leadersPath.ts';
 import type { TeamDetail } from '../teams/teamDetail.ts';
 import {
-  findDivisionLabel,
   formatGameHeadline,
   formatLeadersTitle,
   formatLeagueSeason,
+  formatStandingsTitle,
   formatStartAndVenue,
   formatTeamSummary,
   summarizeLeaders,
@@ -22,10 +21,12 @@ import {
 import {
   getBracketPath,
   getGamePath,
+  getLeadersPath,
   getLeaguePath,
   getSeasonStandingsPath,
   getStandingsPath,
   getTeamPath,
+  type LeadersLocation,
 } from './paths.ts';
 
 /** What a screen shares, with the data that it shows. */
@@ -63,7 +64,7 @@ export function buildSharedLink(subject: ShareSubject): SharedLink {
     case 'standings': {
       const { league, division } = subject;
       return createLink(getStandingsPath(league.id, division.divisionId), [
-        joinDetails(['Standings', findDivisionLabel(league, division.divisionId), formatLeagueSeason(league)]),
+        formatStandingsTitle(league, division.divisionId),
         ...summarizeStandings(league.sport, division.rows),
       ]);
     }
@@ -82,11 +83,7 @@ export function buildSharedLink(subject: ShareSubject): SharedLink {
       const { league, location, tables } = subject;
       const table = tables.find(({ key }) => key === location.statistic);
       return createLink(getLeadersPath(league.id, location), [
-        joinDetails([
-          formatLeadersTitle(table),
-          findDivisionLabel(league, location.divisionId),
-          formatLeagueSeason(league),
-        ]),
+        formatLeadersTitle(league, location.divisionId, table),
         ...(table ? summarizeLeaders(table) : []),
       ]);
     }

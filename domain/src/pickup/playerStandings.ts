@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { groupBy } from '../common/collections.ts';
 import { SIDES, type BySide } from '../common/sides.ts';
-import { computeStandings, type Entrant } from '../standings/computeStandings.ts';
+import { computeStandings, type StandingsEntrant } from '../standings/computeStandings.ts';
 import { FORM_LENGTH, formResultSchema, getFormResult } from '../standings/form.ts';
 import { totalsSchema, type StandingsConfig, type StandingsGame } from '../standings/totals.ts';
 
@@ -20,7 +20,7 @@ export type LineupGame = Omit<StandingsGame, 'homeId' | 'awayId'> & { lineups: B
 
 /** Ranks those of `players` who have played. Each gets their side's result. `games` are in schedule order. */
 export function computePlayerStandings(
-  players: readonly Entrant[],
+  players: readonly StandingsEntrant[],
   games: readonly LineupGame[],
   config: StandingsConfig,
 ): PlayerStanding[] {

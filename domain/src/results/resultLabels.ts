@@ -1,4 +1,5 @@
 import type { Side } from '../common/sides.ts';
+import { joinDetails } from '../common/text.ts';
 import type { Game } from '../games/game.ts';
 import { formatSideScore, getSideName } from '../games/gameLabels.ts';
 import { formatBoutEnding } from '../sports/combat/boutLabels.ts';
@@ -45,7 +46,7 @@ export function formatResultDetails(result: GameResult, game: Matchup): string {
   if (forfeitedBy) return formatForfeit(forfeitedBy, game);
   const { hasExtraTime, hits, errors, winner, judgeCards } = resultDetails;
   const formatPair = (score: PeriodScore): string => formatScorePair(score, game.sport);
-  return [
+  return joinDetails([
     periodScores.map(formatPair).join(', '),
     hasExtraTime && 'Extra time',
     shootoutScore && `${formatPair(shootoutScore)} pens`,
@@ -54,7 +55,5 @@ export function formatResultDetails(result: GameResult, game: Matchup): string {
     winner && `${getSideName(game, winner)} won`,
     formatBoutEnding(result),
     judgeCards?.map(formatPair).join(', '),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }

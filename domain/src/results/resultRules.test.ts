@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createSettings, parseScores, resolveScores } from '../../test/results.ts';
-import { countSetUnits } from '../sports/sets/results.ts';
+import { countPadelGames } from '../sports/sets/padelGames.ts';
 import { SPORTS } from '../sports/sport.ts';
 import { buildLineScore } from './lineScore.ts';
 
@@ -143,7 +143,7 @@ test('a corrected score has the errors and outcome of a first entry, whatever wa
 });
 
 test('a super tiebreak counts as one game: 6-4 3-6 [10-8] is 10-10', () => {
-  expect(countSetUnits(parseScores('6-4 3-6 10-8'), createSettings('padel', SUPER_TIEBREAK.settings))).toEqual([
+  expect(countPadelGames(parseScores('6-4 3-6 10-8'), createSettings('padel', SUPER_TIEBREAK.settings))).toEqual([
     10, 10,
   ]);
 });

@@ -43,8 +43,3 @@ export type ReportedItem = z.infer<typeof reportedItemSchema>;
 
 export const reportActionSchema = z.enum(['remove', 'dismiss', 'suspend']);
 export type ReportAction = z.infer<typeof reportActionSchema>;
-
-/** The app's moderation screen for a league or, for null, for operators. */
-export function getReportsPath(leagueId: string | null): string {
-  return leagueId === null ? '/moderation' : `/league/${leagueId}/reports`;
-}

@@ -1,5 +1,5 @@
 import { getVenueTime } from '../common/venueTime.ts';
-import { getTeamSide, type Game } from '../games/game.ts';
+import { getTeamSide, isPostponedOrCancelled, type Game } from '../games/game.ts';
 import { formatMatchup } from '../games/gameLabels.ts';
 
 export interface ProposedGame extends Pick<Game, 'homeTeamId' | 'awayTeamId' | 'venueId'> {
@@ -16,7 +16,7 @@ export function describeClash(
 ): string | null {
   const proposedIds = new Set(proposals.map(({ id }) => id));
   for (const game of games) {
-    if (game.startAt === null || ['postponed', 'cancelled'].includes(game.status) || proposedIds.has(game.id)) continue;
+    if (game.startAt === null || isPostponedOrCancelled(game) || proposedIds.has(game.id)) continue;
     const start = getVenueTime(game.startAt, game.utcOffsetMinutes);
     const date = start.format('YYYY-MM-DD');
     for (const { localStartAt, homeTeamId, awayTeamId, venueId } of proposals) {

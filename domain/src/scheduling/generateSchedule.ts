@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from '../common/collections.ts';
-import type { Game } from '../games/game.ts';
+import { isPostponedOrCancelled, type Game } from '../games/game.ts';
 import { createRoundRobin } from './roundRobin.ts';
 import type { Pairing, PlannedGame, SchedulePlan, ScheduleSettings } from './scheduleSettings.ts';
 import { selectSpacedTimes, SlotCalendar, type ConvertLocalDateTime } from './SlotCalendar.ts';
@@ -119,7 +119,7 @@ class DivisionPlanner {
 
 /** A postponed or cancelled game holds neither its teams nor its venue. */
 function isBooked(game: ExistingGame): game is ExistingGame & { startAt: string } {
-  return game.startAt !== null && game.status !== 'postponed' && game.status !== 'cancelled';
+  return game.startAt !== null && !isPostponedOrCancelled(game);
 }
 
 /** Plans the round-robin games that do not exist yet. The same input always gives the same plan. */

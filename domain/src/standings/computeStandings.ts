@@ -5,7 +5,7 @@ import { getMetric } from './metrics.ts';
 import { accumulateTotals, createTotals, type StandingsConfig, type StandingsGame, type Totals } from './totals.ts';
 
 /** A team, a competitor or a player. */
-export interface Entrant {
+export interface StandingsEntrant {
   id: string;
   name: string;
 }
@@ -18,7 +18,7 @@ export interface StandingsOptions {
   manualOrders?: readonly { entrantIds: readonly string[]; reason: string }[];
 }
 
-export interface RankedEntrant<Item extends Entrant> {
+export interface RankedEntrant<Item extends StandingsEntrant> {
   entrant: Item;
   rank: number;
   totals: Totals;
@@ -50,7 +50,7 @@ function computeHeadToHeadTotals(
  * Ranks entrants by the sport's primary criterion and then the league's tiebreakers. `games` are the games that
  * count, in any order; a game against an id outside `entrants` counts for the entrant alone.
  */
-export function computeStandings<Item extends Entrant>(
+export function computeStandings<Item extends StandingsEntrant>(
   entrants: readonly Item[],
   games: readonly StandingsGame[],
   config: StandingsConfig,

@@ -23,14 +23,14 @@ function formatRatio(value: number, extraDigitCount: number): string {
 }
 
 /** 0 / 0 is 0, and any other n / 0 is Infinity. */
-function computeRatio(numerator: number, denominator: number): number {
+function computeUnboundedRatio(numerator: number, denominator: number): number {
   return numerator === 0 ? 0 : numerator / denominator;
 }
 
 const METRICS = {
   points: { getValue: (totals) => totals.points ?? 0 },
   winPercentage: {
-    getValue: ({ wins, draws, gamesPlayed }) => computeRatio(wins + draws / 2, gamesPlayed),
+    getValue: ({ wins, draws, gamesPlayed }) => computeUnboundedRatio(wins + draws / 2, gamesPlayed),
     formatValue: (value, extraDigitCount) => formatRatio(value, extraDigitCount).replace(/^0/, ''),
   },
   gamesPlayed: { getValue: (totals) => totals.gamesPlayed },
@@ -41,7 +41,10 @@ const METRICS = {
   scoreFor: { getValue: (totals) => totals.scoreFor },
   scoreAgainst: { getValue: (totals) => totals.scoreAgainst, isLowerBetter: true },
   scoreDifference: { getValue: (totals) => totals.scoreFor - totals.scoreAgainst, formatValue: formatSignedNumber },
-  scoreRatio: { getValue: (totals) => computeRatio(totals.scoreFor, totals.scoreAgainst), formatValue: formatRatio },
+  scoreRatio: {
+    getValue: (totals) => computeUnboundedRatio(totals.scoreFor, totals.scoreAgainst),
+    formatValue: formatRatio,
+  },
   periodScoreFor: { getValue: (totals) => totals.periodScoreFor },
   periodScoreAgainst: { getValue: (totals) => totals.periodScoreAgainst },
   periodScoreDifference: {
@@ -49,7 +52,7 @@ const METRICS = {
     formatValue: formatSignedNumber,
   },
   periodScoreRatio: {
-    getValue: (totals) => computeRatio(totals.periodScoreFor, totals.periodScoreAgainst),
+    getValue: (totals) => computeUnboundedRatio(totals.periodScoreFor, totals.periodScoreAgainst),
     formatValue: formatRatio,
   },
 } satisfies Record<string, Metric>;

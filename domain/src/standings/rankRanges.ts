@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { getSportRules } from '../sports/registry.ts';
-import type { Entrant, RankedEntrant } from './computeStandings.ts';
+import type { RankedEntrant, StandingsEntrant } from './computeStandings.ts';
 import { getMetric } from './metrics.ts';
 import type { StandingsConfig, StandingsGame, Totals } from './totals.ts';
 
@@ -30,7 +30,7 @@ function getPrimaryBounds(
  * remain, it assumes that any tie can go either way and that all rivals can win at once.
  */
 export function computeRankRanges(
-  rows: readonly RankedEntrant<Entrant>[],
+  rows: readonly RankedEntrant<StandingsEntrant>[],
   remainingGames: readonly Pick<StandingsGame, 'homeId' | 'awayId'>[],
   config: StandingsConfig,
 ): RankRange[] {

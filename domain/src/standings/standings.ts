@@ -64,7 +64,7 @@ export const divisionStandingsSchema = z
   .meta({ id: 'DivisionStandings' });
 export type DivisionStandings = z.infer<typeof divisionStandingsSchema>;
 
-/** One team's place in its table, for screens that do not show the table. */
+/** One team's position in its table, for screens that do not show the table. */
 export const teamStandingSchema = rankedTeamSchema
   .extend({
     divisionId: z.string().nullable().describe('Null for an academy, whose rank is in the medal table'),

@@ -21,6 +21,7 @@ const tiebreakerSchema = z.enum(
 export type Tiebreaker = z.infer<typeof tiebreakerSchema>;
 
 export const MAX_OUTCOME_POINTS = 10;
+export const DEFAULT_OUTCOME_POINTS = { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0 };
 
 export const standingsRulesSchema = z
   .object({

@@ -1,5 +1,6 @@
+import { joinWithAnd } from '../common/text.ts';
 import type { Sport } from '../sports/sport.ts';
-import type { Entrant, RankedEntrant } from './computeStandings.ts';
+import type { RankedEntrant, StandingsEntrant } from './computeStandings.ts';
 import { getColumnLabel, getCriterionName } from './labels.ts';
 import { formatMetricValue, type MetricKey } from './metrics.ts';
 
@@ -19,12 +20,12 @@ function formatValuePair(metricKey: MetricKey, values: number[], extraDigitCount
     : `${first} to ${second}`;
 }
 
-function joinWithAnd(items: string[]): string {
-  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
-}
-
 /** Says what put `upper` above or level with `lower`. Returns null when the primary criterion separates them. */
-export function explainTie(sport: Sport, upper: RankedEntrant<Entrant>, lower: RankedEntrant<Entrant>): string | null {
+export function explainTie(
+  sport: Sport,
+  upper: RankedEntrant<StandingsEntrant>,
+  lower: RankedEntrant<StandingsEntrant>,
+): string | null {
   const [primary, ...tiebreakers] = upper.criterionValues;
   if (!primary || primary.value !== lower.criterionValues[0]?.value) return null;
 

@@ -7,6 +7,11 @@ export function sumCounts(games: readonly StatCounts[], ...keys: string[]): numb
   return total;
 }
 
+/** Mutates `totals`. */
+export function addCounts(totals: Record<string, number>, counts: StatCounts): void {
+  for (const [key, count] of Object.entries(counts)) totals[key] = (totals[key] ?? 0) + count;
+}
+
 /** Returns null when divisor is 0. */
 export function computeRatio(dividend: number, divisor: number): number | null {
   return divisor === 0 ? null : dividend / divisor;
@@ -70,6 +75,7 @@ export const APPEARANCES = defineTotal('appearances', 'Played', 'P', { getValue:
 export const WINS = defineTotal('wins', 'Wins', 'W');
 export const DRAWS = defineTotal('draws', 'Draws', 'D', { isOptional: true });
 export const LOSSES = defineTotal('losses', 'Losses', 'L');
+export const HIGH_SCORE = defineMaximum('highScore', 'Most in a game', 'High', (counts) => counts.scoreFor ?? 0);
 export const WIN_RATE: Statistic = {
   key: 'winRate',
   label: 'Win percentage',

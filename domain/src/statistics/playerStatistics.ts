@@ -12,7 +12,7 @@ import { buildFigures, buildStatTable, figureSchema, statRowSchema, statTableSch
 export const playerTotalsSchema = z.object({ key: z.string(), label: z.string(), figures: z.array(figureSchema) });
 export type PlayerTotals = z.infer<typeof playerTotalsSchema>;
 
-export const gameLogSchema = statTableSchema.extend({
+export const playerGameLogSchema = statTableSchema.extend({
   rows: z.array(
     statRowSchema.extend({
       gameId: z.string(),
@@ -25,7 +25,7 @@ export const gameLogSchema = statTableSchema.extend({
     }),
   ),
 });
-export type GameLog = z.infer<typeof gameLogSchema>;
+export type PlayerGameLog = z.infer<typeof playerGameLogSchema>;
 
 /** playerGames hold one player's stat lines only. Lists the groups that the player appears in. */
 export function computePlayerTotals(playerGames: readonly TeamGame[], { sport, settings }: StatLeague): PlayerTotals[] {
@@ -45,7 +45,7 @@ export function buildGameLogs(
   playerGames: readonly TeamGame[],
   { sport, settings }: StatLeague,
   teams: readonly TeamSummary[],
-): GameLog[] {
+): PlayerGameLog[] {
   const teamsById = new Map(teams.map((team) => [team.id, team]));
   const subjects = [...playerGames].reverse().flatMap(({ game, side, statLines }) => {
     const { id: gameId, startAt, utcOffsetMinutes, outcome, isKnockout } = game;

@@ -2,15 +2,13 @@ import { groupBy } from '../common/collections.ts';
 import { getSportRules } from '../sports/registry.ts';
 import type { Player } from '../teams/team.ts';
 import { listAppearances, type StatLeague, type TeamGame } from './appearances.ts';
-import { isLineInGroup } from './definitions.ts';
+import { addCounts, isLineInGroup } from './definitions.ts';
 import type { StatCounts } from './StatisticsRules.ts';
 import { buildFigures, buildStatTable, sortStatTable, type Figure, type PlayerTable } from './statTable.ts';
 
 function getTeamCounts({ resultCounts, statLines }: TeamGame): StatCounts {
   const counts = { ...resultCounts };
-  for (const { stats } of statLines) {
-    for (const [key, value] of Object.entries(stats)) counts[key] = (counts[key] ?? 0) + value;
-  }
+  for (const { stats } of statLines) addCounts(counts, stats);
   return counts;
 }
 

@@ -3,6 +3,7 @@ import { joinDetails } from '../common/text.ts';
 import { listMedalColumns, MEDAL_ORDERING_NOTES, type MedalTable } from '../competitors/medals.ts';
 import type { LeagueDetail } from '../leagues/league.ts';
 import { findDivisionLabel, findPastSeasonName } from '../links/linkTexts.ts';
+import type { LeadersLocation } from '../links/paths.ts';
 import { getSportRules } from '../sports/registry.ts';
 import { formatColumnValue, listStandingsColumns } from '../standings/columns.ts';
 import { listCriteria } from '../standings/criteria.ts';
@@ -10,7 +11,6 @@ import type { DivisionStandings } from '../standings/standings.ts';
 import { ZONE_COLORS } from '../standings/zoneColors.ts';
 import { findZone } from '../standings/zones.ts';
 import type { LeaderTable } from '../statistics/leaders.ts';
-import type { LeadersLocation } from '../statistics/leadersPath.ts';
 import { buildIdentity, type TableImage } from './storyImage.ts';
 
 const MAX_TEAM_ROWS = 20;

@@ -43,6 +43,6 @@ export function describeNumberConflict(
   number: number | null | undefined,
   otherPlayers: readonly Pick<Player, 'name' | 'number'>[],
 ): string | undefined {
-  const wearer = otherPlayers.find((player) => player.number !== null && player.number === number);
-  return wearer && `${wearer.name} also wears ${number}`;
+  const conflictingPlayer = otherPlayers.find((player) => player.number !== null && player.number === number);
+  return conflictingPlayer && `${conflictingPlayer.name} also wears ${number}`;
 }

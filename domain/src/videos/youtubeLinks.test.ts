@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MAX_VIDEO_SECONDS } from './video.ts';
-import { buildWatchUrl, parseYouTubeLink } from './youtubeLinks.ts';
+import { parseYouTubeLink } from './youtubeLinks.ts';
+import { buildWatchUrl } from './youtubeUrls.ts';
 
 const ID = 'aqz-KE_bpKQ';
 

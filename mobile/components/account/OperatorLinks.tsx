@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { getReportsPath } from '@homestand/domain/safety/report';
+import { getReportsPath } from '@homestand/domain/links/paths';
 import { Field } from '@/components/forms/Field';
 import { ListRow } from '@/components/ui/ListRow';
 import { useReportQueue } from '@/hooks/useReports';

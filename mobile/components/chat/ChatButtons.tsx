@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { getChatPath } from '@homestand/domain/chat/channel';
 import { sumBy } from '@homestand/domain/common/collections';
+import { getChatPath } from '@homestand/domain/links/paths';
 import { UnreadIconButton } from '@/components/ui/UnreadIconButton';
 import { useChannels } from '@/hooks/useChannels';
 import { useCurrentUser } from '@/store/session';

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getChatPath, MAX_UNREAD_COUNT, type Channel } from '@homestand/domain/chat/channel';
+import { MAX_UNREAD_COUNT, type Channel } from '@homestand/domain/chat/channel';
 import { formatDeviceDate, formatDeviceTime } from '@homestand/domain/common/deviceTime';
 import { joinPhrases } from '@homestand/domain/common/text';
+import { getChatPath } from '@homestand/domain/links/paths';
 import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '@homestand/domain/common/text';
 import { formatVenueDate } from '@homestand/domain/common/venueTime';
-import type { GameLog } from '@homestand/domain/statistics/playerStatistics';
+import type { PlayerGameLog } from '@homestand/domain/statistics/playerStatistics';
 import { FORM_STYLES } from '@/components/standings/FormBadges';
 import { Panel } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +14,7 @@ import { StatTableView } from './StatTableView';
 
 const COLLAPSED_ROW_COUNT = 15;
 
-type GameLogRow = GameLog['rows'][number];
+type GameLogRow = PlayerGameLog['rows'][number];
 
 function formatOpponent({ side, opponent }: GameLogRow): string {
   return `${side === 'home' ? 'vs' : 'at'} ${opponent.name}`;
@@ -42,7 +42,7 @@ function GameCell({ row, nowMs }: { row: GameLogRow; nowMs: number }): ReactNode
 }
 
 /** A row opens its game. */
-export function GameLogTable({ log: { label, columns, rows } }: { log: GameLog }): ReactNode {
+export function GameLogTable({ log: { label, columns, rows } }: { log: PlayerGameLog }): ReactNode {
   const nowMs = useNowMs();
   return (
     <Panel>

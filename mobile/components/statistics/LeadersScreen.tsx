@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { LeadersLocation } from '@homestand/domain/statistics/leadersPath';
+import type { LeadersLocation } from '@homestand/domain/links/paths';
 import { isLeagueStaff } from '@homestand/domain/users/user';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import { buildThumbnailUrl } from '@homestand/domain/videos/youtubeLinks';
+import { buildThumbnailUrl } from '@homestand/domain/videos/youtubeUrls';
 import { MatchupBackdrop, type Matchup } from '@/components/games/MatchupBackdrop';
 import { Crest } from '@/components/teams/Crest';
 import { Icon } from '@/components/ui/Icon';

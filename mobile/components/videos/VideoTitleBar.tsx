@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { VideoSource } from '@homestand/domain/videos/video';
-import { buildWatchUrl } from '@homestand/domain/videos/youtubeLinks';
+import { buildWatchUrl } from '@homestand/domain/videos/youtubeUrls';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';

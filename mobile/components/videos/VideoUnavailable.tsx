@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { VideoSource } from '@homestand/domain/videos/video';
-import { buildWatchUrl } from '@homestand/domain/videos/youtubeLinks';
+import { buildWatchUrl } from '@homestand/domain/videos/youtubeUrls';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';

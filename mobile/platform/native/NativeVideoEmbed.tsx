@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { buildEmbedUrl, EMBED_FRAME_ATTRIBUTES, EMBED_URL_PREFIX } from '@homestand/domain/videos/youtubeLinks';
+import { buildEmbedUrl, EMBED_FRAME_ATTRIBUTES, EMBED_URL_PREFIX } from '@homestand/domain/videos/youtubeUrls';
 import { openExternalUrl } from '@/services/externalLinks';
 import type { VideoEmbedProps } from '../VideoEmbed';
 

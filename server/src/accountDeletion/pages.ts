@@ -2,8 +2,8 @@ import { html, type SafeHtml } from '@remix-run/html-template';
 import { accountDeletionApi } from '@homestand/domain/api/accountDeletion';
 import { CODE_LENGTH } from '@homestand/domain/api/auth';
 import { DELETION_EFFECTS } from '@homestand/domain/safety/deletionEffects';
-import { createDocumentPage, renderList } from '../pages/document.ts';
-import { createMessagePage, type Page } from '../pages/shell.ts';
+import { createDocumentPage, createMessagePage, renderList } from '../pages/document.ts';
+import type { Page } from '../pages/shell.ts';
 
 const TITLE = 'Delete your account';
 

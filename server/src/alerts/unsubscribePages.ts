@@ -1,5 +1,5 @@
 import { html } from '@remix-run/html-template';
-import { createMessagePage } from '../pages/shell.ts';
+import { createMessagePage } from '../pages/document.ts';
 
 export const UNSUBSCRIBE_PAGES = {
   confirmation: createMessagePage(

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
-import { createExcerpt, getChatPath, type Message } from '@homestand/domain/chat/channel';
+import { createExcerpt, type Message } from '@homestand/domain/chat/channel';
+import { getChatPath } from '@homestand/domain/links/paths';
 import { enqueueAlerts } from '../alerts/enqueueAlerts.ts';
 import type { Database } from '../database/database.ts';
 import type { Job } from '../jobs/job.ts';

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { alertsApi } from '@homestand/domain/api/alerts';
 import { chatApi } from '@homestand/domain/api/chat';
-import { getChatPath } from '@homestand/domain/chat/channel';
+import { getChatPath } from '@homestand/domain/links/paths';
 import { allowSignedIn } from '../access/policies.ts';
 import { markPathAlertsRead } from '../alerts/inboxQueries.ts';
 import { createNotFoundError } from '../http/errors.ts';

@@ -1,7 +1,7 @@
 import type { EndpointResponse } from '@homestand/domain/api/endpoint';
 import type { eventsApi, GameLog } from '@homestand/domain/api/events';
 import { listEventPlayerIds } from '@homestand/domain/events/gameEvent';
-import type { Game, GameStatus } from '@homestand/domain/games/game';
+import { isPostponedOrCancelled, type Game, type GameStatus } from '@homestand/domain/games/game';
 import type { LeagueRole } from '../access/queries.ts';
 import type { Database } from '../database/database.ts';
 import { findSuspendedPlayerIds } from '../discipline/service.ts';
@@ -44,7 +44,7 @@ export async function addEvents(
 }
 
 export function requirePlayableGame({ status }: Game): void {
-  if (status === 'postponed' || status === 'cancelled') {
+  if (isPostponedOrCancelled({ status })) {
     throw createConflictError(
       'game_not_scheduled',
       `This game is ${status}. League staff must schedule it again first.`,

@@ -2,7 +2,7 @@ import { groupBy } from '@homestand/domain/common/collections';
 import { SIDES } from '@homestand/domain/common/sides';
 import { capitalizeText } from '@homestand/domain/common/text';
 import { formatVenueTime, getVenueDate } from '@homestand/domain/common/venueTime';
-import type { Game } from '@homestand/domain/games/game';
+import { isPostponedOrCancelled, type Game } from '@homestand/domain/games/game';
 import { getGameFields, listFields, ROSTER_FIELDS, type GameField } from '@homestand/domain/imports/fields';
 import { listDivisionOptions, listDivisionTeams, type LeagueDetail } from '@homestand/domain/leagues/league';
 import type { PeriodScore } from '@homestand/domain/results/gameResult';
@@ -77,7 +77,7 @@ function getGameCells(game: Game, divisionLabels: Map<string | null, string>): G
     awayDivision: awayDivision === division ? null : awayDivision,
     matchday: game.matchday,
     // The other statuses follow from the score, so typing one into the file needs no second edit.
-    status: status === 'postponed' || status === 'cancelled' ? capitalizeText(status) : null,
+    status: isPostponedOrCancelled({ status }) ? capitalizeText(status) : null,
     isKnockout: game.isKnockout ? 'Yes' : null,
     id: game.id,
     ...(status === 'final' && getResultCells(game)),

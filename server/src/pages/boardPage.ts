@@ -8,9 +8,9 @@ import { formatGameHeadline } from '@homestand/domain/links/linkTexts';
 import { splitNameSuffix } from '@homestand/domain/teams/identity';
 import { COLORS_BY_THEME } from '@homestand/domain/theme/colors';
 import { getGameDetail } from '../games/detail.ts';
+import { createGamePreview } from '../previews/gamePreview.ts';
 import { renderCrest } from './components/identity.ts';
 import { defineLeaguePage } from './definePage.ts';
-import { createGamePreview } from './gamePage.ts';
 
 const REFRESH_SECONDS = 10;
 const DARK_COLORS = Object.entries(COLORS_BY_THEME.dark).map(([role, color]) => `--${role}:${color};`);

@@ -2,7 +2,8 @@ import { html } from '@remix-run/html-template';
 import appLinks from '@homestand/domain/links/appLinks.json' with { type: 'json' };
 import type { ServerContext } from '../context.ts';
 import type { RawResponse } from '../http/RawResponse.ts';
-import { createMessagePage, renderPage } from './shell.ts';
+import { createMessagePage } from './document.ts';
+import { renderPage } from './shell.ts';
 
 /** An error under one of these path prefixes is answered with a page. */
 const RESOURCE_NAMES_BY_PREFIX = {

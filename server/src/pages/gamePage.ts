@@ -2,27 +2,18 @@ import { html, type SafeHtml } from '@remix-run/html-template';
 import { pagesApi } from '@homestand/domain/api/pages';
 import { getEntrantCrest, getSideEntrant } from '@homestand/domain/brackets/bracket';
 import type { Side } from '@homestand/domain/common/sides';
-import { joinDetails } from '@homestand/domain/common/text';
 import type { TimelineEntry, TimelineKind } from '@homestand/domain/events/timelineEntry';
 import { hasScore } from '@homestand/domain/games/game';
 import { formatCompetition, formatStanding, type GameDetail } from '@homestand/domain/games/gameDetail';
-import {
-  formatSideScore,
-  getResultNote,
-  getSideName,
-  getStartLabels,
-  getStatusLabel,
-} from '@homestand/domain/games/gameLabels';
-import { getMatchdayName } from '@homestand/domain/games/matchdays';
+import { formatSideScore, getSideName, getStartLabels } from '@homestand/domain/games/gameLabels';
 import { buildTimelineSections } from '@homestand/domain/games/timelineSections';
-import { formatGameHeadline, formatStartAndVenue } from '@homestand/domain/links/linkTexts';
+import { formatGameHeadline } from '@homestand/domain/links/linkTexts';
 import { getLeaguePath, getTeamPath } from '@homestand/domain/links/paths';
 import { buildLineScore } from '@homestand/domain/results/lineScore';
-import { formatScorePair, formatSideResult } from '@homestand/domain/results/resultLabels';
+import { formatScorePair } from '@homestand/domain/results/resultLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import type { CrestOwner } from '@homestand/domain/teams/identity';
 import { getGameDetail } from '../games/detail.ts';
-import type { Preview } from '../previews/preview.ts';
+import { createGamePreview } from '../previews/gamePreview.ts';
 import {
   getRefreshSeconds,
   renderDetails,
@@ -103,27 +94,6 @@ function renderInformation(game: GameDetail, nowMs: number): SafeHtml | null {
     ...(game.venue ? [[game.venue.name, game.venue.note]] : []),
   ].map(([title, detail]) => html`<div class="row"><p>${title}${renderDetails([detail])}</p></div>`);
   return renderSection('When and where', renderPanel(rows));
-}
-
-export function createGamePreview(detail: GameDetail): Preview {
-  // Messengers keep a preview for days, so a game in play is previewed as it was before the start.
-  const game: GameDetail = detail.status === 'live' ? { ...detail, status: 'scheduled' } : detail;
-  const [leftSide, rightSide] = getSportRules(game.sport).sideOrder;
-  const getOwner = (side: Side): CrestOwner => ({ ...game[`${side}Team`], name: getSideName(game, side) });
-  const scores = [leftSide, rightSide].map((side) => formatSideResult(game, side));
-  const startAndVenue = formatStartAndVenue(game);
-  return {
-    title: formatGameHeadline(game),
-    description: joinDetails([startAndVenue, formatCompetition(game)]),
-    card: {
-      layout: 'matchup',
-      footer: joinDetails([game.league.name, getMatchdayName(game)]),
-      teams: [getOwner(leftSide), getOwner(rightSide)],
-      headline: scores.includes('') ? 'VS' : scores.join('–'),
-      status: game.status === 'scheduled' ? '' : joinDetails([getStatusLabel(game), getResultNote(game)]),
-      overline: startAndVenue,
-    },
-  };
 }
 
 export const gamePageRoutes = defineLeaguePage(

@@ -9,9 +9,8 @@ import {
   formatLeagueSeason,
   summarizeLeaders,
 } from '@homestand/domain/links/linkTexts';
-import { getPlayerPath } from '@homestand/domain/links/paths';
+import { getLeadersPath, getPlayerPath } from '@homestand/domain/links/paths';
 import type { LeaderRow, LeaderTable } from '@homestand/domain/statistics/leaders';
-import { getLeadersPath } from '@homestand/domain/statistics/leadersPath';
 import { getLeagueDetail } from '../leagues/service.ts';
 import { PREVIEW_ROW_COUNT } from '../previews/preview.ts';
 import { getLeaders } from '../statistics/service.ts';
@@ -48,11 +47,7 @@ export const leadersPageRoutes = defineLeaguePage(pagesApi.getLeadersPage, async
   const tables = leaders.tables.filter(({ rowCount }) => rowCount > 0);
   const [firstTable] = tables;
   const divisionLabel = findDivisionLabel(league, query.divisionId);
-  const title = joinDetails([
-    formatLeadersTitle(query.statistic ? firstTable : undefined),
-    divisionLabel,
-    formatLeagueSeason(league),
-  ]);
+  const title = formatLeadersTitle(league, query.divisionId, query.statistic ? firstTable : undefined);
   const sections = tables.map((table) => {
     const [label, statistic] = query.statistic ? ['All leaders', undefined] : ['See all', table.key];
     return renderLeaderTable(table, { label, path: getLeadersPath(league.id, { ...query, statistic }) });

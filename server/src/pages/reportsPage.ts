@@ -1,11 +1,12 @@
 import { html } from '@remix-run/html-template';
 import { pagesApi } from '@homestand/domain/api/pages';
-import { getReportsPath } from '@homestand/domain/safety/report';
+import { getReportsPath } from '@homestand/domain/links/paths';
 import { allowAnyone } from '../access/policies.ts';
 import type { ServerContext } from '../context.ts';
 import type { RawResponse } from '../http/RawResponse.ts';
 import { defineRoute, type Route } from '../http/route.ts';
-import { createMessagePage, renderPage } from './shell.ts';
+import { createMessagePage } from './document.ts';
+import { renderPage } from './shell.ts';
 
 const REPORTS_PAGE = createMessagePage('Reports', html`<p>To review reports, open this link on your phone.</p>`);
 

@@ -98,14 +98,3 @@ export function renderPage(page: Page, { settings, pageAssets }: ServerContext, 
   // The templates' indentation would be a third of the bytes.
   return new RawResponse(document.replace(/\n\s+/g, '\n'), PAGE_HEADERS, status);
 }
-
-/** A page of one centred heading with text or a form beneath it. */
-export function createMessagePage(title: string, body: SafeHtml): Page {
-  return {
-    title,
-    content: html`<section class="message">
-      <h1>${title}</h1>
-      ${body}
-    </section>`,
-  };
-}

@@ -4,7 +4,12 @@ import { getEntrantName } from '@homestand/domain/brackets/bracket';
 import { joinDetails } from '@homestand/domain/common/text';
 import { listMedalColumns, MEDAL_ORDERING_NOTES, type MedalTable } from '@homestand/domain/competitors/medals';
 import type { League } from '@homestand/domain/leagues/league';
-import { findDivisionLabel, formatLeagueSeason, summarizeStandings } from '@homestand/domain/links/linkTexts';
+import {
+  findDivisionLabel,
+  formatLeagueSeason,
+  formatStandingsTitle,
+  summarizeStandings,
+} from '@homestand/domain/links/linkTexts';
 import { getStandingsPath } from '@homestand/domain/links/paths';
 import { formatColumnValue, listStandingsColumns } from '@homestand/domain/standings/columns';
 import { listFootnotes } from '@homestand/domain/standings/footnotes';
@@ -65,7 +70,7 @@ export const standingsPageRoutes = defineLeaguePage(
     const division = divisions.find(({ divisionId }) => divisionId === query.divisionId) ?? divisions[0];
     const rows = division?.rows ?? [];
     const divisionLabel = findDivisionLabel(league, division?.divisionId);
-    const title = joinDetails(['Standings', divisionLabel, formatLeagueSeason(league)]);
+    const title = formatStandingsTitle(league, division?.divisionId);
     const [column] = listStandingsColumns(league.sport, rows);
     return {
       title,

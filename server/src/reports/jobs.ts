@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@homestand/domain/common/durations';
-import { getReportsPath } from '@homestand/domain/safety/report';
+import { getReportsPath } from '@homestand/domain/links/paths';
 import { enqueueAlerts } from '../alerts/enqueueAlerts.ts';
 import type { NewAlert } from '../alerts/outboxQueries.ts';
 import type { ServerContext } from '../context.ts';

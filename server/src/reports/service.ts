@@ -1,6 +1,7 @@
 import type { EndpointBody } from '@homestand/domain/api/endpoint';
 import { reportsApi } from '@homestand/domain/api/reports';
-import { getReportsPath, type Report, type ReportAction } from '@homestand/domain/safety/report';
+import { getReportsPath } from '@homestand/domain/links/paths';
+import type { Report, ReportAction } from '@homestand/domain/safety/report';
 import type { ServerContext } from '../context.ts';
 import { createConflictError, createNotFoundError, createValidationError } from '../http/errors.ts';
 import { publishUserChanges } from '../realtime/publish.ts';

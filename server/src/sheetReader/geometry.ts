@@ -5,6 +5,12 @@ export interface Point {
   y: number;
 }
 
+/** The points where x cos(angle) + y sin(angle) = distance. */
+export interface Line {
+  distance: number;
+  angle: number;
+}
+
 /** Clockwise from the top left. */
 export function listCorners({ x, y, width, height }: Rectangle): Point[] {
   return [

@@ -1,7 +1,7 @@
 import cv, { type Mat } from '@techstark/opencv-js';
 import sharp from 'sharp';
 import type { Rectangle } from '@homestand/domain/sheets/sheet';
-import type { Point } from './geometry.ts';
+import type { Line, Point } from './geometry.ts';
 
 /** OpenCV's enum values, which the package declares as `any`. */
 export const CV_FLAGS = cv as unknown as Record<Extract<keyof typeof cv, Uppercase<string>>, number>;
@@ -113,4 +113,10 @@ export function createMask(source: Mat, threshold: number): Mat {
 /** Maps sourcePoints to targetPoints by least squares. It needs four pairs or more. */
 export function fitHomography(sourcePoints: Point[], targetPoints: Point[]): Mat {
   return trackAllocation(cv.findHomography(createPointMat(sourcePoints), createPointMat(targetPoints)));
+}
+
+/** The strongest first. */
+export function findLines(mask: Mat, minPixelCount: number): Line[] {
+  const lines = computeMat((output) => cv.HoughLines(mask, output, 1, Math.PI / 720, minPixelCount));
+  return listPoints(lines.data32F).map(({ x, y }) => ({ distance: x, angle: y }));
 }

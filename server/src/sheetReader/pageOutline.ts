@@ -1,7 +1,7 @@
 import cv, { type Mat } from '@techstark/opencv-js';
 import { getItemAt, sumBy } from '@homestand/domain/common/collections';
-import { containsPoint, getDistance, padRectangle, type Point } from './geometry.ts';
-import { applyMorphology, computeMat, listPoints, resizeMat } from './opencv.ts';
+import { containsPoint, getDistance, padRectangle, type Line, type Point } from './geometry.ts';
+import { applyMorphology, computeMat, findLines, resizeMat } from './opencv.ts';
 
 const WORKING_EDGE = 500;
 const MAX_LINE_COUNT = 18;
@@ -11,18 +11,6 @@ const MIN_BRIGHTNESS_RATIO = 1.1;
 const MIN_EDGE_SUPPORT = 0.8;
 const SAMPLE_COUNT = 24;
 const SAMPLE_OFFSET = 4;
-
-/** The points where x cos(angle) + y sin(angle) = distance. */
-interface Line {
-  distance: number;
-  angle: number;
-}
-
-/** The strongest first. */
-export function findLines(mask: Mat, minPixelCount: number): Line[] {
-  const lines = computeMat((output) => cv.HoughLines(mask, output, 1, Math.PI / 720, minPixelCount));
-  return listPoints(lines.data32F).map(({ x, y }) => ({ distance: x, angle: y }));
-}
 
 function findEdgeLines(image: Mat): Line[] {
   const getCenterOffset = ({ distance, angle }: Line): number =>

@@ -11,10 +11,11 @@ import {
   CV_FLAGS,
   decodeRgb,
   encodeJpeg,
+  findLines,
   fitHomography,
   resizeMat,
 } from './opencv.ts';
-import { findLines, findPageOutline } from './pageOutline.ts';
+import { findPageOutline } from './pageOutline.ts';
 import type { StraightenedPage } from './SheetReader.ts';
 
 /** The longer edge, in pixels, of a straightened page that has no markers. */

@@ -1,3 +1,4 @@
+import { DEFAULT_OUTCOME_POINTS } from '../../standings/standingsRules.ts';
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
 import { BASE_TERMS } from '../terms.ts';
@@ -29,10 +30,5 @@ export const basketballRules: SportRules = {
   },
   editableSettings: ['periodCount', 'periodMinutes', 'extraPeriodMinutes', 'forfeitScore', 'qualifyingPercent'],
   standings: basketballStandings,
-  defaultStandingsRules: {
-    pointsForWin: 3,
-    pointsForDraw: 1,
-    pointsForLoss: 0,
-    tiebreakers: ['headToHeadPoints', 'scoreDifference'],
-  },
+  defaultStandingsRules: { ...DEFAULT_OUTCOME_POINTS, tiebreakers: ['headToHeadPoints', 'scoreDifference'] },
 };

@@ -2,8 +2,8 @@ import type { FieldErrors } from '../../api/errors.ts';
 import {
   APPEARANCES,
   defineField,
-  defineMaximum,
   definePerGameRate,
+  HIGH_SCORE,
   markOptional,
   sumCounts,
 } from '../../statistics/definitions.ts';
@@ -57,7 +57,7 @@ export const basketballStatistics: StatisticsRules = {
   teamStatistics: [
     definePerGameRate('scoreFor', 'Points per game', 'PPG'),
     definePerGameRate('scoreAgainst', 'Allowed per game', 'OPPG'),
-    defineMaximum('highScore', 'Most in a game', 'High', (counts) => counts.scoreFor ?? 0),
+    HIGH_SCORE,
     ...[reboundsPerGame, assistsPerGame, definePerGameRate('threePointers', 'Threes per game', '3PG')].map(
       markOptional,
     ),

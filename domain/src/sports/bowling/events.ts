@@ -12,7 +12,7 @@ import { buildScorecard } from './frames.ts';
 import { computeAbsentScore, computeHandicap, computeNightResult, getGameKey, type BowlerStats } from './night.ts';
 import { bowlingResultRules } from './results.ts';
 
-export interface Bowler {
+export interface BowlerState {
   playerId: string;
   side: Side;
   /** The pins of each ball, per game. A game that the bowler sat out is empty. */
@@ -23,7 +23,7 @@ export interface Bowler {
 
 /** `period` is the latest game that anyone has started. */
 export interface BowlingState extends GameState {
-  bowlers: Bowler[];
+  bowlers: BowlerState[];
 }
 
 function isGameInPlay(balls: number[]): boolean {
@@ -35,11 +35,11 @@ export function getGameNumber(games: number[][], event: Pick<GameEvent, 'period'
   return event.period ?? (games.findIndex(isGameInPlay) + 1 || games.length + 1);
 }
 
-function findBowler(state: BowlingState, event: GameEvent): Bowler | undefined {
+function findBowler(state: BowlingState, event: GameEvent): BowlerState | undefined {
   return state.bowlers.find((bowler) => bowler.playerId === event.playerId);
 }
 
-function addBall(bowler: Bowler, event: GameEvent, { settings }: ScoringContext): Bowler {
+function addBall(bowler: BowlerState, event: GameEvent, { settings }: ScoringContext): BowlerState {
   if (bowler.absentScore !== null) rejectEvent('playerId', 'This bowler is marked absent.');
   const gameNumber = getGameNumber(bowler.games, event);
   const balls = bowler.games[gameNumber - 1] ?? [];
@@ -54,7 +54,7 @@ function addBall(bowler: Bowler, event: GameEvent, { settings }: ScoringContext)
 }
 
 /** A forgotten frame is one event, because the balls after it may be impossible with only half of it inserted. */
-function addBalls(bowler: Bowler, event: GameEvent, context: ScoringContext): Bowler {
+function addBalls(bowler: BowlerState, event: GameEvent, context: ScoringContext): BowlerState {
   const updatedBowler = addBall(bowler, event, context);
   if (typeof event.nextValue !== 'number') return updatedBowler;
   return addBall(
@@ -64,7 +64,7 @@ function addBalls(bowler: Bowler, event: GameEvent, context: ScoringContext): Bo
   );
 }
 
-function markAbsent(bowler: Bowler, event: GameEvent, { averagesByPlayerId }: ScoringContext): Bowler {
+function markAbsent(bowler: BowlerState, event: GameEvent, { averagesByPlayerId }: ScoringContext): BowlerState {
   if (bowler.games.length > 0) rejectEvent('playerId', 'This bowler has already bowled tonight.');
   if (typeof event.value === 'number') return { ...bowler, absentScore: event.value };
   const average =
@@ -74,7 +74,7 @@ function markAbsent(bowler: Bowler, event: GameEvent, { averagesByPlayerId }: Sc
 }
 
 function getLoggedStats(
-  { playerId, games, absentScore }: Bowler,
+  { playerId, games, absentScore }: BowlerState,
   state: BowlingState,
   context: ScoringContext,
 ): BowlerStats {
@@ -94,7 +94,7 @@ function getLoggedStats(
   return { ...stats, strikes: countMarks('X'), spares: countMarks('/') };
 }
 
-function getBowlerStats(bowler: Bowler, state: BowlingState, context: ScoringContext): BowlerStats {
+function getBowlerStats(bowler: BowlerState, state: BowlingState, context: ScoringContext): BowlerStats {
   const stats = getLoggedStats(bowler, state, context);
   const revisedAverage = context.revisedAveragesByPlayerId?.[bowler.playerId];
   if (revisedAverage === undefined) return stats;

@@ -20,15 +20,15 @@ export interface Scorecard {
 }
 
 function markBalls(balls: number[]): { marks: string[]; standingPins: number } {
-  let leftPins: number | null = null;
+  let remainingPins: number | null = null;
   const marks = balls.map((pins) => {
-    const isSecondBall = leftPins !== null;
-    const isCleared = pins === (leftPins ?? PIN_COUNT);
-    leftPins = isSecondBall || isCleared ? null : PIN_COUNT - pins;
+    const isSecondBall = remainingPins !== null;
+    const isCleared = pins === (remainingPins ?? PIN_COUNT);
+    remainingPins = isSecondBall || isCleared ? null : PIN_COUNT - pins;
     if (isCleared) return isSecondBall ? '/' : 'X';
     return pins === 0 ? '-' : String(pins);
   });
-  return { marks, standingPins: leftPins ?? PIN_COUNT };
+  return { marks, standingPins: remainingPins ?? PIN_COUNT };
 }
 
 /** Scores one bowler's game so far. No ball may exceed the standingPins of the balls before it. */

@@ -1,3 +1,4 @@
+import { DEFAULT_OUTCOME_POINTS } from '../../standings/standingsRules.ts';
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
 import { BASE_TERMS } from '../terms.ts';
@@ -34,5 +35,5 @@ export const bowlingRules: SportRules = {
     'qualifyingPercent',
   ],
   standings: bowlingStandings,
-  defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: ['periodScoreFor'] },
+  defaultStandingsRules: { ...DEFAULT_OUTCOME_POINTS, tiebreakers: ['periodScoreFor'] },
 };

@@ -11,10 +11,11 @@ import {
   getBowledGames,
   getGameKey,
   MAX_GAME_PINS,
+  sumPins,
 } from './night.ts';
 
 function sumBowledPins(counts: StatCounts): number {
-  return sumBy(getBowledGames(counts), (pins) => pins);
+  return sumPins(getBowledGames(counts));
 }
 
 function countBowledGames(nights: readonly StatCounts[]): number {
@@ -87,7 +88,7 @@ export const bowlingStatistics: StatisticsRules = {
   nightAward: { statistic: series, listParts: getBowledGames },
   getResultCounts({ periodScores }, side) {
     const games = periodScores.map((pins) => pins[getSideIndex(side)] ?? 0);
-    return { teamPins: sumBy(games, (pins) => pins), teamGameCount: games.length, teamHighGame: Math.max(0, ...games) };
+    return { teamPins: sumPins(games), teamGameCount: games.length, teamHighGame: Math.max(0, ...games) };
   },
   listScoreChecks({ result: { periodScores }, side, lines }) {
     const settings = { ...BASE_GAME_SETTINGS, periodCount: periodScores.length };

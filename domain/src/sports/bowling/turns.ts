@@ -1,8 +1,8 @@
-import { getGameNumber, type Bowler } from './events.ts';
+import { getGameNumber, type BowlerState } from './events.ts';
 import { buildScorecard, FRAME_COUNT } from './frames.ts';
 
 /** Frames completed tonight. A frame in progress counts as a half. */
-function countFrames({ games }: Bowler): number {
+function countFrames({ games }: BowlerState): number {
   const gameIndex = getGameNumber(games, {}) - 1;
   const { frames, frameNumber } = buildScorecard(games[gameIndex] ?? []);
   return gameIndex * FRAME_COUNT + frameNumber - (frames.length === frameNumber ? 0.5 : 1);
@@ -12,7 +12,10 @@ function countFrames({ games }: Bowler): number {
  * Who bowls after a ball by playerId: the same bowler until the frame ends, then the next teammate in bowling order who
  * is on that frame or the next. So a scorer who enters one bowler's game at a time stays with that bowler.
  */
-export function findNextBowler(bowlers: readonly Bowler[], playerId: string | null | undefined): Bowler | undefined {
+export function findNextBowler(
+  bowlers: readonly BowlerState[],
+  playerId: string | null | undefined,
+): BowlerState | undefined {
   const index = bowlers.findIndex((bowler) => bowler.playerId === playerId);
   const current = bowlers[index];
   if (!current) return undefined;

@@ -1,3 +1,4 @@
+import { DEFAULT_OUTCOME_POINTS } from '../../standings/standingsRules.ts';
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
 import { BASE_TERMS } from '../terms.ts';
@@ -34,12 +35,7 @@ export const mmaRules: SportRules = {
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3, periodMinutes: 3 },
   editableSettings: ['periodCount', 'periodMinutes'],
   standings: { ...combatStandings, hasRegularDraws: true },
-  defaultStandingsRules: {
-    pointsForWin: 3,
-    pointsForDraw: 1,
-    pointsForLoss: 0,
-    tiebreakers: ['losses', 'headToHeadPoints'],
-  },
+  defaultStandingsRules: { ...DEFAULT_OUTCOME_POINTS, tiebreakers: ['losses', 'headToHeadPoints'] },
 };
 
 export const jiujitsuRules: SportRules = {
@@ -60,10 +56,5 @@ export const jiujitsuRules: SportRules = {
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 1, periodMinutes: 5 },
   editableSettings: ['periodMinutes'],
   standings: combatStandings,
-  defaultStandingsRules: {
-    pointsForWin: 3,
-    pointsForDraw: 1,
-    pointsForLoss: 0,
-    tiebreakers: ['losses', 'headToHeadPoints'],
-  },
+  defaultStandingsRules: { ...DEFAULT_OUTCOME_POINTS, tiebreakers: ['losses', 'headToHeadPoints'] },
 };

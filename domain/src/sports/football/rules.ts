@@ -1,3 +1,4 @@
+import { DEFAULT_OUTCOME_POINTS } from '../../standings/standingsRules.ts';
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
 import { BASE_TERMS } from '../terms.ts';
@@ -31,10 +32,5 @@ export const footballRules: SportRules = {
   defaultSettings: { ...BASE_GAME_SETTINGS, forfeitScore: 3 },
   editableSettings: ['periodCount', 'periodMinutes', 'extraPeriodMinutes', 'forfeitScore', 'qualifyingPercent'],
   standings: footballStandings,
-  defaultStandingsRules: {
-    pointsForWin: 3,
-    pointsForDraw: 1,
-    pointsForLoss: 0,
-    tiebreakers: ['scoreDifference', 'scoreFor'],
-  },
+  defaultStandingsRules: { ...DEFAULT_OUTCOME_POINTS, tiebreakers: ['scoreDifference', 'scoreFor'] },
 };

@@ -2,9 +2,9 @@ import type { FieldErrors } from '../../api/errors.ts';
 import {
   APPEARANCES,
   defineField,
-  defineMaximum,
   definePerGameRate,
   defineTotal,
+  HIGH_SCORE,
   sumCounts,
 } from '../../statistics/definitions.ts';
 import type { StatGroup, StatisticsRules } from '../../statistics/StatisticsRules.ts';
@@ -47,7 +47,7 @@ export const footballStatistics: StatisticsRules = {
     }),
     definePerGameRate('scoreFor', 'Scored per game', 'GF/P'),
     definePerGameRate('scoreAgainst', 'Conceded per game', 'GA/P'),
-    defineMaximum('highScore', 'Most in a game', 'High', (counts) => counts.scoreFor ?? 0),
+    HIGH_SCORE,
   ],
   validateCounts: (counts): FieldErrors =>
     counts.yellowCards === 2 && !counts.redCards ? { redCards: 'A second yellow card is also a red card.' } : {},

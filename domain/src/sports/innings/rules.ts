@@ -1,3 +1,4 @@
+import { DEFAULT_OUTCOME_POINTS } from '../../standings/standingsRules.ts';
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules } from '../SportRules.ts';
 import { BASE_TERMS } from '../terms.ts';
@@ -25,7 +26,7 @@ export const baseballRules: SportRules = {
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 9, forfeitScore: 9 },
   editableSettings: ['periodCount', 'forfeitScore', 'qualifyingPercent'],
   standings: inningsStandings,
-  defaultStandingsRules: { pointsForWin: 3, pointsForDraw: 1, pointsForLoss: 0, tiebreakers: ['scoreAgainst'] },
+  defaultStandingsRules: { ...DEFAULT_OUTCOME_POINTS, tiebreakers: ['scoreAgainst'] },
 };
 
 export const softballRules: SportRules = {

@@ -2,8 +2,8 @@ import { getOpposingSide } from '../../common/sides.ts';
 import { getSideIndex } from '../../results/scores.ts';
 import {
   checkCountLimits,
-  defineMaximum,
   definePerGameRate,
+  HIGH_SCORE,
   isLineInGroup,
   sumCounts,
   type CountLimit,
@@ -49,7 +49,7 @@ export const inningsStatistics: StatisticsRules = {
   teamStatistics: [
     definePerGameRate('scoreFor', 'Runs per game', 'R/G'),
     definePerGameRate('scoreAgainst', 'Allowed per game', 'RA/G'),
-    defineMaximum('highScore', 'Most in a game', 'High', (counts) => counts.scoreFor ?? 0),
+    HIGH_SCORE,
     battingAverage,
     homeRuns,
     earnedRunAverage,

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { repeatEvent, scoreGame } from '../../../test/scoreGame.ts';
-import { countSetUnits } from './results.ts';
+import { countPadelGames } from './padelGames.ts';
 
 const createPoint = (teamId, fields) => ({ type: 'point', teamId, ...fields });
 
@@ -70,7 +70,7 @@ describe('padel', () => {
     const settings = { hasSuperTiebreak: true };
     const { result, context } = scoreGame('padel', createPoints([6, 4], [3, 6], [10, 8]), { settings });
     expect([result.homeScore, result.awayScore]).toEqual([2, 1]);
-    expect(countSetUnits(result.periodScores, context.settings)).toEqual([10, 10]);
+    expect(countPadelGames(result.periodScores, context.settings)).toEqual([10, 10]);
   });
 
   test.each([

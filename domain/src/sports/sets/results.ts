@@ -15,6 +15,7 @@ import { countPeriodWins, getLeadingSide, getScorePair, getSideIndex, isSameScor
 import type { GameSettings } from '../gameSettings.ts';
 import {
   getPadelSetFormat,
+  getSetName,
   getSetsToWin,
   getVolleyballSetFormat,
   isSuperTiebreak,
@@ -98,8 +99,7 @@ function defineSetResultRules(matchFormat: MatchFormat): ResultRules {
       return getSetsToWin(settings) + Math.min(homeWins, awayWins);
     },
     getPeriodLabel: (setIndex, settings) => (isSuperTiebreak(setIndex, settings) ? 'STB' : String(setIndex + 1)),
-    getPeriodName: (setIndex, settings) =>
-      isSuperTiebreak(setIndex, settings) ? 'Super tiebreak' : `Set ${setIndex + 1}`,
+    getPeriodName: getSetName,
     getTotalColumns: (result) => [{ label: 'Sets', name: 'Sets', values: getScorePair(result) }],
     hasPeriodWinners: true,
   });

@@ -1,3 +1,4 @@
+import { DEFAULT_OUTCOME_POINTS } from '../../standings/standingsRules.ts';
 import { BASE_GAME_SETTINGS } from '../gameSettings.ts';
 import type { SportRules, SportTerms } from '../SportRules.ts';
 import { BASE_TERMS } from '../terms.ts';
@@ -30,12 +31,7 @@ export const volleyballRules: SportRules = {
   editableSettings: ['periodCount', 'qualifyingPercent'],
   periodCountOptions: [1, 3, 5],
   standings: volleyballStandings,
-  defaultStandingsRules: {
-    pointsForWin: 3,
-    pointsForDraw: 1,
-    pointsForLoss: 0,
-    tiebreakers: ['scoreRatio', 'periodScoreRatio'],
-  },
+  defaultStandingsRules: { ...DEFAULT_OUTCOME_POINTS, tiebreakers: ['scoreRatio', 'periodScoreRatio'] },
 };
 
 export const padelRules: SportRules = {
@@ -49,10 +45,5 @@ export const padelRules: SportRules = {
   defaultSettings: { ...BASE_GAME_SETTINGS, periodCount: 3 },
   editableSettings: ['hasSuperTiebreak', 'qualifyingPercent'],
   standings: padelStandings,
-  defaultStandingsRules: {
-    pointsForWin: 3,
-    pointsForDraw: 1,
-    pointsForLoss: 0,
-    tiebreakers: ['scoreDifference', 'periodScoreDifference'],
-  },
+  defaultStandingsRules: { ...DEFAULT_OUTCOME_POINTS, tiebreakers: ['scoreDifference', 'periodScoreDifference'] },
 };

@@ -53,6 +53,10 @@ export function isSuperTiebreak(setIndex: number, settings: GameSettings): boole
   return settings.hasSuperTiebreak && isDecidingSet(setIndex, settings);
 }
 
+export function getSetName(setIndex: number, settings: GameSettings): string {
+  return isSuperTiebreak(setIndex, settings) ? 'Super tiebreak' : `Set ${setIndex + 1}`;
+}
+
 export function getVolleyballSetFormat(setIndex: number, settings: GameSettings): SetFormat {
   return isDecidingSet(setIndex, settings) ? VOLLEYBALL_DECIDING_SET : VOLLEYBALL_SET;
 }

@@ -8,8 +8,7 @@ import { describeAction, describeSubstitution } from '../../events/playerEvents.
 import type { ScoringContext } from '../../events/scoringContext.ts';
 import type { ScorePair } from '../../results/gameResult.ts';
 import type { GameSettings } from '../gameSettings.ts';
-import { padelResultRules } from './results.ts';
-import { getSetsToWin, type SetFormat } from './setFormats.ts';
+import { getSetName, getSetsToWin, type SetFormat } from './setFormats.ts';
 
 // In these sports `score` counts sets, and periodScores the points or games of each set.
 
@@ -58,7 +57,7 @@ export function repeatUnits<State extends GameState>(
 
 function describeSet(state: GameState, settings: GameSettings): { period: number; periodLabel: string } {
   const period = isMatchDecided(state, settings) ? state.period : getActiveSet(state);
-  return { period, periodLabel: padelResultRules.getPeriodName(period - 1, settings) };
+  return { period, periodLabel: getSetName(period - 1, settings) };
 }
 
 export function getSetLiveStatus(state: GameState, { settings }: ScoringContext): LiveStatus {

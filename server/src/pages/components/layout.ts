@@ -7,9 +7,14 @@ import {
   type LeagueSummary,
 } from '@homestand/domain/leagues/league';
 import { findPastSeasonName } from '@homestand/domain/links/linkTexts';
-import { getBracketPath, getLeaguePath, getSeasonStandingsPath, getStandingsPath } from '@homestand/domain/links/paths';
+import {
+  getBracketPath,
+  getLeadersPath,
+  getLeaguePath,
+  getSeasonStandingsPath,
+  getStandingsPath,
+} from '@homestand/domain/links/paths';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import { getLeadersPath } from '@homestand/domain/statistics/leadersPath';
 import { renderHero } from './identity.ts';
 
 type LeagueTab = 'games' | 'standings' | 'leaders' | 'bracket';

@@ -5,7 +5,7 @@ import {
   buildThumbnailUrl,
   buildWatchUrl,
   EMBED_FRAME_ATTRIBUTES,
-} from '@homestand/domain/videos/youtubeLinks';
+} from '@homestand/domain/videos/youtubeUrls';
 
 function renderTitleBar(video: Video): SafeHtml {
   return html`<div class="row">

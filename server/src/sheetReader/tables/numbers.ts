@@ -34,7 +34,7 @@ async function classifyDigits(ink: Mat, block: TextBlock, aspectRatio: number): 
 
 /** Averages the line recogniser and the digit classifier, which make different mistakes. */
 export async function readNumber(ink: Mat, block: TextBlock): Promise<Candidate[]> {
-  const weighCandidates = (candidates: Candidate[], weight: number): Candidate[] =>
+  const scaleCandidates = (candidates: Candidate[], weight: number): Candidate[] =>
     candidates.map(({ value, probability }) => ({
       value: value !== null && value > MAX_VALUE ? null : value,
       probability: probability * weight,
@@ -44,7 +44,7 @@ export async function readNumber(ink: Mat, block: TextBlock): Promise<Candidate[
   const strayMark = { value: null, probability: 0.001 };
   return mergeCandidates([
     strayMark,
-    ...weighCandidates(recognized, 0.5),
-    ...weighCandidates(classified.flat(), 0.5 / classified.length),
+    ...scaleCandidates(recognized, 0.5),
+    ...scaleCandidates(classified.flat(), 0.5 / classified.length),
   ]);
 }

@@ -13,7 +13,7 @@ const MAX_NUMBER_ASPECT_RATIO = 4;
 const MAX_COLUMN_COUNT = 16;
 
 /** A block's position in a table that has one row per team. For one column per team, x and y are exchanged. */
-interface PlacedBlock extends Rectangle {
+interface OrientedBlock extends Rectangle {
   block: TextBlock;
 }
 
@@ -23,8 +23,8 @@ export interface TableColumn {
 }
 
 /** The blocks to the right of `start`. Each is compared with the one before, so the row may slope. */
-function followRow(start: Rectangle, candidates: PlacedBlock[]): PlacedBlock[] {
-  const row: PlacedBlock[] = [];
+function followRow(start: Rectangle, candidates: OrientedBlock[]): OrientedBlock[] {
+  const row: OrientedBlock[] = [];
   for (const candidate of candidates.toSorted((first, second) => first.x - second.x)) {
     const previous = row.at(-1) ?? start;
     const isInLine = [start, previous].some(
@@ -40,7 +40,7 @@ function isSameColumn(first: Rectangle, second: Rectangle): boolean {
 }
 
 /** The row of headings: the nearest block above the first column, and those in line with it. */
-function findLabels(numbers: PlacedBlock[], blocks: PlacedBlock[]): PlacedBlock[] {
+function findLabels(numbers: OrientedBlock[], blocks: OrientedBlock[]): OrientedBlock[] {
   const [leftmost] = numbers.toSorted((first, second) => first.x - second.x);
   if (!leftmost) return [];
   const firstColumn = getBoundingBox(numbers.filter((number) => isSameColumn(number, leftmost)));
@@ -61,23 +61,23 @@ function findLabels(numbers: PlacedBlock[], blocks: PlacedBlock[]): PlacedBlock[
 function findColumns(
   names: BySide<TextBlock>,
   blocks: TextBlock[],
-  placeRectangle: (rectangle: Rectangle) => Rectangle,
+  orientRectangle: (rectangle: Rectangle) => Rectangle,
 ): TableColumn[] {
-  const placedBlocks = blocks.map((block) => ({ ...placeRectangle(block), block }));
-  const numberBlocks = placedBlocks.filter(({ block }) => isNumberShaped(block, names));
-  const homeRow = followRow(placeRectangle(names.home), numberBlocks);
-  const awayRow = followRow(placeRectangle(names.away), numberBlocks);
-  const labels = findLabels([...homeRow, ...awayRow], placedBlocks);
+  const orientedBlocks = blocks.map((block) => ({ ...orientRectangle(block), block }));
+  const numberBlocks = orientedBlocks.filter(({ block }) => isNumberShaped(block, names));
+  const homeRow = followRow(orientRectangle(names.home), numberBlocks);
+  const awayRow = followRow(orientRectangle(names.away), numberBlocks);
+  const labels = findLabels([...homeRow, ...awayRow], orientedBlocks);
 
-  const columns: PlacedBlock[][] = [];
-  for (const placedBlock of [...homeRow, ...awayRow, ...labels].sort((first, second) => first.x - second.x)) {
+  const columns: OrientedBlock[][] = [];
+  for (const orientedBlock of [...homeRow, ...awayRow, ...labels].sort((first, second) => first.x - second.x)) {
     const column = columns.at(-1);
-    if (column?.some((other) => isSameColumn(other, placedBlock))) column.push(placedBlock);
-    else columns.push([placedBlock]);
+    if (column?.some((other) => isSameColumn(other, orientedBlock))) column.push(orientedBlock);
+    else columns.push([orientedBlock]);
   }
   return columns.map((column) => {
     // Widely spaced digits are separate blocks of one cell.
-    const findBlock = (row: PlacedBlock[]): TextBlock | undefined => {
+    const findBlock = (row: OrientedBlock[]): TextBlock | undefined => {
       const marks = column.filter((item) => row.includes(item)).flatMap(({ block }) => block.marks);
       return marks.length === 0 ? undefined : { ...getBoundingBox(marks), marks };
     };

@@ -13,10 +13,11 @@ function compactText(text: string): string {
 
 /** From 0 to 1. "Home: Hawks" and "Hawks" both resemble "Riverside Hawks". */
 function measureSimilarity(text: string, teamName: string): number {
-  const [found, expected] = [compactText(text.replace(/^.*[:：]/, '')), compactText(teamName)];
-  const isPart = Math.min(found.length, expected.length) >= 4 && (found.includes(expected) || expected.includes(found));
+  const [actual, expected] = [compactText(text.replace(/^.*[:：]/, '')), compactText(teamName)];
+  const isPart =
+    Math.min(actual.length, expected.length) >= 4 && (actual.includes(expected) || expected.includes(actual));
   return Math.max(
-    1 - distance(found, expected) / Math.max(1, found.length, expected.length),
+    1 - distance(actual, expected) / Math.max(1, actual.length, expected.length),
     isPart ? MIN_SIMILARITY : 0,
   );
 }
