@@ -60,7 +60,9 @@ export function Console({ scoring, notices, status, submitButton, lock }: Consol
                 disabled={targetId === undefined}
                 onPress={() => void scoring.saveEvent({ type: 'void', targetId }).catch(showErrorToast)}
               />
-              <View style={[layout.fill, layout.center]}>{status}</View>
+              <View style={[layout.fill, layout.center]}>
+                <DeferredContent>{status}</DeferredContent>
+              </View>
               {submitButton}
             </View>
           </FontScaleLimit>

@@ -1,4 +1,4 @@
-import { Activity, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SIDES } from '@homestand/domain/common/sides';
 import type { EventDraft } from '@homestand/domain/events/eventDraft';
@@ -45,6 +45,7 @@ export function EventPrompt({
   const prompt = prompts[promptIndex] ?? OPTIONAL_PLAYER;
   const team = scoring.game[`${draft.side ?? 'home'}Team`];
   const isFirstPrompt = promptIndex === 0;
+  const isPrerendered = useDeferredValue(true, false);
   useAnnouncement(!isFirstPrompt && prompt.label);
 
   function changeDraft(changedDraft: EventDraft): void {
@@ -67,8 +68,8 @@ export function EventPrompt({
           {team.name}
         </Text>
       </View>
-      {SIDES.map((side) => (
-        <Activity key={side} mode={side === draft.side ? 'visible' : 'hidden'}>
+      {SIDES.filter((side) => isPrerendered || side === draft.side).map((side) => (
+        <View key={side} style={side !== draft.side && layout.hidden}>
           <PlayerPicker
             scoring={scoring}
             side={side}
@@ -77,7 +78,7 @@ export function EventPrompt({
             isActive={isOpen && side === draft.side}
             onPick={(playerId) => advancePrompt({ ...draft, [prompt.field]: playerId })}
           />
-        </Activity>
+        </View>
       ))}
     </View>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { splitNameSuffix } from '@homestand/domain/teams/identity';
 import { Text, type TextProps } from '@/components/ui/Text';
@@ -9,7 +9,12 @@ const MIN_LINE_LENGTH = 13;
 const NO_BREAK_SPACE = '\u00a0';
 
 /** Wraps to numberOfLines and then truncates, keeping a suffix such as "B" or "U17" visible after the last word. */
-export function TeamName({ name, numberOfLines = 2, style, ...textProps }: TextProps & { name: string }): ReactNode {
+export const TeamName = memo(function TeamName({
+  name,
+  numberOfLines = 2,
+  style,
+  ...textProps
+}: TextProps & { name: string }): ReactNode {
   const [isTruncated, setIsTruncated] = useState(false);
   const { baseName, suffix } = splitNameSuffix(name);
   const fullName = suffix === null ? name : baseName + NO_BREAK_SPACE + suffix;
@@ -37,7 +42,7 @@ export function TeamName({ name, numberOfLines = 2, style, ...textProps }: TextP
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', flexShrink: 1, maxWidth: '100%', gap: SPACING.tight },

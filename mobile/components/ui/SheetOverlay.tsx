@@ -79,7 +79,7 @@ export const SheetOverlay = memo(function SheetOverlay({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={useOfflineBarHeight()}
-      style={[styles.overlay, !isShown && styles.hidden]}
+      style={[styles.overlay, !isShown && layout.hidden]}
     >
       <Animated.View aria-hidden style={[styles.backdrop, backdropStyle]}>
         <Pressable tabIndex={-1} onPress={isGuarded ? undefined : onClose} style={layout.fill} />
@@ -118,7 +118,6 @@ export const SheetOverlay = memo(function SheetOverlay({
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end', overflow: 'hidden' },
-  hidden: { display: 'none' },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: 'black' },
   panel: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTHS.sheet },
   content: { paddingTop: SPACING.gutter },
