@@ -8,7 +8,7 @@ const OUTPUT_DIRECTORY = 'screenshots';
 const GAP = 12;
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
-export const TABLET = { width: 820, height: 1180 };
+const TABLET = { width: 820, height: 1180 };
 
 export const test = base.extend({
   demo: [async ({ backend }, provide) => provide(await loadDemoData(backend)), { scope: 'worker', timeout: 300_000 }],

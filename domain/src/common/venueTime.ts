@@ -4,6 +4,9 @@ import { MINUTE_MS } from './durations.ts';
 
 dayjs.extend(utc);
 
+/** The dayjs format of the API's localStartAt. */
+export const LOCAL_DATE_TIME_FORMAT = 'YYYY-MM-DDTHH:mm';
+
 /** The venue's wall-clock time as a UTC-mode value. Offset arithmetic only: Hermes has unreliable zone data. */
 export function getVenueTime(instant: string | number, utcOffsetMinutes: number): Dayjs {
   return dayjs.utc(instant).add(utcOffsetMinutes, 'minute');

@@ -1,5 +1,5 @@
 import type { Dayjs } from 'dayjs';
-import { getVenueTime } from '../common/venueTime.ts';
+import { getVenueTime, LOCAL_DATE_TIME_FORMAT } from '../common/venueTime.ts';
 import { hasScore, type Game } from '../games/game.ts';
 import type { ScheduleChange } from './scheduleChange.ts';
 import { createStartMover } from './scheduleMove.ts';
@@ -7,7 +7,7 @@ import { createStartMover } from './scheduleMove.ts';
 export const MATCHDAY_ACTIONS = ['move', 'postpone', 'cancel', 'reinstate'] as const;
 export type MatchdayAction = (typeof MATCHDAY_ACTIONS)[number];
 
-export interface GameChange {
+export interface GameScheduleChange {
   gameId: string;
   change: ScheduleChange;
 }
@@ -48,7 +48,7 @@ export function moveGames(
   });
   return games.map((game, index) => ({
     ...game,
-    localStartAt: (starts[index] ? moveStart(starts[index]) : newStart).format('YYYY-MM-DDTHH:mm'),
+    localStartAt: (starts[index] ? moveStart(starts[index]) : newStart).format(LOCAL_DATE_TIME_FORMAT),
   }));
 }
 
@@ -56,7 +56,7 @@ export function moveGames(
 export function buildGameChanges(
   games: readonly (Game & { localStartAt?: string })[],
   action: MatchdayAction,
-): GameChange[] {
+): GameScheduleChange[] {
   return games.map(({ id, startAt, localStartAt }) => {
     const reinstatedStatus = startAt === null ? 'postponed' : 'scheduled';
     const statuses = {

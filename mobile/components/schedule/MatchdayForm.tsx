@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { capitalizeText } from '@homestand/domain/common/text';
-import { getVenueTime } from '@homestand/domain/common/venueTime';
+import { getVenueTime, LOCAL_DATE_TIME_FORMAT } from '@homestand/domain/common/venueTime';
 import { isGameInDivision } from '@homestand/domain/games/gameLists';
 import { describeMatchday } from '@homestand/domain/games/matchdays';
 import { listDivisionOptions } from '@homestand/domain/leagues/league';
@@ -56,7 +56,7 @@ export function MatchdayForm(context: MatchdayContext): ReactNode {
         {action.value === 'move' && (
           <>
             <StartFields
-              value={start.value ?? plan.firstStart?.format('YYYY-MM-DDTHH:mm') ?? null}
+              value={start.value ?? plan.firstStart?.format(LOCAL_DATE_TIME_FORMAT) ?? null}
               onChange={start.onChange}
             />
             <FieldError message={start.error} />

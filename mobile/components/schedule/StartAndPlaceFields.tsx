@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
-import { getVenueTime } from '@homestand/domain/common/venueTime';
+import { getVenueTime, LOCAL_DATE_TIME_FORMAT } from '@homestand/domain/common/venueTime';
 import type { Game } from '@homestand/domain/games/game';
 import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import { FieldError } from '@/components/forms/Field';
@@ -18,7 +18,7 @@ interface StartAndPlaceValues {
 /** The values of `game` moved by weekCount weeks, or empty values. */
 export function getStartAndPlaceValues(game: Game | undefined, weekCount = 0): StartAndPlaceValues {
   const start = game?.startAt ? getVenueTime(game.startAt, game.utcOffsetMinutes).add(weekCount, 'week') : null;
-  return { localStartAt: start?.format('YYYY-MM-DDTHH:mm') ?? '', venueName: game?.venue?.name ?? '' };
+  return { localStartAt: start?.format(LOCAL_DATE_TIME_FORMAT) ?? '', venueName: game?.venue?.name ?? '' };
 }
 
 /** Date, time and a typed place, in the enclosing FormProvider's form. */

@@ -1,7 +1,7 @@
 import type { Dayjs } from 'dayjs';
 import sql from 'sql-template-tag';
 import { computeSeries } from '@homestand/domain/brackets/computeSeries';
-import { getVenueTime } from '@homestand/domain/common/venueTime';
+import { getVenueTime, LOCAL_DATE_TIME_FORMAT } from '@homestand/domain/common/venueTime';
 import type { Game } from '@homestand/domain/games/game';
 import { getLocalStart } from '@homestand/domain/scheduling/matchdayChanges';
 import { localDateTimeSchema } from '@homestand/domain/scheduling/scheduleChange';
@@ -14,7 +14,7 @@ import { listBrackets, saveBracket } from './queries.ts';
 import { createSlotPlanner } from './slotPlans.ts';
 
 function formatLocalStart(start: Dayjs): string {
-  const localStartAt = start.format('YYYY-MM-DDTHH:mm');
+  const localStartAt = start.format(LOCAL_DATE_TIME_FORMAT);
   if (localDateTimeSchema.safeParse(localStartAt).success) return localStartAt;
   throw createValidationError({ localStartAt: 'Choose a nearer date.' });
 }

@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import type { EndpointBody } from '@homestand/domain/api/endpoint';
 import type { pickupGamesApi } from '@homestand/domain/api/pickupGames';
 import { getItemAt } from '@homestand/domain/common/collections';
-import { getVenueTime } from '@homestand/domain/common/venueTime';
+import { getVenueTime, LOCAL_DATE_TIME_FORMAT } from '@homestand/domain/common/venueTime';
 import type { Game } from '@homestand/domain/games/game';
 import { deleteGames, getGame, insertGames, listGamesByIds } from '../games/queries.ts';
 import { convertLocalStartAt } from '../leagues/timeZones.ts';
@@ -19,7 +19,7 @@ type Api = typeof pickupGamesApi;
 
 /** Wall-clock arithmetic, so a weekly time stays the same across a daylight-saving change. */
 function addDays(localDateTime: string, dayCount: number): string {
-  return getVenueTime(`${localDateTime}:00Z`, 0).add(dayCount, 'day').format('YYYY-MM-DDTHH:mm');
+  return getVenueTime(`${localDateTime}:00Z`, 0).add(dayCount, 'day').format(LOCAL_DATE_TIME_FORMAT);
 }
 
 function countDaysBetween(first: Game, second: Game): number {

@@ -1,5 +1,5 @@
 import { hasScore, type Game } from '@homestand/domain/games/game';
-import type { GameChange } from '@homestand/domain/scheduling/matchdayChanges';
+import type { GameScheduleChange } from '@homestand/domain/scheduling/matchdayChanges';
 import type { ScheduleChange } from '@homestand/domain/scheduling/scheduleChange';
 import { listGamesByIds } from '../games/queries.ts';
 import { createConflictError, createNotFoundError, createValidationError } from '../http/errors.ts';
@@ -58,7 +58,7 @@ export async function updateGameSchedules(write: LeagueWrite, entries: ScheduleE
 }
 
 /** Returns the games as they were before, in the order of `changes`. */
-export async function applyGameChanges(write: LeagueWrite, changes: GameChange[]): Promise<Game[]> {
+export async function applyGameChanges(write: LeagueWrite, changes: GameScheduleChange[]): Promise<Game[]> {
   const gameIds = changes.map(({ gameId }) => gameId);
   const gamesById = new Map((await listGamesByIds(write.transaction, gameIds)).map((game) => [game.id, game]));
   const entries = changes.map(({ gameId, change }) => {
