@@ -92,15 +92,15 @@ test('holding a crest and dragging it reorders the followed teams, and a tap sti
   const user = await createFollower(backend, teams.Alpha, teams.Bravo);
   const page = await openApp({ leagueId: league.id, user });
   await expect(getRowButtons(page)).toHaveText([/Alpha/, /Bravo/, /Edit/]);
-  await getRowButtons(page).first().hover();
+  // react-native-sortables ignores a press until it positions its items absolutely, 100 ms after measuring them.
+  await getRowButtons(page)
+    .and(page.locator('[aria-label="Followed teams"] [style*="position: absolute"] *'))
+    .first()
+    .hover();
   const { x, y, width } = await getRowButtons(page).first().boundingBox();
   const getWidth = async () => (await getRowButtons(page).first().boundingBox()).width;
-  // A press immediately after the row mounts may not start a drag.
-  await expect(async () => {
-    await page.mouse.up();
-    await page.mouse.down();
-    await expect.poll(getWidth, { timeout: 5_000 }).toBeGreaterThan(width);
-  }).toPass({ timeout: 20_000 });
+  await page.mouse.down();
+  await expect.poll(getWidth).toBeGreaterThan(width);
   await page.mouse.move(x + 1.9 * width, y + width / 2, { steps: 10 });
   await page.mouse.up();
   await expect.poll(() => getFollowedTeamIds(user)).toEqual([teams.Bravo.id, teams.Alpha.id]);

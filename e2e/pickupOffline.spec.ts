@@ -1,4 +1,5 @@
 import { gamesApi } from '@homestand/domain/api/games';
+import { pickupChargesApi } from '@homestand/domain/api/pickupCharges';
 import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
 import { createTestGroup } from '../server/test/support/pickup.ts';
 import { getVisibleText } from './support/actions.ts';
@@ -40,4 +41,40 @@ test('answers given offline survive a restart, and are sent although an earlier 
   await expect(refusal).toBeVisible();
   await page.getByRole('button', { name: 'Dismiss' }).click();
   await expect(refusal).toBeHidden();
+});
+
+test('payments marked offline are listed as not saved, also after a restart, until the ledger has them', async ({
+  backend,
+  openApp,
+}) => {
+  const { organiser, group, params, addGuest } = await createTestGroup(backend);
+  const playerIds = [(await addGuest('Ana')).id, (await addGuest('Ben')).id];
+  const { id: chargeId } = await organiser.call(pickupChargesApi.createCharge, {
+    params,
+    body: { period: 'January', amount: '8', playerIds },
+  });
+  const path = `/pickup/${group.id}?tab=payments`;
+  const page = await openApp({ path, user: organiser });
+  const checkbox = page.getByRole('checkbox', { name: /^Ana/ });
+  const notice = getVisibleText(page, /^Not saved/);
+  await checkbox.waitFor();
+
+  page.network.setOffline(true);
+  await checkbox.click();
+  await page.getByRole('radio', { name: 'By person' }).click();
+  await page.getByRole('button', { name: 'Mark paid: everything Ben owes' }).click();
+  await page.restartApp(path);
+  await expect(notice).toContainText('Not saved: Ana paid (January), Ben paid (January).');
+  await expect(checkbox).not.toBeChecked();
+
+  page.network.setOffline(false);
+  await checkbox.click();
+  await expect(notice).toContainText('Not saved: Ben paid (January).');
+  await organiser.call(pickupChargesApi.markPayment, {
+    params: { ...params, chargeId, playerId: playerIds[1] },
+    body: { paid: true },
+  });
+  await getVisibleText(page, '2 of 2 paid').waitFor();
+  await expect(notice).toBeHidden();
+  expect((await organiser.call(pickupChargesApi.listReceipts, { params })).receipts).toHaveLength(2);
 });

@@ -3,7 +3,7 @@ import type { Endpoint, EndpointInput, EndpointResponse } from '@homestand/domai
 import { getLeagueTopic } from '@homestand/domain/api/socketMessages';
 import { useScreenActivity } from '@/contexts/screenActivity';
 import { callApi } from '@/services/apiClient';
-import { getLeagueIds, getQueryKey, UNSTORED_META, type ApiQueryMeta } from '@/services/queryClient';
+import { getLeagueIds, getQueryKey, UNSTORED_META, useErasureCount, type ApiQueryMeta } from '@/services/queryClient';
 import { useTopics } from './useTopics';
 
 export type ApiQueryOptions<Data> = Omit<UseQueryOptions<Data>, 'queryKey' | 'meta'> & { meta?: ApiQueryMeta<Data> };
@@ -21,6 +21,7 @@ export function useApiQuery<E extends Endpoint, Data = EndpointResponse<E>>(
   input: EndpointInput<E>,
   options: ApiQueryOptions<NoInfer<Data>> = {},
 ): UseQueryResult<Data> {
+  useErasureCount();
   const query = useQuery<Data>({
     queryKey: getQueryKey(endpoint, input),
     queryFn: () => callApi(endpoint, input) as Promise<Data>,

@@ -7,7 +7,9 @@ import { findCachedGame } from '@/services/leagueGames';
 import { getQueryKey, queryClient } from '@/services/queryClient';
 import { useApiQuery } from './useApiQuery';
 
-function addCachedLeague(game: PartialGameDetail): PartialGameDetail {
+function findInitialGame(gameId: string): PartialGameDetail | undefined {
+  const game = findCachedGame(gameId);
+  if (!game) return undefined;
   const queryKey = getQueryKey(leaguesApi.getLeague, { params: { leagueId: game.leagueId } });
   return { ...game, league: queryClient.getQueryData(queryKey) };
 }
@@ -19,7 +21,8 @@ export function useGame(gameId: string): UseQueryResult<PartialGameDetail> {
     gamesApi.getGame,
     { params: { gameId } },
     {
-      initialData: () => card && addCachedLeague(card),
+      // Runs again whenever the query has no data, so it must not use `card`, which outlives a sign-out.
+      initialData: () => findInitialGame(gameId),
       initialDataUpdatedAt: 0,
       // Detail that was stored on an earlier visit can be older than the card.
       select: (game) => (card && card.updatedAt > game.updatedAt ? { ...game, ...card } : game),

@@ -3,8 +3,12 @@ import type { UntypedEndpointInput } from '@homestand/domain/api/endpoint';
 import { parseTopic, type ServerMessage } from '@homestand/domain/api/socketMessages';
 import type { Game } from '@homestand/domain/games/game';
 import { getLeagueIds, queryClient, refreshQuery } from './queryClient';
+import { prefetchTabQuery } from './tabQueries';
 
 export const RESUBSCRIBE_TIMEOUT_MS = 1_500;
+
+/** From each topic's latest message. */
+const updatedAtByTopic = new Map<string, string | undefined>();
 
 function findLeagueQueries(leagueId: string): Query[] {
   return queryClient.getQueryCache().findAll({
@@ -23,6 +27,11 @@ function replaceGame(data: Partial<Game> & { games?: Game[] }, game: Game): obje
   };
 }
 
+async function refreshChangedQuery(query: Query): Promise<void> {
+  await refreshQuery(query);
+  await prefetchTabQuery(query);
+}
+
 export function applyGameUpdate(game: Game): void {
   for (const query of findLeagueQueries(game.leagueId)) {
     const { data, dataUpdatedAt, isInvalidated } = query.state;
@@ -33,14 +42,22 @@ export function applyGameUpdate(game: Game): void {
       queryClient.setQueryData(query.queryKey, patchedData, { updatedAt: dataUpdatedAt });
       if (isInvalidated) query.invalidate();
     }
-    if (isAffectedByGame?.(game) ?? game.status !== 'live') void refreshQuery(query);
+    if (isAffectedByGame?.(game) ?? game.status !== 'live') void refreshChangedQuery(query);
   }
 }
 
 export function handleLeagueMessage(message: ServerMessage): void {
+  if (message.type !== 'game.updated' && message.type !== 'league.updated' && message.type !== 'subscribed') return;
+  const { topic, updatedAt } = message;
+  const isUnchanged =
+    message.type === 'subscribed' && updatedAt !== undefined && updatedAt === updatedAtByTopic.get(topic);
+  updatedAtByTopic.set(topic, updatedAt);
   if (message.type === 'game.updated') return applyGameUpdate(message.game);
-  if (message.type !== 'league.updated' && message.type !== 'subscribed') return;
-  for (const query of findLeagueQueries(parseTopic(message.topic).id)) void refreshQuery(query);
+  for (const query of findLeagueQueries(parseTopic(topic).id)) {
+    // A request that failed, or still may, has not delivered an earlier change.
+    const isSettled = query.state.status === 'success' && query.state.fetchStatus === 'idle';
+    void (isUnchanged && isSettled ? refreshQuery(query) : refreshChangedQuery(query));
+  }
 }
 
 /**

@@ -1,4 +1,5 @@
 import { QueryClient, type Query } from '@tanstack/react-query';
+import { create } from 'zustand';
 import type { Endpoint, EndpointInput, UntypedEndpointInput } from '@homestand/domain/api/endpoint';
 import type { Game } from '@homestand/domain/games/game';
 
@@ -69,9 +70,13 @@ export async function refreshQueries(endpoint?: Endpoint): Promise<void> {
   );
 }
 
+/** Renders its caller after each eraseQueries, also on a hidden screen, whose queries do not notify it. */
+export const useErasureCount = create(() => 0);
+
 /** Drops the data of `queries`, and fetches those that are on screen again. */
 export function eraseQueries(queries: Query[]): void {
   void queryClient.resetQueries({ predicate: (query) => queries.includes(query) });
   // A reset restores initialData, which was copied from other queries and can be private.
   for (const query of queries) query.setState({ data: undefined, status: 'pending' });
+  useErasureCount.setState((count) => count + 1);
 }

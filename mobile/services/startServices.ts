@@ -8,6 +8,7 @@ import { markServerReachable, selectIsOffline, useConnectivity } from '@/store/c
 import { useDismissals } from '@/store/dismissals';
 import { useFollows } from '@/store/follows';
 import { useNotificationPermission } from '@/store/notificationPermission';
+import { clearPaymentMarks, usePaymentMarks } from '@/store/paymentMarks';
 import { usePendingPick } from '@/store/pendingPick';
 import { usePendingSignIn } from '@/store/pendingSignIn';
 import { usePreferences } from '@/store/preferences';
@@ -41,6 +42,7 @@ export const PERSISTED_STORES = [
   useDismissals,
   useChatOutbox,
   useRsvpOutbox,
+  usePaymentMarks,
   useSeenStories,
   useNotificationPermission,
 ];
@@ -97,6 +99,7 @@ export async function startServices(apiUrl: string, adapters: PlatformAdapters):
     ...watchRsvpOutbox(),
     ...watchStories(),
     ...watchAlerts(adapters.notifier),
+    subscribeToSignOut(clearPaymentMarks),
     subscribeToSignOut(adapters.deleteTemporaryFiles),
     socketClient.addListener(handleLeagueMessage),
     socketClient.start({

@@ -1,10 +1,16 @@
 import { focusManager, QueryObserver } from '@tanstack/react-query';
+import { gamesApi } from '@homestand/domain/api/games';
+import { standingsApi } from '@homestand/domain/api/standings';
+import { callApi } from '@/services/apiClient';
 import { handleLeagueMessage, refreshAfterResume, RESUBSCRIBE_TIMEOUT_MS } from '@/services/liveUpdates';
-import { queryClient } from '@/services/queryClient';
+import { getQueryKey, queryClient } from '@/services/queryClient';
 import { SocketClient } from '@/services/SocketClient';
+import { usePreferences } from '@/store/preferences';
 import { FakeSocketServer } from '../../dev/backend/FakeSocketServer';
 import { createGame } from '../../domain/test/createGame';
 import { waitUntil } from './support/waitUntil';
+
+jest.mock('@/services/apiClient', () => ({ callApi: jest.fn() }));
 
 const TOPIC = 'league:league';
 const LATER_INSTANT = '2027-01-02T00:00:00.000Z';
@@ -102,4 +108,52 @@ test('a resume refreshes each stale query once, whether or not its topic is subs
   expect(listRequestCounts()).toEqual([1, 0]);
   await jest.advanceTimersByTimeAsync(RESUBSCRIBE_TIMEOUT_MS);
   expect(listRequestCounts()).toEqual([1, 1]);
+});
+
+describe('stored queries of the Games and Standings tabs that have no observer', () => {
+  const getTableKey = (leagueId) =>
+    getQueryKey(standingsApi.getStandings, { params: { leagueId }, query: { view: 'overall' } });
+  const subscribedMessage = { type: 'subscribed', topic: TOPIC, updatedAt: LATER_INSTANT };
+  const resultMessage = { ...createGameMessage(createGame(), { status: 'final' }), updatedAt: LATER_INSTANT };
+
+  async function countRequests(message) {
+    callApi.mockClear();
+    handleLeagueMessage(message);
+    await new Promise((resolve) => setTimeout(resolve));
+    return callApi.mock.calls.length;
+  }
+
+  beforeEach(() => {
+    usePreferences.setState({ leagueId: 'league' });
+    queryClient.setQueryData(getTableKey('league'), { points: 0 });
+    callApi.mockResolvedValue({ points: 3 });
+  });
+
+  test('are fetched after a result, and after a reconnect only if the league has changed', async () => {
+    expect(await countRequests(createGameMessage(createGame(), { status: 'live' }))).toBe(0);
+    expect(await countRequests(resultMessage)).toBe(1);
+    expect(queryClient.getQueryData(getTableKey('league'))).toEqual({ points: 3 });
+    expect(await countRequests(subscribedMessage)).toBe(0);
+    expect(await countRequests({ ...subscribedMessage, updatedAt: '2027-01-03T00:00:00.000Z' })).toBe(1);
+  });
+
+  test('are fetched after a reconnect if their last request failed', async () => {
+    callApi.mockRejectedValueOnce(new Error('No response'));
+    await countRequests(resultMessage);
+    expect(await countRequests(subscribedMessage)).toBe(1);
+  });
+
+  test('include the games after a change that sends none', async () => {
+    const gamesKey = getQueryKey(gamesApi.listLeagueGames, { params: { leagueId: 'league' } });
+    const season = { seasonId: 'season', updatedAt: LATER_INSTANT };
+    queryClient.setQueryData(gamesKey, { ...season, games: [] });
+    callApi.mockResolvedValue({ ...season, games: [createGame()], deletedIds: [], nextCursor: null });
+    await countRequests({ ...subscribedMessage, type: 'league.updated' });
+    expect(queryClient.getQueryData(gamesKey).games).toHaveLength(1);
+  });
+
+  test('are not fetched for a league other than the chosen one', async () => {
+    usePreferences.setState({ leagueId: 'other-league' });
+    expect(await countRequests(resultMessage)).toBe(0);
+  });
 });

@@ -7,6 +7,7 @@ import { AccessBoundary } from '@/components/ui/AccessBoundary';
 import { queryClient } from '@/services/queryClient';
 import { clearCachedData } from '@/services/session';
 import { useConfirmation } from '@/store/confirmation';
+import { addPaymentMarks } from '@/store/paymentMarks';
 import { addUnsentRsvp } from '@/store/rsvpOutbox';
 import { updateSessionUser, useSession } from '@/store/session';
 
@@ -39,9 +40,12 @@ test('a profile that arrives after sign-out is ignored', () => {
   expect(useSession.getState().user).toBeNull();
 });
 
-test('signing out asks before it deletes an unsent pickup answer', () => {
+test('signing out asks before it deletes an unsent pickup answer or an unsaved payment', () => {
   addUnsentRsvp({ gameId: '1', playerId: '2', answer: 'yes' });
+  addPaymentMarks([{ chargeId: '3', playerId: '2', paid: true }]);
   render(<SignOutButton />);
   fireEvent.press(screen.getByRole('button'));
-  expect(useConfirmation.getState().pending.message).toBe('1 unsent pickup answer will be deleted from this phone.');
+  expect(useConfirmation.getState().pending.message).toBe(
+    '1 unsent pickup answer and 1 unsaved payment will be deleted from this phone.',
+  );
 });

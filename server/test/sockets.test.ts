@@ -14,7 +14,7 @@ const backend = await startTestBackend();
 async function subscribeToLeague(league, baseUrl = backend.url, token = null) {
   const client = await openTestSocket(baseUrl, token);
   const topic = getLeagueTopic(league.id);
-  expect(await client.subscribe(topic)).toEqual({ type: 'subscribed', topic });
+  expect(await client.subscribe(topic)).toMatchObject({ type: 'subscribed', topic });
   return client;
 }
 
@@ -25,6 +25,14 @@ test("a guest receives the subscribed league's games and no other league's", asy
   const game = await addGame('Alpha', 'Bravo');
   expect(await client.takeMessage('game.updated')).toMatchObject({ game, updatedAt: game.updatedAt });
   expect(client.messages).toEqual([]);
+});
+
+test("the reply to a subscription has the time of the league's last change", async () => {
+  const { league, addGame } = await createTestLeague(backend);
+  const { updatedAt } = await addGame('Alpha', 'Bravo');
+  const topic = getLeagueTopic(league.id);
+  const client = await openTestSocket(backend.url, null);
+  expect(await client.subscribe(topic)).toEqual({ type: 'subscribed', topic, updatedAt });
 });
 
 test('a deletion tells subscribers to fetch again', async () => {

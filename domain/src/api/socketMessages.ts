@@ -20,7 +20,13 @@ export const clientMessageSchema = z.discriminatedUnion('type', [
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
 
 export const serverMessageSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('subscribed'), topic }).describe('Fetch what changed before now; sent again after a gap'),
+  z
+    .object({
+      type: z.literal('subscribed'),
+      topic,
+      updatedAt: z.string().optional().describe("A league's last change"),
+    })
+    .describe('Fetch what changed before now; sent again after a gap'),
   z.object({ type: z.literal('pong') }),
   z.object({ type: z.literal('error'), topic: topic.optional(), code: z.string(), message: z.string() }),
   z.object({ type: z.literal('game.updated'), topic, game: gameSchema, updatedAt: z.string() }),

@@ -6,6 +6,7 @@ import { listPendingItems } from '@/services/scoring/queueRecord';
 import { signOut } from '@/services/session';
 import { useChatOutbox } from '@/store/chatOutbox';
 import { requestConfirmation } from '@/store/confirmation';
+import { usePaymentMarks } from '@/store/paymentMarks';
 import { useRsvpOutbox } from '@/store/rsvpOutbox';
 import { useSession } from '@/store/session';
 
@@ -13,6 +14,7 @@ async function confirmAndSignOut(): Promise<void> {
   const unsentTexts = Object.entries({
     'unsent message': useChatOutbox.getState().unsentMessages.length,
     'unsent pickup answer': useRsvpOutbox.getState().unsentRsvps.length,
+    'unsaved payment': usePaymentMarks.getState().unconfirmedMarks.length,
   }).flatMap(([noun, count]) => (count > 0 ? formatCount(count, noun) : []));
   const hasUnsentScore = eventQueue.records
     .listRecords()

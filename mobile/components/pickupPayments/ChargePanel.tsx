@@ -14,7 +14,7 @@ import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { Panel } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
-import { usePendingMutation } from '@/hooks/usePendingMutation';
+import { usePaymentMutation } from '@/hooks/usePaymentMutation';
 import { hasErrorCode } from '@/services/errorMessages';
 import { openGroupTask, openPaymentHistory } from '@/services/pickup';
 import { showErrorToast, showToast } from '@/services/toasts';
@@ -60,9 +60,10 @@ interface PaymentCheckboxProps {
 }
 
 function PaymentCheckbox({ group, chargeId, playerName, payment, onToggle }: PaymentCheckboxProps): ReactNode {
-  const { send, pendingInput } = usePendingMutation(pickupChargesApi.markPayment, (error, { params }) => {
+  const { playerId } = payment;
+  const { send, pendingInput } = usePaymentMutation(pickupChargesApi.markPayment, (error) => {
     if (!hasErrorCode(error, PAYMENT_AMOUNT_MISMATCH)) return showErrorToast(error);
-    openPaymentHistory(group.id, params.playerId);
+    openPaymentHistory(group.id, playerId);
     showToast(error.message);
   });
   const paid = pendingInput?.body.paid ?? payment.paid;
@@ -76,7 +77,10 @@ function PaymentCheckbox({ group, chargeId, playerName, payment, onToggle }: Pay
       currency={group.currency}
       onPress={() => {
         onToggle();
-        send({ params: { leagueId: group.id, chargeId, playerId: payment.playerId }, body: { paid: !paid } });
+        send({
+          input: { params: { leagueId: group.id, chargeId, playerId }, body: { paid: !paid } },
+          marks: [{ chargeId, playerId, paid: !paid }],
+        });
       }}
     />
   );

@@ -20,6 +20,7 @@ import { BalanceCard, OWN_BALANCE_LABELS } from './BalanceCard';
 import { ChargePanel, PaymentRow } from './ChargePanel';
 import { PaymentReminderButton } from './PaymentReminderButton';
 import { PlayerBalanceRow } from './PlayerBalanceRow';
+import { UnsavedMarksNotice } from './UnsavedMarksNotice';
 
 const GROUPING_OPTIONS = [
   { value: false, label: 'By cost' },
@@ -126,6 +127,7 @@ export function GroupPayments({ group }: { group: PickupGroup }): ReactNode {
       />
       {isOrganiser && (
         <Footer>
+          <UnsavedMarksNotice group={group} charges={charges} />
           <View style={layout.row}>
             <Button
               icon="add"

@@ -16,6 +16,7 @@ import { addUnsentMessage, saveDraft } from '@/store/chatOutbox';
 import { useDismissals } from '@/store/dismissals';
 import { changeFollows } from '@/store/follows';
 import { useNotificationPermission } from '@/store/notificationPermission';
+import { addPaymentMarks } from '@/store/paymentMarks';
 import { usePendingPick } from '@/store/pendingPick';
 import { savePendingSignIn } from '@/store/pendingSignIn';
 import { usePreferences } from '@/store/preferences';
@@ -69,6 +70,7 @@ test('writes the storage of a phone that has used every store', async () => {
   addUnsentMessage({ id: randomUUID(), channelId, sender, text: 'On my way', sentAt: now });
   saveDraft(channelId, 'Who has the');
   addUnsentRsvp({ leagueId, gameId, playerId, answer: 'yes', isOwn: true, dateLabel: 'Thu 14 Jan, 19:00' });
+  addPaymentMarks([{ chargeId: randomUUID(), playerId, paid: true }]);
   markStorySeen({ id: storyId, expiresAt: now });
 
   const expectedKeys = [

@@ -7,7 +7,10 @@ import { allowChannelMembers } from './policy.ts';
 /** messageId is a new message's, or null after a deletion. */
 export const channelTopic: Topic<{ messageId: string | null }> = {
   prefix: 'channel',
-  authorize: (channelId, token, context) => allowChannelMembers.authorize({ token, params: { channelId } }, context),
+  async authorize(channelId, token, context) {
+    await allowChannelMembers.authorize({ token, params: { channelId } }, context);
+    return {};
+  },
   async loadMessages(channelId, { messageId }, { database }) {
     const topic = getChannelTopic(channelId);
     if (messageId === null) return [{ type: 'channel.updated', topic }];

@@ -12,7 +12,10 @@ interface LeagueChange {
 
 export const leagueTopic: Topic<LeagueChange> = {
   prefix: 'league',
-  authorize: (leagueId, token, context) => allowViewers.authorize({ token, params: { leagueId } }, context),
+  async authorize(leagueId, token, context) {
+    const { scope } = await allowViewers.authorize({ token, params: { leagueId } }, context);
+    return { updatedAt: scope.updatedAt };
+  },
   async loadMessages(leagueId, { updatedAt, gameIds, requiresRefetch }, { database }) {
     const topic = getLeagueTopic(leagueId);
     const games = gameIds.length > 0 ? await listGamesByIds(database, gameIds) : [];

@@ -6,7 +6,7 @@ import { idSchema } from '@homestand/domain/common/schemas';
 import { authenticateToken } from '../auth/tokens.ts';
 import type { ServerContext } from '../context.ts';
 import { createNotFoundError, createTooLargeError } from '../http/errors.ts';
-import type { Topic } from './topic.ts';
+import type { SubscriptionDetails, Topic } from './topic.ts';
 
 const MAX_TOPICS_PER_CONNECTION = 200;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
@@ -34,11 +34,11 @@ export class SubscriptionHub {
   ) {}
 
   async subscribe(connection: Connection, topicName: string): Promise<void> {
-    const isAuthorized = await this.authorizeSubscription(connection, topicName);
-    if (!isAuthorized || connection.socket.readyState !== connection.socket.OPEN) return;
+    const details = await this.authorizeSubscription(connection, topicName);
+    if (!details || connection.socket.readyState !== connection.socket.OPEN) return;
     connection.topicNames.add(topicName);
     this.subscribersByTopic.set(topicName, (this.subscribersByTopic.get(topicName) ?? new Set()).add(connection));
-    sendMessage(connection, { type: 'subscribed', topic: topicName });
+    sendMessage(connection, { type: 'subscribed', topic: topicName, ...details });
   }
 
   unsubscribe(connection: Connection, topicName: string): void {
@@ -89,19 +89,18 @@ export class SubscriptionHub {
     return { topic, id };
   }
 
-  /** Sends the reason to the client when it returns false. */
-  private async authorizeSubscription(connection: Connection, topicName: string): Promise<boolean> {
+  /** Sends the reason to the client when it returns null. */
+  private async authorizeSubscription(connection: Connection, topicName: string): Promise<SubscriptionDetails | null> {
     try {
       if (!connection.topicNames.has(topicName) && connection.topicNames.size >= MAX_TOPICS_PER_CONNECTION) {
         throw createTooLargeError(`A connection can subscribe to at most ${MAX_TOPICS_PER_CONNECTION} topics.`);
       }
       const { topic, id } = this.resolveTopic(topicName);
-      await topic.authorize(id, connection.token, this.context);
-      return true;
+      return await topic.authorize(id, connection.token, this.context);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       sendMessage(connection, { type: 'error', topic: topicName, code: error.code, message: error.message });
-      return false;
+      return null;
     }
   }
 }

@@ -13,6 +13,7 @@ export const userTopic: Topic<UserChange> = {
   async authorize(userId, token, context) {
     const { session } = await allowSignedIn.authorize({ token, params: {} }, context);
     if (session.userId !== userId) throw createForbiddenError('Only this user can subscribe.');
+    return {};
   },
   async loadMessages(userId, change, { database }) {
     const topic = getUserTopic(userId);
