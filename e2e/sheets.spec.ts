@@ -15,7 +15,7 @@ import {
   pauseNextCall,
 } from '../server/test/support/sheets.ts';
 import { getVisibleText } from './support/actions.ts';
-import { getButton } from './support/controls.ts';
+import { getButton, pressButtons } from './support/controls.ts';
 import { createTestLeague, expect as baseExpect, test } from './support/fixtures.ts';
 import { chooseImage } from './support/images.ts';
 import { chooseGameAction, fillScores, getScoreInput } from './support/resultForm.ts';
@@ -85,6 +85,32 @@ test('acceptance 7: a captain uploads the same sheet again after the game is fin
     await expect(getVisibleText(page, 'Score sheet applied')).toBeVisible();
     expect(await getGame()).toMatchObject({ ...BASKETBALL_RESULT, status: 'final', sheetStatus: 'done' });
   }
+});
+
+test('a captain corrects an applied sheet without another photo, and staff approve', async ({ backend, openApp }) => {
+  const { staff, game, addTeamMember, recordResult, getGame } = await createFixture(backend);
+  const captain = await addTeamMember('Alpha');
+  await readSheetPhoto(captain, game.id, await createSheetPhoto(captain, game, BASKETBALL_ENTRIES));
+  await confirmSheet(captain, game, { homeScore: 12, awayScore: 68 });
+  await waitForSheet(captain, game.id);
+  await recordResult(game, BASKETBALL_RESULT);
+
+  const path = `/game/${game.id}/sheet`;
+  const page = await openApp({ path, user: captain });
+  await pressButtons(page, 'Correct a mistake');
+  await expect(getScoreInput(page, 'Final score', 'Alpha')).toHaveValue('72');
+  await getScoreInput(page, 'Quarter 4', 'Bravo').fill('16');
+  await pressButtons(page, 'Add player statistics', 'Add players');
+  await page.getByRole('textbox', { name: 'Names and numbers' }).fill('7 Ana');
+  await pressButtons(page, 'Add 1 player');
+  await page.getByRole('checkbox', { name: 'Ana played' }).click();
+  await pressButtons(page, 'Confirm 72–69');
+  await expect(getButton(page, 'Withdraw the change')).toBeVisible();
+  expect((await getGame()).awayScore).toBe(68);
+
+  await pressButtons(await openApp({ path, user: staff }), 'Approve 72–69');
+  await expect(getVisibleText(page, 'Score sheet applied')).toBeVisible();
+  expect((await getGame()).awayScore).toBe(69);
 });
 
 test('reading goes on with the app closed, and a failed sheet is typed beside its photo', async ({

@@ -180,6 +180,22 @@ test('a captain can neither delete nor overwrite the photo that the result came 
   expect((await getSheet()).status).toBe('none');
 });
 
+test("an applied sheet comes back when a captain's correction of it is withdrawn or declined", async () => {
+  const { staff, captain, game, input, getSheet, applySheet } = await createFixture();
+  await readSheetPhoto(captain, game.id, blankPhoto);
+  const appliedSheet = await applySheet(captain, BASKETBALL_RESULT);
+  for (const [client, endpoint] of [
+    [captain, sheetsApi.deleteSheet],
+    [staff, sheetsApi.rejectProposal],
+  ]) {
+    const { proposal } = await applySheet(captain, { homeScore: 70, awayScore: 68 });
+    expect(proposal.input.homeScore).toBe(70);
+    await client.call(endpoint, input);
+    expect(await getSheet()).toEqual(appliedSheet);
+    expect((await captain.sendRequest(sheetsApi.getSheetPhoto, input)).status).toBe(200);
+  }
+});
+
 test("a bout's sheet is attached, and its result is typed", async () => {
   const { staff, game, input, getGame, applySheet } = await createFixture('jiujitsu');
   await expect(staff.call(sheetsApi.printSheet, input)).rejects.toMatchObject({ code: 'no_printed_sheet' });

@@ -21,13 +21,13 @@ function convertToInput(
   };
 }
 
-/** What the confirmation form starts from: a captain's proposal, else the reading, else the stored result. */
+/** What the confirmation form starts from: a captain's proposal, else an unapplied reading, else the stored result. */
 export function createSheetDraft(
-  { proposal, parsedResult }: Pick<ScoreSheet, 'proposal' | 'parsedResult'>,
+  { status, proposal, parsedResult }: Pick<ScoreSheet, 'status' | 'proposal' | 'parsedResult'>,
   storedResult: StoredResult,
 ): ResultDraft {
   const input = proposal?.input ?? (parsedResult && convertToInput(parsedResult, storedResult));
-  if (!input) return createResultDraft(storedResult);
+  if (!input || status === 'done') return createResultDraft(storedResult);
   const { game, settings, statLines } = storedResult;
   const { result } = resolveResult(getSportRules(game.sport).results, game, input, {
     settings,

@@ -85,6 +85,7 @@ function DeclineButton({ game, sheet }: SheetStepProps): ReactNode {
 export function ReviewNotices(props: SheetStepProps): ReactNode {
   const { game, sheet, onReplace } = props;
   const { failure, proposal, reading } = sheet;
+  const isApplied = sheet.status === 'done';
   const consequence = isLeagueStaff(useCurrentUser(), game.leagueId)
     ? 'Confirming replaces it.'
     : 'A change goes to league staff for approval.';
@@ -98,7 +99,7 @@ export function ReviewNotices(props: SheetStepProps): ReactNode {
           action={retakeButton}
         />
       ) : (
-        <SheetScore game={game} sheet={sheet} />
+        !isApplied && <SheetScore game={game} sheet={sheet} />
       )}
       {proposal ? (
         <>
@@ -110,7 +111,7 @@ export function ReviewNotices(props: SheetStepProps): ReactNode {
         </>
       ) : (
         <>
-          {reading && !failure && <ReadingNotice reading={reading} retakeButton={retakeButton} />}
+          {reading && !failure && !isApplied && <ReadingNotice reading={reading} retakeButton={retakeButton} />}
           {game.status === 'final' && <Notice message={`The saved result is ${formatMatchup(game)}. ${consequence}`} />}
           {game.status === 'cancelled' && (
             <Notice tone="warning" message={`The saved status is Cancelled. ${consequence}`} />

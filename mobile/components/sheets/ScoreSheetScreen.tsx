@@ -24,6 +24,7 @@ function ScoreSheetFlow({ game }: { game: Game }): ReactNode {
   const query = useScoreSheet(game.id);
   const isStaff = isLeagueStaff(useCurrentUser(), game.leagueId);
   const [isReplacing, setIsReplacing] = useState(false);
+  const [correctedUploadId, setCorrectedUploadId] = useState<string | null>(null);
   const upload = useSheetUpload(game.id, () => setIsReplacing(false));
   const picker = useImagePicker('photo', upload.pickPhoto);
   const { photo } = upload;
@@ -39,9 +40,13 @@ function ScoreSheetFlow({ game }: { game: Game }): ReactNode {
 
   function renderSheet(sheet: ScoreSheet): ReactNode {
     if (isReplacing || sheet.status === 'none') return <SheetSource game={game} picker={picker} />;
-    const isReadOnly = sheet.status === 'done' || sheet.failure?.code === 'other_game' || (sheet.proposal && !isStaff);
-    const Step = isReadOnly ? SheetSummary : SheetReview;
-    return <Step key={sheet.uploadId} game={game} sheet={sheet} onReplace={() => setIsReplacing(true)} />;
+    const stepProps = { game, sheet, onReplace: () => setIsReplacing(true) };
+    const isApplied = sheet.status === 'done' && sheet.uploadId !== correctedUploadId;
+    return isApplied || sheet.failure?.code === 'other_game' || (sheet.proposal && !isStaff) ? (
+      <SheetSummary key={sheet.uploadId} {...stepProps} onCorrect={() => setCorrectedUploadId(sheet.uploadId)} />
+    ) : (
+      <SheetReview key={sheet.uploadId} {...stepProps} onConfirmed={() => setCorrectedUploadId(null)} />
+    );
   }
 
   function returnToPreviousStep(): void {

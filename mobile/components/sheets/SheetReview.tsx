@@ -18,12 +18,17 @@ import { ReviewNotices } from './ReviewNotices';
 import { SheetActions, type SheetStepProps } from './SheetActions';
 import { SheetPhoto } from './SheetPhoto';
 
+interface SheetReviewProps extends SheetStepProps {
+  onConfirmed: () => void;
+}
+
 function SheetForm({
   game,
   sheet,
   onReplace,
+  onConfirmed,
   storedResult,
-}: SheetStepProps & { storedResult: StoredResult }): ReactNode {
+}: SheetReviewProps & { storedResult: StoredResult }): ReactNode {
   const { reading, proposal, uploadId } = sheet;
   const photo = useSheetPhoto(game.id, sheet);
   const resultForm = useResultForm(storedResult, {
@@ -31,6 +36,7 @@ function SheetForm({
     async saveResult(body) {
       const input = { params: { gameId: game.id }, query: { uploadId: uploadId ?? undefined }, body };
       setCachedSheet(game.id, await sendMutation(sheetsApi.confirmSheet, input));
+      onConfirmed();
     },
   });
 
@@ -74,7 +80,7 @@ function SheetForm({
 }
 
 /** The result form, filled in from the sheet. Without a reading, the photo stays above it to type from. */
-export function SheetReview(props: SheetStepProps): ReactNode {
+export function SheetReview(props: SheetReviewProps): ReactNode {
   return (
     <QueryBoundary query={useStoredResult(props.game.id)}>
       {(storedResult) => (

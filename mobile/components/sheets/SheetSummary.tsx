@@ -14,7 +14,7 @@ import { SheetPhoto } from './SheetPhoto';
 import { SheetScore } from './SheetScore';
 
 /** A sheet that this user has nothing to confirm on: applied, waiting for staff, or another game's. */
-export function SheetSummary(props: SheetStepProps): ReactNode {
+export function SheetSummary(props: SheetStepProps & { onCorrect: () => void }): ReactNode {
   const { game, sheet, onReplace } = props;
   const photo = useSheetPhoto(game.id, sheet);
   return (

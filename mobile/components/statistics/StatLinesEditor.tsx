@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { FieldErrors } from '@homestand/domain/api/errors';
@@ -15,6 +16,7 @@ import {
   type ScoredGame,
 } from '@homestand/domain/statistics/validateStatLines';
 import type { Player } from '@homestand/domain/teams/team';
+import { isStaffOrCaptain } from '@homestand/domain/users/user';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { PillSwitch } from '@/components/ui/PillSwitch';
@@ -25,6 +27,7 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Panel } from '@/components/ui/Surfaces';
 import { layout } from '@/constants/theme';
 import { useRoster } from '@/hooks/useTeam';
+import { useCurrentUser } from '@/store/session';
 import { FormerPlayerRow, StatLineRow, type StatLineRowProps } from './StatLineRow';
 
 interface LinesProps {
@@ -35,6 +38,7 @@ interface LinesProps {
 interface TeamLinesProps extends LinesProps {
   teamId: string;
   roster: Player[];
+  canEditRoster: boolean;
   group: StatGroup;
   fieldErrors: FieldErrors;
 }
@@ -49,14 +53,18 @@ function selectLineErrors(fieldErrors: FieldErrors, lineIndex: number, group: St
   );
 }
 
-function TeamLines({ teamId, roster, group, fieldErrors, value, onChange }: TeamLinesProps): ReactNode {
+function TeamLines({ teamId, roster, canEditRoster, group, fieldErrors, value, onChange }: TeamLinesProps): ReactNode {
   const [selectedPlayerId, setSelectedPlayerId] = useState<string | null>(null);
   // A player who has moved between these two teams is listed under the one played for.
   const playerIds = [...new Set([...roster.map(({ id }) => id), ...value.map(({ playerId }) => playerId)])].filter(
     (playerId) => !value.some((line) => line.playerId === playerId && line.teamId !== teamId),
   );
-  if (playerIds.length === 0)
-    return <Notice message="This team has no roster yet. Add its players on the team page." />;
+  if (playerIds.length === 0) {
+    const addButton = (
+      <Button variant="text" label="Add players" onPress={() => router.push(`/team/${teamId}/roster/paste`)} />
+    );
+    return <Notice message="This team has no players yet." action={canEditRoster ? addButton : undefined} />;
+  }
 
   const findLineIndex = (playerId: string): number =>
     value.findIndex((line) => line.playerId === playerId && isLineInGroup(line.stats, group));
@@ -106,7 +114,7 @@ function TeamLines({ teamId, roster, group, fieldErrors, value, onChange }: Team
 
 interface StatLinesEditorProps extends LinesProps {
   /** With the result as typed so far, which the lines are compared with. */
-  game: ScoredGame & Pick<Game, 'id' | 'teamId' | 'pickupGroupId'>;
+  game: ScoredGame & Pick<Game, 'id' | 'leagueId' | 'teamId' | 'pickupGroupId'>;
   settings: GameSettings;
 }
 
@@ -119,6 +127,9 @@ export function StatLinesEditor({ game, settings, ...lines }: StatLinesEditorPro
   const { teamId, groupIndex } = page;
   const group = groups[groupIndex];
   const rosterQuery = useRoster(teamId, game.pickupGroupId ? game.id : undefined);
+  const user = useCurrentUser();
+  // A pickup side and a standalone team's opponent have no roster.
+  const hasRoster = !game.pickupGroupId && (game.teamId ?? teamId) === teamId;
 
   const fieldErrors = validateStatLines(game.sport, settings, lines.value);
   const mismatches = findStatMismatches(game, lines.value);
@@ -162,6 +173,7 @@ export function StatLinesEditor({ game, settings, ...lines }: StatLinesEditorPro
               key={`${teamId} ${group.key}`}
               teamId={teamId}
               roster={players}
+              canEditRoster={hasRoster && isStaffOrCaptain(user, game.leagueId, [teamId])}
               group={group}
               fieldErrors={fieldErrors}
               {...lines}

@@ -62,6 +62,11 @@ function hasProposal(sheet: StoredSheet): boolean {
   return sheet.status === 'scoring' && sheet.confirmedInput !== null;
 }
 
+/** The sheet that the saved result came from, which a replacement or a proposal must keep. */
+function getAppliedSheet(sheet: StoredSheet | undefined): StoredSheet | null {
+  return sheet?.earlierSheet ?? (sheet?.status === 'done' ? { ...sheet, confirmedBy: null } : null);
+}
+
 /** Call before userId overwrites or deletes the sheet: a pending proposal's author would otherwise keep waiting. */
 async function alertProposalAuthor(write: LeagueWrite, gameId: string, userId: string): Promise<void> {
   const sheet = await findGameSheet(write.transaction, gameId);
@@ -100,7 +105,7 @@ export async function replaceSheet(
   await startReading(write, {
     gameId,
     photoUrl: await insertImage(write.transaction, image, { isPrivate: true }),
-    earlierSheet: sheet?.earlierSheet ?? (sheet?.status === 'done' ? { ...sheet, confirmedBy: null } : null),
+    earlierSheet: getAppliedSheet(sheet),
   });
 }
 
@@ -145,7 +150,12 @@ export async function confirmSheet(
       isConfirmed,
     });
   }
-  await saveSheet(write, { ...confirmedSheet, status: 'scoring', confirmedInput: input });
+  await saveSheet(write, {
+    ...confirmedSheet,
+    status: 'scoring',
+    confirmedInput: input,
+    earlierSheet: getAppliedSheet(sheet),
+  });
   await enqueueSheetAlert(write, sheet.gameId, {
     userIds: await listStaffUserIds(transaction, sheet.leagueId),
     title: 'Score sheet to approve',
@@ -159,7 +169,9 @@ export async function rejectProposal(write: LeagueWrite, reference: SheetReferen
     throw createConflictError('no_proposal', "This sheet isn't waiting for approval any more.");
   }
   const failure = { code: 'rejected', message: 'League staff looked at this sheet and kept the result.' } as const;
-  await saveSheet(write, { ...sheet, status: 'failed', failure, confirmedInput: null });
+  const { earlierSheet } = sheet;
+  const isSameUpload = earlierSheet?.uploadId === sheet.uploadId;
+  await saveSheet(write, isSameUpload ? earlierSheet : { ...sheet, status: 'failed', failure, confirmedInput: null });
   await enqueueSheetAlert(write, sheet.gameId, {
     userIds: sheet.confirmedBy === null ? [] : [sheet.confirmedBy],
     title: 'Score sheet declined',
