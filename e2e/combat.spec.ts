@@ -1,6 +1,9 @@
+import { bracketsApi } from '@homestand/domain/api/brackets';
+import { sanctionsApi } from '@homestand/domain/api/sanctions';
+import { createCombatLeague } from '../server/test/support/combat.ts';
 import { getVisibleText, openTab } from './support/actions.ts';
 import { finishGame } from './support/console.ts';
-import { getButton } from './support/controls.ts';
+import { confirmDialog, getButton, pressButtons } from './support/controls.ts';
 import { createEmail, expect, test } from './support/fixtures.ts';
 import { getScoreInput, submitResult } from './support/resultForm.ts';
 
@@ -209,4 +212,40 @@ test('an MMA card has a knockout, a split decision, a draw and a no contest', as
   await getButton(page, /^Follow Atlas/).click();
   await openTab(page, 'Following');
   await expect(getButton(page, /^Last: Fay beat Ana/)).toBeVisible();
+});
+
+test('staff reinstate an undated bracket bout, rename a fighter from the profile and see a suspension', async ({
+  backend,
+  openApp,
+}) => {
+  const { staff, params, light, competitors } = await createCombatLeague(backend, 'mma', {
+    Ana: 'Atlas',
+    Bea: 'Bravo',
+  });
+  const { Ana, Bea } = competitors;
+  const body = { name: 'Light', divisionId: light.id, entrantIds: [Ana.id, Bea.id] };
+  const [bout] = (await staff.call(bracketsApi.createBracket, { params, body })).games;
+  const page = await openApp({ path: `/game/${bout.id}`, user: staff });
+
+  await pressButtons(page, 'Enter result');
+  await expect(page.getByRole('checkbox', { name: 'Submission' })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: /Draw|No contest/ })).toHaveCount(0);
+  await pressButtons(page, 'Back', 'Manage bout', 'Cancel bout');
+  await confirmDialog(page, 'Cancel bout');
+  await pressButtons(page, 'Reinstate bout', 'Score live', 'Start Round 1', /^KO win, Ana/);
+  await expect(getVisibleText(page, /Ana wins by KO\./)).toBeVisible();
+
+  await page.goto(`/player/${Bea.id}`);
+  await pressButtons(page, 'Edit fighter');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Beatriz');
+  await pressButtons(page, 'Save changes');
+  await expect(page.getByRole('heading', { name: 'Beatriz' })).toBeVisible();
+
+  await staff.call(sanctionsApi.createSanction, {
+    params: { teamId: Bea.team.id },
+    body: { playerId: Bea.id, reason: 'Missed weight', gameCount: 2 },
+  });
+  await page.goto(`/league/${params.leagueId}/manage/add-game`);
+  await pressButtons(page, 'First fighter');
+  await expect(page.getByRole('radio', { name: /Suspended/ })).toContainText('Beatriz');
 });

@@ -5,6 +5,7 @@ import { scheduleApi } from '@homestand/domain/api/schedule';
 import { capitalizeText } from '@homestand/domain/common/text';
 import { getLeagueKind, hasScore, type Game } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
+import { getUnplayedStatus } from '@homestand/domain/scheduling/scheduleChange';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { canScoreGame, isLeagueStaff } from '@homestand/domain/users/user';
 import type { IconName } from '@/components/ui/Icon';
@@ -62,7 +63,7 @@ export function useGameActions(game: Game): GameAction[] {
       status === 'cancelled' && {
         label: `Reinstate ${term}`,
         icon: 'arrow-undo-outline',
-        run: () => updateGame.mutate({ params, body: { status: game.startAt === null ? 'postponed' : 'scheduled' } }),
+        run: () => updateGame.mutate({ params, body: { status: getUnplayedStatus(game) } }),
       },
     hasSheets &&
       status !== 'cancelled' &&

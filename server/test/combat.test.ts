@@ -9,7 +9,9 @@ import { gamesApi } from '@homestand/domain/api/games';
 import { importsApi } from '@homestand/domain/api/imports';
 import { leaguesApi } from '@homestand/domain/api/leagues';
 import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
+import { resultsApi } from '@homestand/domain/api/results';
 import { rostersApi } from '@homestand/domain/api/rosters';
+import { scheduleApi } from '@homestand/domain/api/schedule';
 import { seasonsApi } from '@homestand/domain/api/seasons';
 import { standingsApi } from '@homestand/domain/api/standings';
 import { statisticsApi } from '@homestand/domain/api/statistics';
@@ -187,6 +189,21 @@ test('a transfer moves unplayed bouts and undecided brackets, and leaves results
   await transferBea(Bea);
   const { medalTable } = await guest.call(standingsApi.getStandings, { params });
   expect(medalTable.rows.map(({ team }) => team.name)).toEqual(['Cobra', 'Atlas']);
+});
+
+test('an undated bracket bout is scheduled again after a reset or a reinstatement', async () => {
+  const { staff, params, light, competitors, recordEnding } = await createCombatLeague(backend, 'mma', ACADEMIES);
+  const body = { name: 'Light', divisionId: light.id, entrantIds: [competitors.Ana.id, competitors.Bea.id] };
+  const [bout] = (await staff.call(bracketsApi.createBracket, { params, body })).games;
+  const input = { params: { gameId: bout.id } };
+  const expectedFields = { status: 'scheduled', startAt: null };
+
+  await recordEnding(bout, KNOCKOUT);
+  await staff.call(resultsApi.resetGame, input);
+  expect(await guest.call(gamesApi.getGame, input)).toMatchObject(expectedFields);
+  for (const status of ['cancelled', 'scheduled'])
+    await staff.call(scheduleApi.updateGame, { ...input, body: { status } });
+  expect(await guest.call(gamesApi.getGame, input)).toMatchObject(expectedFields);
 });
 
 test('a third-place bout leaves one bronze', async () => {

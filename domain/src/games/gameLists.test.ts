@@ -11,6 +11,11 @@ test('a merge keeps the newest copy whatever the arrival order, and applies dele
   expect(mergeGames(games, [])).toBe(games);
 });
 
+test("a bracket's undated games are in the order of its rounds", () => {
+  const games = [1, 3, 5].map((bracketSlot) => createGame({ id: `game-${bracketSlot}`, bracketSlot, startAt: null }));
+  expect(mergeGames([], games).map(({ bracketSlot }) => bracketSlot)).toEqual([5, 3, 1]);
+});
+
 test('the nearest games surround the current time and stop at the ends of the season', () => {
   const games = [1, 2, 3, 4, 5, 6].map((day) =>
     createGame({ matchday: day, startAt: `2027-01-0${day}T10:00:00.000Z` }),

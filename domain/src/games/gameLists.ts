@@ -1,12 +1,22 @@
+import { getRoundIndex } from '../brackets/slots.ts';
 import type { Game } from './game.ts';
 
 function compareText(first: string, second: string): number {
   return Number(first > second) - Number(first < second);
 }
 
+/** Orders a bracket's undated games by round. */
+function getRoundOrder({ startAt, bracketSlot }: Game): number {
+  return startAt === null && bracketSlot !== null ? getRoundIndex(bracketSlot, 0) : 0;
+}
+
 /** By start time, with undated games last. */
 export function compareBySchedule(first: Game, second: Game): number {
-  return compareText(first.startAt ?? 'z', second.startAt ?? 'z') || compareText(first.id, second.id);
+  return (
+    compareText(first.startAt ?? 'z', second.startAt ?? 'z') ||
+    getRoundOrder(first) - getRoundOrder(second) ||
+    compareText(first.id, second.id)
+  );
 }
 
 export function compareLiveFirst(first: Game, second: Game): number {

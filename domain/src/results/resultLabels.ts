@@ -31,9 +31,11 @@ export function getBothSidesLabel({ sport, homePlayer }: Matchup): string {
   return `Both ${homePlayer ? `${terms.player}s` : terms.teams}`;
 }
 
-/** "Ana wins by split decision." */
+/** "Ana wins by split decision." or "Ana wins by KO." */
 export function formatVerdict(game: Matchup, { winner, method }: Decision): string {
-  return winner ? `${getSideName(game, winner)} wins by ${BOUT_METHOD_LABELS[method].toLowerCase()}.` : "It's a draw.";
+  const label = BOUT_METHOD_LABELS[method];
+  const methodText = label === label.toUpperCase() ? label : label.toLowerCase();
+  return winner ? `${getSideName(game, winner)} wins by ${methodText}.` : "It's a draw.";
 }
 
 function formatForfeit(forfeitedBy: ForfeitedBy, game: Matchup): string {

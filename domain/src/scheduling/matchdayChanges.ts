@@ -1,7 +1,7 @@
 import type { Dayjs } from 'dayjs';
 import { getVenueTime, LOCAL_DATE_TIME_FORMAT } from '../common/venueTime.ts';
 import { hasScore, type Game } from '../games/game.ts';
-import type { ScheduleChange } from './scheduleChange.ts';
+import { getUnplayedStatus, type ScheduleChange } from './scheduleChange.ts';
 import { createStartMover } from './scheduleMove.ts';
 
 export const MATCHDAY_ACTIONS = ['move', 'postpone', 'cancel', 'reinstate'] as const;
@@ -57,13 +57,12 @@ export function buildGameChanges(
   games: readonly (Game & { localStartAt?: string })[],
   action: MatchdayAction,
 ): GameScheduleChange[] {
-  return games.map(({ id, startAt, localStartAt }) => {
-    const reinstatedStatus = startAt === null ? 'postponed' : 'scheduled';
+  return games.map(({ id, startAt, bracketId, localStartAt }) => {
     const statuses = {
       move: 'scheduled',
       postpone: 'postponed',
       cancel: 'cancelled',
-      reinstate: reinstatedStatus,
+      reinstate: getUnplayedStatus({ startAt, bracketId }),
     } as const;
     return { gameId: id, change: { status: statuses[action], localStartAt } };
   });

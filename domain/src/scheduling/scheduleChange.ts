@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../common/limits.ts';
 import { createIntegerSchema, createTextSchema, idSchema, instantSchema } from '../common/schemas.ts';
+import type { Game } from '../games/game.ts';
 
 /** The venue's wall-clock time as YYYY-MM-DDTHH:mm. The server converts it with the league's time zone. */
 export const localDateTimeSchema = z
@@ -27,3 +28,11 @@ export const scheduleChangeSchema = z
     error: 'Give the start time only once.',
   });
 export type ScheduleChange = z.infer<typeof scheduleChangeSchema>;
+
+/** The status after a reinstatement. Only a bracket's game can be played without a date. */
+export function getUnplayedStatus({
+  startAt,
+  bracketId,
+}: Pick<Game, 'startAt' | 'bracketId'>): 'scheduled' | 'postponed' {
+  return startAt === null && bracketId === null ? 'postponed' : 'scheduled';
+}

@@ -6,6 +6,7 @@ import { competitorsApi } from '@homestand/domain/api/competitors';
 import { joinDetails } from '@homestand/domain/common/text';
 import type { Competitor } from '@homestand/domain/competitors/competitor';
 import { suggestNextBout } from '@homestand/domain/competitors/nextBout';
+import { listSuspendedPlayerIds } from '@homestand/domain/discipline/sanction';
 import type { Game } from '@homestand/domain/games/game';
 import { listDivisionOptions, type LeagueDetail } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
@@ -23,6 +24,7 @@ import { useCompetitors } from '@/hooks/useCompetitors';
 import { useField } from '@/hooks/useField';
 import { useLeagueGames } from '@/hooks/useLeague';
 import { useNowMs } from '@/hooks/useNowMs';
+import { useLeagueSanctions } from '@/hooks/useSanctions';
 import { sendMutation } from '@/services/mutations';
 import { navigateBack } from '@/services/navigation';
 import { showToast } from '@/services/toasts';
@@ -40,6 +42,7 @@ function BoutFields({
 }): ReactNode {
   const { terms } = getSportRules(league.sport);
   const nowMs = useNowMs();
+  const suspendedIds = listSuspendedPlayerIds(useLeagueSanctions(league.id).data?.sanctions ?? []);
   const form = useApiForm({
     schema: formSchema,
     defaultValues: {
@@ -68,7 +71,11 @@ function BoutFields({
       .map((player) => ({
         value: player.id,
         label: player.name,
-        subtitle: joinDetails([player.team.name, !isEntered(player) && 'New to this division']),
+        subtitle: joinDetails([
+          player.team.name,
+          suspendedIds.includes(player.id) && 'Suspended',
+          !isEntered(player) && 'New to this division',
+        ]),
         leading: <EntrantMark entrant={{ team: player.team, player }} size={28} />,
       }));
   }

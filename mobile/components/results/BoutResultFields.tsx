@@ -82,6 +82,7 @@ function EndTimeField(props: ResultFieldsProps & { title: string }): ReactNode {
 export function MmaResultFields(props: ResultFieldsProps): ReactNode {
   const { game, settings } = props.storedResult;
   const { bout } = props.draft;
+  const methodOptions = MMA_OPTIONS.filter(({ value }) => !game.isKnockout || hasWinner(value));
   const roundOptions = Array.from({ length: settings.periodCount }, (_value, index) => ({
     value: index + 1,
     label: `Round ${index + 1}`,
@@ -91,7 +92,7 @@ export function MmaResultFields(props: ResultFieldsProps): ReactNode {
       <Text role="heading" variant="title" align="center">
         {formatOwnMatchup(game, 'home')}
       </Text>
-      <BoutChoice {...props} name="method" label="How it ended" options={MMA_OPTIONS} />
+      <BoutChoice {...props} name="method" label="How it ended" options={methodOptions} />
       {hasWinner(bout.method) && <WinnerChoice {...props} label="Winner" />}
       {isStoppage(bout) && (
         <View style={layout.tightStack}>

@@ -56,7 +56,7 @@ export function GameTimeFields({ league, game }: GameTimeFieldsProps): ReactNode
         <NumberField
           control={control}
           name="matchday"
-          label={capitalizeText(getSportRules(league.sport).terms.matchday)}
+          label={`${capitalizeText(getSportRules(league.sport).terms.matchday)} number`}
           hint="Optional"
         />
       )}

@@ -1,10 +1,13 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { getSportRules } from '@homestand/domain/sports/registry';
+import { isStaffOrCaptain } from '@homestand/domain/users/user';
 import { CompetitorBouts, CompetitorRecords } from '@/components/competitors/CompetitorRecords';
 import { PlayerDiscipline } from '@/components/discipline/PlayerDiscipline';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { ScreenScrollView } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Section } from '@/components/ui/Section';
@@ -12,6 +15,7 @@ import type { StatScope } from '@/contexts/statScope';
 import { useDefaultLeague } from '@/hooks/useDefaultLeague';
 import { useRefresh } from '@/hooks/useRefresh';
 import { usePlayerStatistics, type PlayerStatisticsData } from '@/hooks/useStatistics';
+import { useCurrentUser } from '@/store/session';
 import { FigureCard, FigureRows, FIGURES_PER_ROW } from './Figures';
 import { GameLogTable } from './GameLogTable';
 import { PlayerHeader, PlayerHeaderSkeleton } from './PlayerHeader';
@@ -50,14 +54,27 @@ function PlayerSections({ data }: { data: PlayerStatisticsData }): ReactNode {
   );
 }
 
+function EditPlayerButton({ data: { league, player } }: { data: PlayerStatisticsData }): ReactNode {
+  const user = useCurrentUser();
+  if (player.teamId === null || !isStaffOrCaptain(user, league.id, [player.teamId])) return null;
+  return (
+    <IconButton
+      icon="create-outline"
+      label={`Edit ${getSportRules(league.sport).terms.player}`}
+      onPress={() => router.push(`/team/${player.teamId}/roster/${player.id}`)}
+    />
+  );
+}
+
 export function PlayerPage({ playerId, initialScope }: { playerId: string; initialScope: StatScope }): ReactNode {
   const [seasonId, setSeasonId] = useState(initialScope.seasonId);
   const [stage, setStage] = useState(initialScope.stage);
   const query = usePlayerStatistics(playerId, { seasonId, stage });
   const refresh = useRefresh(query);
   useDefaultLeague(query.data?.league);
+  const actions = query.data && <EditPlayerButton data={query.data} />;
   return (
-    <Screen isWide header={<Header title={query.data?.league.name ?? 'Player'} />}>
+    <Screen isWide header={<Header title={query.data?.league.name ?? 'Player'} actions={actions} />}>
       <QueryBoundary query={query} skeleton={<PlayerHeaderSkeleton />} notFound={{ title: 'Player not found' }}>
         {(data) => (
           <ScreenScrollView refresh={refresh}>

@@ -57,7 +57,7 @@ export const TeamGameRow = memo(function TeamGameRow({ game, teamId, isPast }: T
   const isBout = game.homePlayer !== null;
   const isUpcoming = game.status === 'scheduled' && !isPast;
   const details = [
-    start?.date ?? 'No date yet',
+    start?.date ?? (!hasScore(game) && 'No date yet'),
     !isBout && capitalizeText(side),
     game.roundName,
     isUpcoming ? game.venue?.name : getTeamResultNote(game, side),

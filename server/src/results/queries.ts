@@ -19,7 +19,8 @@ export async function updateGameResults(
 ): Promise<void> {
   await transaction.execute(sql`
     UPDATE games SET
-      status = CASE WHEN results.outcome IS NOT NULL THEN 'final' WHEN start_at IS NULL THEN 'postponed' ELSE 'scheduled' END,
+      status = CASE WHEN results.outcome IS NOT NULL THEN 'final'
+        WHEN start_at IS NULL AND bracket_id IS NULL THEN 'postponed' ELSE 'scheduled' END,
       schedule_revision = schedule_revision + (status IN ('postponed', 'cancelled'))::integer, outcome = results.outcome,
       home_score = "homeScore", away_score = "awayScore", period_scores = "periodScores",
       shootout_score = "shootoutScore", forfeited_by = "forfeitedBy", result_details = "resultDetails",

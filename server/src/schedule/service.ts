@@ -37,7 +37,8 @@ function resolveSchedule({ game, change }: ScheduleEntry, timeZone: string): Gam
     matchday = game.matchday,
     status = isRescheduled ? 'scheduled' : game.status,
   } = change;
-  const isDateRequired = change.status === 'scheduled' || (change.startAt === null && status !== 'postponed');
+  const isDateRequired =
+    (change.status === 'scheduled' && game.bracketId === null) || (change.startAt === null && status !== 'postponed');
   if (startAt === null && isDateRequired) throw createValidationError({ startAt: 'Choose a date and time.' });
   return { id: game.id, startAt, venueId, matchday, status };
 }
