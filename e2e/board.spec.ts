@@ -42,7 +42,8 @@ test("the board's web page shows a goal over the socket, and the right clock on 
 }) => {
   const { game, addGoal } = await startGame(backend);
   await page.clock.install({ time: Date.now() + 3_600_000 });
-  await page.goto(`${backend.url}/game/${game.id}/board`);
+  await page.goto(`${backend.url}/game/${game.id}`);
+  await page.getByRole('link', { name: 'Board mode' }).click();
   await expectRunningClock(page);
   // Stops the periodic refresh, so only the socket can deliver the goal.
   await page.clock.pauseAt(Date.now() + 7_200_000);

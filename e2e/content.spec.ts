@@ -130,10 +130,11 @@ test('a sponsor and a payment that staff set up reach a captain, and the first g
   await clickButton(page, 'Due date: not chosen');
   if (dueDate.month !== DateTime.utc().month) await clickButton(page, 'Next month');
   await page.getByRole('radio', { name: dueDate.toFormat('d LLLL yyyy'), exact: true }).click();
-  await page.getByRole('textbox', { name: 'Amount and how to pay' }).fill('25 a team');
+  await page.getByRole('textbox', { name: 'Amount and how to pay' }).fill('25 a team: https://pay.example/league');
   await clickButton(page, 'Save');
   await clickButton(captainPage, title);
   await expect(captainPage.getByRole('dialog', { name: title })).toContainText('25 a team');
+  await expect(captainPage.getByRole('link', { name: 'https://pay.example/league' })).toBeVisible();
   await clickButton(captainPage, 'Close');
   await expect
     .poll(() => getScheduledNotifications(captainPage))

@@ -22,6 +22,11 @@ test('a red card shows on the team page, and staff lengthen, lift, add and delet
   await expect(getVisibleText(page, '1 game left')).toBeVisible();
   await scorer.finishGame();
 
+  for (const name of ['Edit sanction: Ana Ruiz, Red card', /^Sent off against Bravo/]) await clickButton(name);
+  await getButton(page, 'Correct result').waitFor();
+  await clickButton('Back');
+  await expect(page.getByRole('group', { name: 'Suspended', exact: true })).toBeVisible();
+
   await clickButton('Edit sanction: Ana Ruiz, Red card');
   await clickButton('Increase Games suspended');
   await expect(getVisibleText(page, 'Misses the next 2 games.')).toBeVisible();

@@ -11,7 +11,7 @@ const getLastStart = (page) => page.playerUrls.at(-1)?.searchParams.get('start')
 
 /** A football game with a full-game video that starts at 0:30. */
 async function createVideoGame(backend) {
-  const { staff, teams, addGame } = await createTestLeague(backend);
+  const { staff, teams, addGame, recordResult } = await createTestLeague(backend);
   const game = await addGame('Alpha', 'Bravo');
   const params = { gameId: game.id };
   await staff.call(videosApi.addVideo, { params, body: { url: 'https://youtu.be/aqz-KE-bpKQ?t=30' } });
@@ -19,7 +19,7 @@ async function createVideoGame(backend) {
     const goal = { id: randomUUID(), type: 'goal', teamId: teams.Alpha.id, period, elapsedMs: elapsedSeconds * 1000 };
     return staff.call(eventsApi.addEvents, { params, body: { events: [goal] } });
   }
-  return { staff, game, addGoal, options: { path: `/game/${game.id}`, prepare: routeYouTube } };
+  return { staff, game, addGoal, recordResult, options: { path: `/game/${game.id}`, prepare: routeYouTube } };
 }
 
 for (const viewport of [
@@ -96,6 +96,15 @@ test('staff mark the halves and correct an event, and a timeline tap starts just
   await getButton(page, /^Edit Full replay/).click();
   await page.getByRole('textbox', { name: 'YouTube link' }).fill('youtu.be/eRsGyueVLvQ');
   await expect(getVisibleText(page, 'clears the times you marked')).toBeVisible();
+});
+
+test('marking the halves of a typed result says that it has no moments', async ({ openApp, backend }) => {
+  const { staff, game, recordResult, options } = await createVideoGame(backend);
+  await recordResult(game, { homeScore: 1, awayScore: 0 });
+  const page = await openApp({ ...options, user: staff });
+  await getButton(page, 'Edit videos').click();
+  await getButton(page, 'Mark halves').click();
+  await expect(getVisibleText(page, 'This result has no timeline')).toBeVisible();
 });
 
 test('staff add, rename, reorder and remove a video, and a viewer sees each change', async ({ openApp, backend }) => {

@@ -38,6 +38,14 @@ test('a scheduled game shows its absolute start and no score', async () => {
   expect(image).toMatchObject({ title: 'Up next', note: 'Sat 1 Jun, 15:00', sides: [{ score: '' }, { score: '' }] });
 });
 
+test('a finished semi-final is not headlined "Final"', async () => {
+  const { addResult } = await createTestLeague(backend);
+  const { id: gameId } = await addResult('Alpha', 'Bravo', 2, 1);
+  const game = await guest.call(gamesApi.getGame, { params: { gameId } });
+  expect(buildGameImage(game).title).toBe('Final');
+  expect(buildGameImage({ ...game, roundName: 'Semi-finals' }).title).toBe('Result');
+});
+
 test('a bout won from behind on points shows its winner, not its score', async () => {
   const { addBout, recordEnding } = await createCombatLeague(backend, 'jiujitsu', { Ana: 'North', Bea: 'South' });
   const bout = await recordEnding(await addBout('Ana', 'Bea'), { method: 'submission', winner: 'home' }, [2, 4]);

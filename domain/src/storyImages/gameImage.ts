@@ -31,9 +31,12 @@ export function buildGameImage(game: GameDetail): GameImage {
     };
   }
 
+  // On a bracket's game, the headline "Final" would read as its round.
+  const statusLabel =
+    game.status === 'final' && game.roundName !== null && !game.forfeitedBy ? 'Result' : getStatusLabel(game);
   return {
     type: 'game',
-    title: isScheduled ? 'Up next' : getStatusLabel(game),
+    title: isScheduled ? 'Up next' : statusLabel,
     subtitle: joinDetails([game.standings.home?.divisionName, getMatchdayName(game)]) || sportName,
     league,
     sponsors,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Game } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import { getBoardPath } from '@homestand/domain/links/paths';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
@@ -14,6 +15,10 @@ export function MirroringSheet({ game, ...sheet }: Pick<SheetProps, 'isOpen' | '
   const shareLink = useShareLink();
   const hasPublicPage = !game.pickupGroupId;
   const url = createShareUrl(getBoardPath(game.id));
+  // The full address is too long for a TV's remote control. The home page lists leagues, but no standalone teams.
+  const shortcutText = game.teamId
+    ? ''
+    : `, or find the ${getSportRules(game.sport).terms.game} at ${new URL(url).host} and choose Board mode`;
   return (
     <Sheet {...sheet} title="Show on a TV">
       <SeparatedRows>
@@ -31,7 +36,7 @@ export function MirroringSheet({ game, ...sheet }: Pick<SheetProps, 'isOpen' | '
           <ListRow
             icon="laptop-outline"
             title="Any TV or laptop with a browser"
-            subtitle="Open this address there, and your phone stays free for scoring. An iPhone can't mirror to a Chromecast, so cast this page from a laptop."
+            subtitle={`Open this address there${shortcutText}. Your phone stays free for scoring. An iPhone can't mirror to a Chromecast, so cast from a laptop.`}
           />
         )}
       </SeparatedRows>

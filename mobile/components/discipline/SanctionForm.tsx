@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -9,6 +10,7 @@ import {
   MAX_SANCTION_GAMES,
   type Sanction,
 } from '@homestand/domain/discipline/sanction';
+import { getGamePath } from '@homestand/domain/links/paths';
 import { RemovableFormBody } from '@/components/forms/RemovableFormBody';
 import { SelectField } from '@/components/forms/SelectField';
 import { StepperField } from '@/components/forms/StepperField';
@@ -22,7 +24,7 @@ import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useField } from '@/hooks/useField';
 import { sendMutation } from '@/services/mutations';
-import { navigateBack, openGame } from '@/services/navigation';
+import { navigateBack } from '@/services/navigation';
 
 const formSchema = sanctionsApi.createSanction.body.extend({ isLifted: z.boolean() });
 
@@ -111,7 +113,8 @@ export function SanctionForm({ team, players, terms, teamSanctions, sanction }: 
           <ListRow
             title={`Sent off against ${sanction?.opponentName}`}
             subtitle="If the card is a mistake, correct it there and the sanction goes too."
-            onPress={() => openGame(gameId)}
+            // Replaces this form, because correcting the card deletes its sanction.
+            onPress={() => router.replace(getGamePath(gameId))}
           />
         )}
       </SeparatedRows>

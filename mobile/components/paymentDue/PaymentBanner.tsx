@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { describePaymentNotice, isNoticeActive } from '@homestand/domain/paymentDue/paymentNotice';
 import { Icon } from '@/components/ui/Icon';
+import { LinkedText } from '@/components/ui/LinkedText';
 import { Sheet } from '@/components/ui/Sheet';
 import { TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
@@ -31,9 +32,7 @@ export function PaymentBanner({ leagueId }: { leagueId: string }): ReactNode {
         <Icon name="chevron-forward" size={18} color="page" />
       </TouchableCard>
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={title} subtitle={notice.leagueName}>
-        <Text selectable variant="row">
-          {notice.paymentNote || 'Ask league staff for the amount and how to pay.'}
-        </Text>
+        <LinkedText variant="row">{notice.paymentNote || 'Ask league staff for the amount and how to pay.'}</LinkedText>
         <Text color="secondary">You pay the league directly. Homestand takes no payments.</Text>
       </Sheet>
     </>

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { postsApi } from '@homestand/domain/api/posts';
-import { canEditPost, splitLinks, type Post } from '@homestand/domain/content/post';
+import { canEditPost, type Post } from '@homestand/domain/content/post';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
 import { SponsorBanner } from '@/components/sponsors/SponsorBanner';
 import { Chip } from '@/components/ui/Chip';
+import { LinkedText } from '@/components/ui/LinkedText';
 import { ScreenScrollView } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Text } from '@/components/ui/Text';
@@ -15,7 +16,6 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useDefaultLeague } from '@/hooks/useDefaultLeague';
 import { useLeague } from '@/hooks/useLeague';
 import { usePost } from '@/hooks/usePosts';
-import { openExternalUrl } from '@/services/externalLinks';
 import { openPostEditor } from '@/services/posts';
 import { showToast } from '@/services/toasts';
 import { useCurrentUser } from '@/store/session';
@@ -40,28 +40,6 @@ function PostActions({ post: { id: postId, leagueId, pinned } }: { post: Post })
   );
 }
 
-function PostBody({ body }: { body: string }): ReactNode {
-  return (
-    <Text selectable style={styles.body}>
-      {splitLinks(body).map(({ text, isLink }, index) =>
-        isLink ? (
-          <Text
-            key={index}
-            role="link"
-            color="blue"
-            onPress={() => openExternalUrl(text)}
-            style={[styles.body, styles.link]}
-          >
-            {text}
-          </Text>
-        ) : (
-          text
-        ),
-      )}
-    </Text>
-  );
-}
-
 export function PostReader({ leagueId, postId }: { leagueId: string; postId: string }): ReactNode {
   const league = useLeague(leagueId).data;
   const user = useCurrentUser();
@@ -80,7 +58,7 @@ export function PostReader({ leagueId, postId }: { leagueId: string; postId: str
             </View>
             {post.imageUrl !== null && <PostImage url={post.imageUrl} maxHeight={560} />}
             {post.video && <InlineVideo source={post.video} title="Video" />}
-            {post.body !== '' && <PostBody body={post.body} />}
+            {post.body !== '' && <LinkedText style={styles.body}>{post.body}</LinkedText>}
             {league && <SponsorBanner sponsors={league.sponsors} placement="content" />}
           </ScreenScrollView>
         )}
@@ -92,5 +70,4 @@ export function PostReader({ leagueId, postId }: { leagueId: string; postId: str
 const styles = StyleSheet.create({
   title: createTextStyle(26, FONTS.bold),
   body: { fontSize: 17, lineHeight: 27 },
-  link: { textDecorationLine: 'underline' },
 });

@@ -9,6 +9,7 @@ import { formatMomentLabel, getEventSeconds, MOMENT_LEAD_SECONDS } from '@homest
 import { getVideoTitle, type Video } from '@homestand/domain/videos/video';
 import { FormBody } from '@/components/forms/FormBody';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -108,6 +109,9 @@ export function VideoMarksForm({ game, video }: { game: GameDetail; video: Video
 
   return (
     <FormBody form={form} submitLabel="Save">
+      {game.status === 'final' && game.timeline.length === 0 && (
+        <Notice tone="warning" message="This result has no timeline, so there are no moments to jump to yet." />
+      )}
       <Section title={`Start of each ${getSportRules(game.sport).terms.period}`}>
         <Text color="secondary">
           Play the video, find each start (with no game clock, the first recorded play) and type the time that the

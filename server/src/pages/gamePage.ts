@@ -8,7 +8,7 @@ import { formatCompetition, formatStanding, type GameDetail } from '@homestand/d
 import { formatSideScore, getSideName, getStartLabels } from '@homestand/domain/games/gameLabels';
 import { buildTimelineSections } from '@homestand/domain/games/timelineSections';
 import { formatGameHeadline } from '@homestand/domain/links/linkTexts';
-import { getLeaguePath, getTeamPath } from '@homestand/domain/links/paths';
+import { getBoardPath, getLeaguePath, getTeamPath } from '@homestand/domain/links/paths';
 import { buildLineScore } from '@homestand/domain/results/lineScore';
 import { formatScorePair } from '@homestand/domain/results/resultLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
@@ -119,7 +119,10 @@ export const gamePageRoutes = defineLeaguePage(
           ${renderLineScore(game)}
           <div class="columns">
             ${renderKeyEvents(game)}
-            <div class="stack">${renderSection('Videos', renderPanel(videoRows))}${renderInformation(game, nowMs)}</div>
+            <div class="stack">
+              ${renderSection('Videos', renderPanel(videoRows))}${renderInformation(game, nowMs)}
+              <p><a class="button" href="${getBoardPath(game.id)}">Board mode</a></p>
+            </div>
           </div>
         </div>
         ${renderSponsors(game.sponsors, 'gameDetail')}`,
