@@ -1,4 +1,5 @@
-import { startTransition, useEffect, useState } from 'react';
+// eslint-disable-next-line no-restricted-syntax -- The transition only adds a tab, so no mounted list renders in it.
+import { startTransition, useEffect, useEffectEvent, useState } from 'react';
 import { useScreenActivity } from '@/contexts/screenActivity';
 import { usePreferences } from '@/store/preferences';
 
@@ -6,31 +7,28 @@ const PRELOAD_ORDER = ['standings', 'following', 'teams', 'content', 'games'];
 /** Leaves time for the previous tab's responses, and for touches. */
 const PRELOAD_DELAY_MS = 300;
 
-interface MountedTabs {
-  leagueId: string | null;
-  names: string[];
+/** A list of tab names that is empty again when leagueId changes, and the function that appends to it. */
+function useTabNames(leagueId: string | null): [string[], (name: string) => void] {
+  const [tabs, setTabs] = useState({ leagueId, names: [] as string[] });
+  const names = tabs.leagueId === leagueId ? tabs.names : [];
+  return [names, (name) => setTabs({ leagueId, names: [...names, name] })];
 }
 
-function addTab(tabs: MountedTabs, leagueId: string | null, name: string): MountedTabs {
-  if (tabs.leagueId !== leagueId) return { leagueId, names: [name] };
-  return tabs.names.includes(name) ? tabs : { leagueId, names: [...tabs.names, name] };
-}
-
-/** The visited tabs, and those mounted ahead while no screen covers the tabs. The list restarts per league. */
+/** The visited tabs, and those mounted ahead while no screen covers the tabs. */
 export function useMountedTabs(focusedName: string): string[] {
   const leagueId = usePreferences((state) => state.leagueId);
-  const [tabs, setTabs] = useState<MountedTabs>({ leagueId, names: [focusedName] });
-  const { names } = addTab(tabs, leagueId, focusedName);
+  const [visitedNames, addVisitedName] = useTabNames(leagueId);
+  const [preloadedNames, addPreloadedName] = useTabNames(leagueId);
+  if (!visitedNames.includes(focusedName)) addVisitedName(focusedName);
+  const names = [...visitedNames, ...preloadedNames];
   const canPreload = useScreenActivity() === 'active' && leagueId !== null;
   const nextName = canPreload && PRELOAD_ORDER.find((name) => !names.includes(name));
-
-  useEffect(() => setTabs((previous) => addTab(previous, leagueId, focusedName)), [leagueId, focusedName]);
+  // A tap can interrupt a transition.
+  const preloadTab = useEffectEvent((name: string) => startTransition(() => addPreloadedName(name)));
 
   useEffect(() => {
     if (!nextName) return;
-    // A tap can interrupt a transition.
-    const preloadTab = (): void => startTransition(() => setTabs((previous) => addTab(previous, leagueId, nextName)));
-    const timer = setTimeout(preloadTab, PRELOAD_DELAY_MS);
+    const timer = setTimeout(() => preloadTab(nextName), PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [leagueId, nextName, focusedName]);
 

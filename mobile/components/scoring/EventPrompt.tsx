@@ -1,3 +1,4 @@
+// eslint-disable-next-line no-restricted-syntax -- Nothing below this component is a FlashList.
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SIDES } from '@homestand/domain/common/sides';

@@ -1,3 +1,4 @@
+// eslint-disable-next-line no-restricted-syntax -- Nothing below this component is a FlashList.
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import isEqual from 'react-fast-compare';
 import { View } from 'react-native';
