@@ -5,9 +5,11 @@ import { pagesApi } from '@homestand/domain/api/pages';
 import { listUrls } from '../dev/routes/routeCases.ts';
 import { auditScreen } from './support/accessibility/audit.ts';
 import { setFontScale } from './support/accessibility/fontScale.ts';
+import { navigateInApp, trackRequests } from './support/accessibility/navigation.ts';
 import { SCREEN_GROUPS, test } from './support/accessibility/screenGroups.ts';
 import { findTextLayoutViolations } from './support/accessibility/textLayout.ts';
 import { getVisibleText } from './support/actions.ts';
+import { getButton } from './support/controls.ts';
 import { expect } from './support/fixtures.ts';
 import { routeYouTube } from './support/youtube.ts';
 
@@ -55,6 +57,20 @@ test('the font scale emulation honours maxFontSizeMultiplier', async ({ openApp,
 
   await expect(chipText).toHaveCSS('font-size', '28px');
   await expect(page.getByRole('tab').getByText('Standings')).toHaveCSS('font-size', '14.4px');
+});
+
+test('large text keeps names whole and stacks fields', async ({ openApp, demo, routeParams }) => {
+  const page = await openApp({ leagueId: routeParams.leagueId[0], user: demo.staff, prepare: trackRequests });
+  await page.getByRole('tab', { name: 'Teams' }).click();
+  await setFontScale(page, 2);
+  for (const name of ['Riverside Amateur League', 'Deportivo Atlético San Martín']) {
+    const text = getButton(page, new RegExp(name)).getByText(name, { exact: true });
+    // Glyph boxes overflow their line by a few pixels; a truncated line adds its whole height.
+    expect(await text.evaluate((element) => element.scrollHeight - element.clientHeight), name).toBeLessThan(8);
+  }
+
+  await navigateInApp(page, '/new-tournament');
+  for (const name of [/^Date:/, /^Start time:/]) await expect(getButton(page, name)).toHaveCSS('width', '296px');
 });
 
 test('the audit reports each kind of violation', async ({ page }) => {

@@ -18,3 +18,8 @@ export function useFontScale(): number {
 export function useIsLargeText(): boolean {
   return useFontScale() > COMPACT_FONT_SCALE;
 }
+
+/** numberOfLines for a name in a row whose height follows its content. */
+export function useNameLineCount(): number {
+  return useIsLargeText() ? 4 : 2;
+}

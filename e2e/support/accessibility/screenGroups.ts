@@ -1,7 +1,11 @@
 import path from 'node:path';
 import { gamesApi } from '@homestand/domain/api/games';
 import { leaguesApi } from '@homestand/domain/api/leagues';
+import { standaloneTeamsApi } from '@homestand/domain/api/standaloneTeams';
+import { teamsApi } from '@homestand/domain/api/teams';
+import { groupByMatchday } from '@homestand/domain/games/matchdays';
 import { SPORTS } from '@homestand/domain/sports/sport';
+import { TWO_SEASON_LEAGUE_NAME } from '../../../dev/demo/steps/seasons.ts';
 import { createRouteParams } from '../../../dev/routes/createRouteParams.ts';
 import { getUrlPattern, isRouteFile, listAppFiles, listUrls } from '../../../dev/routes/routeCases.ts';
 import { TEST_LOGINS } from '../../../dev/testLogins.ts';
@@ -13,7 +17,8 @@ import { navigateInApp, trackRequests, waitUntilLoaded } from './navigation.ts';
 const APP_DIRECTORY = path.resolve(import.meta.dirname, '../../../mobile/app');
 const URL_PATTERNS = listAppFiles(APP_DIRECTORY).filter(isRouteFile).map(getUrlPattern).sort();
 const OPERATOR_URL_PATTERN = /^\/(moderation|platform-posts|my-team\/invitations)/;
-const ERROR_TITLE_PATTERN = /^(No access|Sign in needed|Not found|That didn't load|Something went wrong)$/;
+const ERROR_TITLE_PATTERN =
+  /^(No access|Sign in needed|Not found|(?!Link)\w+ not found|That didn't load|Something went wrong)$/;
 
 /** The buttons that open each sheet or dialog, pressed in order. */
 const DIALOGS = [
@@ -39,8 +44,8 @@ export const test = base.extend({
   /** Opens each screen of a SCREEN_GROUPS entry, and calls inspectScreen(page, name) on it and on its other tabs. */
   visitScreens: async ({ openApp, backend, demo, routeParams }, provide) => {
     await provide(async ({ login = 'staff', listScreens }, inspectScreen) => {
-      const { leagueId = routeParams.leagueId[0], screens } = await listScreens(routeParams, demo);
       const user = login === 'guest' ? undefined : (demo[login] ?? (await backend.signIn(TEST_LOGINS[login])));
+      const { leagueId = routeParams.leagueId[0], screens } = await listScreens(routeParams, demo, user);
       const page = await openApp({ leagueId, user, prepare: trackRequests });
       await page.getByRole('tablist', { name: 'Main' }).waitFor();
       for (const screen of screens) await test.step(screen.name, () => visitScreen(page, screen, inspectScreen));
@@ -83,6 +88,11 @@ function defineGroup(entries, login) {
   };
 }
 
+/** Omits each name whose URL is falsy. */
+function listNamedScreens(namePrefix, urlsByName) {
+  return Object.entries(urlsByName).flatMap(([name, url]) => (url ? { name: `${namePrefix} ${name}`, url } : []));
+}
+
 async function listSportScreens(sport, { staff, leagues }) {
   const demoLeague = leagues.find(({ league }) => league.sport === sport);
   const { id: leagueId } =
@@ -103,8 +113,36 @@ async function listSportScreens(sport, { staff, leagues }) {
     console: `/game/${findGame('scheduled').id}/score`,
     'locked console': sport === 'football' && `/game/${liveGame.id}/score`,
   };
-  const screens = Object.entries(urlsByName).flatMap(([name, url]) => (url ? { name: `${sport} ${name}`, url } : []));
-  return { leagueId, screens };
+  return { leagueId, screens: listNamedScreens(sport, urlsByName) };
+}
+
+/** Routes that show only an empty state with the default route parameters. */
+async function listPopulatedScreens({ leagueId: [leagueId], gameId: [playedGameId] }, { staff }) {
+  const { leagues } = await staff.call(leaguesApi.searchLeagues, { query: {} });
+  const { games } = await staff.call(gamesApi.listLeagueGames, { params: { leagueId } });
+  const combatLeague = leagues.find(({ sport }) => sport === 'mma');
+  const twoSeasonLeague = leagues.find(({ name }) => name === TWO_SEASON_LEAGUE_NAME);
+  const screens = listNamedScreens('populated', {
+    matchday: `/league/${leagueId}/manage/matchday?matchdayKey=${groupByMatchday(games).at(-1).key}`,
+    attention: `/league/${leagueId}/manage/attention?list=postponed`,
+    competitors: `/league/${combatLeague.id}/manage/competitors`,
+    'past seasons': `/league/${twoSeasonLeague.id}/past-seasons`,
+    events: `/game/${playedGameId}/events`,
+    history: `/game/${playedGameId}/history`,
+    videos: `/game/${playedGameId}/videos`,
+  });
+  return { screens };
+}
+
+async function listStandaloneTeamScreens(_params, _demo, teamAdmin) {
+  const { teams } = await teamAdmin.call(standaloneTeamsApi.listTeams, {});
+  const { leagueId } = await teamAdmin.call(teamsApi.getTeam, { params: { teamId: teams[0].id } });
+  const screens = listNamedScreens('my team', {
+    home: '/my-team',
+    opponent: `/league/${leagueId}/opponent`,
+    settings: `/league/${leagueId}/team-settings`,
+  });
+  return { screens };
 }
 
 function getRouteGroupName(urlPattern) {
@@ -123,7 +161,8 @@ export const SCREEN_GROUPS = {
     ['league', 'management', 'game', 'other'].map((name) => [`${name} routes`, defineGroup(listUrlPatterns(name))]),
   ),
   'operator routes': defineGroup(listUrlPatterns('operator'), 'operator'),
-  'team administrator screens': defineGroup(['/my-team'], 'teamAdmin'),
+  'populated screens': { listScreens: listPopulatedScreens },
+  'team administrator screens': { login: 'teamAdmin', listScreens: listStandaloneTeamScreens },
   'fan screens': defineGroup(['/games', '/following', '/followed-teams', '/alerts', '/chats'], 'fan'),
   'guest screens': defineGroup(['/following', '/chats', ['/games', 'Account']], 'guest'),
   dialogs: defineGroup(DIALOGS),

@@ -6,6 +6,7 @@ import { DELETION_EFFECTS } from '@homestand/domain/safety/deletionEffects';
 import { Footer } from '@/components/forms/FormBody';
 import { ArchiveLeagueButton } from '@/components/leagueSetup/ArchiveLeagueButton';
 import { Crest } from '@/components/teams/Crest';
+import { AdaptiveColumns } from '@/components/ui/AdaptiveColumns';
 import { BulletList } from '@/components/ui/BulletList';
 import { Button } from '@/components/ui/Button';
 import { ScreenScrollView } from '@/components/ui/Lists';
@@ -26,19 +27,15 @@ function DependentLeagueCard({ league }: { league: DependentLeague }): ReactNode
           {league.name}
         </Text>
       </View>
-      <View style={layout.row}>
-        <View style={layout.fill}>
-          <Button
-            variant="outlined"
-            icon="people-outline"
-            label="Hand over"
-            onPress={() => router.push(`/${league.kind === 'pickup' ? 'pickup' : 'league'}/${league.id}/members`)}
-          />
-        </View>
-        <View style={layout.fill}>
-          <ArchiveLeagueButton league={{ ...league, isArchived: false }} />
-        </View>
-      </View>
+      <AdaptiveColumns>
+        <Button
+          variant="outlined"
+          icon="people-outline"
+          label="Hand over"
+          onPress={() => router.push(`/${league.kind === 'pickup' ? 'pickup' : 'league'}/${league.id}/members`)}
+        />
+        <ArchiveLeagueButton league={{ ...league, isArchived: false }} />
+      </AdaptiveColumns>
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { authApi, CODE_LENGTH } from '@homestand/domain/api/auth';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { TextField } from '@/components/forms/TextField';
+import { AdaptiveColumns } from '@/components/ui/AdaptiveColumns';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { FONTS, layout } from '@/constants/theme';
@@ -89,16 +90,15 @@ function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): ReactNod
         style={styles.code}
       />
       <SubmitButton form={form} label="Sign in" />
-      <View style={layout.row}>
-        <Button variant="text" label="Change email" onPress={onChangeEmail} style={layout.fill} />
+      <AdaptiveColumns>
+        <Button variant="text" label="Change email" onPress={onChangeEmail} />
         <Button
           variant="text"
           label="Send a new code"
           isLoading={resendCode.isPending}
           onPress={() => resendCode.mutate({ body: { email } })}
-          style={layout.fill}
         />
-      </View>
+      </AdaptiveColumns>
     </View>
   );
 }

@@ -23,6 +23,7 @@ import { useCurrentUser } from '@/store/session';
 const ICONS_BY_PATH_PATTERN: [RegExp, IconName][] = [
   [/chat/, 'chatbubble-outline'],
   [/payment/, 'cash-outline'],
+  [/reports|moderation/, 'flag-outline'],
   [/^\/game\//, 'stopwatch-outline'],
   [/^\/pickup\//, 'people-outline'],
   [/^\/league\/[^/]+$/, 'star-outline'],

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { joinDetails } from '@homestand/domain/common/text';
 import type { Competitor } from '@homestand/domain/competitors/competitor';
 import { listDivisionOptions, type LeagueDetail } from '@homestand/domain/leagues/league';
@@ -9,6 +8,7 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import { Footer } from '@/components/forms/FormBody';
 import { PlayerRow } from '@/components/teams/PlayerRow';
 import { listTeamOptions } from '@/components/teams/teamOptions';
+import { AdaptiveColumns } from '@/components/ui/AdaptiveColumns';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/Lists';
@@ -16,7 +16,6 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SelectorStrip } from '@/components/ui/SelectorStrip';
 import { Separator } from '@/components/ui/Surfaces';
-import { layout } from '@/constants/theme';
 import { useCompetitors } from '@/hooks/useCompetitors';
 import { openManagePage } from '@/services/management';
 
@@ -72,17 +71,14 @@ export function CompetitorsManager({ league }: { league: LeagueDetail }): ReactN
         }
       />
       <Footer>
-        <View style={layout.row}>
+        <AdaptiveColumns>
           <Button
             variant={league.teams.length > 0 ? 'outlined' : 'primary'}
             label="Paste a list"
             onPress={() => openManagePage(league.id, 'add-competitors')}
-            style={layout.fill}
           />
-          {league.teams.length > 0 && (
-            <Button label={`Add ${terms.player}`} onPress={() => setIsPickerOpen(true)} style={layout.fill} />
-          )}
-        </View>
+          {league.teams.length > 0 && <Button label={`Add ${terms.player}`} onPress={() => setIsPickerOpen(true)} />}
+        </AdaptiveColumns>
       </Footer>
       <OptionSheet
         label="Which academy?"

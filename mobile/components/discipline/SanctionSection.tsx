@@ -14,7 +14,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
-import { SPACING } from '@/constants/theme';
+import { layout, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/contexts/fontScale';
 import { useNowMs } from '@/hooks/useNowMs';
 import { openGame, openPlayer } from '@/services/navigation';
 import { useCurrentUser } from '@/store/session';
@@ -36,6 +37,7 @@ function SanctionRow({
   const { id, teamId, player, reason, gameId, opponentName } = sanction;
   const { terms } = getSportRules(league.sport);
   const isStaff = isLeagueStaff(useCurrentUser(), league.id);
+  const isLargeText = useIsLargeText();
   const details = joinDetails([
     formatCount(sanction.gameCount, terms.game, terms.games),
     formatVenueDate(sanction.issuedAt, sanction.utcOffsetMinutes, useNowMs()),
@@ -56,10 +58,11 @@ function SanctionRow({
   return (
     <ListRow
       {...row}
-      trailing={!isStaff && badge}
+      trailing={!isStaff && !isLargeText && badge}
+      isControlWide
       control={
-        isStaff && (
-          <View style={styles.staffControls}>
+        isStaff ? (
+          <View style={isLargeText ? layout.row : styles.staffControls}>
             {badge}
             <IconButton
               icon="create-outline"
@@ -68,6 +71,8 @@ function SanctionRow({
               onPress={() => router.push(`/team/${teamId}/sanction?sanctionId=${id}`)}
             />
           </View>
+        ) : (
+          isLargeText && badge
         )
       }
     />

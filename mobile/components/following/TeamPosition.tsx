@@ -4,6 +4,7 @@ import { formatCount, formatOrdinal, joinDetails } from '@homestand/domain/commo
 import { listMedalFigures } from '@homestand/domain/standings/labels';
 import type { TeamStanding } from '@homestand/domain/standings/standings';
 import { FormBadges } from '@/components/standings/FormBadges';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
 
@@ -11,17 +12,19 @@ export function TeamPosition({ standing }: { standing: TeamStanding }): ReactNod
   const { rank, teamCount, divisionName, record, points, form } = standing;
   const medalTexts = listMedalFigures(standing).map(({ text, label }) => `${text} ${label}`);
   return (
-    <View style={layout.row}>
-      {teamCount > 1 && <Text variant="title">{formatOrdinal(rank)}</Text>}
-      <View style={layout.fill}>
-        <Text variant="caption" numberOfLines={1}>
-          {teamCount > 1 ? `of ${teamCount} in ${divisionName}` : divisionName}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {joinDetails(standing.medals ? medalTexts : [record, points !== undefined && formatCount(points, 'pt')])}
-        </Text>
-      </View>
+    <AdaptiveRow>
+      <View style={[layout.row, layout.grow]}>
+        {teamCount > 1 && <Text variant="title">{formatOrdinal(rank)}</Text>}
+        <View style={layout.shrink}>
+          <Text variant="caption" numberOfLines={1}>
+            {teamCount > 1 ? `of ${teamCount} in ${divisionName}` : divisionName}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {joinDetails(standing.medals ? medalTexts : [record, points !== undefined && formatCount(points, 'pt')])}
+          </Text>
+        </View>
+      </View>{' '}
       <FormBadges form={form} />
-    </View>
+    </AdaptiveRow>
   );
 }

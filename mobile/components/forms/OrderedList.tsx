@@ -36,6 +36,7 @@ export function OrderedList<Value extends string>({
             title={label}
             subtitle={getDetail?.(value)}
             leading={<Text variant="rowStrong">{firstNumber + index}</Text>}
+            isControlWide
             control={
               <>
                 <IconButton

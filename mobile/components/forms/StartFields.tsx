@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { layout } from '@/constants/theme';
+import { AdaptiveColumns } from '@/components/ui/AdaptiveColumns';
 import { useNowMs } from '@/hooks/useNowMs';
 import { DateField, DEFAULT_TIME, TimeField } from './DateTimeFields';
 
@@ -16,15 +15,9 @@ export function StartFields({
   const today = dayjs(useNowMs()).format('YYYY-MM-DD');
   const [date = null, time = null] = value?.split('T') ?? [];
   return (
-    <View style={layout.row}>
-      <View style={styles.date}>
-        <DateField label="Date" value={date} onChange={(newDate) => onChange(`${newDate}T${time ?? DEFAULT_TIME}`)} />
-      </View>
-      <View style={styles.time}>
-        <TimeField label="Start time" value={time} onChange={(newTime) => onChange(`${date ?? today}T${newTime}`)} />
-      </View>
-    </View>
+    <AdaptiveColumns weights={[3, 2]}>
+      <DateField label="Date" value={date} onChange={(newDate) => onChange(`${newDate}T${time ?? DEFAULT_TIME}`)} />
+      <TimeField label="Start time" value={time} onChange={(newTime) => onChange(`${date ?? today}T${newTime}`)} />
+    </AdaptiveColumns>
   );
 }
-
-const styles = StyleSheet.create({ date: { flex: 3 }, time: { flex: 2 } });

@@ -9,6 +9,7 @@ import type { PastResult } from '@homestand/domain/games/pastResults';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { FORM_STYLES } from '@/components/standings/FormBadges';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Section } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { SummaryView } from '@/components/ui/SummaryView';
@@ -42,9 +43,11 @@ function TallyRow({ game, label, getValue, losingSide, onPress }: TallyRowProps)
   const description = [...sideOrder.map((side) => `${getSideName(game, side)} ${getValue(side)}`), label].join(', ');
   return (
     <SummaryView summary={description} onPress={onPress} style={[layout.row, styles.row]}>
-      {left}
-      <Text color="secondary">{label}</Text>
-      {right}
+      <FontScaleLimit>
+        {left}
+        <Text color="secondary">{label}</Text>
+        {right}
+      </FontScaleLimit>
     </SummaryView>
   );
 }

@@ -8,6 +8,7 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import { EntrantMark } from '@/components/brackets/EntrantMark';
 import { FormBadges } from '@/components/standings/FormBadges';
 import { TeamName } from '@/components/teams/TeamName';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Section } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { Panel } from '@/components/ui/Surfaces';
@@ -41,8 +42,8 @@ export function TablePositions({ game }: { game: GameDetail }): ReactNode {
               <EntrantMark entrant={entrant} size={28} />
               <View style={[layout.fill, styles.names]}>
                 <TeamName name={getSideName(game, side)} />
-                <View style={layout.row}>
-                  <Text variant="caption" color="secondary" style={layout.fill}>
+                <AdaptiveRow>
+                  <Text variant="caption" color="secondary" style={layout.grow}>
                     {joinDetails([
                       points !== undefined && formatCount(points, 'pt'),
                       record,
@@ -50,7 +51,7 @@ export function TablePositions({ game }: { game: GameDetail }): ReactNode {
                     ])}
                   </Text>
                   <FormBadges form={form} />
-                </View>
+                </AdaptiveRow>
               </View>
             </Touchable>
           ))}

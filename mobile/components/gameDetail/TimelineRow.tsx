@@ -9,6 +9,7 @@ import { Crest } from '@/components/teams/Crest';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { HAIRLINE, layout, SPACING, type ColorRole } from '@/constants/theme';
+import { COMPACT_FONT_SCALE } from '@/contexts/fontScale';
 import { createStyleHook } from '@/contexts/theme';
 
 const YELLOW_CARD = '#facc15';
@@ -67,7 +68,7 @@ export function TimelineRow({ game, entry, control }: TimelineRowProps): ReactNo
         style={[layout.row, styles.content]}
       >
         {timeLabel !== null && (
-          <Text variant="bodyStrong" color="secondary" style={styles.time}>
+          <Text variant="bodyStrong" color="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.time}>
             {timeLabel}
           </Text>
         )}
@@ -85,7 +86,11 @@ export function TimelineRow({ game, entry, control }: TimelineRowProps): ReactNo
             </Text>
           )}
         </View>
-        {score !== null && <Text variant={isKeyEvent ? 'rowStrong' : 'body'}>{score}</Text>}
+        {score !== null && (
+          <Text variant={isKeyEvent ? 'rowStrong' : 'body'} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {score}
+          </Text>
+        )}
       </View>
       {Boolean(control) && <View style={styles.control}>{control}</View>}
     </View>

@@ -22,7 +22,7 @@ import { Card, TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { VideoBadge } from '@/components/videos/VideoBadge';
 import { HAIRLINE, layout, RADII, SPACING } from '@/constants/theme';
-import { useFontScale, useIsLargeText } from '@/contexts/fontScale';
+import { useFontScale, useIsLargeText, useNameLineCount } from '@/contexts/fontScale';
 import { createStyleHook } from '@/contexts/theme';
 import { useStartLabels } from '@/hooks/useStartLabels';
 import { openGame } from '@/services/navigation';
@@ -33,6 +33,7 @@ const STATUS_WIDTH = 76;
 
 function SideRow({ game, side }: { game: Game; side: Side }): ReactNode {
   const styles = useStyles();
+  const nameLineCount = useNameLineCount();
   const entrant = getSideEntrant(game, side);
   const { team, player } = entrant;
   const color = hasLost(game, side) || game.status === 'cancelled' ? 'tertiary' : 'primary';
@@ -41,7 +42,7 @@ function SideRow({ game, side }: { game: Game; side: Side }): ReactNode {
       <EntrantMark entrant={entrant} size={player ? 32 : 24} />
       <View style={layout.fill}>
         {player && (
-          <Text color={color} numberOfLines={2}>
+          <Text color={color} numberOfLines={nameLineCount}>
             {player.name}
           </Text>
         )}
@@ -49,7 +50,7 @@ function SideRow({ game, side }: { game: Game; side: Side }): ReactNode {
           {player ? (
             <TeamName name={team.name} variant="caption" color="tertiary" numberOfLines={1} />
           ) : (
-            <TeamName name={team.name} color={color} />
+            <TeamName name={team.name} color={color} numberOfLines={nameLineCount} />
           )}
           <FollowMark teamId={team.id} />
         </View>

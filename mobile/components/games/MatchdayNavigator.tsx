@@ -7,7 +7,7 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { layout, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
-import { COMPACT_FONT_SCALE } from '@/contexts/fontScale';
+import { COMPACT_FONT_SCALE, useIsLargeText } from '@/contexts/fontScale';
 import { createStyleHook } from '@/contexts/theme';
 import { useNowMs } from '@/hooks/useNowMs';
 
@@ -37,6 +37,7 @@ export function MatchdayNavigator({
   style,
 }: MatchdayNavigatorProps): ReactNode {
   const nowMs = useNowMs();
+  const isLargeText = useIsLargeText();
   const [listState, setListState] = useState<'unused' | 'open' | 'closed'>('unused');
   // A long season has hundreds of dates to format.
   const options = (listState === 'unused' ? [] : matchdays).map((matchday, index) => {
@@ -68,7 +69,7 @@ export function MatchdayNavigator({
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={layout.shrink}
         >
-          {joinDetails([description.title, description.detail])}
+          {joinDetails([description.title, !isLargeText && description.detail])}
         </Text>
         <Icon name="chevron-down" size={14} color="page" />
       </NavigatorButton>

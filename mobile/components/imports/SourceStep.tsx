@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { formatMegabytes, LIMITS } from '@homestand/domain/common/limits';
 import { Field } from '@/components/forms/Field';
 import { Input } from '@/components/forms/Input';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Notice } from '@/components/ui/Notice';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { Section } from '@/components/ui/Section';
@@ -75,7 +76,9 @@ export function SourceStep({ controller, profile, text, onChangeText }: SourceSt
       )}
       <Section title="What it needs">
         <Text color="secondary">{profile.hint}</Text>
-        <ExampleSheet rows={profile.example} />
+        <FontScaleLimit>
+          <ExampleSheet rows={profile.example} />
+        </FontScaleLimit>
         <Text variant="caption" color="tertiary">
           Columns can be in any order and any language. Teams that the league lacks are added.
         </Text>

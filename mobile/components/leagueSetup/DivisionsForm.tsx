@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { FormBody } from '@/components/forms/FormBody';
 import { TextField } from '@/components/forms/TextField';
+import { AdaptiveColumns } from '@/components/ui/AdaptiveColumns';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { layout, SPACING } from '@/constants/theme';
+import { layout } from '@/constants/theme';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useDeletion } from '@/hooks/useDeletion';
 import { sendMutation } from '@/services/mutations';
@@ -53,26 +54,22 @@ export function DivisionsForm({ league, onContinue }: SetupFormProps): ReactNode
             onMoveUp={index > 0 ? () => swap(index, index - 1) : undefined}
             onDelete={() => (id ? deletion.mutate({ id, name }) : remove(index))}
           >
-            <View style={styles.row}>
-              <View style={styles.name}>
-                <TextField
-                  control={control}
-                  name={`divisions.${index}.name`}
-                  label="Name"
-                  autoCapitalize="words"
-                  selectTextOnFocus
-                />
-              </View>
-              <View style={layout.fill}>
-                <TextField
-                  control={control}
-                  name={`divisions.${index}.category`}
-                  label="Category"
-                  placeholder="Optional"
-                  autoCapitalize="words"
-                />
-              </View>
-            </View>
+            <AdaptiveColumns weights={[1.6, 1]}>
+              <TextField
+                control={control}
+                name={`divisions.${index}.name`}
+                label="Name"
+                autoCapitalize="words"
+                selectTextOnFocus
+              />
+              <TextField
+                control={control}
+                name={`divisions.${index}.category`}
+                label="Category"
+                placeholder="Optional"
+                autoCapitalize="words"
+              />
+            </AdaptiveColumns>
           </ListItemPanel>
         ))}
         <Button
@@ -85,5 +82,3 @@ export function DivisionsForm({ league, onContinue }: SetupFormProps): ReactNode
     </FormBody>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: SPACING.inner }, name: { flex: 1.6 } });

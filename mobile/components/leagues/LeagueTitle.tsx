@@ -5,11 +5,13 @@ import type { LeagueSummary } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { AccountButton } from '@/components/account/AccountButton';
 import { Crest } from '@/components/teams/Crest';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { HEADER_HEIGHT, layout, SPACING } from '@/constants/theme';
 import { useContentWidth } from '@/contexts/contentWidth';
+import { useFontScale } from '@/contexts/fontScale';
 
 /** Estimates that pick the smaller type for a name that would wrap, without a second layout pass. */
 const TITLE_CHARACTER_WIDTH = 8.6;
@@ -17,7 +19,7 @@ const CONTROLS_WIDTH = 152;
 
 /** The first row of a league tab. The name opens the league finder. */
 export function LeagueTitle({ league, actions }: { league: LeagueSummary; actions?: ReactNode }): ReactNode {
-  const isLongName = league.name.length * TITLE_CHARACTER_WIDTH > useContentWidth() - CONTROLS_WIDTH;
+  const isLongName = league.name.length * TITLE_CHARACTER_WIDTH * useFontScale() > useContentWidth() - CONTROLS_WIDTH;
   return (
     <View style={styles.row}>
       <Touchable
@@ -26,17 +28,19 @@ export function LeagueTitle({ league, actions }: { league: LeagueSummary; action
         style={[layout.row, styles.name]}
       >
         <Crest owner={league} size={36} />
-        <View style={layout.shrink}>
-          <View style={layout.tightRow}>
-            <Text variant="label" color="secondary">
-              {getSportRules(league.sport).name}
+        <FontScaleLimit>
+          <View style={layout.shrink}>
+            <View style={layout.tightRow}>
+              <Text variant="label" color="secondary">
+                {getSportRules(league.sport).name}
+              </Text>
+              <Icon name="chevron-down" size={14} color="secondary" />
+            </View>
+            <Text variant={isLongName ? 'rowStrong' : 'title'} numberOfLines={2}>
+              {league.name}
             </Text>
-            <Icon name="chevron-down" size={14} color="secondary" />
           </View>
-          <Text variant={isLongName ? 'rowStrong' : 'title'} numberOfLines={2}>
-            {league.name}
-          </Text>
-        </View>
+        </FontScaleLimit>
       </Touchable>
       {actions}
       <AccountButton />

@@ -8,11 +8,12 @@ import { ChatsButton } from '@/components/chat/ChatButtons';
 import { OwnTeamCard } from '@/components/myTeam/OwnTeamCard';
 import { GroupCard } from '@/components/pickup/GroupCard';
 import { SportPicker } from '@/components/sports/SportPicker';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Button } from '@/components/ui/Button';
 import { ScreenScrollView } from '@/components/ui/Lists';
 import { Text } from '@/components/ui/Text';
 import { Wordmark } from '@/components/ui/Wordmark';
-import { layout, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useOwnTeams } from '@/hooks/useOwnTeams';
 import { usePickupGroups } from '@/hooks/usePickup';
 
@@ -49,7 +50,7 @@ export function Welcome(): ReactNode {
         <Text color="secondary">Live scores, standings and schedules for your league.</Text>
       </View>
       <SportPicker onSelect={(sport) => router.push(`/leagues?sport=${sport}`)} />
-      <View style={layout.row}>
+      <AdaptiveRow>
         <Button label="Search all leagues" onPress={() => router.push('/leagues')} style={styles.button} />
         <Button
           variant="outlined"
@@ -57,8 +58,8 @@ export function Welcome(): ReactNode {
           onPress={() => router.push('/new-league')}
           style={styles.button}
         />
-      </View>
-      <View style={layout.row}>
+      </AdaptiveRow>
+      <AdaptiveRow>
         <Button
           variant="text"
           icon="people-outline"
@@ -73,7 +74,7 @@ export function Welcome(): ReactNode {
           onPress={() => router.push('/my-team')}
           style={styles.button}
         />
-      </View>
+      </AdaptiveRow>
     </ScreenScrollView>
   );
 }

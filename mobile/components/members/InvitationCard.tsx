@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { INVITATION_RULES, type Invitation } from '@homestand/domain/members/invitation';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Card } from '@/components/ui/Surfaces';
@@ -26,23 +27,25 @@ export function InvitationCard({
   return (
     <Card style={layout.stack}>
       <View style={layout.tightStack}>
-        <View style={layout.row}>
-          <Icon name="link-outline" size={20} />
-          <Text variant="button" style={layout.fill}>
-            {INVITATION_RULES[role].isSingleUse ? 'Link for one person' : 'Link for all members'}
-          </Text>
+        <AdaptiveRow>
+          <View style={[layout.row, layout.grow]}>
+            <Icon name="link-outline" size={20} />
+            <Text variant="button" style={layout.shrink}>
+              {INVITATION_RULES[role].isSingleUse ? 'Link for one person' : 'Link for all members'}
+            </Text>
+          </View>
           <Text variant="caption" color="secondary">
             {formatExpiry(expiresAt)}
           </Text>
-        </View>
+        </AdaptiveRow>
         <Text selectable variant="caption" color="secondary" numberOfLines={1}>
           {url ?? `Sent by ${inviterName || 'league staff'}`}
         </Text>
       </View>
-      <View style={layout.row}>
-        {url !== null && <Button icon="share-outline" label="Share link" onPress={onShare} style={layout.fill} />}
+      <AdaptiveRow>
+        {url !== null && <Button icon="share-outline" label="Share link" onPress={onShare} style={layout.grow} />}
         <Button variant="outlined" label="Revoke" onPress={onRevoke} />
-      </View>
+      </AdaptiveRow>
     </Card>
   );
 }

@@ -2,7 +2,6 @@ import { getLocales } from 'expo-localization';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useFormContext } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
 import { pickupGroupsApi } from '@homestand/domain/api/pickupGroups';
@@ -19,9 +18,9 @@ import { TextField } from '@/components/forms/TextField';
 import { getDeviceTimeZone, TimeZoneField } from '@/components/forms/TimeZoneField';
 import { ArchiveLeagueButton } from '@/components/leagueSetup/ArchiveLeagueButton';
 import { SPORT_OPTIONS } from '@/components/sports/sportOptions';
+import { AdaptiveColumns } from '@/components/ui/AdaptiveColumns';
 import { ListRow } from '@/components/ui/ListRow';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
-import { layout, SPACING } from '@/constants/theme';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useField } from '@/hooks/useField';
 import { openManagePage } from '@/services/management';
@@ -125,13 +124,17 @@ export function GroupSettingsForm({ group, league }: { group: PickupGroup; leagu
     <RemovableFormBody form={form} submitLabel="Save changes" removal={removal}>
       <FormProvider {...form}>
         <GroupFields>
-          <View style={styles.sides}>
+          <AdaptiveColumns>
             {(['One side', 'The other side'] as const).map((label, index) => (
-              <View key={label} style={layout.fill}>
-                <TextField control={form.control} name={`teams.${index}.name`} label={label} autoCapitalize="words" />
-              </View>
+              <TextField
+                key={label}
+                control={form.control}
+                name={`teams.${index}.name`}
+                label={label}
+                autoCapitalize="words"
+              />
             ))}
-          </View>
+          </AdaptiveColumns>
         </GroupFields>
       </FormProvider>
       <SeparatedRows>
@@ -158,5 +161,3 @@ export function GroupSettingsForm({ group, league }: { group: PickupGroup; leagu
     </RemovableFormBody>
   );
 }
-
-const styles = StyleSheet.create({ sides: { flexDirection: 'row', gap: SPACING.inner } });

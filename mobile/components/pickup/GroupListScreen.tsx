@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { AccountButton } from '@/components/account/AccountButton';
 import { Footer } from '@/components/forms/FormBody';
 import { GameCardSkeletons } from '@/components/games/GameCard';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
+import { AdaptiveColumns } from '@/components/ui/AdaptiveColumns';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScrollView } from '@/components/ui/Lists';
@@ -41,15 +41,10 @@ export function GroupListScreen(): ReactNode {
         )}
       </ScreenScrollView>
       <Footer>
-        <View style={layout.row}>
-          <Button label="Join with a code" onPress={() => router.push('/pickup/join')} style={layout.fill} />
-          <Button
-            variant="outlined"
-            label="Create a group"
-            onPress={() => router.push('/pickup/new')}
-            style={layout.fill}
-          />
-        </View>
+        <AdaptiveColumns>
+          <Button label="Join with a code" onPress={() => router.push('/pickup/join')} />
+          <Button variant="outlined" label="Create a group" onPress={() => router.push('/pickup/new')} />
+        </AdaptiveColumns>
       </Footer>
     </Screen>
   );

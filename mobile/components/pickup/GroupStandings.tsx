@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatOrdinal, joinDetails } from '@homestand/domain/common/text';
+import { capitalizeText, formatOrdinal } from '@homestand/domain/common/text';
 import type { PickupGroup } from '@homestand/domain/pickup/group';
 import type { PlayerStanding } from '@homestand/domain/pickup/playerStandings';
 import { describeRankingOrder } from '@homestand/domain/standings/labels';
@@ -8,6 +8,7 @@ import type { StandingsConfig } from '@homestand/domain/standings/totals';
 import { RankCell } from '@/components/standings/RankCell';
 import { FORM_COLUMN } from '@/components/standings/StandingsTable';
 import { useStandingsColumns } from '@/components/standings/useStandingsColumns';
+import { StatLegend } from '@/components/statistics/StatTableView';
 import { Avatar } from '@/components/ui/Avatar';
 import { DataTable } from '@/components/ui/DataTable';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -60,9 +61,12 @@ function PlayerStandingsTable({ config, rows, ownPlayerId, seasonId }: PlayerSta
         variant="caption"
         color="secondary"
       >{`Everyone gets the result of the team they played on. ${describeRankingOrder(config)}`}</Text>
-      <Text variant="caption" color="secondary">
-        {joinDetails(columns.map(({ heading, title }) => `${heading.toUpperCase()} ${title}`))}
-      </Text>
+      <StatLegend
+        columns={columns.map(({ heading, title }) => ({
+          abbreviation: heading.toUpperCase(),
+          label: capitalizeText(title),
+        }))}
+      />
     </View>
   );
 }

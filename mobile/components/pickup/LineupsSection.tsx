@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isUpcomingGame } from '@homestand/domain/following/agenda';
 import type { Game } from '@homestand/domain/games/game';
 import { groupPlayersByStatus, type Attendance } from '@homestand/domain/pickup/attendance';
 import type { PickupGroup } from '@homestand/domain/pickup/group';
+import { AdaptiveColumns } from '@/components/ui/AdaptiveColumns';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { layout, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useIsOrganiser, useOwnPlayer } from '@/hooks/usePickup';
 import { openGroupTask } from '@/services/pickup';
@@ -54,13 +55,12 @@ export function LineupsSection({
         <Notice tone="warning" message={`In, but not on a team yet: ${unassignedNames.join(', ')}.`} />
       )}
       {isOrganiser && (
-        <View style={layout.row}>
+        <AdaptiveColumns>
           <Button
             variant="outlined"
             icon="shuffle"
             label={hasLineups ? 'Change teams' : 'Build teams'}
             onPress={() => openGroupTask(group.id, `teams/${game.id}`)}
-            style={layout.fill}
           />
           {isPlayed && (
             <Button
@@ -68,10 +68,9 @@ export function LineupsSection({
               icon="cash-outline"
               label="Split the cost"
               onPress={() => openGroupTask(group.id, `charge?gameId=${game.id}`)}
-              style={layout.fill}
             />
           )}
-        </View>
+        </AdaptiveColumns>
       )}
     </Section>
   );

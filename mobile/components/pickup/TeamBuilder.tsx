@@ -10,6 +10,7 @@ import { listActivePlayers, type GroupPlayer, type PickupGroup } from '@homestan
 import { ChipGroup } from '@/components/forms/ChipsField';
 import { FieldError } from '@/components/forms/Field';
 import { FormBody } from '@/components/forms/FormBody';
+import { AdaptiveColumns } from '@/components/ui/AdaptiveColumns';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -100,14 +101,13 @@ function LineupsForm({ group, game, attendance }: LineupsFormProps): ReactNode {
   return (
     <FormBody form={form} submitLabel="Save teams">
       <View style={layout.stack}>
-        <View style={layout.row}>
+        <AdaptiveColumns>
           <Button
             variant="outlined"
             icon="scale-outline"
             label="By record"
             disabled={!records || poolIds.length < 2}
             onPress={() => setLineups(buildBalancedTeams(poolIds, records ?? [], Math.random))}
-            style={layout.fill}
           />
           <Button
             variant="outlined"
@@ -115,9 +115,8 @@ function LineupsForm({ group, game, attendance }: LineupsFormProps): ReactNode {
             label="At random"
             disabled={poolIds.length < 2}
             onPress={() => setLineups(buildRandomTeams(poolIds, Math.random))}
-            style={layout.fill}
           />
-        </View>
+        </AdaptiveColumns>
         <LineupColumns
           group={group}
           game={game}

@@ -5,6 +5,7 @@ import type { Charge } from '@homestand/domain/pickup/charge';
 import type { PickupGroup } from '@homestand/domain/pickup/group';
 import { listPlayerBalances, type PlayerBalance } from '@homestand/domain/pickup/playerBalances';
 import { Footer } from '@/components/forms/FormBody';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
@@ -128,15 +129,15 @@ export function GroupPayments({ group }: { group: PickupGroup }): ReactNode {
       {isOrganiser && (
         <Footer>
           <UnsavedMarksNotice group={group} charges={charges} />
-          <View style={layout.row}>
+          <AdaptiveRow>
             <Button
               icon="add"
               label="Add a cost"
               onPress={() => openGroupTask(group.id, 'charge')}
-              style={layout.fill}
+              style={layout.grow}
             />
             <PaymentReminderButton group={group} balances={balances} />
-          </View>
+          </AdaptiveRow>
         </Footer>
       )}
     </>

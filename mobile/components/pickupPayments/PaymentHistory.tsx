@@ -7,6 +7,7 @@ import type { Charge } from '@homestand/domain/pickup/charge';
 import type { GroupPlayer, PickupGroup } from '@homestand/domain/pickup/group';
 import { getBalanceMinor, sumAmountsMinor, type Receipt } from '@homestand/domain/pickup/ledger';
 import { Footer } from '@/components/forms/FormBody';
+import { AdaptiveColumns } from '@/components/ui/AdaptiveColumns';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -64,21 +65,16 @@ function RecordButtons({ group, player, balanceMinor }: Omit<PlayerHistoryProps,
   return (
     <>
       <Footer>
-        <View style={layout.row}>
-          <Button
-            label="Record a payment"
-            onPress={() => setSheet({ isOpen: true, isRefund: false })}
-            style={layout.fill}
-          />
+        <AdaptiveColumns>
+          <Button label="Record a payment" onPress={() => setSheet({ isOpen: true, isRefund: false })} />
           {balanceMinor < 0 && (
             <Button
               variant="outlined"
               label="Record a refund"
               onPress={() => setSheet({ isOpen: true, isRefund: true })}
-              style={layout.fill}
             />
           )}
-        </View>
+        </AdaptiveColumns>
       </Footer>
       <Sheet
         isOpen={isOpen}

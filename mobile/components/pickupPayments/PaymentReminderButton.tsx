@@ -25,7 +25,7 @@ export function PaymentReminderButton({ group, balances }: { group: PickupGroup;
       label={`Remind ${recipientIds.length}`}
       isLoading={reminder.isPending}
       onPress={() => reminder.mutate({ params: { leagueId: group.id } })}
-      style={layout.fill}
+      style={layout.grow}
     />
   );
 }

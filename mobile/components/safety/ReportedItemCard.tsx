@@ -8,6 +8,7 @@ import { ProfileAvatar } from '@/components/account/ProfileAvatar';
 import { StoryPhoto } from '@/components/stories/StoryPhoto';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
 import { Card, Panel } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
@@ -36,16 +37,13 @@ export function ReportedItemCard({ item, leagueId }: { item: ReportedItem; leagu
   const nowMs = useNowMs();
   return (
     <Panel role="group" aria-label={`Report about @${author.username}`} style={[layout.stack, styles.panel]}>
-      <View style={layout.row}>
-        <ProfileAvatar profile={author} size={40} />
-        <View style={layout.fill}>
-          <Text variant="rowStrong">@{author.username}</Text>
-          <Text variant="caption" color="secondary">
-            {sourceName}
-          </Text>
-        </View>
-        <Badge label={kind} />
-      </View>
+      <ListRow
+        leading={<ProfileAvatar profile={author} size={40} />}
+        title={`@${author.username}`}
+        subtitle={sourceName}
+        isControlWide
+        control={<Badge label={kind} />}
+      />
       {imageUrl !== null && <ReportedPhoto imageUrl={imageUrl} />}
       {text !== '' && (
         <Card>
@@ -86,7 +84,7 @@ export function ReportedItemCard({ item, leagueId }: { item: ReportedItem; leagu
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: SPACING.gutter },
+  panel: { padding: SPACING.gutter, paddingTop: SPACING.tight },
   photo: { height: 320 },
   actions: { flexWrap: 'wrap' },
   action: { flexGrow: 1 },

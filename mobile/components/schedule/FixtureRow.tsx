@@ -13,6 +13,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { layout, SPACING } from '@/constants/theme';
+import { useNameLineCount } from '@/contexts/fontScale';
 
 interface FixtureRowProps {
   league: LeagueDetail;
@@ -25,6 +26,7 @@ interface FixtureRowProps {
 
 /** A game as a preview shows it, before it is saved. */
 export function FixtureRow({ league, game, start, onPress }: FixtureRowProps): ReactNode {
+  const lineCount = useNameLineCount();
   const entrants = getSportRules(league.sport).sideOrder.flatMap((side) => {
     const team = league.teams.find(({ id }) => id === game[`${side}TeamId`]);
     return team ? { side, team, player: game[`${side}Player`] } : [];
@@ -40,11 +42,11 @@ export function FixtureRow({ league, game, start, onPress }: FixtureRowProps): R
         {entrants.map((entrant) => (
           <View key={entrant.side} style={layout.row}>
             <EntrantMark entrant={entrant} size={24} />
-            <TeamName name={getEntrantName(entrant)} />
+            <TeamName name={getEntrantName(entrant)} numberOfLines={lineCount} />
           </View>
         ))}
         {details !== '' && (
-          <Text variant="caption" color="secondary" numberOfLines={2}>
+          <Text variant="caption" color="secondary" numberOfLines={lineCount}>
             {details}
           </Text>
         )}

@@ -1,6 +1,5 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { scheduleGeneratorApi } from '@homestand/domain/api/scheduleGenerator';
 import { capitalizeText, formatCount } from '@homestand/domain/common/text';
 import { getVenueTime } from '@homestand/domain/common/venueTime';
@@ -12,6 +11,7 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import { Footer } from '@/components/forms/FormBody';
 import { MatchdayNavigator } from '@/components/games/MatchdayNavigator';
 import { FigureCard } from '@/components/statistics/Figures';
+import { AdaptiveColumns } from '@/components/ui/AdaptiveColumns';
 import { Button } from '@/components/ui/Button';
 import { ScreenScrollView } from '@/components/ui/Lists';
 import { Notice } from '@/components/ui/Notice';
@@ -92,19 +92,16 @@ export function SchedulePreview({ league, settings, plan, onClose }: SchedulePre
         )}
       </ScreenScrollView>
       <Footer>
-        <View style={layout.row}>
-          <Button variant="outlined" label="Change" onPress={onClose} style={layout.fill} />
+        <AdaptiveColumns weights={[1, 2]}>
+          <Button variant="outlined" label="Change" onPress={onClose} />
           <Button
             label={`Publish ${formatGameCount(plannedGames.length)}`}
             disabled={plannedGames.length === 0}
             isLoading={creation.isPending}
             onPress={() => creation.mutate({ params: { leagueId: league.id }, body: settings })}
-            style={styles.publishButton}
           />
-        </View>
+        </AdaptiveColumns>
       </Footer>
     </>
   );
 }
-
-const styles = StyleSheet.create({ publishButton: { flex: 2 } });

@@ -8,10 +8,11 @@ import { STORY_DESIGNS, type StoryDesign, type StoryImage } from '@homestand/dom
 import { CANVAS_HEIGHT } from '@/components/storyImages/canvas';
 import { PendingImageCountContext } from '@/components/storyImages/CanvasImage';
 import { StoryPreview } from '@/components/storyImages/StoryPreview';
+import { AdaptiveColumns } from '@/components/ui/AdaptiveColumns';
 import { Button } from '@/components/ui/Button';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { SelectorStrip } from '@/components/ui/SelectorStrip';
-import { layout, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useStoryImageActions } from '@/hooks/useStoryImageActions';
 
 const DESIGN_OPTIONS = STORY_DESIGNS.map((design) => ({ value: design, label: capitalizeText(design) }));
@@ -53,7 +54,7 @@ export function StoryImageOptions({ images, onPosted }: { images: StoryImage[]; 
         />
       </PendingImageCountContext>
       <PillSwitch label="Design" options={DESIGN_OPTIONS} value={design} onChange={setDesign} />
-      <View style={layout.row}>
+      <AdaptiveColumns>
         {image.league.kind !== 'standalone' && (
           <Button
             variant="outlined"
@@ -61,17 +62,10 @@ export function StoryImageOptions({ images, onPosted }: { images: StoryImage[]; 
             disabled={isBusy}
             isLoading={posting.isPending}
             onPress={() => posting.mutate()}
-            style={layout.fill}
           />
         )}
-        <Button
-          label="Share image"
-          disabled={isBusy}
-          isLoading={sharing.isPending}
-          onPress={() => sharing.mutate()}
-          style={layout.fill}
-        />
-      </View>
+        <Button label="Share image" disabled={isBusy} isLoading={sharing.isPending} onPress={() => sharing.mutate()} />
+      </AdaptiveColumns>
     </>
   );
 }

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Footer } from '@/components/forms/FormBody';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
@@ -76,10 +77,10 @@ export function SheetPreview({
       </View>
       <Footer>
         {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
-        <View style={layout.row}>
+        <AdaptiveRow>
           <Button variant="outlined" label="Retake" onPress={discardPhoto} />
-          <Button label="Submit sheet" disabled={isStraightening} onPress={submitPhoto} style={layout.fill} />
-        </View>
+          <Button label="Submit sheet" disabled={isStraightening} onPress={submitPhoto} style={layout.grow} />
+        </AdaptiveRow>
       </Footer>
     </>
   );

@@ -4,13 +4,13 @@ import type { Game } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { Footer } from '@/components/forms/FormBody';
+import { AdaptiveColumns } from '@/components/ui/AdaptiveColumns';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenScrollView } from '@/components/ui/Lists';
 import { Notice } from '@/components/ui/Notice';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { Text } from '@/components/ui/Text';
-import { layout } from '@/constants/theme';
 import { CAMERA_DENIED_MESSAGE, type ImagePicker } from '@/hooks/useImagePicker';
 import { usePrintSheet } from '@/hooks/usePrintSheet';
 import { SheetIllustration } from './SheetIllustration';
@@ -53,14 +53,13 @@ export function SheetSource({ game, picker }: { game: Game; picker: ImagePicker 
       <Footer>
         {isCameraDenied && <Notice tone="warning" message={CAMERA_DENIED_MESSAGE} />}
         {errorMessage !== undefined && <Notice tone="error" message={errorMessage} />}
-        <View style={layout.row}>
+        <AdaptiveColumns>
           <Button
             label="Library"
             icon="images-outline"
             variant={isCameraDenied ? 'primary' : 'outlined'}
             disabled={isPending}
             onPress={() => openPicker('library')}
-            style={layout.fill}
           />
           <Button
             label="Camera"
@@ -68,9 +67,8 @@ export function SheetSource({ game, picker }: { game: Game; picker: ImagePicker 
             variant={isCameraDenied ? 'outlined' : 'primary'}
             disabled={isPending}
             onPress={() => openPicker('camera')}
-            style={layout.fill}
           />
-        </View>
+        </AdaptiveColumns>
       </Footer>
     </>
   );

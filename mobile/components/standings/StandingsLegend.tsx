@@ -9,18 +9,21 @@ import type { StandingsConfig } from '@homestand/domain/standings/totals';
 import { describeZoneMark, formatRankSpan, getZoneMark } from '@homestand/domain/standings/zones';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
-import { useIsLargeText } from '@/contexts/fontScale';
+import { useFontScale, useIsLargeText } from '@/contexts/fontScale';
 import { MarkBadge } from './RankCell';
 import { ZoneSwatch } from './ZoneSwatch';
 
+const SYMBOL_WIDTH = 30;
+
 function LegendGrid({ entries }: { entries: { symbol: ReactNode; text: string }[] }): ReactNode {
   const isLargeText = useIsLargeText();
+  const symbolStyle = [layout.center, { minWidth: SYMBOL_WIDTH * useFontScale() }];
   if (entries.length === 0) return null;
   return (
     <View style={styles.grid}>
       {[...new Map(entries.map(({ text, symbol }) => [text, symbol]))].map(([text, symbol]) => (
         <View key={text} accessible style={[layout.tightRow, styles.entry, isLargeText && styles.fullRowEntry]}>
-          <View style={styles.symbol}>{symbol}</View>
+          <View style={symbolStyle}>{symbol}</View>
           <Text variant="caption" color="secondary" style={layout.fill}>
             {text}
           </Text>
@@ -70,5 +73,4 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.tight },
   entry: { width: '50%', paddingRight: SPACING.inner },
   fullRowEntry: { width: '100%' },
-  symbol: { minWidth: 30, alignItems: 'center' },
 });

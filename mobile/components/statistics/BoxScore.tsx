@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { BoxScore as BoxScoreData, BoxTable } from '@homestand/domain/statistics/boxScore';
 import { Crest } from '@/components/teams/Crest';
 import { TeamName } from '@/components/teams/TeamName';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Section } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
 import { Panel } from '@/components/ui/Surfaces';
@@ -37,7 +38,9 @@ export function BoxScore({ boxScore: { teams } }: { boxScore: BoxScoreData }): R
           <SeparatedRows>
             <View style={[layout.row, styles.teamHeading]}>
               <Crest owner={team} size={28} />
-              <TeamName name={team.name} variant="rowStrong" />
+              <FontScaleLimit>
+                <TeamName name={team.name} variant="rowStrong" />
+              </FontScaleLimit>
             </View>
             {tables.map((table) => (
               <BoxScoreTable key={table.key} teamName={team.name} table={table} />

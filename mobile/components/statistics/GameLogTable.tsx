@@ -4,6 +4,7 @@ import { joinDetails } from '@homestand/domain/common/text';
 import { formatVenueDate } from '@homestand/domain/common/venueTime';
 import type { PlayerGameLog } from '@homestand/domain/statistics/playerStatistics';
 import { FORM_STYLES } from '@/components/standings/FormBadges';
+import { TeamName } from '@/components/teams/TeamName';
 import { Panel } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
@@ -29,7 +30,7 @@ function GameCell({ row, nowMs }: { row: GameLogRow; nowMs: number }): ReactNode
   const style = row.result && FORM_STYLES[row.result];
   return (
     <View style={styles.cell}>
-      <Text numberOfLines={1}>{formatOpponent(row)}</Text>
+      <TeamName name={formatOpponent(row)} numberOfLines={1} />
       <Text variant="caption" color="secondary" numberOfLines={1}>
         <Text variant="captionStrong" color={style?.color}>
           {style?.letter} {row.scoreFor}–{row.scoreAgainst}

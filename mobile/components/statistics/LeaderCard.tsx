@@ -10,7 +10,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
-import { useIsLargeText } from '@/contexts/fontScale';
+import { useIsLargeText, useNameLineCount } from '@/contexts/fontScale';
 import { StatScopeContext } from '@/contexts/statScope';
 import { openPlayer } from '@/services/navigation';
 
@@ -30,6 +30,7 @@ export function LeaderCard({ sport, row, statisticLabel, showsTeam }: LeaderCard
   const { rank, player, team, text, appearanceCount } = row;
   const scope = use(StatScopeContext);
   const hasPicture = !useIsLargeText();
+  const nameLineCount = useNameLineCount();
   const appearanceText = appearanceCount === null ? null : formatAppearances(appearanceCount, sport);
   return (
     <TouchableCard
@@ -53,7 +54,7 @@ export function LeaderCard({ sport, row, statisticLabel, showsTeam }: LeaderCard
           <Avatar person={player} size={40} />
         ))}
       <View style={layout.fill}>
-        <Text variant={rank === 1 ? 'rowStrong' : 'row'} numberOfLines={2}>
+        <Text variant={rank === 1 ? 'rowStrong' : 'row'} numberOfLines={nameLineCount}>
           {player.name}
         </Text>
         {showsTeam && <TeamName name={team.name} variant="caption" color="secondary" />}

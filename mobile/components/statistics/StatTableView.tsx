@@ -79,7 +79,7 @@ export function PlayerStatTable({ heading, ...tableProps }: PlayerStatTableProps
   );
 }
 
-export function StatLegend({ columns }: { columns: readonly StatColumn[] }): ReactNode {
+export function StatLegend({ columns }: { columns: readonly Pick<StatColumn, 'abbreviation' | 'label'>[] }): ReactNode {
   if (columns.length === 0) return null;
   // No-break spaces keep each abbreviation on one line with its meaning.
   const entries = columns.map(({ abbreviation, label }) => `${abbreviation} ${label}`.replaceAll(' ', '\u00a0'));

@@ -8,6 +8,7 @@ import { FormBody } from '@/components/forms/FormBody';
 import { StepperField } from '@/components/forms/StepperField';
 import { TextField } from '@/components/forms/TextField';
 import { ZoneSwatch } from '@/components/standings/ZoneSwatch';
+import { TeamName } from '@/components/teams/TeamName';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
@@ -67,9 +68,9 @@ export function ZonesForm({ leagueId, division }: { leagueId: string; division: 
                 <Text variant="bodyStrong" style={styles.position}>
                   {index + 1}
                 </Text>
-                <Text numberOfLines={1} style={layout.fill}>
-                  {teamName}
-                </Text>
+                <View style={layout.fill}>
+                  <TeamName name={teamName} />
+                </View>
                 <Text variant="caption" color="secondary" numberOfLines={1} style={styles.zoneName}>
                   {zone?.name}
                 </Text>

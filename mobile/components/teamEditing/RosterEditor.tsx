@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { formatCount } from '@homestand/domain/common/text';
 import { Footer } from '@/components/forms/FormBody';
 import { OwnerCard } from '@/components/teams/OwnerCard';
 import { PlayerRow } from '@/components/teams/PlayerRow';
+import { AdaptiveColumns } from '@/components/ui/AdaptiveColumns';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/Lists';
 import { Separator } from '@/components/ui/Surfaces';
-import { layout } from '@/constants/theme';
 import type { TeamEditorProps } from './TeamEditorScreen';
 
 export function RosterEditor({ team, players, terms }: TeamEditorProps): ReactNode {
@@ -33,15 +32,10 @@ export function RosterEditor({ team, players, terms }: TeamEditorProps): ReactNo
         }
       />
       <Footer>
-        <View style={layout.row}>
-          <Button
-            variant="outlined"
-            label="Paste a list"
-            onPress={() => openRosterRoute('paste')}
-            style={layout.fill}
-          />
-          <Button label={`Add ${terms.player}`} onPress={() => openRosterRoute('new')} style={layout.fill} />
-        </View>
+        <AdaptiveColumns>
+          <Button variant="outlined" label="Paste a list" onPress={() => openRosterRoute('paste')} />
+          <Button label={`Add ${terms.player}`} onPress={() => openRosterRoute('new')} />
+        </AdaptiveColumns>
       </Footer>
     </>
   );

@@ -18,6 +18,7 @@ import { FormBadges } from '@/components/standings/FormBadges';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
+import { useNameLineCount } from '@/contexts/fontScale';
 import { useStartLabels } from '@/hooks/useStartLabels';
 import { openGame } from '@/services/navigation';
 import { TeamName } from './TeamName';
@@ -91,6 +92,7 @@ export const TeamGameRow = memo(function TeamGameRow({ game, teamId, isPast }: T
         <TeamName
           name={isBout ? formatOwnMatchup(game, side) : getSideName(game, getOpposingSide(side))}
           variant="row"
+          numberOfLines={useNameLineCount()}
         />
       }
       subtitle={joinDetails(details)}

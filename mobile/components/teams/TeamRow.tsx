@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Game } from '@homestand/domain/games/game';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { useNameLineCount } from '@/contexts/fontScale';
 import { Crest } from './Crest';
 import { TeamName } from './TeamName';
 
@@ -13,7 +14,7 @@ export function TeamRow({ team, crestSize = 40, ...rowProps }: TeamRowProps): Re
   return (
     <ListRow
       leading={<Crest owner={team} size={crestSize} />}
-      title={<TeamName name={team.name} variant="row" />}
+      title={<TeamName name={team.name} variant="row" numberOfLines={useNameLineCount()} />}
       {...rowProps}
     />
   );

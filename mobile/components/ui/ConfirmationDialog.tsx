@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
 import { Modal, Platform, ScrollView, View } from 'react-native';
 import { layout, MAX_WIDTHS, RADII, SPACING } from '@/constants/theme';
-import { useIsLargeText } from '@/contexts/fontScale';
 import { createStyleHook } from '@/contexts/theme';
 import { useConfirmation } from '@/store/confirmation';
-import { AdaptiveRow } from './AdaptiveRow';
+import { AdaptiveColumns } from './AdaptiveColumns';
 import { Button } from './Button';
 import { Text } from './Text';
 
 /** Mounted once, in the root layout. Call requestConfirmation to show it. */
 export function ConfirmationDialog(): ReactNode {
   const styles = useStyles();
-  const buttonStyle = [styles.button, !useIsLargeText() && layout.fill];
   const pending = useConfirmation((state) => state.pending);
   if (!pending) return null;
   return (
@@ -36,20 +34,20 @@ export function ConfirmationDialog(): ReactNode {
               </Text>
             </ScrollView>
           )}
-          <AdaptiveRow>
+          <AdaptiveColumns>
             <Button
               variant="outlined"
               label={pending.cancelLabel ?? 'Cancel'}
               onPress={() => pending.resolve(false)}
-              style={buttonStyle}
+              style={styles.button}
             />
             <Button
               variant={pending.isDestructive ? 'destructive' : 'primary'}
               label={pending.confirmLabel}
               onPress={() => pending.resolve(true)}
-              style={buttonStyle}
+              style={styles.button}
             />
-          </AdaptiveRow>
+          </AdaptiveColumns>
         </View>
       </View>
     </Modal>
@@ -67,5 +65,5 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.card,
   },
   message: { flexGrow: 0 },
-  button: { alignSelf: 'stretch', borderRadius: RADII.full, paddingHorizontal: SPACING.inner },
+  button: { borderRadius: RADII.full, paddingHorizontal: SPACING.inner },
 }));

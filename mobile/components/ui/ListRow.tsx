@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, SPACING, type ColorRole } from '@/constants/theme';
-import { useIsLargeText } from '@/contexts/fontScale';
+import { useIsLargeText, useNameLineCount } from '@/contexts/fontScale';
 import { FontScaleLimit } from './FontScaleLimit';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -21,6 +21,8 @@ export interface ListRowProps extends Pick<
   trailing?: ReactNode;
   /** A button or switch beside the row's tap target. */
   control?: ReactNode;
+  /** Moves `control` below the row under large text. */
+  isControlWide?: boolean;
 }
 
 export function ListRow({
@@ -31,14 +33,16 @@ export function ListRow({
   leading,
   trailing,
   control,
+  isControlWide,
   ...touchProps
 }: ListRowProps): ReactNode {
-  const titleLineCount = useIsLargeText() ? 4 : 2;
+  const titleLineCount = useNameLineCount();
+  const isStacked = useIsLargeText() && isControlWide;
   const Container = touchProps.onPress ? Touchable : View;
   const hasChevron = trailing === undefined && !control && touchProps.onPress;
   return (
-    <View style={layout.tightRow}>
-      <Container style={[layout.row, styles.content]} {...touchProps}>
+    <View style={[layout.tightRow, isStacked && styles.stackedRow]}>
+      <Container style={[layout.row, styles.content, isStacked && styles.fullWidth]} {...touchProps}>
         {icon ? <Icon name={icon} color={color} /> : leading}
         <View style={layout.fill}>
           {typeof title === 'string' ? (
@@ -67,4 +71,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   content: { flex: 1, minHeight: 52, gap: SPACING.gutter, paddingVertical: SPACING.inner },
+  stackedRow: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingBottom: SPACING.inner },
+  fullWidth: { flexBasis: '100%' },
 });

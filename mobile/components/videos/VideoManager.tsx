@@ -9,6 +9,7 @@ import { formatVideoTime } from '@homestand/domain/videos/videoTime';
 import { Footer } from '@/components/forms/FormBody';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenScrollView } from '@/components/ui/Lists';
@@ -54,7 +55,9 @@ function ManagedVideo({ game, video, index }: { game: GameDetail; video: Video; 
       <Separator />
       <View style={styles.actions}>
         <View style={[layout.fill, layout.row]}>
-          {isFullGameVideo(video) && <MarkPeriodsChip sport={game.sport} video={video} />}
+          <FontScaleLimit>
+            {isFullGameVideo(video) && <MarkPeriodsChip sport={game.sport} video={video} />}
+          </FontScaleLimit>
         </View>
         <IconButton
           icon="arrow-up"

@@ -6,6 +6,7 @@ import type { Matchup } from '@/components/games/MatchupBackdrop';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { layout, RADII, SPACING } from '@/constants/theme';
+import { useNameLineCount } from '@/contexts/fontScale';
 import { VideoThumbnail } from './VideoThumbnail';
 
 interface VideoRowProps {
@@ -19,6 +20,7 @@ interface VideoRowProps {
 }
 
 export function VideoRow({ video, game, detail, actionLabel = 'Play', onPress, trailing }: VideoRowProps): ReactNode {
+  const lineCount = useNameLineCount();
   const { title, overline } = getVideoLabels(video);
   return (
     <Touchable
@@ -33,11 +35,11 @@ export function VideoRow({ video, game, detail, actionLabel = 'Play', onPress, t
             {overline}
           </Text>
         )}
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={lineCount}>
           {title}
         </Text>
         {Boolean(detail) && (
-          <Text variant="caption" color="secondary" numberOfLines={2}>
+          <Text variant="caption" color="secondary" numberOfLines={lineCount}>
             {detail}
           </Text>
         )}
