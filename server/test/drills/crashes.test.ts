@@ -5,11 +5,11 @@ import { WebSocket } from 'ws';
 import { chatApi } from '@homestand/domain/api/chat';
 import { eventsApi } from '@homestand/domain/api/events';
 import { gamesApi } from '@homestand/domain/api/games';
-import { sheetsApi } from '@homestand/domain/api/sheets';
 import { teamsApi } from '@homestand/domain/api/teams';
 import { applyNewerPage, mergeMessages, MESSAGE_PAGE_SIZE } from '@homestand/domain/chat/history';
 import { uploadSheet, waitForSheet } from '../../../dev/sheets/uploadSheet.ts';
 import { SocketClient } from '../../../mobile/services/SocketClient.ts';
+import { getSheet } from '../../src/sheets/queries.ts';
 import { createDirectChat } from '../support/chat.ts';
 import {
   createTestDeployment,
@@ -25,7 +25,6 @@ import { BASKETBALL_ENTRIES, BASKETBALL_RESULT, confirmSheet, createSheetPhoto }
 
 const KILL_COUNT = 20;
 const WRITES_PER_ROUND = 3;
-const ROUNDS_PER_SHEET = 5;
 
 vi.stubGlobal('WebSocket', WebSocket);
 
@@ -71,6 +70,13 @@ function startViewer(client, { leagueId, channelId }) {
   return viewer;
 }
 
+async function expectReadingInProgress(database, game) {
+  expect(await getSheet(database, game.id)).toMatchObject({
+    status: expect.toBeOneOf(['reading', 'scoring']),
+    parsedResult: null,
+  });
+}
+
 test(`after ${KILL_COUNT} kills and lost database connections, every acknowledged write exists once`, async () => {
   const { database, startServer } = await createTestDeployment();
   let server = await startServer();
@@ -83,7 +89,7 @@ test(`after ${KILL_COUNT} kills and lost database connections, every acknowledge
   );
   const liveGame = await testLeague.addGame('Alpha', 'Bravo');
   const sheets = [];
-  while (sheets.length < KILL_COUNT / ROUNDS_PER_SHEET) {
+  while (sheets.length < KILL_COUNT) {
     const game = await testLeague.addGame('Charlie', 'Delta');
     sheets.push({ game, photo: await createSheetPhoto(staff, game, BASKETBALL_ENTRIES) });
   }
@@ -96,13 +102,9 @@ test(`after ${KILL_COUNT} kills and lost database connections, every acknowledge
   const flushClients = () => Promise.all([phone.queue.flush(), messages.flush(), players.flush()]);
   const eventIds = [];
 
-  for (let roundIndex = 0; roundIndex < KILL_COUNT; roundIndex++) {
-    if (roundIndex % ROUNDS_PER_SHEET === 0) {
-      const { game, photo } = sheets[roundIndex / ROUNDS_PER_SHEET];
-      await uploadSheet(staff, game.id, photo);
-      const input = { params: { gameId: game.id } };
-      await waitUntil(async () => expect((await staff.call(sheetsApi.getSheet, input)).status).not.toBe('uploading'));
-    }
+  for (const [roundIndex, { game, photo }] of sheets.entries()) {
+    await uploadSheet(staff, game.id, photo);
+    await waitUntil(() => expectReadingInProgress(database, game));
     for (let writeIndex = 0; writeIndex < WRITES_PER_ROUND; writeIndex++) {
       eventIds.push(await phone.addEvent({ type: 'point', side: 'home', value: 2 }));
       for (const outbox of [messages, players]) outbox.ids.push(randomUUID());
@@ -114,6 +116,7 @@ test(`after ${KILL_COUNT} kills and lost database connections, every acknowledge
     const exitCode = server.sendSignal('SIGKILL');
     proxy.setOffline(true);
     expect(await exitCode, 'the server exited before it was killed').toBeNull();
+    await expectReadingInProgress(database, game);
     await flushed;
 
     server = await startServer();
