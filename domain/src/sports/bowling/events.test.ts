@@ -66,3 +66,9 @@ test('a forgotten ball or frame is inserted before a later ball, and can be edit
   expect(() => scoreInsertion([7, 3], { beforeId: '1', value: 5 })).toThrow(/^This ball can take at most 3/);
   expect(() => scoreInsertion([7], { beforeId: 'unknown' })).toThrow('not in this game');
 });
+
+test('a level night finishes, unless it is a knockout game, which needs its tiebreak winner', () => {
+  const events = [...createBalls(repeatPins(21, 5)), ...createBalls(repeatPins(21, 5), 'Bea', 'B')];
+  expect(scoreGame('bowling', events).finishProblem).toBeNull();
+  expect(scoreGame('bowling', events, { isKnockout: true }).finishProblem).toContain('who won the tiebreak');
+});

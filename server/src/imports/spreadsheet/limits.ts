@@ -35,6 +35,14 @@ export function checkCellCount(cellCount: number): void {
   }
 }
 
+/** Blank lines do not count as rows, but parsing millions of them takes seconds. */
+export function checkLineCount(text: string): void {
+  let lineCount = 0;
+  for (let index = text.indexOf('\n'); index >= 0; index = text.indexOf('\n', index + 1)) {
+    if (++lineCount > MAX_EXCEL_ROW_NUMBER) throw createRowLimitError();
+  }
+}
+
 function countAllocatedCells(xml: string): number {
   let [rowCount, columnCount, lastRowNumber] = [0, 0, 0];
   for (const [, tagName, attributes = ''] of xml.matchAll(START_TAG_PATTERN)) {

@@ -8,6 +8,7 @@ import { getKeyword } from '../cells.ts';
 import { getUnicodeEncoding, listEncodingSamples } from './encodings.ts';
 import {
   checkCellCount,
+  checkLineCount,
   createColumnLimitError,
   createRowLimitError,
   HEADER_SEARCH_ROW_COUNT,
@@ -45,6 +46,7 @@ function selectDelimiter(text: string): string {
 export function readDelimitedText(file: Buffer, encoding: Encoding): Sheet {
   const unicodeEncoding = getUnicodeEncoding(file);
   const text = iconv.decode(file, unicodeEncoding ?? encoding).replace(/\r\n?/g, '\n');
+  checkLineCount(text);
   const rows: SheetRow[] = [];
   let rowNumber = 1;
   let offset = 0;
@@ -65,8 +67,9 @@ export function readDelimitedText(file: Buffer, encoding: Encoding): Sheet {
         });
       if (data.length > MAX_COLUMN_COUNT) throw createColumnLimitError();
       checkCellCount((cellCount += data.length));
-      if (rows.push({ rowNumber, cells: data.map(formatCell) }) > MAX_SHEET_ROW_COUNT) throw createRowLimitError();
+      if (rows.push({ rowNumber, cells: data }) > MAX_SHEET_ROW_COUNT) throw createRowLimitError();
     },
   });
+  for (const row of rows) row.cells = row.cells.map(formatCell);
   return { name: '', rows, encodingSamples: unicodeEncoding ? [] : listEncodingSamples(file) };
 }
