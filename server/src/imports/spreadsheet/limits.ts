@@ -14,7 +14,7 @@ export const MAX_COLUMN_COUNT = 702;
 const CHUNK_BYTES = 8 * 1024;
 /** The start tag of a cell or row element: its name, then its attributes. */
 const START_TAG_PATTERN = /<(?:[^\s<>:]+:)?(c|row)((?=[\s/>])(?:[^<>"']|"[^"]*"|'[^']*')*)>/g;
-const ADDRESS_ATTRIBUTE_PATTERN = /\br\s*=\s*["']([^"']*)/g;
+const ADDRESS_ATTRIBUTE_PATTERN = /\br\s*=\s*["'][^"']*/g;
 const MAX_EXCEL_ROW_NUMBER = 1_048_576;
 /** Spreadsheets write formatted rows far below their data. The parser allocates them, but soon releases them. */
 const EMPTY_ROWS_PER_CELL = 10;
@@ -46,7 +46,9 @@ export function checkLineCount(text: string): void {
 function countAllocatedCells(xml: string): number {
   let [rowCount, columnCount, lastRowNumber] = [0, 0, 0];
   for (const [, tagName, attributes = ''] of xml.matchAll(START_TAG_PATTERN)) {
-    for (const [, address = ''] of attributes.matchAll(ADDRESS_ATTRIBUTE_PATTERN)) {
+    // matchAll would copy the pattern once per tag.
+    for (const attribute of attributes.match(ADDRESS_ATTRIBUTE_PATTERN) ?? []) {
+      const address = attribute.slice(attribute.search(/["']/) + 1);
       const [, columnLetters = '', rowNumber] = /^([A-Z]*)(\d+)$/.exec(address) ?? [];
       if (!rowNumber) throw new SyntaxError(`Attribute r must be a row number or cell address, received "${address}"`);
       lastRowNumber = Math.max(lastRowNumber, Number(rowNumber));
@@ -57,8 +59,8 @@ function countAllocatedCells(xml: string): number {
     }
     // A row without a number follows the previous one.
     if (tagName === 'row' && !attributes.includes(' r=')) lastRowNumber++;
+    if (rowCount > MAX_SHEET_ROW_COUNT || lastRowNumber > MAX_EXCEL_ROW_NUMBER) throw createRowLimitError();
   }
-  if (rowCount > MAX_SHEET_ROW_COUNT || lastRowNumber > MAX_EXCEL_ROW_NUMBER) throw createRowLimitError();
   if (columnCount > MAX_COLUMN_COUNT) throw createColumnLimitError();
   return rowCount * columnCount + (lastRowNumber - rowCount) / EMPTY_ROWS_PER_CELL;
 }
