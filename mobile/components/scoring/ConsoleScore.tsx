@@ -9,7 +9,7 @@ import { createTextStyle, FONTS, layout } from '@/constants/theme';
 import { useScoreAnnouncement } from '@/hooks/useScoreAnnouncement';
 import type { PanelProps } from './SportConsole';
 
-const MIN_FULL_SIZE_HEIGHT = 700;
+const MIN_FULL_SIZE_WINDOW = { width: 360, height: 700 };
 /** Any other detail, such as outs or pins, is smaller than the score. */
 const SCORE_PATTERN = /^\d{1,2}–\d{1,2}$/;
 
@@ -50,7 +50,8 @@ function ConsoleStatus({ liveStatus, fontSize }: { liveStatus: LiveStatus; fontS
 
 /** The score block, with the clock or the set's score large enough to read at arm's length. */
 export function ConsoleScore({ scoring: { game, describedEvents } }: PanelProps): ReactNode {
-  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  const isCompact = width < MIN_FULL_SIZE_WINDOW.width || height < MIN_FULL_SIZE_WINDOW.height;
   useScoreAnnouncement(game);
 
   function renderStatus(): ReactNode {

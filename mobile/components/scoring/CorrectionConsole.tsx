@@ -62,7 +62,8 @@ function Corrections({ record, sportConsole }: ScoringContentProps): ReactNode {
       }
       submitButton={
         <Button
-          label="Save changes"
+          label="Save"
+          aria-label="Save changes"
           disabled={pendingEvents.length === 0}
           isLoading={saving.isPending}
           onPress={() => saving.mutate()}
