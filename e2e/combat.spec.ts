@@ -248,4 +248,31 @@ test('staff reinstate an undated bracket bout, rename a fighter from the profile
   await page.goto(`/league/${params.leagueId}/manage/add-game`);
   await pressButtons(page, 'First fighter');
   await expect(page.getByRole('radio', { name: /Suspended/ })).toContainText('Beatriz');
+  await page.goto(`/player/${Bea.id}`);
+  await expect(getVisibleText(page, '2 events left')).toBeVisible();
+});
+
+test('an undated bracket bout needs a winner on the console, and then leaves "No date yet"', async ({
+  backend,
+  openApp,
+}) => {
+  const { staff, params, competitors } = await createCombatLeague(backend, 'mma', { Ana: 'Atlas', Bea: 'Bravo' });
+  const body = { name: 'Light', entrantIds: [competitors.Ana.id, competitors.Bea.id] };
+  const [bout] = (await staff.call(bracketsApi.createBracket, { params, body })).games;
+  const page = await openApp({ path: `/game/${bout.id}`, user: staff });
+
+  await pressButtons(page, 'Score live', 'Start Round 1', 'Verdict');
+  await page.getByRole('checkbox', { name: 'DQ' }).click();
+  await expect(page.getByRole('checkbox', { name: /Draw|No contest/ })).toHaveCount(0);
+  await chooseRadio(page, 'Bea');
+  await pressButtons(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await finishGame(page);
+  await pressButtons(page, 'Back');
+  await getButton(page, 'Correct result').waitFor();
+  await expect(getVisibleText(page, 'No date yet')).toHaveCount(0);
+
+  await page.goto(`/league/${params.leagueId}`);
+  await expect(getButton(page, /Bea beat Ana/)).toBeVisible();
+  await expect(getVisibleText(page, 'Played')).toBeVisible();
 });

@@ -241,3 +241,12 @@ test('an unplayed game keeps its videos and time through a correction, and throu
   await recordScore(2, 1, 0);
   expect(await callForSlot(gamesApi.getGame, 1)).toMatchObject({ ...expectedFields, homeTeam: { name: 'Alpha' } });
 });
+
+test('an undated game\'s public page says "No date yet" only until it is played', async () => {
+  const { findGame, recordScore } = await createPlayoffs();
+  const { id } = await findGame(2);
+  const fetchPage = async () => (await fetch(`${backend.url}/game/${id}`)).text();
+  expect(await fetchPage()).toContain('No date yet');
+  await recordScore(2, 1, 0);
+  expect(await fetchPage()).not.toContain('No date yet');
+});

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { bracketsApi } from '@homestand/domain/api/brackets';
 import { gamesApi } from '@homestand/domain/api/games';
 import { resultsApi } from '@homestand/domain/api/results';
 import { sanctionsApi } from '@homestand/domain/api/sanctions';
 import { scheduleApi } from '@homestand/domain/api/schedule';
 import { startTestBackend } from './support/backend.ts';
+import { createCombatLeague } from './support/combat.ts';
 import { createScorer } from './support/events.ts';
 import { createTestLeague, getInstantFromNow } from './support/leagues.ts';
 
@@ -162,4 +164,56 @@ test("the next game's scorer sees who is suspended until it is served", async ()
   expect((await nextScorer.getGameLog()).suspendedPlayerIds).toEqual([player.id]);
   await nextScorer.finishGame();
   expect((await createScorer(staff, await addGame('Alpha', 'Delta')).getGameLog()).suspendedPlayerIds).toEqual([]);
+});
+
+/** Ana is suspended for two events. Ada is her teammate. */
+async function createCombatFixture(sport) {
+  const league = await createCombatLeague(backend, sport, { Ana: 'Atlas', Ada: 'Atlas', Bea: 'Bravo', Cleo: 'Cobra' });
+  const { id: playerId, team } = league.competitors.Ana;
+  const params = { teamId: team.id };
+  await league.staff.call(sanctionsApi.createSanction, { params, body: { playerId, reason: 'Abuse', gameCount: 2 } });
+  return {
+    ...league,
+    scheduleBout: (name, dayOffset) => league.addBout(name, 'Bea', { startAt: getInstantFromNow(dayOffset) }),
+    finishBout: (bout) => league.recordEnding(bout, { method: 'submission', winner: 'home' }),
+    getEventsRemaining: async () =>
+      (await backend.guest.call(sanctionsApi.listTeamSanctions, { params })).sanctions[0].gamesRemaining,
+  };
+}
+
+test.each(['mma', 'jiujitsu'])("%s sanctions count the league's finished events, not bouts", async (sport) => {
+  const { scheduleBout, finishBout, getEventsRemaining } = await createCombatFixture(sport);
+  // An event that began before the sanction.
+  for (const dayOffset of [-1, 0, 1]) await finishBout(await scheduleBout('Ada', dayOffset));
+  expect(await getEventsRemaining()).toBe(2);
+
+  const secondDayBout = await scheduleBout('Ada', 8);
+  for (const dayOffset of [7, 7]) await finishBout(await scheduleBout('Ada', dayOffset));
+  expect(await getEventsRemaining()).toBe(2);
+  await finishBout(secondDayBout);
+  expect(await getEventsRemaining()).toBe(1);
+
+  await finishBout(await scheduleBout('Cleo', 14));
+  expect(await getEventsRemaining()).toBe(0);
+});
+
+test('an event with a missing result counts once a later event has begun', async () => {
+  const { scheduleBout, finishBout, getEventsRemaining } = await createCombatFixture('mma');
+  await scheduleBout('Cleo', 3);
+  for (const dayOffset of [7, 14]) {
+    await scheduleBout('Cleo', dayOffset);
+    await finishBout(await scheduleBout('Ada', dayOffset));
+  }
+  expect(await getEventsRemaining()).toBe(1);
+});
+
+test('an undated bracket counts as one event when its final ends', async () => {
+  const { staff, params, competitors, finishBout, getEventsRemaining } = await createCombatFixture('jiujitsu');
+  const entrantIds = ['Ada', 'Bea', 'Cleo'].map((name) => competitors[name].id);
+  await staff.call(bracketsApi.createBracket, { params, body: { name: 'Light', entrantIds } });
+  for (const expectedCount of [2, 1]) {
+    const { games } = await staff.call(gamesApi.listLeagueGames, { params });
+    await finishBout(games.find(({ status }) => status === 'scheduled'));
+    expect(await getEventsRemaining()).toBe(expectedCount);
+  }
 });

@@ -31,7 +31,7 @@ export const sanctionsApi = {
   createSanction: defineEndpoint({
     method: 'POST',
     path: '/teams/:teamId/sanctions',
-    summary: "Suspend a player, starting with the team's next game.",
+    summary: "Suspend a player, starting with the team's next game, or the next event in MMA and jiu-jitsu.",
     body: z.object({ playerId: idSchema, reason: reasonSchema, gameCount: gameCountSchema.default(1) }),
     response: sanctionSchema,
     status: 201,

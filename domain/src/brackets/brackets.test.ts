@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createGame, createTeamSummary } from '../../test/createGame.ts';
-import { groupBy, sumBy } from '../common/collections.ts';
+import { groupBy, hasUniqueItems, sumBy } from '../common/collections.ts';
 import { computeGameChanges, computeSeries, countWins, isEntrant } from './computeSeries.ts';
 import { findCurrentSeries } from './currentSeries.ts';
 import { listPlacings } from './placings.ts';
 import { resolveRounds } from './rounds.ts';
-import { listSplitTies, selectQualifiers, separateEntrants } from './seeding.ts';
+import { listSplitTies, selectQualifiers, separateTeammates } from './seeding.ts';
 import { formatSeriesGameName, formatSeriesStatus } from './seriesLabels.ts';
-import { getSlotSeeds, listPlayedSlots } from './slots.ts';
+import { countRounds, getSlotSeeds, listPlayedSlots, listRoundSlots } from './slots.ts';
 
 /** An in-memory bracket whose team ids are "S1", "S2" and so on, reconciled after each result as on the server. */
 function createModel(entrantCount, { bestOf = 1, thirdPlaceName = null } = {}) {
@@ -162,7 +162,7 @@ test("the current series is the given game's, else a followed team's, else a liv
 test('teammates meet in the first round no more often than their number forces', () => {
   fc.assert(
     fc.property(fc.array(fc.constantFrom('A', 'A', 'B', 'C'), { minLength: 2, maxLength: 40, size: 'max' }), (keys) => {
-      const seeds = separateEntrants(keys, (key) => key);
+      const seeds = separateTeammates(keys, (key) => key);
       const pairs = listPlayedSlots(0, keys.length, false).map(getSlotSeeds);
       const largestCount = Math.max(...[...groupBy(keys, (key) => key).values()].map(({ length }) => length));
       expect(seeds.toSorted()).toEqual(keys.toSorted());
@@ -171,6 +171,50 @@ test('teammates meet in the first round no more often than their number forces',
       );
     }),
   );
+});
+
+/** The keys that can meet in someone's first bout: a first-round pair, two byes, or a bye and the pair that it awaits. */
+function listFirstBoutGroups(keys) {
+  const listSlotKeys = (slot) => getSlotSeeds(slot).flatMap((seed) => keys[seed - 1] ?? []);
+  const siblingSlots = groupBy(listRoundSlots(0, countRounds(keys.length)), (slot) => Math.floor(slot / 2));
+  return [...siblingSlots.values()].flatMap((slots) => {
+    const groups = slots.map(listSlotKeys);
+    return groups.some(({ length }) => length === 1) ? [groups.flat()] : groups;
+  });
+}
+
+const academyKeysArbitrary = fc
+  .tuple(fc.constantFrom('AB', 'AABC', 'ABC', 'ABCD', 'AABBCDEF'), fc.constantFrom(8, 16, 70))
+  .chain(([keys, maxLength]) => fc.array(fc.constantFrom(...keys), { minLength: 2, maxLength, size: 'max' }));
+
+test("nobody's first bout can be against a teammate, unless an academy outnumbers the first-bout groups", () => {
+  const property = fc.property(academyKeysArbitrary, (keys) => {
+    const seeds = separateTeammates(keys, (key) => key);
+    const groups = listFirstBoutGroups(seeds);
+    // By the pigeonhole principle, no order separates an academy with more entrants than there are groups.
+    const isAvoidable = [...groupBy(keys, (key) => key).values()].every(({ length }) => length <= groups.length);
+    expect(seeds.toSorted()).toEqual(keys.toSorted());
+    expect(groups.every(hasUniqueItems)).toBe(isAvoidable);
+    expect(separateTeammates(seeds, (key) => key)).toEqual(seeds);
+  });
+  fc.assert(property, { seed: 1, numRuns: 3000 });
+});
+
+test('the bouts that a draw fixes pair teammates no more often than their number forces', () => {
+  const property = fc.property(academyKeysArbitrary, (keys) => {
+    const seeds = separateTeammates(keys, (key) => key);
+    const getKey = (teamId) => seeds[Number(teamId.slice(1)) - 1];
+    const { games } = createModel(keys.length);
+    const largestCount = Math.max(...[...groupBy(keys, (key) => key).values()].map(({ length }) => length));
+    expect(games.filter((game) => getKey(game.homeTeamId) === getKey(game.awayTeamId))).toHaveLength(
+      Math.max(0, largestCount - (keys.length - games.length)),
+    );
+  });
+  fc.assert(property, { seed: 1, numRuns: 1000 });
+});
+
+test('two teammates with byes are separated, and both keep a bye', () => {
+  expect(separateTeammates(['B1', 'A1', 'A2', 'C1', 'D1'], ([key]) => key)).toEqual(['A2', 'A1', 'B1', 'C1', 'D1']);
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatCount } from '../common/text.ts';
-import type { SportTerms } from '../sports/SportRules.ts';
+import type { SportRules, SportTerms } from '../sports/SportRules.ts';
 import { playerSchema } from '../teams/team.ts';
 
 export const MAX_SANCTION_GAMES = 99;
@@ -13,8 +13,8 @@ export const sanctionSchema = z
     playerId: z.string(),
     player: playerSchema,
     reason: z.string(),
-    gameCount: z.number().describe('Length of the suspension'),
-    laterGameCount: z.number().describe('Games that the team has played since'),
+    gameCount: z.number().describe('Length of the suspension: games, or events in MMA and jiu-jitsu'),
+    laterGameCount: z.number().describe('Games that the team has played since, or events that the league has finished'),
     gamesRemaining: z.number(),
     status: z.enum(['active', 'served']).describe('A lifted sanction is served'),
     isLifted: z.boolean(),
@@ -27,6 +27,20 @@ export const sanctionSchema = z
 export type Sanction = z.infer<typeof sanctionSchema>;
 
 type SanctionLength = Pick<Sanction, 'gameCount' | 'laterGameCount' | 'isLifted'>;
+
+/** The singular and plural of what gameCount counts. */
+type SanctionUnit = Pick<SportTerms, 'game' | 'games'>;
+
+/** A suspended competitor has no bouts to count, so the league's events serve the sanction. */
+export function getSanctionUnit({ hasCompetitors, terms }: SportRules): SanctionUnit {
+  return hasCompetitors ? { game: 'event', games: 'events' } : terms;
+}
+
+export function describeCountdown({ hasCompetitors, terms }: SportRules): string {
+  return hasCompetitors
+    ? "A sanction counts down as each of the league's events ends."
+    : `A sanction counts down with each ${terms.game} the ${terms.team} plays.`;
+}
 
 export function computeSanctionProgress({
   gameCount,
@@ -47,16 +61,16 @@ export function listSuspendedPlayerIds(sanctions: readonly Sanction[]): string[]
 }
 
 /** "2 games left", "Served" or "Lifted". */
-export function formatSanctionStatus({ gamesRemaining, isLifted }: Sanction, terms: SportTerms): string {
-  if (gamesRemaining > 0) return `${formatCount(gamesRemaining, terms.game, terms.games)} left`;
+export function formatSanctionStatus({ gamesRemaining, isLifted }: Sanction, unit: SanctionUnit): string {
+  if (gamesRemaining > 0) return `${formatCount(gamesRemaining, unit.game, unit.games)} left`;
   return isLifted ? 'Lifted' : 'Served';
 }
 
 /** What saving a sanction would do, for the form's preview. */
-export function describeSanctionEffect(length: SanctionLength, terms: SportTerms): string {
+export function describeSanctionEffect(length: SanctionLength, unit: SanctionUnit): string {
   const { gamesRemaining } = computeSanctionProgress(length);
   const servedCount = Math.min(length.laterGameCount, length.gameCount);
-  const served = servedCount > 0 ? `${formatCount(servedCount, terms.game, terms.games)} already served. ` : '';
-  if (gamesRemaining === 0) return `${served}Free to play in the next ${terms.game}.`;
-  return `${served}Misses the next ${gamesRemaining === 1 ? terms.game : `${gamesRemaining} ${terms.games}`}.`;
+  const served = servedCount > 0 ? `${formatCount(servedCount, unit.game, unit.games)} already served. ` : '';
+  if (gamesRemaining === 0) return `${served}Free to play in the next ${unit.game}.`;
+  return `${served}Misses the next ${gamesRemaining === 1 ? unit.game : `${gamesRemaining} ${unit.games}`}.`;
 }

@@ -50,3 +50,15 @@ test("games without a matchday are grouped by the venue's date", () => {
   const titles = groupByMatchday(games).map((matchday) => describeMatchday(matchday, Date.parse('2027-01-01')).title);
   expect(titles).toEqual(['Sat 9 Jan', 'No date yet']);
 });
+
+test('a final game without a date is never under "No date yet"', () => {
+  const describeGames = (fields) =>
+    groupByMatchday(
+      ['scheduled', 'final'].map((status) => createGame({ sport: 'mma', startAt: null, status, ...fields })),
+    ).map((matchday) => [describeMatchday(matchday, 0), matchday.games.map(({ status }) => status)]);
+  expect(describeGames({ roundName: 'Semi-finals' })).toEqual([
+    [{ title: 'Played', detail: null }, ['final']],
+    [{ title: 'No date yet', detail: null }, ['scheduled']],
+  ]);
+  expect(describeGames({ matchday: 3 })).toEqual([[{ title: 'Event 3', detail: null }, ['scheduled', 'final']]]);
+});

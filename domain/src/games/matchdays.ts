@@ -5,7 +5,8 @@ import { formatVenueDate, getVenueDate } from '../common/venueTime.ts';
 import { getSportRules } from '../sports/registry.ts';
 import type { Game } from './game.ts';
 
-type MatchdayGame = Pick<Game, 'sport' | 'roundName' | 'matchday' | 'startAt' | 'utcOffsetMinutes'>;
+type MatchdayGame = Pick<Game, 'sport' | 'roundName' | 'matchday' | 'startAt' | 'utcOffsetMinutes'> &
+  Partial<Pick<Game, 'status'>>;
 type DatedGame = Pick<Game, 'utcOffsetMinutes'> & { startAt: string };
 
 /** The games of one named round, one numbered matchday, or one date when they have neither. */
@@ -16,9 +17,14 @@ export interface Matchday<Item = Game> {
   games: Item[];
   /** The median game dates the matchday, so one rescheduled game does not move it. */
   medianGame?: DatedGame;
+  /** No game has a date or a final result. */
+  isAwaitingDate?: boolean;
 }
 
 export type MatchdaySummary = Omit<Matchday, 'games'>;
+
+/** Groups the final games that have neither a date nor a matchday. It is the first undated group. */
+const PLAYED_KEY = 'played';
 
 export function getMatchdayName(game: MatchdayGame): string | null {
   if (game.roundName !== null) return game.roundName;
@@ -38,17 +44,27 @@ function getGameDate(game: DatedGame): string {
   return getVenueDate(game.startAt, game.utcOffsetMinutes);
 }
 
+function getGroupKey(game: MatchdayGame): string {
+  const undatedKey = game.status === 'final' ? PLAYED_KEY : '';
+  return getGroupName(game) ?? (isDated(game) ? getGameDate(game) : undatedKey);
+}
+
 /** `games` must be in schedule order. Matchdays come in date order, with undated ones last. */
 export function groupByMatchday<Item extends MatchdayGame>(games: readonly Item[]): Matchday<Item>[] {
   const getStartMs = ({ medianGame }: MatchdaySummary): number =>
     medianGame ? Date.parse(medianGame.startAt) : Number.MAX_SAFE_INTEGER;
-  return [...groupBy(games, (game) => getGroupName(game) ?? (isDated(game) ? getGameDate(game) : ''))]
+  return [...groupBy(games, getGroupKey)]
     .map(([key, matchdayGames]) => {
       const datedGames = matchdayGames.filter(isDated);
       const name = matchdayGames[0] ? getGroupName(matchdayGames[0]) : null;
-      return { key, name, games: matchdayGames, medianGame: datedGames[Math.floor((datedGames.length - 1) / 2)] };
+      const medianGame = datedGames[Math.floor((datedGames.length - 1) / 2)];
+      const isAwaitingDate = !medianGame && matchdayGames.every(({ status }) => status !== 'final');
+      return { key, name, games: matchdayGames, medianGame, isAwaitingDate };
     })
-    .sort((first, second) => getStartMs(first) - getStartMs(second));
+    .sort(
+      (first, second) =>
+        getStartMs(first) - getStartMs(second) || Number(second.key === PLAYED_KEY) - Number(first.key === PLAYED_KEY),
+    );
 }
 
 /** The matchday with a game today, else the first from yesterday on, else the last. -1 when there is none. */
@@ -73,9 +89,10 @@ export function findCurrentMatchdayIndex(matchdays: readonly Matchday[], nowMs: 
 
 /** "Matchday 7" with the detail "Sat 9 Jan", or the date alone. */
 export function describeMatchday(
-  { name, medianGame }: MatchdaySummary,
+  { name, medianGame, isAwaitingDate }: MatchdaySummary,
   nowMs: number,
 ): { title: string; detail: string | null } {
-  const date = medianGame ? formatVenueDate(medianGame.startAt, medianGame.utcOffsetMinutes, nowMs) : 'No date yet';
-  return name === null ? { title: date, detail: null } : { title: name, detail: date };
+  const undatedLabel = isAwaitingDate ? 'No date yet' : null;
+  const date = medianGame ? formatVenueDate(medianGame.startAt, medianGame.utcOffsetMinutes, nowMs) : undatedLabel;
+  return name === null ? { title: date ?? 'Played', detail: null } : { title: name, detail: date };
 }

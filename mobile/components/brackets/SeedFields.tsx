@@ -123,7 +123,7 @@ export function SeedFields({ form, ...source }: BracketFormSource & { form: Brac
           control={control}
           name="separatesTeammates"
           title="Keep teammates apart"
-          subtitle="Swaps seeds so they don't meet in the first round"
+          subtitle="Swaps seeds so nobody starts against a teammate"
         />
       )}
       <OptionSheet

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { SanctionList } from '@homestand/domain/api/sanctions';
 import { formatCount } from '@homestand/domain/common/text';
-import { isSanctionActive, listSuspendedPlayerIds } from '@homestand/domain/discipline/sanction';
+import { describeCountdown, isSanctionActive, listSuspendedPlayerIds } from '@homestand/domain/discipline/sanction';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,7 +14,8 @@ import { SPACING } from '@/constants/theme';
 import { SanctionSection, type SanctionListProps } from './SanctionSection';
 
 function DisciplineStatus({ league, sanctions }: Omit<SanctionListProps, 'scope'>): ReactNode {
-  const { terms } = getSportRules(league.sport);
+  const rules = getSportRules(league.sport);
+  const { terms } = rules;
   const suspendedCount = listSuspendedPlayerIds(sanctions).length;
   if (sanctions.length === 0) {
     const message = `No ${terms.player} has been suspended.`;
@@ -27,7 +28,7 @@ function DisciplineStatus({ league, sanctions }: Omit<SanctionListProps, 'scope'
           icon="warning-outline"
           color="orange"
           title={`${formatCount(suspendedCount, terms.player)} suspended`}
-          subtitle={`A sanction counts down with each ${terms.game} the ${terms.team} plays.`}
+          subtitle={describeCountdown(rules)}
         />
       ) : (
         <ListRow icon="shield-checkmark-outline" color="green" title="Nobody is suspended" />

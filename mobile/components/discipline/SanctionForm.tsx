@@ -6,11 +6,13 @@ import { sanctionsApi } from '@homestand/domain/api/sanctions';
 import { capitalizeText } from '@homestand/domain/common/text';
 import {
   describeSanctionEffect,
+  getSanctionUnit,
   listSuspendedPlayerIds,
   MAX_SANCTION_GAMES,
   type Sanction,
 } from '@homestand/domain/discipline/sanction';
 import { getGamePath } from '@homestand/domain/links/paths';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import { RemovableFormBody } from '@/components/forms/RemovableFormBody';
 import { SelectField } from '@/components/forms/SelectField';
 import { StepperField } from '@/components/forms/StepperField';
@@ -37,6 +39,7 @@ interface SanctionFormProps extends TeamEditorProps {
 export function SanctionForm({ team, players, terms, teamSanctions, sanction }: SanctionFormProps): ReactNode {
   const params = sanction && { teamId: team.id, sanctionId: sanction.id };
   const gameId = sanction?.gameId ?? null;
+  const unit = getSanctionUnit(getSportRules(team.league.sport));
   const form = useApiForm({
     schema: formSchema,
     defaultValues: sanction ? formSchema.parse(sanction) : { playerId: '', reason: '', gameCount: 1, isLifted: false },
@@ -97,7 +100,7 @@ export function SanctionForm({ team, players, terms, teamSanctions, sanction }: 
         <StepperField
           control={control}
           name="gameCount"
-          label={`${capitalizeText(terms.games)} suspended`}
+          label={`${capitalizeText(unit.games)} suspended`}
           minimum={1}
           maximum={MAX_SANCTION_GAMES}
         />
@@ -119,7 +122,7 @@ export function SanctionForm({ team, players, terms, teamSanctions, sanction }: 
         )}
       </SeparatedRows>
       <Notice
-        message={describeSanctionEffect({ gameCount, isLifted, laterGameCount: sanction?.laterGameCount ?? 0 }, terms)}
+        message={describeSanctionEffect({ gameCount, isLifted, laterGameCount: sanction?.laterGameCount ?? 0 }, unit)}
       />
     </RemovableFormBody>
   );

@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount, joinDetails } from '@homestand/domain/common/text';
 import { formatVenueDate } from '@homestand/domain/common/venueTime';
-import { formatSanctionStatus, isSanctionActive, type Sanction } from '@homestand/domain/discipline/sanction';
+import {
+  formatSanctionStatus,
+  getSanctionUnit,
+  isSanctionActive,
+  type Sanction,
+} from '@homestand/domain/discipline/sanction';
 import type { LeagueSummary } from '@homestand/domain/leagues/league';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { isLeagueStaff } from '@homestand/domain/users/user';
@@ -35,11 +40,11 @@ function SanctionRow({
   sanction,
 }: Omit<SanctionListProps, 'sanctions'> & { sanction: Sanction }): ReactNode {
   const { id, teamId, player, reason, gameId, opponentName } = sanction;
-  const { terms } = getSportRules(league.sport);
+  const unit = getSanctionUnit(getSportRules(league.sport));
   const isStaff = isLeagueStaff(useCurrentUser(), league.id);
   const isLargeText = useIsLargeText();
   const details = joinDetails([
-    formatCount(sanction.gameCount, terms.game, terms.games),
+    formatCount(sanction.gameCount, unit.game, unit.games),
     formatVenueDate(sanction.issuedAt, sanction.utcOffsetMinutes, useNowMs()),
     opponentName && `vs ${opponentName}`,
   ]);
@@ -53,7 +58,7 @@ function SanctionRow({
           onPress: () => openPlayer(player.id),
         };
   const badge = (
-    <Badge label={formatSanctionStatus(sanction, terms)} color={isSanctionActive(sanction) ? 'orange' : 'secondary'} />
+    <Badge label={formatSanctionStatus(sanction, unit)} color={isSanctionActive(sanction) ? 'orange' : 'secondary'} />
   );
   return (
     <ListRow

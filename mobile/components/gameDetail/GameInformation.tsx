@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Game } from '@homestand/domain/games/game';
+import { hasScore, type Game } from '@homestand/domain/games/game';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SeparatedRows } from '@/components/ui/SeparatedRows';
@@ -9,15 +9,19 @@ import { useStartLabels } from '@/hooks/useStartLabels';
 
 export function GameInformation({ game }: { game: Game }): ReactNode {
   const start = useStartLabels(game);
+  const hasDateRow = start !== null || !hasScore(game);
+  if (!hasDateRow && !game.venue) return null;
   return (
     <Section title="When and where">
       <Panel>
         <SeparatedRows style={layout.gutter}>
-          <ListRow
-            icon="calendar-outline"
-            title={start ? `${start.date}, ${start.time}` : 'No date yet'}
-            subtitle={start?.zone && `Time at the venue (${start.zone})`}
-          />
+          {hasDateRow && (
+            <ListRow
+              icon="calendar-outline"
+              title={start ? `${start.date}, ${start.time}` : 'No date yet'}
+              subtitle={start?.zone && `Time at the venue (${start.zone})`}
+            />
+          )}
           {game.venue && <ListRow icon="location-outline" title={game.venue.name} subtitle={game.venue.note} />}
         </SeparatedRows>
       </Panel>

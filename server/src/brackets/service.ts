@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Bracket, BracketDetail, BracketInput, Entrant } from '@homestand/domain/brackets/bracket';
 import { computeSeries } from '@homestand/domain/brackets/computeSeries';
 import { MIN_THIRD_PLACE_ENTRANTS, resolveRounds } from '@homestand/domain/brackets/rounds';
-import { separateEntrants } from '@homestand/domain/brackets/seeding';
+import { separateTeammates } from '@homestand/domain/brackets/seeding';
 import { isDefaultAcademy } from '@homestand/domain/competitors/competitor';
 import { hasScore } from '@homestand/domain/games/game';
 import { estimateGameMinutes } from '@homestand/domain/games/gameDuration';
@@ -55,7 +55,7 @@ async function resolveEntrants(
   }
   if (!separatesTeammates) return entrants;
   const defaultAcademyId = entrants.find(({ team }) => isDefaultAcademy(team))?.team.id;
-  return separateEntrants(entrants, ({ id, team }) => (team.id === defaultAcademyId ? id : team.id));
+  return separateTeammates(entrants, ({ id, team }) => (team.id === defaultAcademyId ? id : team.id));
 }
 
 /** Saves everything but the entrants. A bracket that has none waits for its qualifiers. */

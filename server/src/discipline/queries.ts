@@ -1,7 +1,10 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { EndpointBody } from '@homestand/domain/api/endpoint';
 import type { sanctionsApi } from '@homestand/domain/api/sanctions';
+import { listFinishedEventStarts, type BoutDay } from '@homestand/domain/discipline/combatEvents';
 import { computeSanctionProgress, type Sanction } from '@homestand/domain/discipline/sanction';
+import type { League } from '@homestand/domain/leagues/league';
+import { getSportRules } from '@homestand/domain/sports/registry';
 import type { Database } from '../database/database.ts';
 import { buildAssignments, toJsonb } from '../database/fragments.ts';
 import { createNotFoundError } from '../http/errors.ts';
@@ -14,7 +17,8 @@ export interface SanctionKey {
   sanctionId: string;
 }
 
-type SanctionRow = Omit<Sanction, 'gamesRemaining' | 'status' | 'utcOffsetMinutes'> & { timeZone: string };
+type SanctionRow = Omit<Sanction, 'gamesRemaining' | 'status' | 'utcOffsetMinutes'> &
+  Pick<League, 'sport' | 'timeZone'> & { leagueId: string; servingFrom: string };
 
 /** Each row of `selected`, and each game that its team has played. A game's first result orders it after start_at. */
 const TIMELINE = sql`
@@ -37,13 +41,28 @@ const LATER_GAME_COUNTS = sql`
       - count(*) FILTER (WHERE sanction_id IS NULL) OVER (PARTITION BY team_id, game_id ${LATEST_FIRST}) AS later_game_count
   FROM (${TIMELINE}) timeline`;
 
+/** An undated bout takes the date of its first result, and so do the undated bouts left in its bracket. */
+function listBoutDays(database: Database, leagueId: string): Promise<BoutDay[]> {
+  return database.queryRows(sql`
+    WITH bouts AS (
+      SELECT bracket_id, utc_offset_minutes, status = 'final' AS is_played,
+        coalesce(start_at, (SELECT min(created_at) FROM audit_entries WHERE game_id = games.id AND status = 'final')) AS occurred_at
+      FROM games WHERE league_id = ${leagueId} AND status IN ('scheduled', 'live', 'final') AND forfeited_by IS NULL
+    )
+    SELECT to_char((occurred_at AT TIME ZONE 'UTC') + make_interval(mins => utc_offset_minutes), 'YYYY-MM-DD') AS date,
+      min(occurred_at) AS "firstStartAt", bool_or(is_played) AS "hasPlayedBout",
+      bool_or(NOT is_played OR bracket_id IN (SELECT bracket_id FROM bouts WHERE occurred_at IS NULL)) IS TRUE AS "hasUnfinishedBout"
+    FROM bouts WHERE occurred_at IS NOT NULL GROUP BY 1 ORDER BY 1`);
+}
+
 async function listSanctions(database: Database, condition: Sql): Promise<Sanction[]> {
   const rows = await database.queryRows<SanctionRow>(sql`
     WITH selected AS (
-      SELECT sanctions.*, teams.name AS team_name, teams.league_id,
+      SELECT sanctions.*, teams.name AS team_name, teams.league_id, leagues.sport, leagues.time_zone,
         coalesce(start_at, effective_at) AS serving_from, coalesce(start_at, sanctions.created_at) AS issued_at,
         CASE sanctions.team_id WHEN home_team_id THEN away_team_id ELSE home_team_id END AS opponent_id
-      FROM sanctions JOIN teams ON teams.id = sanctions.team_id LEFT JOIN games ON games.id = game_id
+      FROM sanctions JOIN teams ON teams.id = sanctions.team_id JOIN leagues ON leagues.id = teams.league_id
+        LEFT JOIN games ON games.id = game_id
       WHERE ${condition}
     ), counts AS MATERIALIZED (
       SELECT jsonb_object_agg(sanction_id, later_game_count) AS by_id FROM (${LATER_GAME_COUNTS}) counts
@@ -53,13 +72,24 @@ async function listSanctions(database: Database, condition: Sql): Promise<Sancti
       (SELECT to_json(player) FROM (SELECT ${PLAYER_COLUMNS} FROM players WHERE id = player_id) player) AS player,
       reason, game_count AS "gameCount", (SELECT by_id FROM counts) -> id::text AS "laterGameCount", is_lifted AS "isLifted",
       game_id AS "gameId", (SELECT name FROM teams WHERE id = opponent_id) AS "opponentName", issued_at AS "issuedAt",
-      (SELECT time_zone FROM leagues WHERE id = league_id) AS "timeZone"
+      serving_from AS "servingFrom", league_id AS "leagueId",
+      sport, time_zone AS "timeZone"
     FROM selected ORDER BY issued_at DESC, id`);
-  return rows.map(({ timeZone, ...row }) => ({
-    ...row,
-    ...computeSanctionProgress(row),
-    utcOffsetMinutes: getUtcOffsetMinutes(row.issuedAt, timeZone),
-  }));
+  // Every condition selects the sanctions of one league.
+  const [firstRow] = rows;
+  const eventStarts =
+    firstRow && getSportRules(firstRow.sport).hasCompetitors
+      ? listFinishedEventStarts(await listBoutDays(database, firstRow.leagueId))
+      : undefined;
+  return rows.map(({ timeZone, servingFrom, leagueId: _leagueId, sport: _sport, ...row }) => {
+    const laterGameCount = eventStarts?.filter((startAt) => startAt > servingFrom).length ?? row.laterGameCount;
+    return {
+      ...row,
+      laterGameCount,
+      ...computeSanctionProgress({ ...row, laterGameCount }),
+      utcOffsetMinutes: getUtcOffsetMinutes(row.issuedAt, timeZone),
+    };
+  });
 }
 
 export function listLeagueSanctions(database: Database, leagueId: string): Promise<Sanction[]> {

@@ -90,7 +90,8 @@ function renderKeyEvents(game: GameDetail): SafeHtml | null {
 function renderInformation(game: GameDetail, nowMs: number): SafeHtml | null {
   const start = game.status === 'postponed' ? null : getStartLabels(game, nowMs, null);
   const rows = [
-    start ? [`${start.date}, ${start.time}`, `Time at the venue (${start.zone})`] : ['No date yet'],
+    ...(start ? [[`${start.date}, ${start.time}`, `Time at the venue (${start.zone})`]] : []),
+    ...(start || hasScore(game) ? [] : [['No date yet']]),
     ...(game.venue ? [[game.venue.name, game.venue.note]] : []),
   ].map(([title, detail]) => html`<div class="row"><p>${title}${renderDetails([detail])}</p></div>`);
   return renderSection('When and where', renderPanel(rows));

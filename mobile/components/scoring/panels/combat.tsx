@@ -20,13 +20,15 @@ import {
   MMA_METHODS,
   type BoutMethod,
 } from '@homestand/domain/sports/combat/methods';
+import { Field } from '@/components/forms/Field';
 import { JudgeCardFields } from '@/components/results/JudgeCardFields';
 import { ClockControls } from '@/components/scoring/ClockControls';
-import type { DraftFieldProps } from '@/components/scoring/DraftChoices';
+import { SideChoice, type DraftFieldProps } from '@/components/scoring/DraftChoices';
 import { PadButton } from '@/components/scoring/PadButton';
 import type { EventForm, PanelProps, SportConsole } from '@/components/scoring/SportConsole';
 import { TeamColumns, type TeamAction } from '@/components/scoring/TeamColumns';
 import { Button } from '@/components/ui/Button';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 
@@ -40,6 +42,8 @@ const MMA_ROWS: TeamAction[][] = [
 
 /** "Disqualification" does not fit a segment on a small phone. */
 const ENDING_LABELS = { ...BOUT_METHOD_LABELS, disqualification: BOUT_METHOD_ABBREVIATIONS.disqualification };
+
+const ENDING_FORM: EventForm = { title: 'How it ended', getSideLabel: () => null };
 
 const POINT_VALUES = [2, 3, 4];
 
@@ -62,12 +66,24 @@ function createWinAction(method: BoutMethod, label: string): TeamAction {
   return { label, 'aria-label': spokenLabel, draft: { type: 'ending', variant: method } };
 }
 
-function createEndingForm(methods: readonly BoutMethod[]): EventForm {
-  return {
-    title: 'How it ended',
-    getSideLabel: ({ variant }) => (hasWinner(variant) ? 'Winner' : null),
-    options: methods.map((variant) => ({ label: ENDING_LABELS[variant], fields: { variant } })),
-  };
+/** Replaces the form's static options and side question, because `methods` depends on the bout. */
+function EndingFields({ methods, ...props }: DraftFieldProps & { methods: readonly BoutMethod[] }): ReactNode {
+  const { draft, onChange } = props;
+  return (
+    <>
+      <ChoiceGroup
+        label={ENDING_FORM.title}
+        options={methods.map((value) => ({ label: ENDING_LABELS[value], value }))}
+        value={draft.variant}
+        onChange={(variant) => onChange({ ...draft, variant })}
+      />
+      {hasWinner(draft.variant) && (
+        <Field label="Winner">
+          <SideChoice {...props} />
+        </Field>
+      )}
+    </>
+  );
 }
 
 function CombatPanel({ scoring, rows }: PanelProps<CombatState> & { rows: TeamAction[][] }): ReactNode {
@@ -119,14 +135,27 @@ function JudgeCardEditor({ scoring: { game }, draft, onChange }: DraftFieldProps
     <>
       <JudgeCardFields game={game} fieldErrors={{}} value={cards} onChange={changeCards} />
       {draft.judgeCards?.length ? <Notice message={formatVerdict(game, decideByJudgeCards(draft.judgeCards))} /> : null}
+      {game.isKnockout && draft.variant === 'draw' && (
+        <Notice tone="warning" message="A bout in a bracket needs a winner." />
+      )}
       {!parseJudgeCards(cards) && <Notice message="Enter both numbers on each card." />}
+    </>
+  );
+}
+
+function MmaEndingFields(props: DraftFieldProps): ReactNode {
+  const methods = MMA_METHODS.filter((method) => !props.scoring.game.isKnockout || hasWinner(method));
+  return (
+    <>
+      <EndingFields {...props} methods={methods} />
+      <JudgeCardEditor {...props} />
     </>
   );
 }
 
 export const mmaConsole: SportConsole<CombatState> = {
   Panel: ({ scoring }) => <CombatPanel scoring={scoring} rows={MMA_ROWS} />,
-  forms: { penalty: { title: 'Penalty' }, ending: { ...createEndingForm(MMA_METHODS), Fields: JudgeCardEditor } },
+  forms: { penalty: { title: 'Penalty' }, ending: { ...ENDING_FORM, Fields: MmaEndingFields } },
   isPlayOver: ({ ending }) => ending !== null,
 };
 
@@ -145,7 +174,7 @@ export const jiujitsuConsole: SportConsole<CombatState> = {
     },
     advantage: { title: 'Advantage' },
     penalty: { title: 'Penalty' },
-    ending: createEndingForm(JIUJITSU_ENDING_METHODS),
+    ending: { ...ENDING_FORM, Fields: (props) => <EndingFields {...props} methods={JIUJITSU_ENDING_METHODS} /> },
   },
   isPlayOver: ({ ending, isPeriodOver }) => ending !== null || isPeriodOver,
 };
