@@ -229,7 +229,7 @@ test('staff reinstate an undated bracket bout, rename a fighter from the profile
 
   await pressButtons(page, 'Enter result');
   await expect(page.getByRole('checkbox', { name: 'Submission' })).toBeVisible();
-  await expect(page.getByRole('checkbox', { name: /Draw|No contest/ })).toHaveCount(0);
+  await expect(page.getByRole('checkbox', { name: /Draw|No contest/ })).toHaveText(['No contest']);
   await pressButtons(page, 'Back', 'Manage bout', 'Cancel bout');
   await confirmDialog(page, 'Cancel bout');
   await pressButtons(page, 'Reinstate bout', 'Score live', 'Start Round 1', /^KO win, Ana/);
@@ -263,7 +263,7 @@ test('an undated bracket bout needs a winner on the console, and then leaves "No
 
   await pressButtons(page, 'Score live', 'Start Round 1', 'Verdict');
   await page.getByRole('checkbox', { name: 'DQ' }).click();
-  await expect(page.getByRole('checkbox', { name: /Draw|No contest/ })).toHaveCount(0);
+  await expect(page.getByRole('checkbox', { name: /Draw|No contest/ })).toHaveText(['No contest']);
   await chooseRadio(page, 'Bea');
   await pressButtons(page, 'Save');
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -82,7 +82,7 @@ function EndTimeField(props: ResultFieldsProps & { title: string }): ReactNode {
 export function MmaResultFields(props: ResultFieldsProps): ReactNode {
   const { game, settings } = props.storedResult;
   const { bout } = props.draft;
-  const methodOptions = MMA_OPTIONS.filter(({ value }) => !game.isKnockout || hasWinner(value));
+  const methodOptions = MMA_OPTIONS.filter(({ value }) => !game.isKnockout || value !== 'draw');
   const roundOptions = Array.from({ length: settings.periodCount }, (_value, index) => ({
     value: index + 1,
     label: `Round ${index + 1}`,

@@ -144,7 +144,7 @@ function JudgeCardEditor({ scoring: { game }, draft, onChange }: DraftFieldProps
 }
 
 function MmaEndingFields(props: DraftFieldProps): ReactNode {
-  const methods = MMA_METHODS.filter((method) => !props.scoring.game.isKnockout || hasWinner(method));
+  const methods = MMA_METHODS.filter((method) => !props.scoring.game.isKnockout || method !== 'draw');
   return (
     <>
       <EndingFields {...props} methods={methods} />
