@@ -104,7 +104,7 @@ test('an 11-competitor jiu-jitsu division runs from set-up to its medal table', 
   }
   await page.getByRole('tab', { name: 'Final', exact: true }).click();
   await scoreBout(page, /^Final: Ana.*Bea/, async () => {
-    for (const key of ['Start Match', '4 points, Bea', 'Adv (advantage), Ana', '4 points, Bea'])
+    for (const key of ['Start match', '4 points, Bea', 'Adv (advantage), Ana', '4 points, Bea'])
       await getButton(page, key).click();
     await expect(page.getByRole('group', { name: 'Ana 0–8 Bea' })).toBeVisible();
     await getButton(page, 'Sub (submission win), Ana').click();
@@ -167,7 +167,7 @@ test('an MMA card has a knockout, a split decision, a draw and a no contest', as
     await chooseRadio(page, 'Fay');
   });
   await scoreBout(page, /^Bea vs Dana/, async () => {
-    for (const key of ['Start Round 1', 'End Round 1', 'Verdict']) await getButton(page, key).click();
+    for (const key of ['Start round 1', 'End round 1', 'Verdict']) await getButton(page, key).click();
     await fillJudgeCards(
       page,
       ['Bea', 'Dana'],
@@ -232,7 +232,7 @@ test('staff reinstate an undated bracket bout, rename a fighter from the profile
   await expect(page.getByRole('checkbox', { name: /Draw|No contest/ })).toHaveText(['No contest']);
   await pressButtons(page, 'Back', 'Manage bout', 'Cancel bout');
   await confirmDialog(page, 'Cancel bout');
-  await pressButtons(page, 'Reinstate bout', 'Score live', 'Start Round 1', /^KO win, Ana/);
+  await pressButtons(page, 'Reinstate bout', 'Score live', 'Start round 1', /^KO win, Ana/);
   await expect(getVisibleText(page, /Ana wins by KO\./)).toBeVisible();
 
   await page.goto(`/player/${Bea.id}`);
@@ -261,7 +261,7 @@ test('an undated bracket bout needs a winner on the console, and then leaves "No
   const [bout] = (await staff.call(bracketsApi.createBracket, { params, body })).games;
   const page = await openApp({ path: `/game/${bout.id}`, user: staff });
 
-  await pressButtons(page, 'Score live', 'Start Round 1', 'Verdict');
+  await pressButtons(page, 'Score live', 'Start round 1', 'Verdict');
   await page.getByRole('checkbox', { name: 'DQ' }).click();
   await expect(page.getByRole('checkbox', { name: /Draw|No contest/ })).toHaveText(['No contest']);
   await chooseRadio(page, 'Bea');

@@ -116,7 +116,7 @@ test('extra time and a shootout are offered only while a knockout game is drawn'
   async function playPeriods(...labels) {
     for (const name of labels.flatMap((label) => [`Start ${label}`, `End ${label}`])) await enterEvent(page, name);
   }
-  const tiebreakButtons = page.getByRole('button', { name: /^(Penalties|Start Extra time)/ });
+  const tiebreakButtons = page.getByRole('button', { name: /^(Penalties|Start extra time)/ });
   await playPeriods('1st half', '2nd half');
   await expect(getButton(page, 'Edit Full time')).toBeVisible();
   await expect(tiebreakButtons).toHaveCount(0);
@@ -126,7 +126,7 @@ test('extra time and a shootout are offered only while a knockout game is drawn'
   await enterEvent(page, 'Goal, Alpha', 'No player');
   await expect(tiebreakButtons).toHaveCount(0);
   await enterEvent(page, 'Undo');
-  await playPeriods('Extra time 1', 'Extra time 2');
+  await playPeriods('extra time 1', 'extra time 2');
   await enterEvent(page, 'Penalties');
   for (let round = 0; round < 3; round++) {
     await enterEvent(page, 'Scored, Alpha', 'Ana');

@@ -24,6 +24,9 @@ export function ClockControls({ scoring, periods, playControl, breakControl }: C
   // Each key is replaced by its opposite, so the second tap of a double tap on End would start the next period.
   const phase = [state.period, state.isPeriodOver, isRunning].join();
   const pointerEvents = useDebouncedValue(phase, DOUBLE_TAP_INTERVAL_MS) === phase ? 'auto' : 'none';
+  // Abbreviations such as Q1 and OT keep their capitals.
+  const getPeriodName = (period: number): string =>
+    periods.getLabel(period, context.settings).replace(/^[A-Z][a-z]/, (start) => start.toLowerCase());
   if (scoring.game.status === 'final') return breakControl;
   if (state.period === 0 || state.isPeriodOver) {
     const period = state.period + 1;
@@ -34,7 +37,7 @@ export function ClockControls({ scoring, periods, playControl, breakControl }: C
         {canStart && (
           <Button
             icon="play"
-            label={`Start ${periods.getLabel(period, context.settings)}`}
+            label={`Start ${getPeriodName(period)}`}
             onPress={() => startEvent({ type: 'clockStart', period, elapsedMs: 0 })}
             style={layout.fill}
           />
@@ -58,7 +61,7 @@ export function ClockControls({ scoring, periods, playControl, breakControl }: C
           isControl
           icon="stop"
           label="End"
-          aria-label={`End ${periods.getLabel(state.period, context.settings)}`}
+          aria-label={`End ${getPeriodName(state.period)}`}
           onPress={() => startEvent({ type: 'periodEnd' })}
         />
       </PadRow>
