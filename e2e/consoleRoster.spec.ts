@@ -65,3 +65,23 @@ test('a double tap on a key or a scorer records one goal', async ({ openApp, bac
   await expect(page.getByText('All sent')).toBeVisible();
   await expectScore(page, '1–1');
 });
+
+test('a long roster shows its next question, which a double tap does not answer', async ({ openApp, backend }) => {
+  const { appOptions, addPlayer } = await createConsoleGame(backend);
+  for (let number = 10; number < 38; number++) await addPlayer('Alpha', `Player ${number}`, number);
+  const page = await openApp(appOptions);
+  const sheet = page.getByRole('dialog');
+  await openRoster(page, 'Sub (substitution), Alpha');
+  await sheet.getByRole('button', { name: /^Player 36/ }).dblclick();
+  await expect(sheet.getByText('Coming on')).toBeInViewport();
+  await pickPlayers(page, 'Ana');
+  await expect(page.getByRole('button', { name: /Ana, On for Player 36/ })).toBeVisible();
+
+  await openRoster(page, 'Goal, Bravo');
+  await page.getByRole('radio', { name: 'Own goal' }).dblclick();
+  await getButton(page, 'Add player').dblclick();
+  await getButton(page, 'Back to the roster').dblclick();
+  await pickPlayers(page, 'Abe');
+  await expect(page.getByRole('button', { name: /Abe, Own goal/ })).toBeVisible();
+  await expectScore(page, '0–1');
+});

@@ -46,3 +46,13 @@ test('the last of several quick tab taps wins, and Back returns to Games', async
   await page.goBack();
   await expect(selectedTab).toHaveAccessibleName('Games');
 });
+
+test('after a cold-start link, every tab opens and the tabs are mounted once', async ({ openApp, backend }) => {
+  const { league, addGame } = await createTestLeague(backend);
+  const page = await openApp({ leagueId: league.id, path: `/game/${(await addGame('Alpha', 'Bravo')).id}` });
+  for (const name of ['Standings', 'Games', 'Following', 'Teams', 'Content', 'Games']) {
+    await openTab(page, name);
+    await expect(page).toHaveURL(`/${name.toLowerCase()}`);
+  }
+  await expect(page.getByLabel('Alpha vs Bravo')).toHaveCount(1);
+});

@@ -30,9 +30,9 @@ function mergeItems({ base, local, remote }: Versions<Fields[]>, onConflict: () 
     // An edited item that was deleted remotely becomes a new one.
     return item ? { ...item, id: findItem(remote)?.id } : [];
   });
-  // True for an untouched placeholder, and for an item that was saved although the response was lost.
-  const isKnown = (item: Fields): boolean =>
-    [...base, ...remote].some((other) => isEqual({ ...other, ...item }, other));
+  // Placeholders, and items that may have been saved from this form although the response was lost.
+  const newItems = [...base, ...remote].filter(({ id }) => !listIds(base).includes(id));
+  const isKnown = (item: Fields): boolean => newItems.some((other) => isEqual({ ...other, ...item }, other));
   return [...savedItems, ...local.filter((item) => item.id === undefined && !isKnown(item))];
 }
 

@@ -14,13 +14,16 @@ export function navigateBack(): void {
 
 /** Closes every screen above the tabs. On a first launch the tabs replace the sport picker. */
 export function navigateToTab(path: string): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.replace(path);
+  // canDismiss is false until the first navigation after a cold-start link.
+  if (router.canGoBack()) router.dismissAll();
+  router.replace('/games');
+  // Replacing with another tab can drop Games from the tab history, and Android's Back would then close the app.
+  if (path !== '/games') router.navigate(path);
 }
 
-export function openLeague(leagueId: string, tabPath = '/games'): void {
+export function openLeague(leagueId: string): void {
   usePreferences.setState({ leagueId });
-  navigateToTab(tabPath);
+  navigateToTab('/games');
 }
 
 /** Only an ordinary league becomes the chosen one. */

@@ -53,6 +53,13 @@ test.each([
   },
   { name: 'a saved item is not added again', base: [BLANK], local: [NEW_HALL], remote: [HALL], expected: [HALL] },
   {
+    name: "a new item that takes a renamed item's name is kept",
+    base: [HALL],
+    local: [{ ...HALL, name: 'Old Hall' }, NEW_HALL],
+    remote: [HALL, PARK],
+    expected: [{ ...HALL, name: 'Old Hall' }, PARK, NEW_HALL],
+  },
+  {
     name: 'an edited item that was deleted loses only its id',
     base: [PARK, HALL],
     local: [PARK, { ...HALL, note: 'Gate B' }],

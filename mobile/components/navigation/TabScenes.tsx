@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { BottomTabNavigatorProps } from 'expo-router/js-tabs';
 import { TabActions } from 'expo-router/react-navigation';
 import { memo, useEffect, type ReactNode } from 'react';
@@ -61,10 +62,12 @@ export function TabScenes({ state, descriptors }: TabScenesProps): ReactNode {
   const focusedName = getItemAt(state.routes, state.index).name;
   const pendingName = usePendingTabName();
   const mountedNames = useMountedTabs(focusedName);
+  // A link to a tab can push a second tab navigator, whose press the covered one must not cancel.
+  const isTopmost = useIsFocused();
 
   useEffect(() => {
-    if (pendingName === focusedName) setPendingTabName(null);
-  }, [pendingName, focusedName]);
+    if (isTopmost && pendingName === focusedName) setPendingTabName(null);
+  }, [isTopmost, pendingName, focusedName]);
 
   return (
     <ScreenContainer hasTwoStates style={useStyles().container}>

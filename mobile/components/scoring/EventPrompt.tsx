@@ -1,9 +1,10 @@
 // eslint-disable-next-line no-restricted-syntax -- Nothing below this component is a FlashList.
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { use, useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SIDES } from '@homestand/domain/common/sides';
 import type { EventDraft } from '@homestand/domain/events/eventDraft';
 import { Crest } from '@/components/teams/Crest';
+import { SheetStepContext } from '@/components/ui/SheetOverlay';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -47,15 +48,17 @@ export function EventPrompt({
   const team = scoring.game[`${draft.side ?? 'home'}Team`];
   const isFirstPrompt = promptIndex === 0;
   const isPrerendered = useDeferredValue(true, false);
+  const startStep = use(SheetStepContext);
   useAnnouncement(!isFirstPrompt && prompt.label);
 
-  function changeDraft(changedDraft: EventDraft): void {
-    setProgress({ request, draft: changedDraft, promptIndex });
+  function changeDraft(changedDraft: EventDraft, nextPromptIndex = promptIndex): void {
+    if (nextPromptIndex !== promptIndex || changedDraft.side !== draft.side) startStep();
+    setProgress({ request, draft: changedDraft, promptIndex: nextPromptIndex });
   }
 
   function advancePrompt(answeredDraft: EventDraft): void {
     if (promptIndex >= prompts.length - 1) onSubmit(answeredDraft).catch(showErrorToast);
-    else setProgress({ request, draft: answeredDraft, promptIndex: promptIndex + 1 });
+    else changeDraft(answeredDraft, promptIndex + 1);
   }
 
   return (

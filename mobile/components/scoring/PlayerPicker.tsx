@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { NewPlayer } from '@homestand/domain/api/rosters';
 import type { Side } from '@homestand/domain/common/sides';
@@ -7,6 +7,7 @@ import { getSportRules } from '@homestand/domain/sports/registry';
 import type { Player } from '@homestand/domain/teams/team';
 import { Button } from '@/components/ui/Button';
 import { memoizePressable } from '@/components/ui/memoizePressable';
+import { SheetStepContext } from '@/components/ui/SheetOverlay';
 import { TouchableCard } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
 import { layout, SPACING } from '@/constants/theme';
@@ -75,6 +76,12 @@ export function PlayerPicker({
   const roster = scoring.listRoster(side);
   const candidates = [...roster, ...unassignedPlayers];
   const { terms } = getSportRules(scoring.game.sport);
+  const startStep = use(SheetStepContext);
+
+  function toggleForm(): void {
+    startStep();
+    setIsAdding(!isAdding);
+  }
 
   async function pickNewPlayer(player: NewPlayer): Promise<void> {
     const existingPlayer = candidates.find(
@@ -104,7 +111,7 @@ export function PlayerPicker({
     );
   }
 
-  if (isAdding) return <NewPlayerForm onSubmit={pickNewPlayer} onCancel={() => setIsAdding(false)} />;
+  if (isAdding) return <NewPlayerForm onSubmit={pickNewPlayer} onCancel={toggleForm} />;
   return (
     <View style={layout.stack}>
       <View style={layout.row}>
@@ -115,7 +122,7 @@ export function PlayerPicker({
           variant="outlined"
           icon="person-add-outline"
           label={`Add ${terms.player}`}
-          onPress={() => setIsAdding(true)}
+          onPress={toggleForm}
           style={layout.fill}
         />
       </View>

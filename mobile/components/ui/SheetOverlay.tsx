@@ -1,4 +1,14 @@
-import { memo, useEffect, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -24,6 +34,10 @@ const TIMING = { duration: 160 };
 /** Short, so that the content can be read while it still moves. */
 const OPENING_DISTANCE = 64;
 const MIN_CLOSING_DRAG = 64;
+const DOUBLE_TAP_TIMEOUT_MS = 300;
+
+/** Called by a tap that replaces the content. The sheet scrolls to its top, and ignores a double tap's second tap. */
+export const SheetStepContext = createContext<() => void>(() => undefined);
 
 /** The backdrop and panel of a PrerenderedSheet. They stay mounted while it is closed. */
 export const SheetOverlay = memo(function SheetOverlay({
@@ -43,6 +57,8 @@ export const SheetOverlay = memo(function SheetOverlay({
   const scrollRef = useRef<ScrollView>(null);
   const wasOpen = useDebouncedValue(isOpen, TIMING.duration);
   const isShown = isOpen || wasOpen;
+  const [stepCount, setStepCount] = useState(0);
+  const isStepNew = useDebouncedValue(stepCount, DOUBLE_TAP_TIMEOUT_MS) !== stepCount;
   const offset = useSharedValue(OPENING_DISTANCE);
   const opacity = useSharedValue(0);
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -75,6 +91,18 @@ export const SheetOverlay = memo(function SheetOverlay({
     [isGuarded, offset, closeSheet],
   );
 
+  const startStep = useCallback(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    setStepCount((count) => count + 1);
+  }, []);
+
+  const header = (
+    <View style={sheetStyles.gutter}>
+      <SheetHandle />
+      <SheetHeader title={title} subtitle={subtitle} titleRef={titleRef} onClose={requestClose} />
+    </View>
+  );
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -91,12 +119,8 @@ export const SheetOverlay = memo(function SheetOverlay({
         onAccessibilityEscape={requestClose}
         style={[sheetStyles.panel, styles.panel, { marginTop: insets.top + SPACING.section }, panelStyle]}
       >
-        <GestureDetector gesture={panGesture}>
-          <View style={sheetStyles.gutter}>
-            <SheetHandle />
-            <SheetHeader title={title} subtitle={subtitle} titleRef={titleRef} onClose={requestClose} />
-          </View>
-        </GestureDetector>
+        {/* A gesture attaches on mount, and iOS has no native view to attach it to under display: none. */}
+        {wasOpen ? <GestureDetector gesture={panGesture}>{header}</GestureDetector> : header}
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
@@ -107,11 +131,13 @@ export const SheetOverlay = memo(function SheetOverlay({
             { paddingBottom: insets.bottom + SPACING.section },
           ]}
         >
-          <GuardCountContext value={setGuardCount}>{children}</GuardCountContext>
+          <GuardCountContext value={setGuardCount}>
+            <SheetStepContext value={startStep}>{children}</SheetStepContext>
+          </GuardCountContext>
         </ScrollView>
       </Animated.View>
-      {/* While the panel moves, the second tap of a double tap reaches neither it nor the screen. */}
-      {isOpen !== wasOpen && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {/* While the panel moves or changes, the second tap of a double tap reaches neither it nor the screen. */}
+      {(isOpen !== wasOpen || isStepNew) && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </KeyboardAvoidingView>
   );
 });

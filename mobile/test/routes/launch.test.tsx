@@ -8,6 +8,7 @@ import { nativeAdapters } from '@/platform/native/nativeAdapters';
 import { changeTheme } from '@/services/session';
 import { socketClient } from '@/services/SocketClient';
 import { useToken } from '@/store/session';
+import { waitUntil } from '../support/waitUntil';
 import { DEMO, getPathname, renderApp, waitUntilLoaded } from './renderApp';
 
 const [{ name: leagueName, params }] = DEMO.leagues;
@@ -24,6 +25,21 @@ test('after the first league is chosen, no screen is left beneath Games', async 
 
   expect(getPathname()).toBe('/games');
   expect(screen.getAllByRole('button', { name: / vs / })).not.toHaveLength(0);
+  expect(router.canGoBack()).toBe(false);
+});
+
+test('Back leads to Games from a tab that was pressed on a game page', async () => {
+  await renderApp('/');
+  await pressButton('Football');
+  await pressButton(new RegExp(leagueName));
+  router.push(`/game/${params.gameId[0]}`);
+  await waitUntilLoaded();
+  fireEvent.press(screen.getByRole('tab', { name: /Teams/ }));
+  await waitUntil(() => expect(getPathname()).toBe('/teams'));
+
+  expect(router.canGoBack()).toBe(true);
+  router.back();
+  await waitUntil(() => expect(getPathname()).toBe('/games'));
   expect(router.canGoBack()).toBe(false);
 });
 
