@@ -56,5 +56,4 @@ export const layout = StyleSheet.create({
   tightStack: { gap: SPACING.tight },
   sections: { gap: SPACING.section },
   gutter: { paddingHorizontal: SPACING.gutter },
-  hidden: { display: 'none' },
 });

@@ -7,7 +7,6 @@ import { addGameTime, createEvent, type EventDraft } from '@homestand/domain/eve
 import type { GameEvent } from '@homestand/domain/events/gameEvent';
 import type { GameState } from '@homestand/domain/events/gameState';
 import { projectGame, type GameProjection } from '@homestand/domain/events/projectGame';
-import { describeLog, type DescribedEvent } from '@homestand/domain/events/timeline';
 import { assignEventSides } from '@homestand/domain/pickup/eventSides';
 import type { Player } from '@homestand/domain/teams/team';
 import { getEventForm, listEntryPrompts } from '@/components/scoring/eventForms';
@@ -41,7 +40,6 @@ export interface Scoring<State extends GameState = GameState> extends GameProjec
   context: GameLog['context'];
   sportConsole: SportConsole;
   players: Player[];
-  describedEvents: DescribedEvent[];
   listRoster: (side: Side) => Player[];
   /** In a pickup game, those whom either side can still pick. */
   unassignedPlayers: Player[];
@@ -73,10 +71,6 @@ export function useScoring({ record, sportConsole, pendingEvents, storeEvent }: 
   const [sheetStore] = useState(() => createStore<SheetState>(() => null));
   const projection = useMemo(() => projectGame(log, pendingEvents), [log, pendingEvents]);
   const players = useMemo(() => [...log.players, ...listItemPlayers(items)], [log, items]);
-  const describedEvents = useMemo(
-    () => describeLog(projection.events, context, players),
-    [projection, context, players],
-  );
 
   const sidePlayers = log.pickupGroupId ? assignEventSides(players, projection.state, context) : players;
   const unassignedPlayers = log.pickupGroupId ? sidePlayers.filter(({ teamId }) => teamId === null) : [];
@@ -105,7 +99,6 @@ export function useScoring({ record, sportConsole, pendingEvents, storeEvent }: 
     context,
     sportConsole,
     players,
-    describedEvents,
     listRoster,
     unassignedPlayers,
     saveEvent,

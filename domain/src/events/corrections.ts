@@ -53,13 +53,10 @@ export function findRestorableEvent(
   return describeLog(restoredLog, context, players).find(({ event }) => event.id === removal.targetId);
 }
 
-/** The id of the most recently entered of describedEvents, which an insertion puts before the last one. */
-export function findUndoTargetId(
-  log: readonly GameEvent[],
-  describedEvents: readonly DescribedEvent[],
-): string | undefined {
+/** The id of the most recently entered of countedEvents, which an insertion puts before the last one. */
+export function findUndoTargetId(log: readonly GameEvent[], countedEvents: readonly GameEvent[]): string | undefined {
   return log.findLast(
-    (loggedEvent) => !isCorrection(loggedEvent) && describedEvents.findLast(({ event }) => event.id === loggedEvent.id),
+    (loggedEvent) => !isCorrection(loggedEvent) && countedEvents.findLast(({ id }) => id === loggedEvent.id),
   )?.id;
 }
 

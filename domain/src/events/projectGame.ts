@@ -12,6 +12,8 @@ export interface GameProjection {
   game: Game;
   state: GameState;
   events: GameEvent[];
+  /** Those that count, in order of play. */
+  countedEvents: GameEvent[];
 }
 
 /** The score that Finish would publish. */
@@ -24,16 +26,16 @@ export function projectGame(log: GameLog, pendingEvents: readonly GameEvent[]): 
   const { context } = log;
   const rules = getSportRules(context.sport).events;
   const events = [...log.events, ...pendingEvents];
-  const { state } = replayLog(events, context);
+  const { state, transitions } = replayLog(events, context);
+  const replay = { state, events, countedEvents: transitions.map(({ event }) => event) };
   if (log.status !== 'final') {
     const liveStatus = rules.getLiveStatus(state, context);
-    return { state, events, game: { ...log, ...rules.getResult(state, context, false), status: 'live', liveStatus } };
+    return { ...replay, game: { ...log, ...rules.getResult(state, context, false), status: 'live', liveStatus } };
   }
   const changesResult =
     pendingEvents.length > 0 && isSameScore(computeFinalScore(log.events, context), getScorePair(log));
   return {
-    state,
-    events,
+    ...replay,
     game: changesResult ? { ...log, ...rules.getResult(state, context, true), outcome: null } : log,
   };
 }

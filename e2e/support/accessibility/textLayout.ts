@@ -3,7 +3,8 @@ function findViolations() {
   const TOLERANCE_PX = 2;
   /** A glyph box is taller than its ink by about this fraction at the top and at the bottom. */
   const LEADING_RATIO = 0.2;
-  const root = [...document.querySelectorAll('[role$="dialog"]')].at(-1) ?? document.body;
+  const isVisible = (element) => element.checkVisibility({ opacityProperty: true, visibilityProperty: true });
+  const root = [...document.querySelectorAll('[role$="dialog"]')].findLast(isVisible) ?? document.body;
   const isScrollable = (overflow) => overflow === 'auto' || overflow === 'scroll';
 
   function listLineBoxes(element) {
@@ -62,7 +63,7 @@ function findViolations() {
     Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top) > TOLERANCE_PX;
 
   const texts = [...root.querySelectorAll('[dir="auto"]')]
-    .filter((element) => /[\p{L}\d]/u.test(element.textContent) && element.checkVisibility({ opacityProperty: true }))
+    .filter((element) => /[\p{L}\d]/u.test(element.textContent) && isVisible(element))
     .map((element) => ({
       element,
       label: `"${element.textContent.slice(0, 40)}"`,

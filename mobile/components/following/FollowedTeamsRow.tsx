@@ -9,6 +9,8 @@ import { Crest } from '@/components/teams/Crest';
 import { DISC_SIZE, DiscCell, DiscGroup, DiscRow, IconDisc, useDiscCellHeight } from '@/components/ui/DiscCell';
 import { Text } from '@/components/ui/Text';
 import { RADII } from '@/constants/theme';
+import { useContentWidth } from '@/contexts/contentWidth';
+import { useScreenActivity } from '@/contexts/screenActivity';
 import { useColors } from '@/contexts/theme';
 import { useFollowingFeed } from '@/hooks/useFollowingFeed';
 import { useNowMs } from '@/hooks/useNowMs';
@@ -58,6 +60,9 @@ export function FollowedTeamsRow({ leading }: { leading?: ReactNode }): ReactNod
   const nowMs = useNowMs();
   const scrollRef = useAnimatedRef<ScrollView>();
   const cellHeight = useDiscCellHeight();
+  const [rowWidth, setRowWidth] = useState(0);
+  const canScroll = rowWidth > useContentWidth();
+  const isActive = useScreenActivity() === 'active';
   const previews = follows.map(({ team }) => ({
     team: teams.find(({ id }) => id === team.id) ?? team,
     keyGames: findKeyGames(games, team.id, nowMs),
@@ -73,7 +78,7 @@ export function FollowedTeamsRow({ leading }: { leading?: ReactNode }): ReactNod
 
   return (
     <>
-      <DiscRow ref={scrollRef}>
+      <DiscRow ref={scrollRef} onContentSizeChange={setRowWidth}>
         {leading}
         <DiscGroup label="Followed teams">
           {previews.length > 0 && (
@@ -89,6 +94,8 @@ export function FollowedTeamsRow({ leading }: { leading?: ReactNode }): ReactNod
               itemEntering={null}
               itemExiting={null}
               scrollableRef={scrollRef}
+              // While enabled, it runs a callback on every frame, even without a drag.
+              autoScrollEnabled={canScroll && isActive}
               autoScrollDirection="horizontal"
               onDragEnd={({ data, fromIndex, toIndex }) => {
                 if (fromIndex !== toIndex) reorderFollows(data.map(({ team }) => team.id));

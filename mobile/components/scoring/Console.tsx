@@ -24,12 +24,11 @@ interface ConsoleProps extends PanelProps {
   lock?: ReactNode;
 }
 
-/** The shell of every sport: the score on top, the log in the middle, and the controls within a thumb's reach. */
-export function Console({ scoring, notices, status, submitButton, lock }: ConsoleProps): ReactNode {
+function ConsoleBody({ scoring, notices, status, submitButton, lock }: ConsoleProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.inner;
   const { Panel } = scoring.sportConsole;
-  const targetId = findUndoTargetId(scoring.events, scoring.describedEvents);
+  const targetId = findUndoTargetId(scoring.events, scoring.countedEvents);
   const header = (
     <>
       {notices}
@@ -38,11 +37,8 @@ export function Console({ scoring, notices, status, submitButton, lock }: Consol
   );
   return (
     <>
-      <ConsoleScore scoring={scoring} />
       <View style={styles.log}>
-        <DeferredContent>
-          <ConsoleLog scoring={scoring} header={header} isReadOnly={Boolean(lock)} />
-        </DeferredContent>
+        <ConsoleLog scoring={scoring} header={header} isReadOnly={Boolean(lock)} />
       </View>
       <ScrollView
         alwaysBounceVertical={false}
@@ -60,16 +56,25 @@ export function Console({ scoring, notices, status, submitButton, lock }: Consol
                 disabled={targetId === undefined}
                 onPress={() => void scoring.saveEvent({ type: 'void', targetId }).catch(showErrorToast)}
               />
-              <View style={[layout.fill, layout.center]}>
-                <DeferredContent>{status}</DeferredContent>
-              </View>
+              <View style={[layout.fill, layout.center]}>{status}</View>
               {submitButton}
             </View>
           </FontScaleLimit>
         )}
       </ScrollView>
+
+      <ConsoleSheet scoring={scoring} />
+    </>
+  );
+}
+
+/** The shell of every sport: the score on top, the log in the middle, and the controls within a thumb's reach. */
+export function Console(props: ConsoleProps): ReactNode {
+  return (
+    <>
+      <ConsoleScore scoring={props.scoring} />
       <DeferredContent>
-        <ConsoleSheet scoring={scoring} />
+        <ConsoleBody {...props} />
       </DeferredContent>
     </>
   );

@@ -1,9 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { createDraft } from '@homestand/domain/events/eventDraft';
-import type { DescribedEvent } from '@homestand/domain/events/timeline';
+import { describeLog, type DescribedEvent } from '@homestand/domain/events/timeline';
 import { ScreenList } from '@/components/ui/Lists';
 import { Separator } from '@/components/ui/Surfaces';
 import { Text } from '@/components/ui/Text';
@@ -22,9 +22,10 @@ interface ConsoleLogProps extends PanelProps {
 
 /** Every event that counts, newest first. A tap opens its editor. */
 export function ConsoleLog({ scoring, header, isReadOnly }: ConsoleLogProps): ReactNode {
-  const { game, context, describedEvents } = scoring;
+  const { game, events, context, players } = scoring;
+  const describedEvents = useMemo(() => describeLog(events, context, players).reverse(), [events, context, players]);
   const listRef = useRef<FlashListRef<DescribedEvent>>(null);
-  const lastEventId = describedEvents.at(-1)?.event.id;
+  const lastEventId = describedEvents[0]?.event.id;
   useEffect(() => listRef.current?.scrollToTop(), [lastEventId]);
 
   const editEvent = useLatestCallback(({ event, entry }: DescribedEvent): void => {
@@ -48,7 +49,7 @@ export function ConsoleLog({ scoring, header, isReadOnly }: ConsoleLogProps): Re
       ref={listRef}
       // Read-only rows take no keyboard focus, so the list must.
       tabIndex={isReadOnly ? 0 : undefined}
-      data={[...describedEvents].reverse()}
+      data={describedEvents}
       keyExtractor={({ event }) => event.id}
       renderItem={renderItem}
       drawDistance={DRAW_DISTANCE}

@@ -49,14 +49,14 @@ function ConsoleStatus({ liveStatus, fontSize }: { liveStatus: LiveStatus; fontS
 }
 
 /** The score block, with the clock or the set's score large enough to read at arm's length. */
-export function ConsoleScore({ scoring: { game, describedEvents } }: PanelProps): ReactNode {
+export function ConsoleScore({ scoring: { game, countedEvents } }: PanelProps): ReactNode {
   const { width, height } = useWindowDimensions();
   const isCompact = width < MIN_FULL_SIZE_WINDOW.width || height < MIN_FULL_SIZE_WINDOW.height;
   useScoreAnnouncement(game);
 
   function renderStatus(): ReactNode {
     if (game.status === 'final' || !game.liveStatus) return undefined;
-    if (describedEvents.length === 0) return <Text color="secondary">Not started</Text>;
+    if (countedEvents.length === 0) return <Text color="secondary">Not started</Text>;
     return <ConsoleStatus liveStatus={game.liveStatus} fontSize={isCompact ? 36 : 48} />;
   }
 

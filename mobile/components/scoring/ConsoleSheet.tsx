@@ -1,8 +1,9 @@
 import { useIsFocused } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { EventDraft } from '@homestand/domain/events/eventDraft';
+import type { EventType } from '@homestand/domain/events/gameEvent';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { buildBoxScore } from '@homestand/domain/statistics/boxScore';
@@ -12,12 +13,12 @@ import { PrerenderedSheet } from '@/components/ui/PrerenderedSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/constants/theme';
-import type { Scoring, SheetRequest } from '@/hooks/useScoring';
+import type { DraftRequest, Scoring, SheetRequest } from '@/hooks/useScoring';
 import { runAfterPaint } from '@/services/runAfterPaint';
 import { EventEditor } from './EventEditor';
 import { findOption, getEventForm } from './eventForms';
 import { EventPrompt } from './EventPrompt';
-import type { PanelProps } from './SportConsole';
+import type { PanelProps, SportConsole } from './SportConsole';
 
 /** Built from the phone's own log, so it includes unsent events. */
 function ConsoleBoxScore({ scoring: { game, state, context, players } }: PanelProps): ReactNode {
@@ -41,6 +42,11 @@ function getTitle({ sportConsole, game }: Scoring, request: SheetRequest): strin
   return (hasFixedOption && findOption(form, request.draft)?.label) || form.title;
 }
 
+/** The sport's main event, which the prompt renders ahead of the first key. */
+function createIdleRequest({ forms }: SportConsole): DraftRequest & { kind: 'prompt' } {
+  return { kind: 'prompt', draft: { type: Object.keys(forms)[0] as EventType, side: 'home' } };
+}
+
 export function ConsoleSheet({ scoring }: PanelProps): ReactNode {
   // A box score links to player pages, which the sheet would cover.
   const isFocused = useIsFocused();
@@ -48,7 +54,8 @@ export function ConsoleSheet({ scoring }: PanelProps): ReactNode {
   const request = sheet?.request;
   const isOpen = Boolean(sheet?.isOpen) && isFocused;
   const isPrompt = request?.kind === 'prompt';
-  const sheetProps = { title: request ? getTitle(scoring, request) : '', onClose: scoring.closeSheet };
+  const idleRequest = useMemo(() => createIdleRequest(scoring.sportConsole), [scoring.sportConsole]);
+  const promptRequest = isPrompt ? request : idleRequest;
   // The content can be tapped again while its sheet closes, which must not record a second event.
   const submittedRequestRef = useRef<SheetRequest>(null);
 
@@ -69,15 +76,18 @@ export function ConsoleSheet({ scoring }: PanelProps): ReactNode {
 
   return (
     <>
-      <PrerenderedSheet {...sheetProps} isOpen={isOpen && isPrompt}>
-        <EventPrompt
-          scoring={scoring}
-          request={isPrompt ? request : undefined}
-          isOpen={isOpen}
-          onSubmit={submitDraft}
-        />
+      <PrerenderedSheet
+        title={getTitle(scoring, promptRequest)}
+        onClose={scoring.closeSheet}
+        isOpen={isOpen && isPrompt}
+      >
+        <EventPrompt scoring={scoring} request={promptRequest} isOpen={isOpen && isPrompt} onSubmit={submitDraft} />
       </PrerenderedSheet>
-      <Sheet {...sheetProps} isOpen={isOpen && !isPrompt}>
+      <Sheet
+        title={request ? getTitle(scoring, request) : ''}
+        onClose={scoring.closeSheet}
+        isOpen={isOpen && !isPrompt}
+      >
         {request?.kind === 'boxScore' && <ConsoleBoxScore scoring={scoring} />}
         {request?.kind === 'editor' && (
           <EventEditor key={sheet?.key} scoring={scoring} request={request} onSubmit={submitDraft} />

@@ -1,6 +1,6 @@
 // eslint-disable-next-line no-restricted-syntax -- Nothing below this component is a FlashList.
 import { use, useDeferredValue, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SIDES } from '@homestand/domain/common/sides';
 import type { EventDraft } from '@homestand/domain/events/eventDraft';
 import { Crest } from '@/components/teams/Crest';
@@ -27,25 +27,18 @@ interface PromptProgress {
   promptIndex: number;
 }
 
-/** Has no side and no prompts. */
-const IDLE_REQUEST: DraftRequest = { draft: { type: 'void' } };
-
 /**
- * Asks for a new event's players, one tap each. The last tap records the event. Both rosters stay mounted between
- * requests, so that a key shows its roster without rendering the tiles.
+ * Asks for a new event's players, one tap each. The last tap records the event. Both rosters stay laid out between
+ * requests, so that a key shows its roster without rendering or measuring the tiles.
  */
-export function EventPrompt({
-  scoring,
-  request = IDLE_REQUEST,
-  isOpen,
-  onSubmit,
-}: Omit<DraftSheetProps, 'request'> & { request?: DraftRequest; isOpen: boolean }): ReactNode {
+export function EventPrompt({ scoring, request, isOpen, onSubmit }: DraftSheetProps & { isOpen: boolean }): ReactNode {
   const [progress, setProgress] = useState<PromptProgress>();
   const { draft, promptIndex } = progress?.request === request ? progress : { draft: request.draft, promptIndex: 0 };
   const form = getEventForm(scoring.sportConsole, draft);
   const prompts = listEntryPrompts(form, draft);
   const prompt = prompts[promptIndex] ?? OPTIONAL_PLAYER;
-  const team = scoring.game[`${draft.side ?? 'home'}Team`];
+  const shownSide = draft.side ?? 'home';
+  const team = scoring.game[`${shownSide}Team`];
   const isFirstPrompt = promptIndex === 0;
   const isPrerendered = useDeferredValue(true, false);
   const startStep = use(SheetStepContext);
@@ -72,18 +65,23 @@ export function EventPrompt({
           {team.name}
         </Text>
       </View>
-      {SIDES.filter((side) => isPrerendered || side === draft.side).map((side) => (
-        <View key={side} style={side !== draft.side && layout.hidden}>
-          <PlayerPicker
-            scoring={scoring}
-            side={side}
-            prompt={prompt}
-            excludedPlayerId={isFirstPrompt ? null : draft.playerId}
-            isActive={isOpen && side === draft.side}
-            onPick={(playerId) => advancePrompt({ ...draft, [prompt.field]: playerId })}
-          />
-        </View>
-      ))}
+      <View>
+        {SIDES.filter((side) => isPrerendered || side === draft.side).map((side) => (
+          <View key={side} aria-hidden={side !== shownSide} style={side !== shownSide && styles.collapsed}>
+            <PlayerPicker
+              scoring={scoring}
+              side={side}
+              prompt={prompt}
+              excludedPlayerId={isFirstPrompt ? null : draft.playerId}
+              isActive={isOpen && side === draft.side}
+              onPick={(playerId) => advancePrompt({ ...draft, [prompt.field]: playerId })}
+            />
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
+
+// `visibility` keeps a browser's keyboard focus out.
+const styles = StyleSheet.create({ collapsed: { height: 0, overflow: 'hidden', visibility: 'hidden' } });

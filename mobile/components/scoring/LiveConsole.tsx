@@ -71,7 +71,7 @@ export function LiveConsole({ record, sportConsole }: ScoringContentProps): Reac
               action={isLeagueStaff(user, log.leagueId) ? reviewAction : undefined}
             />
           )}
-          {suspendedNames.length > 0 && scoring.describedEvents.length === 0 && (
+          {suspendedNames.length > 0 && scoring.countedEvents.length === 0 && (
             <ConsoleNotice tone="warning" message={`Suspended: ${suspendedNames.join(', ')}`} />
           )}
         </>

@@ -1,62 +1,22 @@
-import { use, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { use, useState, type ComponentProps, type ReactNode } from 'react';
+import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { NewPlayer } from '@homestand/domain/api/rosters';
-import type { Side } from '@homestand/domain/common/sides';
-import { joinPhrases, normalizeSearchText } from '@homestand/domain/common/text';
+import { normalizeSearchText } from '@homestand/domain/common/text';
 import { getSportRules } from '@homestand/domain/sports/registry';
-import type { Player } from '@homestand/domain/teams/team';
 import { Button } from '@/components/ui/Button';
 import { memoizePressable } from '@/components/ui/memoizePressable';
 import { SheetStepContext } from '@/components/ui/SheetOverlay';
-import { TouchableCard } from '@/components/ui/Surfaces';
-import { Text } from '@/components/ui/Text';
-import { layout, SPACING } from '@/constants/theme';
-import { useIsLargeText } from '@/contexts/fontScale';
-import type { Scoring } from '@/hooks/useScoring';
+import { layout } from '@/constants/theme';
 import { NewPlayerForm } from './NewPlayerForm';
-import type { PanelProps, PlayerPrompt } from './SportConsole';
+import { RosterTiles, type RosterTilesProps } from './RosterTiles';
+import type { PlayerPrompt } from './SportConsole';
 
-function getPlayerNote({ sportConsole, state, log }: Scoring, playerId: string): string | null {
-  if (log.suspendedPlayerIds.includes(playerId)) return 'Suspended';
-  return sportConsole.getPlayerNote?.(state, playerId) ?? null;
-}
+const MemoizedButton = memoizePressable<ComponentProps<typeof Button> & { onPress: () => void }>(Button);
 
-const PlayerTile = memoizePressable(function PlayerTile({
-  player,
-  note,
-  onPress,
-}: {
-  player: Player;
-  note: string | null;
-  onPress: () => void;
-}): ReactNode {
-  const label = joinPhrases([player.name, player.number !== null && `number ${player.number}`, note]);
-  const style = [layout.row, styles.tile, useIsLargeText() && styles.fullRowTile];
-  return (
-    <TouchableCard summary={label} onPress={onPress} style={style}>
-      {player.number !== null && (
-        <Text variant="title" align="center" style={styles.number}>
-          {player.number}
-        </Text>
-      )}
-      <View style={layout.fill}>
-        <Text numberOfLines={2}>{player.name}</Text>
-        {note !== null && (
-          <Text variant="captionStrong" color="orange">
-            {note}
-          </Text>
-        )}
-      </View>
-    </TouchableCard>
-  );
-});
-
-interface PlayerPickerProps extends PanelProps {
-  side: Side;
+interface PlayerPickerProps extends RosterTilesProps {
   prompt: PlayerPrompt;
-  /** The player that the event already names in another field. */
-  excludedPlayerId?: string | null;
-  /** False while it stays mounted out of sight, which closes its form. */
+  /** False while it stays mounted out of sight, which closes its form and ignores its tiles. */
   isActive?: boolean;
   onPick: (playerId: string | null) => void;
 }
@@ -72,11 +32,10 @@ export function PlayerPicker({
 }: PlayerPickerProps): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
   if (isAdding && !isActive) setIsAdding(false);
-  const { unassignedPlayers } = scoring;
-  const roster = scoring.listRoster(side);
-  const candidates = [...roster, ...unassignedPlayers];
   const { terms } = getSportRules(scoring.game.sport);
   const startStep = use(SheetStepContext);
+  // A hardware keyboard can reach a button that is out of sight.
+  const pickPlayer = useLatestCallback((playerId: string | null) => isActive && onPick(playerId));
 
   function toggleForm(): void {
     startStep();
@@ -84,7 +43,7 @@ export function PlayerPicker({
   }
 
   async function pickNewPlayer(player: NewPlayer): Promise<void> {
-    const existingPlayer = candidates.find(
+    const existingPlayer = [...scoring.listRoster(side), ...scoring.unassignedPlayers].find(
       ({ name, number }) =>
         normalizeSearchText(name) === normalizeSearchText(player.name) && (player.number ?? number) === number,
     );
@@ -92,33 +51,14 @@ export function PlayerPicker({
     setIsAdding(false);
   }
 
-  function renderTiles(players: Player[]): ReactNode {
-    return (
-      players.length > 0 && (
-        <View style={styles.grid}>
-          {players
-            .filter(({ id }) => id !== excludedPlayerId)
-            .map((player) => (
-              <PlayerTile
-                key={player.id}
-                player={player}
-                note={getPlayerNote(scoring, player.id)}
-                onPress={() => onPick(player.id)}
-              />
-            ))}
-        </View>
-      )
-    );
-  }
-
   if (isAdding) return <NewPlayerForm onSubmit={pickNewPlayer} onCancel={toggleForm} />;
   return (
     <View style={layout.stack}>
       <View style={layout.row}>
         {prompt.skipLabel !== undefined && (
-          <Button label={prompt.skipLabel} onPress={() => onPick(null)} style={layout.fill} />
+          <MemoizedButton label={prompt.skipLabel} onPress={() => pickPlayer(null)} style={layout.fill} />
         )}
-        <Button
+        <MemoizedButton
           variant="outlined"
           icon="person-add-outline"
           label={`Add ${terms.player}`}
@@ -126,21 +66,7 @@ export function PlayerPicker({
           style={layout.fill}
         />
       </View>
-      {candidates.length === 0 && <Text color="secondary">Nobody is on this roster yet.</Text>}
-      {renderTiles(roster)}
-      {unassignedPlayers.length > 0 && (
-        <Text variant="label" color="secondary">
-          Not on a team yet
-        </Text>
-      )}
-      {renderTiles(unassignedPlayers)}
+      <RosterTiles scoring={scoring} side={side} excludedPlayerId={excludedPlayerId} onPick={pickPlayer} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.inner },
-  tile: { width: '49%', minHeight: 52, paddingVertical: SPACING.tight, paddingHorizontal: SPACING.inner },
-  fullRowTile: { width: '100%' },
-  number: { minWidth: 24 },
-});

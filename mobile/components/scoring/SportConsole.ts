@@ -58,6 +58,7 @@ export interface PanelProps<State extends GameState = GameState> {
 export interface SportConsole<State extends GameState = GameState> {
   /** The buttons at the bottom of the screen. At most about 240 high, to leave the log room on a small phone. */
   Panel(this: void, props: PanelProps<State>): ReactNode;
+  /** The most frequent event comes first. */
   forms: Partial<Record<EventType, EventForm>>;
   /** Forgotten events that can be inserted before `draft`. A sport with a clock gives them a time instead. */
   listInsertions?(draft: EventDraft): { label: string; draft: EventDraft }[];

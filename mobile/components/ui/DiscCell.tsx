@@ -63,7 +63,7 @@ export function DiscGroup({ label, children }: { label: string; children: ReactN
 }
 
 /** Scrolls one or more DiscGroups sideways. */
-export function DiscRow(props: Pick<ComponentProps<typeof HorizontalRow>, 'children' | 'ref'>): ReactNode {
+export function DiscRow(props: ComponentProps<typeof HorizontalRow>): ReactNode {
   return <HorizontalRow contentContainerStyle={styles.row} {...props} />;
 }
 

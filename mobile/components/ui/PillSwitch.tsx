@@ -1,11 +1,29 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { layout, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useIsLargeText } from '@/contexts/fontScale';
 import { createStyleHook } from '@/contexts/theme';
+import { memoizePressable } from './memoizePressable';
 import type { SelectionProps } from './options';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+interface SegmentProps {
+  label: string;
+  isSelected: boolean;
+  style: StyleProp<ViewStyle>;
+  onPress: () => void;
+}
+
+const Segment = memoizePressable(function Segment({ label, isSelected, ...props }: SegmentProps): ReactNode {
+  return (
+    <Touchable role="radio" aria-checked={isSelected} {...props}>
+      <Text variant="bodyStrong" color={isSelected ? 'page' : 'secondary'} align="center" numberOfLines={2}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
 
 /** A segmented control for two to four short options. */
 export function PillSwitch<Value>({
@@ -26,10 +44,10 @@ export function PillSwitch<Value>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <Segment
             key={String(option.value)}
-            role="radio"
-            aria-checked={isSelected}
+            label={option.label}
+            isSelected={isSelected}
             onPress={() => onChange(option.value)}
             style={[
               layout.center,
@@ -39,11 +57,7 @@ export function PillSwitch<Value>({
               isLargeText && [styles.wrappingSegment, options.length === 4 && styles.halfRowSegment],
               isSelected && styles.selected,
             ]}
-          >
-            <Text variant="bodyStrong" color={isSelected ? 'page' : 'secondary'} align="center" numberOfLines={2}>
-              {option.label}
-            </Text>
-          </Touchable>
+          />
         );
       })}
     </View>

@@ -1,14 +1,4 @@
-import {
-  createContext,
-  memo,
-  useCallback,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { createContext, memo, useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -27,6 +17,7 @@ import { layout, MAX_WIDTHS, SPACING } from '@/constants/theme';
 import { usePlatform } from '@/contexts/platform';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { GuardCountContext, useSheetClosing } from '@/hooks/useSheetClosing';
+import { runAfterPaint } from '@/services/runAfterPaint';
 import type { SheetProps } from './Sheet';
 import { BACKDROP_OPACITY, SheetHandle, SheetHeader, useSheetStyles } from './SheetParts';
 
@@ -39,7 +30,7 @@ const DOUBLE_TAP_TIMEOUT_MS = 300;
 /** Called by a tap that replaces the content. The sheet scrolls to its top, and ignores a double tap's second tap. */
 export const SheetStepContext = createContext<() => void>(() => undefined);
 
-/** The backdrop and panel of a PrerenderedSheet. They stay mounted while it is closed. */
+/** The backdrop and panel of a PrerenderedSheet. They stay laid out while it is closed. */
 export const SheetOverlay = memo(function SheetOverlay({
   isOpen,
   onClose,
@@ -51,8 +42,8 @@ export const SheetOverlay = memo(function SheetOverlay({
   const { screenReader } = usePlatform();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
-  const { isGuarded, requestClose, setGuardCount } = useSheetClosing(isOpen, onClose);
   const closeSheet = useLatestCallback(onClose);
+  const { isGuarded, requestClose, setGuardCount } = useSheetClosing(isOpen, closeSheet);
   const titleRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
   const wasOpen = useDebouncedValue(isOpen, TIMING.duration);
@@ -64,15 +55,22 @@ export const SheetOverlay = memo(function SheetOverlay({
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const backdropStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
-  useLayoutEffect(() => {
-    offset.set(isShown ? withTiming(isOpen ? 0 : windowHeight, TIMING) : OPENING_DISTANCE);
-    opacity.set(withTiming(isOpen ? BACKDROP_OPACITY : 0, TIMING));
+  useEffect(() => {
+    if (!isShown) {
+      offset.set(OPENING_DISTANCE);
+      opacity.set(0);
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+      return;
+    }
+    // An animation's first frame shows no movement, so the content is drawn without waiting for it.
+    return runAfterPaint(() => {
+      offset.set(withTiming(isOpen ? 0 : windowHeight, TIMING));
+      opacity.set(withTiming(isOpen ? BACKDROP_OPACITY : 0, TIMING));
+    });
   }, [isOpen, isShown, windowHeight, offset, opacity]);
 
   useEffect(() => {
-    if (!isOpen) return;
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-    return () => Keyboard.dismiss();
+    if (isOpen) return () => Keyboard.dismiss();
   }, [isOpen]);
 
   useEffect(() => {
@@ -96,22 +94,35 @@ export const SheetOverlay = memo(function SheetOverlay({
     setStepCount((count) => count + 1);
   }, []);
 
-  const header = (
-    <View style={sheetStyles.gutter}>
-      <SheetHandle />
-      <SheetHeader title={title} subtitle={subtitle} titleRef={titleRef} onClose={requestClose} />
-    </View>
+  // Memoised, as each view that renders delays the frame that opens the sheet.
+  const backdrop = useMemo(
+    () => (
+      <Animated.View aria-hidden style={[styles.backdrop, backdropStyle]}>
+        <Pressable tabIndex={-1} onPress={isGuarded ? undefined : closeSheet} style={layout.fill} />
+      </Animated.View>
+    ),
+    [backdropStyle, isGuarded, closeSheet],
+  );
+  const header = useMemo(
+    () => (
+      <GestureDetector gesture={panGesture}>
+        <View style={sheetStyles.gutter}>
+          <SheetHandle />
+          <SheetHeader title={title} subtitle={subtitle} titleRef={titleRef} onClose={requestClose} />
+        </View>
+      </GestureDetector>
+    ),
+    [panGesture, sheetStyles, title, subtitle, requestClose],
   );
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={useOfflineBarHeight()}
-      style={[styles.overlay, !isShown && layout.hidden]}
+      aria-hidden={!isShown}
+      style={[styles.overlay, !isShown && styles.offScreen]}
     >
-      <Animated.View aria-hidden style={[styles.backdrop, backdropStyle]}>
-        <Pressable tabIndex={-1} onPress={isGuarded ? undefined : onClose} style={layout.fill} />
-      </Animated.View>
+      {backdrop}
       <Animated.View
         role="dialog"
         aria-modal={isOpen}
@@ -119,8 +130,7 @@ export const SheetOverlay = memo(function SheetOverlay({
         onAccessibilityEscape={requestClose}
         style={[sheetStyles.panel, styles.panel, { marginTop: insets.top + SPACING.section }, panelStyle]}
       >
-        {/* A gesture attaches on mount, and iOS has no native view to attach it to under display: none. */}
-        {wasOpen ? <GestureDetector gesture={panGesture}>{header}</GestureDetector> : header}
+        {header}
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
@@ -144,6 +154,8 @@ export const SheetOverlay = memo(function SheetOverlay({
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end', overflow: 'hidden' },
+  // Unlike display: none, it keeps the views and their layout. `visibility` keeps a browser's keyboard focus out.
+  offScreen: { transform: [{ translateX: '-200%' }], visibility: 'hidden' },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: 'black' },
   panel: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTHS.sheet },
   content: { paddingTop: SPACING.gutter },

@@ -1,6 +1,5 @@
 import { eventsApi } from '@homestand/domain/api/events';
-import { appendEvent } from '@homestand/domain/events/eventLog';
-import { projectGame } from '@homestand/domain/events/projectGame';
+import { appendEvent, replayLog } from '@homestand/domain/events/eventLog';
 import type { Game } from '@homestand/domain/games/game';
 import {
   getRecordId,
@@ -30,6 +29,8 @@ interface QueueDependencies {
   /** The server's time, in which events carry occurredAt. */
   getNowMs: () => number;
   createUuid: () => string;
+  /** Delays a stored item's request until the screen has drawn the item. */
+  scheduleFlush: (flush: () => void) => void;
   onGameChange: (game: Game) => void;
   /** Called when a request's items were rejected or held. */
   onUnappliedItems: (game: Game) => void;
@@ -59,13 +60,13 @@ export class EventQueue {
     await this.records.updateRecord(recordId, (record) => {
       if (!record) throw new Error(`Game ${recordId.gameId} has no record; call refreshLog first`);
       if (item.kind === 'event') {
-        const { state, events } = projectGame(record.log, listItemEvents(listPendingItems(record)));
-        appendEvent(state, events, item.event, record.log.context);
+        const { context } = record.log;
+        const events = [...record.log.events, ...listItemEvents(listPendingItems(record))];
+        appendEvent(replayLog(events, context).state, events, item.event, context);
       }
       return { ...record, items: [...removeItems(record, [replacedItemId]).items, item] };
     });
-    // The item is stored, so its request can wait until the screen has drawn it.
-    setTimeout(() => void this.flush());
+    this.dependencies.scheduleFlush(() => void this.flush());
   }
 
   discardItem(recordId: RecordId, itemId: string): Promise<void> {

@@ -6,6 +6,7 @@ import { subscribeToSignOut, useSession } from '@/store/session';
 import { BACKGROUND_CALL_OPTIONS, callApi } from '../apiClient';
 import { applyGameUpdate } from '../liveUpdates';
 import { queryStorage } from '../queryStorage';
+import { runAfterPaint } from '../runAfterPaint';
 import { showToast } from '../toasts';
 import { createUuid } from '../uuid';
 import { EventQueue } from './EventQueue';
@@ -28,6 +29,7 @@ export const eventQueue = new EventQueue({
   getUserId: () => useSession.getState().user?.id ?? null,
   getNowMs: getServerNowMs,
   createUuid,
+  scheduleFlush: runAfterPaint,
   onGameChange: applyGameUpdate,
   onUnappliedItems(game) {
     if (!visibleConsoleGameIds.has(game.id)) {

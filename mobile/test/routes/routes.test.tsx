@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '@/services/queryClient';
 import { getUrlPattern, isRouteFile, listUrls } from '../../../dev/routes/routeCases';
 import { findScreenReaderViolations } from '../support/screenReader';
@@ -40,11 +40,12 @@ describe.each(ROUTE_FILES)('%s', (file) => {
   test.each(listCases(file))('renders $sport data for $role', async ({ params, url, role }) => {
     await renderApp(url, { leagueId: params.leagueId[0], session: DEMO[role] });
 
+    // A screen that a link uncovers starts its requests after a delay.
+    await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0), { timeout: 10_000 });
     expect(consoleError).not.toHaveBeenCalled();
     expect(screen.queryByText('Something went wrong')).not.toBeOnTheScreen();
     expect(screen.queryByText('Link not found') !== null).toBe(file === '+not-found.tsx');
     expect(listQueryFailures()).toEqual([]);
-    expect(screen.queryAllByLabelText('Loading').length).toBe(0);
     expect(findBareStrings(screen.toJSON())).toEqual([]);
     expect(findScreenReaderViolations(screen.toJSON())).toEqual([]);
   });

@@ -31,6 +31,7 @@ export async function createScoringPhone(client, game, entries = new Map()) {
           entries.delete(key);
         },
       },
+      scheduleFlush: (flush) => setTimeout(flush),
       freeStorage: async () => void phone.freeStorageCount++,
       async callApi(endpoint, input) {
         requireRunning();

@@ -25,13 +25,9 @@ const MARK_NAMES: Record<string, string> = { X: 'Strike', '/': 'Spare' };
 type Turn = Pick<EventDraft, 'playerId' | 'side' | 'period'>;
 
 /** The bowler and game of the next ball. A choice by the scorer holds until the log next changes. */
-function useTurn({
-  state,
-  events,
-  describedEvents,
-}: PanelProps<BowlingState>['scoring']): [Turn, (turn: Turn) => void] {
+function useTurn({ state, events, countedEvents }: PanelProps<BowlingState>['scoring']): [Turn, (turn: Turn) => void] {
   const [choice, setChoice] = useState<{ turn: Turn; eventCount: number }>();
-  const lastBall = describedEvents.findLast(({ event }) => event.type === 'frame')?.event;
+  const lastBall = countedEvents.findLast(({ type }) => type === 'frame');
   const { playerId, side = 'home' } = findNextBowler(state.bowlers, lastBall?.playerId) ?? {};
   return [
     choice?.eventCount === events.length ? choice.turn : { playerId, side },

@@ -65,12 +65,12 @@ function isDrawnKnockout({ score }: FootballState, { isKnockout }: ScoringContex
 }
 
 function FootballPanel({ scoring }: PanelProps<FootballState>): ReactNode {
-  const { state, context, describedEvents } = scoring;
+  const { state, context, countedEvents } = scoring;
   const { kicks, period } = state;
   const [isShootoutChosen, setIsShootoutChosen] = useState(false);
   // Period 0 with events is a game that is scored without the clock.
   const isAfterPlay =
-    period === 0 ? describedEvents.length > 0 : state.isPeriodOver && period >= context.settings.periodCount;
+    period === 0 ? countedEvents.length > 0 : state.isPeriodOver && period >= context.settings.periodCount;
   const canStartShootout = (isAfterPlay || scoring.game.status === 'final') && isDrawnKnockout(state, context);
   const isShootout = kicks.length > 0 || (isShootoutChosen && canStartShootout);
   const composeAddedTime = (): void =>
