@@ -92,10 +92,26 @@ test('a double tap on End does not start the next period', async ({ openApp, bac
   // With timers paused, the second tap is within the double-tap interval however slow the machine is.
   await page.clock.pauseAt(Date.now() + 60_000);
   await getButton(page, 'End 1st half').click();
+  await page.getByText('Half-time').waitFor();
+  await page.clock.runFor(100);
   await getButton(page, 'Start 2nd half').click({ force: true });
   await page.clock.resume();
   await enterEvent(page, 'Undo');
   await expect(page.getByText(/^Removed: Half-time/)).toBeVisible();
+});
+
+test('a key that is tapped before it has been redrawn acts on the newest score', async ({ openApp, backend }) => {
+  const { appOptions } = await createConsoleGame(backend);
+  const page = await openApp({ ...appOptions, prepare: ({ clock }) => clock.install() });
+  await enterEvent(page, 'Goal, Alpha', 'Ana');
+  await enterEvent(page, 'Goal, Bravo', 'Bea');
+  await expect(page.getByText('All sent')).toBeVisible();
+  // With timers paused, the controls' deferred render never starts.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await getButton(page, 'Undo').click();
+  await expectScore(page, '1–0');
+  await getButton(page, 'Undo').click();
+  await expectScore(page, '0–0');
 });
 
 test('padel: the pair that retires loses, even while ahead', async ({ openApp, backend }) => {
