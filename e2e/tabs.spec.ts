@@ -1,3 +1,4 @@
+import { followingApi } from '@homestand/domain/api/following';
 import { postsApi } from '@homestand/domain/api/posts';
 import { getVisibleText, openTab } from './support/actions.ts';
 import { createTestLeague, expect, test } from './support/fixtures.ts';
@@ -24,6 +25,22 @@ test('a tab loads once ahead of its first visit, and catches up only when it is 
   expect(requestedUrls.filter((url) => url.includes('/posts'))).toHaveLength(1);
   await openTab(page, 'Content');
   await expect(getVisibleText(page, 'Pitch closed')).toBeVisible();
+});
+
+test('idle tabs request no animation frames', async ({ openApp, backend }) => {
+  const { league, staff, params, teams } = await createTestLeague(backend);
+  await staff.call(followingApi.followTeam, { params: { teamId: teams.Alpha.id } });
+  await staff.call(postsApi.createPost, { params, body: { title: 'Season opens' } });
+  const page = await openApp({ leagueId: league.id, user: staff });
+  await page.getByText('Season opens').waitFor({ state: 'attached' });
+
+  const countFrameRequests = () =>
+    page.evaluate(async () => {
+      const firstId = requestAnimationFrame(() => undefined);
+      await new Promise((resolve) => setTimeout(resolve, 500));
+      return requestAnimationFrame(() => undefined) - firstId - 1;
+    });
+  await expect.poll(countFrameRequests).toBe(0);
 });
 
 test('the last of several quick tab taps wins, and Back returns to Games', async ({ openApp, backend }) => {
