@@ -27,6 +27,7 @@ import { openLeaders } from '@/services/leaders';
 import { useCurrentUser } from '@/store/session';
 import { DivisionTable } from './DivisionTable';
 import { StandingsSkeleton } from './StandingsSkeleton';
+import { getHistoryTitle } from './TableHistory';
 
 const VIEW_OPTIONS = [
   { value: 'overall', label: 'Overall' },
@@ -90,7 +91,7 @@ export function LeagueStandings({ league, selection, title }: LeagueStandingsPro
           {!hasCompetitors && officialDivision?.rows.some((row) => row.gamesPlayed > 0) && (
             <Chip
               icon="analytics-outline"
-              label="Season so far"
+              label={getHistoryTitle(seasonId)}
               onPress={() =>
                 router.push({
                   pathname: `/league/${league.id}/table-history/${officialDivision.divisionId}`,

@@ -19,6 +19,10 @@ import { DivisionTable } from './DivisionTable';
 import { PositionsChart } from './PositionsChart';
 import { StandingsSkeleton } from './StandingsSkeleton';
 
+export function getHistoryTitle(pastSeasonId: string | undefined): string {
+  return pastSeasonId ? 'Season review' : 'Season so far';
+}
+
 interface TableHistoryProps {
   league: League;
   divisionId: string;

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Header } from '@/components/navigation/Header';
 import { Screen } from '@/components/navigation/Screen';
-import { TableHistory } from '@/components/standings/TableHistory';
+import { getHistoryTitle, TableHistory } from '@/components/standings/TableHistory';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useLeague } from '@/hooks/useLeague';
 import { useStandingsHistory } from '@/hooks/useStandings';
@@ -16,7 +16,7 @@ export default function TableHistoryRoute(): ReactNode {
   const leagueQuery = useLeague(leagueId);
   const historyQuery = useStandingsHistory(leagueId, divisionId, seasonId);
   return (
-    <Screen header={<Header title="Season so far" />}>
+    <Screen header={<Header title={getHistoryTitle(seasonId)} />}>
       <QueryBoundary query={leagueQuery}>
         {(league) => (
           <QueryBoundary query={historyQuery}>
