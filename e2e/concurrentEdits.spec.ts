@@ -3,6 +3,7 @@ import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
 import { pickupChargesApi } from '@homestand/domain/api/pickupCharges';
 import { pickupGamesApi } from '@homestand/domain/api/pickupGames';
 import { postsApi } from '@homestand/domain/api/posts';
+import { resultsApi } from '@homestand/domain/api/results';
 import { statisticsApi } from '@homestand/domain/api/statistics';
 import { teamsApi } from '@homestand/domain/api/teams';
 import { TEAM_COLORS } from '@homestand/domain/teams/identity';
@@ -10,6 +11,7 @@ import { createTestGroup } from '../server/test/support/pickup.ts';
 import { getVisibleText } from './support/actions.ts';
 import { confirmDialog, getButton } from './support/controls.ts';
 import { createTestLeague, expect, test } from './support/fixtures.ts';
+import { fillScores, submitResult } from './support/resultForm.ts';
 
 /** The socket opens and delivers no message, so the form's data becomes stale. */
 const muteSocket = (page) => page.routeWebSocket(/\/ws$/, () => undefined);
@@ -32,6 +34,26 @@ test('a stale team form saves its own change and keeps the newer one', async ({ 
   await confirmDialog(page, 'Save both');
   await page.getByText('Team saved').waitFor();
   expect(await staff.call(teamsApi.getTeam, { params })).toMatchObject({ name: 'Alpha United', color });
+});
+
+test('an open result form replaces a newer result only after asking', async ({ openApp, backend }) => {
+  const { staff, league, addGame } = await createTestLeague(backend);
+  const game = await addGame('Alpha', 'Bravo');
+  const params = { gameId: game.id };
+  const getHomeScore = async () => (await staff.call(resultsApi.getResult, { params })).game.homeScore;
+  const page = await openApp({ path: `/game/${game.id}/result`, leagueId: league.id, user: staff });
+  await fillScores(page, game, { 'Final score': [1, 0] });
+  await staff.call(resultsApi.recordResult, { params, body: { homeScore: 3, awayScore: 2 } });
+
+  await submitResult(page);
+  await expect(page.getByRole('alertdialog')).toContainText('Alpha 3–2 Bravo was saved');
+  await confirmDialog(page, 'Keep editing');
+  await expect(getVisibleText(page, 'Nothing was changed.')).toBeVisible();
+  expect(await getHomeScore()).toBe(3);
+
+  await submitResult(page);
+  await confirmDialog(page, 'Save mine');
+  await expect.poll(getHomeScore).toBe(1);
 });
 
 test('a stale line-up replaces a newer choice for the same player only after asking', async ({ openApp, backend }) => {

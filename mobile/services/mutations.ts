@@ -15,15 +15,19 @@ import { createUuid } from './uuid';
 /** Kept until a write succeeds, so that saving again after a lost response does not create a second copy. */
 let idempotencyKey: string | undefined;
 
+/** Throws when the user declines, so that a form keeps its input as after any failed save. */
+export async function requireConfirmation(request: Parameters<typeof requestConfirmation>[0]): Promise<void> {
+  const isConfirmed = await requestConfirmation({ ...request, isDestructive: true });
+  if (!isConfirmed) throw new ApiError(409, { code: CONFIRMATION_REQUIRED, message: 'Nothing was changed.' });
+}
+
 async function confirmConflict(error: unknown): Promise<void> {
   if (!hasErrorCode(error, CONFIRMATION_REQUIRED)) throw error;
-  const isConfirmed = await requestConfirmation({
+  await requireConfirmation({
     title: 'Change the bracket?',
     message: getErrorMessage(error),
     confirmLabel: 'Change bracket',
-    isDestructive: true,
   });
-  if (!isConfirmed) throw new ApiError(409, { code: CONFIRMATION_REQUIRED, message: 'Nothing was changed.' });
 }
 
 /** Throws when one of the screen's own queries, which have path parameters, may still be stale afterwards. */
