@@ -55,6 +55,21 @@ test('an abandoned prompt leaves no player or typed name in the next one', async
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('');
 });
 
+test("a typed name survives a switch to the other team's roster, and joins that team", async ({ openApp, backend }) => {
+  const page = await openApp((await createConsoleGame(backend)).appOptions);
+  const nameInput = page.getByRole('textbox', { name: 'Name' });
+  await openRoster(page, 'Goal, Alpha');
+  await getButton(page, 'Add player').click();
+  await nameInput.fill('Zoë');
+  await page.getByRole('radio', { name: 'Own goal' }).click();
+  await expect(nameInput).toHaveValue('Zoë');
+  await pickPlayers(page, 'Add and choose');
+  await expectScore(page, '1–0');
+
+  await openRoster(page, 'Goal, Bravo');
+  await expect(getButton(page.getByRole('dialog'), 'Zoë')).toBeVisible();
+});
+
 test('a double tap on a key or a scorer records one goal', async ({ openApp, backend }) => {
   const page = await openApp((await createConsoleGame(backend)).appOptions);
   await getButton(page, 'Goal, Alpha').dblclick();

@@ -1,6 +1,6 @@
 // eslint-disable-next-line no-restricted-syntax -- Nothing below this component is a FlashList.
 import { use, useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SIDES } from '@homestand/domain/common/sides';
 import type { EventDraft } from '@homestand/domain/events/eventDraft';
 import { Crest } from '@/components/teams/Crest';
@@ -65,23 +65,15 @@ export function EventPrompt({ scoring, request, isOpen, onSubmit }: DraftSheetPr
           {team.name}
         </Text>
       </View>
-      <View>
-        {SIDES.filter((side) => isPrerendered || side === draft.side).map((side) => (
-          <View key={side} aria-hidden={side !== shownSide} style={side !== shownSide && styles.collapsed}>
-            <PlayerPicker
-              scoring={scoring}
-              side={side}
-              prompt={prompt}
-              excludedPlayerId={isFirstPrompt ? null : draft.playerId}
-              isActive={isOpen && side === draft.side}
-              onPick={(playerId) => advancePrompt({ ...draft, [prompt.field]: playerId })}
-            />
-          </View>
-        ))}
-      </View>
+      <PlayerPicker
+        scoring={scoring}
+        side={shownSide}
+        mountedSides={isPrerendered ? SIDES : undefined}
+        prompt={prompt}
+        excludedPlayerId={isFirstPrompt ? null : draft.playerId}
+        isActive={isOpen}
+        onPick={(playerId) => advancePrompt({ ...draft, [prompt.field]: playerId })}
+      />
     </View>
   );
 }
-
-// `visibility` keeps a browser's keyboard focus out.
-const styles = StyleSheet.create({ collapsed: { height: 0, overflow: 'hidden', visibility: 'hidden' } });

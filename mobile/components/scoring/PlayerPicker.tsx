@@ -1,7 +1,8 @@
 import { use, useState, type ComponentProps, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { NewPlayer } from '@homestand/domain/api/rosters';
+import type { Side } from '@homestand/domain/common/sides';
 import { normalizeSearchText } from '@homestand/domain/common/text';
 import { getSportRules } from '@homestand/domain/sports/registry';
 import { Button } from '@/components/ui/Button';
@@ -14,7 +15,19 @@ import type { PlayerPrompt } from './SportConsole';
 
 const MemoizedButton = memoizePressable<ComponentProps<typeof Button> & { onPress: () => void }>(Button);
 
+/** Stays laid out while it is hidden. */
+function CollapsibleRoster({ isShown, onPick, ...props }: RosterTilesProps & { isShown: boolean }): ReactNode {
+  const pickPlayer = useLatestCallback((playerId: string) => isShown && onPick(playerId));
+  return (
+    <View aria-hidden={!isShown} style={[layout.stack, !isShown && styles.collapsed]}>
+      <RosterTiles {...props} onPick={pickPlayer} />
+    </View>
+  );
+}
+
 interface PlayerPickerProps extends RosterTilesProps {
+  /** The sides whose rosters are rendered. Only that of `side` is shown. Default: `side`. */
+  mountedSides?: readonly Side[];
   prompt: PlayerPrompt;
   /** False while it stays mounted out of sight, which closes its form and ignores its tiles. */
   isActive?: boolean;
@@ -25,6 +38,7 @@ interface PlayerPickerProps extends RosterTilesProps {
 export function PlayerPicker({
   scoring,
   side,
+  mountedSides = [side],
   prompt,
   excludedPlayerId,
   isActive = true,
@@ -34,8 +48,11 @@ export function PlayerPicker({
   if (isAdding && !isActive) setIsAdding(false);
   const { terms } = getSportRules(scoring.game.sport);
   const startStep = use(SheetStepContext);
+
   // A hardware keyboard can reach a button that is out of sight.
-  const pickPlayer = useLatestCallback((playerId: string | null) => isActive && onPick(playerId));
+  function pickPlayer(playerId: string | null): void {
+    if (isActive) onPick(playerId);
+  }
 
   function toggleForm(): void {
     startStep();
@@ -66,7 +83,21 @@ export function PlayerPicker({
           style={layout.fill}
         />
       </View>
-      <RosterTiles scoring={scoring} side={side} excludedPlayerId={excludedPlayerId} onPick={pickPlayer} />
+      <View>
+        {mountedSides.map((mountedSide) => (
+          <CollapsibleRoster
+            key={mountedSide}
+            scoring={scoring}
+            side={mountedSide}
+            excludedPlayerId={excludedPlayerId}
+            isShown={mountedSide === side}
+            onPick={pickPlayer}
+          />
+        ))}
+      </View>
     </View>
   );
 }
+
+// `visibility` keeps a browser's keyboard focus out.
+const styles = StyleSheet.create({ collapsed: { height: 0, overflow: 'hidden', visibility: 'hidden' } });
