@@ -20,6 +20,8 @@ import { getServerNowMs } from '@/store/serverTime';
 
 export interface DraftRequest {
   draft: EventDraft;
+  /** Default: that of the draft's form or option. */
+  title?: string;
   /** Offers both teams' players. */
   canChangeSide?: boolean;
   /** Default: saveEvent. The sheet stays open when it throws. */

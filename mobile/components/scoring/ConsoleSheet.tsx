@@ -36,6 +36,7 @@ function ConsoleBoxScore({ scoring: { game, state, context, players } }: PanelPr
 
 function getTitle({ sportConsole, game }: Scoring, request: SheetRequest): string {
   if (request.kind === 'boxScore') return formatMatchup(game);
+  if (request.title) return request.title;
   const form = getEventForm(sportConsole, request.draft);
   if (request.draft.beforeId && !request.draft.targetId) return `Insert: ${form.title}`;
   const hasFixedOption = request.kind === 'prompt' && !form.asksOption;

@@ -80,7 +80,12 @@ function BowlingPanel({ scoring }: PanelProps<BowlingState>): ReactNode {
       <View style={layout.tightRow}>
         <TouchableCard
           summary={player ? `Bowler: ${player.name}` : 'Choose the bowler'}
-          onPress={() => scoring.startEvent({ type: 'frame', side }, { canChangeSide: true, onSubmit: setTurn })}
+          onPress={() =>
+            scoring.startEvent(
+              { type: 'frame', side },
+              { title: 'Who bowls next?', canChangeSide: true, onSubmit: setTurn },
+            )
+          }
           style={[layout.row, styles.bowler]}
         >
           {player && <Crest owner={team} size={24} />}
