@@ -1,16 +1,20 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native';
 import { SheetOverlay } from '@/components/ui/SheetOverlay';
 
 jest.mock('@/contexts/platform', () => ({ usePlatform: () => ({ screenReader: { moveFocus: jest.fn() } }) }));
 jest.useFakeTimers();
 
-test('the drag gesture mounts only while the sheet has native views', async () => {
+// The drag gesture attaches on mount, and iOS has no native view to attach it to under display: none.
+test('a closed sheet keeps its native views, and hides them from screen readers', async () => {
   const renderSheet = (isOpen) => <SheetOverlay isOpen={isOpen} onClose={jest.fn()} title="Goal" />;
+  const isUndisplayed = ({ props }) => StyleSheet.flatten(props.style)?.display === 'none';
   render(renderSheet(false));
   for (const isOpen of [false, true, false, true]) {
     screen.rerender(renderSheet(isOpen));
     await act(() => jest.advanceTimersByTimeAsync(1_000));
-    expect(screen.UNSAFE_queryAllByType(GestureDetector)).toHaveLength(isOpen ? 1 : 0);
+    expect(screen.getByText('Goal', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(screen.UNSAFE_root.findAll(isUndisplayed)).toHaveLength(0);
+    expect(screen.queryAllByText('Goal')).toHaveLength(isOpen ? 1 : 0);
   }
 });
