@@ -81,7 +81,7 @@ export function useResultForm(
     }),
     defaultValues: { draft: initialDraft },
     async onSubmit(resultInput): Promise<void> {
-      // Nobody else can replace a final result.
+      // Only league staff can replace a final result.
       if (isStaff) await confirmReplacement(storedResult, draft);
       await saveResult(resultInput);
     },

@@ -8,13 +8,13 @@ jest.useFakeTimers();
 // The drag gesture attaches on mount, and iOS has no native view to attach it to under display: none.
 test('a closed sheet keeps its native views, and hides them from screen readers', async () => {
   const renderSheet = (isOpen) => <SheetOverlay isOpen={isOpen} onClose={jest.fn()} title="Goal" />;
-  const isUndisplayed = ({ props }) => StyleSheet.flatten(props.style)?.display === 'none';
+  const hasDisplayNone = ({ props }) => StyleSheet.flatten(props.style)?.display === 'none';
   render(renderSheet(false));
   for (const isOpen of [false, true, false, true]) {
     screen.rerender(renderSheet(isOpen));
     await act(() => jest.advanceTimersByTimeAsync(1_000));
     expect(screen.getByText('Goal', { includeHiddenElements: true })).toBeOnTheScreen();
-    expect(screen.UNSAFE_root.findAll(isUndisplayed)).toHaveLength(0);
+    expect(screen.UNSAFE_root.findAll(hasDisplayNone)).toHaveLength(0);
     expect(screen.queryAllByText('Goal')).toHaveLength(isOpen ? 1 : 0);
   }
 });

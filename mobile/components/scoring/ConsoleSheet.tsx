@@ -55,6 +55,7 @@ export function ConsoleSheet({ scoring }: PanelProps): ReactNode {
   const request = sheet?.request;
   const isOpen = Boolean(sheet?.isOpen) && isFocused;
   const isPrompt = request?.kind === 'prompt';
+  const isPromptOpen = isOpen && isPrompt;
   const idleRequest = useMemo(() => createIdleRequest(scoring.sportConsole), [scoring.sportConsole]);
   const promptRequest = isPrompt ? request : idleRequest;
   // The content can be tapped again while its sheet closes, which must not record a second event.
@@ -77,12 +78,8 @@ export function ConsoleSheet({ scoring }: PanelProps): ReactNode {
 
   return (
     <>
-      <PrerenderedSheet
-        title={getTitle(scoring, promptRequest)}
-        onClose={scoring.closeSheet}
-        isOpen={isOpen && isPrompt}
-      >
-        <EventPrompt scoring={scoring} request={promptRequest} isOpen={isOpen && isPrompt} onSubmit={submitDraft} />
+      <PrerenderedSheet title={getTitle(scoring, promptRequest)} onClose={scoring.closeSheet} isOpen={isPromptOpen}>
+        <EventPrompt scoring={scoring} request={promptRequest} isOpen={isPromptOpen} onSubmit={submitDraft} />
       </PrerenderedSheet>
       <Sheet
         title={request ? getTitle(scoring, request) : ''}

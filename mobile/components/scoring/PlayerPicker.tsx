@@ -29,7 +29,7 @@ interface PlayerPickerProps extends RosterTilesProps {
   /** The sides whose rosters are rendered. Only that of `side` is shown. Default: `side`. */
   mountedSides?: readonly Side[];
   prompt: PlayerPrompt;
-  /** False while it stays mounted out of sight, which closes its form and ignores its tiles. */
+  /** False while it is mounted but hidden, which closes its form and ignores its tiles. */
   isActive?: boolean;
   onPick: (playerId: string | null) => void;
 }
@@ -49,7 +49,7 @@ export function PlayerPicker({
   const { terms } = getSportRules(scoring.game.sport);
   const startStep = use(SheetStepContext);
 
-  // A hardware keyboard can reach a button that is out of sight.
+  // A hardware keyboard can focus a hidden button.
   function pickPlayer(playerId: string | null): void {
     if (isActive) onPick(playerId);
   }
@@ -99,5 +99,5 @@ export function PlayerPicker({
   );
 }
 
-// `visibility` keeps a browser's keyboard focus out.
+// `visibility` removes it from a browser's tab order.
 const styles = StyleSheet.create({ collapsed: { height: 0, overflow: 'hidden', visibility: 'hidden' } });

@@ -154,7 +154,7 @@ export const SheetOverlay = memo(function SheetOverlay({
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end', overflow: 'hidden' },
-  // Unlike display: none, it keeps the views and their layout. `visibility` keeps a browser's keyboard focus out.
+  // Unlike display: none, it keeps the views and their layout. `visibility` removes it from a browser's tab order.
   offScreen: { transform: [{ translateX: '-200%' }], visibility: 'hidden' },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: 'black' },
   panel: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTHS.sheet },
