@@ -2,7 +2,7 @@ import type { Query } from '@tanstack/react-query';
 import type { UntypedEndpointInput } from '@homestand/domain/api/endpoint';
 import { parseTopic, type ServerMessage } from '@homestand/domain/api/socketMessages';
 import type { Game } from '@homestand/domain/games/game';
-import { getLeagueIds, queryClient, refreshQuery } from './queryClient';
+import { getLeagueIds, queryClient, refreshQuery, type ApiQueryMeta } from './queryClient';
 import { prefetchTabQuery } from './tabQueries';
 
 export const RESUBSCRIBE_TIMEOUT_MS = 1_500;
@@ -10,11 +10,12 @@ export const RESUBSCRIBE_TIMEOUT_MS = 1_500;
 /** From each topic's latest message. */
 const updatedAtByTopic = new Map<string, string | undefined>();
 
+function isLeagueQuery({ queryKey, state }: Query, leagueId: string): boolean {
+  return getLeagueIds(queryKey[1] as UntypedEndpointInput, state.data).includes(leagueId);
+}
+
 function findLeagueQueries(leagueId: string): Query[] {
-  return queryClient.getQueryCache().findAll({
-    predicate: ({ queryKey, state }) =>
-      getLeagueIds(queryKey[1] as UntypedEndpointInput, state.data).includes(leagueId),
-  });
+  return queryClient.getQueryCache().findAll({ predicate: (query) => isLeagueQuery(query, leagueId) });
 }
 
 function replaceGame(data: Partial<Game> & { games?: Game[] }, game: Game): object {
@@ -32,16 +33,26 @@ async function refreshChangedQuery(query: Query): Promise<void> {
   await prefetchTabQuery(query);
 }
 
+function patchQuery(query: Query, game: Game, applyGame: ApiQueryMeta['applyGame'] = replaceGame): void {
+  const { data, dataUpdatedAt, isInvalidated } = query.state;
+  const patchedData = data && applyGame(data as never, game);
+  if (patchedData === data) return;
+  // One game does not make the rest of the response fresh.
+  queryClient.setQueryData(query.queryKey, patchedData, { updatedAt: dataUpdatedAt });
+  if (isInvalidated) query.invalidate();
+}
+
 export function applyGameUpdate(game: Game): void {
+  // A response that is already under way may predate the change. The game is not inserted: it may be deleted by then.
+  for (const query of queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' })) {
+    query.promise?.then(
+      () => isLeagueQuery(query, game.leagueId) && patchQuery(query, game),
+      () => undefined,
+    );
+  }
   for (const query of findLeagueQueries(game.leagueId)) {
-    const { data, dataUpdatedAt, isInvalidated } = query.state;
-    const { applyGame = replaceGame, isAffectedByGame } = query.meta ?? {};
-    const patchedData = data && applyGame(data as never, game);
-    if (patchedData !== data) {
-      // One game does not make the rest of the response fresh.
-      queryClient.setQueryData(query.queryKey, patchedData, { updatedAt: dataUpdatedAt });
-      if (isInvalidated) query.invalidate();
-    }
+    const { applyGame, isAffectedByGame } = query.meta ?? {};
+    patchQuery(query, game, applyGame);
     if (isAffectedByGame?.(game) ?? game.status !== 'live') void refreshChangedQuery(query);
   }
 }

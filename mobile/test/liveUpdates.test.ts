@@ -52,6 +52,27 @@ test('a message that arrives late does not undo a newer score', () => {
   expect(detail.getData().homeScore).toBe(2);
 });
 
+test('a response that predates a live score does not undo it', async () => {
+  const game = createGame({ status: 'live' });
+  const list = observeQuery('list', { games: [game] });
+  const refetch = queryClient.refetchQueries();
+  handleLeagueMessage(createGameMessage(game, { homeScore: 1 }));
+  await refetch;
+
+  expect(list.queryFn).toHaveBeenCalledTimes(1);
+  expect(list.getData().games[0].homeScore).toBe(1);
+});
+
+test('a live score that arrives during a first request is applied to its response', async () => {
+  const game = createGame({ status: 'live' });
+  const queryKey = ['detail', { params: { gameId: game.id } }];
+  const request = queryClient.query({ queryKey, queryFn: async () => game });
+  handleLeagueMessage(createGameMessage(game, { homeScore: 1 }));
+  await request;
+
+  expect(queryClient.getQueryData(queryKey).homeScore).toBe(1);
+});
+
 test("a final result refetches its own league's table only", async () => {
   const standings = observeQuery('standings', {});
   const otherStandings = observeQuery('standings', {}, 'other-league');
