@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FormResult } from '@homestand/domain/standings/form';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +12,7 @@ export const FORM_STYLES: Record<FormResult, { letter: string; color: ColorRole 
 };
 
 /** A team's latest results, oldest first, so the newest is on the right. */
-export function FormBadges({ form }: { form: readonly FormResult[] }): ReactNode {
+export const FormBadges = memo(function FormBadges({ form }: { form: readonly FormResult[] }): ReactNode {
   const colors = useColors();
   if (form.length === 0) return null;
   return (
@@ -26,7 +26,7 @@ export function FormBadges({ form }: { form: readonly FormResult[] }): ReactNode
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badges: { flexDirection: 'row', gap: 3 },

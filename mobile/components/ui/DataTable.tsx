@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { sumBy } from '@homestand/domain/common/collections';
@@ -9,7 +9,7 @@ import { createStyleHook } from '@/contexts/theme';
 import { FadingScrollView } from './FadingScrollView';
 import { FontScaleLimit } from './FontScaleLimit';
 import { SummaryView } from './SummaryView';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
 
 /** Beyond this, a small phone has no room for a name beside two columns. */
 const MAX_FONT_SCALE = 1.6;
@@ -59,6 +59,11 @@ export interface DataTableProps<Row> {
   animatesOrder?: boolean;
 }
 
+/** Memoised, and without a view around it, because a table has hundreds. */
+const TextCell = memo(function TextCell({ width, style, ...props }: TextProps & { width: number }): ReactNode {
+  return <Text align="center" numberOfLines={1} style={[style, { width }]} {...props} />;
+});
+
 /** A table whose outer columns stay in view while the rest scroll. Screen readers get each row as one sentence. */
 export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
   return (
@@ -97,34 +102,41 @@ function TableContent<Row>(props: DataTableProps<Row>): ReactNode {
     return [leadingColumn.getText(row), ...values].join(', ');
   }
 
-  function renderText(column: Pick<DataColumn<Row>, 'getText' | 'getColor' | 'isEmphasized'>, row: Row): ReactNode {
+  function getTextProps(column: Partial<DataColumn<Row>>, row: Row): TextProps {
     const isEmphasized = column.isEmphasized || props.isRowEmphasized?.(row);
-    return (
-      <Text variant={isEmphasized ? 'bodyStrong' : 'body'} color={column.getColor?.(row)} numberOfLines={1}>
+    return { variant: isEmphasized ? 'bodyStrong' : 'body', color: column.getColor?.(row) };
+  }
+
+  const getColumnWidth = (column: DataColumn<Row>): number => Math.floor(column.width * columnScale);
+
+  function renderCell(column: DataColumn<Row>, row: Row): ReactNode {
+    const width = getColumnWidth(column);
+    const content = column.renderCell?.(row);
+    return content ? (
+      <View key={column.key} style={[layout.center, { width }]}>
+        {content}
+      </View>
+    ) : (
+      <TextCell key={column.key} width={width} {...getTextProps(column, row)}>
         {column.getText(row)}
-      </Text>
+      </TextCell>
     );
   }
 
   function renderColumnGroup(group: readonly DataColumn<Row>[]): ReactNode {
-    const renderCells = (renderContent: (column: DataColumn<Row>) => ReactNode): ReactNode =>
-      group.map((column) => (
-        <View key={column.key} style={[layout.center, { width: Math.floor(column.width * columnScale) }]}>
-          {renderContent(column)}
-        </View>
-      ));
     return (
       <View aria-hidden>
         <View style={[headingStyle, styles.endPadding]}>
-          {renderCells(({ heading, isEmphasized }) => (
-            <Text
+          {group.map((column) => (
+            <TextCell
+              key={column.key}
+              width={getColumnWidth(column)}
               variant="label"
-              color={isEmphasized ? 'primary' : 'secondary'}
-              numberOfLines={1}
+              color={column.isEmphasized ? 'primary' : 'secondary'}
               style={styles.heading}
             >
-              {heading}
-            </Text>
+              {column.heading}
+            </TextCell>
           ))}
         </View>
         {rows.map((row, rowIndex) => (
@@ -134,7 +146,7 @@ function TableContent<Row>(props: DataTableProps<Row>): ReactNode {
               onPress={getPressHandler(row)}
               style={[layout.fill, styles.cells, styles.endPadding]}
             >
-              {renderCells((column) => column.renderCell?.(row) ?? renderText(column, row))}
+              {group.map((column) => renderCell(column, row))}
             </SummaryView>
           </Animated.View>
         ))}
@@ -154,7 +166,9 @@ function TableContent<Row>(props: DataTableProps<Row>): ReactNode {
           <Animated.View key={props.getRowKey(row)} layout={transition} style={getRowStyle(row, rowIndex)}>
             <SummaryView summary={describeRow(row)} onPress={getPressHandler(row)} style={[layout.fill, styles.cells]}>
               {leadingColumn.renderCell?.(row) ?? (
-                <View style={[layout.fill, layout.gutter]}>{renderText(leadingColumn, row)}</View>
+                <Text numberOfLines={1} style={[layout.fill, layout.gutter]} {...getTextProps(leadingColumn, row)}>
+                  {leadingColumn.getText(row)}
+                </Text>
               )}
             </SummaryView>
             {props.renderRowControl && <View style={styles.control}>{props.renderRowControl(row)}</View>}
