@@ -6,6 +6,7 @@ import {
   type ClientMessage,
   type ServerMessage,
 } from '@homestand/domain/api/socketMessages';
+import { getResumption } from '@/store/backgroundWork';
 
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 15_000;
@@ -67,11 +68,13 @@ export class SocketClient {
       options.onOpen();
       for (const topic of this.subscriberCounts.keys()) this.sendMessage({ type: 'subscribe', topic });
     };
-    socket.onmessage = (event) => {
+    socket.onmessage = async (event) => {
       this.failureCount = 0;
       this.restartHeartbeat();
       const message = JSON.parse(event.data as string) as ServerMessage;
-      this.listeners.forEach((listener) => listener(message));
+      await getResumption();
+      // A replaced socket may have been another account's.
+      if (this.socket === socket) this.listeners.forEach((listener) => listener(message));
     };
     // A close event follows every error.
     socket.onerror = () => undefined;

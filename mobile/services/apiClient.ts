@@ -9,6 +9,7 @@ import {
 import { ApiError, errorResponseSchema } from '@homestand/domain/api/errors';
 import { SERVER_TIME_HEADER } from '@homestand/domain/api/health';
 import { requireSignIn } from '@/store/accountSheet';
+import { getResumption } from '@/store/backgroundWork';
 import { markServerReachable, useConnectivity } from '@/store/connectivity';
 import { recordServerTime } from '@/store/serverTime';
 import { expireSession, useToken } from '@/store/session';
@@ -89,6 +90,7 @@ export async function callApi<E extends Endpoint>(
   }
   markServerReachable();
   recordServerTime(Number(response.headers[SERVER_TIME_HEADER]), sentMs, Date.now());
+  await getResumption();
   if (response.status < 400) return response.data as EndpointResponse<E>;
 
   if (response.status === 401) {

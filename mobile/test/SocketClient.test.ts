@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { getReconnectDelayMs, HEARTBEAT_INTERVAL_MS, SocketClient } from '@/services/SocketClient';
+import { PAUSE_DURATION_MS, pauseBackgroundWork } from '@/store/backgroundWork';
 import { FakeSocketServer } from '../../dev/backend/FakeSocketServer';
 import { waitUntil } from './support/waitUntil';
 
@@ -100,6 +102,36 @@ test('a quiet socket is kept while it answers pings, and replaced when it does n
   server.isReplying = false;
   jest.advanceTimersByTime(2 * HEARTBEAT_INTERVAL_MS);
   await waitUntil(() => expect([...server.connections[1].topics]).toEqual(['league:1']));
+});
+
+describe('messages that arrive during a pause', () => {
+  const MESSAGES = ['1', '2'].map((updatedAt) => ({ type: 'league.updated', topic: 'league:1', updatedAt }));
+
+  async function receiveMessagesWhilePaused() {
+    await startSubscribed('league:1');
+    const listener = jest.fn();
+    client.addListener(listener);
+    pauseBackgroundWork();
+    for (const message of MESSAGES) server.publishMessage(message);
+    // The client answers a protocol ping only after it has read the messages.
+    server.connections[0].socket.ping();
+    await once(server.connections[0].socket, 'pong');
+    return listener;
+  }
+
+  test('are delivered after it, in order', async () => {
+    const listener = await receiveMessagesWhilePaused();
+    expect(listener).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(PAUSE_DURATION_MS);
+    expect(listener.mock.calls.flat()).toEqual(MESSAGES);
+  });
+
+  test('are dropped if their socket has been closed', async () => {
+    const listener = await receiveMessagesWhilePaused();
+    stopClient();
+    await jest.advanceTimersByTimeAsync(PAUSE_DURATION_MS);
+    expect(listener).not.toHaveBeenCalled();
+  });
 });
 
 test('close code 4401 reports the rejected token, and the client carries on as a guest', async () => {

@@ -12,6 +12,7 @@ import { HAIRLINE, layout, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { createStyleHook, useThemeName } from '@/contexts/theme';
 import { emitTabReselection } from '@/hooks/useTabReselection';
 import { navigateToTab } from '@/services/navigation';
+import { pauseBackgroundWork } from '@/store/backgroundWork';
 import { usePreferences } from '@/store/preferences';
 import { setPendingTabName, useIsTabBarHidden, usePendingTabName } from '@/store/tabBar';
 
@@ -47,6 +48,12 @@ const TabButton = memoizePressable(function TabButton({
   );
 });
 
+/** Leaves the touch to its button. */
+function handleTouchStart(): boolean {
+  pauseBackgroundWork();
+  return false;
+}
+
 /** Drawn over the stack, so that it stays on the screens of the (browse) group as well as on the tabs. */
 export function TabBar(): ReactNode {
   const styles = useStyles();
@@ -68,7 +75,12 @@ export function TabBar(): ReactNode {
 
   return (
     <BlurView tint={themeName} intensity={60} style={styles.blur}>
-      <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View
+        role="tablist"
+        aria-label="Main"
+        onStartShouldSetResponderCapture={handleTouchStart}
+        style={[styles.bar, { paddingBottom: insets.bottom }]}
+      >
         {tabs.map((tab) => (
           <TabButton
             key={tab.name}

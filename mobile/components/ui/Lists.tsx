@@ -4,6 +4,7 @@ import { RefreshControl, ScrollView, StyleSheet, View, type ScrollViewProps } fr
 import { layout, SPACING } from '@/constants/theme';
 import { useColumnCount } from '@/contexts/contentWidth';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { usePreloadedItems } from '@/hooks/usePreloadedItems';
 import type { Refresh } from '@/hooks/useRefresh';
 import { useTabReselection } from '@/hooks/useTabReselection';
 import { GuardedFlashList } from './GuardedFlashList';
@@ -19,6 +20,7 @@ export function ScreenList<Item>({ refresh, ref, ...props }: ScreenListProps<Ite
   const listRef = useRef<FlashListRef<Item>>(null);
   useImperativeHandle(ref, () => listRef.current as FlashListRef<Item>);
   useTabReselection(() => listRef.current?.scrollToTop({ animated: true }));
+  const data = usePreloadedItems(props.data);
   return (
     <>
       {refresh?.isSlow && <RefreshShimmer />}
@@ -31,6 +33,8 @@ export function ScreenList<Item>({ refresh, ref, ...props }: ScreenListProps<Ite
         refreshing={refresh?.refreshing}
         onRefresh={refresh?.onRefresh}
         {...props}
+        data={data}
+        onEndReached={data === props.data ? props.onEndReached : undefined}
       />
     </>
   );

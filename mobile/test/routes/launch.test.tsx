@@ -4,9 +4,12 @@ import axios from 'axios';
 import { getLinkingURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { Appearance, AppState } from 'react-native';
+import { leaguesApi } from '@homestand/domain/api/leagues';
 import { nativeAdapters } from '@/platform/native/nativeAdapters';
+import { callApi } from '@/services/apiClient';
 import { changeTheme } from '@/services/session';
 import { socketClient } from '@/services/SocketClient';
+import { getResumption } from '@/store/backgroundWork';
 import { useToken } from '@/store/session';
 import { waitUntil } from '../support/waitUntil';
 import { DEMO, getPathname, renderApp, waitUntilLoaded } from './renderApp';
@@ -41,6 +44,15 @@ test('Back leads to Games from a tab that was pressed on a game page', async () 
   router.back();
   await waitUntil(() => expect(getPathname()).toBe('/games'));
   expect(router.canGoBack()).toBe(false);
+});
+
+test('a touch on the tab bar holds back responses for a moment', async () => {
+  await renderApp('/games', { leagueId: params.leagueId[0] });
+  expect(screen.getByLabelText('Main').props.onStartShouldSetResponderCapture()).toBe(false);
+  expect(getResumption()).not.toBeNull();
+
+  await callApi(leaguesApi.getLeague, { params: { leagueId: params.leagueId[0] } });
+  expect(getResumption()).toBeNull();
 });
 
 test('a launch link opens its game on a first run, also when the router timed out reading it', async () => {
