@@ -20,10 +20,11 @@ export function usePreloadedItems<Item>(items: readonly Item[] | null | undefine
 
   useEffect(() => {
     if (!isPartial) return;
-    return runAfterPaint(async () => {
+    async function addItems(): Promise<void> {
       await getResumption();
       setStepIndex((index) => index + 1);
-    });
+    }
+    return runAfterPaint(() => void addItems());
   }, [isPartial, stepIndex]);
 
   return useMemo(() => (isPartial ? items?.slice(0, limit) : items), [items, isPartial, limit]);

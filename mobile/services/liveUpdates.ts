@@ -2,7 +2,7 @@ import type { Query } from '@tanstack/react-query';
 import type { UntypedEndpointInput } from '@homestand/domain/api/endpoint';
 import { parseTopic, type ServerMessage } from '@homestand/domain/api/socketMessages';
 import type { Game } from '@homestand/domain/games/game';
-import { getLeagueIds, queryClient, refreshQuery, type ApiQueryMeta } from './queryClient';
+import { getLeagueIds, queryClient, refreshQuery } from './queryClient';
 import { prefetchTabQuery } from './tabQueries';
 
 export const RESUBSCRIBE_TIMEOUT_MS = 1_500;
@@ -33,7 +33,7 @@ async function refreshChangedQuery(query: Query): Promise<void> {
   await prefetchTabQuery(query);
 }
 
-function patchQuery(query: Query, game: Game, applyGame: ApiQueryMeta['applyGame'] = replaceGame): void {
+function patchQuery(query: Query, game: Game, applyGame: (data: never, game: Game) => object = replaceGame): void {
   const { data, dataUpdatedAt, isInvalidated } = query.state;
   const patchedData = data && applyGame(data as never, game);
   if (patchedData === data) return;
