@@ -1,4 +1,5 @@
-import type { Pool, PoolClient, QueryResult, QueryResultRow } from 'pg';
+import pLimit from 'p-limit';
+import type { Pool, QueryConfig, QueryResult, QueryResultRow } from 'pg';
 import type { Sql } from 'sql-template-tag';
 import { DatabaseUnavailableError, DEADLOCK_DETECTED, hasSqlState, rethrowDriverError } from './errors.ts';
 
@@ -21,10 +22,12 @@ export class RowNotFoundError extends Error {}
 // Statements are prepared once per connection. Pass a list as one array or jsonb value, so the set of texts stays small.
 const statementNames = new Map<string, string>();
 
-function wrapClient(client: Pool | PoolClient, runTransaction: Database['runTransaction']): Database {
+type QuerySender = <Row extends QueryResultRow>(query: QueryConfig) => Promise<QueryResult<Row>>;
+
+function wrapSender(sendQuery: QuerySender, runTransaction: Database['runTransaction']): Database {
   function runQuery<Row extends QueryResultRow>({ text, values }: Sql): Promise<QueryResult<Row>> {
     if (!statementNames.has(text)) statementNames.set(text, `statement_${statementNames.size}`);
-    return client.query<Row>({ name: statementNames.get(text), text, values }).catch(rethrowDriverError);
+    return sendQuery<Row>({ name: statementNames.get(text), text, values }).catch(rethrowDriverError);
   }
   return {
     queryRows: async <Row extends QueryResultRow>(statement: Sql) => (await runQuery<Row>(statement)).rows,
@@ -44,17 +47,20 @@ async function attemptTransaction<Result>(
   callback: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect().catch(rethrowDriverError);
-  const transaction: Database = wrapClient(client, (nestedCallback) => nestedCallback(transaction));
+  // pg deprecates overlapping queries on one client, and a read that uses Promise.all can run in a transaction.
+  const enqueueQuery = pLimit(1);
+  const sendQuery: QuerySender = (query) => enqueueQuery(() => client.query(query));
+  const transaction: Database = wrapSender(sendQuery, (nestedCallback) => nestedCallback(transaction));
   let isConnectionBroken = false;
   try {
-    await client.query('BEGIN').catch(rethrowDriverError);
+    await sendQuery({ text: 'BEGIN' }).catch(rethrowDriverError);
     const result = await callback(transaction);
-    await client.query('COMMIT').catch(rethrowDriverError);
+    await sendQuery({ text: 'COMMIT' }).catch(rethrowDriverError);
     return result;
   } catch (error) {
     // A ROLLBACK would wait behind a statement that timed out. Closing the connection rolls back too.
     isConnectionBroken = error instanceof DatabaseUnavailableError;
-    if (!isConnectionBroken) await client.query('ROLLBACK').catch(() => (isConnectionBroken = true));
+    if (!isConnectionBroken) await sendQuery({ text: 'ROLLBACK' }).catch(() => (isConnectionBroken = true));
     throw error;
   } finally {
     client.release(isConnectionBroken);
@@ -62,7 +68,8 @@ async function attemptTransaction<Result>(
 }
 
 export function createDatabase(pool: Pool): Database {
-  return wrapClient(pool, async (callback) => {
+  const sendQuery: QuerySender = (query) => pool.query(query);
+  return wrapSender(sendQuery, async (callback) => {
     for (let attemptCount = 1; ; attemptCount++) {
       try {
         return await attemptTransaction(pool, callback);
