@@ -66,7 +66,7 @@ export function createErrorHandler(context: ServerContext): ErrorRequestHandler 
     if (!apiError) context.logger.error({ err: error, method: request.method }, 'Request failed');
     const { status, code, message, fieldErrors } = apiError ?? createServerError(error);
     const { headers, body } = isPageRequest(request)
-      ? renderErrorPage(status, request.url, context)
+      ? renderErrorPage({ status, message }, request.url, context)
       : serializeResponse({ error: { code, message, fieldErrors } });
     response.status(status).set(headers).send(body);
   };
