@@ -20,6 +20,8 @@ test('a denied camera is reported and never launched', async () => {
 
 test.each([
   ['logo', 512, 'png'],
+  ['portrait', 1024, 'jpeg'],
+  ['banner', 1200, 'png'],
   ['photo', 1920, 'jpeg'],
 ])('a HEIC %s is resized to %i pixels and uploaded as %s', async (kind, height, format) => {
   const image = {

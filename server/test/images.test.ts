@@ -66,6 +66,12 @@ test.each([
   expect(Math.abs(red - 0xc0) + Math.abs(green - 0x30)).toBeLessThan(30);
 });
 
+test('a lossy, opaque WebP is exempt from the limit of the formats that are decoded whole', async () => {
+  const image = sharp({ create: { width: 5_001, height: 5_000, channels: 3, background: 'teal' } });
+  const { url } = await uploadLogo(await image.webp({ effort: 0 }).toBuffer());
+  expect(await readMetadata(url)).toMatchObject({ width: 512 });
+});
+
 test('a logo keeps its transparency, and a player photo is an opaque square', async () => {
   const file = new Blob([await createNoise(300, 200).ensureAlpha(0.5).png().toBuffer()]);
   expect(await readMetadata((await uploadLogo(file)).url)).toMatchObject({ hasAlpha: true, width: 300 });

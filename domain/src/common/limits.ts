@@ -6,7 +6,7 @@ export const LIMITS = {
   jsonValues: 50_000,
   imageBytes: 20 * MEGABYTE,
   imagePixels: 110_000_000,
-  /** A progressive JPEG, an interlaced PNG, a WebP or a GIF is decoded whole, at up to 10 bytes a pixel. */
+  /** Progressive JPEG, interlaced PNG, GIF and any WebP but a lossy, opaque one are decoded whole, at up to 10 bytes a pixel. */
   bufferedImagePixels: 25_000_000,
   /** The same at 18 bytes a pixel. */
   avifPixels: 13_000_000,

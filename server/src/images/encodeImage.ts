@@ -11,6 +11,7 @@ export type EncodedImage = Record<ImageSize, Buffer>;
 const SUPPORTED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP|.{4}ftypavi[fs])/s;
 const HEIC_SIGNATURE = /^.{4}ftyp(hei[cmsx]|hev[cmsx]|m[is]f1)/s;
 const SIGNATURE_LENGTH = 12;
+const CHUNK_HEADER_LENGTH = 8;
 
 // No upload is decoded twice, so libvips's cache would only keep whole decoded images in memory.
 sharp.cache(false);
@@ -23,7 +24,20 @@ function throwDamagedError(): never {
   throw createImageError('image_damaged', 'That picture is damaged or incomplete. Choose it again, or use another.');
 }
 
-function checkDimensions({ width, height, format, isProgressive }: Metadata): void {
+/** sharp's metadata does not tell a lossy WebP from a lossless one. */
+function isOpaqueLossyWebp(file: Buffer): boolean {
+  let offset = SIGNATURE_LENGTH;
+  while (offset + CHUNK_HEADER_LENGTH <= file.length) {
+    const chunkType = file.toString('latin1', offset, offset + 4);
+    // Only these may precede the first chunk of pixels, which is otherwise lossless, alpha or animation.
+    if (chunkType !== 'VP8X' && chunkType !== 'ICCP') return chunkType === 'VP8 ';
+    const payloadLength = file.readUInt32LE(offset + 4);
+    offset += CHUNK_HEADER_LENGTH + payloadLength + (payloadLength % 2);
+  }
+  return false;
+}
+
+function checkDimensions(file: Buffer, { width, height, format, isProgressive }: Metadata): void {
   const pixelCount = width * height;
   if (pixelCount > LIMITS.imagePixels) {
     throw createTooLargeError(`A picture can be at most ${LIMITS.imagePixels / 1e6} megapixels.`);
@@ -31,7 +45,8 @@ function checkDimensions({ width, height, format, isProgressive }: Metadata): vo
   if (width > LIMITS.imageWidth) {
     throw createTooLargeError(`A picture can be at most ${LIMITS.imageWidth.toLocaleString('en')} pixels wide.`);
   }
-  const isStreamed = (format === 'jpeg' || format === 'png') && !isProgressive;
+  const isStreamed =
+    format === 'webp' ? isOpaqueLossyWebp(file) : (format === 'jpeg' || format === 'png') && !isProgressive;
   const maxPixelCount = format === 'heif' ? LIMITS.avifPixels : LIMITS.bufferedImagePixels;
   if (!isStreamed && pixelCount > maxPixelCount) {
     throw createTooLargeError(
@@ -50,7 +65,7 @@ export async function decodeImage(file: Buffer, maxEdge: number): Promise<Sharp>
     throw createImageError('image_unsupported', "That file isn't a JPEG, PNG, WebP, GIF or AVIF picture.");
   }
 
-  checkDimensions(await sharp(file, { limitInputPixels: false }).metadata().catch(throwDamagedError));
+  checkDimensions(file, await sharp(file, { limitInputPixels: false }).metadata().catch(throwDamagedError));
   // The default, "warning", refuses harmless faults that some phone cameras write.
   const { data, info } = await sharp(file, { autoOrient: true, failOn: 'error', limitInputPixels: LIMITS.imagePixels })
     .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
