@@ -13,6 +13,8 @@ export class ApiClient {
   readonly baseUrl: string;
   readonly token: string | null;
   readonly userId: string | null;
+  /** Sent with every request. */
+  readonly headers = new Headers();
 
   constructor(baseUrl: string, token: string | null = null, userId: string | null = null) {
     this.baseUrl = baseUrl;
@@ -23,7 +25,8 @@ export class ApiClient {
   /** Returns the response whatever its status. */
   sendRequest<E extends Endpoint>(endpoint: E, input: EndpointInput<E>, idempotencyKey?: string): Promise<Response> {
     const { method, url, data } = buildRequest(endpoint, input);
-    const headers = new Headers(this.token === null ? {} : { Authorization: `Bearer ${this.token}` });
+    const headers = new Headers(this.headers);
+    if (this.token !== null) headers.set('Authorization', `Bearer ${this.token}`);
     if (!(data instanceof FormData)) headers.set('Content-Type', 'application/json');
     if (idempotencyKey) headers.set(IDEMPOTENCY_KEY_HEADER, idempotencyKey);
     return fetch(this.baseUrl + url, { method, headers, body: data instanceof FormData ? data : JSON.stringify(data) });

@@ -2,6 +2,7 @@ import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import http from 'node:http';
 import os from 'node:os';
 import path from 'node:path';
+import sql from 'sql-template-tag';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { buildRequest } from '@homestand/domain/api/endpoint';
 import { teamLogoApi } from '@homestand/domain/api/teams';
@@ -45,9 +46,10 @@ test.each(REFUSAL_CASES)('$name is refused with $status', async ({ status, expec
 });
 
 test('pictures and imports of the maximum size, sent all at once, are each accepted', async () => {
-  const [largestPhoto, progressivePhoto] = await Promise.all(
+  const [largestPhoto, largestWebp, progressivePhoto] = await Promise.all(
     [
       createImage(11_000, 10_000).jpeg({ optimiseCoding: false }),
+      createImage(11_000, 10_000).withMetadata({ orientation: 6 }).webp({ effort: 0 }),
       createImage(5_000, 5_000).jpeg({ progressive: true, chromaSubsampling: '4:4:4' }),
     ].map(async (image) => new Blob([Buffer.concat([await image.toBuffer()], 20 * MEGABYTE)])),
   );
@@ -65,7 +67,7 @@ test('pictures and imports of the maximum size, sent all at once, are each accep
 
   const uploaders = [await createLogoUploader(backend), await createLogoUploader(backend)];
   const importers = await Promise.all([1, 2, 3, 4].map(() => createEmptyLeague(backend)));
-  const photos = [...Array(13).fill(largestPhoto), progressivePhoto, progressivePhoto];
+  const photos = [...Array(11).fill(largestPhoto), largestWebp, largestWebp, progressivePhoto, progressivePhoto];
   const [logos, reports] = await Promise.all([
     Promise.all(uploaders.flatMap(({ uploadLogo }) => photos.map(uploadLogo))),
     Promise.all(importers.map(({ importRosters }, index) => importRosters(index % 2 ? csv : workbook))),
@@ -128,6 +130,17 @@ test('a chat message takes 2,000 characters and a name 80', async () => {
 test('200 people sign in at once from one IP address', async () => {
   const users = await Promise.all(Array.from({ length: 200 }, () => backend.signIn(createEmail())));
   expect(new Set(users.map(({ userId }) => userId)).size).toBe(200);
+});
+
+test('entering games and results counts against no rate limit, so staff can enter 10,000 at full speed', async () => {
+  const { staff, addGame, addResult } = await createTestLeague(backend, { sport: 'basketball' });
+  await deployment.database.execute(sql`DELETE FROM rate_limits`);
+  const games = await Promise.all(Array.from({ length: 50 }, () => addResult('Alpha', 'Bravo', 80, 70)));
+  const scorer = createScorer(staff, await addGame('Charlie', 'Delta'));
+  await scorer.addEvents({ type: 'point', side: 'home', value: 2 });
+  await scorer.finishGame();
+  expect(games.map(({ status }) => status)).toEqual(Array(50).fill('final'));
+  expect(await deployment.database.queryRows(sql`SELECT key FROM rate_limits`)).toEqual([]);
 });
 
 test(`the server has stayed under ${MAX_RESIDENT_MEGABYTES} MB throughout`, async () => {

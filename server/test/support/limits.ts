@@ -10,13 +10,16 @@ import { ApiError } from '@homestand/domain/api/errors';
 import { eventsApi } from '@homestand/domain/api/events';
 import { importsApi } from '@homestand/domain/api/imports';
 import { leagueSetupApi } from '@homestand/domain/api/leagueSetup';
+import { pagesApi } from '@homestand/domain/api/pages';
 import { pickupGroupsApi } from '@homestand/domain/api/pickupGroups';
 import { teamLogoApi, teamsApi } from '@homestand/domain/api/teams';
+import { findSignInCode } from '../../../dev/backend/mailbox.ts';
 import { ROUTES } from '../../src/features.ts';
 import { createDirectChat } from './chat.ts';
 import { createScorer } from './events.ts';
 import { createWorkbook } from './imports.ts';
 import { createEmail, createTestLeague } from './leagues.ts';
+import { redirectClient } from './production.ts';
 import { SAMPLE_IMAGE } from './sampleLeagues.ts';
 import { getSampleKind, prepareRequest } from './sampleRequests.ts';
 
@@ -26,8 +29,9 @@ const MAX_HEAP_MEGABYTES = 192;
 export const MAX_RESIDENT_MEGABYTES = 512;
 const PRINT_USAGE_ON_EXIT = "process.on('exit', () => console.log(JSON.stringify(process.resourceUsage())))";
 
+/** The server trusts X-Forwarded-For, so that a case can exhaust the limit of an IP address of its own. */
 export function startCappedServer(deployment, environment = {}) {
-  return deployment.startServer(environment, [
+  return deployment.startServer({ TRUST_PROXY: '1', ...environment }, [
     process.execPath,
     `--max-old-space-size=${MAX_HEAP_MEGABYTES}`,
     `--import=data:text/javascript,${PRINT_USAGE_ON_EXIT}`,
@@ -136,23 +140,88 @@ async function createGroupCodeSender(backend) {
   return joinGroup;
 }
 
-/** Sets the count of each rate limit that the user has started to use. */
-function setRateLimitCounts({ context }, { userId }, count) {
-  return context.database.execute(sql`UPDATE rate_limits SET points = ${count} WHERE key LIKE ${`%:${userId}`}`);
+/** Sets the count of each rate limit that `key`, a user id or an IP address, has started to use. */
+function setRateLimitCounts({ context }, key, count) {
+  return context.database.execute(sql`UPDATE rate_limits SET points = ${count} WHERE key LIKE ${`%:${key}`}`);
 }
 
 async function createFrequentMessageSender(backend) {
   const { sender, channelId } = await createDirectChat(backend);
   await sender.sendMessage(channelId, 'First');
-  await setRateLimitCounts(backend, sender, 120);
+  await setRateLimitCounts(backend, sender.userId, 120);
   return () => sender.sendMessage(channelId, 'Again');
 }
 
 async function createFrequentUploadSender(backend) {
   const { staff, uploadLogo } = await createLogoUploader(backend);
   await uploadLogo(SAMPLE_IMAGE);
-  await setRateLimitCounts(backend, staff, 300);
+  await setRateLimitCounts(backend, staff.userId, 300);
   return () => uploadLogo(SAMPLE_IMAGE);
+}
+
+/**
+ * One account exhausts ipAddress's limit, and the request is a second account's. createSender resolves to a new
+ * account's `client`, and a sendRequest that counts once.
+ */
+function defineAddressLimit(ipAddress, maxCount, createSender) {
+  return defineRequest(async (backend) => {
+    const [first, second] = [await createSender(backend), await createSender(backend)];
+    first.client.headers.set('X-Forwarded-For', ipAddress);
+    await first.sendRequest();
+    await setRateLimitCounts(backend, ipAddress, maxCount - 1);
+    // The last request within the limit is accepted, and so is one from another address.
+    await first.sendRequest();
+    await second.sendRequest();
+    second.client.headers.set('X-Forwarded-For', ipAddress);
+    return second.sendRequest;
+  });
+}
+
+async function ignoreErrorCode(request, expectedCode) {
+  await request.catch((error) => {
+    if (error.code !== expectedCode) throw error;
+  });
+}
+
+function createCodeRequester(backend) {
+  const client = redirectClient(backend.guest, backend);
+  return { client, sendRequest: () => client.call(authApi.requestCode, { body: { email: createEmail() } }) };
+}
+
+async function createCodeGuesser(backend) {
+  const client = redirectClient(backend.guest, backend);
+  const email = createEmail();
+  await client.call(authApi.requestCode, { body: { email } });
+  const code = (await findSignInCode(backend.mailbox.messages, email)) === '000000' ? '111111' : '000000';
+  const verifyCode = () => client.call(authApi.verifyCode, { body: { email, code } });
+  return { client, sendRequest: () => ignoreErrorCode(verifyCode(), 'code_incorrect') };
+}
+
+async function createGroupCodeGuesser(backend) {
+  const client = await backend.signIn(createEmail());
+  const joinGroup = () => client.call(pickupGroupsApi.joinGroup, { body: { code: 'NOPE00' } });
+  return { client, sendRequest: () => ignoreErrorCode(joinGroup(), 'not_found') };
+}
+
+/** The error's message is the page's HTML. */
+function createJoinPageVisitor(backend) {
+  const client = redirectClient(backend.guest, backend);
+  async function sendRequest() {
+    const response = await client.sendRequest(pagesApi.getJoinPage, { params: { code: 'NOPE00' } });
+    const page = await response.text();
+    if (response.status !== 404) throw Object.assign(new Error(page), { status: response.status });
+  }
+  return { client, sendRequest };
+}
+
+async function createMessageSender(backend) {
+  const { sender, channelId } = await createDirectChat(backend);
+  return { client: sender, sendRequest: () => sender.sendMessage(channelId, 'Hello') };
+}
+
+async function createUploadSender(backend) {
+  const { staff, uploadLogo } = await createLogoUploader(backend);
+  return { client: staff, sendRequest: () => uploadLogo(SAMPLE_IMAGE) };
 }
 
 const createOversizedArchive = () =>
@@ -174,6 +243,18 @@ export const REFUSAL_CASES = [
   ['Image over 20 MB', 413, '20 MB', defineUploads(isImageUpload, () => Buffer.alloc(20 * MEGABYTE + 1))],
   ['Image over 110 megapixels', 413, '110 megapixels', defineUploads(isImageUpload, createOversizedPng)],
   ['Large progressive JPEG', 413, '25 megapixels', defineLogo(createImage(5_001, 5_000).jpeg({ progressive: true }))],
+  [
+    'Large lossless WebP',
+    413,
+    '25 megapixels',
+    defineLogo(createImage(5_001, 5_000).webp({ lossless: true, effort: 0 })),
+  ],
+  [
+    'Large transparent WebP',
+    413,
+    '25 megapixels',
+    defineLogo(createImage(5_001, 5_000).ensureAlpha(0.5).webp({ effort: 0 })),
+  ],
   ['Large AVIF', 413, '13 megapixels', defineLogo(createImage(4_000, 3_300).avif({ effort: 0 }))],
   ['Image 20,001 pixels wide', 413, '20,000 pixels wide', defineLogo(createImage(20_001, 10).png())],
   ['Import over 5 MB', 413, '5 MB', defineUploads(isImport, () => Buffer.alloc(5 * MEGABYTE + 1, 'a'))],
@@ -210,4 +291,40 @@ export const REFUSAL_CASES = [
   ['21st group code in an hour', 429, '20 group codes', defineRequest(createGroupCodeSender)],
   ['121st chat message in a minute', 429, '120 messages', defineRequest(createFrequentMessageSender)],
   ['301st upload in an hour', 429, '300 uploads', defineRequest(createFrequentUploadSender)],
+  [
+    '1,001st sign-in code from one IP address',
+    429,
+    '1000 codes from one network',
+    defineAddressLimit('192.0.2.1', 1_000, createCodeRequester),
+  ],
+  [
+    '2,001st sign-in attempt from one IP address',
+    429,
+    '2000 sign-in attempts from one network',
+    defineAddressLimit('192.0.2.2', 2_000, createCodeGuesser),
+  ],
+  [
+    '1,001st group code from one IP address',
+    429,
+    '1000 group codes from one network',
+    defineAddressLimit('192.0.2.3', 1_000, createGroupCodeGuesser),
+  ],
+  [
+    '1,001st join page from one IP address',
+    429,
+    '1000 group codes from one network',
+    defineAddressLimit('192.0.2.4', 1_000, createJoinPageVisitor),
+  ],
+  [
+    '3,001st chat message from one IP address',
+    429,
+    '3000 messages from one network',
+    defineAddressLimit('192.0.2.5', 3_000, createMessageSender),
+  ],
+  [
+    '2,001st upload from one IP address',
+    429,
+    '2000 uploads from one network',
+    defineAddressLimit('192.0.2.6', 2_000, createUploadSender),
+  ],
 ].map(([name, status, expectedText, prepareRequests]) => ({ name, status, expectedText, prepareRequests }));
