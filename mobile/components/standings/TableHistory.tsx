@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatOrdinal } from '@homestand/domain/common/text';
-import type { League } from '@homestand/domain/leagues/league';
+import { formatOrdinal, joinDetails } from '@homestand/domain/common/text';
+import type { LeagueDetail } from '@homestand/domain/leagues/league';
 import type { StandingsHistory } from '@homestand/domain/standings/standings';
 import { MatchdayNavigator } from '@/components/games/MatchdayNavigator';
 import { Crest } from '@/components/teams/Crest';
@@ -24,7 +24,7 @@ export function getHistoryTitle(pastSeasonId: string | undefined): string {
 }
 
 interface TableHistoryProps {
-  league: League;
+  league: LeagueDetail;
   divisionId: string;
   seasonId?: string;
   history: StandingsHistory;
@@ -38,6 +38,7 @@ export function TableHistory({ league, divisionId, seasonId, history }: TableHis
   const [isTeamListOpen, setIsTeamListOpen] = useState(false);
   const matchdayIndex = Math.min(chosenIndex, matchdays.length - 1);
   const matchday = matchdays[matchdayIndex];
+  const pastSeason = league.seasons.find(({ id }) => id === seasonId);
   const query = useStandings(league.id, { seasonId, divisionId, matchdayKey: matchday?.key });
   const [series = teams[0]] = [chosenTeamId, ...useMyTeamIds()].flatMap((id) =>
     teams.filter(({ team }) => team.id === id),
@@ -78,7 +79,7 @@ export function TableHistory({ league, divisionId, seasonId, history }: TableHis
             <DivisionTable
               league={league}
               division={division}
-              title={division.name}
+              title={joinDetails([division.name, pastSeason?.name])}
               isPlaceholder={query.isPlaceholderData}
             />
           )
