@@ -17,10 +17,10 @@ jest.mock('@/components/games/GameStatus', () => ({
   GameStatus: jest.fn(() => null),
 }));
 
-async function createGames() {
+async function createGames(sport = 'volleyball') {
   await renderApp('/', { session: DEMO.staff });
   const league = await callApi(leaguesApi.createLeague, {
-    body: { name: 'Rally', sport: 'volleyball', timeZone: 'UTC' },
+    body: { name: 'Rally', sport, timeZone: 'UTC' },
   });
   const params = { leagueId: league.id };
   const division = await callApi(leaguesApi.createDivision, { params, body: { name: 'Open' } });
@@ -54,6 +54,16 @@ test('the console keeps the screen awake and sends events without the global cry
   );
   expect(globalThis.crypto).toBeUndefined();
   expect(useKeepAwake).toHaveBeenCalled();
+});
+
+test('the sheet that chooses a bowler is titled "Who bowls next?"', async () => {
+  const [{ id: gameId, leagueId, homeTeamId }] = await createGames('bowling');
+  await callApi(teamsApi.createPlayer, { params: { teamId: homeTeamId }, body: { name: 'Ana' } });
+  await renderApp(`/game/${gameId}/score`, { leagueId, session: DEMO.staff });
+  expect(screen.queryByText('Who bowls next?')).toBeNull();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Choose the bowler' }));
+  expect(await screen.findByRole('heading', { name: 'Who bowls next?' })).toBeOnTheScreen();
 });
 
 test("a score change re-renders that game's card and no other", async () => {
