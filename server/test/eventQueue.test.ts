@@ -102,6 +102,15 @@ test('a rejected event keeps its reason, blocks no other event, and is accepted 
   expect(listReasons(phone)).toEqual([]);
 });
 
+test('an item that is past a limit is rejected, and blocks no later event', async () => {
+  const { phone, getServerLog } = await startOfflineGame();
+  await phone.addPlayer('home', 'a'.repeat(81));
+  await phone.addEvent(HOME_GOAL);
+  await phone.reconnect();
+  expect(listReasons(phone)).toEqual(['Use at most 80 characters.']);
+  expect(await getServerLog()).toMatchObject({ homeScore: 1 });
+});
+
 test('a rejection that leaves the score as confirmed does not stop Finish, and an undone one is dropped', async () => {
   const { phone, getServerLog } = await startOfflineGame();
   const card = { type: 'card', card: 'yellow', side: 'home', playerId: await addRemovedPlayer() };

@@ -9,7 +9,7 @@ import { listItemEvents, rejectItems, removeItems, replaceLog, type QueueItem, t
 /** Below the server's limit, so that a request completes on a weak signal. */
 const MAX_BATCH_SIZE = 100;
 /** Any other failure leaves the items pending. */
-const REJECTION_STATUSES = [400, 403, 404, 409];
+const REJECTION_STATUSES = [400, 403, 404, 409, 413];
 
 export type CallApi = <E extends Endpoint>(endpoint: E, input: EndpointInput<E>) => Promise<EndpointResponse<E>>;
 

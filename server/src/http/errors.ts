@@ -1,10 +1,10 @@
 import { ApiError, type FieldErrors } from '@homestand/domain/api/errors';
 
-export function createValidationError(fieldErrors: FieldErrors): ApiError {
+export function createValidationError(fieldErrors: FieldErrors, status = 400): ApiError {
   const message = Object.entries(fieldErrors)
     .map(([field, problem]) => `${field}: ${problem}`)
     .join(' ');
-  return new ApiError(400, { code: 'invalid_input', message, fieldErrors });
+  return new ApiError(status, { code: 'invalid_input', message, fieldErrors });
 }
 
 export function createUnauthenticatedError(): ApiError {

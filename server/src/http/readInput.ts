@@ -31,11 +31,12 @@ function checkValueCount(body: object): void {
   }
 }
 
-/** Throws a 400 that names each invalid field. */
+/** Throws an error that names each invalid field: a 413 if a text is past its length limit, and otherwise a 400. */
 export function parseInput<Output>(schema: z.ZodType<Output>, value: unknown): Output {
   const result = schema.safeParse(value);
-  if (!result.success) throw createValidationError(getFieldErrors(result.error));
-  return result.data;
+  if (result.success) return result.data;
+  const isTooLong = result.error.issues.some((issue) => issue.code === 'too_big' && issue.origin === 'string');
+  throw createValidationError(getFieldErrors(result.error), isTooLong ? 413 : 400);
 }
 
 /** In a query string or a multipart form, "name=" means that the field is absent. */

@@ -280,10 +280,10 @@ export const REFUSAL_CASES = [
   ['Workbook of 1,100,000 rows', 413, '20,000 rows', defineWorkbook('<row/>'.repeat(1_100_000))],
   ['Workbook with row 1e9', 400, "can't be read", defineWorkbook('<row r="1e9"/>')],
   ['Socket message over 16 KB', 1009, 'closed', defineRequest(createSocketMessageSender)],
-  ['Chat message of 2,001 characters', 400, '2000 characters', defineRequest(createLongMessageSender)],
+  ['Chat message of 2,001 characters', 413, '2000 characters', defineRequest(createLongMessageSender)],
   [
     'Name of 81 characters',
-    400,
+    413,
     '80 characters',
     defineBodies(teamsApi.createPlayer, () => ({ name: 'a'.repeat(81) })),
   ],

@@ -61,11 +61,11 @@ export async function createScoringPhone(client, game, entries = new Map()) {
     return event.id;
   };
 
-  phone.addPlayer = async (side) => {
+  phone.addPlayer = async (side, name = 'New Player') => {
     const player = {
       id: randomUUID(),
       teamId: game[`${side}TeamId`],
-      name: 'New Player',
+      name,
       number: null,
       photoUrl: null,
     };
