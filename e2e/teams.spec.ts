@@ -121,7 +121,7 @@ test('a captain changes name, colour and logo, after a bad image and a taken nam
   await page.getByRole('radio', { name: 'Teal' }).click();
   await page.getByRole('textbox', { name: 'Team name' }).fill('Bravo');
   await getButton(page, 'Save team').click();
-  await expect(page.getByRole('alert')).toContainText('already has a team with that name');
+  await expect(page.getByRole('alert').first()).toContainText('already has a team with that name');
   await page.getByRole('textbox', { name: 'Team name' }).fill('Harbour Rovers');
   await getButton(page, 'Save team').click();
   await expect(page.getByRole('heading', { name: 'Harbour Rovers' })).toBeVisible();

@@ -15,6 +15,8 @@ export interface FormStatus {
   isSubmitting: boolean;
   /** A failure that is not shown beside a field. */
   errorMessage: string | null;
+  /** The first field error that remains from a submit. */
+  fieldErrorMessage: string | undefined;
   hasUnsavedChanges: boolean;
 }
 
@@ -27,6 +29,13 @@ interface ApiFormOptions<Input extends FieldValues, Output> {
   onSubmit(values: Output): Promise<unknown>;
 }
 
+/** `errors` is nested like the form's values. */
+function findErrorMessage(errors: unknown): string | undefined {
+  if (typeof errors !== 'object' || errors === null) return undefined;
+  if ('message' in errors && typeof errors.message === 'string') return errors.message;
+  return Object.values(errors).map(findErrorMessage).find(Boolean);
+}
+
 /** A react-hook-form form that validates with the endpoint's schema and keeps its input when saving fails. */
 export function useApiForm<Input extends FieldValues, Output extends FieldValues>(
   options: ApiFormOptions<Input, Output>,
@@ -35,7 +44,7 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
     resolver: zodResolver(options.schema),
     defaultValues: options.defaultValues,
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitted, isSubmitting } = form.formState;
   const syncStoredValues = useStoredValueSync(form, options.isEditing ? options.defaultValues : undefined);
   const [isSyncing, setIsSyncing] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -84,6 +93,7 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
     submit,
     isSubmitting: isSyncing || isSubmitting,
     errorMessage,
+    fieldErrorMessage: isSubmitted ? findErrorMessage(errors) : undefined,
     hasUnsavedChanges: isDirty && !isSubmitting,
   };
 }

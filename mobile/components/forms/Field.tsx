@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FONTS, layout, RADII } from '@/constants/theme';
 import { Text } from '@/components/ui/Text';
@@ -11,9 +11,18 @@ export interface FieldProps {
   error?: string;
 }
 
+/** Lets FormBody count the field errors that it contains. */
+export const ErrorCountContext = createContext<(update: (errorCount: number) => number) => void>(() => undefined);
+
 /** `label` names the field in the announcement. */
 export function FieldError({ message, label }: { message: string | undefined; label?: string }): ReactNode {
   useAnnouncement(message && label ? `${label}: ${message}` : message);
+  const setErrorCount = use(ErrorCountContext);
+  useLayoutEffect(() => {
+    if (!message) return;
+    setErrorCount((errorCount) => errorCount + 1);
+    return () => setErrorCount((errorCount) => errorCount - 1);
+  }, [message, setErrorCount]);
   if (!message) return null;
   return (
     <Text role="alert" color="red">
