@@ -42,6 +42,10 @@ test("staff postpone, cancel, reinstate and delete a game, and another device's 
 
   await chooseGameAction(page, 'Postpone');
   await expect(page.getByRole('dialog')).toBeHidden();
+  // An invalid value in a field that is hidden again must not block saving.
+  await page.getByRole('radio', { name: 'New date' }).click();
+  await page.getByRole('textbox', { name: 'Matchday number' }).fill('0');
+  await page.getByRole('radio', { name: 'No date yet' }).click();
   await page.getByRole('button', { name: 'Postpone' }).click();
   await expect(card).toContainText('Postponed');
   await chooseGameAction(page, 'Cancel game');

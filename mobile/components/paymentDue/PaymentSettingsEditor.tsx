@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { paymentDueApi, type PaymentSettings } from '@homestand/domain/api/paymentDue';
+import { LIMITS } from '@homestand/domain/common/limits';
 import { formatDueDate, PAYMENT_NOTICE_DAYS } from '@homestand/domain/paymentDue/paymentNotice';
 import { DateField } from '@/components/forms/DateTimeFields';
 import { FormBody } from '@/components/forms/FormBody';
@@ -59,6 +60,7 @@ function PaymentSettingsForm({ leagueId, settings }: { leagueId: string; setting
             name="paymentNote"
             label="Amount and how to pay"
             hint="Optional. Only captains and staff see it."
+            maxLength={LIMITS.noteLength}
             multiline
           />
         </>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Controller, FormProvider, useWatch } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import { getLeagueKind, type Game } from '@homestand/domain/games/game';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
@@ -14,6 +14,7 @@ import { AccessBoundary } from '@/components/ui/AccessBoundary';
 import { PillSwitch } from '@/components/ui/PillSwitch';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Text } from '@/components/ui/Text';
+import { useField } from '@/hooks/useField';
 import { useGame } from '@/hooks/useGame';
 import { useGameScheduleForm } from '@/hooks/useGameScheduleForm';
 import { useLeague } from '@/hooks/useLeague';
@@ -33,9 +34,15 @@ interface GameScheduleFormProps {
 
 function GameScheduleForm({ game, league, isPostponing }: GameScheduleFormProps): ReactNode {
   const form = useGameScheduleForm(game, isPostponing);
-  const { control } = form;
-  const hasDate = useWatch({ control, name: 'hasDate' });
+  const hasDate = useField(form.control, 'hasDate');
   const start = useStartLabels(game);
+
+  function changeHasDate(newHasDate: boolean): void {
+    // An invalid number would block saving while its field is hidden.
+    if (!newHasDate) form.resetField('matchday');
+    hasDate.onChange(newHasDate);
+  }
+
   return (
     <FormBody form={form} submitLabel={isPostponing ? 'Postpone' : 'Save changes'}>
       <View>
@@ -43,15 +50,14 @@ function GameScheduleForm({ game, league, isPostponing }: GameScheduleFormProps)
         <Text color="secondary">{start ? `Currently: ${start.date}, ${start.time}` : 'Currently without a date'}</Text>
       </View>
       {(isPostponing || game.status === 'postponed') && (
-        <Controller
-          control={control}
-          name="hasDate"
-          render={({ field: { value, onChange } }) => (
-            <PillSwitch label="When it will be played" options={DATE_OPTIONS} value={value} onChange={onChange} />
-          )}
+        <PillSwitch
+          label="When it will be played"
+          options={DATE_OPTIONS}
+          value={hasDate.value}
+          onChange={changeHasDate}
         />
       )}
-      {hasDate ? (
+      {hasDate.value ? (
         <FormProvider {...form}>
           <GameTimeFields league={league} game={game} />
         </FormProvider>
