@@ -111,6 +111,16 @@ test('the viewer advances by time and by tap, pauses while held and remembers wh
   await getButton(page, 'Previous story').click();
   await expectPosition(1);
 
+  // The first story has none before it, so a tap on its left third restarts it.
+  await expect(getButton(page, 'Previous story')).toBeHidden();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 3_000);
+  await page.mouse.click(40, 400);
+  await page.clock.fastForward(5_000);
+  await expectPosition(1);
+  await page.clock.fastForward(1_500);
+  await expectPosition(2);
+  await page.clock.resume();
+
   await page.restartApp('/games');
   await expect(getButton(page, `Stories by @${author.username}, seen`)).toBeVisible();
 });
@@ -188,7 +198,7 @@ test('the first game is whole on the first screen of a small phone, under storie
   const page = await openApp({ leagueId, user: author, viewport: { width: 320, height: 568 } });
   for (const name of [`Stories by @${author.username}, new`, 'Alpha'])
     await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
-  await expect(page.getByText('Corner Bakery')).toBeInViewport();
+  await expect(page.getByRole('link', { name: 'Sponsor: Corner Bakery' })).toBeInViewport();
   const cardBox = await page.getByRole('button', { name: /Charlie.*Delta/ }).boundingBox();
   const tabBarBox = await page.getByRole('tablist', { name: 'Main' }).boundingBox();
   // The margin holds a venue with its note, and the start of a second card.

@@ -8,7 +8,8 @@ export interface StoryPlaylist {
   nextStory: Story | undefined;
   /** The stories of the current author, oldest first. */
   authorStories: Story[];
-  showPrevious: () => void;
+  /** Undefined on the first story. */
+  showPrevious: (() => void) | undefined;
   showNext: () => void;
 }
 
@@ -37,7 +38,7 @@ export function useStoryPlaylist(
     story,
     nextStory,
     authorStories: orderedStories.filter(({ author }) => author.id === story.author.id),
-    showPrevious: () => showIndex(Math.max(0, index - 1)),
+    showPrevious: index > 0 ? (): void => showIndex(index - 1) : undefined,
     showNext: nextStory ? (): void => showIndex(index + 1) : onEnd,
   };
 }

@@ -38,6 +38,7 @@ export function StorySlide({ playlist, isPaused, onPausedChange, onReport, foote
   const { story, authorStories, showNext } = playlist;
   const [status, setStatus] = useState<PhotoStatus>('loading');
   const [isHeld, setIsHeld] = useState(false);
+  const [restartCount, setRestartCount] = useState(0);
   const { deleteStory, isPending: isDeleting } = useStoryDeletion(story.id);
   const isPlaying = useIsUncovered() && status === 'loaded' && !isHeld && !isPaused && !isDeleting;
   const isOwnStory = useCurrentUser()?.id === story.author.id;
@@ -51,6 +52,7 @@ export function StorySlide({ playlist, isPaused, onPausedChange, onReport, foote
     <>
       <View style={styles.bar}>
         <StoryProgress
+          key={restartCount}
           count={authorStories.length}
           index={authorStories.indexOf(story)}
           isPlaying={isPlaying}
@@ -81,7 +83,13 @@ export function StorySlide({ playlist, isPaused, onPausedChange, onReport, foote
           </View>
         </View>
       </View>
-      <StoryStage playlist={playlist} status={status} onStatusChange={handleStatusChange} onHoldChange={setIsHeld} />
+      <StoryStage
+        playlist={playlist}
+        status={status}
+        onStatusChange={handleStatusChange}
+        onHoldChange={setIsHeld}
+        onRestart={() => setRestartCount(restartCount + 1)}
+      />
       <View style={styles.bar}>
         {story.caption !== '' && (
           <Text variant="row" numberOfLines={6} maxFontSizeMultiplier={1.5}>

@@ -16,10 +16,12 @@ interface StoryStageProps {
   status: PhotoStatus;
   onStatusChange: (status: PhotoStatus) => void;
   onHoldChange: (isHeld: boolean) => void;
+  /** Called in place of going back from the first story. */
+  onRestart: () => void;
 }
 
 /** The whole photo. A tap on its left third goes back, a tap elsewhere goes on, and holding it pauses. */
-export function StoryStage({ playlist, status, onStatusChange, onHoldChange }: StoryStageProps): ReactNode {
+export function StoryStage({ playlist, status, onStatusChange, onHoldChange, onRestart }: StoryStageProps): ReactNode {
   const { white } = useColors();
   const { story, showPrevious, showNext } = playlist;
   const startHold = (): void => onHoldChange(true);
@@ -46,7 +48,19 @@ export function StoryStage({ playlist, status, onStatusChange, onHoldChange }: S
         />
       )}
       <View style={[StyleSheet.absoluteFill, styles.tapAreas]}>
-        <Pressable {...holdProps} aria-label="Previous story" onPress={showPrevious} style={layout.fill} />
+        {showPrevious ? (
+          <Pressable {...holdProps} aria-label="Previous story" onPress={showPrevious} style={layout.fill} />
+        ) : (
+          // Playback is paused for a screen reader, so a restart would do nothing there.
+          <Pressable
+            {...holdProps}
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={onRestart}
+            style={layout.fill}
+          />
+        )}
         <Pressable {...holdProps} aria-label="Next story" onPress={showNext} style={styles.nextArea} />
       </View>
       {status === 'failed' && (
