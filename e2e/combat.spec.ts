@@ -158,7 +158,7 @@ test('an MMA card has a knockout, a split decision, a draw and a no contest', as
   await getButton(page, 'Open the league').click();
 
   await enterResult(page, /^Ana vs Fay/, async () => {
-    await page.getByRole('checkbox', { name: 'KO', exact: true }).click();
+    await page.getByRole('radio', { name: 'KO', exact: true }).click();
     await chooseRadio(page, 'Round 2');
     await page.getByRole('textbox', { name: 'Minutes' }).fill('1');
     await page.getByRole('textbox', { name: 'Seconds' }).fill('14');
@@ -181,7 +181,7 @@ test('an MMA card has a knockout, a split decision, a draw and a no contest', as
     await expect(page.getByRole('dialog')).toBeHidden();
   });
   await enterResult(page, /^Cleo vs Eva/, async () => {
-    await page.getByRole('checkbox', { name: 'Draw' }).click();
+    await page.getByRole('radio', { name: 'Draw' }).click();
     await fillJudgeCards(
       page,
       ['Cleo', 'Eva'],
@@ -192,7 +192,7 @@ test('an MMA card has a knockout, a split decision, a draw and a no contest', as
       ],
     );
   });
-  await enterResult(page, /^Gia vs Hana/, () => page.getByRole('checkbox', { name: 'No contest' }).click());
+  await enterResult(page, /^Gia vs Hana/, () => page.getByRole('radio', { name: 'No contest' }).click());
   for (const cardName of [
     /^Fay beat Ana, Final, KO · R2\s1:14/,
     /^Bea beat Dana, Final, Split decision/,
@@ -228,8 +228,8 @@ test('staff reinstate an undated bracket bout, rename a fighter from the profile
   const page = await openApp({ path: `/game/${bout.id}`, user: staff });
 
   await pressButtons(page, 'Enter result');
-  await expect(page.getByRole('checkbox', { name: 'Submission' })).toBeVisible();
-  await expect(page.getByRole('checkbox', { name: /Draw|No contest/ })).toHaveText(['No contest']);
+  await expect(page.getByRole('radio', { name: 'Submission' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: /Draw|No contest/ })).toHaveText(['No contest']);
   await pressButtons(page, 'Back', 'Manage bout', 'Cancel bout');
   await confirmDialog(page, 'Cancel bout');
   await pressButtons(page, 'Reinstate bout', 'Score live', 'Start round 1', /^KO win, Ana/);
@@ -262,8 +262,8 @@ test('an undated bracket bout needs a winner on the console, and then leaves "No
   const page = await openApp({ path: `/game/${bout.id}`, user: staff });
 
   await pressButtons(page, 'Score live', 'Start round 1', 'Verdict');
-  await page.getByRole('checkbox', { name: 'DQ' }).click();
-  await expect(page.getByRole('checkbox', { name: /Draw|No contest/ })).toHaveText(['No contest']);
+  await page.getByRole('radio', { name: 'DQ' }).click();
+  await expect(page.getByRole('radio', { name: /Draw|No contest/ })).toHaveText(['No contest']);
   await chooseRadio(page, 'Bea');
   await pressButtons(page, 'Save');
   await expect(page.getByRole('dialog')).toBeHidden();

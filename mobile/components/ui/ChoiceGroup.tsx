@@ -11,9 +11,15 @@ const MAX_SEGMENT_COUNT = 4;
 export function ChoiceGroup<Value>(props: SelectionProps<Value>): ReactNode {
   if (props.options.length <= MAX_SEGMENT_COUNT) return <PillSwitch {...props} />;
   return (
-    <View role="group" aria-label={props.label} style={styles.chips}>
+    <View role="radiogroup" aria-label={props.label} style={styles.chips}>
       {props.options.map(({ label, value }) => (
-        <Chip key={label} label={label} isSelected={value === props.value} onPress={() => props.onChange(value)} />
+        <Chip
+          key={label}
+          role="radio"
+          label={label}
+          isSelected={value === props.value}
+          onPress={() => props.onChange(value)}
+        />
       ))}
     </View>
   );
