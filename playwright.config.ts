@@ -20,5 +20,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots/*.ts', workers: 1, use: { timezoneId: 'Europe/London' } },
+    { name: 'crawl', testMatch: 'crawl/*.ts', fullyParallel: true, timeout: 1_200_000 },
   ],
 });

@@ -4,6 +4,9 @@ import { routeYouTube } from '../youtube.ts';
 const STABLE_FRAME_COUNT = 3;
 /** A story's progress bar changes the DOM on every frame. */
 const MAX_FRAME_COUNT = 40;
+/** A screen keeps its skeleton while it asks for sign-in. */
+const LOADING_SELECTOR =
+  'body:not(:has([aria-label="Sign in to continue"])) [aria-label="Loading"]:not([aria-hidden="true"] *):visible';
 
 /** Waits until the DOM is unchanged for STABLE_FRAME_COUNT frames. Lists and sheets measure themselves over several. */
 export function waitForFrames(page) {
@@ -37,7 +40,7 @@ export async function waitUntilLoaded(page) {
     expect(page.pendingRequests.size).toBe(0);
     await waitForFrames(page);
     expect(page.pendingRequests.size).toBe(0);
-    expect(await page.locator('[aria-label="Loading"]:not([aria-hidden="true"] *):visible').count()).toBe(0);
+    expect(await page.locator(LOADING_SELECTOR).count()).toBe(0);
   }).toPass({ intervals: [20], timeout: 30_000 });
 }
 

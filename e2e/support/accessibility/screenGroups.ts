@@ -15,9 +15,9 @@ import { test as base } from '../screenshots.ts';
 import { navigateInApp, trackRequests, waitUntilLoaded } from './navigation.ts';
 
 const APP_DIRECTORY = path.resolve(import.meta.dirname, '../../../mobile/app');
-const URL_PATTERNS = listAppFiles(APP_DIRECTORY).filter(isRouteFile).map(getUrlPattern).sort();
+export const URL_PATTERNS = listAppFiles(APP_DIRECTORY).filter(isRouteFile).map(getUrlPattern).sort();
 const OPERATOR_URL_PATTERN = /^\/(moderation|platform-posts|my-team\/invitations)/;
-const ERROR_TITLE_PATTERN =
+export const ERROR_TITLE_PATTERN =
   /^(No access|Sign in needed|Not found|(?!Link)\w+ not found|That didn't load|Something went wrong)$/;
 
 /** The buttons that open each sheet or dialog, pressed in order. */
@@ -41,13 +41,21 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  /** Opens each screen of a SCREEN_GROUPS entry, and calls inspectScreen(page, name) on it and on its other tabs. */
-  visitScreens: async ({ openApp, backend, demo, routeParams }, provide) => {
-    await provide(async ({ login = 'staff', listScreens }, inspectScreen) => {
+  /** Opens the app as the login of a SCREEN_GROUPS entry, and returns the page and the entry's screens. */
+  openScreenGroup: async ({ openApp, backend, demo, routeParams }, provide) => {
+    await provide(async ({ login = 'staff', listScreens }) => {
       const user = login === 'guest' ? undefined : (demo[login] ?? (await backend.signIn(TEST_LOGINS[login])));
       const { leagueId = routeParams.leagueId[0], screens } = await listScreens(routeParams, demo, user);
       const page = await openApp({ leagueId, user, prepare: trackRequests });
       await page.getByRole('tablist', { name: 'Main' }).waitFor();
+      return { page, screens };
+    });
+  },
+
+  /** Opens each screen of a SCREEN_GROUPS entry, and calls inspectScreen(page, name) on it and on its other tabs. */
+  visitScreens: async ({ openScreenGroup }, provide) => {
+    await provide(async (group, inspectScreen) => {
+      const { page, screens } = await openScreenGroup(group);
       for (const screen of screens) await test.step(screen.name, () => visitScreen(page, screen, inspectScreen));
     });
   },
