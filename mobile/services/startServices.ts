@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { healthApi } from '@homestand/domain/api/health';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
+import { resumeBackgroundWork } from '@/store/backgroundWork';
 import { useChatOutbox } from '@/store/chatOutbox';
 import { markServerReachable, selectIsOffline, useConnectivity } from '@/store/connectivity';
 import { useDismissals } from '@/store/dismissals';
@@ -70,6 +71,8 @@ function watchAppState(): () => void {
   let refreshTimer: ReturnType<typeof setTimeout> | undefined;
   const subscription = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
+    // The home gesture starts on the tab bar, and a pause's timer does not run in the background.
+    resumeBackgroundWork();
     clearTimeout(refreshTimer);
     if (state !== 'active') return;
     socketClient.reconnect();

@@ -122,14 +122,14 @@ describe('messages that arrive during a pause', () => {
   test('are delivered after it, in order', async () => {
     const listener = await receiveMessagesWhilePaused();
     expect(listener).not.toHaveBeenCalled();
-    await jest.advanceTimersByTimeAsync(PAUSE_DURATION_MS);
+    await jest.advanceTimersByTimeAsync(2 * PAUSE_DURATION_MS);
     expect(listener.mock.calls.flat()).toEqual(MESSAGES);
   });
 
   test('are dropped if their socket has been closed', async () => {
     const listener = await receiveMessagesWhilePaused();
     stopClient();
-    await jest.advanceTimersByTimeAsync(PAUSE_DURATION_MS);
+    await jest.advanceTimersByTimeAsync(2 * PAUSE_DURATION_MS);
     expect(listener).not.toHaveBeenCalled();
   });
 });

@@ -9,7 +9,7 @@ import { nativeAdapters } from '@/platform/native/nativeAdapters';
 import { callApi } from '@/services/apiClient';
 import { changeTheme } from '@/services/session';
 import { socketClient } from '@/services/SocketClient';
-import { getResumption } from '@/store/backgroundWork';
+import { getResumption, pauseBackgroundWork } from '@/store/backgroundWork';
 import { useToken } from '@/store/session';
 import { waitUntil } from '../support/waitUntil';
 import { DEMO, getPathname, renderApp, waitUntilLoaded } from './renderApp';
@@ -88,6 +88,16 @@ test('returning from the background replaces the socket', async () => {
   for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
 
   expect(reconnect).toHaveBeenCalledTimes(1);
+});
+
+test('going to the background ends a pause', async () => {
+  AppState.addEventListener.mockClear();
+  await renderApp('/');
+  pauseBackgroundWork();
+  for (const [, listener] of AppState.addEventListener.mock.calls) listener('background');
+
+  expect(getResumption()).toBeNull();
+  for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
 });
 
 test("the system's own views follow the chosen theme", async () => {
