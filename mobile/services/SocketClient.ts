@@ -6,7 +6,6 @@ import {
   type ClientMessage,
   type ServerMessage,
 } from '@homestand/domain/api/socketMessages';
-import { getResumption } from '@/store/backgroundWork';
 
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 15_000;
@@ -15,6 +14,8 @@ export const HEARTBEAT_INTERVAL_MS = 20_000;
 interface SocketOptions {
   apiUrl: string;
   getToken(): string | null;
+  /** Listeners get a message only after this resolves. */
+  getResumption?(): Promise<void> | null;
   onOpen(): void;
   onTokenRejected(token: string | null): void;
 }
@@ -72,7 +73,7 @@ export class SocketClient {
       this.failureCount = 0;
       this.restartHeartbeat();
       const message = JSON.parse(event.data as string) as ServerMessage;
-      await getResumption();
+      await options.getResumption?.();
       // A replaced socket may have been another account's.
       if (this.socket === socket) this.listeners.forEach((listener) => listener(message));
     };

@@ -3,7 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { healthApi } from '@homestand/domain/api/health';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
-import { resumeBackgroundWork } from '@/store/backgroundWork';
+import { getResumption, resumeBackgroundWork } from '@/store/backgroundWork';
 import { useChatOutbox } from '@/store/chatOutbox';
 import { markServerReachable, selectIsOffline, useConnectivity } from '@/store/connectivity';
 import { useDismissals } from '@/store/dismissals';
@@ -108,6 +108,7 @@ export async function startServices(apiUrl: string, adapters: PlatformAdapters):
     socketClient.start({
       apiUrl,
       getToken: () => useToken.getState().token,
+      getResumption,
       onOpen: markServerReachable,
       onTokenRejected: expireSession,
     }),

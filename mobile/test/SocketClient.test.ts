@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { getReconnectDelayMs, HEARTBEAT_INTERVAL_MS, SocketClient } from '@/services/SocketClient';
-import { PAUSE_DURATION_MS, pauseBackgroundWork } from '@/store/backgroundWork';
+import { getResumption, PAUSE_DURATION_MS, pauseBackgroundWork } from '@/store/backgroundWork';
 import { FakeSocketServer } from '../../dev/backend/FakeSocketServer';
 import { waitUntil } from './support/waitUntil';
 
@@ -108,6 +108,7 @@ describe('messages that arrive during a pause', () => {
   const MESSAGES = ['1', '2'].map((updatedAt) => ({ type: 'league.updated', topic: 'league:1', updatedAt }));
 
   async function receiveMessagesWhilePaused() {
+    options.getResumption = getResumption;
     await startSubscribed('league:1');
     const listener = jest.fn();
     client.addListener(listener);
