@@ -1,7 +1,7 @@
 import { BlurView } from 'expo-blur';
 import { useSegments } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { UnreadAlertsDot } from '@/components/alerts/UnreadAlertsDot';
 import { Icon } from '@/components/ui/Icon';
@@ -36,10 +36,19 @@ const TabButton = memoizePressable(function TabButton({
   isSelected: boolean;
   onPress: () => void;
 }): ReactNode {
+  const styles = useStyles();
   const color = isSelected ? 'primary' : 'tertiary';
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={[layout.center, useStyles().tab]}>
-      <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={[layout.center, styles.tab]}>
+      {/* Both icons stay mounted, because a change of opacity costs less than a change of glyph. */}
+      <View>
+        <View style={isSelected && styles.transparent}>
+          <Icon name={`${icon}-outline`} color="tertiary" />
+        </View>
+        <View style={[StyleSheet.absoluteFill, !isSelected && styles.transparent]}>
+          <Icon name={icon} />
+        </View>
+      </View>
       <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
@@ -104,4 +113,5 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.tabBarTint,
   },
   tab: { flex: 1, maxWidth: 140, height: TAB_BAR_HEIGHT, gap: 2 },
+  transparent: { opacity: 0 },
 }));

@@ -50,7 +50,8 @@ const TabScene = memo(function TabScene({
         {isMounted ? (
           <TabContent descriptor={descriptor} isFocused={isFocused} />
         ) : (
-          isVisible && <ActivityIndicator aria-label="Loading" color={secondary} style={layout.fill} />
+          // Mounted while hidden too, so that a tap creates no view.
+          <ActivityIndicator animating={isVisible} aria-label="Loading" color={secondary} style={layout.fill} />
         )}
       </View>
     </Container>
