@@ -1,19 +1,13 @@
-import { createContext, use, useCallback, useEffect, useState } from 'react';
+import { createContext, use, useCallback, useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useConditionCount, useCountedCondition, type CountChanger } from './useConditionCount';
 import { confirmDiscard } from './useDiscardGuard';
 
-type GuardCountSetter = (update: (guardCount: number) => number) => void;
-
-export const GuardCountContext = createContext<GuardCountSetter>(() => undefined);
+export const GuardCountContext = createContext<CountChanger>(() => undefined);
 
 /** With hasUnsavedChanges, the enclosing sheet ignores swipes and backdrop taps, and its Close button asks first. */
 export function useSheetDiscardGuard(hasUnsavedChanges: boolean): void {
-  const setGuardCount = use(GuardCountContext);
-  useEffect(() => {
-    if (!hasUnsavedChanges) return;
-    setGuardCount((guardCount) => guardCount + 1);
-    return () => setGuardCount((guardCount) => guardCount - 1);
-  }, [hasUnsavedChanges, setGuardCount]);
+  useCountedCondition(hasUnsavedChanges, use(GuardCountContext));
 }
 
 interface SheetClosing {
@@ -21,11 +15,11 @@ interface SheetClosing {
   /** Asks first while isGuarded. Android's Back button calls it too. */
   requestClose: () => void;
   /** The value for GuardCountContext. */
-  setGuardCount: GuardCountSetter;
+  changeGuardCount: CountChanger;
 }
 
 export function useSheetClosing(isOpen: boolean, onClose: () => void): SheetClosing {
-  const [guardCount, setGuardCount] = useState(0);
+  const [guardCount, changeGuardCount] = useConditionCount();
   const isGuarded = isOpen && guardCount > 0;
 
   const requestClose = useCallback(
@@ -42,5 +36,5 @@ export function useSheetClosing(isOpen: boolean, onClose: () => void): SheetClos
     return () => subscription.remove();
   }, [isOpen, requestClose]);
 
-  return { isGuarded, requestClose, setGuardCount };
+  return { isGuarded, requestClose, changeGuardCount };
 }

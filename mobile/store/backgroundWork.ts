@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
 import { create } from 'zustand';
+import { useCountedCondition } from '@/hooks/useConditionCount';
 import { runAfterPaint } from '@/services/runAfterPaint';
 
 /** Covers a tap, from the touch to the frame that shows its result. */
@@ -27,13 +27,13 @@ export function getResumption(): Promise<void> | null {
   return useBackgroundWork.getState().resumption;
 }
 
+function changeTaskCount(delta: number): void {
+  useBackgroundWork.setState(({ taskCount }) => ({ taskCount: taskCount + delta }));
+}
+
 /** Keeps useIsBackgroundIdle false while isRunning. */
 export function useBackgroundTask(isRunning: boolean): void {
-  useEffect(() => {
-    if (!isRunning) return;
-    useBackgroundWork.setState(({ taskCount }) => ({ taskCount: taskCount + 1 }));
-    return () => useBackgroundWork.setState(({ taskCount }) => ({ taskCount: taskCount - 1 }));
-  }, [isRunning]);
+  useCountedCondition(isRunning, changeTaskCount);
 }
 
 export function useIsBackgroundIdle(): boolean {

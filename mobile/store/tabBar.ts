@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
 import { create } from 'zustand';
+import { useCountedCondition } from '@/hooks/useConditionCount';
 
 const useTabBarStore = create(() => ({ hideRequestCount: 0, pendingTabName: null as string | null }));
 
@@ -8,11 +8,7 @@ function changeHideRequestCount(delta: number): void {
 }
 
 export function useHiddenTabBar(isHidden: boolean): void {
-  useEffect(() => {
-    if (!isHidden) return;
-    changeHideRequestCount(1);
-    return () => changeHideRequestCount(-1);
-  }, [isHidden]);
+  useCountedCondition(isHidden, changeHideRequestCount);
 }
 
 export function useIsTabBarHidden(): boolean {

@@ -1,9 +1,10 @@
-import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FONTS, layout, RADII } from '@/constants/theme';
 import { Text } from '@/components/ui/Text';
 import { createStyleHook } from '@/contexts/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useCountedCondition, type CountChanger } from '@/hooks/useConditionCount';
 
 export interface FieldProps {
   label: string;
@@ -12,17 +13,12 @@ export interface FieldProps {
 }
 
 /** Lets FormBody count the field errors that it contains. */
-export const ErrorCountContext = createContext<(update: (errorCount: number) => number) => void>(() => undefined);
+export const ErrorCountContext = createContext<CountChanger>(() => undefined);
 
 /** `label` names the field in the announcement. */
 export function FieldError({ message, label }: { message: string | undefined; label?: string }): ReactNode {
   useAnnouncement(message && label ? `${label}: ${message}` : message);
-  const setErrorCount = use(ErrorCountContext);
-  useLayoutEffect(() => {
-    if (!message) return;
-    setErrorCount((errorCount) => errorCount + 1);
-    return () => setErrorCount((errorCount) => errorCount - 1);
-  }, [message, setErrorCount]);
+  useCountedCondition(Boolean(message), use(ErrorCountContext));
   if (!message) return null;
   return (
     <Text role="alert" color="red">

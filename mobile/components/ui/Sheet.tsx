@@ -33,7 +33,7 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
   const titleRef = useRef<View>(null);
   // Dismissing a modal that is not presented stops it from opening again.
   const phaseRef = useRef<'closed' | 'open' | 'closing'>('closed');
-  const { isGuarded, requestClose, setGuardCount } = useSheetClosing(isOpen, onClose);
+  const { isGuarded, requestClose, changeGuardCount } = useSheetClosing(isOpen, onClose);
 
   function presentModal(): void {
     phaseRef.current = 'open';
@@ -102,7 +102,7 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
         >
           <SheetHeader title={title} subtitle={subtitle} titleRef={titleRef} onClose={requestClose} />
           <IsInsideSheetContext value>
-            <GuardCountContext value={setGuardCount}>{children}</GuardCountContext>
+            <GuardCountContext value={changeGuardCount}>{children}</GuardCountContext>
           </IsInsideSheetContext>
         </CoverableView>
       </BottomSheetScrollView>

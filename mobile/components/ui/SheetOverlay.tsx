@@ -43,7 +43,7 @@ export const SheetOverlay = memo(function SheetOverlay({
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const closeSheet = useLatestCallback(onClose);
-  const { isGuarded, requestClose, setGuardCount } = useSheetClosing(isOpen, closeSheet);
+  const { isGuarded, requestClose, changeGuardCount } = useSheetClosing(isOpen, closeSheet);
   const titleRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
   const wasOpen = useDebouncedValue(isOpen, TIMING.duration);
@@ -141,7 +141,7 @@ export const SheetOverlay = memo(function SheetOverlay({
             { paddingBottom: insets.bottom + SPACING.section },
           ]}
         >
-          <GuardCountContext value={setGuardCount}>
+          <GuardCountContext value={changeGuardCount}>
             <SheetStepContext value={startStep}>{children}</SheetStepContext>
           </GuardCountContext>
         </ScrollView>
