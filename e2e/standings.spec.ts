@@ -1,16 +1,12 @@
 import { createScorer } from '../server/test/support/events.ts';
 import { createStatisticsLeague } from '../server/test/support/statistics.ts';
 import { getVisibleText, openTab } from './support/actions.ts';
-import { getButtonContaining } from './support/controls.ts';
+import { getButtonContaining, pressButtons } from './support/controls.ts';
 import { createTestLeague, expect, getInstantFromNow, test } from './support/fixtures.ts';
 import { fillScores, submitResult } from './support/resultForm.ts';
 
 const getRows = (page) => getButtonContaining(page, /^\d+(st|nd|rd|th), /);
 const expectTeamOrder = (page, ...teamNames) => expect(getRows(page)).toContainText(teamNames);
-
-async function clickButtons(page, ...names) {
-  for (const name of names) await getButtonContaining(page, name).click();
-}
 
 test("acceptance 1: a 1–1 entered on one device gives each team a point and a draw on another's table", async ({
   openApp,
@@ -23,7 +19,7 @@ test("acceptance 1: a 1–1 entered on one device gives each team a point and a 
   const game = await addGame('Alpha', 'Bravo');
   await addGame('Bravo', 'Alpha');
   const fanPage = await openApp();
-  await clickButtons(fanPage, 'Football', 'Level Pegging League');
+  await pressButtons(fanPage, 'Football', 'Level Pegging League');
   await openTab(fanPage, 'Standings');
   await expect(getButtonContaining(fanPage, 'Alpha, points 0, played 0')).toBeVisible();
 
@@ -96,44 +92,44 @@ test('staff set rules, zones, an adjustment, a withdrawal and a tie, and undo th
   const fillField = (name, text) => page.getByRole('textbox', { name }).fill(text);
   const chooseOption = (name) => page.getByRole('radio', { name }).click();
 
-  await clickButtons(page, 'Table settings', 'Ranking rules', 'Remove Goal difference', 'Add a tiebreaker');
+  await pressButtons(page, 'Table settings', 'Ranking rules', 'Remove Goal difference', 'Add a tiebreaker');
   await chooseOption('Head-to-head points');
-  await clickButtons(page, 'Move Head-to-head points up', 'Decrease Win', 'Save rules');
+  await pressButtons(page, 'Move Head-to-head points up', 'Decrease Win', 'Save rules');
   await expect(getRows(fanPage).first()).toHaveAccessibleName(/^1st, Alpha, points 2/);
 
-  await clickButtons(page, 'Game format');
+  await pressButtons(page, 'Game format');
   await fillField('Minutes per half', '0');
-  await clickButtons(page, 'Save format');
+  await pressButtons(page, 'Save format');
   await expect(getVisibleText(page, 'Enter a whole number from 1 to 90.')).toBeVisible();
   await fillField('Minutes per half', '25');
-  await clickButtons(page, 'Save format', /^Zones/, 'Champions', 'Save zones');
+  await pressButtons(page, 'Save format', /^Zones/, 'Champions', 'Save zones');
   await page.getByRole('switch', { name: 'Schedule complete' }).click();
   await expect(getButtonContaining(fanPage, 'Alpha, Champions: clinched')).toBeVisible();
 
-  await clickButtons(page, "Adjust a team's points", 'Team: not chosen');
+  await pressButtons(page, "Adjust a team's points", 'Team: not chosen');
   await chooseOption('Alpha');
   await fillField('Points', '3');
   await fillField('Reason', 'Unregistered player');
-  await clickButtons(page, 'Save adjustment');
+  await pressButtons(page, 'Save adjustment');
   await expect(getVisibleText(fanPage, '* Alpha, −3 points: Unregistered player')).toBeVisible();
   await expectTeamOrder(fanPage, 'Bravo', 'Charlie', 'Alpha');
-  await clickButtons(page, 'Alpha: −3 points', 'Remove adjustment', /^Remove$/);
+  await pressButtons(page, 'Alpha: −3 points', 'Remove adjustment', /^Remove$/);
   await expectTeamOrder(fanPage, 'Alpha', 'Bravo', 'Charlie');
 
-  await clickButtons(page, 'Withdraw a team', 'Team: not chosen');
+  await pressButtons(page, 'Withdraw a team', 'Team: not chosen');
   await chooseOption('Alpha');
   await chooseOption('Void all its games');
-  await clickButtons(page, 'Withdraw team', /^Withdraw$/);
+  await pressButtons(page, 'Withdraw team', /^Withdraw$/);
   await expectTeamOrder(fanPage, 'Bravo', 'Charlie', 'AlphaWithdrawn');
-  await clickButtons(page, 'Alpha: withdrawn', 'Reinstate team', /^Reinstate$/);
+  await pressButtons(page, 'Alpha: withdrawn', 'Reinstate team', /^Reinstate$/);
   await expectTeamOrder(fanPage, 'Alpha', 'Bravo', 'Charlie');
 
-  await clickButtons(page, 'Ranking rules', 'Remove Head-to-head points', 'Remove Goals for', 'Save rules');
-  await clickButtons(page, 'Settle the tie for 1st', 'Move Bravo up');
+  await pressButtons(page, 'Ranking rules', 'Remove Head-to-head points', 'Remove Goals for', 'Save rules');
+  await pressButtons(page, 'Settle the tie for 1st', 'Move Bravo up');
   await fillField('Reason', 'Coin toss');
-  await clickButtons(page, 'Save order');
+  await pressButtons(page, 'Save order');
   await expectTeamOrder(fanPage, 'Bravo', 'Alpha', 'Charlie');
-  await clickButtons(page, 'Remove decision', /^Remove$/);
+  await pressButtons(page, 'Remove decision', /^Remove$/);
   await expectTeamOrder(fanPage, 'Alpha', 'Bravo', 'Charlie');
 });
 

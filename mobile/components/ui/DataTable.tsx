@@ -82,7 +82,8 @@ function TableContent<Row>(props: DataTableProps<Row>): ReactNode {
     scale,
     Math.min((useContentWidth() - RESERVED_LEADING_WIDTH) / valuesWidth, MAX_COLUMN_STRETCH),
   );
-  const headingStyle = [styles.cells, { height: Math.round(HEADING_HEIGHT * scale) }];
+  const headingHeight = Math.round(HEADING_HEIGHT * scale);
+  const headingStyle = [styles.cells, { height: headingHeight }];
   const transition = props.animatesOrder ? LinearTransition : undefined;
 
   // The frozen and scrolling parts are separate views, so only a fixed height keeps their rows aligned.
@@ -175,7 +176,7 @@ function TableContent<Row>(props: DataTableProps<Row>): ReactNode {
           </Animated.View>
         ))}
       </View>
-      <FadingScrollView>{renderColumnGroup(columns)}</FadingScrollView>
+      <FadingScrollView headingHeight={headingHeight}>{renderColumnGroup(columns)}</FadingScrollView>
       {trailingColumns.length > 0 && <View style={styles.trailing}>{renderColumnGroup(trailingColumns)}</View>}
     </View>
   );

@@ -2,11 +2,19 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useColors } from '@/contexts/theme';
+import { Icon } from './Icon';
 
 /** Overflow up to this width is only padding. */
 const OVERFLOW_TOLERANCE = 6;
 
-function EdgeFade({ edge }: { edge: 'left' | 'right' }): ReactNode {
+interface FadingScrollViewProps {
+  /** The height of the content's first row, which gets the arrows. */
+  headingHeight: number;
+  children: ReactNode;
+}
+
+/** The arrow shows where the fade alone does not: over a gap between two columns. */
+function EdgeFade({ edge, headingHeight }: { edge: 'left' | 'right'; headingHeight: number }): ReactNode {
   const { page } = useColors();
   const startX = edge === 'left' ? 0 : 1;
   return (
@@ -15,12 +23,16 @@ function EdgeFade({ edge }: { edge: 'left' | 'right' }): ReactNode {
       start={{ x: startX, y: 0 }}
       end={{ x: 1 - startX, y: 0 }}
       style={[styles.fade, { [edge]: 0 }]}
-    />
+    >
+      <View style={[styles.arrow, { [edge]: 0, height: headingHeight, backgroundColor: page }]}>
+        <Icon name={edge === 'left' ? 'chevron-back' : 'chevron-forward'} size={12} color="secondary" />
+      </View>
+    </LinearGradient>
   );
 }
 
-/** Scrolls sideways when its content does not fit its row, and fades each edge that hides more. */
-export function FadingScrollView({ children }: { children: ReactNode }): ReactNode {
+/** Scrolls sideways when its content does not fit its row, and marks each edge that hides more. */
+export function FadingScrollView({ headingHeight, children }: FadingScrollViewProps): ReactNode {
   const metricsRef = useRef({ offset: 0, viewportWidth: 0, contentWidth: 0 });
   const [overflowsLeft, setOverflowsLeft] = useState(false);
   const [overflowsRight, setOverflowsRight] = useState(false);
@@ -45,8 +57,8 @@ export function FadingScrollView({ children }: { children: ReactNode }): ReactNo
       >
         {children}
       </ScrollView>
-      {overflowsLeft && <EdgeFade edge="left" />}
-      {overflowsRight && <EdgeFade edge="right" />}
+      {overflowsLeft && <EdgeFade edge="left" headingHeight={headingHeight} />}
+      {overflowsRight && <EdgeFade edge="right" headingHeight={headingHeight} />}
     </View>
   );
 }
@@ -54,4 +66,5 @@ export function FadingScrollView({ children }: { children: ReactNode }): ReactNo
 const styles = StyleSheet.create({
   container: { flexShrink: 1 },
   fade: { position: 'absolute', top: 0, bottom: 0, width: 18, pointerEvents: 'none' },
+  arrow: { position: 'absolute', top: 0, justifyContent: 'center' },
 });
