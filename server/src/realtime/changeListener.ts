@@ -14,9 +14,11 @@ interface ChangeHandlers {
 export async function startChangeListener(pool: Pool, handlers: ChangeHandlers): Promise<() => void> {
   let activeClient: PoolClient | null = null;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let probeTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
   function releaseClient(): void {
+    clearTimeout(probeTimer);
     activeClient?.release(true);
     activeClient = null;
   }
@@ -37,19 +39,24 @@ export async function startChangeListener(pool: Pool, handlers: ChangeHandlers):
     client.on('notification', ({ payload = '' }) => handlers.onNotification(JSON.parse(payload) as ChangeNotification));
     await client.query(`LISTEN ${NOTIFICATION_CHANNEL}`);
     client.once('end', scheduleReconnect);
+    scheduleProbe(client);
   }
 
   // A connection that only listens would never notice that its peer has gone silent.
-  function probeClient(): void {
-    const client = activeClient;
-    client?.query('SELECT 1').catch(() => client === activeClient && releaseClient());
+  // pg deprecates overlapping queries on one client, so each probe is scheduled when the previous query has returned.
+  function scheduleProbe(client: PoolClient): void {
+    if (client !== activeClient) return;
+    probeTimer = setTimeout(() => {
+      client.query('SELECT 1').then(
+        () => scheduleProbe(client),
+        () => client === activeClient && releaseClient(),
+      );
+    }, PROBE_INTERVAL_MS);
   }
 
   await connectClient();
-  const probeTimer = setInterval(probeClient, PROBE_INTERVAL_MS);
   return () => {
     isStopped = true;
-    clearInterval(probeTimer);
     clearTimeout(reconnectTimer);
     releaseClient();
   };
