@@ -5,7 +5,8 @@ import { expect, test } from 'vitest';
 import { playerPhotoApi, rostersApi } from '@homestand/domain/api/rosters';
 import { teamLogoApi, teamsApi } from '@homestand/domain/api/teams';
 import { LIMITS } from '@homestand/domain/common/limits';
-import { encodeImage } from '../src/images/encodeImage.ts';
+import { IMAGE_PROFILES } from '@homestand/domain/images/image';
+import { decodeImage, encodeImage } from '../src/images/encodeImage.ts';
 import { deleteExpiredImagesJob } from '../src/images/jobs.ts';
 import { findImage, insertImage } from '../src/images/queries.ts';
 import { createImageResponse, UPLOADS_PER_ACCOUNT } from '../src/images/service.ts';
@@ -48,6 +49,21 @@ test('a logo is stored upright, in two sizes and without metadata, at an immutab
   expect(metadata.exif).toBeUndefined();
   expect(await readMetadata(`${url}?size=small`)).toMatchObject({ width: 96, height: 192 });
   expect((await fetchImage(url)).headers.get('Cache-Control')).toBe('public, max-age=31536000, immutable');
+});
+
+test('a document keeps the size and the grey levels of a photo', async () => {
+  const page = await createNoise(2400, 300).greyscale().png().toBuffer();
+  const expectedImage = await decodeImage(page, IMAGE_PROFILES.photo.maxEdges.large);
+  const expectedLevels = await expectedImage.greyscale().raw().toBuffer();
+  async function measureError(kind) {
+    const levels = await sharp((await encodeImage(page, kind)).large)
+      .greyscale()
+      .raw()
+      .toBuffer();
+    expect(levels).toHaveLength(expectedLevels.length);
+    return levels.reduce((sum, level, index) => sum + Math.abs(level - expectedLevels[index]), 0);
+  }
+  expect(await measureError('document')).toBeLessThan((await measureError('photo')) * 1.02);
 });
 
 test.each([

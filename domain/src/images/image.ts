@@ -3,21 +3,26 @@ import { z } from 'zod';
 export const imageSizeSchema = z.enum(['small', 'large']);
 export type ImageSize = z.infer<typeof imageSizeSchema>;
 
-interface ImageProfile {
+export interface ImageProfile {
   /** Longest edge of each stored size, in pixels. */
   maxEdges: Record<ImageSize, number>;
   isCroppedSquare: boolean;
   keepsTransparency: boolean;
+  /** Ink on paper, which has no edges between saturated colours. */
+  isDocument?: boolean;
 }
 
 /** Covers a crest or avatar of 64 points at three pixels a point. */
 const SMALL_ICON_EDGE = 192;
 
+const PHOTO_PROFILE = { maxEdges: { small: 400, large: 1920 }, isCroppedSquare: false, keepsTransparency: false };
+
 export const IMAGE_PROFILES = {
   logo: { maxEdges: { small: SMALL_ICON_EDGE, large: 512 }, isCroppedSquare: false, keepsTransparency: true },
   portrait: { maxEdges: { small: SMALL_ICON_EDGE, large: 512 }, isCroppedSquare: true, keepsTransparency: false },
   banner: { maxEdges: { small: 400, large: 1200 }, isCroppedSquare: false, keepsTransparency: true },
-  photo: { maxEdges: { small: 400, large: 1920 }, isCroppedSquare: false, keepsTransparency: false },
+  photo: PHOTO_PROFILE,
+  document: { ...PHOTO_PROFILE, isDocument: true },
 } satisfies Record<string, ImageProfile>;
 export type ImageKind = keyof typeof IMAGE_PROFILES;
 

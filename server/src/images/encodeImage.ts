@@ -1,7 +1,13 @@
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { ApiError } from '@homestand/domain/api/errors';
 import { LIMITS } from '@homestand/domain/common/limits';
-import { getSourceEdge, IMAGE_PROFILES, type ImageKind, type ImageSize } from '@homestand/domain/images/image';
+import {
+  getSourceEdge,
+  IMAGE_PROFILES,
+  type ImageKind,
+  type ImageProfile,
+  type ImageSize,
+} from '@homestand/domain/images/image';
 import { createTooLargeError } from '../http/errors.ts';
 import { processUpload, type UploadedFile } from '../http/uploads.ts';
 
@@ -76,7 +82,9 @@ export async function decodeImage(file: Buffer, maxEdge: number): Promise<Sharp>
 }
 
 export async function encodeImage(file: Buffer, kind: ImageKind): Promise<EncodedImage> {
-  const { maxEdges, isCroppedSquare, keepsTransparency } = IMAGE_PROFILES[kind];
+  const { maxEdges, isCroppedSquare, keepsTransparency, isDocument }: ImageProfile = IMAGE_PROFILES[kind];
+  // It sharpens edges between colours, and triples the encoding time.
+  const smartSubsample = !isDocument;
   const image = await decodeImage(file, getSourceEdge(kind));
 
   function encodeSize(size: ImageSize): Promise<Buffer> {
@@ -87,7 +95,7 @@ export async function encodeImage(file: Buffer, kind: ImageKind): Promise<Encode
         withoutEnlargement: !isCroppedSquare,
       })
       .flatten(keepsTransparency ? false : { background: '#ffffff' })
-      .webp({ quality: 85, smartSubsample: true, effort: 2 })
+      .webp({ quality: 85, smartSubsample, effort: 2 })
       .toBuffer();
   }
 

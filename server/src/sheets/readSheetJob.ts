@@ -12,7 +12,7 @@ async function readSheet(context: ServerContext, sheet: StoredSheet, photo: Buff
   const { database, sheetReader, logger } = context;
 
   async function updateSheet(changes: Partial<StoredSheet>, newPhoto?: Buffer): Promise<void> {
-    const image = newPhoto && (await encodeImage(newPhoto, 'photo'));
+    const image = newPhoto && (await encodeImage(newPhoto, 'document'));
     await writeUnfinishedSheet(context, sheet, async (write, current) => {
       const photoUrl = image ? await insertImage(write.transaction, image, { isPrivate: true }) : current.photoUrl;
       await saveSheet(write, { ...current, ...changes, photoUrl });

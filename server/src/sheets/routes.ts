@@ -33,7 +33,7 @@ export const sheetRoutes: Route[] = [
   defineRoute(sheetsApi.previewSheet, allowScorers, async (input, context) => {
     await consumeUploadLimit(context, input);
     const photo = await processUpload(input.file, async (content) => {
-      const image = await decodeImage(content, getSourceEdge('photo'));
+      const image = await decodeImage(content, getSourceEdge('document'));
       return image.flatten({ background: '#ffffff' }).jpeg({ quality: 95 }).toBuffer();
     });
     const page = await context.sheetReader.straightenPhoto(photo);
@@ -41,7 +41,7 @@ export const sheetRoutes: Route[] = [
   }),
   defineRoute(sheetsApi.uploadSheet, allowScorers, async (input, context) => {
     await consumeUploadLimit(context, input);
-    const image = await encodeUploadedImage(input.file, 'photo');
+    const image = await encodeUploadedImage(input.file, 'document');
     return changeSheet(context, input, (write) => replaceSheet(write, input, input.params.gameId, image));
   }),
   defineRoute(sheetsApi.getSheet, allowScorers, ({ params }, { database }) => getSheet(database, params.gameId)),
