@@ -4,9 +4,11 @@ import { gamesApi } from '@homestand/domain/api/games';
 import { sheetsApi } from '@homestand/domain/api/sheets';
 import { standaloneTeamsApi } from '@homestand/domain/api/standaloneTeams';
 import { LIMITS } from '@homestand/domain/common/limits';
+import { GRID_REGION, PAGE_SIZE } from '@homestand/domain/sheets/sheetLayout';
 import { drawCrest } from '../../dev/demo/drawCrest.ts';
 import { renderPdfPages } from '../../dev/sheets/Paper.ts';
 import { readSheetPhoto, uploadSheet, waitForSheet } from '../../dev/sheets/uploadSheet.ts';
+import { getBoundingBox, scaleRectangle } from '../src/sheetReader/geometry.ts';
 import { startTestBackend } from './support/backend.ts';
 import { createTestLeague } from './support/leagues.ts';
 import { createTestStandaloneTeam, getLocalStartAt } from './support/pickup.ts';
@@ -79,6 +81,20 @@ describe('a printed sheet', () => {
     expect(width / height).toBeCloseTo(297 / 210);
     const sheet = await readPhoto(await preview.rotate(180).toBuffer());
     expect(sheet).toMatchObject({ parsedResult: BASKETBALL_RESULT, reading: { source: 'printedSheet' } });
+  });
+
+  test('gives the region of each cell in pixels of the stored photo', async () => {
+    const { staff, game, readEntries } = await createFixture();
+    const { reading } = await readEntries(BASKETBALL_ENTRIES);
+    const response = await staff.sendRequest(sheetsApi.getSheetPhoto, { params: { gameId: game.id } });
+    const { width, height } = await sharp(await response.arrayBuffer()).metadata();
+    expect(reading).toMatchObject({ photoWidth: width, photoHeight: height });
+    const bounds = getBoundingBox(reading.cells.map(({ region }) => region));
+    const { x, y, width: widthMm } = scaleRectangle(bounds, PAGE_SIZE.width / width);
+    const toleranceMm = 2;
+    expect(Math.abs(x - GRID_REGION.x)).toBeLessThan(toleranceMm);
+    expect(Math.abs(y - GRID_REGION.y)).toBeLessThan(toleranceMm);
+    expect(Math.abs(x + widthMm - (GRID_REGION.x + GRID_REGION.width))).toBeLessThan(toleranceMm);
   });
 
   test('with an empty final gets it from the periods, marked doubtful', async () => {

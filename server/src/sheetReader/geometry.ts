@@ -37,6 +37,10 @@ export function scaleRectangle({ x, y, width, height }: Rectangle, factor: numbe
   return { x: x * factor, y: y * factor, width: width * factor, height: height * factor };
 }
 
+export function translateRectangle({ x, y, width, height }: Rectangle, offsetX: number, offsetY: number): Rectangle {
+  return { x: x + offsetX, y: y + offsetY, width, height };
+}
+
 /** A negative margin shrinks it. */
 export function padRectangle({ x, y, width, height }: Rectangle, margin: number): Rectangle {
   return { x: x - margin, y: y - margin, width: width + margin * 2, height: height + margin * 2 };

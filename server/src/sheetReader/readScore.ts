@@ -13,11 +13,13 @@ import { observePrintedColumns, readSheetCode } from './printedSheet.ts';
 import type { ReadFailure, ReadScore, ScoreRequest } from './SheetReader.ts';
 import { readTable } from './tables/readTable.ts';
 
-async function createOutput(
+/** `image` is `page` as a JPEG. */
+function createOutput(
   page: Mat,
+  image: Buffer,
   { result, cells }: DecodedSheet,
   source: SheetReading['source'],
-): Promise<ReadScore> {
+): ReadScore {
   // Without the QR code, nothing shows that the numbers are this game's.
   const checkedCells = cells.map((cell) => ({
     ...cell,
@@ -26,13 +28,13 @@ async function createOutput(
   return {
     parsedResult: result,
     reading: { source, cells: checkedCells, photoWidth: page.cols, photoHeight: page.rows },
-    image: await encodeJpeg(page),
+    image,
   };
 }
 
 async function readPrintedSheet(
   page: Mat,
-  ink: Mat,
+  image: Buffer,
   game: Game,
   context: SheetContext,
 ): Promise<ReadScore | ReadFailure> {
@@ -44,12 +46,13 @@ async function readPrintedSheet(
   const sideComparison = compareSides(code, game);
   const rowSides = sideComparison === 'swapped' ? sideOrder.map(getOpposingSide) : sideOrder;
   const decoded = decodeColumns(
-    await observePrintedColumns(ink, listSheetColumns(context.format, code), rowSides),
+    await observePrintedColumns(page, listSheetColumns(context.format, code), rowSides),
     context,
   );
   if (!decoded) return { failureCode: 'blank' };
   return createOutput(
     page,
+    image,
     decoded,
     printedCode && sideComparison !== 'unknown' ? 'printedSheet' : 'unidentifiedSheet',
   );
@@ -65,10 +68,11 @@ export async function readScore({
   if (kind === 'croppedSheet') return { failureCode: 'cropped' };
   const context = { format, rules, settings, isKnockout: game.isKnockout };
   const page = await decodeRgb(image);
-  const ink = computeInk(convertToGray(page));
-  if (kind === 'printedSheet') return readPrintedSheet(page, ink, game, context);
+  if (kind === 'printedSheet') return readPrintedSheet(page, image, game, context);
 
+  const ink = computeInk(convertToGray(page));
   const table = await readTable(ink, { home: game.homeTeam.name, away: game.awayTeam.name }, context);
   if (!table) return { failureCode: 'no_table' };
-  return createOutput(rotateMat(page, table.quarterTurnCount), table.decoded, 'otherTable');
+  const uprightPage = rotateMat(page, table.quarterTurnCount);
+  return createOutput(uprightPage, await encodeJpeg(uprightPage), table.decoded, 'otherTable');
 }
