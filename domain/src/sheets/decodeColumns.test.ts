@@ -2,18 +2,17 @@ import { expect, test } from 'vitest';
 import { getSportRules } from '../sports/registry.ts';
 import { decodeColumns } from './decodeColumns.ts';
 
-/** A cell is a certain value, or a list of [value, probability]. The last pair is the final. */
-function decodePairs(sport, pairs) {
+/** A cell is a certain value, or a list of [value, probability]. The last of `pairs` is the final. */
+function decodePairs(sport, pairs, shootout = null) {
   const { results: rules, sheet: format, defaultSettings: settings } = getSportRules(sport);
   const createCell = (cell) => ({
     region: { x: 0, y: 0, width: 1, height: 1 },
     candidates: (Array.isArray(cell) ? cell : [[cell, 1]]).map(([value, probability]) => ({ value, probability })),
   });
-  const columns = pairs.map(([home, away], index) => ({
-    kind: index === pairs.length - 1 ? 'final' : 'period',
-    cells: { home: createCell(home), away: createCell(away) },
-  }));
-  const decoded = decodeColumns(columns, { rules, format, settings, isKnockout: false });
+  const createColumn = (kind, [home, away]) => ({ kind, cells: { home: createCell(home), away: createCell(away) } });
+  const columns = pairs.map((pair, index) => createColumn(index === pairs.length - 1 ? 'final' : 'period', pair));
+  if (shootout) columns.push(createColumn('shootout', shootout));
+  const decoded = decodeColumns(columns, { rules, format, settings, isKnockout: shootout !== null });
   return (
     decoded && {
       ...decoded.result,
@@ -55,10 +54,37 @@ test('a misread digit is repaired from the sum, and marked with the finals', () 
   });
 });
 
-test("an uncertain digit that no rule checks, such as a set loser's games, is doubtful", () => {
-  expect(decodePairs('padel', [[6, createUncertainCell(4, 1)], [6, 2], EMPTY, [2, 0]]).doubtful).toEqual([
-    'periodScores.0 away',
-  ]);
+test("a number that no rule checks, such as a set loser's games, is doubtful even when read with certainty", () => {
+  expect(
+    decodePairs('padel', [
+      [6, 0],
+      [4, 6],
+      [7, 6],
+      [2, 1],
+    ]).doubtful,
+  ).toEqual(['periodScores.0 away', 'periodScores.1 home', 'periodScores.2 away']);
+});
+
+test("a set loser's points are not doubtful when the two-point margin determines them", () => {
+  expect(
+    decodePairs('volleyball', [
+      [25, 27],
+      [15, 25],
+      [29, 31],
+      [0, 3],
+    ]).doubtful,
+  ).toEqual(['periodScores.1 home']);
+});
+
+test('a shootout is doubtful, because no sum includes it', () => {
+  const pairs = [
+    [1, 0],
+    [0, 1],
+    [0, 0],
+    [0, 0],
+    [1, 1],
+  ];
+  expect(decodePairs('football', pairs, [4, 3]).doubtful).toEqual(['shootoutScore home', 'shootoutScore away']);
 });
 
 test("a scorer's wrong sum is kept as written, with every number doubtful", () => {

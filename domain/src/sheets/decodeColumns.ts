@@ -73,6 +73,32 @@ function groupValues(columns: ObservedColumn[], values: Assignment['values']): S
   return { periods: listPairs('period'), final, shootout };
 }
 
+/**
+ * True when `values` still verify with the one at `index` off by one, as with a set loser's points or a shootout.
+ * A confident misreading of such a number breaks no rule, so its probability alone cannot clear it.
+ */
+function isValueUnchecked(
+  columns: ObservedColumn[],
+  values: Assignment['values'],
+  index: number,
+  context: SheetContext,
+): boolean {
+  const value = values[index] ?? null;
+  if (value === null) return false;
+  return [value - 1, value + 1]
+    .filter((neighbor) => neighbor >= 0)
+    .map((neighbor) =>
+      assembleResult(
+        groupValues(
+          columns,
+          values.map((other, otherIndex) => (otherIndex === index ? neighbor : other)),
+        ),
+        context,
+      ),
+    )
+    .some((assembled) => assembled?.consistency === 'verified');
+}
+
 function getCellPath(kind: ColumnKind, columnIndex: number, { format }: SheetContext): string {
   if (kind === 'final') return format.isFinalPeriodTotal ? 'periodTotal' : 'score';
   return kind === 'period' ? `periodScores.${columnIndex}` : 'shootoutScore';
@@ -113,7 +139,8 @@ export function decodeColumns(columns: ObservedColumn[], context: SheetContext):
         isAmended ||
         (kind === 'final' && !isFinalVerified) ||
         (isRefused && best.values[index] !== null) ||
-        alternatives.some(({ values }) => values[index] !== best.values[index]),
+        alternatives.some(({ values }) => values[index] !== best.values[index]) ||
+        isValueUnchecked(columns, best.values, index, context),
     })),
   };
 }
