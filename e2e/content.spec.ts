@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
-import { postsApi } from '@homestand/domain/api/posts';
+import { DEFAULT_POST_LIMIT, postsApi } from '@homestand/domain/api/posts';
+import { LIMITS } from '@homestand/domain/common/limits';
 import { drawCrest } from '../dev/demo/drawCrest.ts';
 import { TEST_LOGINS } from '../dev/testLogins.ts';
 import { getOfflineBar, getVisibleText, openTab } from './support/actions.ts';
@@ -45,6 +46,28 @@ test('staff write, pin, edit and delete a post, and a fan sees each change', asy
   await expect(page.getByRole('button', { name: 'Write a post' })).toBeVisible();
   await expect(getVisibleText(page, 'Finals day')).toBeHidden();
   await expect(fanPage.getByRole('heading', { name: 'Post not found' })).toBeVisible();
+});
+
+test('older posts that fail to load show a message, and load on a retry', async ({ openApp, backend }) => {
+  const { league, staff, params } = await createTestLeague(backend);
+  for (let index = 0; index <= DEFAULT_POST_LIMIT; index++)
+    await staff.call(postsApi.createPost, { params, body: { title: `Bulletin ${index}` } });
+  const page = await openApp({ path: '/content', leagueId: league.id });
+  const failureMessage = getVisibleText(page, "Older posts didn't load.");
+  await getButton(page, /^Bulletin 20/).hover();
+  // Requests fail until the first click, because scrolling and reconnecting also repeat them.
+  await page.evaluate(() => addEventListener('click', () => (window.hasClicked = true), { capture: true }));
+  await page.route('**/posts?*', async (route) =>
+    (await page.evaluate(() => window.hasClicked)) ? route.fallback() : route.fulfill({ status: 500 }),
+  );
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(failureMessage).toBeInViewport({ timeout: 300 });
+  }).toPass();
+
+  await clickButton(page, 'Try again');
+  await expect(getButton(page, /^Bulletin 0/)).toBeVisible();
+  await expect(failureMessage).toBeHidden();
 });
 
 test("an operator's post shows in a league until its staff choose their own posts only", async ({
@@ -130,7 +153,11 @@ test('a sponsor and a payment that staff set up reach a captain, and the first g
   await clickButton(page, 'Due date: not chosen');
   if (dueDate.month !== DateTime.utc().month) await clickButton(page, 'Next month');
   await page.getByRole('radio', { name: dueDate.toFormat('d LLLL yyyy'), exact: true }).click();
-  await page.getByRole('textbox', { name: 'Amount and how to pay' }).fill('25 a team: https://pay.example/league');
+  const noteInput = page.getByRole('textbox', { name: 'Amount and how to pay' });
+  await noteInput.fill('x'.repeat(LIMITS.noteLength - 1));
+  await noteInput.pressSequentially('yz');
+  await expect(noteInput).toHaveValue(`${'x'.repeat(LIMITS.noteLength - 1)}y`);
+  await noteInput.fill('25 a team: https://pay.example/league');
   await clickButton(page, 'Save');
   await clickButton(captainPage, title);
   await expect(captainPage.getByRole('dialog', { name: title })).toContainText('25 a team');

@@ -15,6 +15,7 @@ import { useApiQuery } from './useApiQuery';
 
 interface PostFeed {
   query: UseQueryResult<PostList>;
+  canLoadMore: boolean;
   loadMore: () => void;
 }
 
@@ -29,13 +30,16 @@ export function usePostFeed(leagueId: string | null): PostFeed {
     meta: GAME_INDEPENDENT_META,
   });
 
+  const postCount = query.data?.posts.length ?? 0;
+  const canLoadMore = Boolean(query.data?.hasMore) && postCount < MAX_POST_LIMIT;
+
   function loadMore(): void {
-    if (!query.data?.hasMore || query.data.posts.length >= MAX_POST_LIMIT) return;
-    limitRef.current = Math.min(query.data.posts.length * 2, MAX_POST_LIMIT);
+    if (!canLoadMore) return;
+    limitRef.current = Math.min(postCount * 2, MAX_POST_LIMIT);
     void query.refetch();
   }
 
-  return { query, loadMore };
+  return { query, canLoadMore, loadMore };
 }
 
 export function usePost(leagueId: string, postId: string): UseQueryResult<Post> {

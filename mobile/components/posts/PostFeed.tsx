@@ -4,6 +4,7 @@ import type { LeagueSummary } from '@homestand/domain/leagues/league';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenGrid } from '@/components/ui/Lists';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import { SPACING } from '@/constants/theme';
 import { usePostFeed } from '@/hooks/usePosts';
 import { useRefresh } from '@/hooks/useRefresh';
@@ -17,7 +18,7 @@ interface PostFeedProps {
 }
 
 export function PostFeed({ league, header }: PostFeedProps): ReactNode {
-  const { query, loadMore } = usePostFeed(league?.id ?? null);
+  const { query, canLoadMore, loadMore } = usePostFeed(league?.id ?? null);
   return (
     <ScreenGrid
       masonry
@@ -35,6 +36,13 @@ export function PostFeed({ league, header }: PostFeedProps): ReactNode {
       )}
       onEndReached={loadMore}
       ListHeaderComponent={header}
+      ListFooterComponent={
+        canLoadMore && query.isError ? (
+          <View style={styles.item}>
+            <RetryNotice message="Older posts didn't load." isRetrying={query.isFetching} onRetry={loadMore} />
+          </View>
+        ) : null
+      }
       ListEmptyComponent={
         <View style={styles.item}>
           <QueryBoundary query={query} skeleton={<PostCardSkeletons />}>
