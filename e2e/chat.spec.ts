@@ -6,6 +6,8 @@ import { getBubble, longPressMessage, submitMessage } from './support/chat.ts';
 import { confirmDialog } from './support/controls.ts';
 import { createEmail, expect, test } from './support/fixtures.ts';
 
+const OLDER_PAGE_PATTERN = /\/messages\?.*before/;
+
 const readStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 test('acceptance 11: reporting a long-pressed direct message creates a report', async ({ backend, openApp }) => {
@@ -62,6 +64,7 @@ test('team chat counts unread messages, pages, delivers live and closes on remov
   await expect(page.getByRole('button', { name: 'Chats, 1 unread' })).toBeVisible();
   for (let index = 1; index <= 55; index++) await sender.sendMessage(channelId, `Drill ${index}`);
 
+  await page.route(OLDER_PAGE_PATTERN, (route) => route.abort());
   await page.goto(`/team/${channelId}`);
   await page.getByRole('button', { name: 'Team chat, 56 unread' }).click();
   await getBubble(page, 'Drill 55').waitFor();
@@ -69,10 +72,15 @@ test('team chat counts unread messages, pages, delivers live and closes on remov
   await expect(getBubble(page, 'Newest')).toBeInViewport();
   await expect.poll(recipient.listChannels).toMatchObject([{ unreadCount: 0 }]);
   await getBubble(page, 'Newest').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, -1500);
-    await expect(getBubble(page, 'Oldest')).toBeInViewport({ timeout: 300 });
-  }).toPass();
+  const scrollUpTo = (locator) =>
+    expect(async () => {
+      await page.mouse.wheel(0, -1500);
+      await expect(locator).toBeInViewport({ timeout: 300 });
+    }).toPass();
+  await scrollUpTo(page.getByText("Earlier messages didn't load."));
+  await page.unroute(OLDER_PAGE_PATTERN);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await scrollUpTo(getBubble(page, 'Oldest'));
 
   await sender.call(membersApi.removeTeamMember, { params: { teamId: channelId, userId: recipient.userId } });
   await expect(page.getByRole('heading', { name: 'No access' })).toBeVisible();

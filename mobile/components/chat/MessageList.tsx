@@ -3,6 +3,7 @@ import { FlatList, Platform, StyleSheet, View, type ListRenderItemInfo } from 'r
 import type { Message } from '@homestand/domain/chat/channel';
 import { formatDeviceDate } from '@homestand/domain/common/deviceTime';
 import { Button } from '@/components/ui/Button';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import type { Chat } from '@/hooks/useChat';
@@ -60,6 +61,12 @@ export function MessageList(props: MessageListProps): ReactNode {
     );
   }
 
+  const footer = isError ? (
+    <RetryNotice message="Earlier messages didn't load." onRetry={() => loadOlderPage()} />
+  ) : (
+    <Button variant="text" label="Earlier messages" isLoading={isPending} onPress={() => loadOlderPage()} />
+  );
+
   return (
     <FlatList
       ref={listRef}
@@ -76,11 +83,7 @@ export function MessageList(props: MessageListProps): ReactNode {
       onEndReached={() => {
         if (hasOlder && !isPending && !isError) loadOlderPage();
       }}
-      ListFooterComponent={
-        hasOlder ? (
-          <Button variant="text" label="Earlier messages" isLoading={isPending} onPress={() => loadOlderPage()} />
-        ) : null
-      }
+      ListFooterComponent={hasOlder ? footer : null}
     />
   );
 }
