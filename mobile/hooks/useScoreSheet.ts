@@ -23,14 +23,16 @@ export function useScoreSheet(gameId: string): UseQueryResult<ScoreSheet> {
   );
 }
 
-/** Explains why the sheet on screen changes when another device replaces it. */
-export function useReplacementToast(uploadId: string | null | undefined, isOwnUpload: boolean): void {
-  const previousUploadId = useRef(uploadId);
+/** Explains why the sheet on screen changes when another device replaces it, or a removal restores the earlier one. */
+export function useReplacementToast(sheet: ScoreSheet | undefined, isOwnUpload: boolean): void {
+  const previousSheetRef = useRef(sheet);
   useEffect(() => {
-    const isReplaced = uploadId && previousUploadId.current && uploadId !== previousUploadId.current;
-    if (isReplaced && !isOwnUpload) showToast(SHEET_REPLACED_MESSAGE);
-    previousUploadId.current = uploadId;
-  }, [uploadId, isOwnUpload]);
+    const previousSheet = previousSheetRef.current;
+    previousSheetRef.current = sheet;
+    if (!sheet?.uploadId || !previousSheet?.uploadId || sheet.uploadId === previousSheet.uploadId) return;
+    if (previousSheet.hasEarlierSheet && !sheet.hasEarlierSheet) showToast('The earlier sheet is back');
+    else if (!isOwnUpload) showToast(SHEET_REPLACED_MESSAGE);
+  }, [sheet, isOwnUpload]);
 }
 
 export function setCachedSheet(gameId: string, sheet: ScoreSheet): void {

@@ -28,10 +28,9 @@ function ScoreSheetFlow({ game }: { game: Game }): ReactNode {
   const upload = useSheetUpload(game.id, () => setIsReplacing(false));
   const picker = useImagePicker('photo', upload.pickPhoto);
   const { photo } = upload;
-  const uploadId = query.data?.uploadId;
   // A camera photo is not saved to the library, and the paper may be gone.
   useDiscardGuard(photo !== null);
-  useReplacementToast(uploadId, photo !== null || uploadId === upload.uploadId);
+  useReplacementToast(query.data, photo !== null || query.data?.uploadId === upload.uploadId);
 
   if (upload.isUploading) return <SheetProgress game={game} status="uploading" upload={upload} />;
   if (!photo && query.data && isSheetProcessing(query.data)) {
