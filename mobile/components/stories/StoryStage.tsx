@@ -67,7 +67,7 @@ export function StoryStage({ playlist, status, onStatusChange, onHoldChange, onR
         <EmptyState
           icon="image-outline"
           title="The picture didn't load"
-          message="Check your connection. The story may also have been deleted."
+          message="You may be offline, or the story was deleted."
           action={{ label: 'Try again', onPress: () => onStatusChange('loading') }}
         />
       )}
