@@ -71,6 +71,8 @@ test('a scorer resumes the clock, cancels penalties and discards a rejected goal
   await enterEvent(page, 'Goal, Alpha', 'Ana');
   await staff.call(rostersApi.removePlayer, { params: { playerId: players.Ana.id } });
   page.network.setOffline(false);
+  await page.getByText('1 entry was not accepted').waitFor();
+  await expect(page.getByText('1 unsent')).toBeVisible();
   await pressButtons(page, '1 entry was not accepted', 'Discard');
   await confirmDialog(page, 'Discard');
   await expect(page.getByRole('dialog')).toBeHidden();

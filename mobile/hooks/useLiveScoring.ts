@@ -21,6 +21,7 @@ export type LockReason = 'final' | 'finishPending' | 'notScheduled' | 'otherScor
 
 export interface LiveScoring {
   scoring: Scoring;
+  /** Includes the entries that the server rejected. */
   unsentCount: number;
   lockReason: LockReason | null;
   finishGame: () => void;
@@ -98,7 +99,7 @@ export function useLiveScoring(record: QueueRecord, sportConsole: SportConsole):
 
   return {
     scoring,
-    unsentCount: pendingItems.length,
+    unsentCount: record.items.length,
     lockReason: getLockReason(),
     finishGame: () => void confirmFinish().catch(showErrorToast),
     cancelFinish: () =>
