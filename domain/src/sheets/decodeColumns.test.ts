@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { getSportRules } from '../sports/registry.ts';
 import { decodeColumns } from './decodeColumns.ts';
+import { isMostlyIllegible } from './sheet.ts';
 
 /** A cell is a certain value, or a list of [value, probability]. The last of `pairs` is the final. */
 function decodePairs(sport, pairs, shootout = null) {
@@ -17,6 +18,7 @@ function decodePairs(sport, pairs, shootout = null) {
     decoded && {
       ...decoded.result,
       doubtful: decoded.cells.filter((cell) => cell.isDoubtful).map(({ path, side }) => `${path} ${side}`),
+      isMostlyIllegible: isMostlyIllegible(decoded.cells),
     }
   );
 }
@@ -63,6 +65,18 @@ test("a number that no rule checks, such as a set loser's games, is doubtful eve
       [2, 1],
     ]).doubtful,
   ).toEqual(['periodScores.0 away', 'periodScores.1 home', 'periodScores.2 away']);
+});
+
+test('unchecked numbers do not make a sheet illegible, because another photo would not clear them', () => {
+  const decoded = decodePairs('padel', [
+    [6, 0],
+    [4, 6],
+    [6, 2],
+    [createUncertainCell(7, 2), 1],
+  ]);
+  // More than half of the eight cells.
+  expect(decoded.doubtful.length).toBeGreaterThan(4);
+  expect(decoded.isMostlyIllegible).toBe(false);
 });
 
 test("a set loser's points are not doubtful when the two-point margin determines them", () => {

@@ -131,16 +131,14 @@ export function decodeColumns(columns: ObservedColumn[], context: SheetContext):
   return {
     result: best.result,
     consistency: best.consistency,
-    cells: cells.map(({ kind, path, side, region, isAmended = false }, index) => ({
-      path,
-      side,
-      region,
-      isDoubtful:
+    cells: cells.map(({ kind, path, side, region, isAmended = false }, index) => {
+      const isUncertain =
         isAmended ||
         (kind === 'final' && !isFinalVerified) ||
         (isRefused && best.values[index] !== null) ||
-        alternatives.some(({ values }) => values[index] !== best.values[index]) ||
-        isValueUnchecked(columns, best.values, index, context),
-    })),
+        alternatives.some(({ values }) => values[index] !== best.values[index]);
+      const isDoubtful = isUncertain || isValueUnchecked(columns, best.values, index, context);
+      return { path, side, region, isDoubtful, isLegible: !isUncertain };
+    }),
   };
 }

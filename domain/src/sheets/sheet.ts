@@ -12,8 +12,14 @@ const sheetCellSchema = z.object({
   side: sideSchema,
   region: rectangleSchema.describe('In pixels of the photo'),
   isDoubtful: z.boolean(),
+  isLegible: z.boolean().describe('True also for a number that is doubtful only because no sum or rule checks it'),
 });
 export type SheetCell = z.infer<typeof sheetCellSchema>;
+
+/** Whether another photo could give a better reading. */
+export function isMostlyIllegible(cells: readonly SheetCell[]): boolean {
+  return cells.filter(({ isLegible }) => !isLegible).length > cells.length / 2;
+}
 
 const parsedResultSchema = gameResultSchema.pick({
   homeScore: true,

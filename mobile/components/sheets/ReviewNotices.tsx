@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { sheetsApi } from '@homestand/domain/api/sheets';
 import { formatCount } from '@homestand/domain/common/text';
 import { formatMatchup } from '@homestand/domain/games/gameLabels';
-import type { SheetReading } from '@homestand/domain/sheets/sheet';
+import { isMostlyIllegible, type SheetReading } from '@homestand/domain/sheets/sheet';
 import { isLeagueStaff } from '@homestand/domain/users/user';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -31,7 +31,7 @@ function ReadingNotice({
 }): ReactNode {
   const doubtfulCount = cells.filter(({ isDoubtful }) => isDoubtful).length;
   const sourceWarning = source !== 'printedSheet' && <Notice tone="warning" message={SOURCE_WARNINGS[source]} />;
-  if (source !== 'otherTable' && doubtfulCount > cells.length / 2) {
+  if (source !== 'otherTable' && isMostlyIllegible(cells)) {
     return (
       <>
         <Notice
