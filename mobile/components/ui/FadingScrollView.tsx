@@ -17,16 +17,19 @@ interface FadingScrollViewProps {
 function EdgeFade({ edge, headingHeight }: { edge: 'left' | 'right'; headingHeight: number }): ReactNode {
   const { page } = useColors();
   const startX = edge === 'left' ? 0 : 1;
+  const gradient = {
+    colors: [page, `${page}00`],
+    start: { x: startX, y: 0 },
+    end: { x: 1 - startX, y: 0 },
+  } as const;
   return (
-    <LinearGradient
-      colors={[page, `${page}00`]}
-      start={{ x: startX, y: 0 }}
-      end={{ x: 1 - startX, y: 0 }}
-      style={[styles.fade, { [edge]: 0 }]}
-    >
-      <View style={[styles.arrow, { [edge]: 0, height: headingHeight, backgroundColor: page }]}>
-        <Icon name={edge === 'left' ? 'chevron-back' : 'chevron-forward'} size={12} color="secondary" />
-      </View>
+    <LinearGradient {...gradient} style={[styles.fade, { [edge]: 0 }]}>
+      {/* A hard edge would clip a heading's letter into another, such as "BB" into "BI". */}
+      <LinearGradient {...gradient} locations={[0.55, 1]} style={[styles.arrow, { [edge]: 0, height: headingHeight }]}>
+        <View style={{ [edge]: -2 }}>
+          <Icon name={edge === 'left' ? 'chevron-back' : 'chevron-forward'} size={12} color="secondary" />
+        </View>
+      </LinearGradient>
     </LinearGradient>
   );
 }
