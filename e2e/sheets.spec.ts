@@ -87,6 +87,24 @@ test('acceptance 7: a captain uploads the same sheet again after the game is fin
   }
 });
 
+test('the score as read includes a shootout, whose numbers are marked for checking', async ({ backend, openApp }) => {
+  const { staff, addGame } = await createTestLeague(backend);
+  const game = await addGame('Alpha', 'Bravo', { isKnockout: true });
+  const periods = [
+    [1, 0],
+    [0, 1],
+    [0, 0],
+    [0, 0],
+  ];
+  const photo = await createSheetPhoto(staff, game, { periods, final: [1, 1], shootout: [4, 3] });
+  await readSheetPhoto(staff, game.id, photo);
+  const page = await openApp({ path: `/game/${game.id}/sheet`, user: staff });
+  await expect(getVisibleText(page, 'Check 2 marked numbers')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Alpha 1–1 Bravo' })).toContainText('4–3 pens');
+  await pressButtons(page, 'Confirm 1–1');
+  await expect(getVisibleText(page, 'Score sheet applied')).toBeVisible();
+});
+
 test('a captain corrects an applied sheet without another photo, and staff approve', async ({ backend, openApp }) => {
   const { staff, game, addTeamMember, recordResult, getGame } = await createFixture(backend);
   const captain = await addTeamMember('Alpha');

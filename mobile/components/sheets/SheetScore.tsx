@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { getResultNote } from '@homestand/domain/games/gameLabels';
 import { ScoreBlock } from '@/components/games/ScoreBlock';
 import { Text } from '@/components/ui/Text';
 import type { SheetStepProps } from './SheetActions';
@@ -10,10 +11,20 @@ export function SheetScore({
 }: Pick<SheetStepProps, 'game' | 'sheet'>): ReactNode {
   if (!parsedResult) return null;
   const readingLabel = reading?.source === 'otherTable' ? 'Suggested' : 'As read';
+  const sheetGame = { ...game, ...parsedResult, status: 'final', outcome: null } as const;
   return (
     <ScoreBlock
-      game={{ ...game, ...parsedResult, status: 'final', outcome: null }}
-      status={<Text color="secondary">{proposal ? 'Proposed' : readingLabel}</Text>}
+      game={sheetGame}
+      status={
+        <>
+          <Text color="secondary">{proposal ? 'Proposed' : readingLabel}</Text>
+          {parsedResult.shootoutScore && (
+            <Text variant="caption" color="secondary" align="center">
+              {getResultNote(sheetGame)}
+            </Text>
+          )}
+        </>
+      }
     />
   );
 }
