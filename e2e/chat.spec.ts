@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { membersApi } from '@homestand/domain/api/members';
 import { createDirectChat, createPoster, createTeamChat } from '../server/test/support/chat.ts';
-import { getVisibleText, submitSignInForm } from './support/actions.ts';
+import { getVisibleText, scrollUntilVisible, submitSignInForm } from './support/actions.ts';
 import { getBubble, longPressMessage, submitMessage } from './support/chat.ts';
 import { confirmDialog } from './support/controls.ts';
 import { createEmail, expect, test } from './support/fixtures.ts';
@@ -72,15 +72,10 @@ test('team chat counts unread messages, pages, delivers live and closes on remov
   await expect(getBubble(page, 'Newest')).toBeInViewport();
   await expect.poll(recipient.listChannels).toMatchObject([{ unreadCount: 0 }]);
   await getBubble(page, 'Newest').hover();
-  const scrollUpTo = (locator) =>
-    expect(async () => {
-      await page.mouse.wheel(0, -1500);
-      await expect(locator).toBeInViewport({ timeout: 300 });
-    }).toPass();
-  await scrollUpTo(page.getByText("Earlier messages didn't load."));
+  await scrollUntilVisible(page.getByText("Earlier messages didn't load."), -1500);
   await page.unroute(OLDER_PAGE_PATTERN);
   await page.getByRole('button', { name: 'Try again' }).click();
-  await scrollUpTo(getBubble(page, 'Oldest'));
+  await scrollUntilVisible(getBubble(page, 'Oldest'), -1500);
 
   await sender.call(membersApi.removeTeamMember, { params: { teamId: channelId, userId: recipient.userId } });
   await expect(page.getByRole('heading', { name: 'No access' })).toBeVisible();

@@ -3,7 +3,7 @@ import { DEFAULT_POST_LIMIT, postsApi } from '@homestand/domain/api/posts';
 import { LIMITS } from '@homestand/domain/common/limits';
 import { drawCrest } from '../dev/demo/drawCrest.ts';
 import { TEST_LOGINS } from '../dev/testLogins.ts';
-import { getOfflineBar, getVisibleText, openTab } from './support/actions.ts';
+import { getOfflineBar, getVisibleText, openTab, scrollUntilVisible } from './support/actions.ts';
 import { getButton } from './support/controls.ts';
 import { createEmail, createTestLeague, expect, test } from './support/fixtures.ts';
 import { chooseImage } from './support/images.ts';
@@ -60,10 +60,7 @@ test('older posts that fail to load show a message, and load on a retry', async 
   await page.route('**/posts?*', async (route) =>
     (await page.evaluate(() => window.hasClicked)) ? route.fallback() : route.fulfill({ status: 500 }),
   );
-  await expect(async () => {
-    await page.mouse.wheel(0, 1500);
-    await expect(failureMessage).toBeInViewport({ timeout: 300 });
-  }).toPass();
+  await scrollUntilVisible(failureMessage, 1500);
 
   await clickButton(page, 'Try again');
   await expect(getButton(page, /^Bulletin 0/)).toBeVisible();

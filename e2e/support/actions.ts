@@ -14,6 +14,14 @@ export async function openTab(page, name) {
   await page.getByRole('tablist', { name: 'Main' }).getByRole('tab', { name }).click();
 }
 
+/** For a list that loads pages as it scrolls. The pointer must be over the list. */
+export async function scrollUntilVisible(locator, deltaY) {
+  await expect(async () => {
+    await locator.page().mouse.wheel(0, deltaY);
+    await expect(locator).toBeInViewport({ timeout: 300 });
+  }).toPass();
+}
+
 /** Completes the sign-in form that is on screen. */
 export async function submitSignInForm(page, backend, email) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);

@@ -1,9 +1,10 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import NetInfo from '@react-native-community/netinfo';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import axios from 'axios';
 import { getLinkingURL } from 'expo-linking';
 import { router } from 'expo-router';
-import { Appearance, AppState } from 'react-native';
+import { Appearance, AppState, StyleSheet } from 'react-native';
 import { leaguesApi } from '@homestand/domain/api/leagues';
 import { nativeAdapters } from '@/platform/native/nativeAdapters';
 import { callApi } from '@/services/apiClient';
@@ -44,6 +45,29 @@ test('Back leads to Games from a tab that was pressed on a game page', async () 
   router.back();
   await waitUntil(() => expect(getPathname()).toBe('/games'));
   expect(router.canGoBack()).toBe(false);
+});
+
+function isTransparent(element) {
+  return element !== null && (StyleSheet.flatten(element.props.style)?.opacity === 0 || isTransparent(element.parent));
+}
+
+function listVisibleTabIcons() {
+  const icons = within(screen.getByLabelText('Main')).UNSAFE_getAllByType(Ionicons);
+  return icons.filter((icon) => !isTransparent(icon)).map(({ props }) => props.name);
+}
+
+test('a pressed tab that is not mounted shows its filled icon and a spinner before the router moves', async () => {
+  // Without a league, no tab is preloaded.
+  await renderApp('/following');
+  expect(listVisibleTabIcons()).toEqual(['home-outline', 'star']);
+  expect(screen.queryByLabelText('Loading')).toBeNull();
+
+  fireEvent.press(screen.getByRole('tab', { name: /Home/ }));
+
+  expect(getPathname()).toBe('/following');
+  expect(listVisibleTabIcons()).toEqual(['home', 'star-outline']);
+  expect(screen.getByLabelText('Loading').props.animating).toBe(true);
+  await waitUntil(() => expect(getPathname()).toBe('/welcome'));
 });
 
 test('a touch on the tab bar holds back responses for a moment', async () => {
